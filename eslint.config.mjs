@@ -1,0 +1,70 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.{test,spec,phone}.{ts,tsx}', 'test/**', 'e2e/**'];
+const SCREEN_PACKAGES = ['react', 'react-*', '@react-*', 'expo', 'expo-*', 'zustand'];
+
+/** The layers of `src/` that each layer may import, beside itself. */
+const MAY_IMPORT = {
+  core: [],
+  media: ['core'],
+  store: ['core'],
+  sim: ['core', 'media'],
+  jobs: ['core', 'media', 'store'],
+  app: ['core', 'media', 'store', 'jobs'],
+  cli: ['core', 'media', 'store', 'jobs', 'sim'],
+};
+
+const zones = Object.entries(MAY_IMPORT).map(([layer, allowed]) => ({
+  target: `./src/${layer}`,
+  from: './src',
+  except: [layer, ...allowed].map((name) => `./${name}`),
+  message: `src/${layer} may import only from: ${[layer, ...allowed].join(', ')}.`,
+}));
+
+export default defineConfig(
+  globalIgnores(['dist', 'android', 'ios', '.cache', '.expo', '.venv', 'test-results']),
+  expo,
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    rules: {
+      ...Object.assign({}, ...typescript.configs.recommended.map(({ rules }) => rules)),
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      // The type checker covers these, and they parse every dependency to do it.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  {
+    files: ['src/**'],
+    ignores: TESTS,
+    rules: { 'import/no-restricted-paths': ['error', { zones }] },
+  },
+  {
+    files: ['src/{core,jobs}/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ group: [...SCREEN_PACKAGES, 'node:*'], message: 'No React, no I/O.' }] },
+      ],
+    },
+  },
+  {
+    // These index typed arrays in tight loops, within bounds that the loops themselves set.
+    files: ['src/core/detection/**', 'src/media/**', 'src/sim/**', 'eval/**', 'training/**'],
+    rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
+  },
+  {
+    files: TESTS,
+    rules: {
+      '@typescript-eslint/no-non-null-assertion': 'off',
+      '@typescript-eslint/explicit-module-boundary-types': 'off',
+    },
+  },
+);
