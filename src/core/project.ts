@@ -1,0 +1,96 @@
+import { z } from 'zod';
+import { LIMITS } from './limits';
+import { NO_SCORE, scoreStateSchema } from './score/state';
+import { cutOptionsSchema, DEFAULT_SETTINGS, type Settings } from './settings';
+import { durationOf, sourceFileSchema, type Sources } from './source';
+
+const timeMs = z.int().nonnegative();
+const share = z.number().min(0).max(1);
+const spanSchema = z.object({ startMs: timeMs, endMs: timeMs });
+
+/** The half of the court as the camera sees it: near or far from an end, left or right from a side. */
+export const courtSideSchema = z.enum(['near', 'far', 'left', 'right']);
+export type CourtSide = z.infer<typeof courtSideSchema>;
+
+/** A part of the upright picture, in shares of its width and height from the top left. */
+export const areaSchema = z.object({ x: share, y: share, width: share, height: share });
+export type Area = z.infer<typeof areaSchema>;
+
+export const clipSchema = z.object({
+  id: z.string(),
+  rawStartMs: timeMs,
+  rawEndMs: timeMs,
+  origin: z.enum(['detected', 'manual', 'split']),
+  /** False means "not a rally": it is neither in the reel nor in the score. */
+  kept: z.boolean(),
+  /** A rally that counts for the score but stays out of the reel. */
+  leftOut: z.boolean(),
+  /** Always among the highlights. */
+  starred: z.boolean(),
+  audioScore: share,
+  videoScore: share,
+  /** The user has edited or confirmed it, so re-analysis leaves it alone. */
+  reviewed: z.boolean(),
+  /** The raw bounds are final: no padding is added. */
+  manualTrim: z.boolean(),
+  /** Toss to dead ball, remembered once a trim has made the padding part of the raw bounds. */
+  play: spanSchema.nullable(),
+  serve: z.object({ side: courtSideSchema, confidence: share }).nullable(),
+});
+export type Clip = z.infer<typeof clipSchema>;
+
+export const projectNameSchema = z
+  .string()
+  .trim()
+  .min(1, 'Give the project a name.')
+  .max(60, 'A name can have at most 60 characters.');
+
+/**
+ * Everything the user has decided about one match. It is never changed in place: an edit is a
+ * function from one project to the next, which is also all that undo needs.
+ */
+export const projectSchema = cutOptionsSchema.extend({
+  id: z.string(),
+  name: projectNameSchema,
+  sources: z.tuple([sourceFileSchema], sourceFileSchema).readonly(),
+  /** The recording was made by the simulator, and is labelled so wherever it shows. */
+  simulated: z.boolean(),
+  status: z.enum(['draft', 'analysing', 'review', 'exported', 'sourceMissing']),
+  gameStartMs: timeMs,
+  gameEndMs: timeMs,
+  /** In order, disjoint and inside the game range. */
+  ignored: z.array(spanSchema).readonly(),
+  /** "My court", where several are in view. */
+  court: areaSchema.nullable(),
+  /** In order of their raw start. They may overlap. */
+  clips: z.array(clipSchema).max(LIMITS.clips).readonly(),
+  score: scoreStateSchema,
+  createdAt: z.int(),
+  updatedAt: z.int(),
+});
+export type Project = Readonly<z.infer<typeof projectSchema>>;
+
+/** A project whose game range is the whole recording. */
+export function createProject(
+  start: { id: string; name: string; sources: Sources; now: number; simulated?: boolean },
+  settings: Settings = DEFAULT_SETTINGS,
+): Project {
+  return {
+    id: start.id,
+    name: start.name,
+    sources: start.sources,
+    simulated: start.simulated ?? false,
+    status: 'draft',
+    gameStartMs: 0,
+    gameEndMs: durationOf(start.sources),
+    ignored: [],
+    court: null,
+    clips: [],
+    paddingBeforeMs: settings.defaultPaddingBeforeMs,
+    paddingAfterMs: settings.defaultPaddingAfterMs,
+    mergeGapMs: settings.defaultMergeGapMs,
+    score: NO_SCORE,
+    createdAt: start.now,
+    updatedAt: start.now,
+  };
+}

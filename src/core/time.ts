@@ -1,0 +1,21 @@
+import { ReelError } from './errors';
+
+const two = (value: number): string => String(value).padStart(2, '0');
+
+/** `m:ss`, or `h:mm:ss` from an hour up, with `decimals` digits of the second. Rounds down. */
+export function formatTime(ms: number, decimals: 0 | 1 | 2 | 3 = 0): string {
+  const whole = Math.max(0, Math.floor(ms));
+  const seconds = Math.floor(whole / 1000);
+  const [hours, minutes] = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60];
+  const fraction = `.${String(whole % 1000).padStart(3, '0')}`.slice(0, decimals && decimals + 1);
+  return `${hours ? `${hours}:${two(minutes)}` : minutes}:${two(seconds % 60)}${fraction}`;
+}
+
+/** Reads seconds, `m:ss` or `h:mm:ss`, each with an optional fraction, as whole milliseconds. */
+export function parseTime(text: string): number {
+  if (!/^\d+(:[0-5]\d){0,2}(\.\d+)?$/.test(text.trim())) {
+    throw new ReelError('invalid', `"${text}" is not a time. Write seconds, m:ss or h:mm:ss.`);
+  }
+  const seconds = text.split(':').reduce((sum, part) => sum * 60 + Number(part), 0);
+  return Math.round(seconds * 1000);
+}

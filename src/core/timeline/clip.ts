@@ -1,0 +1,51 @@
+import type { Clip } from '../project';
+import { intersect, type Span } from '../span';
+
+export const MIN_CLIP_MS = 1000;
+const DISAGREEMENT_GAP = 0.4;
+/** Keeps 0.7 - 0.3 from counting as more than 0.4, or the mean of 0.5 and 0.7 as less than 0.6. */
+const ROUNDING = 1e-9;
+
+type Scores = Pick<Clip, 'audioScore' | 'videoScore'>;
+
+export const rawSpan = (clip: Clip): Span => ({ startMs: clip.rawStartMs, endMs: clip.rawEndMs });
+
+/** When the ball is in play, without the padding that a trim has made the clip's own. */
+export const playSpan = (clip: Clip): Span =>
+  (clip.play && intersect(clip.play, rawSpan(clip))) ?? rawSpan(clip);
+
+export const isInReel = (clip: Clip): boolean => clip.kept && !clip.leftOut;
+
+export const confidenceOf = (clip: Scores): number => (clip.audioScore + clip.videoScore) / 2;
+
+export const hasDisagreement = (clip: Scores): boolean =>
+  Math.abs(clip.audioScore - clip.videoScore) > DISAGREEMENT_GAP + ROUNDING;
+
+export type Flag = 'shortServe' | 'disagreement' | 'lowConfidence';
+
+/** Why the detector is unsure of a clip; empty when it is sure. */
+export function flagsOf(clip: Clip, threshold: number): Flag[] {
+  const flags: Flag[] = [];
+  if (!clip.kept && !clip.reviewed) flags.push('shortServe');
+  if (hasDisagreement(clip)) flags.push('disagreement');
+  if (confidenceOf(clip) < threshold - ROUNDING) flags.push('lowConfidence');
+  return flags;
+}
+
+/** Flagged, and not yet looked at by the user. */
+export const needsReview = (clip: Clip, threshold: number): boolean =>
+  !clip.reviewed && flagsOf(clip, threshold).length > 0;
+
+/** A flag's reason in plain words. */
+export function explainFlag(flag: Flag, clip: Scores): string {
+  switch (flag) {
+    case 'shortServe':
+      return 'Very short. It may be an ace or a missed serve.';
+    case 'disagreement':
+      return clip.audioScore > clip.videoScore
+        ? 'Disagreement: it sounds like a rally but does not look like one.'
+        : 'Disagreement: it looks like a rally but does not sound like one.';
+    case 'lowConfidence':
+      return 'Low confidence: this may not be a rally, or its ends may be off.';
+  }
+}

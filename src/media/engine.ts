@@ -1,0 +1,97 @@
+import type { MediaInfo, Piece } from '../core/source';
+import type { Span } from '../core/span';
+
+/**
+ * Decodes, runs the feature graphs and encodes. It holds no product rules.
+ *
+ * Every time is in milliseconds of one file's own clock, whose zero is where players start it.
+ * A span holds the frames whose timestamps lie in `[startMs, endMs)`.
+ * Calls reject with a `ReelError`: `noSpace`, `codec`, `cancelled`, `sourceMissing` or `badFile`.
+ */
+export interface MediaEngine {
+  /** How many `extractFrames` calls to keep in flight to use the device fully. */
+  readonly lanes: number;
+
+  /** Rejects with `codec` at once if this device cannot decode the picture. */
+  probe(uri: string): Promise<MediaInfo>;
+
+  /** The timestamps of the frames in a span, ascending, each rounded down. Decodes nothing. */
+  frameTimes(uri: string, span: Span): Promise<number[]>;
+
+  /**
+   * One batch of features. Calls share no state, so pausing and resuming are the caller's, and a
+   * step's rows do not depend on the batch it was asked for in.
+   */
+  extractFrames(uri: string, steps: StepRange, control?: Control): Promise<FeatureBatch>;
+
+  /** Writes one MP4: H.264, AAC, index first. After a rejection the caller discards the target. */
+  export(request: ExportRequest, control?: Control): Promise<ExportResult>;
+}
+
+export interface Control {
+  readonly signal?: AbortSignal;
+  /** The share of this call that is done, from 0 to 1. */
+  readonly onProgress?: (share: number) => void;
+}
+
+export interface StepRange {
+  readonly firstStep: number;
+  readonly stepCount: number;
+}
+
+export interface FeatureBatch {
+  /** `stepCount` rows of the picture graph. */
+  readonly picture: Uint8Array;
+  /** `stepCount` rows of the sound graph; null when the file has no sound that can be decoded. */
+  readonly sound: Uint8Array | null;
+  /** Stretches whose picture could not be decoded and was passed over. */
+  readonly damaged: readonly Span[];
+}
+
+export interface ExportRequest {
+  /** What the reel holds, in order. */
+  readonly pieces: readonly Piece[];
+  /** The reel's picture size, both even. A picture of another shape is fitted inside, on black. */
+  readonly width: number;
+  readonly height: number;
+  /** Bits a second for the picture, for encoders that cannot aim at a constant quality. */
+  readonly bitrate: number;
+  readonly overlay: Overlay | null;
+  readonly pan: Pan | null;
+  /** In order, on the reel's own clock. */
+  readonly chapters: readonly Chapter[];
+  /** Copy the original picture where possible, and encode only around the cuts. */
+  readonly fast: boolean;
+  /** Whatever this platform's engine writes to: a path, or a file handle's key. */
+  readonly targetUri: string;
+}
+
+/** Pictures laid over the video. Their times are on the match's clock: `offsetMs` plus file time. */
+export interface Overlay {
+  /** Where every image goes in the reel's picture, in pixels, all even. */
+  readonly box: { x: number; y: number; width: number; height: number };
+  /** Ascending. Each is shown from its time until the next one's. */
+  readonly images: readonly { readonly fromMs: number; readonly png: Uint8Array }[];
+}
+
+/**
+ * Fills the reel's picture with a full-height window of the upright source, which moves sideways.
+ * `centres[n]` is the window's centre at `n * stepMs` on the match's clock, as a share of the
+ * source's width; between two it moves evenly. Each keeps the window inside the picture.
+ */
+export interface Pan {
+  readonly stepMs: number;
+  readonly centres: readonly number[];
+}
+
+export interface Chapter {
+  readonly startMs: number;
+  readonly title: string;
+}
+
+export interface ExportResult {
+  readonly durationMs: number;
+  readonly bytes: number;
+  /** Why a fast export was made the ordinary way instead, as a sentence; otherwise null. */
+  readonly notFastBecause: string | null;
+}
