@@ -1,0 +1,1 @@
+"""Trains and writes the two feature graphs."""
