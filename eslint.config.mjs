@@ -1,6 +1,6 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
-import typescript from 'typescript-eslint';
+import { configs, parser, plugin } from 'typescript-eslint';
 
 const TESTS = ['**/*.{test,spec,phone}.{ts,tsx}', 'test/**', 'e2e/**'];
 const SCREEN_PACKAGES = ['react', 'react-*', '@react-*', 'expo', 'expo-*', 'zustand'];
@@ -28,8 +28,10 @@ export default defineConfig(
   expo,
   {
     files: ['**/*.{ts,tsx,mts}'],
+    languageOptions: { parser },
+    plugins: { '@typescript-eslint': plugin },
     rules: {
-      ...Object.assign({}, ...typescript.configs.recommended.map(({ rules }) => rules)),
+      ...Object.assign({}, ...configs.recommended.map(({ rules }) => rules)),
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       // The type checker covers these, and they parse every dependency to do it.
