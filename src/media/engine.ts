@@ -1,3 +1,4 @@
+import type { Chapter } from '../core/formats/chapters';
 import type { MediaInfo, Piece } from '../core/source';
 import type { Span } from '../core/span';
 
@@ -84,10 +85,7 @@ export interface Pan {
   readonly centres: readonly number[];
 }
 
-export interface Chapter {
-  readonly startMs: number;
-  readonly title: string;
-}
+export type { Chapter };
 
 export interface ExportResult {
   readonly durationMs: number;

@@ -1,0 +1,95 @@
+import { z } from 'zod';
+import { ReelError } from '../errors';
+import { LIMITS } from '../limits';
+import type { Project } from '../project';
+import { listedScoreSchema, listScore } from '../score/edit-list';
+import { durationOf, type Sources } from '../source';
+import { byStart, intersect, type Span } from '../span';
+import { formatTime } from '../time';
+import { playSpan } from '../timeline/clip';
+import { cutOf, makeCut, type Cut } from '../timeline/cut';
+import { readDocument } from './document';
+
+const VERSION = 1;
+/** Tools disagree a little on a file's length, and it may have been renamed, so only this is checked. */
+const DURATION_TOLERANCE_MS = 1000;
+
+/** Rounding down keeps a cut that another tool wrote as a frame's exact time before that frame. */
+const timeMs = z.number().nonnegative().transform(Math.floor);
+const id = z.union([z.string(), z.number().transform(String)]);
+const listOf = <T extends z.ZodType<Span>>(span: T): z.ZodArray<T> =>
+  z
+    .array(span.refine(({ startMs, endMs }) => startMs <= endMs, 'it ends before it starts'))
+    .max(LIMITS.clips, `there are more than ${LIMITS.clips}`);
+
+const editListSchema = z.object({
+  version: z.literal(VERSION),
+  source: z.object({ name: z.string(), durationMs: timeMs, fps: z.number().positive() }),
+  segments: listOf(z.object({ startMs: timeMs, endMs: timeMs, clipIds: z.array(id).default([]) })),
+  score: listedScoreSchema.nullish(),
+  /** Each rally without its padding, which segments alone cannot give back. */
+  rallies: listOf(
+    z.object({ id, startMs: timeMs, endMs: timeMs, leftOut: z.boolean().optional() }),
+  ).optional(),
+});
+export type EditList = z.infer<typeof editListSchema>;
+
+export function writeEditList(project: Project): string {
+  const [{ name, fps }] = project.sources;
+  const list: EditList = {
+    version: VERSION,
+    source: { name, durationMs: durationOf(project.sources), fps },
+    segments: makeCut(project).segments.map(({ startMs, endMs, clipIds }) => ({
+      startMs,
+      endMs,
+      clipIds: [...clipIds],
+    })),
+    score: listScore(project),
+    rallies: project.clips
+      .filter((clip) => clip.kept)
+      .map((clip) => ({ id: clip.id, ...playSpan(clip), ...(clip.leftOut && { leftOut: true }) })),
+  };
+  return `${JSON.stringify(list, null, 2)}\n`;
+}
+
+/** Reads an edit list, and refuses one that belongs to another recording than `sources`. */
+export function readEditList(name: string, bytes: Uint8Array, sources: Sources): EditList {
+  const kind = { noun: 'edit list', version: VERSION, schema: editListSchema };
+  const list = readDocument(kind, name, bytes);
+  const durationMs = durationOf(sources);
+  const length = formatTime(durationMs, 1);
+  if (Math.abs(list.source.durationMs - durationMs) > DURATION_TOLERANCE_MS) {
+    throw new ReelError(
+      'invalid',
+      `"${name}" is for another recording: "${list.source.name}", which is ` +
+        `${formatTime(list.source.durationMs, 1)} long. "${sources[0].name}" is ${length} long.`,
+    );
+  }
+  const late = list.segments.find(({ endMs }) => endMs > durationMs + DURATION_TOLERANCE_MS);
+  if (late) {
+    throw new ReelError(
+      'invalid',
+      `"${name}" has a segment that ends at ${formatTime(late.endMs, 1)}, after the recording ` +
+        `does (${length}).`,
+    );
+  }
+  const whole = { startMs: 0, endMs: durationMs };
+  const inside = <T extends Span>(spans: T[]): T[] =>
+    spans.flatMap((span) => (intersect(span, whole) ? { ...span, ...intersect(span, whole) } : []));
+  return { ...list, segments: inside(list.segments), rallies: inside(list.rallies ?? []) };
+}
+
+/** An edit list's segments in match order. Those that overlap become one, so no frame shows twice. */
+export function cutOfEditList(list: EditList): Cut {
+  const segments: EditList['segments'] = [];
+  for (const segment of [...list.segments].sort(byStart)) {
+    const last = segments.at(-1);
+    if (last && segment.startMs < last.endMs) {
+      last.endMs = Math.max(last.endMs, segment.endMs);
+      last.clipIds.push(...segment.clipIds);
+    } else {
+      segments.push({ ...segment, clipIds: [...segment.clipIds] });
+    }
+  }
+  return cutOf(segments);
+}

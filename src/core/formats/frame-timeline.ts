@@ -1,0 +1,61 @@
+import type { Project } from '../project';
+import { piecesOf, type SourceFile } from '../source';
+import { makeCut } from '../timeline/cut';
+
+/** Frames a second as an exact fraction: 29.97 in its place drifts by a frame in nine hours. */
+export interface Rate {
+  readonly frames: number;
+  readonly seconds: number;
+}
+
+const EDITING_RATES: Rate[] = [
+  ...[24, 25, 30, 48, 50, 60, 100, 120, 240].map((frames) => ({ frames, seconds: 1 })),
+  ...[24, 30, 60, 120, 240].map((frames) => ({ frames: frames * 1000, seconds: 1001 })),
+];
+
+/** The standard rate nearest to a recording's average, since editors work in no others. */
+export function editingRate(fps: number): Rate {
+  const distance = ({ frames, seconds }: Rate): number => Math.abs(frames / seconds - fps);
+  return EDITING_RATES.reduce((best, rate) => (distance(rate) < distance(best) ? rate : best));
+}
+
+/** How many frames begin before a moment. */
+export const framesBefore = (timeMs: number, { frames, seconds }: Rate): number =>
+  Math.ceil((timeMs * frames) / (seconds * 1000));
+
+export interface FrameClip {
+  readonly name: string;
+  readonly file: SourceFile;
+  /** In frames of its file. */
+  readonly start: number;
+  readonly duration: number;
+  /** In frames of the timeline. */
+  readonly offset: number;
+}
+
+/** Gives the address under which an editing program will find a recording. */
+export type Locate = (file: SourceFile) => string;
+
+/** Where apps cannot learn a file's path: the editor looks beside the timeline, or asks. */
+export const byName: Locate = (file) => encodeURIComponent(file.name);
+
+/** The cut in whole frames, as editing programs count. */
+export function frameTimeline(project: Project): { rate: Rate; clips: FrameClip[] } {
+  const rate = editingRate(project.sources[0].fps);
+  const clips: FrameClip[] = [];
+  let offset = 0;
+  for (const [index, segment] of makeCut(project).segments.entries()) {
+    for (const { file, startMs, endMs } of piecesOf(project.sources, segment)) {
+      const start = framesBefore(startMs, rate);
+      const duration = Math.min(framesBefore(endMs, rate), framesIn(file, rate)) - start;
+      if (duration <= 0) continue;
+      clips.push({ name: `Clip ${index + 1}`, file, start, duration, offset });
+      offset += duration;
+    }
+  }
+  return { rate, clips };
+}
+
+/** A file's length is rounded to a millisecond, either way. */
+export const framesIn = (file: SourceFile, { frames, seconds }: Rate): number =>
+  Math.round((file.durationMs * frames) / (seconds * 1000));

@@ -1,0 +1,51 @@
+import type { Project } from '../project';
+import { writeYouTubeChapters } from './chapters';
+import { writeRallyCsv } from './csv';
+import { writeEditList } from './edit-list';
+import { writeFcpxml } from './fcpxml';
+import type { Locate } from './frame-timeline';
+import { writeOtio } from './otio';
+
+export interface Format {
+  readonly label: string;
+  readonly extension: string;
+  readonly mimeType: string;
+  /** Throws a `ReelError` where the project cannot be written in this format. */
+  readonly write: (project: Project, locate?: Locate) => string;
+}
+
+/** The text files that a cut can be saved as, in the app and on the command line. */
+export const FORMATS = {
+  editList: {
+    label: 'Edit list',
+    extension: 'json',
+    mimeType: 'application/json',
+    write: writeEditList,
+  },
+  csv: {
+    label: 'Spreadsheet of rallies',
+    extension: 'csv',
+    mimeType: 'text/csv',
+    write: writeRallyCsv,
+  },
+  youtube: {
+    label: 'YouTube chapters',
+    extension: 'txt',
+    mimeType: 'text/plain',
+    write: writeYouTubeChapters,
+  },
+  otio: {
+    label: 'OpenTimelineIO timeline',
+    extension: 'otio',
+    mimeType: 'application/json',
+    write: writeOtio,
+  },
+  fcpxml: {
+    label: 'Final Cut Pro timeline',
+    extension: 'fcpxml',
+    mimeType: 'application/xml',
+    write: writeFcpxml,
+  },
+} as const satisfies Record<string, Format>;
+
+export type FormatName = keyof typeof FORMATS;

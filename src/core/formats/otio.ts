@@ -1,0 +1,50 @@
+import type { Project } from '../project';
+import { byName, framesIn, frameTimeline, type FrameClip, type Locate } from './frame-timeline';
+
+/** An OpenTimelineIO timeline whose clips point at the original recording. */
+export function writeOtio(project: Project, locate: Locate = byName): string {
+  const { rate, clips } = frameTimeline(project);
+  const time = (value: number): object => ({
+    OTIO_SCHEMA: 'RationalTime.1',
+    rate: rate.frames / rate.seconds,
+    value,
+  });
+  const range = (start: number, duration: number): object => ({
+    OTIO_SCHEMA: 'TimeRange.1',
+    start_time: time(start),
+    duration: time(duration),
+  });
+  const item = ({ name, file, start, duration }: FrameClip, kind: string): object => ({
+    ...(kind === 'Audio' && !file.hasSound
+      ? { OTIO_SCHEMA: 'Gap.1' }
+      : {
+          OTIO_SCHEMA: 'Clip.1',
+          media_reference: {
+            OTIO_SCHEMA: 'ExternalReference.1',
+            name: file.name,
+            target_url: locate(file),
+            available_range: range(0, framesIn(file, rate)),
+          },
+        }),
+    name,
+    source_range: range(start, duration),
+  });
+
+  const kinds = project.sources.some((file) => file.hasSound) ? ['Video', 'Audio'] : ['Video'];
+  const timeline = {
+    OTIO_SCHEMA: 'Timeline.1',
+    name: project.name,
+    global_start_time: time(0),
+    tracks: {
+      OTIO_SCHEMA: 'Stack.1',
+      name: 'Tracks',
+      children: kinds.map((kind) => ({
+        OTIO_SCHEMA: 'Track.1',
+        name: kind,
+        kind,
+        children: clips.map((clip) => item(clip, kind)),
+      })),
+    },
+  };
+  return `${JSON.stringify(timeline, null, 2)}\n`;
+}

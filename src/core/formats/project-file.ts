@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import { projectSchema, type Project } from '../project';
+import { durationOf, type SourceFile } from '../source';
+import { union, type Span } from '../span';
+import { readDocument } from './document';
+
+const FORMAT = 'volleyreel-project';
+const VERSION = 1;
+
+const projectFileSchema = z.object({
+  format: z.literal(FORMAT, 'it was not saved with "Save project"'),
+  version: z.literal(VERSION),
+  project: projectSchema.refine(
+    (project) =>
+      project.gameStartMs < project.gameEndMs &&
+      project.gameEndMs <= durationOf(project.sources) &&
+      project.clips.every((clip) => clip.rawStartMs < clip.rawEndMs) &&
+      new Set(project.clips.map((clip) => clip.id)).size === project.clips.length,
+    'its game range or clips contradict each other',
+  ),
+  curve: z.array(z.int().min(0).max(255)),
+  damaged: projectSchema.shape.ignored,
+});
+
+/** All of a project but its recording and its cached features. */
+export interface SavedProject {
+  readonly project: Project;
+  /** The rally-score curve; empty before the first analysis. */
+  readonly curve: Uint8Array;
+  readonly damaged: readonly Span[];
+}
+
+/** A file's address means nothing on another device, and can give away a user's name or folders. */
+const unlinked = (file: SourceFile): SourceFile => ({ ...file, uri: '' });
+
+export function writeProjectFile({ project, curve, damaged }: SavedProject): string {
+  const [first, ...rest] = project.sources;
+  const file: z.input<typeof projectFileSchema> = {
+    format: FORMAT,
+    version: VERSION,
+    project: { ...project, sources: [unlinked(first), ...rest.map(unlinked)] },
+    curve: [...curve],
+    damaged,
+  };
+  return `${JSON.stringify(file)}\n`;
+}
+
+/** The project comes back under the new `id`, with every source's `uri` empty until it is relinked. */
+export function readProjectFile(name: string, bytes: Uint8Array, id: string): SavedProject {
+  const kind = { noun: 'project file', version: VERSION, schema: projectFileSchema };
+  const { project, curve, damaged } = readDocument(kind, name, bytes);
+  const [first, ...rest] = project.sources;
+  return {
+    project: {
+      ...project,
+      id,
+      sources: [unlinked(first), ...rest.map(unlinked)],
+      ignored: union(project.ignored),
+      clips: [...project.clips].sort((a, b) => a.rawStartMs - b.rawStartMs),
+    },
+    curve: Uint8Array.from(curve),
+    damaged: union(damaged),
+  };
+}
