@@ -1,0 +1,112 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import {
+  ActivityIndicator,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { LINE, makeStyles, SPACE, TARGET, useColours, type ColourName } from '../theme';
+import { Text } from './Text';
+
+/** `primary` is the one red button of a screen; `quiet` has no outline; `danger` destroys. */
+type Kind = 'primary' | 'outline' | 'quiet' | 'danger';
+
+interface Props extends Omit<PressableProps, 'style' | 'children'> {
+  readonly label: string;
+  readonly icon?: LucideIcon;
+  readonly kind?: Kind;
+  /** Its work is under way: it shows a spinner and takes no press. */
+  readonly busy?: boolean;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+const CONTENT: Record<Kind, ColourName> = {
+  primary: 'onPaint',
+  outline: 'ink',
+  quiet: 'paintText',
+  danger: 'paintText',
+};
+
+export function Button(props: Props): ReactElement {
+  const { label, icon: Icon, kind = 'outline', busy, disabled, style, ...rest } = props;
+  const styles = useStyles();
+  const color = useColours()[CONTENT[kind]];
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled || busy}
+      {...rest}
+      style={({ pressed }) => [
+        styles.button,
+        styles[kind],
+        pressed && (kind === 'primary' ? styles.pressedPaint : styles.pressed),
+        disabled && styles.disabled,
+        style,
+      ]}
+    >
+      {busy ? (
+        <ActivityIndicator color={color} aria-label="Working" />
+      ) : (
+        Icon && <Icon size={20} color={color} aria-hidden />
+      )}
+      <Text variant="label" colour={CONTENT[kind]} style={styles.label}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+interface IconProps extends Omit<Props, 'icon' | 'busy'> {
+  readonly icon: LucideIcon;
+  readonly colour?: ColourName;
+  /** Draws the icon solid, as for a star that is on. */
+  readonly filled?: boolean;
+}
+
+/** `label` is read out, not shown. */
+export function IconButton(props: IconProps): ReactElement {
+  const { label, icon: Icon, kind = 'quiet', colour, filled, style, ...rest } = props;
+  const styles = useStyles();
+  const color = useColours()[colour ?? (kind === 'quiet' ? 'ink' : CONTENT[kind])];
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      {...rest}
+      style={({ pressed }) => [
+        styles[kind],
+        styles.square,
+        pressed && (kind === 'primary' ? styles.pressedPaint : styles.pressed),
+        rest.disabled && styles.disabled,
+        style,
+      ]}
+    >
+      <Icon size={22} color={color} fill={filled ? color : 'none'} aria-hidden />
+    </Pressable>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  button: {
+    minHeight: TARGET,
+    minWidth: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.xs,
+  },
+  square: { minHeight: TARGET, minWidth: TARGET, alignItems: 'center', justifyContent: 'center' },
+  primary: { backgroundColor: colours.paint, minHeight: 52 },
+  outline: { borderWidth: LINE.painted, borderColor: colours.ink },
+  danger: { borderWidth: LINE.painted, borderColor: colours.paintText },
+  quiet: {},
+  pressed: { backgroundColor: colours.plank },
+  pressedPaint: { opacity: 0.8 },
+  disabled: { opacity: 0.4 },
+  label: { flexShrink: 1, textAlign: 'center' },
+}));

@@ -1,0 +1,78 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { LINE, makeStyles, SPACE, useColours, type ColourName } from '../theme';
+import { Caption, Heading, Text } from './Text';
+
+interface Props {
+  readonly label: string;
+  readonly hint?: string;
+  readonly icon?: LucideIcon;
+  readonly colour?: ColourName;
+  readonly disabled?: boolean;
+  /** Makes the whole row a button. Then `children` must hold no button of their own. */
+  readonly onPress?: () => void;
+  /** Shown at the row's end. */
+  readonly children?: ReactNode;
+}
+
+/** A line of a list or a menu. */
+export function Row(props: Props): ReactElement {
+  const { label, hint, icon: Icon, colour = 'ink', disabled, onPress, children } = props;
+  const styles = useStyles();
+  const color = useColours()[colour];
+  const content = (
+    <>
+      {Icon && <Icon size={22} color={color} aria-hidden />}
+      <View style={styles.words}>
+        <Text variant="label" colour={colour}>
+          {label}
+        </Text>
+        {hint ? <Caption>{hint}</Caption> : null}
+      </View>
+      {children}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onPress={onPress}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed, disabled && styles.disabled]}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+/** A painted line, a heading and what belongs under it. */
+export function Section(props: { title: string; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.section}>
+      <Heading>{props.title}</Heading>
+      {props.children}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.m,
+    borderBottomWidth: LINE.seam,
+    borderColor: colours.seam,
+  },
+  words: { flex: 1, paddingVertical: SPACE.s },
+  pressed: { backgroundColor: colours.plank },
+  disabled: { opacity: 0.4 },
+  section: {
+    gap: SPACE.m,
+    paddingTop: SPACE.m,
+    borderTopWidth: LINE.painted,
+    borderColor: colours.ink,
+  },
+}));

@@ -1,0 +1,101 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRoutes } from '../routes';
+import { useProject } from '../state/project';
+import { LINE, makeStyles, READING_WIDTH, SPACE, useLayout } from '../theme';
+import { IconButton } from './Button';
+import { Caption, Heading } from './Text';
+
+interface Props {
+  readonly title: string;
+  readonly subtitle?: string;
+  /** One of the two tabs: a large title, no way back, and the tab bar beneath. */
+  readonly tab?: boolean;
+  /** At the end of the header. */
+  readonly actions?: ReactNode;
+  /** Pinned at the bottom, within reach of the thumb. */
+  readonly footer?: ReactNode;
+  /** `column` scrolls, with margins, at reading width. `fill` leaves all that to the children. */
+  readonly layout?: 'column' | 'fill';
+  readonly children: ReactNode;
+}
+
+export function Screen(props: Props): ReactElement {
+  const { title, subtitle, tab, actions, footer, layout = 'column', children } = props;
+  const styles = useStyles();
+  const navigation = useRoutes();
+  const { margin, short } = useLayout();
+  const insets = useSafeAreaInsets();
+  const column = [
+    styles.column,
+    { maxWidth: READING_WIDTH + 2 * margin, paddingHorizontal: margin },
+  ];
+  const safe = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: tab ? 0 : insets.bottom,
+  };
+  return (
+    <View role="main" style={[styles.screen, safe]}>
+      <View
+        style={[
+          styles.header,
+          (tab || layout === 'column') && column,
+          tab ? !short && styles.tabHeader : { paddingHorizontal: margin - SPACE.m },
+        ]}
+      >
+        {!tab && <IconButton icon={ArrowLeft} label="Back" onPress={() => navigation.goBack()} />}
+        <View style={styles.fill}>
+          <Heading level={1} variant={tab ? 'title' : 'heading'} numberOfLines={1}>
+            {title}
+          </Heading>
+          {subtitle ? <Caption numberOfLines={1}>{subtitle}</Caption> : null}
+        </View>
+        {actions}
+      </View>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {layout === 'column' ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? (
+          <View style={!tab && styles.footerLine}>
+            <View style={[column, styles.footer]}>{footer}</View>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** A screen of the open project. It names the project, and says so if its match is simulated. */
+export function ProjectScreen(props: Omit<Props, 'subtitle' | 'tab'>): ReactElement {
+  const subtitle = useProject(({ name, simulated }) => (simulated ? `Simulated · ${name}` : name));
+  return <Screen {...props} subtitle={subtitle} />;
+}
+
+const useStyles = makeStyles((colours) => ({
+  screen: { flex: 1, backgroundColor: colours.floor },
+  fill: { flex: 1 },
+  column: { width: '100%', alignSelf: 'center' },
+  header: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingVertical: SPACE.xs,
+  },
+  tabHeader: { paddingTop: SPACE.xl, paddingBottom: SPACE.s },
+  content: { flexGrow: 1, gap: SPACE.xl, paddingTop: SPACE.s, paddingBottom: SPACE.xl },
+  footerLine: { borderTopWidth: LINE.seam, borderColor: colours.seam },
+  footer: { gap: SPACE.s, paddingVertical: SPACE.m },
+}));

@@ -1,0 +1,82 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { dismissToast, useToast } from '../state/notices';
+import { retrySaving, useSaving } from '../state/saving';
+import { LINE, makeStyles, READING_WIDTH, SPACE, TARGET } from '../theme';
+import { Button, IconButton } from './Button';
+import { Notice } from './Notice';
+import { Text } from './Text';
+
+const SHOWN_MS = { info: 4000, error: 8000 };
+
+/** The passing message and a failed save. They lie below the header, clear of the thumb's buttons. */
+export function Toasts(): ReactElement {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const toast = useToast((state) => state.toast);
+  const problem = useSaving((state) => state.problem);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(dismissToast, SHOWN_MS[toast.tone]);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <View style={[styles.host, { top: top + TARGET + SPACE.l }]}>
+      {problem !== null && (
+        <View style={styles.column}>
+          <Notice
+            tone="error"
+            message={`Your latest changes are not saved (${problem}). Free some space, and keep the app open until they are.`}
+          >
+            <Button label="Save again" onPress={() => void retrySaving()} />
+          </Notice>
+        </View>
+      )}
+      {toast && (
+        <View
+          role={toast.tone === 'error' ? 'alert' : 'status'}
+          style={[styles.column, styles.toast, toast.tone === 'error' && styles.error]}
+        >
+          <Text style={styles.message}>{toast.message}</Text>
+          {toast.action && (
+            <Button
+              kind="quiet"
+              label={toast.action.label}
+              onPress={() => {
+                dismissToast();
+                toast.action?.onPress();
+              }}
+            />
+          )}
+          <IconButton icon={X} label="Dismiss" onPress={dismissToast} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  host: {
+    position: 'absolute',
+    left: SPACE.l,
+    right: SPACE.l,
+    alignItems: 'center',
+    gap: SPACE.s,
+    pointerEvents: 'box-none',
+  },
+  column: { width: '100%', maxWidth: READING_WIDTH },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: colours.board,
+    borderWidth: LINE.painted,
+    borderColor: colours.ink,
+  },
+  error: { borderColor: colours.paintText },
+  message: { flex: 1, paddingLeft: SPACE.m, paddingVertical: SPACE.s },
+}));

@@ -1,0 +1,145 @@
+import { create } from 'zustand';
+import type { Project } from '../../core/project';
+import { makeCut, type Cut } from '../../core/timeline/cut';
+import type { StoredAnalysis } from '../../store/library';
+import { notifyError } from './notices';
+import { save } from './saving';
+
+export type Edit = (project: Project) => Project;
+
+const UNDO_STEPS = 500;
+
+interface OpenProject {
+  /** What the screens show, a drag in progress included. */
+  readonly project: Project | null;
+  /** The project as it was when the drag in progress began. */
+  readonly beforeDrag: Project | null;
+  readonly past: readonly Project[];
+  readonly future: readonly Project[];
+  /** The rally curve and damaged stretches of the last analysis. */
+  readonly analysis: StoredAnalysis | null;
+}
+
+const CLOSED: OpenProject = {
+  project: null,
+  beforeDrag: null,
+  past: [],
+  future: [],
+  analysis: null,
+};
+
+export const useOpenProject = create<OpenProject>(() => CLOSED);
+const { getState, setState } = useOpenProject;
+
+export function showProject(project: Project, analysis: StoredAnalysis | null): void {
+  setState({ ...CLOSED, project, analysis });
+}
+
+function required(project: Project | null): Project {
+  if (!project) throw new Error('No project is open.');
+  return project;
+}
+
+/** The open project, for event handlers. Components read it with `useProject`. */
+export const currentProject = (): Project => required(getState().project);
+
+/** The open project, or a part of it. `select` must return a stored or a primitive value. */
+export function useProject(): Project;
+export function useProject<T>(select: (project: Project) => T): T;
+export function useProject(select = (project: Project): unknown => project): unknown {
+  return useOpenProject((state) => select(required(state.project)));
+}
+
+const cuts = new WeakMap<Project, Cut>();
+
+/** `makeCut`, worked out once for each version of a project. */
+export function cutFor(project: Project): Cut {
+  const cut = cuts.get(project) ?? makeCut(project);
+  cuts.set(project, cut);
+  return cut;
+}
+
+export const useCut = (): Cut => useProject(cutFor);
+export const useAnalysis = (): StoredAnalysis | null => useOpenProject((state) => state.analysis);
+export const useCanUndo = (): boolean => useOpenProject((state) => state.past.length > 0);
+export const useCanRedo = (): boolean => useOpenProject((state) => state.future.length > 0);
+
+function commit(next: Project, history: Partial<Pick<OpenProject, 'past' | 'future'>>): void {
+  const project = { ...next, updatedAt: Date.now() };
+  setState({ ...history, project, beforeDrag: null });
+  void save(project.id, (library) => library.saveProject(project));
+}
+
+/** The reel on disk no longer matches a project that has changed since. */
+const changed = (project: Project): Project =>
+  project.status === 'exported' ? { ...project, status: 'review' } : project;
+
+function commitStep(before: Project, after: Project): void {
+  commit(changed(after), { past: [...getState().past.slice(1 - UNDO_STEPS), before], future: [] });
+}
+
+function attempt(change: Edit, project: Project): Project | null {
+  try {
+    return change(project);
+  } catch (error) {
+    notifyError(error);
+    return null;
+  }
+}
+
+/** Applies and stores one undoable edit. If it is refused, shows why and returns false. */
+export function edit(change: Edit): boolean {
+  endDrag();
+  const before = currentProject();
+  const after = attempt(change, before);
+  if (after && after !== before) commitStep(before, after);
+  return after !== null;
+}
+
+/** Shows `change` applied to the project as it was when the drag began. Nothing is stored yet. */
+export function drag(change: Edit): void {
+  const beforeDrag = getState().beforeDrag ?? currentProject();
+  const project = attempt(change, beforeDrag);
+  if (project) setState({ project, beforeDrag });
+}
+
+/** Stores the drag in progress as one undo step. */
+export function endDrag(): void {
+  const { project, beforeDrag } = getState();
+  if (!project || !beforeDrag) return;
+  if (project === beforeDrag) setState({ beforeDrag: null });
+  else commitStep(beforeDrag, project);
+}
+
+type Facts = Pick<Project, 'name' | 'status' | 'sources'>;
+
+/** Stores something that is no edit, and that undo therefore leaves alone. */
+export function record(facts: Partial<Facts>): void {
+  endDrag();
+  commit({ ...currentProject(), ...facts }, {});
+}
+
+function travel(to: Project, history: Pick<OpenProject, 'past' | 'future'>): void {
+  const { name, status, sources } = currentProject();
+  commit(changed({ ...to, name, status, sources }), history);
+}
+
+export function undo(): void {
+  endDrag();
+  const { past, future } = getState();
+  const to = past.at(-1);
+  if (to) travel(to, { past: past.slice(0, -1), future: [...future, currentProject()] });
+}
+
+export function redo(): void {
+  endDrag();
+  const { past, future } = getState();
+  const to = future.at(-1);
+  if (to) travel(to, { past: [...past, currentProject()], future: future.slice(0, -1) });
+}
+
+export function recordAnalysis(analysis: StoredAnalysis): void {
+  const { id } = currentProject();
+  setState({ analysis });
+  void save(`${id} analysis`, (library) => library.saveAnalysis(id, analysis));
+}

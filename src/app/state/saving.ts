@@ -1,0 +1,50 @@
+import { create } from 'zustand';
+import { messageOf } from '../../core/errors';
+import type { Library } from '../../store/library';
+
+let opened: Library | undefined;
+
+export function attachLibrary(library: Library): void {
+  opened = library;
+}
+
+/** The database. It is attached before the first screen shows. */
+export function library(): Library {
+  if (!opened) throw new Error('The database is not open yet.');
+  return opened;
+}
+
+type Write = (library: Library) => Promise<void>;
+
+interface Saving {
+  /** How many writes are under way. */
+  readonly pending: number;
+  /** Why the latest changes are not stored; null when they are. */
+  readonly problem: string | null;
+}
+
+export const useSaving = create<Saving>(() => ({ pending: 0, problem: null }));
+
+const failed = new Map<string, Write>();
+
+/**
+ * Stores something that the screen already shows. A failure stays on show until a retry, or a later
+ * write under the same key, has gone through.
+ */
+export async function save(key: string, write: Write): Promise<void> {
+  useSaving.setState(({ pending }) => ({ pending: pending + 1 }));
+  try {
+    await write(library());
+    failed.delete(key);
+    if (!failed.size) useSaving.setState({ problem: null });
+  } catch (error) {
+    failed.set(key, write);
+    useSaving.setState({ problem: messageOf(error) });
+  } finally {
+    useSaving.setState(({ pending }) => ({ pending: pending - 1 }));
+  }
+}
+
+export async function retrySaving(): Promise<void> {
+  await Promise.all([...failed].map(([key, write]) => save(key, write)));
+}

@@ -1,0 +1,151 @@
+import { ReelError } from '../core/errors';
+import type { Project } from '../core/project';
+import { settingsSchema, type Settings } from '../core/settings';
+import type { Sources } from '../core/source';
+import type { Span } from '../core/span';
+import { changesOf, projectOf, type Row } from './project-rows';
+import { migrate } from './schema';
+import { literal, transact, upsert, type Sql } from './sql';
+
+export interface ProjectSummary extends Pick<
+  Project,
+  'id' | 'name' | 'sources' | 'simulated' | 'status' | 'updatedAt'
+> {
+  /** The clips that are in the reel. */
+  readonly clipCount: number;
+  /** Where the first of them begins, for a cover picture. */
+  readonly firstClipMs: number | null;
+}
+
+/** What an analysis leaves beside the clips. */
+export interface StoredAnalysis {
+  /** How much each step looks like play, from 0 to 255. */
+  readonly curve: Uint8Array;
+  /** Stretches whose picture could not be decoded, on the match's clock. */
+  readonly damaged: readonly Span[];
+}
+
+export interface ExportRecord {
+  readonly id: string;
+  readonly projectId: string;
+  readonly kind: 'mp4' | 'json';
+  readonly targetName: string;
+  /** Where a reel was written, so that a partial one can be deleted after a crash. */
+  readonly targetUri: string | null;
+  readonly durationMs: number;
+  readonly createdAt: number;
+  readonly status: 'running' | 'done' | 'failed' | 'cancelled';
+  readonly error: string | null;
+}
+
+const SUMMARIES = `
+  SELECT projects.id, name, sources, simulated, status, updatedAt,
+    count(clips.id) AS clipCount, min(rawStartMs) AS firstClipMs
+  FROM projects LEFT JOIN clips ON projectId = projects.id AND kept AND NOT leftOut
+  GROUP BY projects.id ORDER BY updatedAt DESC`;
+
+/** Everything the app stores but the feature cache. Calls take effect in the order they are made. */
+export class Library {
+  private turn: Promise<unknown> = Promise.resolve();
+  /** The project last read or written, as it is in the database. */
+  private stored: Project | undefined;
+
+  private constructor(private readonly sql: Sql) {}
+
+  static async open(sql: Sql): Promise<Library> {
+    await migrate(sql);
+    return new Library(sql);
+  }
+
+  async listProjects(): Promise<ProjectSummary[]> {
+    type Stored = Omit<ProjectSummary, 'sources' | 'simulated'> & Row;
+    return (await this.read<Stored>(SUMMARIES)).map((row) => ({
+      ...row,
+      sources: JSON.parse(String(row.sources)) as Sources,
+      simulated: row.simulated === 1,
+    }));
+  }
+
+  loadProject(id: string): Promise<Project> {
+    return this.inTurn(async () => {
+      const [[row], clips] = await Promise.all([
+        this.sql.getAllAsync<Row>('SELECT * FROM projects WHERE id = ?', [id]),
+        this.sql.getAllAsync<Row>(
+          'SELECT * FROM clips WHERE projectId = ? ORDER BY rawStartMs, rowid',
+          [id],
+        ),
+      ]);
+      if (!row) throw new ReelError('invalid', 'That project has been deleted.');
+      this.stored = projectOf(row, clips);
+      return this.stored;
+    });
+  }
+
+  /** Writes what differs from the stored version, in one transaction. */
+  saveProject(project: Project): Promise<void> {
+    return this.inTurn(async () => {
+      const stored = this.stored?.id === project.id ? this.stored : undefined;
+      await transact(this.sql, changesOf(stored, project));
+      this.stored = project;
+    });
+  }
+
+  deleteProject(id: string): Promise<void> {
+    return this.inTurn(async () => {
+      await transact(this.sql, [`DELETE FROM projects WHERE id = ${literal(id)}`]);
+      this.stored = undefined;
+    });
+  }
+
+  async loadAnalysis(projectId: string): Promise<StoredAnalysis | null> {
+    const [row] = await this.read<{ curve: Uint8Array; damaged: string }>(
+      'SELECT curve, damaged FROM analyses WHERE projectId = ?',
+      projectId,
+    );
+    return row ? { curve: row.curve, damaged: JSON.parse(row.damaged) as Span[] } : null;
+  }
+
+  saveAnalysis(projectId: string, { curve, damaged }: StoredAnalysis): Promise<void> {
+    return this.write(upsert('analyses', [{ projectId, curve, damaged: JSON.stringify(damaged) }]));
+  }
+
+  /** Newest first. */
+  listExports(projectId: string): Promise<ExportRecord[]> {
+    return this.read(
+      'SELECT * FROM exports WHERE projectId = ? ORDER BY createdAt DESC',
+      projectId,
+    );
+  }
+
+  /** At start-up, these are the exports that a crash or a closed tab cut short. */
+  runningExports(): Promise<ExportRecord[]> {
+    return this.read("SELECT * FROM exports WHERE status = 'running'");
+  }
+
+  saveExport(record: ExportRecord): Promise<void> {
+    return this.write(upsert('exports', [{ ...record }]));
+  }
+
+  async loadSettings(): Promise<Settings> {
+    const [row] = await this.read<{ json: string }>('SELECT json FROM settings');
+    return settingsSchema.parse(JSON.parse(row?.json ?? '{}'));
+  }
+
+  saveSettings(settings: Settings): Promise<void> {
+    return this.write(upsert('settings', [{ id: 1, json: JSON.stringify(settings) }]));
+  }
+
+  private read<T>(query: string, ...params: string[]): Promise<T[]> {
+    return this.inTurn(() => this.sql.getAllAsync<T>(query, params));
+  }
+
+  private write(statements: readonly string[]): Promise<void> {
+    return this.inTurn(() => transact(this.sql, statements));
+  }
+
+  private inTurn<T>(work: () => Promise<T>): Promise<T> {
+    const result = this.turn.then(work);
+    this.turn = result.catch(() => undefined);
+    return result;
+  }
+}

@@ -1,0 +1,73 @@
+import { ReelError } from '../core/errors';
+import { transact, type Sql } from './sql';
+
+/** Entry `n` takes the database from version `n` to `n + 1`. Add to the end; never edit one. */
+export const MIGRATIONS: readonly string[] = [
+  `CREATE TABLE projects (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    sources TEXT NOT NULL,
+    simulated INTEGER NOT NULL,
+    status TEXT NOT NULL,
+    gameStartMs INTEGER NOT NULL,
+    gameEndMs INTEGER NOT NULL,
+    ignored TEXT NOT NULL,
+    court TEXT NOT NULL,
+    paddingBeforeMs INTEGER NOT NULL,
+    paddingAfterMs INTEGER NOT NULL,
+    mergeGapMs INTEGER NOT NULL,
+    score TEXT NOT NULL,
+    createdAt INTEGER NOT NULL,
+    updatedAt INTEGER NOT NULL
+  ) STRICT;
+  CREATE TABLE clips (
+    projectId TEXT NOT NULL REFERENCES projects ON DELETE CASCADE,
+    id TEXT NOT NULL,
+    rawStartMs INTEGER NOT NULL,
+    rawEndMs INTEGER NOT NULL,
+    origin TEXT NOT NULL,
+    kept INTEGER NOT NULL,
+    leftOut INTEGER NOT NULL,
+    starred INTEGER NOT NULL,
+    audioScore REAL NOT NULL,
+    videoScore REAL NOT NULL,
+    reviewed INTEGER NOT NULL,
+    manualTrim INTEGER NOT NULL,
+    play TEXT NOT NULL,
+    serve TEXT NOT NULL,
+    PRIMARY KEY (projectId, id)
+  ) STRICT;
+  CREATE TABLE analyses (
+    projectId TEXT PRIMARY KEY REFERENCES projects ON DELETE CASCADE,
+    curve BLOB NOT NULL,
+    damaged TEXT NOT NULL
+  ) STRICT;
+  CREATE TABLE exports (
+    id TEXT PRIMARY KEY,
+    projectId TEXT NOT NULL REFERENCES projects ON DELETE CASCADE,
+    kind TEXT NOT NULL,
+    targetName TEXT NOT NULL,
+    targetUri TEXT,
+    durationMs INTEGER NOT NULL,
+    createdAt INTEGER NOT NULL,
+    status TEXT NOT NULL,
+    error TEXT
+  ) STRICT;
+  CREATE TABLE settings (id INTEGER PRIMARY KEY CHECK (id = 1), json TEXT NOT NULL) STRICT`,
+];
+
+/** Brings a database up to date. A step that fails leaves it at the version before. */
+export async function migrate(sql: Sql, migrations = MIGRATIONS): Promise<void> {
+  const [row] = await sql.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
+  const version = row?.user_version ?? 0;
+  if (version > migrations.length) {
+    throw new ReelError(
+      'invalid',
+      'Your projects were saved by a newer VolleyReel. Update the app to open them.',
+    );
+  }
+  for (const [index, step] of migrations.entries()) {
+    if (index >= version) await transact(sql, [step, `PRAGMA user_version = ${index + 1}`]);
+  }
+  await sql.execAsync('PRAGMA foreign_keys = ON');
+}
