@@ -1,0 +1,3 @@
+export { simulateMatch, type SimulatedMatch, type TrueRally, type Truth } from './match';
+export { createScenario, SAMPLE_SCENARIO, type Scenario } from './scenario';
+export { sceneAt, type Scene } from './scene';
