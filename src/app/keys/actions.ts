@@ -1,0 +1,80 @@
+interface KeyAction {
+  /** As `chordOf` writes them. The help shows them all. */
+  readonly keys: readonly string[];
+  readonly label: string;
+  readonly group: 'Play' | 'Move' | 'Edit' | 'Help';
+  /** Holding the key down repeats it. */
+  readonly repeats?: true;
+}
+
+/** Every shortcut in the app. A screen binds those that it has a use for. */
+export const ACTIONS = {
+  toggle: { keys: ['Space'], label: 'Play or pause', group: 'Play' },
+  rewind: { keys: ['J'], label: 'Rewind; again for faster', group: 'Play' },
+  pause: { keys: ['K'], label: 'Pause', group: 'Play' },
+  forward: { keys: ['L'], label: 'Play; again for faster', group: 'Play' },
+  slower: { keys: ['['], label: 'Slower', group: 'Play' },
+  faster: { keys: [']'], label: 'Faster', group: 'Play' },
+
+  frameBack: { keys: [','], label: 'One frame back', group: 'Move', repeats: true },
+  frameOn: { keys: ['.'], label: 'One frame on', group: 'Move', repeats: true },
+  skipBack: { keys: ['←'], label: 'One second back', group: 'Move', repeats: true },
+  skipOn: { keys: ['→'], label: 'One second on', group: 'Move', repeats: true },
+  leapBack: { keys: ['Shift+←'], label: 'Ten seconds back', group: 'Move', repeats: true },
+  leapOn: { keys: ['Shift+→'], label: 'Ten seconds on', group: 'Move', repeats: true },
+  previous: { keys: ['↑'], label: 'Previous clip', group: 'Move', repeats: true },
+  next: { keys: ['↓'], label: 'Next clip', group: 'Move', repeats: true },
+  zoomIn: { keys: ['+', '='], label: 'Zoom in', group: 'Move', repeats: true },
+  zoomOut: { keys: ['-'], label: 'Zoom out', group: 'Move', repeats: true },
+
+  confirm: { keys: ['Enter'], label: 'Looks right, next', group: 'Edit' },
+  markIn: { keys: ['I'], label: 'Start at the playhead', group: 'Edit' },
+  markOut: { keys: ['O'], label: 'End at the playhead', group: 'Edit' },
+  split: { keys: ['S'], label: 'Split at the playhead', group: 'Edit' },
+  add: { keys: ['A'], label: 'Add a rally', group: 'Edit' },
+  remove: { keys: ['Delete', 'Backspace'], label: 'Remove or restore', group: 'Edit' },
+  leaveOut: { keys: ['X'], label: 'Leave out or put back', group: 'Edit' },
+  star: { keys: ['F'], label: 'Star', group: 'Edit' },
+  undo: { keys: ['Ctrl+Z'], label: 'Undo', group: 'Edit', repeats: true },
+  redo: { keys: ['Ctrl+Shift+Z', 'Ctrl+Y'], label: 'Redo', group: 'Edit', repeats: true },
+
+  help: { keys: ['?'], label: 'Show these keys', group: 'Help' },
+} as const satisfies Record<string, KeyAction>;
+
+export type ActionName = keyof typeof ACTIONS;
+export type KeyActions = Partial<Record<ActionName, () => unknown>>;
+
+export interface KeyPress {
+  /** The character typed, or the key's name, as a browser gives it. */
+  readonly key: string;
+  /** Control, or Command on a Mac. */
+  readonly ctrl: boolean;
+  readonly shift: boolean;
+  readonly repeat: boolean;
+}
+
+const KEY_NAMES: Record<string, string> = {
+  ' ': 'Space',
+  ArrowLeft: '←',
+  ArrowRight: '→',
+  ArrowUp: '↑',
+  ArrowDown: '↓',
+};
+
+function chordOf({ key, ctrl, shift }: KeyPress): string {
+  const name = KEY_NAMES[key] ?? (key.length === 1 ? key.toUpperCase() : key);
+  // Which signs need Shift depends on the keyboard's layout, so for them it does not count.
+  const isSign = !(key in KEY_NAMES) && !/^[a-z]/i.test(key);
+  return `${ctrl ? 'Ctrl+' : ''}${shift && !isSign ? 'Shift+' : ''}${name}`;
+}
+
+export const ACTION_LIST = Object.entries(ACTIONS) as [ActionName, KeyAction][];
+
+/** Runs the action that a key stands for. Returns whether the key is one of those bound. */
+export function runKey(actions: KeyActions, press: KeyPress): boolean {
+  const chord = chordOf(press);
+  const [name, action] = ACTION_LIST.find(([, { keys }]) => keys.includes(chord)) ?? [];
+  const run = name && actions[name];
+  if (run && (!press.repeat || action?.repeats)) run();
+  return run !== undefined;
+}

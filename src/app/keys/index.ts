@@ -1,0 +1,2 @@
+export type { KeyActions } from './actions';
+export { Keys } from './Keys';

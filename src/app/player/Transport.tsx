@@ -1,0 +1,100 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import StepBack from 'lucide-react-native/icons/step-back';
+import StepForward from 'lucide-react-native/icons/step-forward';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { formatTime } from '../../core/time';
+import { IconButton } from '../components/Button';
+import { Choice } from '../components/Chip';
+import { Dialog } from '../components/Dialog';
+import { Text } from '../components/Text';
+import { makeStyles, SPACE, TARGET } from '../theme';
+import type { Clock } from './clock';
+import { RATES, type Player } from './player';
+import { usePlayerState } from './use-player';
+
+interface Props {
+  readonly player: Player;
+  readonly clock?: Clock;
+  /** More buttons, at the end. */
+  readonly children?: ReactNode;
+}
+
+export function Transport({ player, clock, children }: Props): ReactElement {
+  const styles = useStyles();
+  const playing = usePlayerState(player, (state) => state.playing);
+  return (
+    <View style={styles.bar}>
+      <IconButton icon={StepBack} label="One frame back" onPress={() => player.stepFrames(-1)} />
+      <IconButton
+        filled
+        icon={playing ? Pause : Play}
+        label={playing ? 'Pause' : 'Play'}
+        onPress={() => player.toggle()}
+      />
+      <IconButton icon={StepForward} label="One frame on" onPress={() => player.stepFrames(1)} />
+      <Time player={player} clock={clock} />
+      <Speed player={player} />
+      {children}
+    </View>
+  );
+}
+
+/** Hundredths tell one frame from the next, but would only flicker while it plays. */
+function Time({ player, clock }: Props): ReactElement {
+  const styles = useStyles();
+  const time = usePlayerState(player, ({ timeMs, playing }) =>
+    formatTime(clock?.fromMatch(timeMs) ?? timeMs, playing ? 0 : 2),
+  );
+  return (
+    <Text testID="playhead-time" variant="figure" numberOfLines={1} style={styles.time}>
+      {time}
+    </Text>
+  );
+}
+
+const SPEEDS = RATES.map((value) => ({ value: value as number, label: `${value}×` }));
+
+function Speed({ player }: Props): ReactElement {
+  const styles = useStyles();
+  const rate = usePlayerState(player, (state) => state.rate);
+  const [choosing, setChoosing] = useState(false);
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={`Speed, ${rate}×`}
+        onPress={() => setChoosing(true)}
+        style={({ pressed }) => [styles.speed, pressed && styles.pressed]}
+      >
+        <Text variant="figure">{rate}×</Text>
+      </Pressable>
+      {choosing && (
+        <Dialog title="Playback speed" onClose={() => setChoosing(false)}>
+          <Choice
+            label="Playback speed"
+            options={SPEEDS}
+            value={rate}
+            onChange={(chosen) => {
+              player.setRate(chosen);
+              setChoosing(false);
+            }}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingHorizontal: SPACE.xs,
+  },
+  time: { flexGrow: 1, paddingLeft: SPACE.xs },
+  speed: { minWidth: TARGET, minHeight: TARGET, alignItems: 'center', justifyContent: 'center' },
+  pressed: { backgroundColor: colours.plank },
+}));

@@ -1,0 +1,24 @@
+import { durationOf } from '../../core/source';
+import { toMatchTime, toReelTime, type Cut } from '../../core/timeline/cut';
+import type { Player } from './player';
+
+/** The times that the controls show, where they are not the match's own. */
+export interface Clock {
+  readonly durationMs: number;
+  fromMatch(matchMs: number): number;
+  toMatch(shownMs: number): number;
+}
+
+const same = (timeMs: number): number => timeMs;
+
+export const matchClock = (player: Player): Clock => ({
+  durationMs: durationOf(player.sources),
+  fromMatch: same,
+  toMatch: same,
+});
+
+export const reelClock = (cut: Cut): Clock => ({
+  durationMs: cut.durationMs,
+  fromMatch: (matchMs) => toReelTime(cut, matchMs),
+  toMatch: (reelMs) => toMatchTime(cut, Math.min(reelMs, cut.durationMs - 1)),
+});
