@@ -1,0 +1,88 @@
+import { availableParallelism } from 'node:os';
+import { AvFrameVideoSampleResource, registerMediabunnyServer } from '@mediabunny/server';
+import {
+  CustomVideoDecoder,
+  registerDecoder,
+  VideoSample,
+  type EncodedPacket,
+  type VideoCodec,
+} from 'mediabunny';
+import { AV_LOG_QUIET, AVERROR_EAGAIN, AVERROR_EOF } from 'node-av/constants';
+import { FFmpegError, Frame, Log, Packet, Rational, type CodecContext } from 'node-av/lib';
+import { fillPacket, openVideoDecoder } from './video-decoder';
+
+/** More threads hold more frames, and no encoder keeps up with them. */
+const MAX_THREADS = 8;
+
+/** Takes the place of the decoder in `@mediabunny/server`, which uses one thread. */
+class ThreadedVideoDecoder extends CustomVideoDecoder {
+  private context!: CodecContext;
+  private readonly packet = new Packet();
+  private readonly timings = new Map<number, { timestamp: number; duration: number }>();
+
+  static override supports(codec: VideoCodec): boolean {
+    return codec !== 'prores';
+  }
+
+  init(): void {
+    this.packet.alloc();
+    const threads = Math.min(MAX_THREADS, availableParallelism());
+    this.context = openVideoDecoder(this.codec, this.config, { threads });
+  }
+
+  async decode(packet: EncodedPacket): Promise<void> {
+    const { timestamp, duration, microsecondTimestamp } = packet;
+    this.timings.set(microsecondTimestamp, { timestamp, duration });
+    fillPacket(this.packet, packet, microsecondTimestamp);
+    await this.send(this.packet);
+  }
+
+  async flush(): Promise<void> {
+    await this.send(null);
+    this.context.flushBuffers();
+    this.timings.clear();
+  }
+
+  close(): void {
+    this.context.freeContext();
+    this.packet.free();
+  }
+
+  private async send(packet: Packet | null): Promise<void> {
+    FFmpegError.throwIfError(await this.context.sendPacket(packet), 'Decoding');
+    for (;;) {
+      const frame = new Frame();
+      frame.alloc();
+      const status = await this.context.receiveFrame(frame);
+      if (status < 0) frame.free();
+      if (status === AVERROR_EAGAIN || status === AVERROR_EOF) return;
+      FFmpegError.throwIfError(status, 'Decoding');
+      this.emit(frame);
+    }
+  }
+
+  private emit(frame: Frame): void {
+    const tag = Number(frame.pts);
+    const timing = this.timings.get(tag) ?? { timestamp: tag / 1e6, duration: 0 };
+    this.timings.delete(tag);
+    // The container's pixel shape overrules the stream's.
+    const { displayAspectWidth = frame.width, displayAspectHeight = frame.height } = this.config;
+    frame.sampleAspectRatio = new Rational(
+      displayAspectWidth * frame.height,
+      displayAspectHeight * frame.width,
+    );
+    this.onSample(new VideoSample(new AvFrameVideoSampleResource(frame), timing));
+  }
+}
+
+let isRegistered = false;
+
+/** Gives Mediabunny its codecs. It prefers those registered first, so call this after your own. */
+export function registerNodeCodecs(): void {
+  if (isRegistered) return;
+  isRegistered = true;
+  registerDecoder(ThreadedVideoDecoder);
+  registerMediabunnyServer();
+  // Failures come back as return values; FFmpeg's own lines would break into the progress bar.
+  Log.setLevel(AV_LOG_QUIET);
+}

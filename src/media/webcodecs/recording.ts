@@ -1,0 +1,229 @@
+import {
+  ADTS,
+  CustomSource,
+  EncodedPacketSink,
+  FLAC,
+  Input,
+  IsobmffInputFormat,
+  Logging,
+  LogLevel,
+  MATROSKA,
+  MP3,
+  MP4,
+  MPEG_TS,
+  OGG,
+  QTFF,
+  UnsupportedInputFormatError,
+  WAVE,
+  WEBM,
+  type InputAudioTrack,
+  type InputFormat,
+  type InputVideoTrack,
+  type Rotation,
+  type VideoCodec,
+} from 'mediabunny';
+import { ReelError } from '../../core/errors';
+import { asReadError, CONVERT_ADVICE } from './failures';
+import type { Host, OpenFile } from './host';
+import { readMovieHeader, type MovieHeader } from './movie-header';
+
+/** An open file with its main tracks chosen. */
+export interface Recording {
+  readonly name: string;
+  readonly file: OpenFile;
+  readonly input: Input;
+  readonly video: InputVideoTrack;
+  /** Null when there is no sound, or none that can be decoded. */
+  readonly audio: InputAudioTrack | null;
+  readonly codec: VideoCodec;
+  readonly config: VideoDecoderConfig;
+  /** The tracks' timestamp, in seconds, at the file's time zero. */
+  readonly zeroS: number;
+  readonly durationMs: number;
+  /** The size as shown: upright, in square pixels. */
+  readonly width: number;
+  readonly height: number;
+  /** Clockwise, from the stored picture to the shown one. */
+  readonly rotation: Rotation;
+  /** Whether the picture is then mirrored left to right. */
+  readonly flip: boolean;
+  /** A stored pixel's width over its height. */
+  readonly pixelAspect: number;
+  readonly recordedAt: number | null;
+  close(): void;
+}
+
+/** The sound formats are here so that such a file is named for what it is. Playlists are not. */
+const FORMATS = [MP4, QTFF, MATROSKA, WEBM, WAVE, OGG, FLAC, MPEG_TS, MP3, ADTS];
+
+const CODEC_NAMES: Record<VideoCodec, string> = {
+  avc: 'H.264',
+  hevc: 'HEVC (H.265)',
+  vp8: 'VP8',
+  vp9: 'VP9',
+  av1: 'AV1',
+  prores: 'ProRes',
+};
+
+// Its warnings are about tracks and boxes that we ignore, and would break into the progress bar.
+Logging.level = LogLevel.Silent;
+
+/** A frame's timestamp on the file's clock, rounded down: what cuts are compared with. */
+export const fileTimeMs = ({ zeroS }: Pick<Recording, 'zeroS'>, timestampS: number): number =>
+  // The nudge keeps 0.29 s, which floating point makes 289.99999 ms, at 290.
+  Math.floor((timestampS - zeroS) * 1000 + 1e-4);
+
+export const trackTime = ({ zeroS }: Pick<Recording, 'zeroS'>, timeMs: number): number =>
+  zeroS + timeMs / 1000;
+
+const badFile = (message: string): ReelError => new ReelError('badFile', message);
+
+async function formatOf(input: Input, name: string): Promise<InputFormat> {
+  try {
+    return await input.getFormat();
+  } catch (error) {
+    if (!(error instanceof UnsupportedInputFormatError)) throw error;
+    throw badFile(
+      `${name} is not a video that VolleyReel reads. Use an MP4, MOV, MKV or WebM file.`,
+    );
+  }
+}
+
+/** The first track that players would show. Later ones are stills, depth maps or previews. */
+async function mainVideo(input: Input, name: string): Promise<InputVideoTrack> {
+  const tracks = await input.getVideoTracks();
+  for (const track of tracks) if ((await track.getDisposition()).default) return track;
+  if (tracks[0]) return tracks[0];
+  throw badFile(
+    (await input.getAudioTracks()).length > 0
+      ? `${name} has sound but no picture. Choose the video of the match.`
+      : `${name} holds no picture. Choose the video of the match.`,
+  );
+}
+
+/** Phones put spatial sound, which nothing else decodes, beside an ordinary track. */
+async function mainAudio(host: Host, input: Input): Promise<InputAudioTrack | null> {
+  let fallback: InputAudioTrack | null = null;
+  for (const track of await input.getAudioTracks()) {
+    if (!(await host.canDecode(track))) continue;
+    if ((await track.getDisposition()).default) return track;
+    fallback ??= track;
+  }
+  return fallback;
+}
+
+async function decodable(
+  host: Host,
+  video: InputVideoTrack,
+  name: string,
+): Promise<Pick<Recording, 'codec' | 'config'>> {
+  const [codec, config] = [await video.getCodec(), await video.getDecoderConfig()];
+  if (!codec || !config) {
+    const id = String(await video.getInternalCodecId());
+    const message = `The picture of ${name} is in a format (${id}) that VolleyReel cannot decode.`;
+    throw new ReelError('codec', `${message} ${CONVERT_ADVICE}`);
+  }
+  if (await host.canDecode(video)) return { codec, config };
+  throw new ReelError('codec', host.lacksCodec(name, CODEC_NAMES[codec]));
+}
+
+/** Where the picture ends. If the copy was cut short, that is after its last whole frame. */
+async function endOf(video: InputVideoTrack, header: MovieHeader | null): Promise<number> {
+  const packets = new EncodedPacketSink(video);
+  const endBy = async (timeS: number): Promise<number | null> => {
+    const packet = await packets.getPacket(timeS, { metadataOnly: true });
+    return packet && packet.timestamp + packet.duration;
+  };
+  let endS = await endBy(Infinity);
+  if (endS === null) {
+    let [whole, missing] = [0, (await video.getDurationFromMetadata()) ?? 0];
+    while (missing - whole > 0.001) {
+      const middle = (whole + missing) / 2;
+      const end = await endBy(middle);
+      if (end === null) missing = middle;
+      else [whole, endS] = [middle, end];
+    }
+  }
+  return Math.min(endS ?? 0, header?.editedEnds.get(video.id) ?? Infinity);
+}
+
+async function describe(
+  host: Host,
+  file: OpenFile,
+  input: Input,
+): Promise<Omit<Recording, 'close'>> {
+  const { name } = file;
+  if (file.size === 0) throw badFile(`${name} is empty. Copy it from the camera again.`);
+  const format = await formatOf(input, name);
+  const header = format instanceof IsobmffInputFormat ? await readMovieHeader(file) : null;
+  const cutShort = badFile(
+    `${name} was cut short, as by a flat battery or an unfinished copy. Copy it again, or let the camera repair it.`,
+  );
+  if (header && !header.hasIndex) throw cutShort;
+
+  const video = await mainVideo(input, name);
+  const picture = await decodable(host, video, name);
+  // A transport stream's clock starts anywhere. Players keep the clock of every other container.
+  const zeroS = format === MPEG_TS ? await input.getFirstTimestamp() : 0;
+  const durationMs = Math.round(((await endOf(video, header)) - zeroS) * 1000);
+  if (!(durationMs > 0)) throw cutShort;
+
+  const rotation = await video.getRotation();
+  const stored = [await video.getSquarePixelWidth(), await video.getSquarePixelHeight()] as const;
+  const [width, height] = rotation % 180 === 0 ? stored : [stored[1], stored[0]];
+  const pixel = await video.getPixelAspectRatio();
+  return {
+    ...picture,
+    name,
+    file,
+    input,
+    video,
+    audio: await mainAudio(host, input),
+    zeroS,
+    durationMs,
+    width,
+    height,
+    rotation,
+    flip: await video.getFlip(),
+    pixelAspect: pixel.num / pixel.den,
+    recordedAt: header?.createdAt ?? null,
+  };
+}
+
+export async function readRecording(host: Host, file: OpenFile): Promise<Recording> {
+  const source = new CustomSource({
+    getSize: () => file.size,
+    read: (start, end) => file.read(start, end),
+    // Each host reads ahead as suits it; this only spares the parsers' small repeated reads.
+    maxCacheSize: 2 ** 20,
+    // A read that nobody awaits any more has nobody to tell, and the next one fails the same way.
+    handleUnhandledError: () => undefined,
+  });
+  const input = new Input({ source, formats: FORMATS });
+  const close = (): void => {
+    input.dispose();
+    file.release();
+  };
+  try {
+    return { ...(await describe(host, file, input)), close };
+  } catch (error) {
+    close();
+    throw asReadError(error, file.name);
+  }
+}
+
+export const openRecording = async (host: Host, uri: string): Promise<Recording> =>
+  readRecording(host, await host.openFile(uri));
+
+export async function withRecording<T>(
+  host: Host,
+  uri: string,
+  use: (recording: Recording) => Promise<T>,
+): Promise<T> {
+  const recording = await openRecording(host, uri);
+  try {
+    return await use(recording);
+  } finally {
+    recording.close();
+  }
+}
