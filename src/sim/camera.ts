@@ -54,9 +54,9 @@ export class Camera {
     return dot(place, this.forward) - dot(this.eye, this.forward);
   }
 
-  /** In pixels of a steady picture of `size`; null for a place behind the lens. */
-  project(place: Vector, size: Size): Point | null {
-    return this.depthOf(place) < NEAREST_M ? null : this.projectAhead(place, size);
+  /** In pixels of a steady picture of `size` with a margin; null for a place behind the lens. */
+  project(place: Vector, size: Size, margin = 0): Point | null {
+    return this.depthOf(place) < NEAREST_M ? null : this.projectAhead(place, size, margin);
   }
 
   /** The part of a polygon that is in front of the lens. */
@@ -98,12 +98,12 @@ export class Camera {
     return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
   }
 
-  private projectAhead(place: Vector, { width, height }: Size): Point {
+  private projectAhead(place: Vector, { width, height }: Size, margin = 0): Point {
     const offset = plus(place, this.eye, -1);
     const scale = (this.focal * width) / dot(offset, this.forward);
     return {
-      x: width / 2 + dot(offset, this.right) * scale,
-      y: height / 2 - dot(offset, this.up) * scale,
+      x: margin + width / 2 + dot(offset, this.right) * scale,
+      y: margin + height / 2 - dot(offset, this.up) * scale,
       scale,
     };
   }
