@@ -1,0 +1,88 @@
+import { describe, expect, it } from 'vitest';
+import { holdsForEditedProjects, projectWith } from '../../../test/support/projects';
+import { playSpan } from '../timeline/clip';
+import { makeCut } from '../timeline/cut';
+import { leaveOutClip } from '../timeline/edits';
+import { readEditList, writeEditList } from './edit-list';
+import { importEditList } from './import-edit-list';
+
+const { sources } = projectWith();
+const read = (text: string) => readEditList('list.json', new TextEncoder().encode(text), sources);
+const times = (project: Parameters<typeof makeCut>[0]) =>
+  makeCut(project).segments.map(({ startMs, endMs }) => [startMs, endMs]);
+
+/** Version 1 as released. It must open whole for good. */
+const VERSION_1 = {
+  version: 1,
+  source: { name: 'match.mp4', durationMs: 600_000, fps: 30 },
+  segments: [{ startMs: 61_200, endMs: 79_850, clipIds: ['c12'] }],
+  score: { teams: ['Home', 'Away'], events: [{ timeMs: 79_000, kind: 'point', side: 'A' }] },
+};
+const changed = (change: object) => JSON.stringify({ ...VERSION_1, ...change }, null, 2);
+
+describe('an edit list', () => {
+  it('is written in the specified shape, with the rallies as an addition', () => {
+    expect(JSON.parse(writeEditList(projectWith([63.2, 76.85])))).toEqual({
+      ...VERSION_1,
+      segments: [{ startMs: 61_200, endMs: 79_850, clipIds: ['c1'] }],
+      score: { teams: ['Home', 'Away'], events: [] },
+      rallies: [{ id: 'c1', startMs: 63_200, endMs: 76_850 }],
+    });
+  });
+
+  it('of version 1 opens whole', () => {
+    const saved = JSON.parse(writeEditList(importEditList(projectWith(), read(changed({})))));
+    expect(saved).toMatchObject({ ...VERSION_1, segments: [{ startMs: 61_200, endMs: 79_850 }] });
+  });
+
+  it('gives any project its cut back, in a new project or over its own', () => {
+    holdsForEditedProjects((project) => {
+      const list = read(writeEditList(project));
+      expect(times(importEditList(projectWith([5, 15]), list))).toEqual(times(project));
+      expect(times(importEditList(project, list))).toEqual(times(project));
+    });
+  });
+
+  it('gives back the rallies of a merged segment, and those left out', () => {
+    const project = leaveOutClip(projectWith([10, 20], [26, 30], [100, 110]), 'c3');
+    const { clips } = importEditList(projectWith(), read(writeEditList(project)));
+    expect(clips.map(playSpan)).toEqual(project.clips.map(playSpan));
+    expect(clips.map((clip) => clip.leftOut)).toEqual([false, false, true]);
+  });
+
+  it('is read as other tools and editors save it', () => {
+    const segments = [
+      { startMs: 9000, endMs: 12_000.7, note: 'ace' },
+      { startMs: 5000, endMs: 5000, clipIds: [] },
+      { startMs: 599_000, endMs: 600_400, clipIds: [7] },
+      { startMs: 1000, endMs: 3000 },
+      { startMs: 2000, endMs: 4000 },
+    ];
+    const text = `\uFEFF${changed({ segments, score: null, tool: 'other' }).replace(/\n/g, '\r\n')}`;
+    expect(times(importEditList(projectWith(), read(text)))).toEqual([
+      [1000, 4000],
+      [9000, 12_000],
+      [599_000, 600_000],
+    ]);
+  });
+
+  it.each([
+    ['', /it is empty/],
+    ['{"version": 1,', /not valid JSON/],
+    ['[]', /not a usable edit list/],
+    [changed({ version: 2 }), /version 2 edit list.*Update VolleyReel/],
+    [changed({ segments: undefined }), /at segments, it is missing/],
+    [changed({ segments: [{ startMs: 9, endMs: 1 }] }), /segments\[0\], it ends before it starts/],
+    [changed({ segments: [{ startMs: '1:00', endMs: 1 }] }), /segments\[0\].startMs/],
+    [changed({ segments: [{ startMs: 0, endMs: 700_000 }] }), /ends at 11:40.0, after the/],
+    [changed({ segments: Array(10_001).fill({ startMs: 0, endMs: 1 }) }), /more than 10000/],
+    [
+      changed({ source: { name: 'final.mov', durationMs: 601_001, fps: 30 } }),
+      /for another recording: "final.mov"/,
+    ],
+    [' '.repeat(11e6), /too large/],
+  ])('is refused in one line that names the cause (%#)', (text, message) => {
+    expect(() => read(text)).toThrow(message);
+    expect(() => read(text)).toThrow(/^"list.json" [^\n]+$/);
+  });
+});
