@@ -1,4 +1,5 @@
 import { ReelError } from './errors';
+import type { Span } from './span';
 
 const two = (value: number): string => String(value).padStart(2, '0');
 
@@ -19,3 +20,6 @@ export function parseTime(text: string): number {
   const seconds = text.split(':').reduce((sum, part) => sum * 60 + Number(part), 0);
   return Math.round(seconds * 1000);
 }
+
+export const formatSpan = ({ startMs, endMs }: Span, decimals: 0 | 1 | 2 | 3 = 0): string =>
+  `${formatTime(startMs, decimals)}-${formatTime(endMs, decimals)}`;

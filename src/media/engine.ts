@@ -1,4 +1,5 @@
 import type { Chapter } from '../core/formats/chapters';
+import type { Pan } from '../core/highlights/pan';
 import type { MediaInfo, Piece } from '../core/source';
 import type { Span } from '../core/span';
 
@@ -75,17 +76,7 @@ export interface Overlay {
   readonly images: readonly { readonly fromMs: number; readonly png: Uint8Array }[];
 }
 
-/**
- * Fills the reel's picture with a full-height window of the upright source, which moves sideways.
- * `centres[n]` is the window's centre at `n * stepMs` on the match's clock, as a share of the
- * source's width; between two it moves evenly. Each keeps the window inside the picture.
- */
-export interface Pan {
-  readonly stepMs: number;
-  readonly centres: readonly number[];
-}
-
-export type { Chapter };
+export type { Chapter, Pan };
 
 export interface ExportResult {
   readonly durationMs: number;

@@ -1,0 +1,106 @@
+import { GRID_CELLS, GRID_COLUMNS, motion } from '../detection/rows';
+import { STEP_MS, type MatchFeatures } from '../detection/types';
+import type { Area, Project } from '../project';
+import { VERTICAL_ASPECT } from '../reel';
+import { clamp, type Span } from '../span';
+import { makeCut } from '../timeline/cut';
+import { stepsOf, trackWithin } from './measure';
+
+/**
+ * Fills the reel's picture with a full-height window of the upright source, which moves sideways.
+ * `centres[n]` is the window's centre at `n * stepMs` on the match's clock, as a share of the
+ * source's width; between two it moves evenly. Each keeps the window inside the picture.
+ */
+export interface Pan {
+  readonly stepMs: number;
+  readonly centres: readonly number[];
+}
+
+/** The ball leads, and the players' motion takes over only where no ball is seen for a while. */
+const MOTION_WEIGHT = 0.08;
+/** Keeps the window in the middle of the court when nothing moves at all. */
+const REST_WEIGHT = 0.002;
+/** How far from the window's centre the ball may go, in half-widths, before it pulls the window. */
+const SLACK = 0.6;
+/** Smoothing, in steps: first an unhurried path, then short corrections that keep the ball in view. */
+const [GLIDE, CORRECTION] = [7, 2.5];
+const CORRECTIONS = 4;
+
+/** A Gaussian average. It looks ahead as well as back, so the window never trails the play. */
+function smooth(values: readonly number[], sigma: number, weights?: readonly number[]): number[] {
+  const reach = Math.ceil(3 * sigma);
+  const bell = Array.from({ length: reach + 1 }, (_, away) => Math.exp(-0.5 * (away / sigma) ** 2));
+  return values.map((_, centre) => {
+    let [sum, total] = [0, 0];
+    const last = Math.min(values.length - 1, centre + reach);
+    for (let at = Math.max(0, centre - reach); at <= last; at++) {
+      const weight = (bell[Math.abs(at - centre)] ?? 0) * (weights?.[at] ?? 1);
+      sum += weight * (values[at] ?? 0);
+      total += weight;
+    }
+    return sum / total;
+  });
+}
+
+/** Where the players move, weighted so that the busiest cells count most. */
+function busiest(picture: Uint8Array, step: number, court: Area): { x: number; weight: number } {
+  let [sum, total] = [0, 0];
+  for (let cell = 0; cell < GRID_CELLS; cell++) {
+    const x = ((cell % GRID_COLUMNS) + 0.5) / GRID_COLUMNS;
+    if (x < court.x || x > court.x + court.width) continue;
+    const amount = motion(picture, step, cell) ** 2;
+    sum += amount * x;
+    total += amount;
+  }
+  const weight = MOTION_WEIGHT * Math.min(1, total * 4);
+  const rest = court.x + court.width / 2;
+  const x = total ? (weight * (sum / total) + REST_WEIGHT * rest) / (weight + REST_WEIGHT) : rest;
+  return { x, weight: weight + REST_WEIGHT };
+}
+
+function pathThrough(features: MatchFeatures, span: Span, court: Area | null): number[] {
+  const half = VERTICAL_ASPECT / features.aspect / 2;
+  const [first] = stepsOf(features, span);
+  const ball = Array.from(trackWithin(features, span, court).x);
+  const targets = ball.map((x, step) =>
+    Number.isNaN(x)
+      ? busiest(features.picture, first + step, court ?? { x: 0, y: 0, width: 1, height: 1 })
+      : { x, weight: 1 },
+  );
+  let path = smooth(
+    targets.map(({ x }) => x),
+    GLIDE,
+    targets.map(({ weight }) => weight),
+  );
+  for (let pass = 0; pass < CORRECTIONS; pass++) {
+    const pulled = path.map((centre, step) => {
+      const x = ball[step] ?? NaN;
+      const near = Number.isNaN(x) ? centre : clamp(centre, x - SLACK * half, x + SLACK * half);
+      return clamp(near, half, 1 - half);
+    });
+    path = smooth(pulled, CORRECTION);
+  }
+  return path;
+}
+
+/** The crop of a vertical reel. Each segment has a path of its own, so nothing swings at a join. */
+export function followPlay(project: Project, features: MatchFeatures): Pan {
+  const centres = new Array<number>(features.stepCount + 1).fill(0.5);
+  for (const segment of makeCut(project).segments) {
+    const path = pathThrough(features, segment, project.court);
+    const [first, end] = stepsOf(features, segment);
+    // A step beyond each end too, since frames fall between steps.
+    for (let step = Math.max(0, first - 1); step <= Math.min(end + 1, features.stepCount); step++) {
+      centres[step] = path[clamp(step - first, 0, path.length - 1)] ?? 0.5;
+    }
+  }
+  return { stepMs: STEP_MS, centres };
+}
+
+/** The window's centre at a moment of the match. */
+export function centreAt({ stepMs, centres }: Pan, matchMs: number): number {
+  'worklet';
+  const position = Math.min(centres.length - 1, Math.max(0, matchMs / stepMs));
+  const before = centres[Math.floor(position)] ?? 0.5;
+  return before + ((centres[Math.ceil(position)] ?? before) - before) * (position % 1);
+}

@@ -1,0 +1,93 @@
+import type { MatchFeatures } from '../detection/types';
+import { countOf } from '../format';
+import type { Project } from '../project';
+import { clamp, lengthOf, overlapping, type Span } from '../span';
+import { confidenceOf, playSpan } from '../timeline/clip';
+import { playableSpans } from '../timeline/range';
+import { measureAction, type Action } from './measure';
+
+/** Its span is the play itself, without padding. */
+export interface RankedRally extends Span {
+  readonly clipId: string;
+  readonly starred: boolean;
+  /** Only the order of these means anything. */
+  readonly merit: number;
+  /** What speaks for it, strongest first, in a few words each. Never empty. */
+  readonly reasons: readonly string[];
+}
+
+type Facts = Action & { readonly seconds: number };
+
+interface Quality {
+  readonly of: (facts: Facts) => number;
+  readonly weight: number;
+  /** A difference between rallies that is smaller than this is noise. */
+  readonly leastSpread: number;
+  readonly say: (facts: Facts) => string;
+}
+
+// The weights are a judgement of what is good to watch. There are no labels to fit them to.
+const QUALITIES: readonly Quality[] = [
+  {
+    of: ({ seconds }) => seconds,
+    weight: 1,
+    leastSpread: 1,
+    say: ({ seconds }) => `a long rally (${Math.round(seconds)} s)`,
+  },
+  {
+    of: ({ flights }) => flights,
+    weight: 1,
+    leastSpread: 1,
+    say: ({ flights }) => countOf(flights, 'ball flight'),
+  },
+  { of: ({ pace }) => pace, weight: 0.5, leastSpread: 0.03, say: () => 'fast play' },
+  { of: ({ cheerDb }) => cheerDb, weight: 0.8, leastSpread: 3, say: () => 'a loud cheer' },
+];
+const SET_POINT_MERIT = 2;
+/** A false rally is often a long one, so the detector's doubt weighs against it. */
+const DOUBT_WEIGHT = 4;
+/** In spreads above this match's average: what is worth saying, and the most that counts. */
+const [NOTABLE, OUTSTANDING] = [0.5, 3];
+
+/** Returns how far a rally stands above this match's average in one quality, in spreads. */
+function standing(quality: Quality, all: readonly Facts[]): (facts: Facts) => number {
+  const average = (of: (facts: Facts) => number): number =>
+    all.reduce((sum, facts) => sum + of(facts), 0) / all.length;
+  const mean = average(quality.of);
+  const spread = Math.sqrt(average((facts) => (quality.of(facts) - mean) ** 2));
+  const unit = Math.max(spread, quality.leastSpread);
+  return (facts) => clamp((quality.of(facts) - mean) / unit, -OUTSTANDING, OUTSTANDING);
+}
+
+/** Every rally that could be in the reel, those left out too, best first. */
+export function rankRallies(project: Project, features: MatchFeatures): RankedRally[] {
+  const playable = playableSpans(project);
+  const setPoints = new Set<string>();
+  const measured = project.clips
+    .filter((clip) => clip.kept && overlapping(playable, playSpan(clip)).length)
+    .map((clip) => {
+      const play = playSpan(clip);
+      const action = measureAction(features, play, project.court);
+      return { clip, play, seconds: lengthOf(play) / 1000, ...action };
+    });
+  const scales = QUALITIES.map((quality) => ({ ...quality, rate: standing(quality, measured) }));
+
+  const ranked = measured.map(({ clip, play, ...facts }): RankedRally => {
+    const merits = scales.map(({ rate, weight, say }) => ({
+      merit: weight * rate(facts),
+      reason: rate(facts) >= NOTABLE ? say(facts) : null,
+    }));
+    if (setPoints.has(clip.id)) merits.push({ merit: SET_POINT_MERIT, reason: 'set point' });
+    const doubt = clip.reviewed ? 0 : DOUBT_WEIGHT * (1 - confidenceOf(clip));
+    const reasons = merits.sort((a, b) => b.merit - a.merit).flatMap(({ reason }) => reason ?? []);
+    if (clip.starred) reasons.unshift('starred');
+    return {
+      ...play,
+      clipId: clip.id,
+      starred: clip.starred,
+      merit: merits.reduce((sum, { merit }) => sum + merit, -doubt),
+      reasons: reasons.length ? reasons : ['the best of the rest that fits'],
+    };
+  });
+  return ranked.sort((a, b) => b.merit - a.merit || a.startMs - b.startMs);
+}
