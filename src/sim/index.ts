@@ -3,3 +3,5 @@ export { createScenario, SAMPLE_SCENARIO, type Scenario } from './scenario';
 export { sceneAt, type Scene } from './scene';
 export { createPainter, type Painter } from './paint/painter';
 export { renderSound } from './sound';
+export { simulatedFeatures } from './features';
+export { writeSimulatedMatch, type VideoOptions } from './write';
