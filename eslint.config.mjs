@@ -13,7 +13,7 @@ const MAY_IMPORT = {
   sim: ['core', 'media'],
   jobs: ['core', 'media', 'store'],
   app: ['core', 'media', 'store', 'jobs'],
-  cli: ['core', 'media', 'store', 'jobs', 'sim'],
+  cli: ['core', 'media', 'store', 'jobs'],
 };
 
 const zones = Object.entries(MAY_IMPORT).map(([layer, allowed]) => ({

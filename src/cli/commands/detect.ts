@@ -1,0 +1,109 @@
+import { Command } from 'commander';
+import { compareRallies } from '../../core/detection/compare';
+import type { Rally } from '../../core/detection/types';
+import { countOf } from '../../core/format';
+import type { EditList } from '../../core/formats/edit-list';
+import { importEditList } from '../../core/formats/import-edit-list';
+import type { Clip, Project } from '../../core/project';
+import { DEFAULT_SETTINGS } from '../../core/settings';
+import { overlapping, totalLength, type Span } from '../../core/span';
+import { formatSpan, formatTime } from '../../core/time';
+import {
+  confidenceOf,
+  explainFlag,
+  flagsOf,
+  hasDisagreement,
+  playSpan,
+  rawSpan,
+} from '../../core/timeline/clip';
+import { applyRallies } from '../../core/timeline/edits';
+import { playableSpans } from '../../core/timeline/range';
+import { TIME_HELP, withAnalysisOptions, type AnalysisOptions } from '../arguments';
+import { analyseMatch, loadEditList, NO_RALLIES, openMatch, withRanges } from '../match';
+import { print, say } from '../terminal';
+import { inWorkspace } from '../workspace';
+
+interface DetectOptions extends AnalysisOptions {
+  readonly json?: boolean;
+  readonly compare?: string;
+}
+
+type Comparison = ReturnType<typeof compareRallies>;
+
+const THRESHOLD = DEFAULT_SETTINGS.confidenceThreshold;
+const percent = (share: number): string => `${Math.round(share * 100)}%`;
+
+const toJson = (clip: Clip): object => ({
+  ...rawSpan(clip),
+  kept: clip.kept,
+  audioScore: clip.audioScore,
+  videoScore: clip.videoScore,
+  confidence: confidenceOf(clip),
+  disagreement: hasDisagreement(clip),
+  flagged: flagsOf(clip, THRESHOLD).length > 0,
+});
+
+function printRallies(clips: readonly Clip[]): void {
+  for (const [index, clip] of clips.entries()) {
+    const notes = flagsOf(clip, THRESHOLD).map((flag) => explainFlag(flag, clip));
+    const columns = [
+      String(index + 1).padStart(3),
+      formatSpan(rawSpan(clip), 1).padEnd(19),
+      percent(confidenceOf(clip)).padStart(4),
+      ...(clip.kept ? notes : ['Removed.', ...notes]),
+    ];
+    print(columns.join('  '));
+  }
+  const kept = clips.filter((clip) => clip.kept).map(rawSpan);
+  print(`${countOf(kept.length, 'rally', 'rallies')}, ${formatTime(totalLength(kept))} of play.`);
+}
+
+/** Only rallies inside the analysed range count: the detector never saw the others. */
+function compare(project: Project, rallies: readonly Rally[], corrected: EditList): Comparison {
+  const searched = playableSpans(project);
+  const truth = importEditList(project, corrected).clips.map(playSpan);
+  return compareRallies(
+    rallies,
+    truth.filter((span) => overlapping(searched, span).length),
+  );
+}
+
+function printComparison(result: Comparison): void {
+  const list = (label: string, spans: readonly Span[]): void => {
+    if (spans.length) print(`${label}: ${spans.map((span) => formatSpan(span)).join(', ')}`);
+  };
+  print(
+    `Against ${countOf(result.trueCount, 'corrected rally', 'corrected rallies')}: ` +
+      `event F1 ${result.eventF1.toFixed(2)}, precision ${percent(result.precision)}, ` +
+      `recall ${percent(result.recall)}, ${percent(result.lostShare)} lost.`,
+  );
+  if (result.boundaryErrorMs !== null) {
+    print(`Median error of a start or end: ${(result.boundaryErrorMs / 1000).toFixed(1)} s.`);
+  }
+  list('Missed', result.missed);
+  list('Wrong', result.wrong);
+}
+
+async function run(paths: string[], options: DetectOptions): Promise<void> {
+  await inWorkspace(options, async (workspace) => {
+    const project = withRanges(await openMatch(paths, workspace), options);
+    const corrected = options.compare ? await loadEditList(options.compare, project) : undefined;
+    const { rallies } = await analyseMatch(project, workspace);
+    const { clips } = applyRallies(project, rallies);
+    const comparison = corrected && compare(project, rallies, corrected);
+
+    if (!clips.some((clip) => clip.kept)) say(`note: ${NO_RALLIES}`);
+    if (options.json) return print(JSON.stringify({ rallies: clips.map(toJson), comparison }));
+    printRallies(clips);
+    if (comparison) printComparison(comparison);
+  });
+}
+
+export function detectCommand(): Command {
+  const command = new Command('detect')
+    .description('list the rallies, without padding, and export nothing')
+    .argument('<FILE...>', 'the recording')
+    .option('--json', 'print JSON')
+    .option('--compare <FILE>', 'score the result against an edit list that you have corrected');
+  return withAnalysisOptions(command).addHelpText('after', TIME_HELP).action(run);
+}
