@@ -1,5 +1,4 @@
-import { ReelError } from '../../../core/errors';
-import { cannotOpen, vanished } from '../failures';
+import { vanished } from '../failures';
 import type { Host, OpenFile } from '../host';
 
 /** Each read is a round trip to the browser's main process, so they are few and large. */
@@ -50,13 +49,7 @@ function openFile(file: File): OpenFile {
 
 export function createBrowserHost(resolveFile: (uri: string) => Promise<File>): Host {
   return {
-    async openFile(uri) {
-      try {
-        return openFile(await resolveFile(uri));
-      } catch (error) {
-        throw error instanceof ReelError ? error : cannotOpen('The recording', error);
-      }
-    },
+    openFile: async (uri) => openFile(await resolveFile(uri)),
     canDecode: (track) => track.canDecode(),
     lacksCodec: (fileName, format) =>
       typeof VideoDecoder === 'undefined'

@@ -7,9 +7,11 @@ import {
   type EncodedPacket,
   type VideoCodec,
 } from 'mediabunny';
-import { AV_LOG_QUIET, AVERROR_EAGAIN, AVERROR_EOF } from 'node-av/constants';
-import { FFmpegError, Frame, Log, Packet, Rational, type CodecContext } from 'node-av/lib';
-import { fillPacket, openVideoDecoder } from './video-decoder';
+import { AVERROR_EAGAIN, AVERROR_EOF } from 'node-av/constants';
+import { FFmpegError, Frame, Packet, Rational, type CodecContext } from 'node-av/lib';
+import { registerAudioDecoder } from './audio-decoder';
+import { fillPacket } from './libav';
+import { openVideoDecoder } from './video-decoder';
 
 /** More threads hold more frames, and no encoder keeps up with them. */
 const MAX_THREADS = 8;
@@ -82,7 +84,6 @@ export function registerNodeCodecs(): void {
   if (isRegistered) return;
   isRegistered = true;
   registerDecoder(ThreadedVideoDecoder);
+  registerAudioDecoder();
   registerMediabunnyServer();
-  // Failures come back as return values; FFmpeg's own lines would break into the progress bar.
-  Log.setLevel(AV_LOG_QUIET);
 }

@@ -1,0 +1,118 @@
+import { VideoSampleSink, type EncodedPacket, type VideoSample } from 'mediabunny';
+import type { DecodedLuma, DecodingJob } from '../features/pictures';
+import type { Scaler } from '../features/scale';
+
+/**
+ * Mediabunny's wrapper of WebCodecs, which knows each browser's faults. Its public sinks decode
+ * every packet, so we reach beneath them; the browser tests notice if this moves.
+ */
+interface DecoderMaker {
+  _createDecoder(
+    onSample: (sample: VideoSample) => void,
+    onError: (error: unknown) => void,
+  ): Promise<{
+    onDequeue: (() => void) | null;
+    getDecodeQueueSize(): number;
+    decode(packet: EncodedPacket): void;
+    flush(): Promise<void>;
+    close(): void;
+  }>;
+}
+
+/** Enough to keep the decoder at work while a step's graph runs. */
+const PACKETS_AHEAD = 8;
+/** A hardware decoder has few frames to fill, and stops when they are all held. */
+const FRAMES_AHEAD = 2;
+
+/** The depth of a pixel format whose first plane is luma alone, or null for any other. */
+function lumaBits(format: string | null): number | null {
+  const planar = /^(?:I4\d\dA?|NV12)(?:P(\d+))?$/.exec(format ?? '');
+  return planar && Number(planar[1] ?? 8);
+}
+
+/** For frames that come as RGB or stay on the graphics card, as some browsers' do. */
+function lumaByCanvas(frame: VideoFrame, scaler: Scaler): Uint8Array {
+  // Drawn at twice the size, since a canvas may skip pixels when it shrinks a picture far.
+  const [width, height] = [2 * scaler.storedSize.width, 2 * scaler.storedSize.height];
+  const context = new OffscreenCanvas(width, height).getContext('2d')!;
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(frame, 0, 0, width, height);
+  const { data } = context.getImageData(0, 0, width, height);
+  const luma = scaler.inbox(width * height);
+  for (let n = 0; n < luma.length; n++) {
+    luma[n] = (54 * data[4 * n]! + 183 * data[4 * n + 1]! + 19 * data[4 * n + 2]! + 128) >> 8;
+  }
+  return scaler.scale({ width, height, stride: width, bits: 8, fullRange: true });
+}
+
+async function scaledLuma(sample: VideoSample, scaler: Scaler): Promise<Uint8Array> {
+  const frame = sample.toVideoFrame();
+  sample.close();
+  try {
+    const bits = lumaBits(frame.format);
+    if (bits === null) return lumaByCanvas(frame, scaler);
+    const [plane] = await frame.copyTo(scaler.inbox(frame.allocationSize()));
+    const { width, height } = frame.visibleRect!;
+    const fullRange = frame.colorSpace.fullRange === true;
+    return scaler.scale({ width, height, stride: plane!.stride, bits, fullRange });
+  } finally {
+    frame.close();
+  }
+}
+
+export async function* decodeLuma({
+  recording,
+  packets,
+  wanted,
+  scaler,
+}: DecodingJob): AsyncGenerator<DecodedLuma> {
+  const ready: VideoSample[] = [];
+  let failure: { readonly error: unknown } | undefined;
+  let wake = (): void => undefined;
+  const fail = (error: unknown): void => {
+    failure ??= { error };
+    wake();
+  };
+
+  const maker = new VideoSampleSink(recording.video) as unknown as DecoderMaker;
+  const decoder = await maker._createDecoder((sample) => {
+    if (wanted.has(sample.microsecondTimestamp)) ready.push(sample);
+    else sample.close();
+    wake();
+  }, fail);
+  decoder.onDequeue = () => wake();
+
+  const source = packets[Symbol.asyncIterator]();
+  let state = 'feeding' as 'feeding' | 'flushing' | 'done';
+  const hasRoom = (): boolean =>
+    state === 'feeding' &&
+    !failure &&
+    ready.length <= FRAMES_AHEAD &&
+    decoder.getDecodeQueueSize() < PACKETS_AHEAD;
+
+  async function feed(): Promise<void> {
+    const next = await source.next();
+    if (failure) return;
+    if (!next.done) return decoder.decode(next.value);
+    state = 'flushing';
+    decoder.flush().then(() => {
+      state = 'done';
+      wake();
+    }, fail);
+  }
+
+  try {
+    for (;;) {
+      if (hasRoom()) await feed();
+      else if (ready.length > 0) {
+        const sample = ready.shift()!;
+        yield { timeUs: sample.microsecondTimestamp, luma: await scaledLuma(sample, scaler) };
+      } else if (failure) throw failure.error;
+      else if (state === 'done') return;
+      else await new Promise<void>((resolve) => (wake = resolve));
+    }
+  } finally {
+    decoder.close();
+    for (const sample of ready) sample.close();
+  }
+}

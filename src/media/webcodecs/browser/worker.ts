@@ -1,0 +1,51 @@
+import { expose } from 'comlink';
+import type { Span } from '../../../core/span';
+import type { ExportRequest, StepRange } from '../../engine';
+import { extractFeatures } from '../features/extract';
+import { frameTimes } from '../frame-index';
+import { probe } from '../probe';
+import type { Recording } from '../recording';
+import { recordingKeeper } from '../recording-keeper';
+import { answer, cancel, type ProgressListener } from '../worker-calls';
+import { createBrowserHost } from './host';
+import { decodeLuma } from './luma-decoder';
+import { thumbnails } from './thumbnails';
+
+const withKept = recordingKeeper();
+
+function withFile<T>(file: File, use: (recording: Recording) => Promise<T>): Promise<T> {
+  const host = createBrowserHost(async () => file);
+  return withKept(host, file.name, use);
+}
+
+const api = {
+  cancel,
+  probe: (file: File) => answer(() => withFile(file, probe)),
+  frameTimes: (file: File, span: Span) =>
+    answer(() => withFile(file, (recording) => frameTimes(recording, span))),
+  thumbnails: (file: File, timesMs: readonly number[], height: number) =>
+    answer(({ signal }) =>
+      withFile(file, (recording) => thumbnails(recording, timesMs, height, signal)),
+    ),
+  extractFrames: (file: File, steps: StepRange, onProgress: ProgressListener) =>
+    answer(async (control) => {
+      const graphs = await (await import('./graphs')).loadBrowserGraphs();
+      return withFile(file, (recording) =>
+        extractFeatures(recording, steps, { graphs, decode: decodeLuma }, control),
+      );
+    }, onProgress),
+  export: (
+    files: ReadonlyMap<string, File>,
+    target: FileSystemFileHandle,
+    request: ExportRequest,
+    onProgress: ProgressListener,
+  ) =>
+    answer(async (control) => {
+      const { exportInBrowser } = await import('../export/browser');
+      const host = createBrowserHost(async (uri) => files.get(uri)!);
+      return exportInBrowser(host, target, request, control);
+    }, onProgress),
+};
+export type BrowserWorkerApi = typeof api;
+
+expose(api);

@@ -1,0 +1,96 @@
+import { analysisSize, GRAPHS } from '../../../core/detection/graphs';
+import { STEP_MS } from '../../../core/detection/types';
+import { throwIfCancelled } from '../../../core/errors';
+import { union, type Span } from '../../../core/span';
+import type { Control, FeatureBatch, StepRange } from '../../engine';
+import type { Recording } from '../recording';
+import { readSound } from '../sound';
+import type { Graphs } from './graphs';
+import { picturesAt, type LumaDecoder } from './pictures';
+import { createScaler } from './scale';
+
+export interface FeatureTools {
+  readonly graphs: Graphs;
+  readonly decode: LumaDecoder;
+}
+
+/** The sound graph's memory grows with its input and is never given back, so it gets short runs. */
+const SOUND_STEPS = 100;
+const PROGRESS_STEPS = 10;
+
+async function soundRows(
+  recording: Recording,
+  { firstStep, stepCount }: StepRange,
+  graphs: Graphs,
+  signal: AbortSignal | undefined,
+): Promise<Uint8Array> {
+  const { sampleRate, marginSteps, rowBytes } = GRAPHS.sound;
+  const perStep = (sampleRate * STEP_MS) / 1000;
+  const rows = new Uint8Array(stepCount * rowBytes);
+  for (let done = 0; done < stepCount; done += SOUND_STEPS) {
+    throwIfCancelled(signal);
+    const [samples] = await readSound(recording, {
+      firstSample: (firstStep + done - marginSteps) * perStep,
+      sampleCount: (Math.min(SOUND_STEPS, stepCount - done) + 2 * marginSteps) * perStep,
+      sampleRate,
+      channels: 1,
+    });
+    rows.set(await graphs.soundRows(samples!), done * rowBytes);
+  }
+  return rows;
+}
+
+async function pictureRows(
+  recording: Recording,
+  { firstStep, stepCount }: StepRange,
+  { graphs, decode }: FeatureTools,
+  { signal, onProgress }: Control,
+): Promise<Omit<FeatureBatch, 'sound'>> {
+  const { rowBytes } = GRAPHS.picture;
+  const size = analysisSize(recording);
+  const area = size.width * size.height;
+  const timesMs = Array.from({ length: stepCount + 2 }, (_, n) => (firstStep + n - 1) * STEP_MS);
+  const tools = { decode, signal, scaler: createScaler(size, recording) };
+
+  const picture = new Uint8Array(stepCount * rowBytes);
+  const damaged: Span[] = [];
+  const frames = new Uint8Array(3 * area);
+  const recent: (Uint8Array | null)[] = [];
+  let row: Uint8Array | undefined;
+  let step = -2;
+  for await (const latest of picturesAt(recording, timesMs, tools)) {
+    throwIfCancelled(signal);
+    recent.push(latest);
+    if (recent.length > 4) recent.shift();
+    if (step >= 0) {
+      const [before, now, after] = recent.slice(-3);
+      if (!now) {
+        const startMs = (firstStep + step) * STEP_MS;
+        damaged.push({ startMs, endMs: startMs + STEP_MS });
+      } else {
+        // Where a camera wrote no frames for a while, the row before is this one too.
+        if (!row || recent.some((other) => other !== now)) {
+          [before, now, after].forEach((luma, n) => frames.set(luma ?? now, n * area));
+          row = await graphs.pictureRow(frames, size);
+        }
+        picture.set(row, step * rowBytes);
+      }
+      if (step % PROGRESS_STEPS === 0) onProgress?.(step / stepCount);
+    }
+    step++;
+  }
+  return { picture, damaged: union(damaged) };
+}
+
+/** One batch of features. A thread works on one batch at a time. */
+export async function extractFeatures(
+  recording: Recording,
+  steps: StepRange,
+  tools: FeatureTools,
+  control: Control,
+): Promise<FeatureBatch> {
+  const pictures = await pictureRows(recording, steps, tools, control);
+  const sound =
+    recording.audio && (await soundRows(recording, steps, tools.graphs, control.signal));
+  return { ...pictures, sound };
+}

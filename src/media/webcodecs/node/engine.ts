@@ -1,0 +1,66 @@
+import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
+import { fileURLToPath } from 'node:url';
+import { Worker } from 'node:worker_threads';
+import type { MediaEngine } from '../../engine';
+import { asReadError } from '../failures';
+import { frameTimes } from '../frame-index';
+import { probe } from '../probe';
+import { withRecording, type Recording } from '../recording';
+import { createWorkerPool, type StartThread } from '../worker-pool';
+import { endpointOf } from './endpoint';
+import { nodeHost } from './host';
+import type { NodeWorkerApi, WorkerSettings } from './worker';
+
+/** Each lane costs memory. Beyond these, further cores go to the lanes' decoders. */
+const MAX_LANES = 6;
+
+/** In a checkout the worker is TypeScript beside this file; once built, a bundle beside this one. */
+function startWorker(workerData: WorkerSettings): Worker {
+  if (!import.meta.url.includes('/node/engine.ts')) {
+    return new Worker(new URL('engine-worker.mjs', import.meta.url), { workerData });
+  }
+  const execArgv = ['--require', createRequire(import.meta.url).resolve('tsx/cjs')];
+  return new Worker(fileURLToPath(new URL('worker.ts', import.meta.url)), { workerData, execArgv });
+}
+
+const threadStarter =
+  (settings: WorkerSettings): StartThread =>
+  (onCrash) => {
+    const worker = startWorker(settings);
+    worker.on('error', onCrash);
+    worker.on('exit', () => onCrash(new Error('An analysis thread stopped unexpectedly.')));
+    return {
+      endpoint: endpointOf(worker),
+      setBusy: (isBusy) => (isBusy ? worker.ref() : worker.unref()),
+      stop: () => worker.terminate(),
+    };
+  };
+
+/** Reading an index needs no codec and no worker, so a run from the cache loads neither. */
+const inspect = <T>(path: string, use: (recording: Recording) => Promise<T>): Promise<T> =>
+  withRecording(nodeHost, path, (recording) =>
+    use(recording).catch((error: unknown) => {
+      throw asReadError(error, recording.name);
+    }),
+  );
+
+/** The engine of the command line. Its uris are paths. */
+export function createNodeEngine(): MediaEngine & { close(): Promise<void> } {
+  const cores = availableParallelism();
+  const lanes = Math.min(MAX_LANES, cores);
+  const decoderThreads = Number(process.env.DECTHREADS ?? Math.ceil(cores / lanes));
+  const pool = createWorkerPool<NodeWorkerApi>(lanes, threadStarter({ decoderThreads }));
+  return {
+    lanes,
+    probe: (path) => inspect(path, probe),
+    frameTimes: (path, span) => inspect(path, (recording) => frameTimes(recording, span)),
+    extractFrames: (path, steps, control) =>
+      pool.run((api, onProgress) => api.extractFrames(path, steps, onProgress), control),
+    async export(request, control = {}) {
+      const [{ exportOnNode }] = await Promise.all([import('../export/node'), pool.stopIdle()]);
+      return exportOnNode(request, control);
+    },
+    close: () => pool.close(),
+  };
+}

@@ -1,0 +1,55 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { EncodedPacketSink } from 'mediabunny';
+import { ReelError } from '../../core/errors';
+import { LIMITS } from '../../core/limits';
+import type { MediaInfo } from '../../core/source';
+import { formatTime } from '../../core/time';
+import { listPackets } from './frame-index';
+import { trackTime, type Recording } from './recording';
+
+const HEAD_BYTES = 2 ** 20;
+/** The frame rate is averaged over this much, since some containers must be read to be counted. */
+const RATE_SAMPLE_MS = 30_000;
+
+function checkLimits({ name, durationMs, width, height, config }: Recording): void {
+  if (durationMs > LIMITS.durationMs) {
+    const most = `${LIMITS.durationMs / 3_600_000} hours`;
+    const message = `${name} lasts ${formatTime(durationMs)}, and the most is ${most}. Split it first.`;
+    throw new ReelError('badFile', message);
+  }
+  const sides = [width, height, config.codedWidth ?? 0, config.codedHeight ?? 0];
+  if (Math.max(...sides) > LIMITS.pictureSide) {
+    const most = `${LIMITS.pictureSide} pixels a side`;
+    const message = `${name} is ${width}x${height}, and the most is ${most}. Scale it down first.`;
+    throw new ReelError('badFile', message);
+  }
+}
+
+async function frameRate(recording: Recording): Promise<number> {
+  const first = await new EncodedPacketSink(recording.video).getFirstPacket({ metadataOnly: true });
+  const untilS = Math.max(first?.timestamp ?? 0, trackTime(recording, 0)) + RATE_SAMPLE_MS / 1000;
+  const times = (await listPackets(recording, first, untilS))
+    .map(({ timestamp }) => timestamp)
+    .filter((time) => time <= untilS)
+    .sort((a, b) => a - b);
+  const spanS = (times[times.length - 1] ?? 0) - (times[0] ?? 0);
+  const fps = spanS > 0 ? (times.length - 1) / spanS : 1000 / recording.durationMs;
+  return Number(fps.toPrecision(5));
+}
+
+export async function probe(recording: Recording): Promise<MediaInfo> {
+  checkLimits(recording);
+  const { durationMs, width, height, audio, file, recordedAt } = recording;
+  return {
+    durationMs,
+    fps: await frameRate(recording),
+    width,
+    height,
+    hasSound: audio !== null,
+    size: file.size,
+    modifiedAt: file.modifiedAt,
+    recordedAt,
+    headHash: bytesToHex(sha256(await file.read(0, Math.min(file.size, HEAD_BYTES)))),
+  };
+}

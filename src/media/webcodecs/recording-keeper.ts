@@ -1,0 +1,45 @@
+import { asReadError } from './failures';
+import type { Host, OpenFile } from './host';
+import { readRecording, type Recording } from './recording';
+
+export type WithRecording = <T>(
+  host: Host,
+  uri: string,
+  use: (recording: Recording) => Promise<T>,
+) => Promise<T>;
+
+/**
+ * Like `withRecording`, for a worker's calls, which come one at a time. It keeps the last file's
+ * parsed index, which is megabytes for a match, but finds the file anew on every call.
+ */
+export function recordingKeeper(): WithRecording {
+  let file: OpenFile;
+  let kept: { readonly identity: string; readonly recording: Recording } | undefined;
+
+  const forget = (): void => {
+    kept?.recording.close();
+    kept = undefined;
+  };
+
+  return async (host, uri, use) => {
+    file = await host.openFile(uri);
+    const identity = JSON.stringify([uri, file.name, file.size, file.modifiedAt]);
+    try {
+      if (kept?.identity !== identity) {
+        forget();
+        const current: OpenFile = {
+          ...file,
+          read: (start, end) => file.read(start, end),
+          release: () => file.release(),
+        };
+        kept = { identity, recording: await readRecording(host, current) };
+      }
+      return await use(kept.recording);
+    } catch (error) {
+      forget();
+      throw asReadError(error, file.name);
+    } finally {
+      file.release();
+    }
+  };
+}
