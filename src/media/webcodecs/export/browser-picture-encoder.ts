@@ -1,0 +1,103 @@
+import { ReelError } from '../../../core/errors';
+import { BrowserPainter } from './browser-painter';
+import type { Framing } from './framing';
+import type { EncodedPicture, PictureEncoder, PictureFormat } from './platform';
+
+/** High, Main and Constrained Baseline, as codec strings begin. */
+const PROFILES = ['6400', '4d00', '42e0'];
+/** ITU-T H.264, table A-1: macroblocks a second and a frame, and High profile's bits a second. */
+const LEVELS = [
+  { id: 31, rate: 108_000, size: 3_600, bitrate: 17e6 },
+  { id: 32, rate: 216_000, size: 5_120, bitrate: 25e6 },
+  { id: 40, rate: 245_760, size: 8_192, bitrate: 25e6 },
+  { id: 42, rate: 522_240, size: 8_704, bitrate: 62e6 },
+  { id: 51, rate: 983_040, size: 36_864, bitrate: 300e6 },
+  { id: 52, rate: 2_073_600, size: 36_864, bitrate: 300e6 },
+  { id: 62, rate: Infinity, size: Infinity, bitrate: Infinity },
+];
+const KEY_INTERVAL_S = 8;
+const MAX_QUEUED = 3;
+
+async function configFor({
+  width,
+  height,
+  fps,
+  bitrate,
+}: PictureFormat): Promise<VideoEncoderConfig> {
+  const blocks = Math.ceil(width / 16) * Math.ceil(height / 16);
+  const level = LEVELS.find(
+    (most) => blocks <= most.size && blocks * fps <= most.rate && bitrate <= most.bitrate,
+  )!;
+  for (const profile of typeof VideoEncoder === 'undefined' ? [] : PROFILES) {
+    const config: VideoEncoderConfig = {
+      codec: `avc1.${profile}${level.id.toString(16)}`,
+      width,
+      height,
+      bitrate,
+      framerate: fps,
+      // The other mode may drop frames to keep up.
+      latencyMode: 'quality',
+      avc: { format: 'annexb' },
+    };
+    if ((await VideoEncoder.isConfigSupported(config)).supported) return config;
+  }
+  throw new ReelError(
+    'codec',
+    `This browser cannot encode H.264 at ${width} × ${height}. Choose a lower resolution, or use Chrome, Edge or the volleyreel command.`,
+  );
+}
+
+export async function openPictureEncoder(
+  format: PictureFormat,
+  framing: Framing | null,
+): Promise<PictureEncoder> {
+  const config = await configFor(format);
+  const painter = framing && new BrowserPainter(framing, format);
+  const frameUs = 1e6 / format.fps;
+  const pictures: EncodedPicture[] = [];
+  let failure: DOMException | null = null;
+  let wake = (): void => undefined;
+  let count = 0;
+
+  const encoder = new VideoEncoder({
+    output(chunk) {
+      const data = new Uint8Array(chunk.byteLength);
+      chunk.copyTo(data);
+      pictures.push({ index: Math.round(chunk.timestamp / frameUs), data });
+    },
+    error(error) {
+      failure = error;
+      wake();
+    },
+  });
+  encoder.addEventListener('dequeue', () => wake());
+  encoder.configure(config);
+
+  return {
+    async add(sample, dressing) {
+      while (!failure && encoder.encodeQueueSize >= MAX_QUEUED) {
+        await new Promise<void>((resolve) => (wake = resolve));
+      }
+      if (failure) throw failure;
+      const timing = { timestamp: Math.round(count * frameUs), duration: Math.round(frameUs) };
+      const decoded = sample.toVideoFrame();
+      let frame: VideoFrame | undefined;
+      try {
+        frame =
+          (await painter?.paint(decoded, dressing, timing)) ?? new VideoFrame(decoded, timing);
+        encoder.encode(frame, { keyFrame: count++ % (KEY_INTERVAL_S * format.fps) === 0 });
+      } finally {
+        frame?.close();
+        decoded.close();
+      }
+    },
+    async finish() {
+      if (failure) throw failure;
+      await encoder.flush();
+      return pictures;
+    },
+    close() {
+      if (encoder.state !== 'closed') encoder.close();
+    },
+  };
+}

@@ -1,0 +1,140 @@
+import {
+  AV_PIX_FMT_YUV420P,
+  AV_PIX_FMT_YUVJ420P,
+  AVCOL_RANGE_UNSPECIFIED,
+  AVCOL_SPC_UNSPECIFIED,
+} from 'node-av/constants';
+import {
+  FFmpegError,
+  Filter,
+  FilterGraph,
+  FilterInOut,
+  type FilterContext,
+  type Frame,
+} from 'node-av/lib';
+import type { Size } from '../../../core/detection/graphs';
+import { turned, windowOf, type Framing } from './framing';
+import type { Dressing } from './platform';
+import { blend } from './sprite';
+import { isBt2020, isBt601, isHdr, type Colour, type Plane } from './yuv';
+
+const TURNS = {
+  0: [],
+  90: ['transpose=clock'],
+  180: ['hflip', 'vflip'],
+  270: ['transpose=cclock'],
+};
+
+function colourFilters(colour: Colour): string[] {
+  const range = colour.fullRange ? 'pc' : 'tv';
+  if (isHdr(colour)) {
+    const transfer = colour.transfer === 'pq' ? 'smpte2084' : 'arib-std-b67';
+    return [
+      'format=yuv420p10le',
+      `setparams=range=${range}:color_primaries=bt2020:color_trc=${transfer}:colorspace=bt2020nc`,
+      process.env.TM ??
+        'tonemapx=tonemap=bt2390:desat=0:apply_dovi=0:t=bt709:m=bt709:p=bt709:r=tv:format=yuv420p',
+    ];
+  }
+  if (!isBt2020(colour) && !isBt601(colour) && !colour.fullRange) return [];
+  // Phones that say BT.601 mean only its matrix, which is all that `fast` converts.
+  const from = isBt2020(colour) ? 'bt2020' : `${isBt601(colour) ? 'bt601-6-625' : 'bt709'}:fast=1`;
+  return [`colorspace=all=bt709:range=tv:format=yuv420p:irange=${range}:iall=${from}`];
+}
+
+/** FFmpeg's filters for what has to be done to a frame. Most frames need none. */
+function filtersFor(frame: Frame, colour: Colour, framing: Framing, reel: Size): string[] {
+  const { place } = framing;
+  const upright = turned(frame, framing.rotation);
+  const { width } = windowOf(framing, upright.width, 0.5);
+  const when = (needed: boolean, filter: string): string[] => (needed ? [filter] : []);
+  const scales = width !== place.width || upright.height !== place.height;
+  const filters = [
+    ...TURNS[framing.rotation],
+    ...when(framing.flip, 'hflip'),
+    ...when(width < upright.width, `crop@window=w=${width}:h=ih:x=0:y=0:exact=1`),
+    ...when(scales, `scale=${place.width}:${place.height}:flags=bicubic`),
+    ...colourFilters(colour),
+    ...when(
+      place.width < reel.width || place.height < reel.height,
+      `pad=${reel.width}:${reel.height}:${place.x}:${place.y}`,
+    ),
+  ];
+  return filters.length > 0 || frame.format !== AV_PIX_FMT_YUV420P
+    ? [...filters, 'format=yuv420p']
+    : [];
+}
+
+class Graph {
+  private readonly graph = new FilterGraph();
+  private readonly input: FilterContext;
+  private readonly output: FilterContext;
+
+  constructor(source: string, filters: readonly string[]) {
+    const { graph } = this;
+    graph.alloc();
+    this.input = graph.createFilter(Filter.getByName('buffer')!, 'in', source)!;
+    this.output = graph.createFilter(Filter.getByName('buffersink')!, 'out')!;
+    const end = (name: string, filterCtx: FilterContext): FilterInOut | null =>
+      FilterInOut.createList([{ name, filterCtx, padIdx: 0 }]);
+    const chain = `[in]${filters.join(',')}[out]`;
+    const parsed = graph.parsePtr(chain, end('out', this.output), end('in', this.input));
+    FFmpegError.throwIfError(parsed < 0 ? parsed : graph.configSync(), 'Preparing the picture');
+  }
+
+  /** Replaces the frame's picture with the filtered one. */
+  async apply(frame: Frame, windowLeft: number): Promise<void> {
+    this.graph.sendCommand('crop@window', 'x', String(windowLeft));
+    FFmpegError.throwIfError(this.input.buffersrcAddFrameSync(frame), 'Filtering');
+    frame.unref();
+    FFmpegError.throwIfError(await this.output.buffersinkGetFrame(frame), 'Filtering');
+  }
+
+  free(): void {
+    this.graph.free();
+  }
+}
+
+/** Turns decoded frames into the reel's, in place: framed, video-range BT.709, with the overlay. */
+export class NodePainter {
+  private current: { key: string; graph: Graph } | null = null;
+
+  constructor(
+    private readonly framing: Framing,
+    private readonly reel: Size,
+  ) {}
+
+  async paint(frame: Frame, colour: Colour, { centre, sprite }: Dressing): Promise<void> {
+    // With its colours unnamed, no filter converts a frame but those that are asked to.
+    if (frame.format === AV_PIX_FMT_YUVJ420P) frame.format = AV_PIX_FMT_YUV420P;
+    frame.colorRange = AVCOL_RANGE_UNSPECIFIED;
+    frame.colorSpace = AVCOL_SPC_UNSPECIFIED;
+
+    const filters = filtersFor(frame, colour, this.framing, this.reel);
+    if (filters.length > 0) {
+      const { left } = windowOf(this.framing, turned(frame, this.framing.rotation).width, centre);
+      await this.graphFor(frame, filters).apply(frame, left);
+    }
+    if (!sprite) return;
+    // The decoder may still predict later frames from this one.
+    FFmpegError.throwIfError(frame.makeWritable(), 'Copying a frame');
+    const { data, linesize } = frame;
+    const plane = (n: number): Plane => ({ data: data![n]!, stride: linesize[n]! });
+    blend([plane(0), plane(1), plane(2)], sprite);
+  }
+
+  close(): void {
+    this.current?.graph.free();
+    this.current = null;
+  }
+
+  private graphFor(frame: Frame, filters: readonly string[]): Graph {
+    const source = `video_size=${frame.width}x${frame.height}:pix_fmt=${frame.format}:time_base=1/1000000`;
+    const key = [source, ...filters].join();
+    if (this.current?.key !== key) {
+      this.close();
+      this.current = { key, graph: new Graph(source, filters) };
+    }
+    return this.current.graph;
+  }
+}

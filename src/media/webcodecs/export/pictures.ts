@@ -1,0 +1,126 @@
+import { EncodedPacketSink, VideoSampleSink, type VideoSample } from 'mediabunny';
+import { ReelError, throwIfCancelled } from '../../../core/errors';
+import { centreAt } from '../../../core/highlights/pan';
+import type { ExportRequest } from '../../engine';
+import { fileTimeMs } from '../recording';
+import {
+  isPrivateData,
+  isSlice,
+  parameterSetsIn,
+  renumbered,
+  splitAtStartCodes,
+  splitByLengths,
+  startsAfresh,
+  unitsOf,
+  type ParameterSets,
+} from './avc';
+import { framingOf } from './framing';
+import { reelTimeOf, type Run } from './plan';
+import type { PictureFormat, Platform } from './platform';
+import { spriteReader } from './sprite';
+
+/** One frame of the reel. They travel in decoding order. */
+export interface Picture {
+  readonly units: readonly Uint8Array[];
+  readonly isKey: boolean;
+  readonly reelS: number;
+}
+
+export interface EncodedRun {
+  readonly sets: ParameterSets;
+  /** Empty if the whole run is damaged. */
+  readonly pictures: readonly Picture[];
+}
+
+export interface Job {
+  readonly request: ExportRequest;
+  readonly platform: Platform;
+  readonly format: PictureFormat;
+  readonly signal: AbortSignal;
+}
+
+/** Timestamps come back from decoders rounded, by far less than this. */
+const SLACK_S = 1e-4;
+
+const shownAt = (run: Run, timestampS: number): number =>
+  timestampS < run.firstS + SLACK_S ? run.reelStartS : reelTimeOf(run.part, timestampS);
+
+/** A run's frames. After damage they go on from the next key frame. */
+async function* decode({ part, firstS, lastS }: Run): AsyncGenerator<VideoSample> {
+  const { video } = part.recording;
+  for (let fromS = firstS; fromS <= lastS;) {
+    let reachedS = fromS;
+    try {
+      for await (const sample of new VideoSampleSink(video).samples(fromS, lastS + SLACK_S)) {
+        try {
+          if (sample.timestamp < fromS - SLACK_S) continue;
+          reachedS = sample.timestamp;
+          yield sample;
+        } finally {
+          sample.close();
+        }
+      }
+      return;
+    } catch (error) {
+      if (error instanceof ReelError) throw error;
+      const [packets, options] = [new EncodedPacketSink(video), { metadataOnly: true }];
+      const key = await packets.getKeyPacket(reachedS + SLACK_S, options);
+      const next = key && (await packets.getNextKeyPacket(key, options));
+      fromS = next && next.timestamp > reachedS ? next.timestamp : Infinity;
+    }
+  }
+}
+
+export async function encodeRun(
+  run: Run,
+  { request, platform, format, signal }: Job,
+  onFrame?: () => void,
+): Promise<EncodedRun> {
+  const { recording, piece } = run.part;
+  const framing = format.besideCopies ? null : framingOf(recording, request, request.pan !== null);
+  const spriteAt = spriteReader(request.overlay, platform);
+  const encoder = await platform.openPictureEncoder(format, framing);
+  try {
+    const reelTimes: number[] = [];
+    for await (const sample of decode(run)) {
+      throwIfCancelled(signal);
+      const matchMs = piece.offsetMs + fileTimeMs(recording, sample.timestamp);
+      const centre = request.pan ? centreAt(request.pan, matchMs) : 0.5;
+      reelTimes.push(shownAt(run, sample.timestamp));
+      await encoder.add(sample, { centre, sprite: await spriteAt(matchMs) });
+      onFrame?.();
+    }
+
+    const coded = await encoder.finish();
+    if (coded.length !== reelTimes.length) throw new Error('The encoder left frames out.');
+    // Ours take other ids than the camera's, so that one track can declare both.
+    const adapt = (units: readonly Uint8Array[]): readonly Uint8Array[] =>
+      format.besideCopies ? units.map(renumbered) : units;
+    const pictures = coded.map(({ index, data }) => {
+      const units = adapt(splitAtStartCodes(data).filter(isSlice));
+      return { units, isKey: startsAfresh(units), reelS: reelTimes[index]! };
+    });
+    const own = parameterSetsIn(coded[0] ? splitAtStartCodes(coded[0].data) : []);
+    return { sets: parameterSetsIn(adapt(unitsOf(own))), pictures };
+  } finally {
+    encoder.close();
+  }
+}
+
+/** A run's frames as the camera wrote them. After damage they go on from the next key frame. */
+export async function* copyRun(run: Run): AsyncGenerator<Picture> {
+  const sink = new EncodedPacketSink(run.part.recording.video);
+  let packet = await sink.getKeyPacket(run.firstS);
+  let intactFromS = run.firstS;
+  for (let left = run.frameCount; packet && left > 0; left--) {
+    const units = splitByLengths(packet.data);
+    const isKey = packet.type === 'key';
+    if (!units) intactFromS = Infinity;
+    else if (isKey) intactFromS = Math.min(intactFromS, packet.timestamp);
+    if (units && packet.timestamp >= intactFromS) {
+      const kept = units.filter((unit) => !isPrivateData(unit));
+      yield { units: kept, isKey, reelS: shownAt(run, packet.timestamp) };
+    }
+    packet = await sink.getNextPacket(packet);
+  }
+}

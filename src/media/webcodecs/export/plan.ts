@@ -1,0 +1,194 @@
+import { EncodedPacketSink, type EncodedPacket } from 'mediabunny';
+import { throwIfCancelled } from '../../../core/errors';
+import type { Piece } from '../../../core/source';
+import { contains, firstIndex, lengthOf } from '../../../core/span';
+import { listPackets } from '../frame-index';
+import { fileTimeMs, trackTime, type Recording } from '../recording';
+import { splitByLengths, startsAfresh } from './avc';
+
+/** A piece, moved onto its frames. `startS` and `endS` are on its tracks' clock. */
+export interface Part {
+  readonly piece: Piece;
+  readonly recording: Recording;
+  readonly startS: number;
+  readonly endS: number;
+  readonly reelStartS: number;
+}
+
+/** Consecutive frames of a part that need no others: the unit of work. */
+export interface Run {
+  readonly part: Part;
+  /** The timestamps of its first and last frames. */
+  readonly firstS: number;
+  readonly lastS: number;
+  readonly frameCount: number;
+  /** Whether its frames go into the reel as they are. The first is then a key frame. */
+  readonly isCopied: boolean;
+  /** When it shows. It lasts until the next run, through any stretch that has no frames. */
+  readonly reelStartS: number;
+}
+
+export interface Plan {
+  readonly parts: readonly Part[];
+  readonly runs: readonly Run[];
+  readonly durationS: number;
+  /** The usual frame rate, whatever gaps there are. */
+  readonly fps: number;
+}
+
+/** A cut moves at most this far to reach a frame. Further off, the recording has a gap there. */
+const MAX_SNAP_S = 0.125;
+/** Long enough to pay for starting an encoder, and short enough to share out evenly. */
+const RUN_S = 5;
+const MIN_RUN_S = 2;
+/** A run waits in memory for its turn, so it ends here even where no key frame follows. */
+const MAX_RUN_S = 60;
+
+/** A piece's packets in decoding order, without their data, and when the last of them ends. */
+async function packetsOf(
+  recording: Recording,
+  piece: Piece,
+): Promise<{ packets: EncodedPacket[]; untilS: number }> {
+  const [sink, options] = [new EncodedPacketSink(recording.video), { metadataOnly: true }];
+  const first =
+    (await sink.getKeyPacket(trackTime(recording, piece.startMs), options)) ??
+    (await sink.getFirstPacket(options));
+  const packets: EncodedPacket[] = [];
+  let [nextS, ownEndS] = [Infinity, Infinity];
+  let latestS = -Infinity;
+  for (const packet of await listPackets(recording, first, trackTime(recording, piece.endMs))) {
+    const { timestamp, duration } = packet;
+    const timeMs = fileTimeMs(recording, timestamp);
+    if (timeMs >= piece.endMs) nextS = Math.min(nextS, timestamp);
+    if (!contains(piece, timeMs)) continue;
+    packets.push(packet);
+    if (timestamp > latestS) [latestS, ownEndS] = [timestamp, timestamp + (duration || Infinity)];
+  }
+  return { packets, untilS: nextS < Infinity ? nextS : ownEndS };
+}
+
+/**
+ * The longest stretch of a piece's packets that can be copied: from a picture that starts afresh
+ * to the last place where what has been decoded is just what has been shown.
+ */
+async function copiable(
+  recording: Recording,
+  packets: readonly EncodedPacket[],
+  times: readonly number[],
+): Promise<{ from: number; count: number } | null> {
+  const sink = new EncodedPacketSink(recording.video);
+  for (const [start, key] of packets.entries()) {
+    if (key.type !== 'key') continue;
+    const { data } = (await sink.getKeyPacket(key.timestamp)) ?? key;
+    if (!startsAfresh(splitByLengths(data) ?? [])) continue;
+    const from = times.indexOf(key.timestamp);
+    let [count, latestS] = [0, -Infinity];
+    for (let n = start; n < packets.length; n++) {
+      const { timestamp, sequenceNumber } = packets[n]!;
+      if (timestamp < key.timestamp || sequenceNumber !== key.sequenceNumber + n - start) break;
+      latestS = Math.max(latestS, timestamp);
+      if (latestS === times[from + n - start]) count = n - start + 1;
+    }
+    return { from, count };
+  }
+  return null;
+}
+
+/** Where to start the runs that encode `times[from..to)`: at key frames, so none is decoded twice. */
+function runStarts(
+  times: readonly number[],
+  keys: Set<number>,
+  from: number,
+  to: number,
+): number[] {
+  const starts = from < to ? [from] : [];
+  for (let n = from + 1; n < to; n++) {
+    const [doneS, leftS] = [times[n]! - times[starts.at(-1)!]!, times[to - 1]! - times[n]!];
+    if (leftS >= MIN_RUN_S && doneS >= (keys.has(times[n]!) ? RUN_S : MAX_RUN_S)) starts.push(n);
+  }
+  return starts;
+}
+
+export const reelTimeOf = (part: Part, timestampS: number): number =>
+  part.reelStartS + timestampS - part.startS;
+
+async function runsOf(
+  part: Part,
+  packets: readonly EncodedPacket[],
+  times: readonly number[],
+  copies: boolean,
+): Promise<Run[]> {
+  const keys = new Set(packets.filter(({ type }) => type === 'key').map((key) => key.timestamp));
+  const copy = copies ? await copiable(part.recording, packets, times) : null;
+  const starts = copy
+    ? [
+        ...runStarts(times, keys, 0, copy.from),
+        copy.from,
+        ...runStarts(times, keys, copy.from + copy.count, times.length),
+      ]
+    : runStarts(times, keys, 0, times.length);
+  return starts.map((start, n) => {
+    const end = starts[n + 1] ?? times.length;
+    return {
+      part,
+      firstS: times[start]!,
+      lastS: times[end - 1]!,
+      frameCount: end - start,
+      isCopied: start === copy?.from,
+      reelStartS: start === 0 ? part.reelStartS : reelTimeOf(part, times[start]!),
+    };
+  });
+}
+
+const median = (values: number[]): number | undefined =>
+  values.sort((a, b) => a - b)[values.length >> 1];
+
+/**
+ * Lays the pieces end to end, from the files' indexes alone. Each lasts from its first frame to the
+ * frame after its last, so a steady frame rate stays steady across every cut.
+ */
+export async function planReel(
+  pieces: readonly Piece[],
+  recordingOf: (piece: Piece) => Recording,
+  { copies, signal }: { copies: boolean; signal: AbortSignal },
+): Promise<Plan> {
+  const [parts, runs, frameLengths] = [[] as Part[], [] as Run[], [] as number[]];
+  let durationS = 0;
+  for (const piece of pieces) {
+    throwIfCancelled(signal);
+    const recording = recordingOf(piece);
+    const { packets, untilS } = await packetsOf(recording, piece);
+    const times = packets.map(({ timestamp }) => timestamp).sort((a, b) => a - b);
+    if (!times.length && lengthOf(piece) <= MAX_SNAP_S * 1000) continue;
+
+    const snap = (timeMs: number, frameS = Infinity): number => {
+      const cutS = trackTime(recording, timeMs);
+      return Math.abs(frameS - cutS) <= MAX_SNAP_S ? frameS : cutS;
+    };
+    const startS = snap(piece.startMs, times[0]);
+    const endS = snap(piece.endMs, untilS);
+    const part = { piece, recording, startS, endS, reelStartS: durationS };
+    parts.push(part);
+    for (const run of await runsOf(part, packets, times, copies)) runs.push(run);
+    frameLengths.push(median(times.slice(1).map((time, n) => time - times[n]!)) ?? endS - startS);
+    durationS += endS - startS;
+  }
+  return { parts, runs, durationS, fps: 1 / (median(frameLengths) || 1 / 30) };
+}
+
+/** Where a moment of the reel as it was asked for lies once the cuts have moved onto frames. */
+export function reelClock(pieces: readonly Piece[], plan: Plan): (askedMs: number) => number {
+  const askedStarts = new Map<Piece, number>();
+  let totalMs = 0;
+  for (const piece of pieces) {
+    askedStarts.set(piece, totalMs);
+    totalMs += lengthOf(piece);
+  }
+  const askedStart = ({ piece }: Part): number => askedStarts.get(piece)!;
+  return (askedMs) => {
+    const next = firstIndex(plan.parts, (part) => askedStart(part) > askedMs);
+    const part = plan.parts[Math.max(0, next - 1)]!;
+    const intoS = Math.max(0, askedMs - askedStart(part)) / 1000;
+    return part.reelStartS + Math.min(intoS, part.endS - part.startS);
+  };
+}

@@ -1,0 +1,72 @@
+import type { AudioSource, StreamTargetChunk, VideoSample } from 'mediabunny';
+import type { Size } from '../../../core/detection/graphs';
+import type { Host } from '../host';
+import type { Framing } from './framing';
+import type { Sprite } from './sprite';
+
+/** What differs between Node and a browser worker when a reel is made. */
+export interface Platform {
+  readonly host: Host;
+  /** How many picture encoders to run at once. */
+  readonly lanes: number;
+  openFile(): Promise<ReelFile>;
+  /** With no framing, frames keep their stored size, orientation and colours. */
+  openPictureEncoder(format: PictureFormat, framing: Framing | null): Promise<PictureEncoder>;
+  openSoundEncoder(format: SoundFormat): Promise<SoundEncoder>;
+  /** A PNG's pixels at the given size: RGBA, not premultiplied. */
+  decodePng(png: Uint8Array, size: Size): Promise<Uint8ClampedArray>;
+}
+
+/** Its calls reject with a `ReelError`. */
+export interface ReelFile {
+  write(chunk: StreamTargetChunk): Promise<void>;
+  close(): Promise<void>;
+  abandon(): Promise<void>;
+}
+
+export interface PictureFormat extends Size {
+  /** Guides rate control only. Frames get their real times in the MP4. */
+  readonly fps: number;
+  readonly bitrate: number;
+  readonly colour: VideoColorSpaceInit;
+  /** The frames will sit between copied ones, so they need to be finer, and in display order. */
+  readonly besideCopies: boolean;
+}
+
+/** What changes from frame to frame. */
+export interface Dressing {
+  /** The middle of the window, as a share of the upright source's width. */
+  readonly centre: number;
+  readonly sprite: Sprite | null;
+}
+
+/** Encodes one run of frames, which starts with a key frame and refers to no other run. */
+export interface PictureEncoder {
+  /** The caller closes the sample afterwards. */
+  add(sample: VideoSample, dressing: Dressing): Promise<void>;
+  /** Every frame, in decoding order. */
+  finish(): Promise<EncodedPicture[]>;
+  close(): void;
+}
+
+export interface EncodedPicture {
+  /** How many frames were added before this one. */
+  readonly index: number;
+  /** H.264 with start codes. A key frame brings its parameter sets. */
+  readonly data: Uint8Array;
+}
+
+export interface SoundFormat {
+  readonly sampleRate: number;
+  readonly channels: 1 | 2;
+  readonly bitrate: number;
+}
+
+/** Turns one unbroken stream of samples into AAC whose timestamps allow for the encoder's delay. */
+export interface SoundEncoder {
+  readonly source: AudioSource;
+  /** One array a channel. */
+  add(planes: readonly Float32Array[]): Promise<void>;
+  finish(): Promise<void>;
+  close(): void;
+}
