@@ -1,0 +1,134 @@
+import type { Evidence, Run } from './decoder';
+import { BEAT_STEPS, beatsIn, type Stretch } from './footage';
+import { maxOver, meanOver, quantile, sigmoid } from './maths';
+import { crowdBandDb, impactLevelDb, impactRiseDb, whistleScore } from './rows';
+
+const WHISTLE_SCORE = 0.5;
+const IMPACT_RISE_DB = 9;
+const CHEER_RISE_DB = 3;
+/** A sign counts once it is this many standard deviations more common at rallies than by chance. */
+const SIGNIFICANCE = 3;
+/** Imaginary rallies at which a sign is as common as anywhere, so a few real ones prove little. */
+const PRIOR_RALLIES = 2;
+/** The log odds of a found rally before anything is heard. */
+const PRIOR_ODDS = 1.5;
+/** The share of a sign's odds that moves the decoder; signs are not independent of each other. */
+const SOUND_WEIGHT = 0.5;
+
+/** One value a beat. */
+interface Heard {
+  /** 1 where a whistle begins. */
+  readonly whistles: Float32Array;
+  /** 1 where there is a knock that is loud for this recording. */
+  readonly impacts: Float32Array;
+  readonly crowdDb: Float32Array;
+}
+
+/** Something that may be heard around one bound of a rally. */
+interface Sign {
+  readonly bound: 'start' | 'end';
+  readonly isHeard: (heard: Heard, beat: number) => boolean;
+}
+
+const within =
+  (kind: 'whistles' | 'impacts', fromS: number, toS: number): Sign['isHeard'] =>
+  (heard, beat) =>
+    maxOver(heard[kind], beat + beatsIn(fromS), beat + beatsIn(toS)) > 0;
+
+const CHEER_BEATS = beatsIn(2);
+
+const SIGNS: readonly Sign[] = [
+  { bound: 'start', isHeard: within('whistles', -5, 0.4) },
+  { bound: 'start', isHeard: within('impacts', 0.4, 2) },
+  { bound: 'end', isHeard: within('whistles', -0.4, 1.2) },
+  { bound: 'end', isHeard: within('impacts', -1.4, 0.4) },
+  {
+    bound: 'end',
+    isHeard: ({ crowdDb }, beat) =>
+      meanOver(crowdDb, beat, beat + CHEER_BEATS) - meanOver(crowdDb, beat - CHEER_BEATS, beat) >
+      CHEER_RISE_DB,
+  },
+];
+
+function listen(sound: Uint8Array, stretches: readonly Stretch[]): Heard[] {
+  const perBeat = (stretch: Stretch, valueAt: (step: number) => number): Float32Array =>
+    new Float32Array(stretch.beatCount).map((_, beat) => {
+      const step = stretch.firstStep + beat * BEAT_STEPS;
+      return Math.max(valueAt(step), valueAt(step + 1));
+    });
+  const levels = stretches.flatMap((stretch) =>
+    Array.from(perBeat(stretch, (step) => impactLevelDb(sound, step))),
+  );
+  const loud = quantile(levels, 0.75);
+  return stretches.map((stretch) => {
+    const blown = perBeat(stretch, (step) => Number(whistleScore(sound, step) > WHISTLE_SCORE));
+    return {
+      whistles: blown.map((now, beat) => (blown[beat - 1] ? 0 : now)),
+      impacts: perBeat(stretch, (step) =>
+        Number(impactRiseDb(sound, step) > IMPACT_RISE_DB && impactLevelDb(sound, step) > loud),
+      ),
+      crowdDb: perBeat(stretch, (step) => crowdBandDb(sound, step)),
+    };
+  });
+}
+
+/** For each bound of a stretch, the log odds by sound alone that a rally starts or ends there. */
+export type SoundOdds = Pick<Evidence, 'start' | 'end'>;
+
+/**
+ * Learns what this recording's rallies sound like, from `runs` that the picture found in each
+ * stretch. Null when no sign goes with them: no referee, everyone's referees, music or wind.
+ */
+export function judgeSound(
+  sound: Uint8Array,
+  stretches: readonly Stretch[],
+  runs: readonly (readonly Run[])[],
+): SoundOdds[] | null {
+  const heard = listen(sound, stretches);
+  const odds = stretches.map(({ beatCount }) => ({
+    start: new Float32Array(beatCount + 1),
+    end: new Float32Array(beatCount + 1),
+  }));
+  let isTelling = false;
+  for (const { bound, isHeard } of SIGNS) {
+    const marks = odds.map(({ start }, index) =>
+      start.map((_, beat) => Number(isHeard(heard[index]!, beat))),
+    );
+    const atRallies = runs.flatMap((found, index) =>
+      found.map((run) => marks[index]![bound === 'start' ? run.from : run.to]!),
+    );
+    const total = (values: ArrayLike<number>): number =>
+      meanOver(values, 0, Infinity) * values.length;
+    const [hits, count] = [total(atRallies), atRallies.length];
+    const byChance =
+      (marks.reduce((sum, mark) => sum + total(mark), 0) + 1) /
+      (marks.reduce((sum, mark) => sum + mark.length, 0) + 2);
+    const spread = Math.sqrt(count * byChance * (1 - byChance));
+    if (hits < 3 || hits - count * byChance < SIGNIFICANCE * spread) continue;
+
+    isTelling = true;
+    const atRally = (hits + PRIOR_RALLIES * byChance) / (count + PRIOR_RALLIES);
+    const [present, absent] = [
+      Math.log(atRally / byChance),
+      Math.log((1 - atRally) / (1 - byChance)),
+    ];
+    marks.forEach((mark, index) =>
+      mark.forEach((isMarked, beat) => (odds[index]![bound][beat]! += isMarked ? present : absent)),
+    );
+  }
+  return isTelling ? odds : null;
+}
+
+/** Sound moves bounds and settles close calls. It is centred, so it adds no rallies by itself. */
+export function withSound(evidence: Evidence, odds: SoundOdds): Evidence {
+  const add = (bound: keyof SoundOdds): Float32Array => {
+    const centre = maxOver(odds[bound], 0, Infinity) / 2;
+    return evidence[bound].map(
+      (value, beat) => value + SOUND_WEIGHT * (odds[bound][beat]! - centre),
+    );
+  };
+  return { play: evidence.play, start: add('start'), end: add('end') };
+}
+
+export const audioScoreOf = (odds: SoundOdds, { from, to }: Run): number =>
+  sigmoid(PRIOR_ODDS + odds.start[from]! + odds.end[to]!);
