@@ -36,7 +36,7 @@ interface Slot {
 }
 
 /** Within this of a leg's end, a timer stands ready in case no further frame is reported. */
-const APPROACH_MS = 400;
+const APPROACH_MS = 600;
 const other = (side: Side): Side => (side === 0 ? 1 : 0);
 
 /**
@@ -271,15 +271,16 @@ export class Player {
     const timeMs = Math.min(fileMs + leg.offsetMs, endMs - 1);
     this.store.setState({ timeMs });
 
-    // Stopping takes a moment, so it is done on the last frame and not after it.
-    const leftMs = endMs - timeMs;
-    const frameMs = frameMsOf(leg);
     clearTimeout(this.ending);
-    if (leftMs <= Math.ceil(frameMs)) this.finishLeg();
-    else if (leftMs < APPROACH_MS) {
-      const waitMs = (leftMs - frameMs / 2) / this.store.getState().rate;
-      this.ending = setTimeout(() => this.finishLeg(), waitMs);
-    }
+    if (endMs - timeMs > APPROACH_MS) return;
+
+    // Stopping takes a moment, so it is done on the last frame and not after it.
+    const frameMs = frameMsOf(leg);
+    const known = this.frames.peek(endMs).filter((time) => time < endMs);
+    const leftMs = Math.max(known.at(-1) ?? endMs - frameMs, endMs - 2 * frameMs) - timeMs;
+    if (leftMs <= 0) return this.finishLeg();
+    const waitMs = (leftMs + frameMs / 2) / this.store.getState().rate;
+    this.ending = setTimeout(() => this.finishLeg(), waitMs);
   }
 
   private finishLeg(): void {

@@ -1,0 +1,66 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { TabBar } from './components/TabBar';
+import { linking } from './platform/linking';
+import { navigationRef, type Routes, type TabRoutes } from './routes';
+import { AnalysisScreen } from './screens/analysis/AnalysisScreen';
+import { ExportScreen } from './screens/export/ExportScreen';
+import { GameRangeScreen } from './screens/game-range/GameRangeScreen';
+import { NewProjectScreen } from './screens/new-project/NewProjectScreen';
+import { PreviewScreen } from './screens/preview/PreviewScreen';
+import { ProjectsScreen } from './screens/projects/ProjectsScreen';
+import { RelinkScreen } from './screens/relink/RelinkScreen';
+import { ReviewScreen } from './screens/review/ReviewScreen';
+import { SettingsScreen } from './screens/settings/SettingsScreen';
+import { useColours, useScheme } from './theme';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const Stack = createNativeStackNavigator<Routes>();
+
+function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Projects" component={ProjectsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export function Navigator(): ReactElement {
+  const { floor, ink, paintText, seam } = useColours();
+  const theme: Theme = {
+    ...DefaultTheme,
+    dark: useScheme() === 'dark',
+    colors: {
+      background: floor,
+      card: floor,
+      text: ink,
+      border: seam,
+      primary: paintText,
+      notification: paintText,
+    },
+  };
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="NewProject" component={NewProjectScreen} />
+        <Stack.Screen name="GameRange" component={GameRangeScreen} />
+        <Stack.Screen name="Analysis" component={AnalysisScreen} />
+        <Stack.Screen name="Review" component={ReviewScreen} />
+        <Stack.Screen name="Preview" component={PreviewScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="Relink" component={RelinkScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

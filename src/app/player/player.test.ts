@@ -1,0 +1,148 @@
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import type { SourceFile, Sources } from '../../core/source';
+import { contains, type Span } from '../../core/span';
+import type { DeckEvents } from './deck';
+import { FrameIndex } from './frame-index';
+import { Player, type Side } from './player';
+
+const SEEK_MS = 120;
+const NTSC = Array.from({ length: 300 }, (_, n) => Math.floor((n * 1001) / 30));
+
+const fileOf = (uri: string): SourceFile => ({
+  ...{ uri, name: uri, durationMs: 10_010, fps: 29.97, width: 16, height: 9, hasSound: false },
+  ...{ size: 1, modifiedAt: 0, recordedAt: null, headHash: '' },
+});
+
+/** A player on decks that take a while to seek, with a record of every frame that it shows. */
+function rig(sources: Sources, spans?: Span[], frames = NTSC) {
+  const frameTimes = async (_uri: string, span: Span) => frames.filter((t) => contains(span, t));
+  const player = new Player(sources, new FrameIndex(sources, { frameTimes }), spans);
+  const showing: (number | undefined)[] = [];
+  const seen: { frame: number; at: number }[] = [];
+  const note = () => {
+    const frame = showing[player.store.getState().shown ?? -1];
+    if (frame !== undefined && frame !== seen.at(-1)?.frame) seen.push({ frame, at: Date.now() });
+  };
+
+  const deckFor = (side: Side, file: SourceFile) => (events: DeckEvents) => {
+    let index = 0;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    let running = false;
+    const show = (next: number) => {
+      index = next;
+      showing[side] = frames[index]! + sources.indexOf(file) * file.durationMs;
+      note();
+    };
+    const run = () => {
+      timer = setTimeout(() => {
+        if (index + 1 === frames.length) return events.onEnded();
+        show(index + 1);
+        run();
+        events.onTime(frames[index]!);
+      }, 33);
+    };
+    const pause = () => {
+      if (running) clearTimeout(timer);
+      running = false;
+    };
+    return {
+      seek(timeMs: number) {
+        clearTimeout(timer);
+        timer = setTimeout(() => {
+          show(frames.filter((time) => time <= timeMs).length - 1);
+          events.onSettled();
+        }, SEEK_MS);
+      },
+      play() {
+        if (!running) run();
+        running = true;
+      },
+      pause,
+      setScrubbing() {},
+      disconnect: () => clearTimeout(timer),
+    };
+  };
+
+  const mounted: ({ file: SourceFile; unmount: () => void } | undefined)[] = [];
+  const mount = () => {
+    for (const side of [0, 1] as const) {
+      const file = player.store.getState().files[side];
+      if (!file || file === mounted[side]?.file) continue;
+      const old = mounted[side];
+      mounted[side] = { file, unmount: () => {} };
+      old?.unmount();
+      mounted[side].unmount = player.connect(side, file, deckFor(side, file));
+    }
+  };
+  player.store.subscribe(() => {
+    note();
+    setTimeout(mount);
+  });
+  mount();
+  return { player, seen, frames: () => seen.map(({ frame }) => frame) };
+}
+
+const wait = (ms: number) => vi.advanceTimersByTimeAsync(ms);
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => void vi.useRealTimers());
+
+describe('the player', () => {
+  const three: Sources = [fileOf('a'), fileOf('b'), fileOf('c')];
+  const all = three.flatMap((file, n) => NTSC.map((time) => time + n * file.durationMs));
+
+  it('shows every frame of its spans and no other, without waiting at joins or seams', async () => {
+    const spans = [
+      { startMs: 1010, endMs: 2000 },
+      { startMs: 9500, endMs: 10_700 },
+      { startMs: 25_020, endMs: 25_600 },
+    ];
+    const { player, seen, frames } = rig(three, spans);
+    player.play();
+    await wait(5000);
+    expect(frames()).toEqual(all.filter((time) => spans.some((span) => contains(span, time))));
+    const waits = seen.slice(1).map(({ at }, n) => at - seen[n]!.at);
+    expect(Math.max(...waits)).toBeLessThan(SEEK_MS / 2);
+    expect(player.store.getState()).toMatchObject({ playing: false, timeMs: 25_599 });
+  });
+
+  it('shows nothing from outside a span that is shorter than a seek', async () => {
+    const spans = [1000, 3000, 5000, 7000].map((startMs) => ({ startMs, endMs: startMs + 70 }));
+    const { player, frames } = rig([fileOf('a')], spans);
+    player.play();
+    await wait(3000);
+    expect(frames()).toEqual(NTSC.filter((time) => spans.some((span) => contains(span, time))));
+  });
+
+  it('stops on the last frame of one span, also across a seam, and then plays on', async () => {
+    const { player, frames } = rig(three);
+    player.playSpan({ startMs: 9800, endMs: 10_310 });
+    await wait(3000);
+    expect([frames().at(-1), player.store.getState().playing]).toEqual([10_276, false]);
+    player.play();
+    await wait(1000);
+    expect(player.timeMs).toBeGreaterThan(11_000);
+  });
+
+  it('steps through uneven frames and over a seam, counting presses that come at once', async () => {
+    const uneven = [0, 20, 90, 100, 9900, 9990];
+    const { player, frames } = rig(three, undefined, uneven);
+    await Promise.all([1, 2, 3].map(() => player.stepFrames(1)));
+    expect(player.timeMs).toBe(100);
+    player.seek(10_015);
+    await player.stepFrames(-1);
+    await wait(500);
+    expect([player.timeMs, frames().at(-1)]).toEqual([9990, 9990]);
+  });
+
+  it('steps back out of a span into the one before', async () => {
+    const spans = [
+      { startMs: 0, endMs: 1000 },
+      { startMs: 5000, endMs: 6000 },
+    ];
+    const { player, frames } = rig([fileOf('a')], spans);
+    player.seek(5005);
+    await player.stepFrames(-1);
+    await wait(500);
+    expect(frames().at(-1)).toBe(967);
+  });
+});

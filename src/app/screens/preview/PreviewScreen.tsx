@@ -1,0 +1,155 @@
+import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
+import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
+import SkipBack from 'lucide-react-native/icons/skip-back';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { countOf } from '../../../core/format';
+import { centreAt, followPlay } from '../../../core/highlights/pan';
+import { isCropped, VERTICAL_ASPECT } from '../../../core/reel';
+import { formatTime } from '../../../core/time';
+import type { Cut } from '../../../core/timeline/cut';
+import { Beside } from '../../components/Beside';
+import { Button, IconButton } from '../../components/Button';
+import { Choice } from '../../components/Chip';
+import { Poster } from '../../components/Poster';
+import { ProjectScreen } from '../../components/Screen';
+import { Caption, Text } from '../../components/Text';
+import { Keys } from '../../keys';
+import { playerKeys, PlayerView, reelClock, Scrubber, Transport, usePlayer } from '../../player';
+import { useRoutes } from '../../routes';
+import { useFeatures } from '../../state/features';
+import { useCut, useProject } from '../../state/project';
+import { setReelShape, useReelShape } from '../../state/reel';
+import { LINE, makeStyles, SPACE, useLayout } from '../../theme';
+import { FeaturesPending } from '../review/FeaturesPending';
+import { StopList } from './StopList';
+import { stopIndexAt, stopsOf } from './stops';
+
+const SHAPES = [
+  { value: 'wide', label: 'Wide', icon: RectangleHorizontal },
+  { value: 'vertical', label: 'Vertical', icon: RectangleVertical },
+] as const;
+/** The most of a phone's height that the picture takes. */
+const PICTURE_SHARE = 0.45;
+/** Further than this into a clip, Previous leads to its own start, as on a music player. */
+const RESTART_MS = 2000;
+
+export function PreviewScreen(): ReactElement {
+  const navigation = useRoutes();
+  const cut = useCut();
+  if (cut.segments.length) return <Reel cut={cut} />;
+  return (
+    <ProjectScreen
+      title="Preview"
+      footer={
+        <Button kind="primary" label="Back to Review" onPress={() => navigation.popTo('Review')} />
+      }
+    >
+      <Poster
+        title="The reel is empty"
+        message="No clip is kept. Restore one in Review, or add a rally."
+      />
+    </ProjectScreen>
+  );
+}
+
+function Reel({ cut }: { readonly cut: Cut }): ReactElement {
+  const styles = useStyles();
+  const navigation = useRoutes();
+  const { wide } = useLayout();
+  const window = useWindowDimensions();
+  const project = useProject();
+  const [source] = project.sources;
+  const player = usePlayer(project.sources, cut.segments);
+  const clock = useMemo(() => reelClock(cut), [cut]);
+  const stops = useMemo(() => stopsOf(project, cut), [project, cut]);
+  useEffect(() => player.play(), [player]);
+
+  const shape = useReelShape((state) => state.shape);
+  const cropped = isCropped(source, shape);
+  const analysis = useFeatures(cropped);
+  const features = cropped && analysis.status === 'ready' ? analysis.features : null;
+  const centre = useMemo(() => {
+    const pan = features && followPlay(project, features);
+    return pan ? (timeMs: number) => centreAt(pan, timeMs) : undefined;
+  }, [project, features]);
+
+  const jump = (by: 1 | -1): void => {
+    const index = stopIndexAt(stops, player.timeMs);
+    const restart = by < 0 && player.timeMs - (stops[index]?.matchMs ?? 0) > RESTART_MS;
+    const stop = stops[Math.max(0, restart ? index : index + by)];
+    if (stop) player.seek(stop.matchMs);
+  };
+  const keys = { ...playerKeys(player), previous: () => jump(-1), next: () => jump(1) };
+
+  const aspect = centre ? VERTICAL_ASPECT : source.width / source.height;
+  const height = Math.min(window.width / aspect, window.height * PICTURE_SHARE);
+  const picture = (
+    <>
+      <PlayerView player={player} centreAt={centre} style={wide ? styles.fill : { height }} />
+      <View style={styles.margins}>
+        <Scrubber player={player} clock={clock} label="Position in the reel">
+          {cut.segments.slice(1).map(({ reelStartMs }) => (
+            <View
+              key={reelStartMs}
+              style={[styles.cut, { left: `${(100 * reelStartMs) / cut.durationMs}%` }]}
+            />
+          ))}
+        </Scrubber>
+      </View>
+      <Transport player={player} clock={clock}>
+        <IconButton icon={SkipBack} label="Previous clip" onPress={() => jump(-1)} />
+        <IconButton icon={SkipForward} label="Next clip" onPress={() => jump(1)} />
+      </Transport>
+    </>
+  );
+  return (
+    <ProjectScreen title="Preview" layout="fill" actions={<Keys withButton actions={keys} />}>
+      <Beside player={picture}>
+        <View style={[styles.summary, !wide && styles.lined]}>
+          <View style={styles.total}>
+            <Text testID="reel-length" variant="title">
+              {formatTime(cut.durationMs)}
+            </Text>
+            <Caption>
+              {countOf(stops.length, 'clip')} in {countOf(cut.segments.length, 'segment')}
+            </Caption>
+          </View>
+          {isCropped(source, 'vertical') && (
+            <Choice label="Shape" options={SHAPES} value={shape} onChange={setReelShape} />
+          )}
+        </View>
+        {cropped && analysis.status !== 'ready' && (
+          <View style={styles.summary}>
+            <View style={styles.fill}>
+              <FeaturesPending state={analysis} />
+            </View>
+          </View>
+        )}
+        <StopList player={player} stops={stops} />
+        <View style={[styles.footer, styles.lined]}>
+          <Button kind="primary" label="Export" onPress={() => navigation.navigate('Export')} />
+        </View>
+      </Beside>
+    </ProjectScreen>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  fill: { flex: 1 },
+  margins: { paddingHorizontal: SPACE.l },
+  cut: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colours.inkMuted },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.s,
+    borderBottomWidth: LINE.seam,
+    borderBottomColor: colours.seam,
+  },
+  total: { flexGrow: 1 },
+  lined: { borderTopWidth: LINE.painted, borderTopColor: colours.ink },
+  footer: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
+}));

@@ -1,0 +1,140 @@
+import Hash from 'lucide-react-native/icons/hash';
+import MonitorPlay from 'lucide-react-native/icons/monitor-play';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Scissors from 'lucide-react-native/icons/scissors';
+import Share from 'lucide-react-native/icons/share';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { countOf } from '../../../core/format';
+import { durationOf } from '../../../core/source';
+import { formatTime } from '../../../core/time';
+import { isInReel, needsReview } from '../../../core/timeline/clip';
+import { Button } from '../../components/Button';
+import { Caption, Text } from '../../components/Text';
+import { useRoutes } from '../../routes';
+import { cutFor, useProject } from '../../state/project';
+import { LINE, makeStyles, SPACE } from '../../theme';
+import { nextToCheck } from './clips';
+import { confirm, toggleRemoved } from './edits';
+import {
+  useSession,
+  useSessionState,
+  useSettledClips,
+  useSettledSelection,
+  useThreshold,
+} from './session';
+import { Tool } from './Tool';
+
+/** The verdicts on the selected clip, under the thumb. */
+export function ClipDock({ withEdit }: { readonly withEdit: boolean }): ReactElement {
+  const styles = useStyles();
+  const session = useSession();
+  const navigation = useRoutes();
+  const threshold = useThreshold();
+  const clips = useSettledClips();
+  const clip = useSettledSelection();
+  const filter = useSessionState((state) => state.filter);
+  const editing = useSessionState((state) => state.panel === 'edit');
+  const next = nextToCheck(clips, clip?.id ?? null, filter, threshold);
+  const preview = (): void => navigation.navigate('Preview');
+  const finished = !next && (!clip || clip.reviewed);
+  const onward = next ? `, next${needsReview(next, threshold) ? ' flagged' : ''}` : '';
+  const removed = clip?.kept === false;
+  return (
+    <View style={styles.dock}>
+      <Tool
+        icon={removed ? RotateCcw : X}
+        label={removed ? 'Restore' : 'Remove'}
+        style={styles.verdict}
+        onPress={() => toggleRemoved(session)}
+      />
+      {withEdit && (
+        <Tool
+          icon={Scissors}
+          label="Edit"
+          open={editing}
+          style={styles.verdict}
+          onPress={() => session.togglePanel('edit')}
+        />
+      )}
+      <Button
+        kind="primary"
+        label={
+          finished
+            ? 'All checked. See the reel'
+            : `${removed ? 'Not a rally' : 'Looks right'}${onward}`
+        }
+        style={styles.main}
+        onPress={finished ? preview : () => confirm(session, preview)}
+      />
+    </View>
+  );
+}
+
+/** The running total, and the ways on. */
+export function ReelBar(): ReactElement {
+  const styles = useStyles();
+  const session = useSession();
+  const navigation = useRoutes();
+  const adjusting = useSessionState((state) => state.panel === 'length');
+  const empty = useProject((project) => cutFor(project).durationMs === 0);
+  return (
+    <View style={styles.bar}>
+      <Total />
+      <Tool
+        icon={SlidersHorizontal}
+        label="Length"
+        open={adjusting}
+        onPress={() => session.togglePanel('length')}
+      />
+      <Tool icon={Hash} label="Score" onPress={() => navigation.navigate('Score')} />
+      <Tool
+        icon={MonitorPlay}
+        label="Preview"
+        disabled={empty}
+        onPress={() => navigation.navigate('Preview')}
+      />
+      <Tool icon={Share} label="Export" onPress={() => navigation.navigate('Export')} />
+    </View>
+  );
+}
+
+function Total(): ReactElement {
+  const styles = useStyles();
+  const total = useProject(
+    (project) =>
+      `${formatTime(durationOf(project.sources))} to ${formatTime(cutFor(project).durationMs)}`,
+  );
+  const rallies = useProject(({ clips }) => clips.filter(isInReel).length);
+  return (
+    <View style={styles.total}>
+      <Text testID="total" variant="figure">
+        {total}
+      </Text>
+      <Caption>{countOf(rallies, 'rally', 'rallies')} in the reel</Caption>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  dock: {
+    flexDirection: 'row',
+    paddingVertical: SPACE.s,
+    paddingLeft: SPACE.s,
+    paddingRight: SPACE.l,
+    borderTopWidth: LINE.painted,
+    borderColor: colours.ink,
+  },
+  verdict: { minWidth: 60 },
+  main: { flex: 1, marginLeft: SPACE.s },
+  bar: {
+    flexDirection: 'row',
+    paddingLeft: SPACE.l,
+    paddingRight: SPACE.s,
+    borderTopWidth: LINE.seam,
+    borderColor: colours.seam,
+  },
+  total: { flex: 1, justifyContent: 'center', paddingVertical: SPACE.xs },
+}));

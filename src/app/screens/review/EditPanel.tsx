@@ -1,0 +1,152 @@
+import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line';
+import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
+import Check from 'lucide-react-native/icons/check';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Scissors from 'lucide-react-native/icons/scissors';
+import Star from 'lucide-react-native/icons/star';
+import { memo, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { formatTime } from '../../../core/time';
+import { Caption, Text } from '../../components/Text';
+import { useProject } from '../../state/project';
+import { LINE, makeStyles, SPACE, TARGET } from '../../theme';
+import { shownSpan } from './clips';
+import {
+  markEdge,
+  markSelectedReviewed,
+  nudgeEdge,
+  splitAtPlayhead,
+  stepEdge,
+  toggleLeftOut,
+  toggleStar,
+  type Edge,
+} from './edits';
+import { useSelectedClip, useSession, useSettledSelection } from './session';
+import { Tool } from './Tool';
+
+const NUDGE_MS = 100;
+
+/** The finer edits of the selected clip. */
+export function EditPanel(): ReactElement | null {
+  const styles = useStyles();
+  const session = useSession();
+  const clip = useSettledSelection();
+  if (!clip) return null;
+  return (
+    <View style={styles.panel}>
+      <View style={styles.edges}>
+        <EdgeRow edge="start" />
+        <EdgeRow edge="end" />
+      </View>
+      <View style={styles.tools}>
+        <Tool
+          icon={ArrowLeftToLine}
+          label="Start here"
+          style={styles.tool}
+          onPress={() => markEdge(session, 'start')}
+        />
+        <Tool
+          icon={Scissors}
+          label="Split"
+          style={styles.tool}
+          onPress={() => splitAtPlayhead(session)}
+        />
+        <Tool
+          icon={ArrowRightToLine}
+          label="End here"
+          style={styles.tool}
+          onPress={() => markEdge(session, 'end')}
+        />
+        <Tool
+          icon={clip.leftOut ? Eye : EyeOff}
+          label={clip.leftOut ? 'Put back' : 'Leave out'}
+          style={styles.tool}
+          onPress={() => toggleLeftOut(session)}
+        />
+        <Tool
+          icon={Star}
+          label={clip.starred ? 'Unstar' : 'Star'}
+          filled={clip.starred}
+          style={styles.tool}
+          onPress={() => toggleStar(session)}
+        />
+        <Tool
+          icon={Check}
+          label={clip.reviewed ? 'Reviewed' : 'Mark reviewed'}
+          disabled={clip.reviewed}
+          style={styles.tool}
+          onPress={() => markSelectedReviewed(session)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const EdgeRow = memo(function EdgeRow({ edge }: { readonly edge: Edge }): ReactElement {
+  const styles = useStyles();
+  const session = useSession();
+  const name = edge === 'start' ? 'Start' : 'End';
+  const nudges = [
+    ['−0.1', 'second', '0.1 s earlier', () => nudgeEdge(session, edge, -NUDGE_MS)],
+    ['−1', 'frame', 'one frame earlier', () => stepEdge(session, edge, -1)],
+    ['+1', 'frame', 'one frame later', () => stepEdge(session, edge, 1)],
+    ['+0.1', 'second', '0.1 s later', () => nudgeEdge(session, edge, NUDGE_MS)],
+  ] as const;
+  return (
+    <View style={styles.edge}>
+      <View style={styles.time}>
+        <Caption>{name}</Caption>
+        <EdgeTime edge={edge} />
+      </View>
+      {nudges.map(([amount, unit, words, nudge]) => (
+        <Pressable
+          key={words}
+          role="button"
+          aria-label={`${name} ${words}`}
+          onPress={nudge}
+          style={({ pressed }) => [styles.nudge, pressed && styles.pressed]}
+        >
+          <Text variant="figure" maxFontSizeMultiplier={1.3} style={styles.tight}>
+            {amount}
+          </Text>
+          <Caption maxFontSizeMultiplier={1.3}>{unit}</Caption>
+        </Pressable>
+      ))}
+    </View>
+  );
+});
+
+function EdgeTime({ edge }: { readonly edge: Edge }): ReactElement {
+  const clip = useSelectedClip();
+  const time = useProject((project) =>
+    clip ? formatTime(shownSpan(project, clip)[`${edge}Ms`], 2) : '',
+  );
+  return (
+    <Text testID={`${edge}-time`} variant="figure">
+      {time}
+    </Text>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  panel: { gap: SPACE.s, paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
+  edges: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.s, columnGap: SPACE.xxl },
+  edge: { flexGrow: 1, flexBasis: 280, flexDirection: 'row' },
+  time: { flexGrow: 1, justifyContent: 'center', paddingRight: SPACE.s },
+  nudge: {
+    width: 60,
+    flexShrink: 1,
+    minWidth: TARGET,
+    minHeight: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginLeft: -LINE.painted,
+    borderWidth: LINE.painted,
+    borderColor: colours.ink,
+  },
+  tight: { lineHeight: 20 },
+  pressed: { backgroundColor: colours.plank },
+  tools: { flexDirection: 'row', flexWrap: 'wrap' },
+  tool: { flexGrow: 1, flexBasis: 100 },
+}));

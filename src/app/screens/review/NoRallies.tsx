@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Heading, Text } from '../../components/Text';
+import { useRoutes } from '../../routes';
+import { SPACE } from '../../theme';
+import { addAtPlayhead } from './edits';
+import { useSession } from './session';
+
+export function NoRallies(): ReactElement {
+  const session = useSession();
+  const navigation = useRoutes();
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <Heading>No rallies found</Heading>
+      <Text>
+        Check that the game range covers the match, and that the ball can be seen above your court.
+        You can also play the video and add each rally yourself.
+      </Text>
+      <Button
+        kind="primary"
+        label="Change the game range"
+        onPress={() => navigation.navigate('GameRange')}
+      />
+      <Button label="Add a rally at the playhead" onPress={() => addAtPlayhead(session)} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: SPACE.m, padding: SPACE.l } });

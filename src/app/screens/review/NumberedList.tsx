@@ -1,0 +1,92 @@
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Text } from '../../components/Text';
+import { LINE, makeStyles, SPACE } from '../../theme';
+
+const ROW_HEIGHT = 56;
+
+interface ListProps<T> {
+  readonly data: readonly T[];
+  /** The index to keep in view; -1 for none. */
+  readonly current: number;
+  readonly keyOf: (item: T) => string;
+  readonly renderItem: (row: { item: T }) => ReactElement;
+}
+
+/** A long list of `NumberedRow`s, of which only those in view are drawn. */
+export function NumberedList<T>({ data, current, keyOf, renderItem }: ListProps<T>): ReactElement {
+  const styles = useStyles();
+  const list = useRef<LegendListRef>(null);
+  const [first] = useState(current);
+  const shown = useRef(current);
+  useEffect(() => {
+    if (current < 0 || current === shown.current) return;
+    shown.current = current;
+    void list.current?.scrollIndexIntoView({ index: current, animated: false });
+  }, [current]);
+  return (
+    <LegendList
+      ref={list}
+      data={data}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      estimatedItemSize={ROW_HEIGHT}
+      initialScrollIndex={first > 0 ? first : undefined}
+      drawDistance={2 * ROW_HEIGHT}
+      recycleItems
+      style={styles.fill}
+    />
+  );
+}
+
+interface RowProps {
+  readonly testID: string;
+  readonly number: number;
+  readonly current: boolean;
+  readonly onPress: () => void;
+  /** Shown at the row's end. */
+  readonly marks?: ReactNode;
+  readonly children: ReactNode;
+}
+
+export function NumberedRow(props: RowProps): ReactElement {
+  const { testID, number, current, onPress, marks, children } = props;
+  const styles = useStyles();
+  return (
+    <Pressable
+      testID={testID}
+      role="button"
+      aria-current={current}
+      accessibilityState={{ selected: current }}
+      onPress={onPress}
+      style={({ pressed }) => [styles.row, current && styles.current, pressed && styles.pressed]}
+    >
+      <Text variant="heading" style={styles.number}>
+        {number}
+      </Text>
+      <View style={styles.fill}>{children}</View>
+      {marks}
+    </Pressable>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  fill: { flex: 1 },
+  row: {
+    minHeight: ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+    paddingVertical: SPACE.xs,
+    paddingLeft: SPACE.m,
+    paddingRight: SPACE.l,
+    borderLeftWidth: SPACE.xs,
+    borderLeftColor: 'transparent',
+    borderBottomWidth: LINE.seam,
+    borderBottomColor: colours.seam,
+  },
+  current: { backgroundColor: colours.board, borderLeftColor: colours.ink },
+  pressed: { backgroundColor: colours.plank },
+  number: { minWidth: 40 },
+}));

@@ -1,0 +1,118 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Beside } from '../../components/Beside';
+import { ProjectScreen } from '../../components/Screen';
+import { Keys, type KeyActions } from '../../keys';
+import { playerKeys, PlayerView, Transport, usePlayer } from '../../player';
+import { useRoutes } from '../../routes';
+import { useProject } from '../../state/project';
+import { LINE, makeStyles, useLayout } from '../../theme';
+import { ClipList } from './ClipList';
+import { ClipDock, ReelBar } from './Dock';
+import { EditPanel } from './EditPanel';
+import * as edits from './edits';
+import { HeaderActions } from './HeaderActions';
+import { LengthPanel } from './LengthPanel';
+import { NoRallies } from './NoRallies';
+import { Session, SessionContext, useSession, useSessionState } from './session';
+import { Overview, ZOOM_STEP } from './timeline/Overview';
+import { Strip } from './timeline/Strip';
+import { Tool } from './Tool';
+
+/** On a phone, the picture leaves the rest of the height to the timeline and the list. */
+const PICTURE_SHARE = 0.26;
+
+export function ReviewScreen(): ReactElement {
+  const player = usePlayer(useProject((project) => project.sources));
+  const session = useMemo(() => new Session(player), [player]);
+  useEffect(() => session.follow(), [session]);
+  const navigation = useRoutes();
+  const { wide, short } = useLayout();
+  const roomy = wide && !short;
+  const actions = (
+    <>
+      <Keys withButton actions={keysOf(session, () => navigation.navigate('Preview'))} />
+      <HeaderActions />
+    </>
+  );
+  return (
+    <SessionContext value={session}>
+      <ProjectScreen title="Review" layout="fill" actions={actions}>
+        <Beside player={<Bench roomy={roomy} />}>
+          <Side roomy={roomy} />
+        </Beside>
+      </ProjectScreen>
+    </SessionContext>
+  );
+}
+
+/** The picture and the timeline. Where there is room, the clip's tools stay open beneath them. */
+function Bench({ roomy }: { readonly roomy: boolean }): ReactElement {
+  const styles = useStyles();
+  const session = useSession();
+  const { player } = session;
+  const { wide } = useLayout();
+  const window = useWindowDimensions();
+  const { width, height } = player.sources[0];
+  const fitted = Math.min((window.width * height) / width, window.height * PICTURE_SHARE);
+  return (
+    <>
+      <PlayerView player={player} style={wide ? styles.fill : { height: fitted }} />
+      <Transport player={player}>
+        <Tool icon={Plus} label="Add rally" onPress={() => edits.addAtPlayhead(session)} />
+      </Transport>
+      <Strip roomy={roomy} />
+      <Overview />
+      {roomy && <EditPanel />}
+    </>
+  );
+}
+
+function Side({ roomy }: { readonly roomy: boolean }): ReactElement {
+  const styles = useStyles();
+  const { wide } = useLayout();
+  const panel = useSessionState((state) => state.panel);
+  const empty = useProject(({ clips }) => clips.length === 0);
+  if (empty) return <NoRallies />;
+  return (
+    <>
+      {(roomy || panel === 'list') && <ClipList />}
+      {!roomy && panel !== 'list' && (
+        <ScrollView style={[styles.fill, !wide && styles.seam]}>
+          {panel === 'edit' ? <EditPanel /> : <LengthPanel />}
+        </ScrollView>
+      )}
+      {(roomy || panel !== 'length') && <ClipDock withEdit={!roomy} />}
+      {roomy && panel === 'length' && (
+        <View style={styles.seam}>
+          <LengthPanel />
+        </View>
+      )}
+      <ReelBar />
+    </>
+  );
+}
+
+const keysOf = (session: Session, preview: () => void): KeyActions => ({
+  ...playerKeys(session.player),
+  previous: () => session.step(-1),
+  next: () => session.step(1),
+  zoomIn: () => session.zoom(ZOOM_STEP),
+  zoomOut: () => session.zoom(1 / ZOOM_STEP),
+  confirm: () => edits.confirm(session, preview),
+  markIn: () => edits.markEdge(session, 'start'),
+  markOut: () => edits.markEdge(session, 'end'),
+  split: () => edits.splitAtPlayhead(session),
+  add: () => edits.addAtPlayhead(session),
+  remove: () => edits.toggleRemoved(session),
+  leaveOut: () => edits.toggleLeftOut(session),
+  star: () => edits.toggleStar(session),
+  undo: () => edits.undoEdit(session),
+  redo: () => edits.redoEdit(session),
+});
+
+const useStyles = makeStyles((colours) => ({
+  fill: { flex: 1 },
+  seam: { borderTopWidth: LINE.seam, borderColor: colours.seam },
+}));

@@ -1,0 +1,60 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { memo, type ReactElement } from 'react';
+import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { Text } from '../../components/Text';
+import { makeStyles, SPACE, TARGET, useColours } from '../../theme';
+
+interface Props {
+  readonly icon: LucideIcon;
+  readonly label: string;
+  /** For a tool that opens a panel: whether that is open. */
+  readonly open?: boolean;
+  readonly filled?: boolean;
+  readonly disabled?: boolean;
+  readonly onPress: () => void;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+/** An icon over its name: a button that says what it does in little more room than its icon. */
+export const Tool = memo(function Tool(props: Props): ReactElement {
+  const { icon: Icon, label, open, filled, disabled, onPress, style } = props;
+  const styles = useStyles();
+  const colour = open ? 'floor' : 'ink';
+  const color = useColours()[colour];
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-expanded={open}
+      disabled={disabled}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.tool,
+        pressed && styles.pressed,
+        open && styles.open,
+        disabled && styles.disabled,
+        style,
+      ]}
+    >
+      <Icon size={20} color={color} fill={filled ? color : 'none'} aria-hidden />
+      <Text variant="caption" colour={colour} maxFontSizeMultiplier={1.3} style={styles.label}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+});
+
+const useStyles = makeStyles((colours) => ({
+  tool: {
+    minWidth: TARGET,
+    minHeight: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.xs,
+    paddingTop: SPACE.xs,
+  },
+  label: { textAlign: 'center' },
+  pressed: { backgroundColor: colours.plank },
+  open: { backgroundColor: colours.ink },
+  disabled: { opacity: 0.4 },
+}));

@@ -1,0 +1,147 @@
+import { createContext, useContext } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
+import type { Clip } from '../../../core/project';
+import { durationOf } from '../../../core/source';
+import { contains, type Span } from '../../../core/span';
+import type { Player } from '../../player';
+import { currentProject, useOpenProject, useProject } from '../../state/project';
+import { useSettings } from '../../state/settings';
+import { clipAt, nextToCheck, passes, shownSpan, type Filter } from './clips';
+import { fitted, framing, revealing, zoomed } from './timeline/window';
+
+export interface SessionState {
+  readonly selectedId: string | null;
+  readonly filter: Filter;
+  /** On a phone, the two sets of tools take the list's place. */
+  readonly panel: 'list' | 'edit' | 'length';
+  /** The stretch of the match that the timeline shows. */
+  readonly window: Span;
+}
+
+const NO_CLIPS: readonly Clip[] = [];
+
+export const currentThreshold = (): number => useSettings.getState().confidenceThreshold;
+
+/** Where the user is in a review. None of it is stored, and none of it can be undone. */
+export class Session {
+  readonly store: StoreApi<SessionState>;
+  private readonly durationMs: number;
+
+  constructor(readonly player: Player) {
+    this.durationMs = durationOf(player.sources);
+    const project = currentProject();
+    const first = nextToCheck(project.clips, null, 'all', currentThreshold()) ?? project.clips[0];
+    const span = first && shownSpan(project, first);
+    const game = { startMs: project.gameStartMs, endMs: project.gameEndMs };
+    this.store = createStore<SessionState>(() => ({
+      selectedId: first?.id ?? null,
+      filter: 'all',
+      panel: 'list',
+      window: span ? framing(span, this.durationMs) : game,
+    }));
+    player.seek((span ?? game).startMs);
+  }
+
+  get selected(): Clip | undefined {
+    const { selectedId } = this.store.getState();
+    return currentProject().clips.find(({ id }) => id === selectedId);
+  }
+
+  /** Keeps the selection and the timeline with the playhead, until the function returned is called. */
+  follow(): () => void {
+    const stops = [
+      this.player.store.subscribe(({ timeMs, playing }, before) => {
+        if (timeMs === before.timeMs) return;
+        const { window } = this.store.getState();
+        if (!contains(window, timeMs)) this.show(revealing(window, timeMs, playing));
+        this.selectAt(timeMs);
+      }),
+      // Undo, redo and a new analysis can take the selected clip away.
+      useOpenProject.subscribe(({ project }, before) => {
+        if (!project || project.clips === before.project?.clips || this.selected) return;
+        const clip = clipAt(project, this.player.timeMs) ?? project.clips[0];
+        this.store.setState({ selectedId: clip?.id ?? null });
+      }),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }
+
+  /** Selects a clip, frames it in the timeline, and plays it or stands at its start. */
+  open(clip: Clip, { play = true } = {}): void {
+    const span = shownSpan(currentProject(), clip);
+    this.store.setState({ selectedId: clip.id, window: framing(span, this.durationMs) });
+    if (play) return this.player.playSpan(span);
+    this.player.pause();
+    this.player.seek(span.startMs);
+  }
+
+  /** Opens the clip before or after the selected one, among those that the filter shows. */
+  step(by: 1 | -1): void {
+    const { selectedId, filter } = this.store.getState();
+    const listed = currentProject().clips.filter(
+      (clip) => clip.id === selectedId || passes(clip, filter, currentThreshold()),
+    );
+    const clip = listed[listed.findIndex(({ id }) => id === selectedId) + by];
+    if (clip) this.open(clip);
+  }
+
+  setFilter(filter: Filter): void {
+    const shows = (clip?: Clip): boolean => !!clip && passes(clip, filter, currentThreshold());
+    this.store.setState({ filter });
+    const first = currentProject().clips.find(shows);
+    if (first && !shows(this.selected)) this.open(first, { play: false });
+  }
+
+  togglePanel(panel: SessionState['panel']): void {
+    this.store.setState((state) => ({ panel: state.panel === panel ? 'list' : panel }));
+  }
+
+  show(window: Span): void {
+    this.store.setState({ window: fitted(window, this.durationMs) });
+  }
+
+  pan(byMs: number): void {
+    const { startMs, endMs } = this.store.getState().window;
+    this.show({ startMs: startMs + byMs, endMs: endMs + byMs });
+  }
+
+  /** A factor above 1 zooms in. The moment at `aboutMs` stays where it is on the screen. */
+  zoom(factor: number, aboutMs = this.player.timeMs): void {
+    this.show(zoomed(this.store.getState().window, factor, aboutMs, this.durationMs));
+  }
+
+  /** The selection stays while the playhead is in its padding, or between clips. */
+  private selectAt(timeMs: number): void {
+    const { selected } = this;
+    if (selected && contains(shownSpan(currentProject(), selected), timeMs)) return;
+    const clip = clipAt(currentProject(), timeMs);
+    if (clip) this.store.setState({ selectedId: clip.id });
+  }
+}
+
+export const SessionContext = createContext<Session | null>(null);
+
+export function useSession(): Session {
+  const session = useContext(SessionContext);
+  if (!session) throw new Error('This belongs inside the Review screen.');
+  return session;
+}
+
+export const useSessionState = <T>(select: (state: SessionState) => T): T =>
+  useStore(useSession().store, select);
+
+export function useSelectedClip(): Clip | undefined {
+  const selectedId = useSessionState((state) => state.selectedId);
+  return useProject(({ clips }) => clips.find(({ id }) => id === selectedId));
+}
+
+/** The clips as they stood before the drag in progress, for what need not follow every move. */
+export const useSettledClips = (): readonly Clip[] =>
+  useOpenProject(({ project, beforeDrag }) => (beforeDrag ?? project)?.clips ?? NO_CLIPS);
+
+export function useSettledSelection(): Clip | undefined {
+  const selectedId = useSessionState((state) => state.selectedId);
+  return useSettledClips().find(({ id }) => id === selectedId);
+}
+
+export const useThreshold = (): number => useSettings((settings) => settings.confidenceThreshold);

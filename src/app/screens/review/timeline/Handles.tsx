@@ -1,0 +1,121 @@
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { clamp, type Span } from '../../../../core/span';
+import { MIN_CLIP_MS } from '../../../../core/timeline/clip';
+import { useProject } from '../../../state/project';
+import { LINE, makeStyles, TARGET } from '../../../theme';
+import { shownSpan } from '../clips';
+import { dragEdge, dropEdge, type Edge } from '../edits';
+import { useSelectedClip, useSession } from '../session';
+import { Finger } from './finger';
+import { xOf, type Scale } from './window';
+
+const GRIP = 14;
+/** Most of a handle's target lies outside the clip, which leaves the inside for scrubbing. */
+const INSIDE = 10;
+
+/** A frame around the selected clip, with a grip at each end. */
+export function Handles({ scale, height }: { scale: Scale; height: number }): ReactElement | null {
+  const styles = useStyles();
+  const clip = useSelectedClip();
+  const project = useProject();
+  if (!clip) return null;
+  const span = shownSpan(project, clip);
+  const [left, right] = [span.startMs, span.endMs].map((timeMs) =>
+    clamp(xOf(scale, timeMs), -TARGET, scale.width + TARGET),
+  ) as [number, number];
+  const starts = { startMs: project.gameStartMs, endMs: span.endMs - MIN_CLIP_MS };
+  const ends = { startMs: span.startMs + MIN_CLIP_MS, endMs: project.gameEndMs };
+  return (
+    <>
+      <View style={[styles.frame, { left, width: right - left, height }]} />
+      <Handle edge="start" x={left} travel={starts} {...{ scale, height }} />
+      <Handle edge="end" x={right} travel={ends} {...{ scale, height }} />
+    </>
+  );
+}
+
+interface HandleProps {
+  readonly edge: Edge;
+  readonly x: number;
+  /** The times that it can be dragged to. */
+  readonly travel: Span;
+  readonly scale: Scale;
+  readonly height: number;
+}
+
+/** The grip follows the finger on the UI thread. The clip and the picture come after it. */
+function Handle({ edge, x, travel, scale, height }: HandleProps): ReactElement {
+  const styles = useStyles();
+  const session = useSession();
+  const { width } = scale;
+  const grabbedX = useSharedValue(0);
+  const fingerX = useSharedValue<number | null>(null);
+
+  const { finger, move, drop } = useMemo(() => {
+    const finger = new Finger(session, width, (timeMs) => dragEdge(session, edge, timeMs));
+    const drop = (): void => {
+      finger.lift();
+      void dropEdge(session, edge).then(() => fingerX.set(null));
+    };
+    return { finger, drop, move: (to: number): void => finger.move(to) };
+  }, [session, width, edge, fingerX]);
+  useEffect(() => () => finger.lift(), [finger]);
+
+  const low = Math.max(0, xOf(scale, travel.startMs));
+  const high = Math.min(width, xOf(scale, travel.endMs));
+  const pan = usePanGesture({
+    minDistance: 3,
+    maxPointers: 1,
+    onActivate: () => {
+      'worklet';
+      grabbedX.set(x);
+    },
+    onUpdate: ({ translationX }) => {
+      'worklet';
+      const to = Math.min(high, Math.max(low, grabbedX.get() + translationX));
+      fingerX.set(to);
+      scheduleOnRN(move, to);
+    },
+    onDeactivate: () => {
+      'worklet';
+      scheduleOnRN(drop);
+    },
+  });
+  const placed = useAnimatedStyle(() => ({ transform: [{ translateX: fingerX.get() ?? x }] }));
+
+  return (
+    <GestureDetector gesture={pan}>
+      <Animated.View testID={`${edge}-handle`} style={[styles.target, styles[edge], placed]}>
+        <View style={[styles.grip, { height }]}>
+          <View style={styles.notch} />
+        </View>
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  frame: {
+    position: 'absolute',
+    borderTopWidth: LINE.painted,
+    borderBottomWidth: LINE.painted,
+    borderColor: colours.ink,
+    pointerEvents: 'none',
+  },
+  target: { position: 'absolute', width: TARGET, cursor: 'pointer' },
+  start: { left: INSIDE - TARGET, alignItems: 'flex-end', paddingRight: INSIDE },
+  end: { left: -INSIDE, paddingLeft: INSIDE },
+  grip: {
+    width: GRIP,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colours.ink,
+    borderWidth: LINE.seam,
+    borderColor: colours.floor,
+  },
+  notch: { width: LINE.painted, height: 18, backgroundColor: colours.floor },
+}));

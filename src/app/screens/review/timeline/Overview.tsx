@@ -1,0 +1,80 @@
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { memo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
+import { durationOf } from '../../../../core/source';
+import { lengthOf } from '../../../../core/span';
+import { IconButton } from '../../../components/Button';
+import { Scrubber } from '../../../player';
+import { LINE, makeStyles, SPACE } from '../../../theme';
+import { useSession, useSessionState, useSettledClips } from '../session';
+import { Rallies } from './Blocks';
+import { MIN_WINDOW_MS } from './window';
+
+export const ZOOM_STEP = 2;
+const LANE = { top: 5, height: 11 };
+
+/** The whole match, with the strip's window marked on it, between the two zoom buttons. */
+export function Overview(): ReactElement {
+  const styles = useStyles();
+  const session = useSession();
+  const durationMs = durationOf(session.player.sources);
+  const windowMs = useSessionState(({ window }) => Math.round(lengthOf(window)));
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon={ZoomOut}
+        label="Zoom out"
+        disabled={windowMs >= durationMs}
+        onPress={() => session.zoom(1 / ZOOM_STEP)}
+      />
+      <View style={styles.fill}>
+        <Scrubber player={session.player} label="Position in the match">
+          <AllRallies durationMs={durationMs} />
+          <WindowMark durationMs={durationMs} />
+        </Scrubber>
+      </View>
+      <IconButton
+        icon={ZoomIn}
+        label="Zoom in"
+        disabled={windowMs <= MIN_WINDOW_MS}
+        onPress={() => session.zoom(ZOOM_STEP)}
+      />
+    </View>
+  );
+}
+
+const AllRallies = memo(function AllRallies({ durationMs }: { durationMs: number }): ReactElement {
+  const styles = useStyles();
+  const clips = useSettledClips();
+  const [width, setWidth] = useState(0);
+  const scale = { window: { startMs: 0, endMs: durationMs }, width };
+  return (
+    <View style={styles.fill} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <Svg width={width} height={LANE.top + LANE.height}>
+        {width > 0 && <Rallies scale={scale} lane={LANE} clips={clips} />}
+      </Svg>
+    </View>
+  );
+});
+
+function WindowMark({ durationMs }: { readonly durationMs: number }): ReactElement {
+  const styles = useStyles();
+  const window = useSessionState((state) => state.window);
+  const percent = (timeMs: number): `${number}%` => `${(100 * timeMs) / durationMs}%`;
+  const place = { left: percent(window.startMs), width: percent(lengthOf(window)) };
+  return <View style={[styles.window, place]} />;
+}
+
+const useStyles = makeStyles((colours) => ({
+  row: { flexDirection: 'row', paddingHorizontal: SPACE.xs },
+  fill: { flex: 1 },
+  window: {
+    position: 'absolute',
+    top: -SPACE.xs,
+    bottom: -SPACE.xs,
+    borderWidth: LINE.painted,
+    borderColor: colours.ink,
+  },
+}));

@@ -1,0 +1,43 @@
+import { useEffect, useState } from 'react';
+import type { MatchFeatures } from '../../core/detection/types';
+import type { Project } from '../../core/project';
+import { playableSpans } from '../../core/timeline/range';
+import { gatherFeatures } from '../../jobs/features';
+import type { Control } from '../../media/engine';
+import { engine } from '../platform/engine';
+import { featureStore } from '../platform/feature-store';
+import { explain } from './notices';
+import { currentProject } from './project';
+
+/** Quick from the cache. Where that has been cleared, it takes as long as an analysis. */
+export async function loadFeatures(project: Project, control?: Control): Promise<MatchFeatures> {
+  const tools = { engine, cache: featureStore };
+  return (await gatherFeatures(project.sources, playableSpans(project), tools, control)).features;
+}
+
+export type FeaturesState =
+  | { readonly status: 'loading'; readonly progress: number }
+  | { readonly status: 'ready'; readonly features: MatchFeatures }
+  | { readonly status: 'failed'; readonly message: string };
+
+/** The open project's features, loaded once `wanted`. Unmounting cancels the work. */
+export function useFeatures(wanted = true): FeaturesState {
+  const [state, setState] = useState<FeaturesState>({ status: 'loading', progress: 0 });
+  const needed = wanted && state.status !== 'ready';
+  useEffect(() => {
+    if (!needed) return;
+    const work = new AbortController();
+    const show = (next: FeaturesState): void => {
+      if (!work.signal.aborted) setState(next);
+    };
+    loadFeatures(currentProject(), {
+      signal: work.signal,
+      onProgress: (progress) => show({ status: 'loading', progress }),
+    }).then(
+      (features) => show({ status: 'ready', features }),
+      (error: unknown) => show({ status: 'failed', message: explain(error) }),
+    );
+    return () => work.abort();
+  }, [needed]);
+  return state;
+}
