@@ -58,7 +58,8 @@ export function resampling(fromRate: number, toRate: number, wanted: SampleRange
         const rest = (firstSample + n) * fromRate - whole * toRate;
         const weights = Math.floor((rest * phases) / toRate) * taps;
         const start = whole - origin;
-        let [even, odd] = [0, 0];
+        let even = 0;
+        let odd = 0;
         for (let tap = 0; tap < taps; tap += 2) {
           even += input[start + tap]! * bank[weights + tap]!;
           odd += input[start + tap + 1]! * bank[weights + tap + 1]!;

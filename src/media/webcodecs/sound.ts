@@ -89,7 +89,7 @@ async function decodedRate(track: InputAudioTrack): Promise<number> {
  * the file's clock. Sound is placed by its timestamps, and is silent wherever the file has none.
  */
 export async function readSound(
-  { audio, zeroS }: Recording,
+  { audio, zeroS }: Pick<Recording, 'audio' | 'zeroS'>,
   request: SoundRequest,
 ): Promise<Float32Array[]> {
   const silence = (length: number): Float32Array[] =>

@@ -14,6 +14,7 @@ export interface Thread {
 export type StartThread = (onCrash: (error: Error) => void) => Thread;
 
 export interface WorkerPool<Api> {
+  readonly size: number;
   /** Waits for a free worker. It settles only when the worker has finished, even if cancelled. */
   run<T>(
     call: (api: Remote<Api>, onProgress: ProgressListener) => Promise<Outcome<T>>,
@@ -118,6 +119,7 @@ export function createWorkerPool<Api extends Cancellable>(
     void (await Promise.all([...lanes].filter(({ fail }) => !fail).map(stop)));
 
   return {
+    size,
     run(call, control) {
       const result = run(call, control);
       const settled: Promise<unknown> = result

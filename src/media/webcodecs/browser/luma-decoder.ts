@@ -65,6 +65,7 @@ export async function* decodeLuma({
   packets,
   wanted,
   scaler,
+  softwareOnly,
 }: DecodingJob): AsyncGenerator<DecodedLuma> {
   const ready: VideoSample[] = [];
   let failure: { readonly error: unknown } | undefined;
@@ -74,7 +75,10 @@ export async function* decodeLuma({
     wake();
   };
 
-  const maker = new VideoSampleSink(recording.video) as unknown as DecoderMaker;
+  const hardwareAcceleration = softwareOnly ? 'prefer-software' : 'no-preference';
+  const maker = new VideoSampleSink(recording.video, {
+    hardwareAcceleration,
+  }) as unknown as DecoderMaker;
   const decoder = await maker._createDecoder((sample) => {
     if (wanted.has(sample.microsecondTimestamp)) ready.push(sample);
     else sample.close();

@@ -1,7 +1,7 @@
 import { expose } from 'comlink';
 import type { Span } from '../../../core/span';
-import type { ExportRequest, StepRange } from '../../engine';
-import { extractFeatures } from '../features/extract';
+import type { ExportRequest } from '../../engine';
+import { featureCalls } from '../features/worker-side';
 import { frameTimes } from '../frame-index';
 import { probe } from '../probe';
 import type { Recording } from '../recording';
@@ -27,13 +27,10 @@ const api = {
     answer(({ signal }) =>
       withFile(file, (recording) => thumbnails(recording, timesMs, height, signal)),
     ),
-  extractFrames: (file: File, steps: StepRange, onProgress: ProgressListener) =>
-    answer(async (control) => {
-      const graphs = await (await import('./graphs')).loadBrowserGraphs();
-      return withFile(file, (recording) =>
-        extractFeatures(recording, steps, { graphs, decode: decodeLuma }, control),
-      );
-    }, onProgress),
+  ...featureCalls<File>(withFile, async () => {
+    const { loadBrowserGraphs } = await import('./graphs');
+    return { graphs: await loadBrowserGraphs(), decode: decodeLuma };
+  }),
   export: (
     files: ReadonlyMap<string, File>,
     target: FileSystemFileHandle,

@@ -14,6 +14,11 @@ export interface FeatureTools {
   readonly decode: LumaDecoder;
 }
 
+export interface BatchControl extends Control {
+  /** The batch ends after this many steps, if that is fewer than were asked for. It may fall. */
+  stepLimit(): number;
+}
+
 /** The sound graph's memory grows with its input and is never given back, so it gets short runs. */
 const SOUND_STEPS = 100;
 const PROGRESS_STEPS = 10;
@@ -44,7 +49,7 @@ async function pictureRows(
   recording: Recording,
   { firstStep, stepCount }: StepRange,
   { graphs, decode }: FeatureTools,
-  { signal, onProgress }: Control,
+  { signal, onProgress, stepLimit }: BatchControl,
 ): Promise<Omit<FeatureBatch, 'sound'>> {
   const { rowBytes } = GRAPHS.picture;
   const size = analysisSize(recording);
@@ -77,7 +82,7 @@ async function pictureRows(
       }
       if (step % PROGRESS_STEPS === 0) onProgress?.(step / stepCount);
     }
-    step++;
+    if (++step >= stepLimit()) break;
   }
   return { picture, damaged: union(damaged) };
 }
@@ -87,10 +92,10 @@ export async function extractFeatures(
   recording: Recording,
   steps: StepRange,
   tools: FeatureTools,
-  control: Control,
+  control: BatchControl,
 ): Promise<FeatureBatch> {
   const pictures = await pictureRows(recording, steps, tools, control);
-  const sound =
-    recording.audio && (await soundRows(recording, steps, tools.graphs, control.signal));
+  const kept = { ...steps, stepCount: Math.min(steps.stepCount, control.stepLimit()) };
+  const sound = recording.audio && (await soundRows(recording, kept, tools.graphs, control.signal));
   return { ...pictures, sound };
 }

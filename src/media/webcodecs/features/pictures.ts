@@ -17,6 +17,8 @@ export interface DecodingJob {
   /** Timestamps in microseconds. The pixels of other frames are never touched. */
   readonly wanted: ReadonlySet<number>;
   readonly scaler: Scaler;
+  /** Set for a second try, since a failure may be the hardware's and not the file's. */
+  readonly softwareOnly: boolean;
 }
 
 /** A host's decoder: yields the wanted frames in order of time, and throws on meeting damage. */
@@ -46,11 +48,16 @@ async function* survivingFrames(
 ): AsyncGenerator<DecodedLuma> {
   const wanted = new Set(plan.frames);
   const lastUs = plan.frames[plan.frames.length - 1]!;
+  let { groups } = plan;
   let reachedUs = -Infinity;
-  for (let { groups } = plan; groups.length > 0 && reachedUs < lastUs;) {
+  for (
+    let softwareOnly = false;
+    groups.length > 0 && reachedUs < lastUs;
+    softwareOnly = !softwareOnly
+  ) {
     const packets = untilCancelled(neededPackets(recording, groups, wanted), signal);
     try {
-      for await (const frame of decode({ recording, packets, wanted, scaler })) {
+      for await (const frame of decode({ recording, packets, wanted, scaler, softwareOnly })) {
         if (frame.timeUs <= reachedUs) continue;
         reachedUs = frame.timeUs;
         yield frame;
@@ -58,7 +65,11 @@ async function* survivingFrames(
     } catch (error) {
       if (error instanceof ReelError) throw error;
     }
-    groups = groups.slice(1).filter(({ startUs }) => startUs > reachedUs);
+    const failedIn = Math.max(
+      0,
+      groups.findLastIndex(({ startUs }) => startUs <= reachedUs),
+    );
+    groups = groups.slice(softwareOnly ? failedIn + 1 : failedIn);
   }
 }
 

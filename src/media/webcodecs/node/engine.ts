@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { Worker } from 'node:worker_threads';
 import type { MediaEngine } from '../../engine';
 import { asReadError } from '../failures';
+import { pooledExtractor } from '../features/pool-side';
 import { frameTimes } from '../frame-index';
 import { probe } from '../probe';
 import { withRecording, type Recording } from '../recording';
@@ -55,8 +56,7 @@ export function createNodeEngine(): MediaEngine & { close(): Promise<void> } {
     lanes,
     probe: (path) => inspect(path, probe),
     frameTimes: (path, span) => inspect(path, (recording) => frameTimes(recording, span)),
-    extractFrames: (path, steps, control) =>
-      pool.run((api, onProgress) => api.extractFrames(path, steps, onProgress), control),
+    extractFrames: pooledExtractor<string>(pool),
     async export(request, control = {}) {
       const [{ exportOnNode }] = await Promise.all([import('../export/node'), pool.stopIdle()]);
       return exportOnNode(request, control);

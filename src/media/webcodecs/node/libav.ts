@@ -12,14 +12,16 @@ import { bytesOf } from '../bytes';
 /** libavcodec's own, such as `threads`. */
 export type CodecOptions = Record<string, string | number>;
 
+/** Failures come back as return values; FFmpeg's own lines would break into the progress bar. */
+export const silenceLibav = (): void => Log.setLevel(AV_LOG_QUIET);
+
 export function openDecoder(
   id: AVCodecID,
   description: AllowSharedBufferSource | undefined,
   options: CodecOptions,
   configure: (context: CodecContext) => void,
 ): CodecContext {
-  // Failures come back as return values; FFmpeg's own lines would break into the progress bar.
-  Log.setLevel(AV_LOG_QUIET);
+  silenceLibav();
   const codec = Codec.findDecoder(id);
   const context = new CodecContext();
   context.allocContext3(codec);

@@ -9,7 +9,7 @@ import {
   FF_COMPLIANCE_STRICT,
   type AVCodecID,
 } from 'node-av/constants';
-import type { CodecContext } from 'node-av/lib';
+import type { CodecContext, HardwareDeviceContext } from 'node-av/lib';
 import { openDecoder, type CodecOptions } from './libav';
 
 const CODEC_IDS: Record<VideoCodec, AVCodecID> = {
@@ -26,13 +26,14 @@ export function openVideoDecoder(
   codec: VideoCodec,
   config: VideoDecoderConfig,
   options: CodecOptions,
+  hardware: HardwareDeviceContext | null = null,
 ): CodecContext {
   // Left to guess how far H.264 frames are reordered, the decoder drops some while it learns.
   const all = { strict: FF_COMPLIANCE_STRICT, ...options };
   return openDecoder(CODEC_IDS[codec], config.description, all, (context) => {
     context.width = config.codedWidth ?? 0;
     context.height = config.codedHeight ?? 0;
+    // FFmpeg falls back on software by itself if the device lacks this profile.
+    if (hardware) context.hwDeviceCtx = hardware;
   });
 }
-
-export { fillPacket } from './libav';

@@ -1,10 +1,9 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { expose } from 'comlink';
-import type { StepRange } from '../../engine';
-import { extractFeatures } from '../features/extract';
 import type { LumaDecoder } from '../features/pictures';
+import { featureCalls } from '../features/worker-side';
 import { recordingKeeper } from '../recording-keeper';
-import { answer, cancel, type ProgressListener } from '../worker-calls';
+import { cancel } from '../worker-calls';
 import { registerAudioDecoder } from './audio-decoder';
 import { endpointOf } from './endpoint';
 import { loadNodeGraphs } from './graphs';
@@ -21,13 +20,10 @@ const withKept = recordingKeeper();
 
 const api = {
   cancel,
-  extractFrames: (path: string, steps: StepRange, onProgress: ProgressListener) =>
-    answer(async (control) => {
-      const graphs = await loadNodeGraphs();
-      return withKept(nodeHost, path, (recording) =>
-        extractFeatures(recording, steps, { graphs, decode }, control),
-      );
-    }, onProgress),
+  ...featureCalls<string>(
+    (path, use) => withKept(nodeHost, path, use),
+    async () => ({ graphs: await loadNodeGraphs(), decode }),
+  ),
 };
 export type NodeWorkerApi = typeof api;
 
