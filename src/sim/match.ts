@@ -8,7 +8,7 @@ import { scriptGame, type Game } from './script/game';
 import { scriptPassersBy } from './script/passers-by';
 import type { RallyKind, Team } from './script/stage';
 
-/** From the toss to the dead ball, or to the end of the recording if that comes first. */
+/** From the toss to the dead ball. */
 export interface TrueRally extends Span {
   readonly kind: RallyKind;
   readonly serveSide: CourtSide;
@@ -42,8 +42,8 @@ export function simulateMatch(scenario: Scenario): SimulatedMatch {
   const game = scriptGame(scenario, main);
   const nextDoor: Scenario = { ...scenario, activity: 'match', referee: true, warmUpMs: 0 };
   const rallies = game.rallies.map(({ startS, endS, kind, serving, winner }) => ({
-    startMs: Math.floor(startS * 1000),
-    endMs: Math.min(durationMs, Math.round(endS * 1000)),
+    startMs: Math.round(startS * 1000),
+    endMs: Math.round(endS * 1000),
     kind,
     serveSide: camera.nameOf(serving.half),
     winnerSide: camera.nameOf(winner.half),

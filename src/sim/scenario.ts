@@ -71,13 +71,13 @@ export function createScenario(seed: number, overrides: Partial<Scenario> = {}):
 }
 
 /** The match that a newcomer tries first: a club game in a maple gym, seen from the stands. */
-export const SAMPLE_SCENARIO: Scenario = createScenario(1, {
-  durationMs: 130_000,
+export const SAMPLE_SCENARIO: Scenario = createScenario(540, {
+  durationMs: 115_000,
   venue: 'hall',
   look: 0,
   view: 'end',
-  cameraHeightM: 4,
-  headroomM: 6,
+  cameraHeightM: 5.2,
+  headroomM: 6.2,
   handheld: false,
   noise: 0,
   exposureMs: 8,

@@ -25,7 +25,7 @@ export interface VideoOptions {
 }
 
 const SAMPLE_RATE = 48_000;
-const SOUND_BITRATE = 32_000;
+const SOUND_BITRATE = 24_000;
 const SOUND_BLOCK_S = 10;
 const KEY_FRAME_INTERVAL_S = 2;
 const BT709 = { primaries: 'bt709', transfer: 'bt709', matrix: 'bt709', fullRange: false } as const;

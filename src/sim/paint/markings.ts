@@ -6,6 +6,8 @@ import type { Easel } from './easel';
 import type { Palette } from './palette';
 
 const LINE_WIDTH = 0.07;
+const MESH_WIDTH = 0.004;
+const MESH = 0x16161a;
 const TAPE = 0xfafaf6;
 
 export function paintLines(
@@ -49,9 +51,9 @@ export function paintNet(easel: Easel, court: Court, scenario: Scenario, { trim 
     );
   }
   for (let y = -edge; y <= edge; y += 0.12)
-    easel.line(at(y, foot), at(y, NET_HEIGHT), 0.007, 0x16161a);
+    easel.line(at(y, foot), at(y, NET_HEIGHT), MESH_WIDTH, MESH);
   for (let z = foot; z < NET_HEIGHT; z += 0.125)
-    easel.line(at(-edge, z), at(edge, z), 0.007, 0x16161a);
+    easel.line(at(-edge, z), at(edge, z), MESH_WIDTH, MESH);
   easel.line(at(-edge, foot), at(edge, foot), 0.04, TAPE);
   easel.line(at(-edge, NET_HEIGHT - 0.035), at(edge, NET_HEIGHT - 0.035), 0.07, TAPE);
   for (const side of [1, -1]) {

@@ -8,7 +8,9 @@ import { paintLines } from './markings';
 import { CLOTHES, HAIRS, SKINS, type Palette } from './palette';
 
 const WALL_HEIGHT = 9;
-const ROWS = 5;
+const ROWS = 4;
+/** The stands are out of the court's light, so that players show against them. */
+const STAND_LIGHT = 0.62;
 const [ROW_DEPTH, ROW_RISE] = [0.75, 0.42];
 
 interface Job {
@@ -140,9 +142,9 @@ function paintStand(job: Job, edge: Edge): void {
     const bench = atHeight(front, row * ROW_RISE);
     const depth = plus(vector(0, 0), edge.inward, -ROW_DEPTH);
     for (const end of [front, plus(front, along)]) easel.panel(end, depth, up(bench.z), 0x3a2a1c);
-    easel.panel(bench, along, depth, 0xa87c48);
+    easel.panel(bench, along, depth, 0x5e452a);
     easel.panel(front, along, up(bench.z), 0x4a3522);
-    easel.panel(bench, along, up(-0.07), 0xc99c60);
+    easel.panel(bench, along, up(-0.07), 0x6b5030);
     if (!scenario.crowd || scenario.activity === 'empty') continue;
     for (let seat = 0; seat < seats; seat++) {
       const place = towards(bench, plus(bench, along), (seat + 0.5 + dice.within(0.2)) / seats);
@@ -152,15 +154,18 @@ function paintStand(job: Job, edge: Edge): void {
 }
 
 function paintSpectator({ easel, dice }: Job, seat: Vector, ahead: Vector): void {
-  const [shirt, skin] = [shade(dice.pick(CLOTHES), 0.85), shade(dice.pick(SKINS), 0.85)];
+  const [shirt, skin] = [
+    shade(dice.pick(CLOTHES), STAND_LIGHT),
+    shade(dice.pick(SKINS), STAND_LIGHT),
+  ];
   const chest = plus(plus(seat, up(dice.between(0.36, 0.46))), ahead, dice.between(0, 0.15));
   const sideways = vector(ahead.y, -ahead.x);
   easel.line(plus(seat, up(0.16)), chest, 0.34, shirt, 'round');
   for (const side of [-1, 1]) {
     const hip = plus(plus(seat, up(0.06)), sideways, side * 0.1);
     const knee = plus(hip, ahead, 0.38);
-    easel.line(hip, knee, 0.16, 0x2c3446, 'round');
-    easel.line(knee, plus(knee, up(-0.42)), 0.12, 0x232938, 'round');
+    easel.line(hip, knee, 0.16, 0x333c50, 'round');
+    easel.line(knee, plus(knee, up(-0.42)), 0.12, 0x303748, 'round');
     const elbow = plus(plus(seat, up(0.2)), sideways, side * 0.22);
     easel.line(
       plus(plus(chest, up(0.06)), sideways, side * 0.17),

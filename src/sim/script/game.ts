@@ -33,7 +33,16 @@ export interface Game {
   readonly rallies: readonly ScriptedRally[];
 }
 
+const AFTER_LAST_RALLY_S = 1;
+
 export function scriptGame(scenario: Scenario, court: Court): Game {
+  // A rehearsal shows how many rallies fit, so that the recording ends between two of them.
+  const { rallies } = script(scenario, court, Infinity);
+  const lastS = scenario.durationMs / 1000 - AFTER_LAST_RALLY_S;
+  return script(scenario, court, rallies.filter(({ endS }) => endS <= lastS).length);
+}
+
+function script(scenario: Scenario, court: Court, rallyLimit: number): Game {
   if (scenario.activity === 'empty') return { court, actors: [], balls: [], cues: [], rallies: [] };
   const stage = setStage(scenario, court);
   const { sides, referee, cues } = stage;
@@ -45,7 +54,8 @@ export function scriptGame(scenario: Scenario, court: Court): Game {
   const warmUpS = scenario.warmUpMs / 1000;
   const balls = warmUpS > 0 ? warmUp(stage, warmUpS) : [stage.ball];
   const freeS = warmUpS > 0 ? Math.max(...balls.map(({ timeS }) => timeS)) : stage.ball.timeS;
-  const rallies = playMatch(stage, freeS, warmUpS + stage.dice.between(4, 7));
+  prepareServe(stage, sides[0], freeS, warmUpS + stage.dice.between(4, 7));
+  const rallies = playMatch(stage, rallyLimit);
   return { court, actors, balls, rallies, cues: cues.sort((a, b) => a.timeS - b.timeS) };
 }
 
@@ -73,13 +83,12 @@ function setStage(scenario: Scenario, court: Court): Stage {
   };
 }
 
-/** Plays on past the end of the recording, which may therefore cut the last rally short. */
-function playMatch(stage: Stage, freeS: number, firstTossS: number): ScriptedRally[] {
+function playMatch(stage: Stage, rallyLimit: number): ScriptedRally[] {
   const { ball, scenario } = stage;
   const rallies: ScriptedRally[] = [];
   let serving = stage.sides[0];
-  prepareServe(stage, serving, freeS, firstTossS);
-  while (ball.timeS <= scenario.durationMs / 1000) {
+  const endS = scenario.durationMs / 1000;
+  while (ball.timeS < endS && rallies.length < rallyLimit) {
     const startS = ball.timeS;
     const { kind, winner } = playRally(stage, serving);
     rallies.push({
@@ -94,6 +103,7 @@ function playMatch(stage: Stage, freeS: number, firstTossS: number): ScriptedRal
     serving = winner;
     playGap(stage, winner, rallies.length % (scenario.switchEvery ?? Infinity) === 0);
   }
+  ball.carry(serverOf(serving), endS + 1);
   return rallies;
 }
 

@@ -12,9 +12,11 @@ export function scriptPassersBy(scenario: Scenario, eye: Vector): Actor[] {
   const dice = new Dice(seed, 'passers-by');
   const waitS = (): number => (-60 * Math.log(1 - dice.next())) / crossingsPerMinute;
   const ahead = bearing(eye, vector(0, 0));
+  // In front of a camera in the stands, they walk along the row below.
+  const footHeight = Math.max(0, eye.z - 1.9);
   const people: Actor[] = [];
   for (let startS = waitS(); startS < durationMs / 1000; startS += waitS()) {
-    const middle = atHeight(plus(eye, heading(ahead), dice.between(0.8, 2.5) + eye.z / 2), 0);
+    const middle = atHeight(plus(eye, heading(ahead), dice.between(1.3, 3)), footHeight);
     const course = ahead + (dice.pick([-1, 1]) * Math.PI) / 2;
     const from = plus(middle, heading(course), -WALK_M / 2);
     const onStage = { startS, endS: startS };

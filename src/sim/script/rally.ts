@@ -1,5 +1,14 @@
 import { BALL_RADIUS, facingNet, NET_HEIGHT, placeIn } from '../court';
-import { atHeight, floorDistance, heading, plus, towards, vector, type Vector } from '../vector';
+import {
+  atHeight,
+  floorDistance,
+  heading,
+  mix,
+  plus,
+  towards,
+  vector,
+  type Vector,
+} from '../vector';
 import type { Actor } from './actor';
 import {
   homeOf,
@@ -126,8 +135,8 @@ function followBall(stage: Stage, target: Vector, flightS: number, busy?: Actor)
   for (const side of stage.sides) {
     for (const player of side.players.filter((other) => other !== busy)) {
       const home = homeOf(stage, side, player);
-      const depth = Math.abs(towards(home, target, 0.2).x) + dice.within(0.6);
-      const across = towards(home, target, 0.3).y + dice.within(0.6);
+      const depth = mix(Math.abs(home.x), Math.abs(target.x), 0.15) + dice.within(0.6);
+      const across = mix(home.y, target.y, 0.2) + dice.within(0.6);
       const wanted = vector(side.half * Math.max(0.7, depth), across);
       const startS = ball.timeS + dice.between(0.1, 0.3);
       const durationS = Math.max(0.6, flightS * dice.between(0.7, 1));

@@ -36,7 +36,7 @@ export interface Stage {
 /** Each player's depth and place across the court, as `placeIn` takes them. */
 // prettier-ignore
 export const FORMATIONS: Record<Scenario['venue'], readonly (readonly [number, number])[]> = {
-  hall: [[0.15, 0.62], [0.12, 0], [0.15, -0.62], [0.62, -0.6], [0.76, 0], [0.62, 0.6]],
+  hall: [[0.15, 0.68], [0.12, 0], [0.15, -0.68], [0.66, -0.66], [0.84, 0], [0.66, 0.66]],
   grass: [[0.14, 0], [0.52, -0.6], [0.78, 0], [0.52, 0.6]],
   sand: [[0.5, -0.45], [0.62, 0.45]],
 };
