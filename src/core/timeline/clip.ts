@@ -24,7 +24,7 @@ export const hasDisagreement = (clip: Scores): boolean =>
 export type Flag = 'shortServe' | 'disagreement' | 'lowConfidence';
 
 /** Why the detector is unsure of a clip; empty when it is sure. */
-export function flagsOf(clip: Clip, threshold: number): Flag[] {
+export function flagsOf(clip: Scores & Pick<Clip, 'kept' | 'reviewed'>, threshold: number): Flag[] {
   const flags: Flag[] = [];
   if (!clip.kept && !clip.reviewed) flags.push('shortServe');
   if (hasDisagreement(clip)) flags.push('disagreement');

@@ -1,0 +1,40 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { resolve } from 'node:path';
+import { expect } from 'vitest';
+
+export const SAMPLE = resolve('assets/sample/simulated-match.mp4');
+const COMMAND = resolve('bin/volleyreel.mjs');
+
+export interface Finished {
+  code: number | null;
+  stdout: string;
+  stderr: string;
+}
+
+/** Runs the built command in `folder`, with a feature cache of its own there. */
+export function commandIn(folder: string) {
+  const start = (...args: string[]): { child: ChildProcess; finished: Promise<Finished> } => {
+    const env = { ...process.env, VOLLEYREEL_CACHE: resolve(folder, 'cache') };
+    const child = spawn(process.execPath, [COMMAND, ...args], { cwd: folder, env });
+    const said = { stdout: '', stderr: '' };
+    child.stdout.setEncoding('utf8').on('data', (text) => (said.stdout += text));
+    child.stderr.setEncoding('utf8').on('data', (text) => (said.stderr += text));
+    return { child, finished: once(child, 'close').then(([code]) => ({ code, ...said })) };
+  };
+  return {
+    start,
+    async succeed(...args: string[]): Promise<Finished> {
+      const finished = await start(...args).finished;
+      expect(finished.code, finished.stderr).toBe(0);
+      return finished;
+    },
+    /** Expects a failure told in one line, and returns the line. */
+    async refuse(...args: string[]): Promise<string> {
+      const { code, stderr } = await start(...args).finished;
+      expect(stderr).toMatch(/^error: [^\n]+\n$/);
+      expect(code).toBe(1);
+      return stderr;
+    },
+  };
+}
