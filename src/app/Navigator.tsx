@@ -7,6 +7,7 @@ import { TabBar } from './components/TabBar';
 import { linking } from './platform/linking';
 import { navigationRef, type Routes, type TabRoutes } from './routes';
 import { AnalysisScreen } from './screens/analysis/AnalysisScreen';
+import { DeviceCheckScreen } from './screens/device-check/DeviceCheckScreen';
 import { ExportScreen } from './screens/export/ExportScreen';
 import { GameRangeScreen } from './screens/game-range/GameRangeScreen';
 import { NewProjectScreen } from './screens/new-project/NewProjectScreen';
@@ -60,6 +61,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Preview" component={PreviewScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="Relink" component={RelinkScreen} />
+        <Stack.Screen name="DeviceCheck" component={DeviceCheckScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,4 +1,6 @@
+import type { Format } from '../../core/formats';
 import type { BlobStore } from '../../store/feature-cache';
+import type { Sql } from '../../store/sql';
 
 /*
  * What the screens need from a platform. Each service is a pair of modules in this folder, `x.ts`
@@ -53,12 +55,8 @@ export interface FeatureStore extends BlobStore {
   clear(): Promise<void>;
 }
 
-export interface FileKind {
-  /** With its dot. */
-  readonly extension: string;
-  readonly mimeType: string;
-  readonly description: string;
-}
+/** The extension has no dot. */
+export type FileKind = Pick<Format, 'label' | 'extension' | 'mimeType'>;
 
 /** Where a reel is being written. Plain data, stored so that a crashed export can be tidied. */
 export interface Target {
@@ -85,8 +83,8 @@ export interface Outputs {
   share(target: Target): Promise<void>;
   /** Saves text through the save dialog, and tells the name that it was saved under. */
   saveDocument(suggestedName: string, kind: FileKind, text: string): Promise<string | null>;
-  /** Refuses a file above `LIMITS.documentBytes` without reading it. */
-  openDocument(kind: FileKind): Promise<{ name: string; text: string } | null>;
+  /** Calls `checkDocumentSize` before it reads the file. */
+  openDocument(kind: FileKind): Promise<{ name: string; bytes: Uint8Array } | null>;
 }
 
 /** `device.ts` */
@@ -101,4 +99,27 @@ export interface Device {
   isForeground(): boolean;
   /** Returns the function that stops listening. */
   onForegroundChange(listener: (foreground: boolean) => void): () => void;
+}
+
+/** `installation.ts` */
+export interface Installation {
+  /** Opens the database. While another copy of the app holds it, calls `onWait` and waits. */
+  openDatabase(onWait: () => void): Promise<Sql>;
+  /** Asks the platform not to clear the app's data when space runs low. */
+  keepData(): void;
+  /** Has the platform ask before the app is closed, until the returned function is called. */
+  warnOnClose(): () => void;
+  /** Tells when a new version has arrived, and how to switch to it. */
+  onUpdate(listener: (restart: () => void) => void): void;
+}
+
+/** `check-files.ts`: what "Check this device" reads and writes, as URIs for the engine. */
+export interface CheckFiles {
+  clip(): Promise<string>;
+  /** A place in the app's own storage to export to. */
+  newReel(): Promise<string>;
+  /** The same place, to read from. */
+  writtenReel(): Promise<string>;
+  /** Never rejects. */
+  discardReel(): Promise<void>;
 }

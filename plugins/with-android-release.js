@@ -1,0 +1,47 @@
+const { mkdir, writeFile } = require('node:fs/promises');
+const { dirname, join } = require('node:path');
+const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
+
+/** What the template and the libraries ask for, and the app does without. */
+const UNUSED_PERMISSIONS = [
+  'ACCESS_NETWORK_STATE',
+  'CAMERA',
+  'INTERNET',
+  'READ_EXTERNAL_STORAGE',
+  'RECORD_AUDIO',
+  'SYSTEM_ALERT_WINDOW',
+  'VIBRATE',
+  'WAKE_LOCK',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
+const removal = (name) =>
+  `  <uses-permission android:name="android.permission.${name}" tools:node="remove" />`;
+
+const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android"
+  xmlns:tools="http://schemas.android.com/tools">
+${UNUSED_PERMISSIONS.map(removal).join('\n')}
+</manifest>
+`;
+
+/** Expo's `blockedPermissions` would also cut debug builds off from Metro. */
+const withReleaseManifest = (config) =>
+  withDangerousMod(config, [
+    'android',
+    async (mod) => {
+      const path = join(mod.modRequest.platformProjectRoot, 'app/src/release/AndroidManifest.xml');
+      await mkdir(dirname(path), { recursive: true });
+      await writeFile(path, RELEASE_MANIFEST);
+      return mod;
+    },
+  ]);
+
+/** Media3 is reported to run out of memory on reels of many clips with the usual heap. */
+const withLargeHeap = (config) =>
+  withAndroidManifest(config, (mod) => {
+    AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$['android:largeHeap'] =
+      'true';
+    return mod;
+  });
+
+module.exports = (config) => withLargeHeap(withReleaseManifest(config));

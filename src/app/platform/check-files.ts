@@ -1,0 +1,20 @@
+import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import clip from '../../../assets/device-check/clip.mp4';
+import type { CheckFiles } from './contract';
+import { deleteQuietly } from './phone/files';
+import { unpack } from './phone/host';
+
+const reel = (): File => new File(Paths.cache, 'device-check.mp4');
+
+export const checkFiles: CheckFiles = {
+  clip: () => unpack(clip),
+  newReel: async () => reel().uri,
+  writtenReel: async () => reel().uri,
+  discardReel: async () => deleteQuietly(reel()),
+};
+
+export const deviceName = (): string =>
+  Platform.OS === 'android'
+    ? `${Platform.constants.Model}, Android ${Platform.constants.Release}`
+    : `iOS ${Platform.Version}`;

@@ -1,0 +1,181 @@
+import { STEP_MS } from '../../../core/detection/types';
+import { hasCode, messageOf } from '../../../core/errors';
+import { bitrateFor } from '../../../core/reel';
+import { piecesOf, type MediaInfo } from '../../../core/source';
+import { totalLength } from '../../../core/span';
+import type { MediaEngine } from '../../../media/engine';
+import { fromBase64 } from '../../../media/phone/base64';
+import type { CheckFiles } from '../../platform/contract';
+import {
+  ballAgreement,
+  brightening,
+  motionDifference,
+  pairsOf,
+  REFERENCE,
+  soundDifferenceDb,
+} from './compare';
+
+export interface StepResult {
+  readonly title: string;
+  readonly passed: boolean;
+  /** What was measured, or what went wrong. */
+  readonly detail: string;
+  readonly tookMs: number;
+  /** How much video the step worked through, where its speed is of interest. */
+  readonly videoMs?: number;
+}
+
+const REEL_SIZE = { width: 1280, height: 720 };
+const SEGMENTS = [
+  { startMs: 500, endMs: 2500 },
+  { startMs: 3500, endMs: 5500 },
+];
+const REEL_MS = totalLength(SEGMENTS);
+/** The steps of the reel that are clear of its cuts. */
+const REEL_PAIRS = [...pairsOf(2, 7, 16), ...pairsOf(22, 37, 16)];
+const WHITE_BOX = { x: 0, y: 0, width: 320, height: 180 };
+const WHITE_PNG =
+  'iVBORw0KGgoAAAANSUhEUgAAAUAAAAC0AQMAAADfKmdSAAAAA1BMVEX///+nxBvIAAAAHklEQVR42u3BMQEAAADCoPVPbQ0PoAAAAAAAAAB+DRzUAAG9+HBKAAAAAElFTkSuQmCC';
+
+interface Setting {
+  readonly engine: MediaEngine;
+  readonly files: CheckFiles;
+  readonly signal: AbortSignal | undefined;
+}
+
+type Outcome = Pick<StepResult, 'passed' | 'detail' | 'videoMs'>;
+
+const percent = (share: number): string => `${Math.round(share * 100)}%`;
+
+const describe = ({ width, height, durationMs, hasSound }: MediaInfo): string =>
+  `${width}×${height}, ${(durationMs / 1000).toFixed(2)} s, ${hasSound ? 'with' : 'no'} sound`;
+
+const isShaped = (info: MediaInfo, { width, height }: typeof REEL_SIZE, durationMs: number) =>
+  info.width === width &&
+  info.height === height &&
+  info.hasSound &&
+  Math.abs(info.durationMs - durationMs) <= STEP_MS;
+
+async function readClip({ engine, files }: Setting): Promise<Outcome> {
+  const info = await engine.probe(await files.clip());
+  const isIntact = info.headHash === REFERENCE.headHash;
+  return {
+    passed: isIntact && isShaped(info, REFERENCE, REFERENCE.durationMs),
+    detail: `${describe(info)}, ${isIntact ? 'the right' : 'a wrong'} checksum`,
+  };
+}
+
+async function listFrames({ engine, files }: Setting): Promise<Outcome> {
+  const whole = { startMs: 0, endMs: REFERENCE.durationMs };
+  const times = await engine.frameTimes(await files.clip(), whole);
+  const right = REFERENCE.frameMs.filter((time, n) => Math.abs((times[n] ?? NaN) - time) <= 1);
+  return {
+    passed: right.length === REFERENCE.frameMs.length && times.length === right.length,
+    detail: `${right.length} of ${REFERENCE.frameMs.length} frames at the right time`,
+  };
+}
+
+async function analyseClip({ engine, files, signal }: Setting): Promise<Outcome> {
+  const { stepCount } = REFERENCE;
+  const steps = { firstStep: 0, stepCount };
+  const { picture, sound } = await engine.extractFrames(await files.clip(), steps, { signal });
+  const pairs = pairsOf(0, 0, stepCount);
+  const ball = ballAgreement(picture, pairs);
+  const movement = motionDifference(picture, pairs);
+  const soundDb = sound ? soundDifferenceDb(sound, pairs) : Infinity;
+  return {
+    passed: ball >= 0.8 && movement <= 0.1 && soundDb <= 1,
+    detail: `ball ${percent(ball)} alike, motion ${percent(movement)} off, sound ${soundDb.toFixed(1)} dB off`,
+    videoMs: stepCount * STEP_MS,
+  };
+}
+
+async function exportReel({ engine, files, signal }: Setting): Promise<Outcome> {
+  const uri = await files.clip();
+  const file = { ...(await engine.probe(uri)), uri, name: 'The clip' };
+  const { durationMs, bytes } = await engine.export(
+    {
+      pieces: SEGMENTS.flatMap((segment) => piecesOf([file], segment)),
+      ...REEL_SIZE,
+      bitrate: bitrateFor(REEL_SIZE, file.fps),
+      overlay: { box: WHITE_BOX, images: [{ fromMs: 0, png: fromBase64(WHITE_PNG) }] },
+      pan: null,
+      chapters: [{ startMs: 0, title: 'Check' }],
+      fast: false,
+      targetUri: await files.newReel(),
+    },
+    { signal },
+  );
+  return {
+    passed: Math.abs(durationMs - REEL_MS) <= STEP_MS,
+    detail: `two cuts with an overlay, ${Math.round(bytes / 1000)} kB`,
+    videoMs: REEL_MS,
+  };
+}
+
+async function readReel({ engine, files, signal }: Setting): Promise<Outcome> {
+  const uri = await files.writtenReel();
+  const info = await engine.probe(uri);
+  const steps = { firstStep: 0, stepCount: REEL_MS / STEP_MS };
+  const { picture, sound } = await engine.extractFrames(uri, steps, { signal });
+  const movement = motionDifference(picture, REEL_PAIRS);
+  const soundDb = sound ? soundDifferenceDb(sound, REEL_PAIRS) : Infinity;
+  const covered = (WHITE_BOX.width * WHITE_BOX.height) / (REEL_SIZE.width * REEL_SIZE.height);
+  const { expected, found } = brightening(picture, REEL_PAIRS, covered);
+  const hasOverlay = found >= expected / 2 && found <= expected * 2;
+  return {
+    passed: isShaped(info, REEL_SIZE, REEL_MS) && movement <= 0.2 && soundDb <= 3 && hasOverlay,
+    detail:
+      `${describe(info)}, motion ${percent(movement)} off, sound ${soundDb.toFixed(1)} dB off, ` +
+      `overlay ${hasOverlay ? 'seen' : 'not seen, or the brightness is wrong'}`,
+  };
+}
+
+const STEPS = [
+  ['Read the clip', readClip],
+  ['List its frames', listFrames],
+  ['Analyse it', analyseClip],
+  ['Export a reel', exportReel],
+  ['Read the reel back', readReel],
+] as const;
+
+export const STEP_COUNT = STEPS.length;
+
+/** With the platform's own words, which are what a developer needs from a report. */
+function failureOf(error: unknown): Outcome {
+  const cause = error instanceof Error && error.cause ? ` (${messageOf(error.cause)})` : '';
+  return { passed: false, detail: `${messageOf(error)}${cause}` };
+}
+
+/** Runs every step, whether or not the one before passed. Rejects only when it is cancelled. */
+export async function runCheck(
+  setting: Setting,
+  onStep: (result: StepResult) => void,
+): Promise<void> {
+  try {
+    for (const [title, step] of STEPS) {
+      const startedAt = performance.now();
+      const outcome = await step(setting).catch((error: unknown) => {
+        if (hasCode(error, 'cancelled')) throw error;
+        return failureOf(error);
+      });
+      onStep({ title, ...outcome, tookMs: performance.now() - startedAt });
+    }
+  } finally {
+    await setting.files.discardReel();
+  }
+}
+
+export function timingOf({ tookMs, videoMs }: StepResult): string {
+  const speed = videoMs ? `, ${(videoMs / tookMs).toFixed(1)}× real time` : '';
+  return `${(tookMs / 1000).toFixed(2)} s${speed}`;
+}
+
+export const reportOf = (heading: string, results: readonly StepResult[]): string =>
+  [
+    heading,
+    ...results.map(
+      (step) =>
+        `${step.passed ? 'OK' : 'FAILED'} ${step.title}: ${step.detail} (${timingOf(step)})`,
+    ),
+  ].join('\n');
