@@ -1,4 +1,8 @@
-import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  useNavigation,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 export type TabRoutes = { Projects: undefined; Settings: undefined };
@@ -19,9 +23,15 @@ export type Routes = {
 
 export type Navigation = NativeStackNavigationProp<Routes>;
 
+export const navigationRef = createNavigationContainerRef<Routes>();
+
 export const useRoutes = (): Navigation => useNavigation<Navigation>();
 
-/** Shows a screen with only the tabs beneath it, so that Back leads to the list of projects. */
-export function startAt(navigation: Navigation, name: keyof Routes): void {
-  navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, { name }] });
+/** Replaces the whole stack, leaving the list of projects at the bottom for Back to reach. */
+export function startAt(...names: (keyof Routes)[]): void {
+  const key = navigationRef.getRootState()?.routes[0]?.key;
+  navigationRef.resetRoot({
+    index: names.length,
+    routes: [{ key, name: 'Tabs' }, ...names.map((name) => ({ name }))],
+  });
 }

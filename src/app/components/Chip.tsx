@@ -55,7 +55,7 @@ export function Choice<T>({ label, options, value, onChange }: ChoiceProps<T>): 
     <View role="radiogroup" aria-label={label} style={styles.row}>
       {options.map((option) => (
         <Chip
-          key={String(option.value)}
+          key={option.label}
           label={option.label}
           icon={option.icon}
           selected={option.value === value}

@@ -10,6 +10,8 @@ interface Props {
   readonly icon?: LucideIcon;
   readonly colour?: ColourName;
   readonly disabled?: boolean;
+  /** For a row that folds others away. */
+  readonly expanded?: boolean;
   /** Makes the whole row a button. Then `children` must hold no button of their own. */
   readonly onPress?: () => void;
   /** Shown at the row's end. */
@@ -18,7 +20,7 @@ interface Props {
 
 /** A line of a list or a menu. */
 export function Row(props: Props): ReactElement {
-  const { label, hint, icon: Icon, colour = 'ink', disabled, onPress, children } = props;
+  const { label, hint, icon: Icon, colour = 'ink', disabled, expanded, onPress, children } = props;
   const styles = useStyles();
   const color = useColours()[colour];
   const content = (
@@ -37,6 +39,7 @@ export function Row(props: Props): ReactElement {
   return (
     <Pressable
       role="button"
+      aria-expanded={expanded}
       disabled={disabled}
       onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && styles.pressed, disabled && styles.disabled]}

@@ -138,6 +138,8 @@ export function redo(): void {
   if (to) travel(to, { past: [...past, currentProject()], future: future.slice(0, -1) });
 }
 
+export const forgetHistory = (): void => setState({ past: [], future: [] });
+
 export function recordAnalysis(analysis: StoredAnalysis): void {
   const { id } = currentProject();
   setState({ analysis });

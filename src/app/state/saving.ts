@@ -27,16 +27,20 @@ export const useSaving = create<Saving>(() => ({ pending: 0, problem: null }));
 
 const failed = new Map<string, Write>();
 
+function settle(key: string): void {
+  failed.delete(key);
+  if (!failed.size) useSaving.setState({ problem: null });
+}
+
 /**
  * Stores something that the screen already shows. A failure stays on show until a retry, or a later
- * write under the same key, has gone through.
+ * write under the same key, has gone through. Keys within a project begin with its id.
  */
 export async function save(key: string, write: Write): Promise<void> {
   useSaving.setState(({ pending }) => ({ pending: pending + 1 }));
   try {
     await write(library());
-    failed.delete(key);
-    if (!failed.size) useSaving.setState({ problem: null });
+    settle(key);
   } catch (error) {
     failed.set(key, write);
     useSaving.setState({ problem: messageOf(error) });
@@ -47,4 +51,9 @@ export async function save(key: string, write: Write): Promise<void> {
 
 export async function retrySaving(): Promise<void> {
   await Promise.all([...failed].map(([key, write]) => save(key, write)));
+}
+
+/** What could not be stored of a project no longer matters once it is deleted. */
+export function forgetFailures(projectId: string): void {
+  [...failed.keys()].filter((key) => key.startsWith(projectId)).forEach(settle);
 }

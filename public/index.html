@@ -1,0 +1,57 @@
+<!doctype html>
+<html lang="en-GB">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      http-equiv="Content-Security-Policy"
+      content="default-src 'none'; script-src 'self' 'wasm-unsafe-eval'; worker-src 'self' blob:; connect-src 'self' blob: data:; img-src 'self' blob: data:; media-src blob:; font-src 'self'; style-src 'unsafe-inline'; manifest-src 'self'; base-uri 'none'; form-action 'none'"
+    />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="description" content="Cuts a volleyball match into one reel, on your own device." />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#F1DDB8" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#1C140E" media="(prefers-color-scheme: dark)" />
+    <title>VolleyReel</title>
+    <link rel="manifest" href="manifest.json" />
+    <link rel="icon" href="icon-192.png" />
+    <link rel="apple-touch-icon" href="icon-192.png" />
+    <style>
+      :root {
+        --floor: #f1ddb8;
+        --seam: #c4a571;
+        --focus: #8e1518;
+      }
+      @media (prefers-color-scheme: dark) {
+        :root {
+          --floor: #1c140e;
+          --seam: #54412d;
+          --focus: #ff9a8c;
+        }
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+        background: var(--floor);
+        scrollbar-color: var(--seam) transparent;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid var(--focus);
+        outline-offset: 2px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>VolleyReel needs JavaScript. It runs on this device, and uploads nothing.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE, useLayout } from '../theme';
+import { Court, Serve } from './Court';
+import { Heading, Text } from './Text';
+
+interface Props {
+  readonly title: string;
+  readonly message: string;
+  readonly level?: 1 | 2;
+  /** What is drawn on the court; a serve unless told otherwise. */
+  readonly drawing?: ReactNode;
+  readonly children?: ReactNode;
+}
+
+/** Fills a screen that has nothing else to show: a court, what is the matter, and what to do. */
+export function Poster(props: Props): ReactElement {
+  const { title, message, level, drawing = <Serve />, children } = props;
+  const { short } = useLayout();
+  return (
+    <View style={styles.poster}>
+      {!short && <Court>{drawing}</Court>}
+      <View style={styles.words}>
+        <Heading level={level} variant="title">
+          {title}
+        </Heading>
+        <Text colour="inkMuted">{message}</Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  poster: { flexGrow: 1, justifyContent: 'center', gap: SPACE.xl },
+  words: { gap: SPACE.s },
+});

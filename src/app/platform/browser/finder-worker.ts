@@ -1,0 +1,4 @@
+import { expose } from 'comlink';
+import { findRallies } from '../../../core/detection/find-rallies';
+
+expose(findRallies);

@@ -1,0 +1,5 @@
+import { createBrowserEngine } from '../../media/webcodecs/browser/engine';
+import { openSource } from './browser/sources';
+import { openTarget } from './browser/targets';
+
+export const engine = createBrowserEngine({ resolveFile: openSource, resolveTarget: openTarget });

@@ -1,0 +1,85 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import { ReelError } from '../../core/errors';
+import type { Sql } from '../../store/sql';
+import type { Installation } from './contract';
+
+/** After a reload, the page before lets go of the database a moment later. */
+const HANDOVER_MS = 500;
+const OPEN_TRIES = 10;
+
+/** Resolves once this is the only tab, and keeps it so until the tab closes. */
+function becomeOnlyTab(onWait: () => void): Promise<void> {
+  const timer = setTimeout(onWait, HANDOVER_MS);
+  return new Promise((resolve, reject) => {
+    const hold = (): Promise<never> => {
+      clearTimeout(timer);
+      resolve();
+      return new Promise(() => undefined);
+    };
+    navigator.locks.request('volleyreel', hold).catch(reject);
+  });
+}
+
+async function open(triesLeft: number): Promise<Sql> {
+  try {
+    return await openDatabaseAsync('volleyreel.db');
+  } catch (error) {
+    if (triesLeft <= 1) throw error;
+    await new Promise((resolve) => setTimeout(resolve, HANDOVER_MS));
+    return open(triesLeft - 1);
+  }
+}
+
+async function checkBrowser(): Promise<void> {
+  if (!isSecureContext) {
+    throw new ReelError(
+      'invalid',
+      'VolleyReel needs an https:// address, or one on this computer.',
+    );
+  }
+  try {
+    await navigator.storage.getDirectory();
+  } catch (cause) {
+    const advice = 'Leave private browsing, or use a current Chrome, Edge, Firefox or Safari.';
+    throw new ReelError('invalid', `This browser gives VolleyReel no storage. ${advice}`, {
+      cause,
+    });
+  }
+}
+
+export const installation: Installation = {
+  async openDatabase(onWait) {
+    await checkBrowser();
+    await becomeOnlyTab(onWait);
+    return open(OPEN_TRIES);
+  },
+
+  keepData: () => void navigator.storage.persist(),
+
+  warnOnClose() {
+    const warn = (event: Event): void => event.preventDefault();
+    addEventListener('beforeunload', warn);
+    return () => removeEventListener('beforeunload', warn);
+  },
+
+  onUpdate(listener) {
+    if (__DEV__ || !('serviceWorker' in navigator)) return;
+    const { serviceWorker } = navigator;
+    const watch = (registration: ServiceWorkerRegistration | undefined): void => {
+      const offer = (): void => {
+        const waiting = registration?.waiting;
+        if (!waiting || !serviceWorker.controller) return;
+        listener(() => {
+          serviceWorker.addEventListener('controllerchange', () => location.reload());
+          waiting.postMessage('activate');
+        });
+      };
+      offer();
+      registration?.addEventListener('updatefound', () =>
+        registration.installing?.addEventListener('statechange', offer),
+      );
+    };
+    // Without its service worker the app still runs, though only while its host can be reached.
+    serviceWorker.register('service-worker.js').then(watch, () => undefined);
+  },
+};

@@ -1,0 +1,84 @@
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { applyRallies } from '../../../core/timeline/edits';
+import { analyse, type Analysis } from '../../../jobs/analysis';
+import { timeLeftEstimator } from '../../../jobs/time-left';
+import { device } from '../../platform/device';
+import { engine } from '../../platform/engine';
+import { featureStore } from '../../platform/feature-store';
+import { find } from '../../platform/finder';
+import {
+  currentProject,
+  edit,
+  forgetHistory,
+  record,
+  recordAnalysis,
+  useOpenProject,
+} from '../../state/project';
+import { throttled } from '../../throttled';
+
+export type AnalysisJob =
+  | { readonly phase: 'running'; readonly share: number; readonly leftMs: number | null }
+  | { readonly phase: 'failed'; readonly error: unknown }
+  | ({ readonly phase: 'done'; readonly found: number } & Pick<
+      Analysis,
+      'damaged' | 'cacheProblem'
+    >);
+
+const STARTING: AnalysisJob = { phase: 'running', share: 0, leftMs: null };
+
+function takeIn({ rallies, curve, damaged }: Analysis): void {
+  const isFirst = !useOpenProject.getState().analysis;
+  const next = applyRallies(currentProject(), rallies);
+  recordAnalysis({ curve, damaged });
+  edit(() => next);
+  record({ status: 'review' });
+  // Undoing the first analysis would only empty Review.
+  if (isFirst) forgetHistory();
+}
+
+/** Only a project whose app was closed in the middle stays `analysing`, and so resumes by itself. */
+function standDown(): void {
+  const { status, clips } = currentProject();
+  const analysed = clips.length > 0 || useOpenProject.getState().analysis !== null;
+  if (status === 'analysing') record({ status: analysed ? 'review' : 'draft' });
+}
+
+/**
+ * Analyses the open project for as long as the screen is there. In the background it stops; each
+ * finished chunk is in the cache, so starting again resumes.
+ */
+export function useAnalysisJob(): { job: AnalysisJob; paused: boolean; retry: () => void } {
+  const [job, setJob] = useState<AnalysisJob>(STARTING);
+  const foreground = useSyncExternalStore(device.onForegroundChange, device.isForeground);
+  const working = foreground && job.phase === 'running';
+
+  useEffect(() => standDown, []);
+
+  useEffect(() => {
+    if (!working) return;
+    const stop = new AbortController();
+    const { signal } = stop;
+    const timeLeft = timeLeftEstimator();
+    const onProgress = throttled((share) => {
+      if (!signal.aborted) setJob({ phase: 'running', share, leftMs: timeLeft(share) });
+    });
+    const letSleep = device.keepAwake();
+
+    record({ status: 'analysing' });
+    analyse(currentProject(), { engine, cache: featureStore, find }, { signal, onProgress })
+      .then((analysis) => {
+        if (signal.aborted) return;
+        takeIn(analysis);
+        const { rallies, damaged, cacheProblem } = analysis;
+        const found = rallies.filter((rally) => rally.kept).length;
+        setJob({ phase: 'done', found, damaged, cacheProblem });
+      })
+      .catch((error: unknown) => signal.aborted || setJob({ phase: 'failed', error }));
+    return () => {
+      stop.abort();
+      letSleep();
+    };
+  }, [working]);
+
+  return { job, paused: !foreground, retry: () => setJob(STARTING) };
+}

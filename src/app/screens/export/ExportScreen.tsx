@@ -1,0 +1,176 @@
+import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
+import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { countOf, formatBytes } from '../../../core/format';
+import type { Project } from '../../../core/project';
+import { estimateBytes, isCropped, reelSize } from '../../../core/reel';
+import { formatTime } from '../../../core/time';
+import { Button } from '../../components/Button';
+import { Choice } from '../../components/Chip';
+import { Serve } from '../../components/Court';
+import { Failure } from '../../components/Failure';
+import { LeaveGuard } from '../../components/LeaveGuard';
+import { Notice } from '../../components/Notice';
+import { Poster } from '../../components/Poster';
+import { ProgressBar } from '../../components/ProgressBar';
+import { ProjectScreen } from '../../components/Screen';
+import { Caption, Text } from '../../components/Text';
+import { Toggle } from '../../components/Toggle';
+import { formatTimeLeft } from '../../dates';
+import { edit, useCut, useProject } from '../../state/project';
+import { setReelShape, useReelShape } from '../../state/reel';
+import { changeSettings, useSettings } from '../../state/settings';
+import { SPACE } from '../../theme';
+import { Finished } from './Finished';
+import { OtherTools } from './OtherTools';
+import { Records } from './Records';
+import { useExportJob, type ExportJob } from './use-export-job';
+
+const RESOLUTIONS = [
+  { value: 'source', label: 'Source' },
+  { value: '1080p', label: '1080p' },
+  { value: '720p', label: '720p' },
+] as const;
+
+const SHAPES = [
+  { value: 'wide', label: 'Wide', icon: RectangleHorizontal },
+  { value: 'vertical', label: 'Vertical', icon: RectangleVertical },
+] as const;
+
+const setOverlay = (overlayEnabled: boolean): boolean =>
+  edit((project) => ({ ...project, score: { ...project.score, overlayEnabled } }));
+
+const hasOverlay = ({ score }: Project): boolean => score.enabled && score.overlayEnabled;
+
+export function ExportScreen(): ReactElement {
+  const project = useProject();
+  const cut = useCut();
+  const resolution = useSettings((settings) => settings.exportResolution);
+  const chosenShape = useReelShape((state) => state.shape);
+  const [wantsFast, setWantsFast] = useState(false);
+  const { job, start, cancel, save, reset } = useExportJob();
+
+  if (job.phase === 'running') return <Running job={job} onCancel={cancel} />;
+  if (job.phase === 'done') {
+    return <Finished reel={job.reel} onSave={() => save(job.reel)} onAgain={reset} />;
+  }
+
+  const [source] = project.sources;
+  const canCrop = isCropped(source, 'vertical');
+  const shape = canCrop ? chosenShape : 'wide';
+  const size = reelSize(source, resolution, shape);
+  const resized = size.height < reelSize(source, 'source').height;
+  const notFastWith =
+    (hasOverlay(project) && 'the score overlay') ||
+    (shape === 'vertical' && 'a vertical reel') ||
+    (resized && 'a smaller picture');
+  const fast = wantsFast && !notFastWith;
+  const empty = cut.segments.length === 0;
+  const clipCount = new Set(cut.segments.flatMap((segment) => segment.clipIds)).size;
+  const bytes = estimateBytes(source, size, cut.durationMs, fast);
+
+  return (
+    <ProjectScreen
+      title="Export"
+      footer={
+        <>
+          {job.phase === 'failed' && <Failure error={job.error} />}
+          <Button
+            kind="primary"
+            label="Export MP4"
+            disabled={empty}
+            onPress={() => start({ resolution, shape, fast })}
+          />
+        </>
+      }
+    >
+      {empty ? (
+        <Notice
+          tone="warning"
+          message="No clips are kept, so there is nothing to export. Go back to Review, and restore or add a rally."
+        />
+      ) : (
+        <View>
+          <Text variant="bigFigure">{formatTime(cut.durationMs)}</Text>
+          <Text colour="inkMuted">
+            {countOf(clipCount, 'clip')} · {size.width} × {size.height} · about {formatBytes(bytes)}
+          </Text>
+        </View>
+      )}
+
+      <View style={styles.group}>
+        <Text variant="label">Resolution</Text>
+        <Choice
+          label="Resolution"
+          options={RESOLUTIONS}
+          value={resolution}
+          onChange={(exportResolution) => changeSettings({ exportResolution })}
+        />
+      </View>
+      {canCrop && (
+        <View style={styles.group}>
+          <Text variant="label">Shape</Text>
+          <Choice label="Shape" options={SHAPES} value={shape} onChange={setReelShape} />
+          {shape === 'vertical' && (
+            <Caption>9:16 for phones. The picture follows the play.</Caption>
+          )}
+        </View>
+      )}
+      <View style={styles.group}>
+        <Toggle
+          label="Include score overlay"
+          hint={project.score.enabled ? undefined : 'Turn on score tracking under Score first.'}
+          value={hasOverlay(project)}
+          disabled={!project.score.enabled}
+          onChange={setOverlay}
+        />
+        <Toggle
+          label="Fast export"
+          hint={
+            notFastWith
+              ? `Not with ${notFastWith}, which needs every frame drawn anew.`
+              : 'Copies the original picture. The file may be larger, and some players refuse it.'
+          }
+          value={fast}
+          disabled={!!notFastWith}
+          onChange={setWantsFast}
+        />
+      </View>
+
+      <OtherTools empty={empty} />
+      <Records />
+    </ProjectScreen>
+  );
+}
+
+function Running(props: {
+  job: ExportJob & { phase: 'running' };
+  onCancel: () => void;
+}): ReactElement {
+  const { stage, share, leftMs } = props.job;
+  return (
+    <ProjectScreen title="Export" footer={<Button label="Cancel" onPress={props.onCancel} />}>
+      <Poster
+        drawing={<Serve share={share} />}
+        title={stage === 'following' ? 'Following the play' : 'Making your reel'}
+        message="Keep the app open until it is done."
+      >
+        <View style={styles.group}>
+          <Text variant="bigFigure">{Math.floor(share * 100)}%</Text>
+          <ProgressBar label="Export" share={share} />
+          <Caption>{formatTimeLeft(leftMs)}</Caption>
+        </View>
+      </Poster>
+      <LeaveGuard
+        active
+        title="Stop the export?"
+        message="The unfinished reel will be deleted."
+        leave="Stop and leave"
+        stay="Keep exporting"
+      />
+    </ProjectScreen>
+  );
+}
+
+const styles = StyleSheet.create({ group: { gap: SPACE.s } });

@@ -1,0 +1,65 @@
+import Share from 'lucide-react-native/icons/share-2';
+import type { ReactElement } from 'react';
+import { formatBytes } from '../../../core/format';
+import { formatTime } from '../../../core/time';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Poster } from '../../components/Poster';
+import { ProjectScreen } from '../../components/Screen';
+import { outputs } from '../../platform/outputs';
+import { startAt } from '../../routes';
+import { useAction } from '../../use-action';
+import { useLoaded } from '../../use-loaded';
+import type { WrittenReel } from './write-reel';
+
+interface Props {
+  readonly reel: WrittenReel;
+  readonly onSave: () => Promise<void>;
+  readonly onAgain: () => void;
+}
+
+const canShare = (): Promise<boolean> => outputs.canShare();
+
+export function Finished({ reel, onSave, onAgain }: Props): ReactElement {
+  const { target, savedAs, durationMs, bytes, notFastBecause } = reel;
+  const shareable = useLoaded(canShare);
+  const { busy, run } = useAction();
+  const facts = `${formatTime(durationMs)} long, ${formatBytes(bytes)}.`;
+  return (
+    <ProjectScreen
+      title="Export"
+      footer={
+        <>
+          {savedAs === null && (
+            <Button label="Save it" disabled={busy} onPress={() => run(onSave)} />
+          )}
+          <Button label="More exports" onPress={onAgain} />
+          {shareable === false && <Button kind="primary" label="Done" onPress={() => startAt()} />}
+          {shareable && (
+            <Button
+              kind="primary"
+              icon={Share}
+              label="Share"
+              disabled={busy}
+              onPress={() => run(() => outputs.share(target))}
+            />
+          )}
+        </>
+      }
+    >
+      <Poster
+        title="Your reel is ready"
+        message={
+          savedAs === null ? `${facts} It is not saved yet.` : `${facts} Saved as “${savedAs}”.`
+        }
+      >
+        {notFastBecause !== null && (
+          <Notice message={`It was exported the ordinary way. ${notFastBecause}`} />
+        )}
+        {shareable === false && (
+          <Notice message="There is no share sheet here. To send the reel, attach the file to a chat or an email." />
+        )}
+      </Poster>
+    </ProjectScreen>
+  );
+}

@@ -1,0 +1,67 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import FileDown from 'lucide-react-native/icons/file-down';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Package from 'lucide-react-native/icons/package';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { FORMATS } from '../../../core/formats';
+import { Row } from '../../components/Row';
+import { useColours } from '../../theme';
+import { useAction } from '../../use-action';
+import { openEditList, saveFormat, saveProjectFile } from './documents';
+
+const FORMAT_HINTS = [
+  ['csv', 'CSV, with each rally’s times and score'],
+  ['youtube', 'Text to paste into a video’s description'],
+  ['otio', 'For DaVinci Resolve and others. It points at your recording.'],
+  ['fcpxml', 'FCPXML. It points at your recording.'],
+] as const;
+
+/** The edit list, and folded away behind it, all that only a coach or an editor wants. */
+export function OtherTools({ empty }: { readonly empty: boolean }): ReactElement {
+  const { inkMuted } = useColours();
+  const [open, setOpen] = useState(false);
+  const { run } = useAction();
+  const Chevron = open ? ChevronUp : ChevronDown;
+  return (
+    <View>
+      <Row
+        icon={FileDown}
+        label="Save edit list (JSON)"
+        hint="The exact start and end of every segment"
+        disabled={empty}
+        onPress={() => run(() => saveFormat('editList'))}
+      />
+      <Row label="For other tools" expanded={open} onPress={() => setOpen(!open)}>
+        <Chevron color={inkMuted} aria-hidden />
+      </Row>
+      {open && (
+        <>
+          {FORMAT_HINTS.map(([name, hint]) => (
+            <Row
+              key={name}
+              icon={FileDown}
+              label={FORMATS[name].label}
+              hint={hint}
+              disabled={empty}
+              onPress={() => run(() => saveFormat(name))}
+            />
+          ))}
+          <Row
+            icon={FileUp}
+            label="Import an edit list"
+            hint="Replaces this project’s clips and score. It can be undone."
+            onPress={() => run(openEditList)}
+          />
+          <Row
+            icon={Package}
+            label="Save project file"
+            hint="All your edits, without the video: a backup, or for another device"
+            onPress={() => run(saveProjectFile)}
+          />
+        </>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import Ban from 'lucide-react-native/icons/ban';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatTime } from '../../../core/time';
+import type { ExportRecord } from '../../../store/library';
+import { Row, Section } from '../../components/Row';
+import { formatMoment } from '../../dates';
+import { useExportChanges } from '../../state/exports';
+import { notifyError } from '../../state/notices';
+import { useProject } from '../../state/project';
+import { library } from '../../state/saving';
+
+const SHOWN = 10;
+
+function RecordRow({ targetName, status, durationMs, createdAt, error }: ExportRecord): ReactNode {
+  const when = formatMoment(createdAt);
+  switch (status) {
+    case 'running':
+      return null;
+    case 'done':
+      return (
+        <Row
+          icon={CircleCheck}
+          label={targetName}
+          hint={`Exported ${when} · ${formatTime(durationMs)}`}
+        />
+      );
+    case 'cancelled':
+      return <Row icon={Ban} colour="inkMuted" label={targetName} hint={`Cancelled ${when}`} />;
+    case 'failed':
+      return (
+        <Row
+          icon={CircleAlert}
+          colour="paintText"
+          label={targetName}
+          hint={`Failed ${when}. ${error}`}
+        />
+      );
+  }
+}
+
+export function Records(): ReactNode {
+  const id = useProject((project) => project.id);
+  const changes = useExportChanges();
+  const [records, setRecords] = useState<readonly ExportRecord[]>([]);
+  useEffect(() => void library().listExports(id).then(setRecords, notifyError), [id, changes]);
+
+  if (!records.length) return null;
+  return (
+    <Section title="Earlier exports">
+      <View>
+        {records.slice(0, SHOWN).map((record) => (
+          <RecordRow key={record.id} {...record} />
+        ))}
+      </View>
+    </Section>
+  );
+}

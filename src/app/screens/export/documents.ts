@@ -1,0 +1,43 @@
+import { countOf } from '../../../core/format';
+import { FORMATS, type FormatName } from '../../../core/formats';
+import { readEditList } from '../../../core/formats/edit-list';
+import { importEditList } from '../../../core/formats/import-edit-list';
+import { writeProjectFile } from '../../../core/formats/project-file';
+import type { FileKind } from '../../platform/contract';
+import { outputs } from '../../platform/outputs';
+import { newExportRecord, saveExportRecord } from '../../state/exports';
+import { notify } from '../../state/notices';
+import { currentProject, cutFor, edit, undo, useOpenProject } from '../../state/project';
+import { PROJECT_FILE } from '../../state/projects';
+import { fileNameFor } from './file-names';
+
+async function saveText(kind: FileKind, suffix: string, text: string): Promise<string | null> {
+  const suggested = fileNameFor(currentProject().name, `${suffix}.${kind.extension}`);
+  const name = await outputs.saveDocument(suggested, kind, text);
+  if (name) notify(`Saved “${name}”.`);
+  return name;
+}
+
+export async function saveFormat(name: FormatName): Promise<void> {
+  const format = FORMATS[name];
+  const targetName = await saveText(format, '', format.write(currentProject()));
+  if (!targetName || name !== 'editList') return;
+  await saveExportRecord(
+    newExportRecord({ kind: 'json', targetName, targetUri: null, status: 'done' }),
+  );
+}
+
+export async function saveProjectFile(): Promise<void> {
+  const { curve = new Uint8Array(), damaged = [] } = useOpenProject.getState().analysis ?? {};
+  const text = writeProjectFile({ project: currentProject(), curve, damaged });
+  await saveText(PROJECT_FILE, '.volleyreel', text);
+}
+
+export async function openEditList(): Promise<void> {
+  const file = await outputs.openDocument(FORMATS.editList);
+  if (!file) return;
+  const list = readEditList(file.name, file.bytes, currentProject().sources);
+  if (!edit((project) => importEditList(project, list))) return;
+  const segments = countOf(cutFor(currentProject()).segments.length, 'segment');
+  notify(`The reel is now the ${segments} of “${file.name}”.`, { label: 'Undo', onPress: undo });
+}

@@ -1,0 +1,89 @@
+import { hasCode } from '../../../core/errors';
+import { chaptersOf } from '../../../core/formats/chapters';
+import { followPlay, type Pan } from '../../../core/highlights/pan';
+import type { Project } from '../../../core/project';
+import { isCropped, type ReelShape } from '../../../core/reel';
+import type { Resolution } from '../../../core/settings';
+import { exportReel } from '../../../jobs/export';
+import type { Control, ExportResult } from '../../../media/engine';
+import type { Target } from '../../platform/contract';
+import { engine } from '../../platform/engine';
+import { outputs } from '../../platform/outputs';
+import { newExportRecord, saveExportRecord } from '../../state/exports';
+import { loadFeatures } from '../../state/features';
+import { explain, notifyError } from '../../state/notices';
+import { currentProject, cutFor, record } from '../../state/project';
+
+export interface ReelOptions {
+  readonly resolution: Resolution;
+  readonly shape: ReelShape;
+  readonly fast: boolean;
+}
+
+export interface WrittenReel extends ExportResult {
+  readonly target: Target;
+  /** Null while the user has not said where it goes. It can be shared all the same. */
+  readonly savedAs: string | null;
+}
+
+/** `following` works out a vertical reel's crop; it takes time only if the cache was cleared. */
+export type Stage = 'following' | 'writing';
+
+async function panFor(project: Project, control: Control): Promise<Pan> {
+  return followPlay(project, await loadFeatures(project, control));
+}
+
+/** Exports the open project. Its record is stored first, so that a crash leaves a trace to tidy. */
+export async function writeReel(
+  target: Target,
+  { resolution, shape, fast }: ReelOptions,
+  controlFor: (stage: Stage) => Control,
+): Promise<WrittenReel> {
+  const project = currentProject();
+  const { sources } = project;
+  const started = newExportRecord({
+    kind: 'mp4',
+    targetName: target.name,
+    targetUri: target.uri,
+    status: 'running',
+  });
+  await saveExportRecord(started);
+
+  try {
+    const pan = isCropped(sources[0], shape)
+      ? await panFor(project, controlFor('following'))
+      : null;
+    const reel = {
+      sources,
+      cut: cutFor(project),
+      resolution,
+      fast,
+      pan,
+      chapters: chaptersOf(project),
+      overlay: null,
+    };
+    let savedAs: string | null = null;
+    const destination = {
+      uri: target.uri,
+      freeBytes: () => outputs.freeBytes(target),
+      // A reel that could not be handed over is whole all the same, and can be saved elsewhere.
+      finish: () => outputs.finish(target).then((name) => void (savedAs = name), notifyError),
+      discard: () => outputs.discard(target),
+    };
+    const result = await exportReel(reel, engine, destination, controlFor('writing'));
+    const { durationMs } = result;
+    await saveExportRecord({
+      ...started,
+      status: 'done',
+      targetName: savedAs ?? target.name,
+      durationMs,
+    });
+    if (currentProject().id === project.id) record({ status: 'exported' });
+    return { ...result, target, savedAs };
+  } catch (error) {
+    await outputs.discard(target);
+    const status = hasCode(error, 'cancelled') ? 'cancelled' : 'failed';
+    await saveExportRecord({ ...started, status, error: explain(error) });
+    throw error;
+  }
+}

@@ -1,0 +1,56 @@
+import { useEffect, useRef, useState } from 'react';
+import { inRecordingOrder, type SourceFile, type Sources } from '../../../core/source';
+import { openSources } from '../../../jobs/sources';
+import type { PickedRecording, RecordingPlace } from '../../platform/contract';
+import { engine } from '../../platform/engine';
+import { recordings } from '../../platform/recordings';
+import { notifyError } from '../../state/notices';
+import { releaseUnused } from '../../state/sources';
+
+interface Parts {
+  readonly sources: Sources | null;
+  /** How much space the app's own copies of them take. */
+  readonly copiedBytes: number;
+  add(place: RecordingPlace): Promise<void>;
+  moveUp(index: number): void;
+  remove(index: number): void;
+}
+
+const asSources = ([first, ...rest]: readonly SourceFile[]): Sources | null =>
+  first ? [first, ...rest] : null;
+
+/** The files of a match that is no project yet. Those that none takes over are let go at the end. */
+export function useParts(): Parts {
+  const [files, setFiles] = useState<readonly SourceFile[]>([]);
+  const [copies, setCopies] = useState<readonly string[]>([]);
+  const everPicked = useRef<PickedRecording[]>([]);
+  const orderedByHand = useRef(false);
+
+  useEffect(() => {
+    const picked = everPicked.current;
+    return () => void releaseUnused(picked).catch(notifyError);
+  }, []);
+
+  return {
+    sources: asSources(files),
+    copiedBytes: files.reduce((sum, { uri, size }) => sum + (copies.includes(uri) ? size : 0), 0),
+
+    async add(place) {
+      const picked = await recordings.pick(place, { multiple: true });
+      if (!picked.length) return;
+      everPicked.current.push(...picked);
+      setCopies(everPicked.current.filter((file) => file.copied).map((file) => file.uri));
+      const opened = await openSources(engine, [...files, ...picked]);
+      setFiles(orderedByHand.current ? opened : inRecordingOrder(opened));
+    },
+
+    moveUp(index) {
+      orderedByHand.current = true;
+      const moved = [...files];
+      moved.splice(index - 1, 0, ...moved.splice(index, 1));
+      setFiles(moved);
+    },
+
+    remove: (index) => setFiles(files.filter((_, other) => other !== index)),
+  };
+}

@@ -1,0 +1,80 @@
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { projectNameSchema } from '../../../core/project';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { Field } from '../../components/Field';
+import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { explain } from '../../state/notices';
+import { deleteProject, renameProject, type ListedProject } from '../../state/projects';
+import { useAction } from '../../use-action';
+
+interface Props {
+  readonly project: ListedProject;
+  readonly onClose: () => void;
+}
+
+/** Its three steps share one dialog, because iOS cannot show a modal while another is leaving. */
+export function ProjectMenu({ project, onClose }: Props): ReactElement {
+  const [step, setStep] = useState<'menu' | 'rename' | 'delete'>('menu');
+  const [name, setName] = useState(project.name);
+  const [failure, setFailure] = useState<string | null>(null);
+  const { busy, run } = useAction((error) => setFailure(explain(error)));
+
+  const checked = projectNameSchema.safeParse(name);
+  const rename = (): void => {
+    if (checked.success) run(() => renameProject(project.id, checked.data).then(onClose));
+  };
+  const titles = { menu: project.name, rename: 'Rename project', delete: 'Delete this project?' };
+  return (
+    <Dialog title={titles[step]} onClose={onClose}>
+      {step === 'menu' && (
+        <View>
+          <Row icon={PencilLine} label="Rename" onPress={() => setStep('rename')} />
+          <Row icon={Trash} label="Delete" colour="paintText" onPress={() => setStep('delete')} />
+        </View>
+      )}
+      {step === 'rename' && (
+        <>
+          <Field
+            autoFocus
+            selectTextOnFocus
+            label="Project name"
+            value={name}
+            error={checked.error?.issues[0]?.message}
+            onChangeText={setName}
+            onSubmitEditing={rename}
+          />
+          <Button
+            kind="primary"
+            label="Save"
+            busy={busy}
+            disabled={!checked.success}
+            onPress={rename}
+          />
+        </>
+      )}
+      {step === 'delete' && (
+        <>
+          <Text>
+            The clips and score of “{project.name}” will be gone for good. Your recording, and the
+            reels you have exported, stay where they are.
+          </Text>
+          <Button
+            kind="danger"
+            icon={Trash}
+            label="Delete project"
+            busy={busy}
+            onPress={() => run(() => deleteProject(project).then(onClose))}
+          />
+          <Button label="Keep it" onPress={onClose} />
+        </>
+      )}
+      {failure && <Notice tone="error" message={failure} />}
+    </Dialog>
+  );
+}

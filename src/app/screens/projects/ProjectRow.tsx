@@ -1,0 +1,115 @@
+import Check from 'lucide-react-native/icons/check';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Unlink from 'lucide-react-native/icons/unlink';
+import Volleyball from 'lucide-react-native/icons/volleyball';
+import { useCallback, type ReactElement } from 'react';
+import { Image, Pressable, View } from 'react-native';
+import { countOf } from '../../../core/format';
+import { durationOf, piecesOf } from '../../../core/source';
+import { formatTime } from '../../../core/time';
+import { IconButton } from '../../components/Button';
+import { Caption, Text } from '../../components/Text';
+import { formatMoment } from '../../dates';
+import { thumbnails } from '../../platform/thumbnails';
+import type { ListedProject } from '../../state/projects';
+import { LINE, makeStyles, SPACE, useColours } from '../../theme';
+import { useLoaded } from '../../use-loaded';
+
+interface Props {
+  readonly project: ListedProject;
+  readonly onOpen: () => void;
+  readonly onMenu: () => void;
+}
+
+const BADGES = {
+  draft: { label: 'Draft', Icon: PencilLine, colour: 'inkMuted' },
+  analysing: { label: 'Analysis paused', Icon: Hourglass, colour: 'flagText' },
+  review: { label: 'In review', Icon: ListChecks, colour: 'ink' },
+  exported: { label: 'Exported', Icon: Check, colour: 'kept' },
+  sourceMissing: { label: 'Source missing', Icon: Unlink, colour: 'paintText' },
+} as const;
+
+const COVER = { width: 96, height: 88 };
+
+export function ProjectRow({ project, onOpen, onMenu }: Props): ReactElement {
+  const styles = useStyles();
+  const { name, sources, simulated, status, access, clipCount, updatedAt } = project;
+  // Missing is a fact about the file, so the stored status is still there when it comes back.
+  const { label, Icon, colour } = BADGES[access === 'missing' ? 'sourceMissing' : status];
+  const color = useColours()[colour];
+  const others = sources.length > 1 ? ` + ${sources.length - 1} more` : '';
+  return (
+    <View role="listitem" style={styles.row}>
+      <Pressable
+        role="button"
+        onPress={onOpen}
+        onLongPress={onMenu}
+        style={({ pressed }) => [styles.card, pressed && styles.pressed]}
+      >
+        <View style={styles.words}>
+          <Text variant="heading" numberOfLines={2}>
+            {name}
+          </Text>
+          <Caption numberOfLines={1} ellipsizeMode="middle">
+            {simulated ? 'Simulated recording' : sources[0].name + others}
+          </Caption>
+          <View style={styles.facts}>
+            <Icon size={16} color={color} aria-hidden />
+            <Text variant="tag" colour={colour}>
+              {label}
+            </Text>
+            <Caption>· {countOf(clipCount, 'clip')}</Caption>
+          </View>
+          <Caption>Edited {formatMoment(updatedAt)}</Caption>
+        </View>
+        <Cover project={project} />
+      </Pressable>
+      <IconButton icon={EllipsisVertical} label={`More for ${name}`} onPress={onMenu} />
+    </View>
+  );
+}
+
+function Cover({ project }: Pick<Props, 'project'>): ReactElement {
+  const styles = useStyles();
+  const { onVideo } = useColours();
+  const { sources, access, firstClipMs } = project;
+  const atMs = firstClipMs ?? Math.floor(sources[0].durationMs / 2);
+  const [piece] = piecesOf(sources, { startMs: atMs, endMs: atMs + 1 });
+  const [fileUri, timeMs] = [access === 'ready' && piece?.file.uri, piece?.startMs ?? 0];
+  const uri = useLoaded(
+    useCallback(
+      async (signal) => (fileUri ? thumbnails.at(fileUri, timeMs, COVER.height, signal) : null),
+      [fileUri, timeMs],
+    ),
+  );
+  return (
+    <View style={styles.cover}>
+      <View aria-hidden style={styles.picture}>
+        {uri ? <Image source={{ uri }} style={styles.image} /> : <Volleyball color={onVideo} />}
+      </View>
+      <Text variant="figure" colour="onVideo" maxFontSizeMultiplier={1.2}>
+        {formatTime(durationOf(sources))}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: LINE.seam,
+    borderColor: colours.seam,
+  },
+  // Reversed, so that a screen reader begins with the name.
+  card: { flex: 1, flexDirection: 'row-reverse', gap: SPACE.m, paddingVertical: SPACE.m },
+  pressed: { backgroundColor: colours.plank },
+  words: { flex: 1, gap: 2 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.xs },
+  cover: { ...COVER, alignItems: 'center', backgroundColor: colours.video },
+  picture: { flex: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  image: { width: '100%', height: '100%' },
+}));

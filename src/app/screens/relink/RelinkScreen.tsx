@@ -1,0 +1,108 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Lock from 'lucide-react-native/icons/lock';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useEffect, useState, type ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { formatBytes } from '../../../core/format';
+import { formatTime } from '../../../core/time';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { PickButtons } from '../../components/PickButtons';
+import { Poster } from '../../components/Poster';
+import { Row } from '../../components/Row';
+import { ProjectScreen } from '../../components/Screen';
+import { resumeProject } from '../../enter-project';
+import type { Access, RecordingPlace } from '../../platform/contract';
+import { recordings } from '../../platform/recordings';
+import { explain } from '../../state/notices';
+import { currentProject, useProject } from '../../state/project';
+import { relink, unlockAll, verify } from '../../state/sources';
+import { useColours } from '../../theme';
+import { useAction } from '../../use-action';
+
+const STATES = {
+  ready: { icon: CircleCheck, colour: 'kept', words: 'Found' },
+  locked: { icon: Lock, colour: 'ink', words: 'To choose' },
+  missing: { icon: Unlink, colour: 'paintText', words: 'Missing' },
+} as const;
+
+const MISSING = {
+  title: 'Source missing',
+  message:
+    'The recording has been moved, changed or deleted. Your edits are safe. Relink it, or an exact copy, to carry on.',
+};
+
+const LOCKED = {
+  title: 'Choose the recording again',
+  message:
+    'VolleyReel keeps no copy of your video, and needs your say to read it. Your edits are all here.',
+};
+
+const verifyAll = (): Promise<Access[]> => Promise.all(currentProject().sources.map(verify));
+
+export function RelinkScreen(): ReactElement {
+  const { ink } = useColours();
+  const sources = useProject((project) => project.sources);
+  const [found, setFound] = useState<readonly Access[] | null>(null);
+  const [failure, setFailure] = useState<string | null>(null);
+  const { busy, run } = useAction((error) => setFailure(explain(error)));
+
+  useEffect(() => void verifyAll().then(setFound), []);
+
+  const complete = found?.every((access) => access === 'ready');
+  useEffect(() => {
+    if (complete) resumeProject();
+  }, [complete]);
+
+  const attempt = (work: () => Promise<void>): void => {
+    setFailure(null);
+    run(() => work().finally(() => verifyAll().then(setFound)));
+  };
+  const pick = (place: RecordingPlace): void =>
+    attempt(async () => relink(await recordings.pick(place, { multiple: sources.length > 1 })));
+
+  if (!found || complete) {
+    return (
+      <ProjectScreen title="Recording">
+        <ActivityIndicator color={ink} aria-label="Looking for the recording" />
+      </ProjectScreen>
+    );
+  }
+
+  const missing = found.includes('missing');
+  return (
+    <ProjectScreen
+      title="Recording"
+      footer={
+        <>
+          {failure && <Notice tone="error" message={failure} />}
+          {missing && (
+            <Button
+              label="Look again"
+              disabled={busy}
+              onPress={() => attempt(() => unlockAll(sources))}
+            />
+          )}
+          <PickButtons
+            primary
+            label={missing ? 'Relink' : 'Choose the video'}
+            busy={busy}
+            onPick={pick}
+          />
+        </>
+      }
+    >
+      <Poster drawing={null} {...(missing ? MISSING : LOCKED)}>
+        <View>
+          {sources.map(({ name, durationMs, size, headHash }, index) => {
+            const { icon, colour, words } = STATES[found[index] ?? 'missing'];
+            const hint = `${words} · ${formatTime(durationMs)} · ${formatBytes(size)}`;
+            return (
+              <Row key={headHash + size} icon={icon} colour={colour} label={name} hint={hint} />
+            );
+          })}
+        </View>
+      </Poster>
+    </ProjectScreen>
+  );
+}

@@ -1,0 +1,125 @@
+import { useFocusEffect } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import { useCallback, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { version } from '../../../../package.json';
+import { formatBytes } from '../../../core/format';
+import type { CutOptions } from '../../../core/settings';
+import { Button } from '../../components/Button';
+import { CutSliders } from '../../components/CutSliders';
+import { Row, Section } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Slider } from '../../components/Slider';
+import { Caption, Text } from '../../components/Text';
+import { device } from '../../platform/device';
+import { featureStore } from '../../platform/feature-store';
+import { useRoutes } from '../../routes';
+import { notifyError } from '../../state/notices';
+import { changeSettings, useSettings } from '../../state/settings';
+import { useColours } from '../../theme';
+import { useAction } from '../../use-action';
+
+export function SettingsScreen(): ReactElement {
+  const navigation = useRoutes();
+  const { inkMuted } = useColours();
+  const settings = useSettings();
+  const { openStorePage } = device;
+
+  const defaults: CutOptions = {
+    paddingBeforeMs: settings.defaultPaddingBeforeMs,
+    paddingAfterMs: settings.defaultPaddingAfterMs,
+    mergeGapMs: settings.defaultMergeGapMs,
+  };
+  const changeDefaults = (change: Partial<CutOptions>): void => {
+    const next = { ...defaults, ...change };
+    changeSettings({
+      defaultPaddingBeforeMs: next.paddingBeforeMs,
+      defaultPaddingAfterMs: next.paddingAfterMs,
+      defaultMergeGapMs: next.mergeGapMs,
+    });
+  };
+
+  return (
+    <Screen tab title="Settings">
+      <Section title="New projects">
+        <Caption>
+          How much is kept around each rally. A project’s own values are in its Review.
+        </Caption>
+        <View>
+          <CutSliders options={defaults} onChange={changeDefaults} />
+        </View>
+      </Section>
+
+      <Section title="Flags">
+        <Slider
+          label="Confidence threshold"
+          hint="A clip that VolleyReel is less sure of than this is flagged for you to check."
+          value={settings.confidenceThreshold}
+          max={1}
+          step={0.05}
+          format={(share) => `${Math.round(share * 100)}%`}
+          onChange={(confidenceThreshold) => changeSettings({ confidenceThreshold })}
+        />
+      </Section>
+
+      <Storage />
+
+      <Section title="Privacy">
+        <Text>
+          Your recordings never leave this device. VolleyReel has no account, no advertising, no
+          analytics and no tracking, and it works in airplane mode. It reads only the files you
+          choose, and never changes them.
+        </Text>
+      </Section>
+
+      <Section title="About">
+        <Text>
+          VolleyReel {version} is free software under the MIT licence. Finding rallies is only an
+          aid: it can miss or misjudge a play, so check the cut before you share it.
+        </Text>
+        <View>
+          <Row
+            label="Check this device"
+            hint="Tries reading, analysing and exporting on a short clip."
+            onPress={() => navigation.navigate('DeviceCheck')}
+          >
+            <ChevronRight color={inkMuted} aria-hidden />
+          </Row>
+          {openStorePage ? (
+            <Row label="Rate the app" onPress={() => void openStorePage().catch(notifyError)}>
+              <ExternalLink color={inkMuted} aria-hidden />
+            </Row>
+          ) : (
+            <Row
+              label="Rate the app"
+              colour="inkMuted"
+              hint="This copy did not come from a store."
+            />
+          )}
+        </View>
+      </Section>
+    </Screen>
+  );
+}
+
+function Storage(): ReactElement {
+  const [bytes, setBytes] = useState<number | null>(null);
+  const { busy, run } = useAction();
+  const measure = useCallback(() => void featureStore.size().then(setBytes, notifyError), []);
+  useFocusEffect(measure);
+  return (
+    <Section title="Storage">
+      <Caption>
+        The analysis cache spares reading a recording twice. Clearing it leaves your projects and
+        clips as they are.
+      </Caption>
+      <Button
+        label={`Clear analysis cache${bytes === null ? '' : ` (${formatBytes(bytes)})`}`}
+        busy={busy}
+        disabled={!bytes}
+        onPress={() => run(() => featureStore.clear().finally(measure))}
+      />
+    </Section>
+  );
+}

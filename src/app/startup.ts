@@ -1,0 +1,48 @@
+import { LibreFranklin_400Regular } from '@expo-google-fonts/libre-franklin/400Regular';
+import { LibreFranklin_600SemiBold } from '@expo-google-fonts/libre-franklin/600SemiBold';
+import { ZillaSlab_700Bold } from '@expo-google-fonts/zilla-slab/700Bold';
+import { loadAsync } from 'expo-font';
+import { Library } from '../store/library';
+import { installation } from './platform/installation';
+import { outputs } from './platform/outputs';
+import { saveExportRecord } from './state/exports';
+import { notify } from './state/notices';
+import { attachLibrary, useSaving } from './state/saving';
+import { useSettings } from './state/settings';
+import { FONT } from './theme';
+
+/** Text falls back to the system's font, which is no reason not to start. */
+export const loadFonts = (): Promise<void> =>
+  loadAsync({
+    [FONT.regular]: LibreFranklin_400Regular,
+    [FONT.semibold]: LibreFranklin_600SemiBold,
+    [FONT.slab]: ZillaSlab_700Bold,
+  }).catch(() => undefined);
+
+async function failInterruptedExports(library: Library): Promise<void> {
+  for (const record of await library.runningExports()) {
+    if (record.targetUri) await outputs.discard({ uri: record.targetUri, name: record.targetName });
+    const error = 'The app was closed before the export finished.';
+    await saveExportRecord({ ...record, status: 'failed', error });
+  }
+}
+
+function warnWhileUnsaved(): void {
+  let stopWarning: (() => void) | undefined;
+  useSaving.subscribe(({ pending, problem }) => {
+    stopWarning?.();
+    stopWarning = pending > 0 || problem !== null ? installation.warnOnClose() : undefined;
+  });
+}
+
+/** Readies all that the screens rely on. `onWait` tells that another tab has the app open. */
+export async function startUp(onWait: () => void): Promise<void> {
+  const library = await Library.open(await installation.openDatabase(onWait));
+  attachLibrary(library);
+  useSettings.setState(await library.loadSettings());
+  await failInterruptedExports(library);
+  warnWhileUnsaved();
+  installation.onUpdate((restart) =>
+    notify('A new version of VolleyReel is ready.', { label: 'Restart', onPress: restart }),
+  );
+}

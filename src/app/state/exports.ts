@@ -1,0 +1,29 @@
+import { create } from 'zustand';
+import type { ExportRecord } from '../../store/library';
+import { newId } from './ids';
+import { currentProject, cutFor } from './project';
+import { save } from './saving';
+
+/** Counts the changes to the stored records, so that a list of them knows when to read again. */
+export const useExportChanges = create<number>(() => 0);
+
+/** A record of the open project's cut as it is now. */
+export function newExportRecord(
+  facts: Pick<ExportRecord, 'kind' | 'targetName' | 'targetUri' | 'status'>,
+): ExportRecord {
+  const project = currentProject();
+  const { durationMs } = cutFor(project);
+  return {
+    id: newId(),
+    projectId: project.id,
+    durationMs,
+    createdAt: Date.now(),
+    error: null,
+    ...facts,
+  };
+}
+
+export async function saveExportRecord(record: ExportRecord): Promise<void> {
+  await save(`${record.projectId} ${record.id}`, (library) => library.saveExport(record));
+  useExportChanges.setState((count) => count + 1);
+}

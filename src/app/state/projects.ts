@@ -1,0 +1,79 @@
+import { readProjectFile } from '../../core/formats/project-file';
+import { createProject, type Project } from '../../core/project';
+import type { Sources } from '../../core/source';
+import { openSources } from '../../jobs/sources';
+import type { ProjectSummary, StoredAnalysis } from '../../store/library';
+import type { Access, FileKind } from '../platform/contract';
+import { engine } from '../platform/engine';
+import { installation } from '../platform/installation';
+import { outputs } from '../platform/outputs';
+import { recordings } from '../platform/recordings';
+import { newId } from './ids';
+import { currentProject, record, showProject, useOpenProject } from './project';
+import { forgetFailures, library } from './saving';
+import { useSettings } from './settings';
+import { accessToAll, releaseUnused, relink } from './sources';
+
+export const PROJECT_FILE: FileKind = {
+  label: 'VolleyReel project',
+  extension: 'json',
+  mimeType: 'application/json',
+};
+
+export type ListedProject = ProjectSummary & { readonly access: Access };
+
+export async function listProjects(): Promise<ListedProject[]> {
+  const summaries = await library().listProjects();
+  return Promise.all(
+    summaries.map(async (project) => ({ ...project, access: await accessToAll(project.sources) })),
+  );
+}
+
+/** The one that is open already stays as it is, with its undo steps and any unsaved change. */
+export async function openProject(id: string): Promise<void> {
+  if (useOpenProject.getState().project?.id === id) return;
+  showProject(await library().loadProject(id), await library().loadAnalysis(id));
+}
+
+async function add(project: Project, analysis: StoredAnalysis | null): Promise<void> {
+  await library().saveProject(project);
+  if (analysis) await library().saveAnalysis(project.id, analysis);
+  installation.keepData();
+  showProject(project, analysis);
+}
+
+/** Stores a new project, and opens it. */
+export function startProject(name: string, sources: Sources, simulated = false): Promise<void> {
+  const start = { id: newId(), name, sources, now: Date.now(), simulated };
+  return add(createProject(start, useSettings.getState()), null);
+}
+
+export async function startSample(): Promise<void> {
+  const sources = await openSources(engine, [await recordings.sample()]);
+  await startProject('Sample match', sources, true);
+}
+
+/** Asks for a project file, and opens it as a new project. False if the user chose none. */
+export async function importProject(): Promise<boolean> {
+  const file = await outputs.openDocument(PROJECT_FILE);
+  if (!file) return false;
+  const { project, ...analysis } = readProjectFile(file.name, file.bytes, newId());
+  await add({ ...project, updatedAt: Date.now() }, analysis.curve.length ? analysis : null);
+  if (currentProject().simulated) {
+    // Another release may ship another sample. The project then asks for its file like any other.
+    await relink([await recordings.sample()]).catch(() => undefined);
+  }
+  return true;
+}
+
+export async function renameProject(id: string, name: string): Promise<void> {
+  await openProject(id);
+  record({ name });
+}
+
+/** Removes the app's own data. The recording is the user's, and stays. */
+export async function deleteProject({ id, sources }: ProjectSummary): Promise<void> {
+  await library().deleteProject(id);
+  forgetFailures(id);
+  await releaseUnused(sources);
+}
