@@ -1,0 +1,67 @@
+// The page's side of `browser-engine.ts`: the web app's engine with no app around it.
+import { ReelError } from '../../src/core/errors';
+import type { Span } from '../../src/core/span';
+import type { Control, ExportRequest, StepRange } from '../../src/media/engine';
+import { createBrowserEngine } from '../../src/media/webcodecs/browser/engine';
+
+declare function reportProgress(callId: number, share: number): void;
+
+const files = new Map<string, File>();
+const calls = new Map<number, AbortController>();
+
+const reel = async (): Promise<FileSystemFileHandle> =>
+  (await navigator.storage.getDirectory()).getFileHandle('reel.mp4', { create: true });
+
+const engine = createBrowserEngine({
+  resolveFile: async (uri) => files.get(uri) ?? Promise.reject(new Error('No such file.')),
+  resolveTarget: reel,
+});
+
+const base64 = (bytes: Uint8Array): string =>
+  btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+
+const methods = {
+  lanes: async () => engine.lanes,
+  async takePicked(_: Control, uri: string) {
+    files.set(uri, document.querySelector('input')!.files![0]!);
+  },
+  probe: (_: Control, uri: string) => engine.probe(uri),
+  frameTimes: (_: Control, uri: string, span: Span) => engine.frameTimes(uri, span),
+  async thumbnails(control: Control, uri: string, timesMs: number[], height: number) {
+    const images = await engine.thumbnails(uri, timesMs, height, control);
+    return Promise.all(
+      images.map(async (image) => base64(new Uint8Array(await image.arrayBuffer()))),
+    );
+  },
+  async extractFrames(control: Control, uri: string, steps: StepRange) {
+    const { picture, sound, damaged } = await engine.extractFrames(uri, steps, control);
+    return { picture: base64(picture), sound: sound && base64(sound), damaged };
+  },
+  export: (control: Control, request: ExportRequest) => engine.export(request, control),
+  async downloadReel() {
+    const href = URL.createObjectURL(await (await reel()).getFile());
+    Object.assign(document.createElement('a'), { href, download: 'reel.mp4' }).click();
+  },
+};
+export type PageMethods = typeof methods;
+
+const bridge = {
+  async call(callId: number, name: keyof PageMethods, args: unknown[]) {
+    const stopper = new AbortController();
+    calls.set(callId, stopper);
+    const onProgress = (share: number): void => reportProgress(callId, share);
+    const method = methods[name] as (control: Control, ...args: unknown[]) => Promise<unknown>;
+    try {
+      return { value: await method({ signal: stopper.signal, onProgress }, ...args) };
+    } catch (error) {
+      if (error instanceof ReelError) return { code: error.code, message: error.message };
+      throw error;
+    } finally {
+      calls.delete(callId);
+    }
+  },
+  cancel: (callId: number) => calls.get(callId)?.abort(),
+};
+export type Bridge = typeof bridge;
+
+Object.assign(globalThis, { bridge });
