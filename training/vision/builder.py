@@ -1,4 +1,4 @@
-"""Writes ONNX graphs as ordinary expressions, so that every shipped operator is chosen on purpose."""
+"""Writes ONNX graphs as ordinary expressions, so that every operator is chosen on purpose."""
 
 from __future__ import annotations
 
@@ -14,7 +14,8 @@ from onnx import TensorProto, helper, numpy_helper
 
 OPSET = 17
 IR_VERSION = 8
-FLOAT, INT64, UINT8 = TensorProto.FLOAT, TensorProto.INT64, TensorProto.UINT8
+FLOAT, UINT8 = TensorProto.FLOAT, TensorProto.UINT8
+INT32, INT64 = TensorProto.INT32, TensorProto.INT64
 END = 2**31 - 1
 
 

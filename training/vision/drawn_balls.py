@@ -6,13 +6,14 @@ import cv2
 import numpy as np
 from numpy.random import Generator
 
+from vision.chance import log_uniform
 from vision.footage import Image
 
 FACE = 24
 GRAVITY = 0.93
 """In ball radii a step squared: 9.81 m/s² for a radius of 105 mm and steps of 0.1 s."""
 
-MAX_TRAVEL = 56.0
+MAX_TRAVEL = 60.0
 
 _ACROSS, _DOWN = np.meshgrid(*[np.linspace(-1, 1, FACE, dtype=np.float32)] * 2)
 _DEPTH = np.sqrt(np.maximum(0, 1 - _ACROSS**2 - _DOWN**2))
@@ -36,16 +37,13 @@ class Throw:
     """x, y, radius, and the ways back and ahead, in pixels."""
 
 
-def log_uniform(random: Generator, low: float, high: float) -> float:
-    return float(low * (high / low) ** random.random())
-
-
 def draw_throw(random: Generator, real_faces: list[Image]) -> Throw:
-    radius = float(np.clip(random.lognormal(np.log(2.9), 0.42), 1.2, 10))
+    is_close = random.random() < 0.1
+    radius = random.uniform(5, 13) if is_close else max(1.2, random.lognormal(np.log(2.9), 0.42))
     back, ahead = _travel(random, radius)
     centre = random.random(2)
     shutter = log_uniform(random, 0.02, 0.4)
-    softness = random.uniform(0.3, 0.85)
+    softness = log_uniform(random, 0.3, 1.2)
     faces = _real_faces(random, real_faces) if random.random() < 0.3 else _drawn_faces(random)
     places = [centre + back, centre, centre + ahead]
     velocities = [-back, ahead if random.random() < 0.5 else -back, ahead]
@@ -81,7 +79,7 @@ def _drawn_faces(random: Generator) -> list[Image]:
     light = np.array([random.normal(0, 0.5), random.normal(-0.8, 0.4), random.uniform(0, 1)])
     lit = np.maximum(0, _NORMALS @ (light / np.linalg.norm(light)))
     shading = 1 + random.uniform(0, 1.0) * (lit - 0.5)
-    depth, bands = random.uniform(0, 0.5), random.uniform(2, 6)
+    depth, bands = random.uniform(0, 0.6), random.uniform(2, 6)
     axis, spin = random.normal(size=3), random.uniform(0.1, 1.5)
     faces = []
     for _ in range(3):

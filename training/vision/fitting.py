@@ -1,10 +1,11 @@
-"""The training loop that both networks share."""
+"""The training loop that all the networks share."""
 
 import logging
-from collections.abc import Callable
+from collections import defaultdict
+from collections.abc import Callable, Sequence
 
 import torch
-from torch import Tensor
+from torch import Tensor, nn
 
 from vision.layers import Network
 
@@ -12,28 +13,32 @@ REPORT_EVERY = 500
 log = logging.getLogger(__name__)
 
 
-def fit(network: Network, next_loss: Callable[[], Tensor], steps: int, rate: float = 1.0) -> None:
+def fit(
+    networks: Sequence[Network], next_losses: Callable[[], dict[str, Tensor]], steps: int
+) -> None:
     """Muon for the hidden kernels, which learn much faster with it than with Adam at this size."""
-    kernels = [conv.weight for conv in network.convs[:-1]]
-    others = [it for it in network.parameters() if all(it is not kernel for kernel in kernels)]
+    whole = nn.ModuleList(networks).train()
+    kernels = [conv.weight for network in networks for conv in network.convs[:-1]]
+    others = [it for it in whole.parameters() if all(it is not kernel for kernel in kernels)]
     adam = torch.optim.Adam(others, fused=True)
     momenta = [torch.zeros_like(kernel) for kernel in kernels]
-    network.train()
-    total = 0.0
+    totals: defaultdict[str, float] = defaultdict(float)
     for step in range(steps):
-        pace = rate * min(1, (step + 1) / 50, (steps - step) / (0.7 * steps))
-        network.zero_grad()
-        loss = next_loss()
-        torch.autograd.backward(loss)
+        pace = min(1, (step + 1) / 50, (steps - step) / (0.7 * steps))
+        whole.zero_grad()
+        losses = next_losses()
+        torch.autograd.backward(list(losses.values()))
         adam.param_groups[0]["lr"] = 4e-3 * pace
         adam.step()
         for kernel, momentum in zip(kernels, momenta, strict=True):
             _muon_step(kernel, momentum, 0.015 * pace)
-        total += loss.item()
+        for name, loss in losses.items():
+            totals[name] += loss.item() / REPORT_EVERY
         if (step + 1) % REPORT_EVERY == 0:
-            log.info("step %d of %d: loss %.4f", step + 1, steps, total / REPORT_EVERY)
-            total = 0.0
-    network.eval()
+            report = ", ".join(f"{name} {total:.3f}" for name, total in totals.items())
+            log.info("step %d of %d: %s", step + 1, steps, report)
+            totals.clear()
+    whole.eval()
 
 
 @torch.no_grad()

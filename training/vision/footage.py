@@ -21,7 +21,8 @@ class Clip:
     """Every frame's luma, at the analysis size."""
     frames_per_step: int
     balls: dict[int, list[Image]] = field(default_factory=dict)
-    """By frame, the real balls found so far: x, y, radius, and the ways back and ahead."""
+    """By frame, the real balls found so far: x, y, radius, and the ways back and ahead.
+    A radius of 0 marks something that may or may not be a ball, and teaches nothing."""
 
 
 @dataclass(frozen=True)

@@ -13,6 +13,7 @@ from vision.builder import Value
 
 Floats = NDArray[np.float32]
 Pair = tuple[int, int]
+DOUBLE = {"coordinate_transformation_mode": "asymmetric", "nearest_mode": "floor"}
 
 
 @dataclass(frozen=True)
@@ -26,6 +27,16 @@ class Layer:
     padding: Pair = (1, 1)
     joins: int | None = None
     """An earlier layer of twice the resolution, to which this one's result is added."""
+    whole: bool = False
+    """The kernel covers all of its input, so the graph can use one matrix product for a batch."""
+
+
+def pointwise(channels: int, joins: int | None = None) -> Layer:
+    return Layer(channels, kernel=(1, 1), padding=(0, 0), joins=joins)
+
+
+def dense(channels: int, side: int = 1) -> Layer:
+    return Layer(channels, kernel=(side, side), padding=(0, 0), whole=True)
 
 
 class Network(nn.Module):
@@ -39,8 +50,11 @@ class Network(nn.Module):
         ]
         self.norms = [nn.BatchNorm2d(layer.channels) for layer in layers[:-1]]
         self.parts = nn.ModuleList([*self.convs, *self.norms])
+        for conv in self.convs:
+            conv.weight.data = conv.weight.data.contiguous(memory_format=torch.channels_last)
 
     def forward(self, x: Tensor) -> Tensor:
+        x = x.contiguous(memory_format=torch.channels_last)
         results: list[Tensor] = []
         for layer, conv, norm in zip(self.layers, self.convs, self.norms, strict=False):
             x = functional.relu(norm(conv(x)), inplace=True)
@@ -55,15 +69,18 @@ class Network(nn.Module):
         results: list[Value] = []
         for index, layer in enumerate(self.layers):
             weight, bias = self._folded(index)
-            x = x.op(
-                "Conv",
-                gain * weight if gain and index == 0 else weight,
-                bias,
-                kernel_shape=layer.kernel,
-                strides=layer.stride,
-                dilations=layer.dilation,
-                pads=layer.padding * 2,
-            )
+            if layer.whole:
+                x = x.op("Flatten").op("Gemm", weight.reshape(len(weight), -1).T, bias)
+            else:
+                x = x.op(
+                    "Conv",
+                    gain * weight if gain and index == 0 else weight,
+                    bias,
+                    kernel_shape=layer.kernel,
+                    strides=layer.stride,
+                    dilations=layer.dilation,
+                    pads=layer.padding * 2,
+                )
             if index < len(self.norms):
                 x = x.op("Relu")
             if layer.joins is not None:
@@ -78,6 +95,3 @@ class Network(nn.Module):
             conv = nn.utils.fuse_conv_bn_eval(conv.eval(), self.norms[index].eval())
         assert conv.bias is not None
         return conv.weight.detach().contiguous().numpy(), conv.bias.detach().numpy()
-
-
-DOUBLE = {"coordinate_transformation_mode": "asymmetric", "nearest_mode": "floor"}

@@ -5,11 +5,10 @@ from pathlib import Path
 import numpy as np
 
 from vision import ball_net
+from vision.ball_graph import CANDIDATE_BYTES, CANDIDATES, ball_candidates
+from vision.ball_net import BallNet
 from vision.builder import FLOAT, INT64, UINT8, Graph, Value
-from vision.layers import Network
 
-CANDIDATES = 12
-CANDIDATE_BYTES = 10
 GRID_COLUMNS, GRID_ROWS = 16, 9
 ROW_BYTES = CANDIDATES * CANDIDATE_BYTES + GRID_COLUMNS * GRID_ROWS + 6
 
@@ -21,7 +20,7 @@ MOTION_FLOOR, MOTION_FULL = 0.15, 0.55
 """A change counts as motion between these shares of the frame's contrast."""
 
 
-def write_picture_graph(network: Network, path: Path) -> None:
+def write_picture_graph(net: BallNet, path: Path) -> None:
     graph = Graph("picture")
     frames = graph.input("frames", UINT8, [1, 3, "height", "width"])
     luma = frames.cast(FLOAT)
@@ -37,10 +36,10 @@ def write_picture_graph(network: Network, path: Path) -> None:
     back = _difference(now, luma.slice(1, 0, 1), shifts.op("Gather", 0))
     ahead = _difference(now, luma.slice(1, 2, 3), shifts.op("Gather", 1))
     shared = back.op("Min", ahead).op("Max", back.op("Max", ahead).op("Min", 0.0))
-    inputs = graph.concat([(now - brightness) / ball_net.DIFFERENCE_GAIN, back, ahead, shared], 1)
+    inputs = graph.concat([(now - brightness) * ball_net.PICTURE_WEIGHT, back, ahead, shared], 1)
 
     parts = [
-        _candidates(network.write(inputs, gain)),
+        ball_candidates(net, inputs, gain),
         _motion_grid(back, ahead, gain),
         shifts * 4.0 + 128.0,
         brightness.op("Max", 1.0),
@@ -55,11 +54,13 @@ def _average(plane: Value) -> Value:
 
 
 def _strips(luma: Value) -> tuple[Value, Value]:
-    """Each frame as profiles `[3, strips, length]`: along x of flat strips, along y of tall ones."""
+    """Profiles `[3, strips, length]`: along x of flat strips, and along y of tall ones."""
     graph = luma.graph
     height, width = luma.length(2).reshape(1), luma.length(3).reshape(1)
     weights = np.full(STRIP, 1 / STRIP)
-    flat = graph.op("MatMul", weights[None], luma.op("Reshape", graph.concat([[-1, STRIP], width], 0)))
+    flat = graph.op(
+        "MatMul", weights[None], luma.op("Reshape", graph.concat([[-1, STRIP], width], 0))
+    )
     tall = luma.reshape(-1, STRIP).op("ReduceMean", axes=[1])
     return (
         flat.op("Reshape", graph.concat([[3, -1], width], 0)),
@@ -96,32 +97,6 @@ def _difference(now: Value, other: Value, shift: Value) -> Value:
     there = other.op("Slice", trail, size - lead, [2, 3])
     exposure = _average(here) / (_average(there) + 1e-3)
     return (here - there * exposure).op("Pad", graph.concat([[0, 0], lead, [0, 0], trail], 0))
-
-
-def _candidates(output: Value) -> Value:
-    """The best local peaks, best first, as `[CANDIDATES, CANDIDATE_BYTES]`."""
-    graph = output.graph
-    logits = output.slice(1, ball_net.SCORE, ball_net.SCORE + 1)
-    highest = logits.op("MaxPool", kernel_shape=[3, 3], pads=[1, 1, 1, 1])
-    peaks = graph.op("Where", logits.op("Less", highest), -20.0, logits)
-    best, cells = graph.ops("TopK", 2, peaks.reshape(-1), [CANDIDATES])
-    found = output.reshape(ball_net.LAYERS[-1].channels, -1).op("Gather", cells, axis=1)
-
-    columns, rows = output.length(3), output.length(2)
-    cell = graph.concat([cells.op("Mod", columns), cells / columns], 0).reshape(2, -1).cast(FLOAT)
-    size = graph.concat([columns.reshape(1, 1), rows.reshape(1, 1)], 0).cast(FLOAT)
-    offset = found.slice(0, ball_net.OFFSET.start, ball_net.OFFSET.stop)
-    place = ((cell + offset + 0.5) / size * 65536.0).op("Clip", 0.0, 65535.0)
-    high = (place / 256.0).op("Floor")
-    fields = [
-        best.op("Sigmoid").reshape(1, -1) * 255.0,
-        high,
-        place - high * 256.0,
-        found.slice(0, ball_net.RADIUS, ball_net.RADIUS + 1).op("Exp") * 16.0,
-        found.slice(0, ball_net.TRAVEL.start, ball_net.TRAVEL.stop) * (ball_net.TRAVEL_UNIT * 2)
-        + 128.0,
-    ]
-    return graph.concat(fields, axis=0).op("Transpose")
 
 
 def _motion_grid(back: Value, ahead: Value, gain: Value) -> Value:

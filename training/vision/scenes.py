@@ -6,7 +6,7 @@ import cv2
 import numpy as np
 from numpy.random import Generator
 
-from vision.drawn_balls import log_uniform
+from vision.chance import log_uniform
 from vision.footage import Clip, Cutout, Footage, Image
 
 CROP = 112
@@ -23,9 +23,13 @@ class Scene:
 
 def make_scene(random: Generator, footage: Footage) -> Scene:
     clip = footage.clips[random.integers(len(footage.clips))]
-    if random.random() < 0.5:
+    if random.random() < 0.45:
         return _filmed(random, clip)
     frames = _backdrop(random, footage, clip)
+    if random.random() < 0.15:
+        _add_board(random, frames)
+    if random.random() < 0.15:
+        _add_flicker(random, frames)
     for _ in range(random.integers(1, 6)):
         if random.random() < 0.65:
             _add_cutout(random, frames, footage.players[random.integers(len(footage.players))])
@@ -35,7 +39,7 @@ def make_scene(random: Generator, footage: Footage) -> Scene:
 
 
 def _view(random: Generator, centre: Image, scale: float) -> Image:
-    """The affine map from a frame to a crop around `centre`, slightly turned and perhaps mirrored."""
+    """Maps a frame to a crop around `centre`, slightly turned and perhaps mirrored."""
     angle = random.normal(0, 0.08)
     cos, sin = np.cos(angle) * scale, np.sin(angle) * scale
     linear = np.array([[cos, -sin], [sin, cos]]) * [[random.choice([-1, 1])], [1]]
@@ -63,7 +67,9 @@ def _filmed(random: Generator, clip: Clip) -> Scene:
     scale = log_uniform(random, 0.6, 1.5)
     # Staying inside the frame keeps a mirrored copy of the real ball out of the crop.
     margin = CROP / 2 / scale
-    centre = np.array([column, row]) * 4 + random.uniform(-0.7, 0.7, 2) * margin
+    known = clip.balls.get(now, [])
+    subject = known[0][:2] if known and random.random() < 0.25 else np.array([column, row]) * 4
+    centre = subject + random.uniform(-0.7, 0.7, 2) * margin
     view = _view(random, centre.clip(margin, np.array(frames[1].shape[::-1]) - margin), scale)
     linear, pace = view[:, :2], gap / clip.frames_per_step
     balls = [
@@ -73,10 +79,11 @@ def _filmed(random: Generator, clip: Clip) -> Scene:
             *(linear @ ball[3:5] * pace),
             *(linear @ ball[5:7] * pace),
         ]
-        for ball in clip.balls.get(now, [])
+        for ball in known
     ]
     labels = np.array(balls, np.float32).reshape(-1, LABEL_FIELDS)
-    return Scene(_crop(random, frames, view), labels)
+    inside = (np.abs(labels[:, :2] - CROP / 2) < CROP / 2 + 8).all(axis=1)
+    return Scene(_crop(random, frames, view), labels[inside])
 
 
 def _backdrop(random: Generator, footage: Footage, clip: Clip) -> Image:
@@ -97,9 +104,33 @@ def _add_clutter(random: Generator, still: Image, centre: Image) -> None:
         cv2.line(still, start.tolist(), end.tolist(), (luma,), width, cv2.LINE_AA)
 
 
+def _add_board(random: Generator, frames: Image) -> None:
+    """An advertising board whose lettering scrolls or changes."""
+    height = int(random.integers(6, 24))
+    top = int(random.integers(CROP - height))
+    paper, ink = (int(luma) for luma in random.integers(16, 236, 2))
+    board = np.full((height * 2, CROP * 6), paper, np.uint8)
+    text = "".join(random.choice(list("ABCDEGOQRSaeo0689.:*   "), 80))
+    cv2.putText(board, text, (0, int(height * 1.7)), 0, height / 16, (ink,), 1 + height // 6)
+    board = cv2.GaussianBlur(board, (5, 5), 1.1)
+    speed = random.choice([4, 16]) * random.normal()
+    for frame, moment in zip(frames, (-1, 0, 1), strict=True):
+        left = CROP * 2 + round(speed * moment)
+        frame[top : top + height] = board[::2, left : left + CROP * 2 : 2]
+
+
+def _add_flicker(random: Generator, frames: Image) -> None:
+    """Lamps and glints, which change without going anywhere."""
+    for _ in range(random.integers(1, 5)):
+        glow = np.zeros((CROP, CROP), np.float32)
+        centre = random.integers(CROP, size=2).tolist()
+        cv2.circle(glow, centre, int(random.integers(1, 5)), (1,), -1)
+        frames += cv2.GaussianBlur(glow, (5, 5), 0.8) * random.uniform(0, 90, (3, 1, 1))
+
+
 def _add_cutout(random: Generator, frames: Image, player: Cutout) -> None:
     """A real player, who moves as a whole and bends by a smooth random field."""
-    scale = log_uniform(random, 0.5, 1.8)
+    scale = log_uniform(random, 0.4, 1.8)
     luma = player.luma if random.random() < 0.6 else 251 - player.luma
     luma = (luma - luma.mean()) * random.uniform(0.6, 1.3) + random.uniform(40, 190)
     layers = np.dstack([player.alpha, player.alpha * luma.clip(16, 235)])
@@ -118,10 +149,13 @@ def _add_cutout(random: Generator, frames: Image, player: Cutout) -> None:
 
 
 def _add_figure(random: Generator, frames: Image) -> None:
-    """A drawn player, whose head, hands and shoes are the round things that move but are no ball."""
-    size = log_uniform(random, 22, 110)
+    """A drawn player, whose head, hands and shoes are round and move, but are no ball."""
+    size = log_uniform(random, 16, 120)
     skin, hair, shirt, shorts, shoes = (int(luma) for luma in random.integers(20, 235, 5))
     hip = random.uniform(0, CROP, 2)
+    if random.random() < 0.3:
+        behind = frames[1, int(max(0, hip[1] - size * 0.2)), int(hip[0])]
+        shirt = shorts = int(np.clip(behind + random.normal(0, 14), 16, 235))
     pace = random.normal(0, [0.09, 0.05]) * size * random.random()
     arms = random.normal(0, random.choice([0.5, 2.0]), 4)
     angles = np.array([np.pi + random.normal(0, 0.25), *arms, *random.normal(0, 0.45, 4)])

@@ -47,7 +47,7 @@ def _level_byte(decibels: Value) -> Value:
 
 
 def _power_spectrogram(samples: Value) -> Value:
-    """`[hops, bins]`. The runtime folds the Fourier basis on loading, which keeps the file small."""
+    """`[hops, bins]`. The runtime works out the Fourier basis once, on loading."""
     graph = samples.graph
     times, bins = np.arange(WINDOW), np.arange(whistle_net.END_BIN)
     turns = graph.op("Mul", bins[:, None, None], times).op("Mod", WINDOW)
@@ -81,7 +81,7 @@ def _whistle(network: Network, power: Value) -> tuple[Value, Value]:
 
 
 def _impact(samples: Value) -> tuple[Value, Value]:
-    """For each step, the sharpest rise of a 10 ms block over those before it, and the loudest block.
+    """Each step's sharpest rise of a 10 ms block over those before it, and its loudest block.
 
     The samples are differenced first: that drops wind and hum, and keeps the crack of a hit.
     """

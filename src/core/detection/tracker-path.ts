@@ -11,22 +11,27 @@ export interface Arc {
 export const GRAVITY = 0.93;
 
 export const T = {
-  longestGap: 4,
+  longestGap: 5,
   fastest: 70,
-  scoreBias: 1.5,
+  scoreBias: 1.6,
   scoreGain: 1,
-  appear: 6,
-  touch: 3,
-  miss: 0.7,
+  appear: 8,
+  touch: 2.5,
+  miss: 1.2,
   open: 1,
   smooth: 1.5,
-  along: 0.22,
+  along: 0.33,
   across: 0.06,
   noise: 0.9,
-  hintCap: 2,
+  hintCap: 1.5,
   hintBonus: 0.7,
   touchDist: 20,
-  radiusCost: 2,
+  radiusCost: 4,
+  sizeGain: 0.7,
+  speedGain: 0.7,
+  speedCap: 12,
+  openSpeed: 30,
+  fallNoise: 0.4,
 };
 
 /** Each point has one state in which an arc starts at it, and the best two in which one passes. */
@@ -86,7 +91,7 @@ export function likeliestArcs(points: readonly Point[]): Arc[] {
 
       const fall = (GRAVITY * (from.radius + point.radius) * steps) / 4;
       let source = base;
-      let total = value[base]! - T.open - speed / 30;
+      let total = value[base]! - T.open - speed / T.openSpeed;
       for (let state = base + 1; state < base + STATES; state++) {
         if (value[state]! + T.smooth <= total) continue;
         const onward = value[state]! + smoothness(vx[state]!, vy[state]!, x, y - fall, fall);
@@ -94,7 +99,10 @@ export function likeliestArcs(points: readonly Point[]): Arc[] {
         source = state;
         total = onward;
       }
-      total += linked + (steps === 1 ? travelAgreement(from, point, x, y, speed) : 0);
+      total +=
+        T.speedGain * Math.log((1 + Math.min(speed, T.speedCap)) / 6) +
+        linked +
+        (steps === 1 ? travelAgreement(from, point, x, y, speed) : 0);
 
       const [best, second] = [start + 1, start + 2];
       if (total > value[best]!) {
@@ -117,8 +125,12 @@ export function likeliestArcs(points: readonly Point[]): Arc[] {
   return arcs.reverse();
 }
 
-function evidence({ score }: Point): number {
-  return T.scoreGain * Math.log((score + 0.01) / (1.05 - score)) + T.scoreBias;
+function evidence({ score, radius }: Point): number {
+  return (
+    T.scoreGain * Math.log((score + 0.01) / (1.05 - score)) +
+    T.scoreBias +
+    T.sizeGain * Math.log(Math.min(radius, 5) / 3)
+  );
 }
 
 function sizeCost(a: Point, b: Point): number {
@@ -131,7 +143,7 @@ function sizeCost(a: Point, b: Point): number {
  */
 function smoothness(wasX: number, wasY: number, x: number, y: number, fall: number): number {
   const speed = Math.sqrt(wasX * wasX + wasY * wasY) + 1e-6;
-  const noise = T.noise + fall * 0.4;
+  const noise = T.noise + fall * T.fallNoise;
   const along = ((x * wasX + y * wasY) / speed - speed) / (noise + T.along * speed);
   const across = (x * wasY - y * wasX) / speed / (noise + T.across * speed);
   return T.smooth - (along * along + across * across) / 2;

@@ -1,0 +1,86 @@
+import { existsSync } from 'node:fs';
+import { join, parse } from 'node:path';
+import { z } from 'zod';
+import { ballSightings } from '../src/core/detection/ball-candidates';
+import { trackBall, type BallTrack } from '../src/core/detection/tracker';
+import { STEP_MS } from '../src/core/detection/types';
+import type { MediaEngine } from '../src/media/engine';
+import { createNodeEngine } from '../src/media/webcodecs/node/engine';
+import { readJson } from './data';
+import { shareOf } from './figures';
+
+const PEER_FPS = 30;
+const [WIDTH, TOLERANCE] = [512, 6];
+
+const clipsSchema = z.array(z.object({ file: z.string(), train: z.boolean().default(false) }));
+const peerSchema = z.array(z.tuple([z.number(), z.number()]).nullable());
+
+export interface BallFigures {
+  /** The share of all the peer model's positions that our one track is within 6 px of, at 512 wide. */
+  readonly agreement: number | null;
+  /** The same over the clips that are not marked for training. */
+  readonly agreementNotTrainedOn: number | null;
+  readonly positions: number;
+  readonly byClip: Record<string, number | null>;
+}
+
+interface Tally {
+  readonly matched: number;
+  readonly positions: number;
+}
+
+/** The track between two steps; beside a flight's end, carried on by at most half a step. */
+function ballAt(track: BallTrack, axis: 'x' | 'y', timeMs: number): number {
+  const at = timeMs / STEP_MS;
+  const [before, nearest] = [Math.floor(at), Math.round(at)];
+  const [from = NaN, to = NaN] = track[axis].subarray(before, before + 2);
+  if (!Number.isNaN(from + to)) return from + (to - from) * (at - before);
+  const seconds = (timeMs - nearest * STEP_MS) / 1000;
+  return (track[axis][nearest] ?? NaN) + (track[`v${axis}`][nearest] ?? 0) * seconds;
+}
+
+async function tally(engine: MediaEngine, video: string, peerFile: string): Promise<Tally> {
+  const { durationMs, width, height } = await engine.probe(video);
+  const stepCount = Math.ceil(durationMs / STEP_MS);
+  const batch = await engine.extractFrames(video, { firstStep: 0, stepCount });
+  const aspect = width / height;
+  const track = trackBall(ballSightings({ ...batch, stepCount, aspect }));
+  const distances = readJson(peerFile, peerSchema).flatMap((peer, frame) => {
+    if (!peer) return [];
+    const timeMs = (frame * 1000) / PEER_FPS;
+    const [x, y] = [ballAt(track, 'x', timeMs), ballAt(track, 'y', timeMs)];
+    return Math.hypot(x - peer[0], (y - peer[1]) / aspect) * WIDTH;
+  });
+  const matched = distances.filter((distance) => distance <= TOLERANCE).length;
+  return { matched, positions: distances.length };
+}
+
+const total = (tallies: readonly Tally[], key: keyof Tally): number =>
+  tallies.reduce((sum, one) => sum + one[key], 0);
+
+const agreementOf = (tallies: readonly Tally[]): number | null =>
+  shareOf(total(tallies, 'matched'), total(tallies, 'positions'));
+
+/** Compares the shipped ball finder and tracker with `clips/peer-ball`; null without that folder. */
+export async function measureBall(dataDir: string): Promise<BallFigures | null> {
+  const folder = join(dataDir, 'clips');
+  if (!existsSync(join(folder, 'peer-ball'))) return null;
+  const clips = readJson(join(folder, 'index.json'), clipsSchema)
+    .map((clip) => ({ ...clip, peer: join(folder, 'peer-ball', `${parse(clip.file).name}.json`) }))
+    .filter(({ peer }) => existsSync(peer));
+
+  const engine = createNodeEngine();
+  const tallies = await Promise.all(
+    clips.map(async (clip) => ({
+      ...clip,
+      ...(await tally(engine, join(folder, clip.file), clip.peer)),
+    })),
+  ).finally(() => engine.close());
+
+  return {
+    agreement: agreementOf(tallies),
+    agreementNotTrainedOn: agreementOf(tallies.filter(({ train }) => !train)),
+    positions: total(tallies, 'positions'),
+    byClip: Object.fromEntries(tallies.map((one) => [one.file, agreementOf([one])])),
+  };
+}
