@@ -17,13 +17,15 @@ declare const bridge: Bridge;
 
 export interface DrivenBrowserEngine extends MediaEngine {
   thumbnails(path: string, timesMs: number[], height: number): Promise<Buffer[]>;
+  /** The brightness along the top of what a `<video>` element shows at a moment. */
+  playerRowAt(path: string, timeMs: number): Promise<Uint8Array>;
   /** What the page or its workers logged as errors: a breach of the security policy would be one. */
   readonly errors: readonly string[];
   close(): Promise<void>;
 }
 
 const POLICY =
-  "default-src 'none'; script-src 'self' 'wasm-unsafe-eval'; worker-src 'self' blob:; connect-src 'self'; img-src data:";
+  "default-src 'none'; script-src 'self' 'wasm-unsafe-eval'; worker-src 'self' blob:; connect-src 'self'; img-src data:; media-src blob:";
 const TYPES: Record<string, string> = {
   '.html': 'text/html',
   '.js': 'text/javascript',
@@ -115,6 +117,8 @@ export async function openBrowserEngine(): Promise<DrivenBrowserEngine> {
       (await callAbout('thumbnails', path, [timesMs, height])).map((image) =>
         Buffer.from(image, 'base64'),
       ),
+    playerRowAt: async (path, timeMs) =>
+      Uint8Array.from(await callAbout('playerRowAt', path, [timeMs])),
     async extractFrames(path, steps, control) {
       const { picture, sound, damaged } = await callAbout('extractFrames', path, [steps], control);
       return { picture: bytes(picture), sound: sound === null ? null : bytes(sound), damaged };

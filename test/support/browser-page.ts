@@ -33,6 +33,17 @@ const methods = {
       images.map(async (image) => base64(new Uint8Array(await image.arrayBuffer()))),
     );
   },
+  async playerRowAt(_: Control, uri: string, timeMs: number) {
+    const video = document.createElement('video');
+    const event = (type: string) => new Promise((done) => video.addEventListener(type, done));
+    video.src = URL.createObjectURL(files.get(uri)!);
+    await event('loadeddata');
+    video.currentTime = timeMs / 1000;
+    await event('seeked');
+    const context = new OffscreenCanvas(video.videoWidth, 1).getContext('2d')!;
+    context.drawImage(video, 0, 0);
+    return [...context.getImageData(0, 0, video.videoWidth, 1).data].filter((_, n) => n % 4 === 1);
+  },
   async extractFrames(control: Control, uri: string, steps: StepRange) {
     const { picture, sound, damaged } = await engine.extractFrames(uri, steps, control);
     return { picture: base64(picture), sound: sound && base64(sound), damaged };

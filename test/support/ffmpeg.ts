@@ -107,3 +107,29 @@ export function readSamples(path: string, { sampleRate = 48_000 } = {}): Float32
   const output = ['-af', filter, '-ac', '1', '-f', 'f32le', '-'];
   return new Float32Array(new Uint8Array(ffmpeg(['-i', path, '-map', '0:a:0', ...output])).buffer);
 }
+
+export interface StoredPacket {
+  timeS: number;
+  isKey: boolean;
+  /** Where its bytes lie in the file. */
+  position: number;
+  size: number;
+}
+
+/** The first picture track's packets, in the order in which their frames are shown. */
+export function readPackets(path: string): StoredPacket[] {
+  const asked = ['-select_streams', 'v:0', '-show_entries', 'packet=pts_time,flags,pos,size'];
+  const { packets } = JSON.parse(
+    run('ffprobe', [...asked, '-of', 'json', '-i', path]).toString(),
+  ) as {
+    packets: Record<'pts_time' | 'flags' | 'pos' | 'size', string>[];
+  };
+  return packets
+    .map(({ pts_time, flags, pos, size }) => ({
+      timeS: Number(pts_time),
+      isKey: flags.startsWith('K'),
+      position: Number(pos),
+      size: Number(size),
+    }))
+    .sort((a, b) => a.timeS - b.timeS);
+}

@@ -37,15 +37,15 @@ const PAGE_BYTES = 65536;
 /** The kernel reads whole vectors, and so a little past the end of a row. */
 const SLACK_BYTES = 256;
 
-/** The kernel's memory: tables and results of a fixed size, and then the frame. */
+/** The kernel's memory: tables and a result, with room for the oddest shape, and then the frame. */
 const AT = {
   starts: 0,
-  row: 2 ** 15,
-  rowWeights: 2 ** 16,
-  columnWeights: 2 ** 17,
-  result: 2 ** 18,
+  row: 2 ** 18,
+  rowWeights: 2 ** 19,
+  columnWeights: 2 ** 20,
+  result: 2 ** 21,
 };
-const INBOX_AT = 2 ** 20;
+const INBOX_AT = 5 * 2 ** 20;
 
 let kernel: Kernel | undefined;
 
