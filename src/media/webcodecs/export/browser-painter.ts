@@ -3,30 +3,43 @@ import { turned, windowOf, type Box, type Framing } from './framing';
 import { draw, fromRgba, toBt709, upright, type View } from './pixels';
 import type { Dressing } from './platform';
 import { blend } from './sprite';
-import { blackPicture, BT709, isBt2020, isBt601, isHdr, type Colour, type Picture420 } from './yuv';
+import { toneMapper } from './tone-map';
+import {
+  blackPicture,
+  BT709,
+  isBt2020,
+  isBt601,
+  isHdr,
+  type Colour,
+  type Picture420,
+  type Plane,
+} from './yuv';
 
 type Views = readonly [y: View, u: View, v: View];
 
-const halved = ({ x, y, width, height }: Box): Box => ({
-  x: x / 2,
-  y: y / 2,
-  width: width / 2,
-  height: height / 2,
-});
+interface DeepPicture {
+  readonly planes: readonly Plane<Uint16Array>[];
+  readonly map: ReturnType<typeof toneMapper>;
+}
 
-const needsConverting = (colour: Colour): boolean => isBt601(colour) || colour.fullRange === true;
+/** What it takes to bring a frame's colours to video-range BT.709. */
+type Route = 'none' | 'convert' | 'toneMap' | 'canvas';
 
-const hasPlainPlanes = ({ format, colorSpace }: VideoFrame): boolean =>
-  (format === 'I420' || format === 'NV12') && !isHdr(colorSpace) && !isBt2020(colorSpace);
+function routeOf(format: string | null, colour: Colour): Route {
+  if (isHdr(colour)) return format === 'I420P10' ? 'toneMap' : 'canvas';
+  if ((format !== 'I420' && format !== 'NV12') || isBt2020(colour)) return 'canvas';
+  return isBt601(colour) || colour.fullRange ? 'convert' : 'none';
+}
 
 /**
  * Turns decoded frames into the reel's: framed, video-range BT.709, with the overlay. It works on
- * the planes themselves, because a canvas is slower and shifts the colours.
+ * the planes themselves where it can, because a canvas is slower and shifts the colours.
  */
 export class BrowserPainter {
   private result: Picture420 | undefined;
-  private inbox = new Uint8Array();
+  private inbox = new ArrayBuffer(0);
   private canvas: { context: OffscreenCanvasRenderingContext2D; picture: Picture420 } | undefined;
+  private deep: DeepPicture | undefined;
 
   constructor(
     private readonly framing: Framing,
@@ -41,24 +54,28 @@ export class BrowserPainter {
   ): Promise<VideoFrame | null> {
     const { framing, reel } = this;
     const { place } = framing;
-    const isPlain = hasPlainPlanes(frame);
-    const converts = isPlain && needsConverting(frame.colorSpace);
+    const route = routeOf(frame.format, frame.colorSpace);
     const fills = place.width === reel.width && place.height === reel.height;
     const isWhole = fills && framing.rotation === 0 && !framing.flip && framing.windowShare === 1;
-    if (isPlain && isWhole && !converts && !sprite) return null;
+    if (route === 'none' && isWhole && !sprite) return null;
 
-    const views = isPlain ? await this.planesOf(frame) : this.throughCanvas(frame);
+    const views =
+      route === 'canvas' ? this.throughCanvas(frame) : await this.planesOf(frame, route);
     const { bytes, planes } = (this.result ??= blackPicture(reel));
     // The overlay may lie on the bars, where the frame does not paint over it.
     if (sprite && !fills) planes.forEach(({ data }, n) => data.fill(n === 0 ? 16 : 128));
-    const { left, width } = windowOf(framing, turned(views[0], framing.rotation).width, centre);
-    views.forEach((stored, n) => {
-      const view = upright(stored, framing);
-      const shift = n === 0 ? 0 : 1;
-      const origin = view.origin + (left >> shift) * view.across;
-      draw({ ...view, origin, width: width >> shift }, planes[n]!, shift ? halved(place) : place);
-    });
-    if (converts) toBt709(planes, place, frame.colorSpace);
+    if (route === 'toneMap') {
+      const deep = (this.deep ??= this.deepPicture(frame.colorSpace));
+      this.drawWindow(views, centre, deep.planes, { ...place, x: 0, y: 0 });
+      deep.map(
+        deep.planes.map(({ data }) => data),
+        planes,
+        place,
+      );
+    } else {
+      this.drawWindow(views, centre, planes, place);
+      if (route === 'convert') toBt709(planes, place, frame.colorSpace);
+    }
     if (sprite) blend(planes, sprite);
     const { width: codedWidth, height: codedHeight } = reel;
     return new VideoFrame(bytes, {
@@ -70,21 +87,52 @@ export class BrowserPainter {
     });
   }
 
-  private async planesOf(frame: VideoFrame): Promise<Views> {
-    if (this.inbox.length < frame.allocationSize())
-      this.inbox = new Uint8Array(frame.allocationSize());
-    const data = this.inbox;
-    const [y, u, v] = (await frame.copyTo(data)) as [PlaneLayout, PlaneLayout, PlaneLayout?];
+  private drawWindow(
+    views: Views,
+    centre: number,
+    planes: readonly Plane<Uint8Array | Uint16Array>[],
+    box: Box,
+  ): void {
+    const { framing } = this;
+    const { left, width } = windowOf(framing, turned(views[0], framing.rotation).width, centre);
+    const halved = { x: box.x / 2, y: box.y / 2, width: box.width / 2, height: box.height / 2 };
+    views.forEach((stored, n) => {
+      const [view, shift] = [upright(stored, framing), n === 0 ? 0 : 1];
+      const origin = view.origin + (left >> shift) * view.across;
+      draw({ ...view, origin, width: width >> shift }, planes[n]!, shift ? halved : box);
+    });
+  }
+
+  private deepPicture(colour: Colour): DeepPicture {
+    const { place } = this.framing;
+    const planes = [1, 2, 2].map((step) => ({
+      data: new Uint16Array((place.width * place.height) / step ** 2),
+      stride: place.width / step,
+    }));
+    return { planes, map: toneMapper(colour) };
+  }
+
+  private async planesOf(frame: VideoFrame, route: Route): Promise<Views> {
+    if (this.inbox.byteLength !== frame.allocationSize())
+      this.inbox = new ArrayBuffer(frame.allocationSize());
+    const [y, u, v] = (await frame.copyTo(this.inbox)) as [PlaneLayout, PlaneLayout, PlaneLayout?];
+    const data = route === 'toneMap' ? new Uint16Array(this.inbox) : new Uint8Array(this.inbox);
+    const start = ({ offset, stride }: PlaneLayout): Pick<View, 'data' | 'origin' | 'down'> => ({
+      data,
+      origin: offset / data.BYTES_PER_ELEMENT,
+      down: stride / data.BYTES_PER_ELEMENT,
+    });
     const { width, height } = frame.visibleRect!;
-    const half = { data, width: (width + 1) >> 1, height: (height + 1) >> 1, across: v ? 1 : 2 };
+    // NV12 has two planes, with U and V in turns in the second.
+    const half = { width: (width + 1) >> 1, height: (height + 1) >> 1, across: v ? 1 : 2 };
     return [
-      { data, width, height, origin: y.offset, across: 1, down: y.stride },
-      { ...half, origin: u.offset, down: u.stride },
-      { ...half, origin: v?.offset ?? u.offset + 1, down: (v ?? u).stride },
+      { ...start(y), width, height, across: 1 },
+      { ...start(u), ...half },
+      { ...start(v ?? { ...u, offset: u.offset + 1 }), ...half },
     ];
   }
 
-  /** Only the browser can read HDR frames, which hardware keeps to itself. It tone-maps them too. */
+  /** For frames that only the browser can read, such as HDR from hardware. It tone-maps those. */
   private throughCanvas(frame: VideoFrame): Views {
     const { place, windowShare, rotation } = this.framing;
     const whole = { width: 2 * Math.round(place.width / windowShare / 2), height: place.height };

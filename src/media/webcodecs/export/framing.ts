@@ -2,6 +2,7 @@ import type { Rotation } from 'mediabunny';
 import type { Size } from '../../../core/detection/graphs';
 import { clamp } from '../../../core/span';
 import type { Recording } from '../recording';
+import type { Colour } from './yuv';
 
 export interface Box extends Size {
   readonly x: number;
@@ -14,6 +15,8 @@ export interface Framing {
   readonly flip: boolean;
   /** How much of the upright picture's width is shown. */
   readonly windowShare: number;
+  /** What the file says of its colours. */
+  readonly colour: Colour;
   /** Where the window goes in the reel's picture, all even. The rest is black. */
   readonly place: Box;
 }
@@ -31,7 +34,8 @@ export function framingOf(recording: Recording, reel: Size, pans: boolean): Fram
   };
   const [x, placedWidth] = fit(width * windowShare, reel.width);
   const [y, placedHeight] = fit(height, reel.height);
-  return { rotation, flip, windowShare, place: { x, y, width: placedWidth, height: placedHeight } };
+  const place = { x, y, width: placedWidth, height: placedHeight };
+  return { rotation, flip, windowShare, place, colour: recording.config.colorSpace ?? {} };
 }
 
 export const turned = ({ width, height }: Size, rotation: Rotation): Size =>

@@ -9,7 +9,7 @@ import {
   type StreamTargetChunk,
 } from 'mediabunny';
 import { areSame, joinWithLengths, unitsOf, writeRecord, type ParameterSets } from './avc';
-import { chapterBox } from './chapters';
+import { chapterBox } from '../../chapters';
 import type { Picture } from './pictures';
 import type { PictureFormat, ReelFile } from './platform';
 
@@ -18,7 +18,7 @@ const TIMESCALE = 60_000;
 const CHUNK_BYTES = 4 * 2 ** 20;
 
 export interface Mp4Layout {
-  readonly format: PictureFormat;
+  readonly format: Pick<PictureFormat, 'width' | 'height' | 'colour'>;
   /** What players are told to do with the stored picture. */
   readonly orientation: { rotation: Rotation; flip: boolean };
   readonly frameCount: number;

@@ -16,6 +16,7 @@ import type { Size } from '../../../core/detection/graphs';
 import { turned, windowOf, type Framing } from './framing';
 import type { Dressing } from './platform';
 import { blend } from './sprite';
+import { KNEE, PAPER_WHITE_NITS, PEAK } from './tone-map';
 import { isBt2020, isBt601, isHdr, type Colour, type Plane } from './yuv';
 
 const TURNS = {
@@ -30,10 +31,10 @@ function colourFilters(colour: Colour): string[] {
   if (isHdr(colour)) {
     const transfer = colour.transfer === 'pq' ? 'smpte2084' : 'arib-std-b67';
     return [
-      'format=yuv420p10le',
       `setparams=range=${range}:color_primaries=bt2020:color_trc=${transfer}:colorspace=bt2020nc`,
-      process.env.TM ??
-        'tonemapx=tonemap=bt2390:desat=0:apply_dovi=0:t=bt709:m=bt709:p=bt709:r=tv:format=yuv420p',
+      `zscale=t=linear:npl=${PAPER_WHITE_NITS}:p=bt709,format=gbrpf32le`,
+      `tonemap=mobius:param=${KNEE}:desat=0:peak=${PEAK}`,
+      'zscale=t=bt709:m=bt709:r=tv',
     ];
   }
   if (!isBt2020(colour) && !isBt601(colour) && !colour.fullRange) return [];
@@ -43,7 +44,7 @@ function colourFilters(colour: Colour): string[] {
 }
 
 /** FFmpeg's filters for what has to be done to a frame. Most frames need none. */
-function filtersFor(frame: Frame, colour: Colour, framing: Framing, reel: Size): string[] {
+function filtersFor(frame: Frame, framing: Framing, reel: Size): string[] {
   const { place } = framing;
   const upright = turned(frame, framing.rotation);
   const { width } = windowOf(framing, upright.width, 0.5);
@@ -54,7 +55,7 @@ function filtersFor(frame: Frame, colour: Colour, framing: Framing, reel: Size):
     ...when(framing.flip, 'hflip'),
     ...when(width < upright.width, `crop@window=w=${width}:h=ih:x=0:y=0:exact=1`),
     ...when(scales, `scale=${place.width}:${place.height}:flags=bicubic`),
-    ...colourFilters(colour),
+    ...colourFilters(framing.colour),
     ...when(
       place.width < reel.width || place.height < reel.height,
       `pad=${reel.width}:${reel.height}:${place.x}:${place.y}`,
@@ -104,13 +105,13 @@ export class NodePainter {
     private readonly reel: Size,
   ) {}
 
-  async paint(frame: Frame, colour: Colour, { centre, sprite }: Dressing): Promise<void> {
+  async paint(frame: Frame, { centre, sprite }: Dressing): Promise<void> {
     // With its colours unnamed, no filter converts a frame but those that are asked to.
     if (frame.format === AV_PIX_FMT_YUVJ420P) frame.format = AV_PIX_FMT_YUV420P;
     frame.colorRange = AVCOL_RANGE_UNSPECIFIED;
     frame.colorSpace = AVCOL_SPC_UNSPECIFIED;
 
-    const filters = filtersFor(frame, colour, this.framing, this.reel);
+    const filters = filtersFor(frame, this.framing, this.reel);
     if (filters.length > 0) {
       const { left } = windowOf(this.framing, turned(frame, this.framing.rotation).width, centre);
       await this.graphFor(frame, filters).apply(frame, left);

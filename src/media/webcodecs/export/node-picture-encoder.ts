@@ -109,7 +109,7 @@ function pictureEncoder(context: CodecContext, painter: NodePainter | null): Pic
   return {
     async add(sample, dressing) {
       await toAvFrame(sample, frame);
-      await painter?.paint(frame, sample.colorSpace, dressing);
+      await painter?.paint(frame, dressing);
       frame.format = AV_PIX_FMT_YUV420P;
       frame.pictType = AV_PICTURE_TYPE_NONE;
       frame.pts = BigInt(count++);

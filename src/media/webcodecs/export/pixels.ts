@@ -3,9 +3,11 @@ import { clamp } from '../../../core/span';
 import type { Box, Framing } from './framing';
 import { blueOf, isBt601, lumaOf, redOf, type Colour, type Planes, type Plane } from './yuv';
 
+type Samples = Uint8Array | Uint16Array;
+
 /** A plane seen through any turn or mirror: (x, y) is `data[origin + x * across + y * down]`. */
 export interface View extends Size {
-  readonly data: Uint8Array;
+  readonly data: Samples;
   readonly origin: number;
   readonly across: number;
   readonly down: number;
@@ -47,7 +49,11 @@ function tapsOf(from: number, to: number, step: number): [Int32Array, Int32Array
   return [first, second, share];
 }
 
-function copy({ data, origin, across, down }: View, to: Plane, { x, y, width, height }: Box): void {
+function copy(
+  { data, origin, across, down }: View,
+  to: Plane<Samples>,
+  { x, y, width, height }: Box,
+): void {
   const out = to.data;
   for (let row = 0; row < height; row++) {
     let [from, at] = [origin + row * down, (y + row) * to.stride + x];
@@ -57,7 +63,7 @@ function copy({ data, origin, across, down }: View, to: Plane, { x, y, width, he
 }
 
 /** Draws a view into a box of a plane, scaling it bilinearly if their sizes differ. */
-export function draw(view: View, to: Plane, box: Box): void {
+export function draw(view: View, to: Plane<Samples>, box: Box): void {
   const { width, height } = box;
   if (view.width === width && view.height === height) return copy(view, to, box);
   const [lefts, rights, rightShares] = tapsOf(view.width, width, view.across);

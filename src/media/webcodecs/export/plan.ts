@@ -166,7 +166,9 @@ export async function planReel(
       return Math.abs(frameS - cutS) <= MAX_SNAP_S ? frameS : cutS;
     };
     const startS = snap(piece.startMs, times[0]);
-    const endS = snap(piece.endMs, untilS);
+    // An edit list may end the file within its last frame.
+    const isTrimmed = fileTimeMs(recording, untilS) > recording.durationMs;
+    const endS = snap(piece.endMs, isTrimmed ? Infinity : untilS);
     const part = { piece, recording, startS, endS, reelStartS: durationS };
     parts.push(part);
     for (const run of await runsOf(part, packets, times, copies)) runs.push(run);

@@ -1,8 +1,8 @@
 import type { Size } from '../../../core/detection/graphs';
 
 /** Sample (x, y) of a plane is `data[y * stride + x]`. */
-export interface Plane {
-  readonly data: Uint8Array;
+export interface Plane<Samples = Uint8Array> {
+  readonly data: Samples;
   readonly stride: number;
 }
 

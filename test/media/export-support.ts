@@ -1,0 +1,39 @@
+import { join } from 'node:path';
+import { afterAll, expect } from 'vitest';
+import type { Piece } from '../../src/core/source';
+import type { Control, ExportRequest, MediaEngine } from '../../src/media/engine';
+import { createNodeEngine } from '../../src/media/webcodecs/node/engine';
+import { tempDir } from '../support/media';
+import { requestFor, sourceFileAt, witness } from './export-witness';
+
+/** A real engine and a folder to work in. Call it at the top of a test file. */
+export function exportBench(engine: MediaEngine & { close(): Promise<void> } = createNodeEngine()) {
+  const folder = tempDir();
+  afterAll(() => engine.close());
+  let count = 0;
+
+  const open = (path: string) => sourceFileAt(engine, path);
+
+  async function run(pieces: readonly Piece[], change?: Partial<ExportRequest>, control?: Control) {
+    const path = join(folder, `reel-${count++}.mp4`);
+    return { path, ...(await engine.export(requestFor(pieces, path, change), control)) };
+  }
+
+  /** Exports, and requires exactly the pieces' frames, at their own pace and in time with the sound. */
+  async function runExactly(pieces: readonly Piece[], change?: Partial<ExportRequest>) {
+    const reel = await run(pieces, change);
+    const seen = witness(reel.path, pieces);
+    expect(seen.wanted.length).toBeGreaterThan(0);
+    expect(seen.shown).toEqual(seen.wanted);
+    expect(seen.worstPaceErrorMs).toBeLessThan(0.1);
+    expect(seen.worstLagMs).toBeLessThan(2);
+    return { ...reel, ...seen };
+  }
+
+  async function runWhole(uri: string, change?: Partial<ExportRequest>) {
+    const file = await open(uri);
+    return run([{ file, startMs: 0, endMs: file.durationMs, offsetMs: 0 }], change);
+  }
+
+  return { at: (name: string) => join(folder, name), open, run, runExactly, runWhole };
+}
