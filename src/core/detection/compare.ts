@@ -6,13 +6,13 @@ const MIN_OVERLAP = 0.5;
 
 type Found = Span & { readonly kept: boolean };
 
-export interface Match<T extends Found = Found> {
+export interface Match<T extends Found = Found, U extends Span = Span> {
   readonly found: T;
-  readonly truth: Span;
+  readonly truth: U;
 }
 
 /** How found rallies measure against the true ones. Shares run from 0 to 1. */
-export interface Comparison<T extends Found = Found> {
+export interface Comparison<T extends Found = Found, U extends Span = Span> {
   readonly trueCount: number;
   readonly keptCount: number;
   /** Listed as removed. They keep a rally from being lost, and count for nothing else. */
@@ -23,13 +23,13 @@ export interface Comparison<T extends Found = Found> {
   readonly lostShare: number;
   /** The median distance between found and true bounds of matched rallies; null with no match. */
   readonly boundaryErrorMs: number | null;
-  readonly matches: readonly Match<T>[];
+  readonly matches: readonly Match<T, U>[];
   /** Kept, but matching no true rally. */
   readonly wrong: readonly T[];
   /** True rallies that no kept one matches. */
-  readonly missed: readonly Span[];
+  readonly missed: readonly U[];
   /** True rallies that no listed one, kept or not, even touches. */
-  readonly lost: readonly Span[];
+  readonly lost: readonly U[];
 }
 
 export function overlapOverUnion(a: Span, b: Span): number {
@@ -38,10 +38,10 @@ export function overlapOverUnion(a: Span, b: Span): number {
 }
 
 /** Matches kept rallies to true ones, one to one, unpadded. */
-export function compareRallies<T extends Found>(
+export function compareRallies<T extends Found, U extends Span>(
   found: readonly T[],
-  truth: readonly Span[],
-): Comparison<T> {
+  truth: readonly U[],
+): Comparison<T, U> {
   const kept = found.filter((rally) => rally.kept);
   const pairs = kept
     .flatMap((rally) =>
@@ -51,7 +51,7 @@ export function compareRallies<T extends Found>(
     )
     .sort((a, b) => overlapOverUnion(b.found, b.truth) - overlapOverUnion(a.found, a.truth));
   const [wrong, missed] = [new Set(kept), new Set(truth)];
-  const matches: Match<T>[] = [];
+  const matches: Match<T, U>[] = [];
   for (const pair of pairs) {
     if (!wrong.has(pair.found) || !missed.has(pair.truth)) continue;
     wrong.delete(pair.found);
@@ -68,7 +68,9 @@ export function compareRallies<T extends Found>(
 }
 
 /** Several recordings as one, in which every rally weighs the same. */
-export function poolComparisons<T extends Found>(parts: readonly Comparison<T>[]): Comparison<T> {
+export function poolComparisons<T extends Found, U extends Span>(
+  parts: readonly Comparison<T, U>[],
+): Comparison<T, U> {
   return summarise(
     parts.flatMap((part) => part.matches),
     parts.flatMap((part) => part.wrong),
@@ -78,13 +80,13 @@ export function poolComparisons<T extends Found>(parts: readonly Comparison<T>[]
   );
 }
 
-function summarise<T extends Found>(
-  matches: readonly Match<T>[],
+function summarise<T extends Found, U extends Span>(
+  matches: readonly Match<T, U>[],
   wrong: readonly T[],
-  missed: readonly Span[],
-  lost: readonly Span[],
+  missed: readonly U[],
+  lost: readonly U[],
   removedCount: number,
-): Comparison<T> {
+): Comparison<T, U> {
   const keptCount = matches.length + wrong.length;
   const trueCount = matches.length + missed.length;
   const errors = matches.flatMap(({ found, truth }) => [

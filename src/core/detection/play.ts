@@ -26,6 +26,9 @@ export const D = {
   cap: 4,
   gapCap: 6,
   floor: -7,
+  longCap: 2.5,
+  shortCap: 1,
+  lenient: -0.1,
 };
 
 /** A recording may begin or end during a rally, which then has no toss or no dead ball. */
@@ -49,11 +52,20 @@ export function priorsOf({
     rally: table(35, (seconds) => {
       if (seconds < SHORTEST_RALLY_S) return -Infinity;
       // Aces and faults are too many for one log-normal, so being short costs little.
-      return lengthCost(seconds, rallyLengths, Math.log(seconds) < rallyLengths.mean ? 1 : 3);
+      return lengthCost(
+        seconds,
+        rallyLengths,
+        Math.log(seconds) < rallyLengths.mean ? D.shortCap : 3,
+      );
     }),
-    gap: table(Math.exp(gapLengths.mean), (seconds) =>
-      seconds < SHORTEST_GAP_S ? -Infinity : lengthCost(seconds, gapLengths, D.gapCap),
-    ),
+    gap: table(35, (seconds) => {
+      if (seconds < SHORTEST_GAP_S) return -Infinity;
+      return lengthCost(
+        seconds,
+        gapLengths,
+        Math.log(seconds) < gapLengths.mean ? D.gapCap : D.longCap,
+      );
+    }),
   };
 }
 
@@ -78,7 +90,7 @@ export function evidenceOf(odds: Odds): Evidence {
 /** Short runs that only a more lenient decoding finds, clear of `found`. */
 export function doubtfulRuns(evidence: Evidence, priors: Priors, found: readonly Run[]): Run[] {
   const lenient = {
-    play: evidence.play.map((value) => Math.max(value, -0.1)),
+    play: evidence.play.map((value) => Math.max(value, D.lenient)),
     start: evidence.start.map((value) => value + D.doubt),
     end: evidence.end,
   };

@@ -1,9 +1,9 @@
 import type { Evidence, Run } from './decoder';
-import { BEAT_STEPS, beatsIn, type Stretch } from './footage';
+import { BEAT_STEPS, beatAt, beatsIn, type Stretch } from './footage';
 import { maxOver, meanOver, quantile, sigmoid } from './maths';
-import { crowdBandDb, impactLevelDb, impactRiseDb, whistleScore } from './rows';
+import { crowdBandDb, impactLevelDb, impactRiseDb } from './rows';
+import { findWhistles } from './whistle';
 
-const WHISTLE_SCORE = 0.5;
 const IMPACT_RISE_DB = 9;
 const CHEER_RISE_DB = 3;
 /** A sign counts once it is this many standard deviations more common at rallies than by chance. */
@@ -61,9 +61,13 @@ function listen(sound: Uint8Array, stretches: readonly Stretch[]): Heard[] {
   );
   const loud = quantile(levels, 0.75);
   return stretches.map((stretch) => {
-    const blown = perBeat(stretch, (step) => Number(whistleScore(sound, step) > WHISTLE_SCORE));
+    const { firstStep, beatCount } = stretch;
+    const whistles = new Float32Array(beatCount);
+    for (const { startMs } of findWhistles(sound, firstStep, firstStep + beatCount * BEAT_STEPS)) {
+      whistles[beatAt(stretch, startMs)] = 1;
+    }
     return {
-      whistles: blown.map((now, beat) => (blown[beat - 1] ? 0 : now)),
+      whistles,
       impacts: perBeat(stretch, (step) =>
         Number(impactRiseDb(sound, step) > IMPACT_RISE_DB && impactLevelDb(sound, step) > loud),
       ),

@@ -1,0 +1,154 @@
+import { BALL_CUES } from '../../src/core/detection/ball-cues';
+import { compareRallies } from '../../src/core/detection/compare';
+import { TRAITS, traitsOf } from '../../src/core/detection/confidence';
+import { PLAY_CUES } from '../../src/core/detection/cues';
+import { decode } from '../../src/core/detection/decoder';
+import { BEAT_MS, beatAt, beatsIn, timeOfBeat } from '../../src/core/detection/footage';
+import type { Lengths, RallyModel } from '../../src/core/detection/model';
+import {
+  emptySeries,
+  excerpt,
+  runNetwork,
+  type Network,
+  type Series,
+} from '../../src/core/detection/network';
+import { doubtfulRuns, evidenceOf, oddsOf, priorsOf } from '../../src/core/detection/play';
+import { SERVE_ANSWER_BEAT, serveWindow } from '../../src/core/detection/serve';
+import { Dice } from '../../src/sim/dice';
+import { fitNetwork, type Example } from './fit-network';
+import type { Recording } from './recordings';
+
+export const F = {
+  width: 16,
+  updates: 3000,
+  real: 0.25,
+  reaches: [1, 2, 4, 8, 16, 1],
+  lr: 0.006,
+  wd: 0.05,
+  serveUpdates: 2500,
+};
+
+const CROP_BEATS = beatsIn(40);
+/** How far a labelled bound may be from the true one. */
+const BOUND_SPREAD_MS = 300;
+const BOUND_WEIGHT = 2;
+/** How much more a wrong rally weighs than a right one in the fit of the confidence. */
+const MISTAKE_WEIGHT = 8;
+
+const around = (reach: number): number[] => [-reach, 0, reach];
+
+export function fitLengths(lengthsMs: readonly number[]): Lengths {
+  const logs = lengthsMs.map((ms) => Math.log(ms / 1000));
+  const mean = logs.reduce((sum, value) => sum + value, 0) / logs.length;
+  const variance = logs.reduce((sum, value) => sum + (value - mean) ** 2, 0) / logs.length;
+  return { mean: Number(mean.toFixed(3)), spread: Number(Math.sqrt(variance).toFixed(3)) };
+}
+
+/** Play, toss and dead ball for each beat. A bound that the recording's own ends made is none. */
+function playTargets({ cued: { stretch }, rallies }: Recording): Series {
+  const targets = emptySeries(stretch.beatCount, 3);
+  const lastMs = timeOfBeat(stretch, stretch.beatCount);
+  const closeness = (timeMs: number, boundMs: number): number =>
+    boundMs <= 0 || boundMs >= lastMs
+      ? 0
+      : Math.exp(-0.5 * ((timeMs - boundMs) / BOUND_SPREAD_MS) ** 2);
+  for (const { startMs, endMs } of rallies) {
+    const end = Math.min(stretch.beatCount, beatAt(stretch, endMs + 1000));
+    for (let beat = Math.max(0, beatAt(stretch, startMs - 1000)); beat < end; beat++) {
+      const timeMs = timeOfBeat(stretch, beat);
+      const isPlay = startMs <= timeMs + BEAT_MS / 2 && timeMs + BEAT_MS / 2 < endMs;
+      targets.values.set(
+        [Number(isPlay), closeness(timeMs, startMs), closeness(timeMs, endMs)],
+        beat * 3,
+      );
+    }
+  }
+  return targets;
+}
+
+export function fitPlay(simulated: readonly Recording[], real: readonly Recording[]): Network {
+  const dice = new Dice(1, 'play');
+  const [fromSimulated, fromReal] = [simulated, real].map((recordings) =>
+    recordings.flatMap((recording) => {
+      const lesson = { input: recording.cued.play, targets: playTargets(recording) };
+      return Array.from({ length: Math.ceil(lesson.input.length / CROP_BEATS) }, () => lesson);
+    }),
+  );
+  const draw = (): Example => {
+    const lesson = dice.pick(real.length && dice.chance(F.real) ? fromReal! : fromSimulated!);
+    const length = Math.min(CROP_BEATS, lesson.input.length);
+    const from = Math.floor(dice.next() * (lesson.input.length - length + 1));
+    const targets = excerpt(lesson.targets, from, length).values;
+    const weights = targets.map((_, index) => (index % 3 ? BOUND_WEIGHT : 1));
+    return { input: excerpt(lesson.input, from, length), targets, weights };
+  };
+  const offsets = [[0], ...F.reaches.map(around)];
+  const shape = { inputs: PLAY_CUES, width: F.width, outputs: 3, offsets };
+  const schedule = { updates: F.updates, batchSize: 6, learningRate: F.lr, weightDecay: F.wd };
+  return fitNetwork({ ...shape, ...schedule }, draw, dice.next);
+}
+
+export function fitServe(simulated: readonly Recording[]): Network {
+  const dice = new Dice(1, 'serve');
+  const serves = simulated.flatMap(({ cued, rallies }) =>
+    rallies.filter(({ startMs }) => startMs > 0).map((rally) => ({ cued, ...rally })),
+  );
+  const draw = (): Example => {
+    const { cued, startMs, serveSide } = dice.pick(serves);
+    // A found start is a little off, and late when the toss was out of sight.
+    const slipMs = 300 * dice.normal() + (dice.chance(0.15) ? dice.between(0, 1500) : 0);
+    const input = serveWindow(cued.ball, beatAt(cued.stretch, startMs + slipMs));
+    const [targets, weights] = [
+      emptySeries(input.length, 3).values,
+      emptySeries(input.length, 3).values,
+    ];
+    const sideView = Number(serveSide === 'left' || serveSide === 'right');
+    targets.set(
+      [sideView, Number(serveSide === 'near'), Number(serveSide === 'left')],
+      3 * SERVE_ANSWER_BEAT,
+    );
+    weights.set([0.5, 1 - sideView, sideView], 3 * SERVE_ANSWER_BEAT);
+    return { input, targets, weights };
+  };
+  const offsets = [around(1), around(2), around(4), [-8, 0, 6, 12]];
+  const shape = { inputs: BALL_CUES.length, width: 16, outputs: 3, offsets };
+  const schedule = {
+    updates: F.serveUpdates,
+    batchSize: 32,
+    learningRate: 0.006,
+    weightDecay: 0.1,
+  };
+  return fitNetwork({ ...shape, ...schedule }, draw, dice.next);
+}
+
+/** `recordings` must be new to the play network, or its mistakes would be too few. */
+export function fitConfidence(
+  model: Omit<RallyModel, 'confidence' | 'serve'>,
+  recordings: readonly Recording[],
+): Network {
+  const dice = new Dice(1, 'confidence');
+  const priors = priorsOf(model);
+  const examples = recordings.flatMap(({ cued: { stretch, play }, rallies }) => {
+    const odds = oddsOf(runNetwork(model.play, play));
+    const evidence = evidenceOf(odds);
+    const runs = decode(evidence, priors);
+    const found = [...runs, ...doubtfulRuns(evidence, priors, runs)].map((run) => ({
+      run,
+      startMs: timeOfBeat(stretch, run.from),
+      endMs: timeOfBeat(stretch, run.to),
+      kept: true,
+    }));
+    const { wrong } = compareRallies(found, rallies);
+    return found.map((rally, index): Example => {
+      const isWrong = wrong.includes(rally);
+      return {
+        input: traitsOf(odds, rally.run),
+        targets: Float32Array.of(Number(!isWrong)),
+        weights: Float32Array.of(isWrong && index < runs.length ? MISTAKE_WEIGHT : 1),
+      };
+    });
+  });
+  const shape = { inputs: TRAITS, width: 6, outputs: 1, offsets: [[0]] };
+  const schedule = { updates: 1500, batchSize: 128, learningRate: 0.01, weightDecay: 0.3 };
+  return fitNetwork({ ...shape, ...schedule }, () => dice.pick(examples), dice.next);
+}
