@@ -19,6 +19,9 @@ export interface DrivenBrowserEngine extends MediaEngine {
   thumbnails(path: string, timesMs: number[], height: number): Promise<Buffer[]>;
   /** The brightness along the top of what a `<video>` element shows at a moment. */
   playerRowAt(path: string, timeMs: number): Promise<Uint8Array>;
+  /** The two halves of `export`: writing the reel to the browser's storage, and fetching it. */
+  exportInPage: MediaEngine['export'];
+  saveReel(path: string): Promise<void>;
   /** What the page or its workers logged as errors: a breach of the security policy would be one. */
   readonly errors: readonly string[];
   close(): Promise<void>;
@@ -108,8 +111,19 @@ export async function openBrowserEngine(): Promise<DrivenBrowserEngine> {
   ) => pick(path).then(() => call(name, [path, ...args], control));
   const bytes = (base64: string): Uint8Array => new Uint8Array(Buffer.from(base64, 'base64'));
 
+  const exportInPage: MediaEngine['export'] = async (request, control) => {
+    for (const { file } of request.pieces) await pick(file.uri);
+    return call('export', [request], control);
+  };
+  async function saveReel(path: string): Promise<void> {
+    const [download] = await Promise.all([page.waitForEvent('download'), call('downloadReel')]);
+    await download.saveAs(path);
+  }
+
   return {
     errors,
+    exportInPage,
+    saveReel,
     lanes: await call('lanes'),
     probe: (path) => callAbout('probe', path, []),
     frameTimes: (path, span) => callAbout('frameTimes', path, [span]),
@@ -124,10 +138,8 @@ export async function openBrowserEngine(): Promise<DrivenBrowserEngine> {
       return { picture: bytes(picture), sound: sound === null ? null : bytes(sound), damaged };
     },
     async export(request, control) {
-      for (const { file } of request.pieces) await pick(file.uri);
-      const result = await call('export', [request], control);
-      const [download] = await Promise.all([page.waitForEvent('download'), call('downloadReel')]);
-      await download.saveAs(request.targetUri);
+      const result = await exportInPage(request, control);
+      await saveReel(request.targetUri);
       return result;
     },
     async close() {
