@@ -12,8 +12,8 @@ function isForTarget({ target, key }: KeyboardEvent): boolean {
   if (document.querySelector('[aria-modal="true"]')) return true;
   if (!(target instanceof HTMLElement)) return false;
   if (target.matches('textarea, input:not([type="checkbox"])')) return true;
-  if (target.matches('[role="slider"]')) return key.startsWith('Arrow');
-  return tabbed && target !== document.body && (key === ' ' || key === 'Enter');
+  if (!tabbed || target === document.body) return false;
+  return target.matches('[role="slider"]') ? key.startsWith('Arrow') : [' ', 'Enter'].includes(key);
 }
 
 export const listenForKeys: ListenForKeys | null = (onPress) => {
@@ -24,6 +24,8 @@ export const listenForKeys: ListenForKeys | null = (onPress) => {
     const ctrl = (event.ctrlKey && !event.altKey) || event.metaKey;
     if (event.altKey && key.length > 1) return;
     if (!onPress({ key, ctrl, shift, repeat })) return;
+    // The key would otherwise draw a focus ring around whatever was clicked last.
+    if (!tabbed && event.target instanceof HTMLElement) event.target.blur();
     event.preventDefault();
     event.stopPropagation();
   }

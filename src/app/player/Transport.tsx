@@ -1,5 +1,7 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
+import SkipBack from 'lucide-react-native/icons/skip-back';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
 import StepBack from 'lucide-react-native/icons/step-back';
 import StepForward from 'lucide-react-native/icons/step-forward';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -17,23 +19,33 @@ import { usePlayerState } from './use-player';
 interface Props {
   readonly player: Player;
   readonly clock?: Clock;
+  /** Puts Previous and Next around the play button, in place of the frame steps. */
+  readonly onJump?: (by: 1 | -1) => void;
   /** More buttons, at the end. */
   readonly children?: ReactNode;
 }
 
-export function Transport({ player, clock, children }: Props): ReactElement {
+export function Transport({ player, clock, onJump, children }: Props): ReactElement {
   const styles = useStyles();
   const playing = usePlayerState(player, (state) => state.playing);
   return (
     <View style={styles.bar}>
-      <IconButton icon={StepBack} label="One frame back" onPress={() => player.stepFrames(-1)} />
+      {onJump ? (
+        <IconButton filled icon={SkipBack} label="Previous clip" onPress={() => onJump(-1)} />
+      ) : (
+        <IconButton icon={StepBack} label="One frame back" onPress={() => player.stepFrames(-1)} />
+      )}
       <IconButton
         filled
         icon={playing ? Pause : Play}
         label={playing ? 'Pause' : 'Play'}
         onPress={() => player.toggle()}
       />
-      <IconButton icon={StepForward} label="One frame on" onPress={() => player.stepFrames(1)} />
+      {onJump ? (
+        <IconButton filled icon={SkipForward} label="Next clip" onPress={() => onJump(1)} />
+      ) : (
+        <IconButton icon={StepForward} label="One frame on" onPress={() => player.stepFrames(1)} />
+      )}
       <Time player={player} clock={clock} />
       <Speed player={player} />
       {children}
@@ -68,7 +80,7 @@ function Speed({ player }: Props): ReactElement {
         onPress={() => setChoosing(true)}
         style={({ pressed }) => [styles.speed, pressed && styles.pressed]}
       >
-        <Text variant="figure">{rate}×</Text>
+        <Text variant="label">{rate}×</Text>
       </Pressable>
       {choosing && (
         <Dialog title="Playback speed" onClose={() => setChoosing(false)}>
@@ -93,6 +105,7 @@ const useStyles = makeStyles((colours) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     paddingHorizontal: SPACE.xs,
+    paddingVertical: 2,
   },
   time: { flexGrow: 1, paddingLeft: SPACE.xs },
   speed: { minWidth: TARGET, minHeight: TARGET, alignItems: 'center', justifyContent: 'center' },

@@ -37,6 +37,8 @@ interface Slot {
 
 /** Within this of a leg's end, a timer stands ready in case no further frame is reported. */
 const APPROACH_MS = 600;
+/** A busy screen can take this long to hide a deck, and would show it seeking until then. */
+const HIDING_MS = 250;
 const other = (side: Side): Side => (side === 0 ? 1 : 0);
 
 /**
@@ -59,6 +61,7 @@ export class Player {
   private active: Side = 0;
   private stopAtMs = Infinity;
   private scrubbing = false;
+  private readying: ReturnType<typeof setTimeout> | undefined;
   private ending: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -256,8 +259,12 @@ export class Player {
       deck.play(rate);
     }
     this.store.setState({ shown: this.active });
-    const next = this.nextLeg();
-    if (next && !this.scrubbing) void this.cue(other(this.active), next, next.startMs);
+    clearTimeout(this.readying);
+    this.readying = setTimeout(() => {
+      const next = this.nextLeg();
+      const hidden = this.store.getState().shown === this.active;
+      if (next && hidden && !this.scrubbing) void this.cue(other(this.active), next, next.startMs);
+    }, HIDING_MS);
   }
 
   private nextLeg(): Leg | undefined {

@@ -1,7 +1,5 @@
 import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
 import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
-import SkipBack from 'lucide-react-native/icons/skip-back';
-import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { countOf } from '../../../core/format';
@@ -10,7 +8,7 @@ import { isCropped, VERTICAL_ASPECT } from '../../../core/reel';
 import { formatTime } from '../../../core/time';
 import type { Cut } from '../../../core/timeline/cut';
 import { Beside } from '../../components/Beside';
-import { Button, IconButton } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { Choice } from '../../components/Chip';
 import { Poster } from '../../components/Poster';
 import { ProjectScreen } from '../../components/Screen';
@@ -98,10 +96,7 @@ function Reel({ cut }: { readonly cut: Cut }): ReactElement {
           ))}
         </Scrubber>
       </View>
-      <Transport player={player} clock={clock}>
-        <IconButton icon={SkipBack} label="Previous clip" onPress={() => jump(-1)} />
-        <IconButton icon={SkipForward} label="Next clip" onPress={() => jump(1)} />
-      </Transport>
+      <Transport player={player} clock={clock} onJump={jump} />
     </>
   );
   return (

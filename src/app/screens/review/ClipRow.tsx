@@ -1,9 +1,10 @@
 import Star from 'lucide-react-native/icons/star';
 import { memo, type ReactElement } from 'react';
 import type { Clip } from '../../../core/project';
-import { lengthOf } from '../../../core/span';
+import { lengthOf, overlapping } from '../../../core/span';
 import { formatTime } from '../../../core/time';
-import { explainFlag, flagsOf } from '../../../core/timeline/clip';
+import { explainFlag, flagsOf, isInReel, rawSpan } from '../../../core/timeline/clip';
+import { playableSpans } from '../../../core/timeline/range';
 import { Caption, Text } from '../../components/Text';
 import { useProject } from '../../state/project';
 import { useColours } from '../../theme';
@@ -12,7 +13,8 @@ import { shownSpan, stateOf } from './clips';
 import { NumberedRow } from './NumberedList';
 import { useSession, useSessionState, useThreshold } from './session';
 
-function statusOf(clip: Clip): string {
+function statusOf(clip: Clip, playable: boolean): string {
+  if (!playable && isInReel(clip)) return 'Not in the reel: ignored, or outside the game range';
   const where = !clip.kept ? 'Removed' : clip.leftOut ? 'Left out' : 'Kept';
   const history = [
     clip.origin === 'manual' && 'added',
@@ -35,6 +37,9 @@ export const ClipRow = memo(function ClipRow(props: { clip: Clip; number: number
   const session = useSession();
   const threshold = useThreshold();
   const selected = useSessionState((state) => state.selectedId === clip.id);
+  const playable = useProject(
+    (project) => overlapping(playableSpans(project), rawSpan(clip)).length > 0,
+  );
   const reason = reasonOf(clip, threshold);
   const marks = (
     <>
@@ -54,7 +59,7 @@ export const ClipRow = memo(function ClipRow(props: { clip: Clip; number: number
       {reason ? (
         <Caption colour="flagText">{clip.kept ? reason : `Removed. ${reason}`}</Caption>
       ) : (
-        <Caption>{statusOf(clip)}</Caption>
+        <Caption>{statusOf(clip, playable)}</Caption>
       )}
     </NumberedRow>
   );

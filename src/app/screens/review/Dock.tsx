@@ -10,7 +10,7 @@ import { View } from 'react-native';
 import { countOf } from '../../../core/format';
 import { durationOf } from '../../../core/source';
 import { formatTime } from '../../../core/time';
-import { isInReel, needsReview } from '../../../core/timeline/clip';
+import { needsReview } from '../../../core/timeline/clip';
 import { Button } from '../../components/Button';
 import { Caption, Text } from '../../components/Text';
 import { useRoutes } from '../../routes';
@@ -73,6 +73,22 @@ export function ClipDock({ withEdit }: { readonly withEdit: boolean }): ReactEle
   );
 }
 
+/** Takes the verdicts' place while the sliders hide the list. */
+export function DoneDock(): ReactElement {
+  const styles = useStyles();
+  const session = useSession();
+  return (
+    <View style={styles.dock}>
+      <Button
+        kind="primary"
+        label="Done"
+        style={styles.main}
+        onPress={() => session.togglePanel('length')}
+      />
+    </View>
+  );
+}
+
 /** The running total, and the ways on. */
 export function ReelBar(): ReactElement {
   const styles = useStyles();
@@ -107,7 +123,9 @@ function Total(): ReactElement {
     (project) =>
       `${formatTime(durationOf(project.sources))} to ${formatTime(cutFor(project).durationMs)}`,
   );
-  const rallies = useProject(({ clips }) => clips.filter(isInReel).length);
+  const rallies = useProject(
+    (project) => new Set(cutFor(project).segments.flatMap(({ clipIds }) => clipIds)).size,
+  );
   return (
     <View style={styles.total}>
       <Text testID="total" variant="figure">
@@ -131,10 +149,11 @@ const useStyles = makeStyles((colours) => ({
   main: { flex: 1, marginLeft: SPACE.s },
   bar: {
     flexDirection: 'row',
+    justifyContent: 'space-between',
     paddingLeft: SPACE.l,
     paddingRight: SPACE.s,
     borderTopWidth: LINE.seam,
     borderColor: colours.seam,
   },
-  total: { flex: 1, justifyContent: 'center', paddingVertical: SPACE.xs },
+  total: { minWidth: '36%', flexShrink: 1, justifyContent: 'center', paddingVertical: SPACE.xs },
 }));

@@ -107,7 +107,7 @@ const EdgeRow = memo(function EdgeRow({ edge }: { readonly edge: Edge }): ReactE
           onPress={nudge}
           style={({ pressed }) => [styles.nudge, pressed && styles.pressed]}
         >
-          <Text variant="figure" maxFontSizeMultiplier={1.3} style={styles.tight}>
+          <Text variant="label" maxFontSizeMultiplier={1.3}>
             {amount}
           </Text>
           <Caption maxFontSizeMultiplier={1.3}>{unit}</Caption>
@@ -131,12 +131,17 @@ function EdgeTime({ edge }: { readonly edge: Edge }): ReactElement {
 
 const useStyles = makeStyles((colours) => ({
   panel: { gap: SPACE.s, paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
-  edges: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.s, columnGap: SPACE.xxl },
-  edge: { flexGrow: 1, flexBasis: 280, flexDirection: 'row' },
-  time: { flexGrow: 1, justifyContent: 'center', paddingRight: SPACE.s },
+  edges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: SPACE.s,
+    columnGap: SPACE.xl,
+  },
+  edge: { flexGrow: 1, flexBasis: 280, maxWidth: 400, flexDirection: 'row' },
+  time: { minWidth: 88, justifyContent: 'center', paddingRight: SPACE.s },
   nudge: {
-    width: 60,
-    flexShrink: 1,
+    flex: 1,
     minWidth: TARGET,
     minHeight: TARGET,
     alignItems: 'center',
@@ -145,7 +150,6 @@ const useStyles = makeStyles((colours) => ({
     borderWidth: LINE.painted,
     borderColor: colours.ink,
   },
-  tight: { lineHeight: 20 },
   pressed: { backgroundColor: colours.plank },
   tools: { flexDirection: 'row', flexWrap: 'wrap' },
   tool: { flexGrow: 1, flexBasis: 100 },

@@ -9,7 +9,7 @@ import { useRoutes } from '../../routes';
 import { useProject } from '../../state/project';
 import { LINE, makeStyles, useLayout } from '../../theme';
 import { ClipList } from './ClipList';
-import { ClipDock, ReelBar } from './Dock';
+import { ClipDock, DoneDock, ReelBar } from './Dock';
 import { EditPanel } from './EditPanel';
 import * as edits from './edits';
 import { HeaderActions } from './HeaderActions';
@@ -83,7 +83,7 @@ function Side({ roomy }: { readonly roomy: boolean }): ReactElement {
           {panel === 'edit' ? <EditPanel /> : <LengthPanel />}
         </ScrollView>
       )}
-      {(roomy || panel !== 'length') && <ClipDock withEdit={!roomy} />}
+      {!roomy && panel === 'length' ? <DoneDock /> : <ClipDock withEdit={!roomy} />}
       {roomy && panel === 'length' && (
         <View style={styles.seam}>
           <LengthPanel />

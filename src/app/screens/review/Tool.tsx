@@ -51,7 +51,7 @@ const useStyles = makeStyles((colours) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACE.xs,
-    paddingTop: SPACE.xs,
+    paddingTop: 2,
   },
   label: { textAlign: 'center' },
   pressed: { backgroundColor: colours.plank },

@@ -2,7 +2,14 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import type { Clip } from '../../../../core/project';
-import { intersect, overlaps, subtract, type Span } from '../../../../core/span';
+import {
+  intersect,
+  overlapping,
+  overlaps,
+  subtract,
+  union,
+  type Span,
+} from '../../../../core/span';
 import { isInReel, playSpan } from '../../../../core/timeline/clip';
 import { cutFor, useProject } from '../../../state/project';
 import { useColours } from '../../../theme';
@@ -50,6 +57,10 @@ export const Blocks = memo(function Blocks(props: { scale: Scale; lanes: Lanes }
   const clips = project.clips.filter((clip) => overlaps(shownSpan(project, clip), scale.window));
   const padded = clips.filter(isInReel).map((clip) => shownSpan(project, clip));
   const join = { top: lanes.clips.top + lanes.clips.height / 2 - 1, height: 2 };
+  const covered = union(padded);
+  const joins = overlapping(segments, scale.window).flatMap((segment) =>
+    subtract(segment, covered),
+  );
   const cutOut = subtract(scale.window, segments);
 
   return (
@@ -57,7 +68,7 @@ export const Blocks = memo(function Blocks(props: { scale: Scale; lanes: Lanes }
       <Svg width={scale.width} height={lanes.height} style={styles.layer}>
         <Path d={blocksPath(scale, cutOut, lanes.film)} fill={colours.scrim} />
         <Path d={blocksPath(scale, padded, lanes.clips)} fill={colours.kept} opacity={0.3} />
-        <Path d={blocksPath(scale, segments, join)} fill={colours.kept} />
+        <Path d={blocksPath(scale, joins, join)} fill={colours.kept} />
         <Rallies scale={scale} lane={lanes.clips} clips={clips} />
       </Svg>
       {clips.map((clip) => {

@@ -1,0 +1,230 @@
+import { frameShown } from './review-frames';
+import {
+  clipRow,
+  numberedMatch,
+  numberedVideo,
+  pressKeys,
+  selectedRow,
+  shown,
+  slide,
+  times,
+} from './review-steps';
+import { detected, expect, LAPTOP, test } from './support';
+
+const NO_PADDING = { paddingBeforeMs: 0, paddingAfterMs: 0 };
+
+test('more padding starts untrimmed clips earlier, as one step to undo', async ({ app, page }) => {
+  await app.seed(numberedMatch(), {
+    clips: [
+      detected('c1', 10, 20),
+      detected('c2', 40, 50, { manualTrim: true, reviewed: true }),
+      detected('c3', 70, 80),
+    ],
+  });
+  await expect(shown(page, 'total')).toHaveText('2:00 to 0:40');
+  await app.button('Length').click();
+  await app.checkAccessibility();
+  await slide(page, 'Padding before', 5);
+  await expect(shown(page, 'total')).toHaveText('2:00 to 0:46');
+  await app.button('Done').click();
+  await expect(clipRow(page, 1)).toContainText('0:05.0 · 18.0 s');
+  await expect(clipRow(page, 2)).toContainText('0:40.0 · 10.0 s');
+  await expect(clipRow(page, 3)).toContainText('1:05.0 · 18.0 s');
+
+  await app.button('Undo').click();
+  await expect(clipRow(page, 1)).toContainText('0:08.0 · 15.0 s');
+  await expect(app.button('Undo')).toBeDisabled();
+  await app.button('Redo').click();
+  await expect(shown(page, 'total')).toHaveText('2:00 to 0:46');
+});
+
+test('a clip splits at the playhead, but not within a second of its end', async ({ app, page }) => {
+  await app.seed(numberedMatch(), { clips: [detected('c1', 10, 20)], ...NO_PADDING });
+  await app.button('Edit').click();
+  await app.checkAccessibility();
+  await pressKeys(page, ...times(15, '.'));
+  await expect(shown(page, 'playhead-time')).toHaveText('0:10.50');
+  await app.button('Split').click();
+  await expect(page.getByRole('alert')).toContainText('at least 1 second');
+  await expect(app.button('Undo')).toBeDisabled();
+
+  await pressKeys(page, ...times(15, ','));
+  await expect(shown(page, 'playhead-time')).toHaveText('0:10.00');
+  await pressKeys(page, ...times(5, 'ArrowRight'));
+  await app.button('Split').click();
+  await app.button('Edit').click();
+  await expect(clipRow(page, 1)).toContainText('0:10.0 · 5.0 sKept, split');
+  await expect(clipRow(page, 2)).toContainText('0:15.0 · 5.0 sKept, split');
+});
+
+test('flagged clips say why, and one tap leads from each to the next', async ({ app, page }) => {
+  const doubts = new Map([
+    [3, { audioScore: 0.9, videoScore: 0.3 }],
+    [12, { audioScore: 0.5, videoScore: 0.5 }],
+    [19, { kept: false }],
+  ]);
+  const clips = Array.from({ length: 20 }, (_, n) =>
+    detected(`c${n + 1}`, 6 * n + 1, 6 * n + 4, doubts.get(n + 1)),
+  );
+  await app.seed(numberedMatch(), { clips, ...NO_PADDING });
+  await page.getByRole('radio', { name: 'Flagged 3' }).click();
+  await expect(shown(page, 'clip')).toHaveCount(3);
+  await expect(clipRow(page, 3)).toContainText('Disagreement: it sounds like a rally');
+  await app.checkAccessibility();
+
+  await page.getByRole('radio', { name: 'All' }).click();
+  await app.button('Looks right, next flagged').click();
+  await expect(selectedRow(page)).toContainText('Low confidence');
+  await expect(selectedRow(page)).toBeInViewport({ ratio: 0.9 });
+  // It plays by itself, and stops on its last frame.
+  await expect(shown(page, 'playhead-time')).toHaveText('1:09.99');
+  await expect.poll(() => frameShown(page)).toBe(70 * 30 - 1);
+
+  await app.button('Undo').click();
+  await expect(selectedRow(page)).toContainText('Disagreement');
+  await app.button('Looks right, next flagged').click();
+  await app.button('Remove').click();
+  await app.button('Not a rally, next flagged').click();
+  await expect(selectedRow(page)).toContainText('It may be an ace');
+  await app.button('Restore').click();
+  await page.getByRole('radio', { name: 'Removed' }).click();
+  await expect(shown(page, 'clip')).toHaveText([/^12/]);
+  await page.getByRole('radio', { name: 'Flagged' }).click();
+  await expect(app.text(/Nothing is flagged/)).toBeVisible();
+  await app.button('All checked. See the reel').click();
+  await expect(app.text(/^19 clips/)).toBeVisible();
+});
+
+test('steps and trims land on real frames, however uneven', async ({ app, page }) => {
+  // 29.97 frames a second, of which every third is missing.
+  const video = numberedVideo('uneven.mp4', {
+    seconds: 61,
+    fps: '30000/1001',
+    filter: `select='mod(n+1,3)'`,
+    outputArgs: ['-vsync', 'passthrough'],
+  });
+  const expectFrame = (frame: number) => expect.poll(() => frameShown(page)).toBe(frame);
+  await app.seed(video, { clips: [detected('c1', 12, 20)] });
+  await expectFrame(298);
+  for (const frame of [300, 301, 303]) {
+    await app.button('One frame on').click();
+    await expectFrame(frame);
+  }
+  await app.button('One frame back').click();
+  await expectFrame(301);
+
+  await app.button('Edit').click();
+  await app.button('Start one frame later').click();
+  await expect(shown(page, 'start-time')).toHaveText('0:10.04');
+  await app.button('Start 0.1 s later').click();
+  await expectFrame(304);
+  await expect(shown(page, 'end-time')).toHaveText('0:23.00');
+  await app.button('End one frame earlier').click();
+  await expectFrame(687);
+
+  // While a handle is held, the picture is the frame under it.
+  const handle = (await shown(page, 'start-handle').boundingBox())!;
+  await page.mouse.move(handle.x + 25, handle.y + 20);
+  await page.mouse.down();
+  await page.mouse.move(handle.x + 105, handle.y + 20, { steps: 10 });
+  const startS = async () => Number((await shown(page, 'start-time').innerText()).slice(2));
+  await expect.poll(startS).toBeGreaterThan(14);
+  await expect
+    .poll(async () => Math.abs((await frameShown(page)) / 29.97 - (await startS())))
+    .toBeLessThan(0.011);
+  await page.mouse.move(page.viewportSize()!.width - 1, handle.y + 20, { steps: 10 });
+  await page.mouse.up();
+  await expect(shown(page, 'start-time')).toHaveText('0:21.95');
+  await app.button('Undo').click();
+  await expect(shown(page, 'start-time')).toHaveText('0:10.14');
+});
+
+test('the timeline zooms by button, wheel and pinch, and scrubs', async ({ app, page }) => {
+  await app.seed(numberedMatch(), { clips: [detected('c1', 45, 55)], ...NO_PADDING });
+  const strip = page.getByRole('img', { name: /^Timeline/ });
+  await expect(strip).toHaveAccessibleName('Timeline from 0:40 to 1:00');
+  await expect(strip.locator('img').first()).toBeAttached();
+  await app.button('Zoom out').click();
+  await expect(strip).toHaveAccessibleName('Timeline from 0:35 to 1:15');
+
+  const box = (await strip.boundingBox())!;
+  const [x, y] = [box.x + box.width / 2, box.y + box.height - 10];
+  await page.mouse.move(x, y);
+  await page.mouse.wheel(0, -240);
+  await expect(strip).toHaveAccessibleName('Timeline from 0:45 to 1:05');
+
+  await page.mouse.down();
+  await page.mouse.move(box.width * 0.75, y, { steps: 5 });
+  await page.mouse.up();
+  await expect.poll(async () => Math.abs((await frameShown(page)) - 60 * 30)).toBeLessThan(3);
+
+  const touch = await page.context().newCDPSession(page);
+  const fingers = (apart: number) => [-1, 1].map((side) => ({ x: x + side * apart, y }));
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: fingers(20) });
+  for (let apart = 30; apart <= 160; apart += 10) {
+    await touch.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: fingers(apart),
+    });
+  }
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expect(strip).toHaveAccessibleName(/from 0:5[1-3] to 0:5[6-8]/);
+  await expect(app.button('Undo')).toBeDisabled();
+});
+
+test('with no rallies found, one can be added by hand', async ({ app, page }) => {
+  await app.seed(numberedMatch(), { clips: [] });
+  await expect(app.heading('No rallies found')).toBeVisible();
+  await pressKeys(page, ...times(3, 'Shift+ArrowRight'));
+  await app.button('Add rally').click();
+  await expect(clipRow(page, 1)).toContainText('0:23.0 · 15.0 sKept, added');
+});
+
+test.describe('at a laptop', () => {
+  test.use({ viewport: LAPTOP, colorScheme: 'dark' });
+
+  test('a review needs only the keyboard', async ({ app, page }) => {
+    const clips = [detected('c1', 10, 20), detected('c2', 40, 50), detected('c3', 70, 80)];
+    await app.seed(numberedMatch(), { clips });
+    await app.checkAccessibility();
+    await pressKeys(page, 'ArrowRight', 'i');
+    await expect(shown(page, 'start-time')).toHaveText('0:09.00');
+    await pressKeys(page, 'Shift+ArrowRight', 'o');
+    await expect(shown(page, 'end-time')).toHaveText('0:19.03');
+    await pressKeys(page, ...times(4, 'ArrowLeft'), 's');
+    await expect(clipRow(page, 2)).toContainText('0:15.0 · 4.0 s');
+    await pressKeys(page, 'Delete');
+    await expect(clipRow(page, 2)).toContainText('Removed');
+    await pressKeys(page, 'Control+z');
+    await expect(clipRow(page, 2)).toContainText('Kept');
+    await pressKeys(page, 'Control+Shift+z', 'ArrowDown', 'x', 'Enter', 'f', 'k');
+    await expect(clipRow(page, 3)).toContainText('Left out');
+    await expect(clipRow(page, 4)).toContainText('starred');
+    await expect(shown(page, 'total')).toHaveText('2:00 to 0:21');
+
+    await pressKeys(page, 'l', 'l', 'l');
+    await expect(app.button('Speed, 4×')).toBeVisible();
+    await expect.poll(() => frameShown(page)).toBeGreaterThan(72 * 30);
+    await pressKeys(page, 'j', 'j');
+    await expect.poll(() => frameShown(page)).toBeLessThan(69 * 30);
+    await pressKeys(page, 'k', ...times(5, '['));
+    await expect(app.button('Speed, 0.25×')).toBeVisible();
+
+    // Space is the player's after a click, and a button's own after Tab.
+    await app.button('Zoom in').click();
+    await pressKeys(page, 'Space');
+    await expect(app.button('Pause')).toBeVisible();
+    await pressKeys(page, 'Space', 'Tab');
+    await app.button('Undo').focus();
+    await pressKeys(page, 'Space');
+    await expect(clipRow(page, 4)).not.toContainText('starred');
+    await expect(app.button('Play')).toBeVisible();
+
+    await pressKeys(page, '?');
+    await expect(page.getByRole('dialog')).toContainText('Split at the playhead');
+    await app.checkAccessibility();
+    await pressKeys(page, 'Delete', 'Escape');
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await expect(clipRow(page, 4)).toContainText('Kept');
+  });
+});
