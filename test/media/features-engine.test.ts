@@ -23,9 +23,8 @@ let whole: FeatureBatch;
 
 beforeAll(async () => {
   browser = await openBrowserEngine();
-  // Uncompressed sound, since AAC's decoder adds noise of its own that depends on where it starts.
   const sound = 'anoisesrc=seed=1:sample_rate=44100,tremolo=f=0.7:d=1';
-  makeVideo(match, { seconds: 6, sound, outputArgs: ['-c:a', 'pcm_s16le'] });
+  makeVideo(match, { seconds: 6, sound, outputArgs: ['-b:a', '32k'] });
   whole = await node.extractFrames(match, range(0, 60));
 });
 afterAll(() => Promise.all([node.close(), browser.close()]));

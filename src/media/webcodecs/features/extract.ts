@@ -19,8 +19,11 @@ export interface BatchControl extends Control {
   stepLimit(): number;
 }
 
-/** The sound graph's memory grows with its input and is never given back, so it gets short runs. */
-const SOUND_STEPS = 100;
+/**
+ * Sound is read in blocks that lie where they lie whatever the batch. An AAC decoder makes up some
+ * noise of its own, which depends on where it started, and the rows must not.
+ */
+const BLOCK_STEPS = 100;
 const PROGRESS_STEPS = 10;
 
 async function soundRows(
@@ -32,15 +35,21 @@ async function soundRows(
   const { sampleRate, marginSteps, rowBytes } = GRAPHS.sound;
   const perStep = (sampleRate * STEP_MS) / 1000;
   const rows = new Uint8Array(stepCount * rowBytes);
-  for (let done = 0; done < stepCount; done += SOUND_STEPS) {
+  const endStep = firstStep + stepCount;
+  for (let step = firstStep; step < endStep;) {
     throwIfCancelled(signal);
+    const blockStart = step - (step % BLOCK_STEPS);
     const [samples] = await readSound(recording, {
-      firstSample: (firstStep + done - marginSteps) * perStep,
-      sampleCount: (Math.min(SOUND_STEPS, stepCount - done) + 2 * marginSteps) * perStep,
+      firstSample: (blockStart - marginSteps) * perStep,
+      sampleCount: (BLOCK_STEPS + 2 * marginSteps) * perStep,
       sampleRate,
       channels: 1,
     });
-    rows.set(await graphs.soundRows(samples!), done * rowBytes);
+    const block = await graphs.soundRows(samples!);
+    const upTo = Math.min(endStep, blockStart + BLOCK_STEPS);
+    const own = block.subarray((step - blockStart) * rowBytes, (upTo - blockStart) * rowBytes);
+    rows.set(own, (step - firstStep) * rowBytes);
+    step = upTo;
   }
   return rows;
 }

@@ -50,7 +50,7 @@ const inspect = <T>(path: string, use: (recording: Recording) => Promise<T>): Pr
 export function createNodeEngine(): MediaEngine & { close(): Promise<void> } {
   const cores = availableParallelism();
   const lanes = Math.min(MAX_LANES, cores);
-  const decoderThreads = Number(process.env.DECTHREADS ?? Math.ceil(cores / lanes));
+  const decoderThreads = Math.ceil(cores / lanes);
   const pool = createWorkerPool<NodeWorkerApi>(lanes, threadStarter({ decoderThreads }));
   return {
     lanes,

@@ -16,12 +16,7 @@ export async function* decodeLuma(
   threads: number,
 ): AsyncGenerator<DecodedLuma> {
   const hardware = softwareOnly ? null : hardwareFor(recording);
-  const context = openVideoDecoder(
-    recording.codec,
-    recording.config,
-    { threads, ...JSON.parse(process.env.DECOPT ?? '{}') },
-    hardware,
-  );
+  const context = openVideoDecoder(recording.codec, recording.config, { threads }, hardware);
   const [packet, frame] = [new Packet(), new Frame()];
   const reader = new LumaReader(scaler);
   packet.alloc();
