@@ -11,6 +11,7 @@ import { shareOf } from './figures';
 
 const PEER_FPS = 30;
 const [WIDTH, TOLERANCE] = [512, 6];
+const [STEADY_FRAMES, JUMP] = [15, 25];
 
 const clipsSchema = z.array(z.object({ file: z.string(), train: z.boolean().default(false) }));
 const peerSchema = z.array(z.tuple([z.number(), z.number()]).nullable());
@@ -20,13 +21,18 @@ export interface BallFigures {
   readonly agreement: number | null;
   /** The same over the clips that are not marked for training. */
   readonly agreementNotTrainedOn: number | null;
+  /**
+   * The same over the positions that the peer holds for half a second without a gap or a jump.
+   * Many of the rest are heads and shoes, which it reports when it has lost the ball.
+   */
+  readonly agreementWhereSteady: number | null;
   readonly positions: number;
   readonly byClip: Record<string, number | null>;
 }
 
-interface Tally {
-  readonly matched: number;
-  readonly positions: number;
+interface Position {
+  readonly isMatched: boolean;
+  readonly isSteady: boolean;
 }
 
 /** The track between two steps; beside a flight's end, carried on by at most half a step. */
@@ -39,27 +45,30 @@ function ballAt(track: BallTrack, axis: 'x' | 'y', timeMs: number): number {
   return (track[axis][nearest] ?? NaN) + (track[`v${axis}`][nearest] ?? 0) * seconds;
 }
 
-async function tally(engine: MediaEngine, video: string, peerFile: string): Promise<Tally> {
+async function compare(engine: MediaEngine, video: string, peerFile: string): Promise<Position[]> {
   const { durationMs, width, height } = await engine.probe(video);
   const stepCount = Math.ceil(durationMs / STEP_MS);
   const batch = await engine.extractFrames(video, { firstStep: 0, stepCount });
   const aspect = width / height;
   const track = trackBall(ballSightings({ ...batch, stepCount, aspect }));
-  const distances = readJson(peerFile, peerSchema).flatMap((peer, frame) => {
-    if (!peer) return [];
+  const pixels = (dx: number, dy: number): number => Math.hypot(dx, dy / aspect) * WIDTH;
+
+  const runs: boolean[][] = [];
+  readJson(peerFile, peerSchema).forEach((peer, frame, all) => {
+    if (!peer) return;
+    const before = all[frame - 1];
+    if (!before || pixels(peer[0] - before[0], peer[1] - before[1]) > JUMP) runs.push([]);
     const timeMs = (frame * 1000) / PEER_FPS;
     const [x, y] = [ballAt(track, 'x', timeMs), ballAt(track, 'y', timeMs)];
-    return Math.hypot(x - peer[0], (y - peer[1]) / aspect) * WIDTH;
+    runs.at(-1)!.push(pixels(x - peer[0], y - peer[1]) <= TOLERANCE);
   });
-  const matched = distances.filter((distance) => distance <= TOLERANCE).length;
-  return { matched, positions: distances.length };
+  return runs.flatMap((run) =>
+    run.map((isMatched) => ({ isMatched, isSteady: run.length >= STEADY_FRAMES })),
+  );
 }
 
-const total = (tallies: readonly Tally[], key: keyof Tally): number =>
-  tallies.reduce((sum, one) => sum + one[key], 0);
-
-const agreementOf = (tallies: readonly Tally[]): number | null =>
-  shareOf(total(tallies, 'matched'), total(tallies, 'positions'));
+const agreementOf = (positions: readonly Position[]): number | null =>
+  shareOf(positions.filter(({ isMatched }) => isMatched).length, positions.length);
 
 /** Compares the shipped ball finder and tracker with `clips/peer-ball`; null without that folder. */
 export async function measureBall(dataDir: string): Promise<BallFigures | null> {
@@ -70,17 +79,19 @@ export async function measureBall(dataDir: string): Promise<BallFigures | null> 
     .filter(({ peer }) => existsSync(peer));
 
   const engine = createNodeEngine();
-  const tallies = await Promise.all(
+  const compared = await Promise.all(
     clips.map(async (clip) => ({
       ...clip,
-      ...(await tally(engine, join(folder, clip.file), clip.peer)),
+      positions: await compare(engine, join(folder, clip.file), clip.peer),
     })),
   ).finally(() => engine.close());
 
+  const all = compared.flatMap(({ positions }) => positions);
   return {
-    agreement: agreementOf(tallies),
-    agreementNotTrainedOn: agreementOf(tallies.filter(({ train }) => !train)),
-    positions: total(tallies, 'positions'),
-    byClip: Object.fromEntries(tallies.map((one) => [one.file, agreementOf([one])])),
+    agreement: agreementOf(all),
+    agreementNotTrainedOn: agreementOf(compared.flatMap((it) => (it.train ? [] : it.positions))),
+    agreementWhereSteady: agreementOf(all.filter(({ isSteady }) => isSteady)),
+    positions: all.length,
+    byClip: Object.fromEntries(compared.map((it) => [it.file, agreementOf(it.positions)])),
   };
 }

@@ -25,7 +25,7 @@ from vision.whistle_training import train_whistle_net
 
 ROOT = Path(__file__).resolve().parent.parent
 PARTS = ("ball", "whistle", "rallies")
-BALL_ROUNDS = (2000, 3000, 17000)
+BALL_ROUNDS = (2000, 3500, 13000)
 """Batches in each round. The first knows only drawn balls; each later one labels the real ones."""
 WHISTLE_STEPS = 5000
 

@@ -59,7 +59,7 @@ def _velocity(random: Generator, radius: float) -> Image:
     angle = random.uniform(0, 2 * np.pi)
     # Seen from behind the court, most flights are nearly upright.
     narrowing = 0.3 if random.random() < 0.35 else 1.0
-    return np.array([np.cos(angle) * narrowing, np.sin(angle)]) * speed
+    return np.array([np.cos(angle) * narrowing * speed, np.sin(angle) * speed])
 
 
 def _travel(random: Generator, radius: float) -> tuple[Image, Image]:
@@ -109,7 +109,7 @@ def _sprite(face: Image, place: Image, radius: float, smear: Image, softness: fl
         x, y = origin + smear * moment * zoom
         matrix = np.array([[scale, 0, x], [0, scale, y]])
         canvas += cv2.warpAffine(layers, matrix, (width * zoom, height * zoom))
-    small = cv2.resize(canvas, (width, height), interpolation=cv2.INTER_AREA) / moments
+    small: Image = cv2.resize(canvas, (width, height), interpolation=cv2.INTER_AREA) / moments
     small = cv2.GaussianBlur(small, (5, 5), softness)
     return Sprite(int(corner[0]), int(corner[1]), small[..., 0].copy(), small[..., 1].copy())
 

@@ -119,7 +119,8 @@ def _voice(random: Generator) -> Wave:
 
 
 def _crowd(random: Generator) -> Wave:
-    return np.sum([_voice(random) * random.random() for _ in range(random.integers(3, 7))], axis=0)
+    voices = np.array([_voice(random) for _ in range(random.integers(3, 7))])
+    return np.asarray(random.random(len(voices)) @ voices)
 
 
 def _siren(random: Generator) -> Wave:

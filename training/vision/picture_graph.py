@@ -33,8 +33,8 @@ def write_picture_graph(net: BallNet, path: Path) -> None:
     contrast = _average((sparse - brightness).op("Abs"))
     gain = (contrast + ball_net.CONTRAST_FLOOR).op("Reciprocal")
 
-    back = _difference(now, luma.slice(1, 0, 1), shifts.op("Gather", 0))
-    ahead = _difference(now, luma.slice(1, 2, 3), shifts.op("Gather", 1))
+    back = _difference(luma, 0, shifts.op("Gather", 0))
+    ahead = _difference(luma, 2, shifts.op("Gather", 1))
     shared = back.op("Min", ahead).op("Max", back.op("Max", ahead).op("Min", 0.0))
     inputs = graph.concat([(now - brightness) * ball_net.PICTURE_WEIGHT, back, ahead, shared], 1)
 
@@ -61,7 +61,7 @@ def _strips(luma: Value) -> tuple[Value, Value]:
     flat = graph.op(
         "MatMul", weights[None], luma.op("Reshape", graph.concat([[-1, STRIP], width], 0))
     )
-    tall = luma.reshape(-1, STRIP).op("ReduceMean", axes=[1])
+    tall = graph.op("Gemm", weights[None], luma.reshape(-1, STRIP), transB=1)
     return (
         flat.op("Reshape", graph.concat([[3, -1], width], 0)),
         tall.op("Reshape", graph.concat([[3], height, [-1]], 0)).op("Transpose", perm=[0, 2, 1]),
@@ -72,29 +72,38 @@ def _shift_along(profiles: Value) -> Value:
     """`[2, 1]`: how far along the profiles the scene lies in the frames before and after.
 
     Edges are squashed to one size before they are correlated, so that the many faint ones of the
-    hall outvote the few strong ones of the players.
+    hall outvote the few strong ones of the players. Every third strip is enough.
     """
     graph = profiles.graph
-    edges = (profiles.slice(2, 2) - profiles.slice(2, 0, -2)).op("Clip", -2.0, 2.0)
+    strips = profiles.slice(1, 1, step=3)
+    edges = (strips.slice(2, 2) - strips.slice(2, 0, -2)).op("Clip", -2.0, 2.0)
     template = edges.slice(0, 1, 2).slice(2, MAX_SHIFT, -MAX_SHIFT)
     match = edges.slice(0, 0, step=2).op("Conv", template).reshape(2, -1)
     distance = np.abs(np.arange(-MAX_SHIFT, MAX_SHIFT + 1.0))
     # Ties, as in a blank frame or along a net's mesh, go to the smallest movement.
-    favoured = (match + 1.0) * (1 - 0.004 * distance)
+    favoured: Value = (match + 1.0) * (1 - 0.004 * distance)
     best = favoured.slice(1, 1, -1).op("ArgMax", axis=1)
     left, peak, right = (match.op("GatherElements", best + at, axis=1) for at in range(3))
     fraction = (right - left) / graph.op("Max", (peak * 2.0 - left - right) * 2.0, 1e-3)
-    return best.cast(FLOAT) + fraction.op("Clip", -0.49, 0.49) - (MAX_SHIFT - 1.0)
+    whole = best.cast(FLOAT) - (MAX_SHIFT - 1.0)
+    return whole + fraction.op("Clip", -0.49, 0.49)
 
 
-def _difference(now: Value, other: Value, shift: Value) -> Value:
-    """`now - other` without the camera's movement or a change of exposure; 0 where `other` ends."""
-    graph = now.graph
+def _difference(luma: Value, other: int, shift: Value) -> Value:
+    """The middle frame less another, without camera movement or a change of exposure.
+
+    It is 0 where the two do not overlap.
+    """
+    graph = luma.graph
     whole = shift.op("Round").slice(0, -1, -3, -1).cast(INT64)
-    size = now.op("Shape", start=2)
+    size = luma.op("Shape", start=2)
     lead, trail = whole.op("Neg").op("Max", 0), whole.op("Max", 0)
-    here = now.op("Slice", lead, size - trail, [2, 3])
-    there = other.op("Slice", trail, size - lead, [2, 3])
+
+    def overlap(frame: int, start: Value, end: Value) -> Value:
+        starts, ends = graph.concat([[frame], start], 0), graph.concat([[frame + 1], end], 0)
+        return luma.op("Slice", starts, ends, [1, 2, 3])
+
+    here, there = overlap(1, lead, size - trail), overlap(other, trail, size - lead)
     exposure = _average(here) / (_average(there) + 1e-3)
     return (here - there * exposure).op("Pad", graph.concat([[0, 0], lead, [0, 0], trail], 0))
 

@@ -109,7 +109,7 @@ def _add_board(random: Generator, frames: Image) -> None:
     height = int(random.integers(6, 24))
     top = int(random.integers(CROP - height))
     paper, ink = (int(luma) for luma in random.integers(16, 236, 2))
-    board = np.full((height * 2, CROP * 6), paper, np.uint8)
+    board: Image = np.full((height * 2, CROP * 6), paper, np.uint8)
     text = "".join(random.choice(list("ABCDEGOQRSaeo0689.:*   "), 80))
     cv2.putText(board, text, (0, int(height * 1.7)), 0, height / 16, (ink,), 1 + height // 6)
     board = cv2.GaussianBlur(board, (5, 5), 1.1)

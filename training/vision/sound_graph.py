@@ -1,5 +1,6 @@
 """The sound graph. `src/core/detection/rows.ts` reads the rows that it writes."""
 
+import math
 from pathlib import Path
 
 import numpy as np
@@ -39,7 +40,7 @@ def write_sound_graph(network: Network, path: Path) -> None:
 
 
 def _decibels(power: Value) -> Value:
-    return (power + POWER_FLOOR).op("Log") * (10 / np.log(10))
+    return (power + POWER_FLOOR).op("Log") * (10 / math.log(10))
 
 
 def _level_byte(decibels: Value) -> Value:

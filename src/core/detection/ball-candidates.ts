@@ -33,7 +33,7 @@ export interface Sightings {
   readonly camera?: { readonly x: Float64Array; readonly y: Float64Array };
 }
 
-const WEAKEST_SCORE = 0.04;
+const WEAKEST_SCORE = 0.08;
 
 /** Smaller shifts are the noise of the estimate, or players pulling at it. */
 const SMALLEST_SHIFT = 0.3;

@@ -10,149 +10,169 @@ export interface Arc {
 /** In ball radii a step squared. It holds at any distance and zoom, since both scale alike. */
 export const GRAVITY = 0.93;
 
-export const T = {
-  longestGap: 5,
-  fastest: 70,
-  scoreBias: 1.6,
-  scoreGain: 1,
-  appear: 8,
+/** In steps, and in pixels a step. */
+const [LONGEST_LINK, FASTEST] = [5, 70];
+
+/** What each part of a story costs or earns, in log odds. Chosen against a peer model's tracks. */
+export const ODDS = {
+  seen: 1.6,
+  appearing: 8,
+  missedStep: 1.2,
   touch: 2.5,
-  miss: 1.2,
-  open: 1,
-  smooth: 1.5,
-  along: 0.33,
-  across: 0.06,
-  noise: 0.9,
-  hintCap: 1.5,
-  hintBonus: 0.7,
-  touchDist: 20,
-  radiusCost: 4,
-  sizeGain: 0.7,
-  speedGain: 0.7,
-  speedCap: 12,
-  openSpeed: 30,
-  fallNoise: 0.4,
+  eachPixelAtTouch: 0.05,
+  newArc: 1,
+  eachPixelOfNewArc: 0.033,
+  onCourse: 1.5,
+  /** The ball in play is larger and faster than heads, shoes and other courts' balls. */
+  large: 0.7,
+  fast: 1.9,
+  changingSize: 4,
+  asGuessed: 0.7,
+  notAsGuessed: 1.5,
+  /** A story this much worse than starting afresh is dropped. */
+  hopeless: 2,
 };
 
-/** Each point has one state in which an arc starts at it, and the best two in which one passes. */
-const STATES = 3;
+/** How far a velocity may stray: in pixels, and as shares of the speed along and across its way. */
+export const STRAY = { pixels: 1.4, along: 0.33, across: 0.06 };
+
+/** A point's states: an arc starts at it, or passes through it in the best or second best way. */
+const [STARTS, BEST, SECOND, STATES] = [0, 1, 2, 3];
 const NONE = -1;
+
+/** For each state, the best story that ends in it. */
+interface Stories {
+  readonly points: readonly Point[];
+  readonly value: Float64Array;
+  readonly previous: Int32Array;
+  readonly vx: Float32Array;
+  readonly vy: Float32Array;
+  readonly touched: Uint8Array;
+}
 
 /**
  * The likeliest story of a single ball among `points`: it appears, flies in arcs, is touched
  * between them and is lost again. A Viterbi search, whose values are log odds against no ball.
  */
 export function likeliestArcs(points: readonly Point[]): Arc[] {
-  const value = new Float64Array(points.length * STATES).fill(-Infinity);
-  const previous = new Int32Array(value.length).fill(NONE);
-  const touched = new Uint8Array(points.length);
-  const vx = new Float32Array(value.length);
-  const vy = new Float32Array(value.length);
-  let [bestEnd, bestValue, ended, reachable] = [NONE, 0, 0, 0];
+  const count = points.length * STATES;
+  const value = new Float64Array(count).fill(-Infinity);
+  const [vx, vy] = [new Float32Array(count), new Float32Array(count)];
+  const [previous, touched] = [new Int32Array(count), new Uint8Array(points.length)];
+  const stories = { points, value, previous, vx, vy, touched };
+  const alive = new Int32Array(points.length);
+  let [aliveCount, bestEnd, bestValue] = [0, NONE, 0];
 
-  const offer = (state: number, total: number, from: number, x: number, y: number): void => {
-    value[state] = total;
-    previous[state] = from;
-    vx[state] = x;
-    vy[state] = y;
-  };
-  const endBefore = (step: number): void => {
-    for (; ended < points.length && points[ended]!.step < step; ended++) {
-      const state = ended * STATES + 1;
-      if (value[state]! <= bestValue) continue;
-      bestEnd = state;
-      bestValue = value[state]!;
+  for (let index = 0; index < points.length;) {
+    const { step } = points[index]!;
+    const afresh = bestValue - ODDS.appearing;
+    const endBefore = bestEnd;
+    let earlierCount = 0;
+    for (let at = 0; at < aliveCount; at++) {
+      const earlier = alive[at]!;
+      const steps = step - points[earlier]!.step;
+      const lead = Math.max(value[earlier * STATES + STARTS]!, value[earlier * STATES + BEST]!);
+      const hasHope = lead - ODDS.missedStep * (steps - 1) > afresh - ODDS.hopeless;
+      if (hasHope && steps <= LONGEST_LINK) alive[earlierCount++] = earlier;
     }
-  };
+    aliveCount = earlierCount;
 
-  for (let index = 0; index < points.length; index++) {
-    const point = points[index]!;
-    endBefore(point.step);
-    while (points[reachable]!.step < point.step - T.longestGap) reachable++;
-    const start = index * STATES;
-    const reward = evidence(point);
-    offer(start, bestValue - T.appear + reward, bestEnd, 0, 0);
-
-    for (let earlier = reachable; earlier < ended; earlier++) {
-      const from = points[earlier]!;
-      const steps = point.step - from.step;
-      const x = (point.x - from.x) / steps;
-      const y = (point.y - from.y) / steps;
-      const speed = Math.sqrt(x * x + y * y);
-      if (speed > T.fastest) continue;
-      const base = earlier * STATES;
-      const linked = reward - T.miss * (steps - 1) - sizeCost(from, point);
-
-      const afterTouch = value[base + 1]! + linked - T.touch - (speed * steps) / T.touchDist;
-      if (afterTouch > value[start]!) {
-        offer(start, afterTouch, base + 1, 0, 0);
-        touched[index] = 1;
+    for (; index < points.length && points[index]!.step === step; index++) {
+      const first = index * STATES;
+      const reward = evidence(points[index]!);
+      value[first + STARTS] = afresh + reward;
+      previous[first + STARTS] = endBefore;
+      for (let at = 0; at < earlierCount; at++) link(stories, alive[at]!, index, reward);
+      alive[aliveCount++] = index;
+      if (value[first + BEST]! > bestValue) {
+        bestEnd = first + BEST;
+        bestValue = value[bestEnd]!;
       }
-
-      const fall = (GRAVITY * (from.radius + point.radius) * steps) / 4;
-      let source = base;
-      let total = value[base]! - T.open - speed / T.openSpeed;
-      for (let state = base + 1; state < base + STATES; state++) {
-        if (value[state]! + T.smooth <= total) continue;
-        const onward = value[state]! + smoothness(vx[state]!, vy[state]!, x, y - fall, fall);
-        if (onward <= total) continue;
-        source = state;
-        total = onward;
-      }
-      total +=
-        T.speedGain * Math.log((1 + Math.min(speed, T.speedCap)) / 6) +
-        linked +
-        (steps === 1 ? travelAgreement(from, point, x, y, speed) : 0);
-
-      const [best, second] = [start + 1, start + 2];
-      if (total > value[best]!) {
-        offer(second, value[best]!, previous[best]!, vx[best]!, vy[best]!);
-        offer(best, total, source, x, y + fall);
-      } else if (total > value[second]!) offer(second, total, source, x, y + fall);
     }
   }
-  endBefore(Infinity);
+  return arcsEndingIn(stories, bestEnd);
+}
 
+function evidence({ score, radius }: Point): number {
+  const odds = (score + 0.01) / (1.05 - score);
+  return ODDS.seen + Math.log(odds) + ODDS.large * Math.log(Math.min(radius, 5) / 3);
+}
+
+/** Offers the point `later` the stories that reach it from `earlier`, by a touch or in flight. */
+function link(stories: Stories, earlier: number, later: number, reward: number): void {
+  const { points, value, previous, vx, vy } = stories;
+  const from = points[earlier]!;
+  const to = points[later]!;
+  const steps = to.step - from.step;
+  const x = (to.x - from.x) / steps;
+  const y = (to.y - from.y) / steps;
+  const speed = Math.sqrt(x * x + y * y);
+  if (speed > FASTEST) return;
+
+  const source = earlier * STATES;
+  const target = later * STATES;
+  const sizeChange = Math.abs(from.radius - to.radius) / (from.radius + to.radius);
+  const gain = reward - ODDS.missedStep * (steps - 1) - ODDS.changingSize * sizeChange;
+
+  const byTouch = value[source + BEST]! + gain - ODDS.touch - ODDS.eachPixelAtTouch * speed * steps;
+  if (byTouch > value[target + STARTS]!) {
+    value[target + STARTS] = byTouch;
+    previous[target + STARTS] = source + BEST;
+    stories.touched[later] = 1;
+  }
+
+  const halfFall = (GRAVITY * (from.radius + to.radius) * steps) / 4;
+  let origin = source + STARTS;
+  let total = value[origin]! - ODDS.newArc - ODDS.eachPixelOfNewArc * speed;
+  for (let state = source + BEST; state <= source + SECOND; state++) {
+    if (value[state]! + ODDS.onCourse <= total) break;
+    const onward =
+      value[state]! + ODDS.onCourse - straying(vx[state]!, vy[state]!, x, y - halfFall);
+    if (onward <= total) continue;
+    origin = state;
+    total = onward;
+  }
+  total += gain + ODDS.fast * (speed / (speed + 4) - 0.5);
+  if (steps === 1) total += guessAgreement(from, to, x, y, speed);
+
+  if (total <= value[target + SECOND]!) return;
+  const state = target + (total > value[target + BEST]! ? BEST : SECOND);
+  value[target + SECOND] = value[state]!;
+  previous[target + SECOND] = previous[state]!;
+  vx[target + SECOND] = vx[state]!;
+  vy[target + SECOND] = vy[state]!;
+  value[state] = total;
+  previous[state] = origin;
+  vx[state] = x;
+  vy[state] = y + halfFall;
+}
+
+/** Speed may stray more than direction, since frames seldom lie exactly on the steps. */
+function straying(wasX: number, wasY: number, x: number, y: number): number {
+  const speed = Math.sqrt(wasX * wasX + wasY * wasY);
+  if (speed === 0) return (x * x + y * y) / STRAY.pixels ** 2 / 2;
+  const along = ((x * wasX + y * wasY) / speed - speed) / (STRAY.pixels + STRAY.along * speed);
+  const across = (x * wasY - y * wasX) / speed / (STRAY.pixels + STRAY.across * speed);
+  return (along * along + across * across) / 2;
+}
+
+/** How well a link of one step fits where the detector saw each of its ends going. */
+function guessAgreement(from: Point, to: Point, x: number, y: number, speed: number): number {
+  if (!from.travel || !to.travel) return 0;
+  const ahead = Math.abs(from.travel.aheadX - x) + Math.abs(from.travel.aheadY - y);
+  const back = Math.abs(to.travel.backX + x) + Math.abs(to.travel.backY + y);
+  return ODDS.asGuessed - Math.min(ODDS.notAsGuessed, (ahead + back) / (6 + 0.8 * speed));
+}
+
+function arcsEndingIn({ points, previous, touched }: Stories, end: number): Arc[] {
   const arcs: Arc[] = [];
   let arc: Point[] = [];
-  for (let state = bestEnd; state !== NONE; state = previous[state]!) {
+  for (let state = end; state !== NONE; state = previous[state]!) {
     const index = Math.floor(state / STATES);
     arc.push(points[index]!);
-    if (state % STATES !== 0) continue;
+    if (state % STATES !== STARTS) continue;
     arcs.push({ points: arc.reverse(), followsTouch: touched[index] === 1 });
     arc = [];
   }
   return arcs.reverse();
-}
-
-function evidence({ score, radius }: Point): number {
-  return (
-    T.scoreGain * Math.log((score + 0.01) / (1.05 - score)) +
-    T.scoreBias +
-    T.sizeGain * Math.log(Math.min(radius, 5) / 3)
-  );
-}
-
-function sizeCost(a: Point, b: Point): number {
-  return (T.radiusCost * Math.abs(a.radius - b.radius)) / (a.radius + b.radius);
-}
-
-/**
- * How well a velocity continues the one before. Speed may differ more than direction, since frames
- * seldom lie exactly on the steps.
- */
-function smoothness(wasX: number, wasY: number, x: number, y: number, fall: number): number {
-  const speed = Math.sqrt(wasX * wasX + wasY * wasY) + 1e-6;
-  const noise = T.noise + fall * T.fallNoise;
-  const along = ((x * wasX + y * wasY) / speed - speed) / (noise + T.along * speed);
-  const across = (x * wasY - y * wasX) / speed / (noise + T.across * speed);
-  return T.smooth - (along * along + across * across) / 2;
-}
-
-/** How well a link of one step fits where the detector saw each of its ends going. */
-function travelAgreement(from: Point, to: Point, x: number, y: number, speed: number): number {
-  if (!from.travel || !to.travel) return 0;
-  const ahead = Math.abs(from.travel.aheadX - x) + Math.abs(from.travel.aheadY - y);
-  const back = Math.abs(to.travel.backX + x) + Math.abs(to.travel.backY + y);
-  return T.hintBonus - Math.min(T.hintCap, (ahead + back) / 2 / (3 + 0.4 * speed));
 }

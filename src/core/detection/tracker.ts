@@ -57,7 +57,7 @@ export function trackBall(sightings: Sightings): BallTrack {
       if (flight) flights.push(flight);
       if (flight && ball === 0) {
         follow(track, flight);
-        if (before && arc.followsTouch) bridge(track, before, flight);
+        if (before && arc.followsTouch) bridge(track, before, flight, sightings.aspect);
       }
       before = flight;
     }
@@ -138,19 +138,22 @@ function follow(track: BallTrack, flight: Flight): void {
 }
 
 /** Hands hide the ball around a touch: both flights are carried on to where they come closest. */
-function bridge(track: BallTrack, before: Flight, after: Flight): void {
+function bridge(track: BallTrack, before: Flight, after: Flight, aspect: number): void {
   const [from, to] = [before.lastStep, after.firstStep];
-  const carried = (axis: 'x' | 'y', known: number, step: number): number =>
-    track[axis][known]! + (track[`v${axis}`][known]! * (step - known)) / STEPS_A_SECOND;
+  const fall = GRAVITY * before.radius * aspect;
+  const xAt = (known: number, step: number): number =>
+    track.x[known]! + (track.vx[known]! * (step - known)) / STEPS_A_SECOND;
+  const yAt = (known: number, step: number): number => {
+    // The velocity at a flight's end is that of half a step inside it.
+    const drop = (fall * Math.abs(step - known) * (Math.abs(step - known) + 1)) / 2;
+    return track.y[known]! + (track.vy[known]! * (step - known)) / STEPS_A_SECOND + drop;
+  };
   const apart = (step: number): number =>
-    Math.hypot(
-      carried('x', from, step) - carried('x', to, step),
-      carried('y', from, step) - carried('y', to, step),
-    );
+    Math.hypot((xAt(from, step) - xAt(to, step)) * aspect, yAt(from, step) - yAt(to, step));
   for (let step = from + 1; step < to; step++) {
     const known = apart(step + 0.1) < apart(step) ? from : to;
-    track.x[step] = carried('x', known, step);
-    track.y[step] = carried('y', known, step);
+    track.x[step] = xAt(known, step);
+    track.y[step] = yAt(known, step);
     track.vx[step] = track.vx[known]!;
     track.vy[step] = track.vy[known]!;
     track.score[step] = Math.min(before.score, after.score) / 2;
