@@ -84,7 +84,7 @@ async function analyseClip({ engine, files, signal }: Setting): Promise<Outcome>
   const movement = motionDifference(picture, pairs);
   const soundDb = sound ? soundDifferenceDb(sound, pairs) : Infinity;
   return {
-    passed: ball >= 0.8 && movement <= 0.1 && soundDb <= 1,
+    passed: ball >= 0.8 && movement <= 0.05 && soundDb <= 1,
     detail: `ball ${percent(ball)} alike, motion ${percent(movement)} off, sound ${soundDb.toFixed(1)} dB off`,
     videoMs: stepCount * STEP_MS,
   };
@@ -124,7 +124,7 @@ async function readReel({ engine, files, signal }: Setting): Promise<Outcome> {
   const { expected, found } = brightening(picture, REEL_PAIRS, covered);
   const hasOverlay = found >= expected / 2 && found <= expected * 2;
   return {
-    passed: isShaped(info, REEL_SIZE, REEL_MS) && movement <= 0.2 && soundDb <= 3 && hasOverlay,
+    passed: isShaped(info, REEL_SIZE, REEL_MS) && movement <= 0.1 && soundDb <= 2.5 && hasOverlay,
     detail:
       `${describe(info)}, motion ${percent(movement)} off, sound ${soundDb.toFixed(1)} dB off, ` +
       `overlay ${hasOverlay ? 'seen' : 'not seen, or the brightness is wrong'}`,

@@ -1,0 +1,25 @@
+import { expect, LONG, test } from './support';
+
+test('"Check this device" passes offline, and its report can be copied', async ({
+  app,
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await app.button(/^Check this device/).click();
+  await app.button('Start the check').click();
+  await app.button('Copy the report').click(LONG);
+
+  await expect(app.text('The report is copied.')).toBeVisible();
+  const report = await page.evaluate(() => navigator.clipboard.readText());
+  expect(report.split('\n').slice(1)).toEqual([
+    expect.stringMatching(/^OK Read the clip: 1920×1080/),
+    expect.stringMatching(/^OK List its frames: 180 of 180/),
+    expect.stringMatching(/^OK Analyse it: .*× real time\)$/),
+    expect.stringMatching(/^OK Export a reel: .*× real time\)$/),
+    expect.stringMatching(/^OK Read the reel back: 1280×720.*overlay seen/),
+  ]);
+  await expect(app.text('This device can analyse and export.')).toBeVisible();
+  await app.checkAccessibility();
+});

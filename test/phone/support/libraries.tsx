@@ -1,0 +1,64 @@
+// Replaces the libraries that have native code. Everything in src/ runs as it does on a phone.
+import { TurboModuleRegistry } from 'react-native';
+import { database as mockDatabase, native as mockNative, picker } from './phone';
+
+const getEnforcing = TurboModuleRegistry.getEnforcing;
+jest
+  .spyOn(TurboModuleRegistry, 'getEnforcing')
+  .mockImplementation(
+    (name) => (name === 'RNDocumentPicker' ? picker : getEnforcing(name)) as never,
+  );
+
+jest.mock('expo', () => {
+  const expo = jest.requireActual('expo');
+  const requireNativeModule = (name: string): unknown =>
+    name === 'ReelMedia' ? mockNative : expo.requireNativeModule(name);
+  return { ...expo, requireNativeModule };
+});
+
+jest.mock('expo-sqlite', () => ({
+  openDatabaseAsync: async () => ({
+    execAsync: async (script: string) => mockDatabase.exec(script),
+    getAllAsync: async (query: string, values: string[]) => mockDatabase.all(query, values),
+  }),
+}));
+
+jest.mock('expo-asset', () => ({
+  Asset: {
+    fromModule: (name: string) => ({
+      downloadAsync: async () => ({ localUri: `file:///bundle/${name}` }),
+    }),
+  },
+}));
+
+jest.mock('expo-font', () => ({ loadAsync: async () => undefined }));
+
+jest.mock('expo-sharing', () => ({ isAvailableAsync: async () => true, shareAsync: jest.fn() }));
+
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchImageLibraryAsync: jest.fn(),
+}));
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(async () => undefined),
+}));
+
+jest.mock('expo-video', () => {
+  const player = {
+    status: 'readyToPlay',
+    addListener: () => ({ remove: () => undefined }),
+    play: () => undefined,
+    pause: () => undefined,
+  };
+  return {
+    useVideoPlayer: jest.fn(() => player),
+    VideoView: jest.requireActual('react-native').View,
+  };
+});
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
