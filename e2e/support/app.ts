@@ -95,6 +95,27 @@ export class App {
     return project;
   }
 
+  /** Moves Game range's playhead from the keyboard, to a multiple of ten seconds. */
+  async seek(seconds: number): Promise<void> {
+    await this.page.getByRole('slider', { name: 'Position in the recording' }).press('Home');
+    for (let at = 0; at < seconds; at += 10) await this.page.keyboard.press('Shift+ArrowRight');
+  }
+
+  /** From Export to the finished reel, of which it returns a copy. */
+  async exportReel(): Promise<string> {
+    await this.button('Export MP4').click();
+    await expect(this.heading('Your reel is ready')).toBeVisible(LONG);
+    return this.disk.lastSaved();
+  }
+
+  /** Presses a button that saves a text file, and returns a copy of the file. */
+  async saveDocument(button: Locator): Promise<string> {
+    await button.click();
+    await expect(this.text(/^Saved “/)).toBeVisible();
+    await this.button('Dismiss').click();
+    return this.disk.lastSaved();
+  }
+
   /** Fails on anything that axe calls serious or critical. */
   async checkAccessibility(): Promise<void> {
     const { violations } = await new AxeBuilder({ page: this.page }).setLegacyMode().analyze();

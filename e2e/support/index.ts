@@ -5,6 +5,7 @@ import { installDialogs, type Dialogs } from './system';
 export { App, LONG } from './app';
 export { LAPTOP, PHONE } from './browser';
 export { detected, SAMPLE } from './projects';
+export { framesIn, numbered, scratch } from './videos';
 export { expect };
 
 /**

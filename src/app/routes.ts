@@ -4,6 +4,7 @@ import {
   type NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { newId } from './state/ids';
 
 export type TabRoutes = { Projects: undefined; Settings: undefined };
 
@@ -29,9 +30,10 @@ export const useRoutes = (): Navigation => useNavigation<Navigation>();
 
 /** Replaces the whole stack, leaving the list of projects at the bottom for Back to reach. */
 export function startAt(...names: (keyof Routes)[]): void {
-  const key = navigationRef.getRootState()?.routes[0]?.key;
-  navigationRef.resetRoot({
-    index: names.length,
-    routes: [{ key, name: 'Tabs' }, ...names.map((name) => ({ name }))],
-  });
+  // The stack keeps its identity, or a browser's history would lose count of its depth.
+  const state = navigationRef.getRootState();
+  if (!state) return;
+  const fresh = names.map((name) => ({ name, key: `${name}-${newId()}` }));
+  const routes = [...state.routes.slice(0, 1), ...fresh];
+  navigationRef.resetRoot({ ...state, routes, index: names.length });
 }

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
+import { Appearance, StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
+import { create } from 'zustand';
 
 // The values here are those of LOOK.md.
 
@@ -74,7 +75,11 @@ export const TYPE = {
   tag: { fontFamily: FONT.semibold, fontSize: 13, lineHeight: 18 },
 } satisfies Record<string, TextStyle>;
 
-export const useScheme = (): 'light' | 'dark' => (useColorScheme() === 'dark' ? 'dark' : 'light');
+const schemeOf = (system: unknown): keyof typeof PALETTES => (system === 'dark' ? 'dark' : 'light');
+
+/** One listener serves every component: on the web, `useColorScheme` adds its own on each render. */
+export const useScheme = create(() => schemeOf(Appearance.getColorScheme()));
+Appearance.addChangeListener(({ colorScheme }) => useScheme.setState(schemeOf(colorScheme), true));
 
 export const useColours = (): Colours => PALETTES[useScheme()];
 

@@ -17,6 +17,7 @@ interface Props extends Omit<PressableProps, 'style' | 'children'> {
   readonly label: string;
   readonly icon?: LucideIcon;
   readonly kind?: Kind;
+  readonly colour?: ColourName;
   /** Its work is under way: it shows a spinner and takes no press. */
   readonly busy?: boolean;
   readonly style?: StyleProp<ViewStyle>;
@@ -30,9 +31,18 @@ const CONTENT: Record<Kind, ColourName> = {
 };
 
 export function Button(props: Props): ReactElement {
-  const { label, icon: Icon, kind = 'outline', busy, disabled, style, ...rest } = props;
+  const {
+    label,
+    icon: Icon,
+    kind = 'outline',
+    colour = CONTENT[kind],
+    busy,
+    disabled,
+    style,
+    ...rest
+  } = props;
   const styles = useStyles();
-  const color = useColours()[CONTENT[kind]];
+  const color = useColours()[colour];
   return (
     <Pressable
       role="button"
@@ -52,7 +62,7 @@ export function Button(props: Props): ReactElement {
       ) : (
         Icon && <Icon size={20} color={color} aria-hidden />
       )}
-      <Text variant="label" colour={CONTENT[kind]} style={styles.label}>
+      <Text variant="label" colour={colour} style={styles.label}>
         {label}
       </Text>
     </Pressable>
@@ -61,7 +71,6 @@ export function Button(props: Props): ReactElement {
 
 interface IconProps extends Omit<Props, 'icon' | 'busy'> {
   readonly icon: LucideIcon;
-  readonly colour?: ColourName;
   /** Draws the icon solid, as for a star that is on. */
   readonly filled?: boolean;
 }

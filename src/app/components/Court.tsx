@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { LINE, useColours } from '../theme';
 
@@ -10,19 +10,22 @@ const NET_X = WIDTH / 2;
 const ATTACK_LINE = COURT.width / 6;
 const PLANK = 20;
 
+/** They run on past the drawing's sides, to fill a box that is wider. */
 const PLANKS = Array.from({ length: HEIGHT / PLANK }, (_, row) => {
-  const joint = (row * 137 + 50) % WIDTH;
-  return `M0 ${row * PLANK}h${WIDTH}M${joint} ${row * PLANK}v${PLANK}`;
+  const [y, joint] = [row * PLANK + PLANK / 2, ((row * 137 + 50) % WIDTH) - WIDTH / 2];
+  const joints = [joint, joint + WIDTH].map((x) => `M${x} ${y}v${PLANK}`);
+  return `M${-WIDTH} ${y}h${3 * WIDTH}${joints.join('')}`;
 }).join('');
 
 /** A court from above, painted on the floor. Children are drawn over it, in its units. */
 export function Court({ children }: { readonly children?: ReactNode }): ReactElement {
   const { ink, paint, plank, board } = useColours();
+  const window = useWindowDimensions();
   const lines = { stroke: ink, strokeWidth: LINE.painted };
   return (
-    <View aria-hidden style={{ width: '100%', maxWidth: 520, aspectRatio: WIDTH / HEIGHT }}>
+    <View aria-hidden style={{ height: Math.min(window.height * 0.3, window.width / 2) }}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-        <Path d={`${PLANKS}M0 ${HEIGHT}h${WIDTH}`} stroke={plank} strokeWidth={1.5} />
+        <Path d={PLANKS} stroke={plank} strokeWidth={1.5} />
         <Rect {...COURT} fill={board} {...lines} />
         <Rect {...COURT} x={NET_X - ATTACK_LINE} width={2 * ATTACK_LINE} fill={paint} {...lines} />
         <Path d={`M${NET_X} ${COURT.y - 12}v${COURT.height + 24}`} {...lines} strokeWidth={4} />
@@ -43,7 +46,7 @@ function Ball({ x, y }: { readonly x: number; readonly y: number }): ReactElemen
         <Path
           key={turn}
           transform={`rotate(${turn})`}
-          d="M0 0A12 12 0 0 0 6 10.4M1.4 -5.7A18 18 0 0 1 11.9 1"
+          d="M0 0A12 12 0 0 0 6 10.4M-5.9 -1.6A18 18 0 0 0 -1.5 11.9"
         />
       ))}
     </G>

@@ -10,16 +10,18 @@ interface Props {
   readonly level?: 1 | 2;
   /** What is drawn on the court; a serve unless told otherwise. */
   readonly drawing?: ReactNode;
+  /** Takes the place of the court. */
+  readonly picture?: ReactNode;
   readonly children?: ReactNode;
 }
 
 /** Fills a screen that has nothing else to show: a court, what is the matter, and what to do. */
 export function Poster(props: Props): ReactElement {
-  const { title, message, level, drawing = <Serve />, children } = props;
+  const { title, message, level, drawing = <Serve />, picture, children } = props;
   const { short } = useLayout();
   return (
     <View style={styles.poster}>
-      {!short && <Court>{drawing}</Court>}
+      {!short && (picture ?? <Court>{drawing}</Court>)}
       <View style={styles.words}>
         <Heading level={level} variant="title">
           {title}

@@ -1,5 +1,5 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRoutes } from '../routes';
@@ -27,6 +27,7 @@ export function Screen(props: Props): ReactElement {
   const styles = useStyles();
   const navigation = useRoutes();
   const { margin, short } = useLayout();
+  const [scrolled, setScrolled] = useState(false);
   const insets = useSafeAreaInsets();
   const column = [
     styles.column,
@@ -60,6 +61,9 @@ export function Screen(props: Props): ReactElement {
         {layout === 'column' ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            scrollEventThrottle={100}
+            onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+            style={[styles.edge, scrolled && styles.line]}
             contentContainerStyle={[column, styles.content]}
           >
             {children}
@@ -68,7 +72,7 @@ export function Screen(props: Props): ReactElement {
           <View style={styles.fill}>{children}</View>
         )}
         {footer ? (
-          <View style={!tab && styles.footerLine}>
+          <View style={[styles.edge, (!tab || scrolled) && styles.line]}>
             <View style={[column, styles.footer]}>{footer}</View>
           </View>
         ) : null}
@@ -96,6 +100,7 @@ const useStyles = makeStyles((colours) => ({
   },
   tabHeader: { paddingTop: SPACE.xl, paddingBottom: SPACE.s },
   content: { flexGrow: 1, gap: SPACE.xl, paddingTop: SPACE.s, paddingBottom: SPACE.xl },
-  footerLine: { borderTopWidth: LINE.seam, borderColor: colours.seam },
+  edge: { borderTopWidth: LINE.seam, borderColor: 'transparent' },
+  line: { borderColor: colours.seam },
   footer: { gap: SPACE.s, paddingVertical: SPACE.m },
 }));

@@ -4,12 +4,14 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dismissToast, useToast } from '../state/notices';
 import { retrySaving, useSaving } from '../state/saving';
-import { LINE, makeStyles, READING_WIDTH, SPACE, TARGET } from '../theme';
+import { makeStyles, READING_WIDTH, SPACE, TARGET } from '../theme';
 import { Button, IconButton } from './Button';
 import { Notice } from './Notice';
 import { Text } from './Text';
 
-const SHOWN_MS = { info: 4000, error: 8000 };
+const GLANCE_MS = 4000;
+/** For a message that must be read, or answered. */
+const READING_MS = 10_000;
 
 /** The passing message and a failed save. They lie below the header, clear of the thumb's buttons. */
 export function Toasts(): ReactElement {
@@ -18,10 +20,15 @@ export function Toasts(): ReactElement {
   const toast = useToast((state) => state.toast);
   const problem = useSaving((state) => state.problem);
 
+  const colour = toast?.tone === 'error' ? 'onPaint' : 'floor';
+
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(dismissToast, SHOWN_MS[toast.tone]);
+    const timer = setTimeout(
+      dismissToast,
+      toast.tone === 'error' || toast.action ? READING_MS : GLANCE_MS,
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -42,10 +49,13 @@ export function Toasts(): ReactElement {
           role={toast.tone === 'error' ? 'alert' : 'status'}
           style={[styles.column, styles.toast, toast.tone === 'error' && styles.error]}
         >
-          <Text style={styles.message}>{toast.message}</Text>
+          <Text colour={colour} style={styles.message}>
+            {toast.message}
+          </Text>
           {toast.action && (
             <Button
               kind="quiet"
+              colour={colour}
               label={toast.action.label}
               onPress={() => {
                 dismissToast();
@@ -53,7 +63,7 @@ export function Toasts(): ReactElement {
               }}
             />
           )}
-          <IconButton icon={X} label="Dismiss" onPress={dismissToast} />
+          <IconButton icon={X} colour={colour} label="Dismiss" onPress={dismissToast} />
         </View>
       )}
     </View>
@@ -73,10 +83,8 @@ const useStyles = makeStyles((colours) => ({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    backgroundColor: colours.board,
-    borderWidth: LINE.painted,
-    borderColor: colours.ink,
+    backgroundColor: colours.ink,
   },
-  error: { borderColor: colours.paintText },
+  error: { backgroundColor: colours.paint },
   message: { flex: 1, paddingLeft: SPACE.m, paddingVertical: SPACE.s },
 }));

@@ -10,6 +10,7 @@ import { outputs } from '../../platform/outputs';
 import { startAt } from '../../routes';
 import { useAction } from '../../use-action';
 import { useLoaded } from '../../use-loaded';
+import { FilmStrip } from './FilmStrip';
 import type { WrittenReel } from './write-reel';
 
 interface Props {
@@ -48,6 +49,7 @@ export function Finished({ reel, onSave, onAgain }: Props): ReactElement {
       }
     >
       <Poster
+        picture={<FilmStrip />}
         title="Your reel is ready"
         message={
           savedAs === null ? `${facts} It is not saved yet.` : `${facts} Saved as “${savedAs}”.`

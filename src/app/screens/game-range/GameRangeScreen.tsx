@@ -58,7 +58,8 @@ export function GameRangeScreen(): ReactElement {
     const done =
       task.kind === 'ignore'
         ? edit((it) => addIgnored(it, task.span))
-        : task.kind === 'court' && edit((it) => ({ ...it, court: task.area }));
+        : task.kind === 'court' &&
+          edit((it) => (it.court === task.area ? it : { ...it, court: task.area }));
     if (done) setTask(RANGE);
   };
 

@@ -4,19 +4,17 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Unlink from 'lucide-react-native/icons/unlink';
-import Volleyball from 'lucide-react-native/icons/volleyball';
-import { useCallback, type ReactElement } from 'react';
-import { Image, Pressable, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
 import { countOf } from '../../../core/format';
-import { durationOf, piecesOf } from '../../../core/source';
+import { durationOf } from '../../../core/source';
 import { formatTime } from '../../../core/time';
 import { IconButton } from '../../components/Button';
+import { Still } from '../../components/Still';
 import { Caption, Text } from '../../components/Text';
 import { formatMoment } from '../../dates';
-import { thumbnails } from '../../platform/thumbnails';
 import type { ListedProject } from '../../state/projects';
 import { LINE, makeStyles, SPACE, useColours } from '../../theme';
-import { useLoaded } from '../../use-loaded';
 
 interface Props {
   readonly project: ListedProject;
@@ -32,7 +30,7 @@ const BADGES = {
   sourceMissing: { label: 'Source missing', Icon: Unlink, colour: 'paintText' },
 } as const;
 
-const COVER = { width: 96, height: 88 };
+const COVER = { width: 96, height: 64 };
 
 export function ProjectRow({ project, onOpen, onMenu }: Props): ReactElement {
   const styles = useStyles();
@@ -65,34 +63,18 @@ export function ProjectRow({ project, onOpen, onMenu }: Props): ReactElement {
           </View>
           <Caption>Edited {formatMoment(updatedAt)}</Caption>
         </View>
-        <Cover project={project} />
+        <View style={styles.cover}>
+          <Still
+            sources={access === 'ready' ? sources : null}
+            timeMs={project.firstClipMs ?? Math.floor(sources[0].durationMs / 2)}
+            height={COVER.height}
+          />
+          <Text variant="figure" colour="onVideo" maxFontSizeMultiplier={1.2} style={styles.length}>
+            {formatTime(durationOf(sources))}
+          </Text>
+        </View>
       </Pressable>
       <IconButton icon={EllipsisVertical} label={`More for ${name}`} onPress={onMenu} />
-    </View>
-  );
-}
-
-function Cover({ project }: Pick<Props, 'project'>): ReactElement {
-  const styles = useStyles();
-  const { onVideo } = useColours();
-  const { sources, access, firstClipMs } = project;
-  const atMs = firstClipMs ?? Math.floor(sources[0].durationMs / 2);
-  const [piece] = piecesOf(sources, { startMs: atMs, endMs: atMs + 1 });
-  const [fileUri, timeMs] = [access === 'ready' && piece?.file.uri, piece?.startMs ?? 0];
-  const uri = useLoaded(
-    useCallback(
-      async (signal) => (fileUri ? thumbnails.at(fileUri, timeMs, COVER.height, signal) : null),
-      [fileUri, timeMs],
-    ),
-  );
-  return (
-    <View style={styles.cover}>
-      <View aria-hidden style={styles.picture}>
-        {uri ? <Image source={{ uri }} style={styles.image} /> : <Volleyball color={onVideo} />}
-      </View>
-      <Text variant="figure" colour="onVideo" maxFontSizeMultiplier={1.2}>
-        {formatTime(durationOf(sources))}
-      </Text>
     </View>
   );
 }
@@ -109,7 +91,6 @@ const useStyles = makeStyles((colours) => ({
   pressed: { backgroundColor: colours.plank },
   words: { flex: 1, gap: 2 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.xs },
-  cover: { ...COVER, alignItems: 'center', backgroundColor: colours.video },
-  picture: { flex: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
-  image: { width: '100%', height: '100%' },
+  cover: { width: COVER.width, alignSelf: 'flex-start', backgroundColor: colours.video },
+  length: { textAlign: 'center' },
 }));

@@ -1,0 +1,119 @@
+import type { Page } from '@playwright/test';
+import { damageFrames } from '../test/support/damage';
+import { ffmpeg } from '../test/support/ffmpeg';
+import { expect, LONG, numbered, SAMPLE, scratch, test } from './support';
+
+/** When each whole chunk in the feature cache was written, by name. */
+const cachedChunks = (page: Page) =>
+  page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    const chunks: Record<string, number> = {};
+    for await (const entry of (
+      await root.getDirectoryHandle('features', { create: true })
+    ).values()) {
+      const file = await (entry as FileSystemFileHandle).getFile().catch(() => null);
+      if (file?.size && file.name.endsWith('.features')) chunks[file.name] = file.lastModified;
+    }
+    return chunks;
+  });
+
+test('checks 2 and 9: a 20-minute match is analysed offline, and only once', async ({
+  app,
+  page,
+}) => {
+  ffmpeg(['-stream_loop', '10', '-i', SAMPLE, '-t', '1200', '-c', 'copy', scratch('match.mp4')]);
+  await app.createProject('Final', scratch('match.mp4'));
+
+  await app.seek(120);
+  await app.button('Mark start').click();
+  await app.seek(170);
+  await app.button('Mark end').click();
+  await expect(page.getByRole('alert')).toContainText('at least 60 seconds');
+  await app.seek(180);
+  await page.keyboard.press('o');
+  await expect(app.button('Go to the end, 3:00')).toBeVisible();
+
+  await app.button('Analyse').click();
+  await expect(page.getByRole('progressbar')).toHaveCount(3);
+  await expect(app.heading('Review')).toBeVisible(LONG);
+  await expect(page.getByTestId('clip').first()).toContainText(/2:\d\d\.\d/);
+  const clips = (await page.getByTestId('clip').allTextContents()).sort();
+  const chunks = await cachedChunks(page);
+
+  const tab = await app.restart();
+  await tab.page.evaluate(() => {
+    const seen = (): void => {
+      if (document.querySelector('[role=progressbar]')) console.error('Analysis was shown.');
+    };
+    new MutationObserver(seen).observe(document.body, { childList: true, subtree: true });
+  });
+  await tab.project('Final').click();
+  await expect(tab.heading('Review')).toBeVisible();
+  await expect
+    .poll(async () => (await tab.page.getByTestId('clip').allTextContents()).sort())
+    .toEqual(clips);
+
+  await tab.page.reload();
+  await tab.project('Final').click();
+  await tab.button('More').click();
+  await tab.button(/^Change the game range/).click();
+  await tab.button('Draw my court').click();
+  const picture = (await tab.page.getByTestId('court-frame').boundingBox())!;
+  await tab.page.mouse.move(picture.x + 10, picture.y + 10);
+  await tab.page.mouse.down();
+  await tab.page.mouse.move(picture.x + picture.width - 10, picture.y + picture.height, {
+    steps: 4,
+  });
+  await tab.page.mouse.up();
+  await tab.checkAccessibility();
+  await tab.button('Done').click();
+  await expect(tab.button('Change my court')).toBeVisible();
+  await tab.button('Analyse').click();
+  await expect(tab.heading('Review')).toBeVisible(LONG);
+  expect(await cachedChunks(tab.page), 'a new court decodes nothing').toEqual(chunks);
+
+  await tab.button('Back').click();
+  await tab.page.getByRole('tab', { name: 'Settings' }).click();
+  await tab.button(/^Clear analysis cache \([1-9]\d* kB\)/).click();
+  await expect(tab.button('Clear analysis cache (0 kB)')).toBeDisabled();
+  expect(await cachedChunks(tab.page)).toEqual({});
+});
+
+test('analysis can be cancelled, resumes after a crash, and says what it could not find', async ({
+  app,
+  page,
+  context,
+}) => {
+  // With one core the chunks are made one after the other, so the crash falls between two.
+  await context.addInitScript(() =>
+    Object.defineProperty(navigator, 'hardwareConcurrency', { value: 1 }),
+  );
+  await page.reload();
+  const whole = numbered('whole.mp4', 60);
+  await app.createProject(
+    'Empty hall',
+    damageFrames(whole, scratch('hall.mp4'), { startMs: 42_000, endMs: 48_000 }, 'wiped'),
+  );
+
+  await app.button('Analyse').click();
+  await app.button('Cancel').click();
+  await app.button('Back').click();
+  await expect(app.project('Empty hall')).toContainText('Draft');
+
+  await app.project('Empty hall').click();
+  await app.button('Analyse').click();
+  const firstChunk = async () => Object.keys(await cachedChunks(page)).length;
+  await expect.poll(firstChunk, { ...LONG, intervals: [50] }).toBe(1);
+  const before = await cachedChunks(page);
+  const tab = await app.restart();
+
+  await expect(tab.project('Empty hall')).toContainText('Analysis paused');
+  await tab.project('Empty hall').click();
+  await tab.checkAccessibility();
+  await expect(tab.heading('No rallies found')).toBeVisible(LONG);
+  await expect(tab.text(/damaged from 0:4\d to 0:4\d/)).toBeVisible();
+  await tab.checkAccessibility();
+  const after = await cachedChunks(tab.page);
+  expect(Object.keys(after)).toHaveLength(2);
+  expect(after).toMatchObject(before);
+});

@@ -1,0 +1,70 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { App, expect, scratch, test } from './support';
+
+/** Runs `use` with the address of a server on this computer. */
+async function serving(listener: RequestListener, use: (url: string) => Promise<void>) {
+  const server = createServer(listener);
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  try {
+    await use(`http://127.0.0.1:${(server.address() as AddressInfo).port}`);
+  } finally {
+    server.close().closeAllConnections();
+  }
+}
+
+test('a second tab says so, and takes over when the first closes', async ({ app }) => {
+  await app.button('Try a sample match').click();
+  await expect(app.heading('Game range')).toBeVisible();
+  const second = await app.newTab();
+  await expect(second.heading('VolleyReel is open in another tab')).toBeVisible();
+  await second.checkAccessibility();
+  await app.page.close();
+  await expect(second.project('Sample match')).toBeVisible();
+});
+
+test('it runs from a folder of a plain host, can reach no other, and updates', async ({
+  page,
+  baseURL,
+}) => {
+  const FOLDER = '/club/reels/';
+  const strays: string[] = [];
+  let newer = false;
+  const host: RequestListener = async ({ url = '' }, response) => {
+    if (!url.startsWith(FOLDER)) return void (strays.push(url), response.writeHead(404).end());
+    const file = await fetch(baseURL + url.slice(FOLDER.length));
+    const body = Buffer.from(await file.arrayBuffer());
+    const isWorker = url.endsWith('service-worker.js');
+    response.writeHead(file.status, { 'content-type': file.headers.get('content-type') ?? '' });
+    response.end(
+      isWorker && newer ? String(body).replace('"version":"', '"version":"next-') : body,
+    );
+  };
+
+  await serving(host, async (origin) => {
+    const app = new App(page, scratch('files'));
+    await page.goto(origin + FOLDER);
+    await app.button('Try a sample match').click();
+    await expect(app.heading('Game range')).toBeVisible();
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    const browser = await page.context().newCDPSession(page);
+    const { installabilityErrors } = await browser.send('Page.getInstallabilityErrors');
+    expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
+
+    await serving(
+      ({ url }, response) => void (strays.push(`other host: ${url}`), response.end()),
+      (other) =>
+        expect(page.evaluate((url) => fetch(url, { mode: 'no-cors' }), other)).rejects.toThrow(),
+    );
+
+    newer = true;
+    await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+    await app.button('Restart').click();
+    await expect(app.project('Sample match')).toBeVisible();
+    await expect
+      .poll(() => page.evaluate(() => caches.keys()))
+      .toEqual([expect.stringContaining('next-')]);
+    expect(strays).toEqual([]);
+  });
+});

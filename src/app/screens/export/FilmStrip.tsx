@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { toMatchTime } from '../../../core/timeline/cut';
+import { Still } from '../../components/Still';
+import { useCut, useProject } from '../../state/project';
+import { LINE, makeStyles, useLayout } from '../../theme';
+
+const MOMENTS = [1 / 6, 1 / 2, 5 / 6];
+
+/** Three pictures from along the reel. */
+export function FilmStrip(): ReactElement {
+  const styles = useStyles();
+  const { wide } = useLayout();
+  const sources = useProject((project) => project.sources);
+  const cut = useCut();
+  return (
+    <View style={styles.strip}>
+      {MOMENTS.map((share) => (
+        <Still
+          key={share}
+          sources={sources}
+          timeMs={Math.floor(toMatchTime(cut, share * cut.durationMs))}
+          height={wide ? 160 : 120}
+          style={styles.frame}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  strip: {
+    flexDirection: 'row',
+    gap: LINE.painted,
+    padding: LINE.painted,
+    backgroundColor: colours.video,
+  },
+  frame: { flex: 1 },
+}));

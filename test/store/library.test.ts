@@ -1,0 +1,160 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import type { Project } from '../../src/core/project';
+import { DEFAULT_SETTINGS } from '../../src/core/settings';
+import { leaveOutClip, removeClip, splitClip } from '../../src/core/timeline/edits';
+import { Library, type ExportRecord } from '../../src/store/library';
+import { migrate, MIGRATIONS } from '../../src/store/schema';
+import { editedProject, projectWith } from '../support/projects';
+import { fillDisk, openSql } from './sqlite';
+
+const MATCH = projectWith([10, 20], [40, 50], [70, 80]);
+
+const RECORD: ExportRecord = {
+  id: 'e1',
+  projectId: MATCH.id,
+  kind: 'mp4',
+  targetName: 'reel.mp4',
+  targetUri: 'target:1',
+  durationMs: 45_000,
+  createdAt: 5,
+  status: 'running',
+  error: null,
+};
+
+async function libraryWith(project: Project) {
+  const sql = openSql();
+  const library = await Library.open(sql);
+  await library.saveProject(project);
+  const reopened = async () => (await Library.open(sql)).loadProject(project.id);
+  return { sql, library, reopened };
+}
+
+describe('projects', () => {
+  it('reads back each version of a project exactly, whichever was stored before it', async () => {
+    const versions = fc.array(editedProject, { minLength: 2, maxLength: 4 });
+    const check = fc.asyncProperty(versions, async (projects) => {
+      const { library, reopened } = await libraryWith(MATCH);
+      for (const project of projects) {
+        await library.saveProject(project);
+        expect(await reopened()).toEqual(project);
+      }
+    });
+    await fc.assert(check, { seed: 1, numRuns: 100 });
+  });
+
+  it('stores any name as it was typed', async () => {
+    const name = `Zoë's "A" team'); DROP TABLE clips; -- 🏐 \\ ?1 $x`;
+    const { reopened } = await libraryWith({ ...MATCH, name });
+    expect(await reopened()).toEqual({ ...MATCH, name });
+  });
+
+  it('writes an edit as one script that holds only the clips it changed', async () => {
+    const { sql, library } = await libraryWith(MATCH);
+    sql.scripts.length = 0;
+    await library.saveProject(removeClip(MATCH, 'c2'));
+    expect(sql.scripts).toHaveLength(1);
+    expect(sql.scripts[0]!.match(/'c\d+'/g)).toEqual(["'c2'"]);
+  });
+
+  it('keeps the old version whole when the disk is full, and catches up afterwards', async () => {
+    const { sql, library, reopened } = await libraryWith(MATCH);
+    const many = projectWith(
+      ...Array.from({ length: 200 }, (_, n): [number, number] => [n * 3, n * 3 + 2]),
+    );
+    const freeSpace = fillDisk(sql);
+    await expect(library.saveProject({ ...many, name: 'Changed' })).rejects.toThrow('full');
+    expect(await reopened()).toEqual(MATCH);
+
+    freeSpace();
+    const next = removeClip(many, 'c1');
+    await library.saveProject(next);
+    expect(await reopened()).toEqual(next);
+  });
+
+  it('applies writes in order without being awaited', async () => {
+    const { library } = await libraryWith(MATCH);
+    const split = splitClip(MATCH, 'c1', 15_000);
+    for (const version of [split, MATCH, split]) void library.saveProject(version);
+    expect(await library.loadProject(MATCH.id)).toEqual(split);
+  });
+
+  it('lists the last edited first, counting the clips in the reel', async () => {
+    const { library } = await libraryWith(leaveOutClip(removeClip(MATCH, 'c1'), 'c2'));
+    await library.saveProject({ ...projectWith(), id: 'later', updatedAt: 9 });
+    expect(await library.listProjects()).toMatchObject([
+      { id: 'later', clipCount: 0, firstClipMs: null },
+      { id: MATCH.id, clipCount: 1, firstClipMs: 70_000, sources: MATCH.sources, simulated: false },
+    ]);
+  });
+
+  it('deletes all of one project and nothing of another', async () => {
+    const { sql, library } = await libraryWith(MATCH);
+    const analysis = { curve: Uint8Array.of(0, 7, 255), damaged: [{ startMs: 1, endMs: 2 }] };
+    for (const id of [MATCH.id, 'other']) {
+      await library.saveProject({ ...MATCH, id });
+      await library.saveAnalysis(id, analysis);
+      await library.saveExport({ ...RECORD, id, projectId: id });
+    }
+    await library.deleteProject(MATCH.id);
+
+    for (const table of ['clips', 'analyses', 'exports']) {
+      expect(sql.database.all(`SELECT DISTINCT projectId FROM ${table}`)).toEqual([
+        { projectId: 'other' },
+      ]);
+    }
+    expect(await library.loadAnalysis('other')).toEqual(analysis);
+    await expect(library.loadProject(MATCH.id)).rejects.toThrow('has been deleted');
+  });
+
+  it('names a damaged project, and still lists it so that it can be deleted', async () => {
+    const { sql, library, reopened } = await libraryWith(MATCH);
+    sql.database.exec("UPDATE projects SET score = '{'");
+    await expect(reopened()).rejects.toThrow('"Match" is damaged');
+    expect(await library.listProjects()).toHaveLength(1);
+  });
+});
+
+it('finds an export that never finished, until it has an outcome', async () => {
+  const { library } = await libraryWith(MATCH);
+  await library.saveExport(RECORD);
+  expect(await library.runningExports()).toEqual([RECORD]);
+
+  const failed = { ...RECORD, status: 'failed', error: 'The disk is full.' } as const;
+  await library.saveExport(failed);
+  expect(await library.runningExports()).toEqual([]);
+  expect(await library.listExports(MATCH.id)).toEqual([failed]);
+});
+
+it('gives the default settings until others are stored', async () => {
+  const library = await Library.open(openSql());
+  expect(await library.loadSettings()).toEqual(DEFAULT_SETTINGS);
+  const settings = { ...DEFAULT_SETTINGS, confidenceThreshold: 0.75 };
+  await library.saveSettings(settings);
+  expect(await library.loadSettings()).toEqual(settings);
+});
+
+describe('migrations', () => {
+  const ADD_VENUE = "ALTER TABLE projects ADD COLUMN venue TEXT NOT NULL DEFAULT 'unknown'";
+
+  it('runs only the steps that a database lacks, and keeps its rows', async () => {
+    const { sql } = await libraryWith(MATCH);
+    await migrate(sql, [...MIGRATIONS, ADD_VENUE]);
+    await migrate(sql, [...MIGRATIONS, ADD_VENUE]);
+    expect(sql.database.all('SELECT name, venue FROM projects')).toEqual([
+      { name: 'Match', venue: 'unknown' },
+    ]);
+  });
+
+  it('leaves the database as it was when a step fails', async () => {
+    const { sql, reopened } = await libraryWith(MATCH);
+    await expect(migrate(sql, [...MIGRATIONS, 'DELETE FROM clips; NONSENSE'])).rejects.toThrow();
+    expect(await reopened()).toEqual(MATCH);
+  });
+
+  it('refuses a database from a newer release', async () => {
+    const sql = openSql();
+    await migrate(sql, [...MIGRATIONS, ADD_VENUE]);
+    await expect(Library.open(sql)).rejects.toThrow('newer VolleyReel');
+  });
+});
