@@ -5,6 +5,7 @@ import { loadAsync } from 'expo-font';
 import { Library } from '../store/library';
 import { installation } from './platform/installation';
 import { outputs } from './platform/outputs';
+import { recordings } from './platform/recordings';
 import { saveExportRecord } from './state/exports';
 import { notify } from './state/notices';
 import { attachLibrary, useSaving } from './state/saving';
@@ -27,6 +28,9 @@ async function failInterruptedExports(library: Library): Promise<void> {
   }
 }
 
+const sourceUris = async (library: Library): Promise<string[]> =>
+  (await library.listProjects()).flatMap(({ sources }) => sources.map(({ uri }) => uri));
+
 function warnWhileUnsaved(): void {
   let stopWarning: (() => void) | undefined;
   useSaving.subscribe(({ pending, problem }) => {
@@ -41,6 +45,7 @@ export async function startUp(onWait: () => void): Promise<void> {
   attachLibrary(library);
   useSettings.setState(await library.loadSettings());
   await failInterruptedExports(library);
+  recordings.deleteCopiesBut?.(await sourceUris(library));
   warnWhileUnsaved();
   installation.onUpdate((restart) =>
     notify('A new version of VolleyReel is ready.', { label: 'Restart', onPress: restart }),

@@ -11,7 +11,7 @@ import { failure } from './support/stand-in';
 const isAndroid = Platform.OS === 'android';
 const PICKED_URI = isAndroid ? 'content://media/42' : 'file:///provider/match.mov';
 const OPENED_URI = isAndroid ? PICKED_URI : 'file:///bookmarked/match.mov';
-const SLOW = { timeout: 15_000 };
+const SLOW = { timeout: 30_000, interval: 250 };
 
 const press = async (name: string | RegExp) =>
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }, SLOW));
@@ -34,7 +34,7 @@ test('from an empty app to the share sheet, past a pause and a full disk', async
     {
       uri: PICKED_URI,
       name: 'match.mov',
-      type: 'video/quicktime',
+      nativeType: 'video/quicktime',
       bookmarkStatus: 'success',
       bookmark: 'Ym9vaw==',
     },

@@ -43,7 +43,9 @@ test('a reel keeps a name with quotes, emoji and the marks of a URL', async () =
 });
 
 test('an oversized document is refused', async () => {
-  picker.pick.mockResolvedValue([{ uri: 'file:///none', name: 'big.json', size: 2 ** 30 }]);
+  picker.pick.mockResolvedValue([
+    { uri: 'file:///none', name: 'big.json', nativeType: null, size: 2 ** 30 },
+  ]);
   await expect(outputs.openDocument(JSON_FILE)).rejects.toThrow(/too large/);
 });
 
@@ -76,6 +78,11 @@ if (isAndroid) {
     expect(copy.uri.startsWith(Paths.document.uri)).toBe(true);
     expect([copy.extension, copy.textSync()]).toEqual(['.MOV', 'video']);
     expect(new File(assets[0]!.uri).exists).toBe(false);
+
+    const stray = new File(copy.parentDirectory, 'stray.MOV');
+    stray.writeSync('of no project');
+    recordings.deleteCopiesBut!([picked!.uri]);
+    expect([copy.exists, stray.exists]).toEqual([true, false]);
     await recordings.release(picked!.uri);
     expect(copy.exists).toBe(false);
   });

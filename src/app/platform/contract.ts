@@ -37,6 +37,8 @@ export interface Recordings {
   playableUrl(uri: string): Promise<string>;
   /** Gives up the grant, or deletes the app's own copy. Never touches the user's file. */
   release(uri: string): Promise<void>;
+  /** Deletes the app's own copies but these. A crash before a project is created leaves such. */
+  deleteCopiesBut?(uris: readonly string[]): void;
 }
 
 /** `thumbnails.ts` */

@@ -74,4 +74,9 @@ export const recordings: Recordings = {
     if (copy) deleteQuietly(copy);
     else if (uri.startsWith('content:')) await releaseLongTermAccess([uri]);
   },
+
+  deleteCopiesBut(uris) {
+    const copies = copiesFolder().exists ? copiesFolder().list() : [];
+    for (const copy of copies) if (!uris.includes(uriOfCopy(copy))) deleteQuietly(copy);
+  },
 };

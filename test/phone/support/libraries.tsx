@@ -33,7 +33,10 @@ jest.mock('expo-asset', () => ({
 
 jest.mock('expo-font', () => ({ loadAsync: async () => undefined }));
 
-jest.mock('expo-sharing', () => ({ isAvailableAsync: async () => true, shareAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({
+  isAvailableAsync: async () => true,
+  shareAsync: jest.fn(async () => undefined),
+}));
 
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
@@ -62,3 +65,5 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));

@@ -16,7 +16,7 @@ const COPY_SCHEME = 'copy:';
 
 export const copiesFolder = (): Directory => new Directory(Paths.document, 'recordings');
 
-export const uriOfCopy = (file: File): string => `${COPY_SCHEME}${file.name}`;
+export const uriOfCopy = ({ name }: { name: string }): string => `${COPY_SCHEME}${name}`;
 
 export const copyAt = (uri: string): File | null =>
   uri.startsWith(COPY_SCHEME) ? new File(copiesFolder(), uri.slice(COPY_SCHEME.length)) : null;
