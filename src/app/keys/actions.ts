@@ -13,6 +13,7 @@ export const ACTIONS = {
   rewind: { keys: ['J'], label: 'Rewind; again for faster', group: 'Play' },
   pause: { keys: ['K'], label: 'Pause', group: 'Play' },
   forward: { keys: ['L'], label: 'Play; again for faster', group: 'Play' },
+  replay: { keys: ['R'], label: 'Play the clip from its start', group: 'Play' },
   slower: { keys: ['['], label: 'Slower', group: 'Play' },
   faster: { keys: [']'], label: 'Faster', group: 'Play' },
 

@@ -66,7 +66,7 @@ export function PlayerView({ player, centreAt, style, children }: Props): ReactE
       <View testID="picture" style={[styles.picture, { width, height }]}>
         <Animated.View aria-hidden style={[{ width: fullWidth, height }, panned]}>
           <View style={styles.layer}>{deck(0)}</View>
-          <Animated.View style={[styles.layer, upper]}>{deck(1)}</Animated.View>
+          {files[1] && <Animated.View style={[styles.layer, upper]}>{deck(1)}</Animated.View>}
         </Animated.View>
         <Pressable
           aria-hidden

@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { sourceFile } from '../../../test/support/projects';
 import type { SourceFile, Sources } from '../../core/source';
 import { contains, type Span } from '../../core/span';
 import type { DeckEvents } from './deck';
@@ -8,10 +9,7 @@ import { Player, type Side } from './player';
 const SEEK_MS = 120;
 const NTSC = Array.from({ length: 300 }, (_, n) => Math.floor((n * 1001) / 30));
 
-const fileOf = (uri: string): SourceFile => ({
-  ...{ uri, name: uri, durationMs: 10_010, fps: 29.97, width: 16, height: 9, hasSound: false },
-  ...{ size: 1, modifiedAt: 0, recordedAt: null, headHash: '' },
-});
+const fileOf = (uri: string): SourceFile => sourceFile({ uri, durationMs: 10_010, fps: 29.97 });
 
 /** A player on decks that take a while to seek, with a record of every frame that it shows. */
 function rig(sources: Sources, spans?: Span[], frames = NTSC) {

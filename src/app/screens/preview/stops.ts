@@ -1,5 +1,5 @@
 import type { Project } from '../../../core/project';
-import { firstIndex, intersect, type Span } from '../../../core/span';
+import { clamp, firstIndex, intersect, type Span } from '../../../core/span';
 import { effectiveSpans, toReelTime, type Cut } from '../../../core/timeline/cut';
 import { rawSpan } from '../../../core/timeline/clip';
 
@@ -28,7 +28,7 @@ export function stopsOf(project: Project, cut: Cut): Stop[] {
       if (!entry || !held) continue;
       clips.delete(clipId);
       const play = rawSpan(entry.clip);
-      const matchMs = Math.max(held.startMs, Math.min(earliestMs, play.startMs));
+      const matchMs = clamp(Math.min(earliestMs, play.startMs), held.startMs, held.endMs - 1);
       const joined = matchMs > segment.startMs;
       found.push({ clipId, number: entry.index + 1, joined, matchMs });
       earliestMs = play.endMs;

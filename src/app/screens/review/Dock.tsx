@@ -131,7 +131,7 @@ function Total(): ReactElement {
       <Text testID="total" variant="figure">
         {total}
       </Text>
-      <Caption>{countOf(rallies, 'rally', 'rallies')} in the reel</Caption>
+      <Caption numberOfLines={1}>{countOf(rallies, 'rally', 'rallies')} in the reel</Caption>
     </View>
   );
 }
@@ -145,7 +145,7 @@ const useStyles = makeStyles((colours) => ({
     borderTopWidth: LINE.painted,
     borderColor: colours.ink,
   },
-  verdict: { minWidth: 60 },
+  verdict: { minWidth: 62 },
   main: { flex: 1, marginLeft: SPACE.s },
   bar: {
     flexDirection: 'row',
@@ -155,5 +155,5 @@ const useStyles = makeStyles((colours) => ({
     borderTopWidth: LINE.seam,
     borderColor: colours.seam,
   },
-  total: { minWidth: '36%', flexShrink: 1, justifyContent: 'center', paddingVertical: SPACE.xs },
+  total: { flexBasis: '38%', flexShrink: 1, justifyContent: 'center', paddingVertical: SPACE.xs },
 }));

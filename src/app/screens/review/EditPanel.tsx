@@ -3,6 +3,7 @@ import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import Check from 'lucide-react-native/icons/check';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Star from 'lucide-react-native/icons/star';
 import { memo, type ReactElement } from 'react';
@@ -40,6 +41,7 @@ export function EditPanel(): ReactElement | null {
         <EdgeRow edge="end" />
       </View>
       <View style={styles.tools}>
+        <Tool icon={Repeat} label="Replay" style={styles.tool} onPress={() => session.replay()} />
         <Tool
           icon={ArrowLeftToLine}
           label="Start here"
@@ -138,7 +140,7 @@ const useStyles = makeStyles((colours) => ({
     rowGap: SPACE.s,
     columnGap: SPACE.xl,
   },
-  edge: { flexGrow: 1, flexBasis: 280, maxWidth: 400, flexDirection: 'row' },
+  edge: { flexGrow: 1, flexShrink: 1, flexBasis: 280, maxWidth: 400, flexDirection: 'row' },
   time: { minWidth: 88, justifyContent: 'center', paddingRight: SPACE.s },
   nudge: {
     flex: 1,
@@ -151,6 +153,6 @@ const useStyles = makeStyles((colours) => ({
     borderColor: colours.ink,
   },
   pressed: { backgroundColor: colours.plank },
-  tools: { flexDirection: 'row', flexWrap: 'wrap' },
-  tool: { flexGrow: 1, flexBasis: 100 },
+  tools: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.xs },
+  tool: { flexGrow: 1, flexBasis: 80 },
 }));

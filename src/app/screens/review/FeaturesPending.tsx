@@ -1,11 +1,19 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
+import { Caption } from '../../components/Text';
 import type { FeaturesState } from '../../state/features';
 
 type Pending = Exclude<FeaturesState, { status: 'ready' }>;
 
 export function FeaturesPending({ state }: { readonly state: Pending }): ReactElement {
   if (state.status === 'failed') return <Notice tone="error" message={state.message} />;
-  return <ProgressBar label="Reading the analysis" share={state.progress} />;
+  return (
+    <>
+      <Caption>
+        Reading the analysis. If its cache was cleared, this takes as long as analysing.
+      </Caption>
+      <ProgressBar label="Reading the analysis" share={state.progress} />
+    </>
+  );
 }

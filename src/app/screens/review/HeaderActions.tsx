@@ -61,7 +61,7 @@ export function HeaderActions(): ReactElement {
             <Row
               icon={RefreshCw}
               label="Analyse again"
-              hint="Clips that you have checked or edited stay as they are."
+              hint="Keeps the clips that you checked or edited."
               onPress={go('Analysis')}
             />
           </View>

@@ -1,13 +1,15 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Beside } from '../../components/Beside';
 import { ProjectScreen } from '../../components/Screen';
+import { Caption } from '../../components/Text';
 import { Keys, type KeyActions } from '../../keys';
 import { playerKeys, PlayerView, Transport, usePlayer } from '../../player';
 import { useRoutes } from '../../routes';
 import { useProject } from '../../state/project';
-import { LINE, makeStyles, useLayout } from '../../theme';
+import { LINE, makeStyles, SPACE, useLayout } from '../../theme';
 import { ClipList } from './ClipList';
 import { ClipDock, DoneDock, ReelBar } from './Dock';
 import { EditPanel } from './EditPanel';
@@ -21,7 +23,9 @@ import { Strip } from './timeline/Strip';
 import { Tool } from './Tool';
 
 /** On a phone, the picture leaves the rest of the height to the timeline and the list. */
-const PICTURE_SHARE = 0.26;
+const PICTURE_SHARE = 0.28;
+/** Below this height, counted in text of the usual size, the whole timeline would crowd out the list. */
+const CRAMPED_HEIGHT = 700;
 
 export function ReviewScreen(): ReactElement {
   const player = usePlayer(useProject((project) => project.sources));
@@ -54,16 +58,20 @@ function Bench({ roomy }: { readonly roomy: boolean }): ReactElement {
   const { player } = session;
   const { wide } = useLayout();
   const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const usable = window.height - insets.top - insets.bottom;
+  const cramped = !wide && usable / window.fontScale < CRAMPED_HEIGHT;
+  const editing = useSessionState((state) => state.panel === 'edit');
   const { width, height } = player.sources[0];
-  const fitted = Math.min((window.width * height) / width, window.height * PICTURE_SHARE);
+  const fitted = Math.min((window.width * height) / width, usable * PICTURE_SHARE);
   return (
     <>
       <PlayerView player={player} style={wide ? styles.fill : { height: fitted }} />
       <Transport player={player}>
         <Tool icon={Plus} label="Add rally" onPress={() => edits.addAtPlayhead(session)} />
       </Transport>
-      <Strip roomy={roomy} />
-      <Overview />
+      {(!cramped || editing) && <Strip roomy={roomy} />}
+      {!(cramped && editing) && <Overview zooms={!cramped} />}
       {roomy && <EditPanel />}
     </>
   );
@@ -74,13 +82,25 @@ function Side({ roomy }: { readonly roomy: boolean }): ReactElement {
   const { wide } = useLayout();
   const panel = useSessionState((state) => state.panel);
   const empty = useProject(({ clips }) => clips.length === 0);
-  if (empty) return <NoRallies />;
+  if (empty && panel !== 'length') {
+    return (
+      <>
+        <NoRallies />
+        <ReelBar />
+      </>
+    );
+  }
   return (
     <>
       {(roomy || panel === 'list') && <ClipList />}
       {!roomy && panel !== 'list' && (
         <ScrollView style={[styles.fill, !wide && styles.seam]}>
           {panel === 'edit' ? <EditPanel /> : <LengthPanel />}
+          {panel === 'edit' && (
+            <Caption style={styles.hint}>
+              Remove what is not a rally. Leave out a dull rally, and its point still counts.
+            </Caption>
+          )}
         </ScrollView>
       )}
       {!roomy && panel === 'length' ? <DoneDock /> : <ClipDock withEdit={!roomy} />}
@@ -98,6 +118,7 @@ const keysOf = (session: Session, preview: () => void): KeyActions => ({
   ...playerKeys(session.player),
   previous: () => session.step(-1),
   next: () => session.step(1),
+  replay: () => session.replay(),
   zoomIn: () => session.zoom(ZOOM_STEP),
   zoomOut: () => session.zoom(1 / ZOOM_STEP),
   confirm: () => edits.confirm(session, preview),
@@ -114,5 +135,6 @@ const keysOf = (session: Session, preview: () => void): KeyActions => ({
 
 const useStyles = makeStyles((colours) => ({
   fill: { flex: 1 },
+  hint: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.s, textAlign: 'center' },
   seam: { borderTopWidth: LINE.seam, borderColor: colours.seam },
 }));

@@ -75,6 +75,10 @@ export class Session {
     this.player.seek(span.startMs);
   }
 
+  replay(): void {
+    if (this.selected) this.open(this.selected);
+  }
+
   /** Opens the clip before or after the selected one, among those that the filter shows. */
   step(by: 1 | -1): void {
     const { selectedId, filter } = this.store.getState();

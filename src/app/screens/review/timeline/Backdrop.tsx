@@ -35,7 +35,13 @@ export const Curve = memo(function Curve({ scale, lanes }: Props): ReactElement 
   return (
     <>
       <Svg width={scale.width} height={lanes.height} style={styles.layer}>
-        {curve && <Path d={curvePath(scale, curve, lanes.curve)} fill={colours.seam} />}
+        {curve && (
+          <Path
+            d={curvePath(scale, curve, lanes.curve)}
+            fill={colours.seam}
+            stroke={colours.inkMuted}
+          />
+        )}
       </Svg>
       {gridOf(scale.window, stepMs).map((timeMs) => (
         <View key={timeMs} style={[styles.tick, { left: xOf(scale, timeMs) }]}>

@@ -5,24 +5,31 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { scheduleOnRN } from 'react-native-worklets';
 import { clamp, type Span } from '../../../../core/span';
 import { MIN_CLIP_MS } from '../../../../core/timeline/clip';
-import { useProject } from '../../../state/project';
+import { useOpenProject, useProject } from '../../../state/project';
 import { LINE, makeStyles, TARGET } from '../../../theme';
 import { shownSpan } from '../clips';
 import { dragEdge, dropEdge, type Edge } from '../edits';
-import { useSelectedClip, useSession } from '../session';
+import { useSelectedClip, useSession, useSettledSelection } from '../session';
 import { Finger } from './finger';
 import { xOf, type Scale } from './window';
 
 const GRIP = 14;
 /** Most of a handle's target lies outside the clip, which leaves the inside for scrubbing. */
 const INSIDE = 10;
+/** Zoomed out beyond this, grips would hide the neighbours, and a slip would trim minutes. */
+const NARROWEST_CLIP = 20;
 
 /** A frame around the selected clip, with a grip at each end. */
 export function Handles({ scale, height }: { scale: Scale; height: number }): ReactElement | null {
   const styles = useStyles();
   const clip = useSelectedClip();
   const project = useProject();
-  if (!clip) return null;
+  // Judged by the clip as it was grabbed, so that a grip never vanishes under the finger.
+  const grabbed = useSettledSelection();
+  const settled = useOpenProject(({ beforeDrag }) => beforeDrag) ?? project;
+  if (!clip || !grabbed) return null;
+  const { startMs, endMs } = shownSpan(settled, grabbed);
+  const gripped = xOf(scale, endMs) - xOf(scale, startMs) >= NARROWEST_CLIP;
   const span = shownSpan(project, clip);
   const [left, right] = [span.startMs, span.endMs].map((timeMs) =>
     clamp(xOf(scale, timeMs), -TARGET, scale.width + TARGET),
@@ -31,9 +38,14 @@ export function Handles({ scale, height }: { scale: Scale; height: number }): Re
   const ends = { startMs: span.startMs + MIN_CLIP_MS, endMs: project.gameEndMs };
   return (
     <>
-      <View style={[styles.frame, { left, width: right - left, height }]} />
-      <Handle edge="start" x={left} travel={starts} {...{ scale, height }} />
-      <Handle edge="end" x={right} travel={ends} {...{ scale, height }} />
+      <View
+        style={[
+          styles.frame,
+          { left: left - LINE.painted, width: right - left + 2 * LINE.painted, height },
+        ]}
+      />
+      {gripped && <Handle edge="start" x={left} travel={starts} {...{ scale, height }} />}
+      {gripped && <Handle edge="end" x={right} travel={ends} {...{ scale, height }} />}
     </>
   );
 }
@@ -101,8 +113,7 @@ function Handle({ edge, x, travel, scale, height }: HandleProps): ReactElement {
 const useStyles = makeStyles((colours) => ({
   frame: {
     position: 'absolute',
-    borderTopWidth: LINE.painted,
-    borderBottomWidth: LINE.painted,
+    borderWidth: LINE.painted,
     borderColor: colours.ink,
     pointerEvents: 'none',
   },

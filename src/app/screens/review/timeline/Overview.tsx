@@ -15,12 +15,19 @@ import { MIN_WINDOW_MS } from './window';
 export const ZOOM_STEP = 2;
 const LANE = { top: 5, height: 11 };
 
-/** The whole match, with the strip's window marked on it, between the two zoom buttons. */
-export function Overview(): ReactElement {
+/** The whole match. If it `zooms`, the strip's window is marked on it, between the two buttons. */
+export function Overview({ zooms }: { readonly zooms: boolean }): ReactElement {
   const styles = useStyles();
   const session = useSession();
   const durationMs = durationOf(session.player.sources);
   const windowMs = useSessionState(({ window }) => Math.round(lengthOf(window)));
+  const track = (
+    <Scrubber player={session.player} label="Position in the match">
+      <AllRallies durationMs={durationMs} />
+      {zooms && <WindowMark durationMs={durationMs} />}
+    </Scrubber>
+  );
+  if (!zooms) return <View style={styles.margins}>{track}</View>;
   return (
     <View style={styles.row}>
       <IconButton
@@ -29,12 +36,7 @@ export function Overview(): ReactElement {
         disabled={windowMs >= durationMs}
         onPress={() => session.zoom(1 / ZOOM_STEP)}
       />
-      <View style={styles.fill}>
-        <Scrubber player={session.player} label="Position in the match">
-          <AllRallies durationMs={durationMs} />
-          <WindowMark durationMs={durationMs} />
-        </Scrubber>
-      </View>
+      <View style={styles.fill}>{track}</View>
       <IconButton
         icon={ZoomIn}
         label="Zoom in"
@@ -69,6 +71,7 @@ function WindowMark({ durationMs }: { readonly durationMs: number }): ReactEleme
 
 const useStyles = makeStyles((colours) => ({
   row: { flexDirection: 'row', paddingHorizontal: SPACE.xs },
+  margins: { paddingHorizontal: SPACE.l },
   fill: { flex: 1 },
   window: {
     position: 'absolute',
