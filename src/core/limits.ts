@@ -6,5 +6,5 @@ export const LIMITS = {
   files: 100,
   clips: 10_000,
   /** An edit list or a project file. */
-  documentBytes: 10 * 1024 * 1024,
+  documentBytes: 10_000_000,
 } as const;
