@@ -8,9 +8,8 @@ import { missingOnHermes } from './support/hermes';
 
 const output = tempDir();
 /** Hermes has no compiler for Arm Linux. */
-const COMPILER = { 'linux x64': 'linux64-bin', 'darwin arm64': 'osx-bin', 'darwin x64': 'osx-bin' }[
-  `${process.platform} ${process.arch}`
-];
+const COMPILER =
+  process.platform === 'darwin' ? 'osx-bin' : process.arch === 'x64' && 'linux64-bin';
 const NOT_FOR_PHONES =
   /\.web\.|\/(webcodecs|browser|cli|sim)\/|node_modules\/(@?mediabunny|onnxruntime|comlink|idb-keyval|react-dom|react-native-web|canvaskit|@napi-rs|node-av|commander)/;
 

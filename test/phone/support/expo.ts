@@ -3,11 +3,10 @@ import { resolve } from 'node:path';
 
 /** Runs one of Expo's commands with no network, and returns what it printed. */
 export function runTool(tool: string, args: readonly string[], cwd = '.'): string {
-  const { NODE_ENV: _, ...inherited } = process.env;
-  const env = { ...inherited, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  const quiet = { CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   return execFileSync(resolve('node_modules/.bin', tool), args, {
     cwd,
-    env: env as unknown as NodeJS.ProcessEnv,
+    env: { ...process.env, ...quiet, NODE_ENV: 'production' },
     encoding: 'utf8',
     stdio: 'pipe',
     maxBuffer: 2 ** 26,
