@@ -15,31 +15,51 @@ const LEVELS = [
   { id: 52, rate: 2_073_600, size: 36_864, bitrate: 300e6 },
   { id: 62, rate: Infinity, size: Infinity, bitrate: Infinity },
 ];
-const KEY_INTERVAL_S = 8;
-const MAX_QUEUED = 3;
+const KEY_INTERVAL_S = 10;
+const MAX_QUEUED = 2;
 
-async function configFor({
-  width,
-  height,
-  fps,
+/** Above this, each frame shows so briefly that the coarser quantiser does for all of them. */
+const MAX_LAYERED_FPS = 40;
+
+/**
+ * Ways to set the quality, best first. Chromium's software encoder is poor at keeping to a bit rate,
+ * but given none it holds its quantiser at 26, and with two layers every other frame's at 23. That
+ * spends bits where the play needs them, much as x264's constant quality does.
+ */
+function rateControls({
   bitrate,
-}: PictureFormat): Promise<VideoEncoderConfig> {
+  fps,
+  besideCopies,
+}: PictureFormat): Partial<VideoEncoderConfig>[] {
+  const scalabilityMode = fps <= MAX_LAYERED_FPS || besideCopies ? 'L1T2' : 'L1T1';
+  const isChromium = 'userAgentData' in navigator;
+  return [
+    { hardwareAcceleration: 'prefer-hardware', bitrate },
+    ...(isChromium ? [{ hardwareAcceleration: 'prefer-software', scalabilityMode } as const] : []),
+    { bitrate },
+  ];
+}
+
+async function configFor(format: PictureFormat): Promise<VideoEncoderConfig> {
+  const { width, height, fps, bitrate } = format;
   const blocks = Math.ceil(width / 16) * Math.ceil(height / 16);
   const level = LEVELS.find(
     (most) => blocks <= most.size && blocks * fps <= most.rate && bitrate <= most.bitrate,
   )!;
-  for (const profile of typeof VideoEncoder === 'undefined' ? [] : PROFILES) {
-    const config: VideoEncoderConfig = {
-      codec: `avc1.${profile}${level.id.toString(16)}`,
-      width,
-      height,
-      bitrate,
-      framerate: fps,
-      // The other mode may drop frames to keep up.
-      latencyMode: 'quality',
-      avc: { format: 'annexb' },
-    };
-    if ((await VideoEncoder.isConfigSupported(config)).supported) return config;
+  for (const rateControl of typeof VideoEncoder === 'undefined' ? [] : rateControls(format)) {
+    for (const profile of PROFILES) {
+      const config: VideoEncoderConfig = {
+        ...rateControl,
+        codec: `avc1.${profile}${level.id.toString(16)}`,
+        width,
+        height,
+        framerate: fps,
+        // The other mode may drop frames to keep up.
+        latencyMode: 'quality',
+        avc: { format: 'annexb' },
+      };
+      if ((await VideoEncoder.isConfigSupported(config)).supported) return config;
+    }
   }
   throw new ReelError(
     'codec',

@@ -8,8 +8,8 @@ import { makeReel } from './make-reel';
 import type { ReelFile, SoundEncoder, SoundFormat } from './platform';
 import { writing } from './write-failure';
 
-/** Hardware codecs allow only a few sessions at once, and each lane holds two. */
-const MAX_LANES = 4;
+/** Software codecs have threads of their own, hardware allows few sessions, and each holds frames. */
+const MAX_LANES = 3;
 
 async function openFile(target: FileSystemFileHandle): Promise<ReelFile> {
   const stream = await writing(() => target.createWritable());

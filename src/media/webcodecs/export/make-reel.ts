@@ -14,9 +14,16 @@ import { BT709 } from './yuv';
 
 type Setting = Omit<Job, 'format'> & { readonly recordings: ReadonlyMap<string, Recording> };
 
-async function planOf({ request, recordings, signal }: Setting, copies: boolean): Promise<Plan> {
+async function planOf(
+  { request, platform, recordings, signal }: Setting,
+  copies: boolean,
+): Promise<Plan> {
   const recordingOf = ({ file }: Piece): Recording => recordings.get(file.uri)!;
-  const plan = await planReel(request.pieces, recordingOf, { copies, signal });
+  const plan = await planReel(request.pieces, recordingOf, {
+    copies,
+    lanes: platform.lanes,
+    signal,
+  });
   if (plan.runs.length > 0) return plan;
   throw new ReelError('invalid', 'The recording has no frames in the kept clips.');
 }

@@ -24,7 +24,7 @@ import type { EncodedPicture, PictureEncoder, PictureFormat, Platform } from './
 
 /** Hardware encoders that take frames from ordinary memory. One that is absent fails to open. */
 const HARDWARE = ['h264_videotoolbox', 'h264_nvenc', 'h264_amf'];
-const KEY_INTERVAL_S = 8;
+const KEY_INTERVAL_S = 10;
 /** Every thread holds several frames, and two encoders run at once. */
 const MAX_THREADS = 6;
 
@@ -48,14 +48,14 @@ function colourOptions({ colour }: PictureFormat): CodecOptions {
  * court cheap, while its finer searches cost a third of the time and save little.
  */
 function x264Options({ besideCopies }: PictureFormat, cores: number): CodecOptions {
-  const tuning = ['mbtree=1', 'rc-lookahead=8', 'sync-lookahead=2', 'partitions=none', 'b-adapt=0'];
-  const steady = ['weightp=0', 'weightb=0', 'scenecut=0', 'stitchable=1', 'force-cfr=1'];
+  const tuning = ['mbtree=1', 'rc-lookahead=8', 'sync-lookahead=2', 'b-adapt=0', 'chroma-me=0'];
+  const steady = ['weightp=0', 'scenecut=0', 'stitchable=1', 'force-cfr=1'];
   return {
     preset: 'superfast',
-    crf: process.env.CRF ?? (besideCopies ? 17 : 19.5),
+    crf: besideCopies ? 18 : 20.3,
     bf: besideCopies ? 0 : 3,
-    threads: process.env.THREADS ?? Math.min(MAX_THREADS, cores),
-    'x264-params': [...tuning, ...steady, ...(process.env.XP ? [process.env.XP] : [])].join(':'),
+    threads: Math.min(MAX_THREADS, cores),
+    'x264-params': [...tuning, ...steady].join(':'),
   };
 }
 

@@ -43,7 +43,7 @@ export function exportOnNode(request: ExportRequest, control?: Control): Promise
   registerNodeCodecs();
   const cores = availableParallelism();
   // Each encoder spreads over the cores by itself; a second fills the time while one starts or ends.
-  const lanes = Number(process.env.LANES ?? Math.min(2, cores));
+  const lanes = Math.min(2, cores);
   return makeReel(
     request,
     {

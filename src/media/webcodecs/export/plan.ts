@@ -1,7 +1,7 @@
 import { EncodedPacketSink, type EncodedPacket } from 'mediabunny';
 import { throwIfCancelled } from '../../../core/errors';
 import type { Piece } from '../../../core/source';
-import { contains, firstIndex, lengthOf } from '../../../core/span';
+import { clamp, contains, firstIndex, lengthOf, totalLength } from '../../../core/span';
 import { listPackets } from '../frame-index';
 import { fileTimeMs, trackTime, type Recording } from '../recording';
 import { splitByLengths, startsAfresh } from './avc';
@@ -38,9 +38,8 @@ export interface Plan {
 
 /** A cut moves at most this far to reach a frame. Further off, the recording has a gap there. */
 const MAX_SNAP_S = 0.125;
-/** Long enough to pay for starting an encoder, and short enough to share out evenly. */
-const RUN_S = 5;
-const MIN_RUN_S = 2;
+/** Each run costs a key frame and an encoder's start, but the last must be short to share out evenly. */
+const RUN_S = { least: 2, most: 12 };
 /** A run waits in memory for its turn, so it ends here even where no key frame follows. */
 const MAX_RUN_S = 60;
 
@@ -94,17 +93,23 @@ async function copiable(
   return null;
 }
 
+interface Frames {
+  /** A part's timestamps, ascending, and those of its key frames. */
+  readonly times: readonly number[];
+  readonly keys: ReadonlySet<number>;
+  /** How much of the reel comes after the part, and how many encoders share the work. */
+  readonly afterS: number;
+  readonly lanes: number;
+}
+
 /** Where to start the runs that encode `times[from..to)`: at key frames, so none is decoded twice. */
-function runStarts(
-  times: readonly number[],
-  keys: Set<number>,
-  from: number,
-  to: number,
-): number[] {
+function runStarts({ times, keys, afterS, lanes }: Frames, from: number, to: number): number[] {
   const starts = from < to ? [from] : [];
   for (let n = from + 1; n < to; n++) {
     const [doneS, leftS] = [times[n]! - times[starts.at(-1)!]!, times[to - 1]! - times[n]!];
-    if (leftS >= MIN_RUN_S && doneS >= (keys.has(times[n]!) ? RUN_S : MAX_RUN_S)) starts.push(n);
+    const wantedS = clamp((doneS + leftS + afterS) / lanes, RUN_S.least, RUN_S.most);
+    if (leftS >= wantedS / 2 && doneS >= (keys.has(times[n]!) ? wantedS : MAX_RUN_S))
+      starts.push(n);
   }
   return starts;
 }
@@ -116,17 +121,18 @@ async function runsOf(
   part: Part,
   packets: readonly EncodedPacket[],
   times: readonly number[],
-  copies: boolean,
+  { copies, ...sharing }: { copies: boolean; afterS: number; lanes: number },
 ): Promise<Run[]> {
   const keys = new Set(packets.filter(({ type }) => type === 'key').map((key) => key.timestamp));
+  const frames = { times, keys, ...sharing };
   const copy = copies ? await copiable(part.recording, packets, times) : null;
   const starts = copy
     ? [
-        ...runStarts(times, keys, 0, copy.from),
+        ...runStarts(frames, 0, copy.from),
         copy.from,
-        ...runStarts(times, keys, copy.from + copy.count, times.length),
+        ...runStarts(frames, copy.from + copy.count, times.length),
       ]
-    : runStarts(times, keys, 0, times.length);
+    : runStarts(frames, 0, times.length);
   return starts.map((start, n) => {
     const end = starts[n + 1] ?? times.length;
     return {
@@ -150,12 +156,13 @@ const median = (values: number[]): number | undefined =>
 export async function planReel(
   pieces: readonly Piece[],
   recordingOf: (piece: Piece) => Recording,
-  { copies, signal }: { copies: boolean; signal: AbortSignal },
+  { copies, lanes, signal }: { copies: boolean; lanes: number; signal: AbortSignal },
 ): Promise<Plan> {
   const [parts, runs, frameLengths] = [[] as Part[], [] as Run[], [] as number[]];
-  let durationS = 0;
+  let [durationS, afterS] = [0, totalLength(pieces) / 1000];
   for (const piece of pieces) {
     throwIfCancelled(signal);
+    afterS -= lengthOf(piece) / 1000;
     const recording = recordingOf(piece);
     const { packets, untilS } = await packetsOf(recording, piece);
     const times = packets.map(({ timestamp }) => timestamp).sort((a, b) => a - b);
@@ -171,7 +178,7 @@ export async function planReel(
     const endS = snap(piece.endMs, isTrimmed ? Infinity : untilS);
     const part = { piece, recording, startS, endS, reelStartS: durationS };
     parts.push(part);
-    for (const run of await runsOf(part, packets, times, copies)) runs.push(run);
+    for (const run of await runsOf(part, packets, times, { copies, afterS, lanes })) runs.push(run);
     frameLengths.push(median(times.slice(1).map((time, n) => time - times[n]!)) ?? endS - startS);
     durationS += endS - startS;
   }
