@@ -74,6 +74,7 @@ describe('each step gets its nearest frame', () => {
     ['hevc-open-groups.mp4', { videoArgs: x265('keyint=22:b-adapt=0:scenecut=0') }],
     ['hevc-layers.mp4', { fps: 60, videoArgs: x265('temporal-layers=1:open-gop=0') }],
     ['vp9.webm', { videoArgs: ['-c:v', 'libvpx-vp9', '-deadline', 'realtime'] }],
+    ['av1.mp4', { videoArgs: ['-c:v', 'libaom-av1', '-cpu-used', '8', '-usage', 'realtime'] }],
     ['prores.mov', { videoArgs: ['-c:v', 'prores', '-pix_fmt', 'yuv422p10le'] }],
   ])('%s', async (name, options) => {
     const path = silent(name, options);

@@ -2,10 +2,8 @@ import type { OpenFile } from './host';
 
 /** The facts of an MP4 or MOV file that Mediabunny does not tell. */
 export interface MovieHeader {
-  /** False when the recorder stopped before writing the index, or the copy ends inside it. */
-  readonly hasIndex: boolean;
-  /** Whether frames are indexed piecemeal after the header, which then knows no true length. */
-  readonly isFragmented: boolean;
+  /** False when the recorder stopped before writing the index, or the copy ends early. */
+  readonly isWhole: boolean;
   /** Milliseconds since 1970. */
   readonly createdAt: number | null;
   /** By track id, where the edit list ends the track, in seconds. Trimming on a phone sets this. */
@@ -17,24 +15,27 @@ interface Box {
   /** The bounds of its content in the file. */
   readonly start: number;
   readonly end: number;
+  /** Whether it claims to go on past the end of the file or box that holds it. */
+  readonly isCut: boolean;
 }
 
 const SECONDS_FROM_1904_TO_1970 = 2_082_844_800;
 /** Enough to reach the index of any real file, and to give up soon on one full of empty boxes. */
-const MAX_BOXES = 256;
+const MAX_BOXES = 50_000;
 
 const viewOf = (bytes: Uint8Array): DataView =>
   new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 
-async function boxesIn(file: OpenFile, parent: Omit<Box, 'type'>): Promise<Box[]> {
+async function boxesIn(file: OpenFile, parent: Pick<Box, 'start' | 'end'>): Promise<Box[]> {
   const boxes: Box[] = [];
   for (let at = parent.start; at + 16 <= parent.end && boxes.length < MAX_BOXES;) {
     const bytes = await file.read(at, at + 16);
     const short = viewOf(bytes).getUint32(0);
     const size = short === 1 ? Number(viewOf(bytes).getBigUint64(8)) : short || parent.end - at;
-    if (size < 8 || at + size > parent.end) break;
+    if (size < (short === 1 ? 16 : 8)) break;
     const type = String.fromCharCode(...bytes.subarray(4, 8));
-    boxes.push({ type, start: at + (short === 1 ? 16 : 8), end: at + size });
+    const [start, end] = [at + (short === 1 ? 16 : 8), Math.min(at + size, parent.end)];
+    boxes.push({ type, start, end, isCut: end < at + size });
     if (type === 'moov') break;
     at += size;
   }
@@ -75,23 +76,25 @@ async function editedEnd(file: OpenFile, track: Box): Promise<[number, number] |
 
 export async function readMovieHeader(file: OpenFile): Promise<MovieHeader> {
   const movie = named(await boxesIn(file, { start: 0, end: file.size }), 'moov');
-  const boxes = movie ? await boxesIn(file, movie) : [];
+  const boxes = movie && !movie.isCut ? await boxesIn(file, movie) : [];
   const header = named(boxes, 'mvhd');
   const editedEnds = new Map<number, number>();
-  if (!header) return { hasIndex: false, isFragmented: false, createdAt: null, editedEnds };
+  if (!movie || !header) return { isWhole: false, createdAt: null, editedEnds };
 
   const fields = await fieldsOf(file, header);
   const created = fields.time() - SECONDS_FROM_1904_TO_1970;
   fields.time();
   const ticksPerSecond = fields.word();
+  // Where frames are indexed piecemeal after the header, it knows no true length.
   const isFragmented = named(boxes, 'mvex') !== undefined;
+  const rest = isFragmented ? [] : await boxesIn(file, { start: movie.end, end: file.size });
+  const isWhole = !rest.some(({ type, isCut }) => type === 'mdat' && isCut);
   for (const track of isFragmented ? [] : boxes.filter((box) => box.type === 'trak')) {
     const end = await editedEnd(file, track);
     if (end) editedEnds.set(end[0], end[1] / ticksPerSecond);
   }
   return {
-    hasIndex: true,
-    isFragmented,
+    isWhole,
     createdAt: created > 0 ? created * 1000 : null,
     editedEnds,
   };

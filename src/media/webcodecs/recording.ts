@@ -1,7 +1,6 @@
 import {
   ADTS,
   CustomSource,
-  EncodedPacketSink,
   FLAC,
   Input,
   IsobmffInputFormat,
@@ -25,7 +24,7 @@ import {
 import { ReelError } from '../../core/errors';
 import { asReadError, CONVERT_ADVICE } from './failures';
 import type { Host, OpenFile } from './host';
-import { readMovieHeader, type MovieHeader } from './movie-header';
+import { readMovieHeader } from './movie-header';
 
 /** An open file with its main tracks chosen. */
 export interface Recording {
@@ -127,26 +126,6 @@ async function decodable(
   throw new ReelError('codec', host.lacksCodec(name, CODEC_NAMES[codec]));
 }
 
-/** Where the picture ends. If the copy was cut short, that is after its last whole frame. */
-async function endOf(video: InputVideoTrack, header: MovieHeader | null): Promise<number> {
-  const packets = new EncodedPacketSink(video);
-  const endBy = async (timeS: number): Promise<number | null> => {
-    const packet = await packets.getPacket(timeS, { metadataOnly: true });
-    return packet && packet.timestamp + packet.duration;
-  };
-  let endS = await endBy(Infinity);
-  if (endS === null) {
-    let [whole, missing] = [0, (await video.getDurationFromMetadata()) ?? 0];
-    while (missing - whole > 0.001) {
-      const middle = (whole + missing) / 2;
-      const end = await endBy(middle);
-      if (end === null) missing = middle;
-      else [whole, endS] = [middle, end];
-    }
-  }
-  return Math.min(endS ?? 0, header?.editedEnds.get(video.id) ?? Infinity);
-}
-
 async function describe(
   host: Host,
   file: OpenFile,
@@ -159,13 +138,17 @@ async function describe(
   const cutShort = badFile(
     `${name} was cut short, as by a flat battery or an unfinished copy. Copy it again, or let the camera repair it.`,
   );
-  if (header && !header.hasIndex) throw cutShort;
+  if (header && !header.isWhole) throw cutShort;
 
   const video = await mainVideo(input, name);
   const picture = await decodable(host, video, name);
   // A transport stream's clock starts anywhere. Players keep the clock of every other container.
   const zeroS = format === MPEG_TS ? await input.getFirstTimestamp() : 0;
-  const durationMs = Math.round(((await endOf(video, header)) - zeroS) * 1000);
+  const endS = Math.min(
+    await video.computeDuration(),
+    header?.editedEnds.get(video.id) ?? Infinity,
+  );
+  const durationMs = Math.round((endS - zeroS) * 1000);
   if (!(durationMs > 0)) throw cutShort;
 
   const rotation = await video.getRotation();

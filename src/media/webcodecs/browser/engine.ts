@@ -3,6 +3,7 @@ import type { Control, MediaEngine } from '../../engine';
 import { cannotOpen } from '../failures';
 import { pooledExtractor } from '../features/pool-side';
 import { createWorkerPool, type StartThread } from '../worker-pool';
+import { MAX_LANES } from './lanes';
 import type { BrowserWorkerApi } from './worker';
 
 export interface BrowserFiles {
@@ -22,8 +23,6 @@ export interface BrowserEngine extends MediaEngine {
 
 /** Where `scripts/build-worker.mts` puts the worker, from the page. */
 const WORKER_PATH = 'engine/worker.js';
-/** The browser's decoders have threads of their own, or one piece of hardware to share. */
-const MAX_LANES = 4;
 
 const startThread: StartThread = (onCrash) => {
   const worker = new Worker(new URL(WORKER_PATH, document.baseURI), { type: 'module' });

@@ -1,6 +1,7 @@
 import { VideoSampleSink, type EncodedPacket, type VideoSample } from 'mediabunny';
 import type { DecodedLuma, DecodingJob } from '../features/pictures';
 import type { Scaler } from '../features/scale';
+import { MAX_LANES } from './lanes';
 
 /**
  * Mediabunny's wrapper of WebCodecs, which knows each browser's faults. Its public sinks decode
@@ -23,6 +24,12 @@ interface DecoderMaker {
 const PACKETS_AHEAD = 8;
 /** A hardware decoder has few frames to fill, and stops when they are all held. */
 const FRAMES_AHEAD = 2;
+
+/**
+ * Asked for low latency, Chromium's software decoder takes one thread and holds fewer frames. That
+ * saves memory and costs no time where every core has a lane already.
+ */
+const SPARE_THREADS = 'userAgentData' in navigator && navigator.hardwareConcurrency <= MAX_LANES;
 
 /** The depth of a pixel format whose first plane is luma alone, or null for any other. */
 function lumaBits(format: string | null): number | null {
@@ -75,9 +82,9 @@ export async function* decodeLuma({
     wake();
   };
 
-  const hardwareAcceleration = softwareOnly ? 'prefer-software' : 'no-preference';
   const maker = new VideoSampleSink(recording.video, {
-    hardwareAcceleration,
+    hardwareAcceleration: softwareOnly ? 'prefer-software' : 'no-preference',
+    optimizeForLatency: SPARE_THREADS,
   }) as unknown as DecoderMaker;
   const decoder = await maker._createDecoder((sample) => {
     if (wanted.has(sample.microsecondTimestamp)) ready.push(sample);

@@ -1,5 +1,6 @@
 import type { InferenceSession, Tensor, TensorConstructor } from 'onnxruntime-web';
 import { GRAPHS, type Size } from '../../../core/detection/graphs';
+import { ReelError } from '../../../core/errors';
 
 /** Runs the feature graphs. `src/core/detection/graphs.ts` says what they take and give. */
 export interface Graphs {
@@ -25,8 +26,14 @@ export async function loadGraphs(
 
   const load = async (file: string, input: string, output: string) => {
     const session = await runtime.InferenceSession.create(await readModel(file));
-    return async (tensor: Tensor): Promise<Uint8Array> =>
-      (await session.run({ [input]: tensor }))[output]!.data as Uint8Array;
+    return async (tensor: Tensor): Promise<Uint8Array> => {
+      try {
+        return (await session.run({ [input]: tensor }))[output]!.data as Uint8Array;
+      } catch (cause) {
+        const message = 'The analysis failed on this device. Close other programs and try again.';
+        throw new ReelError('codec', message, { cause });
+      }
+    };
   };
   const picture = await load(GRAPHS.picture.file, 'frames', 'row');
   const sound = await load(GRAPHS.sound.file, 'samples', 'rows');
