@@ -7,6 +7,7 @@ import { VERTICAL_ASPECT } from '../../core/reel';
 import { Button } from '../components/Button';
 import { Text } from '../components/Text';
 import { device } from '../platform/device';
+import { useRoutes } from '../routes';
 import { makeStyles, SPACE } from '../theme';
 import { DeckView } from './DeckView';
 import type { Player, PlayerState } from './player';
@@ -31,6 +32,7 @@ const upperOpacity = ({ shown }: PlayerState): number => (shown === 1 ? 1 - TRAC
 /** The picture, fitted on black. Its decoders live only while its screen is the one in front. */
 export function PlayerView({ player, centreAt, style, children }: Props): ReactElement {
   const styles = useStyles();
+  const navigation = useRoutes();
   const focused = useIsFocused();
   const [room, setRoom] = useState<Size>({ width: 0, height: 0 });
   const files = usePlayerState(player, (state) => state.files);
@@ -79,9 +81,17 @@ export function PlayerView({ player, centreAt, style, children }: Props): ReactE
       {failed && (
         <View role="alert" style={styles.failure}>
           <Text colour="onVideo" style={styles.centred}>
-            The recording cannot be played. Check that it has not been moved or deleted.
+            The recording cannot be played here. It may be damaged at this point, or have been
+            moved.
           </Text>
-          <Button label="Try again" style={styles.retry} onPress={() => player.retry()} />
+          <View style={styles.remedies}>
+            <Button label="Try again" style={styles.remedy} onPress={() => player.retry()} />
+            <Button
+              label="Find the file"
+              style={styles.remedy}
+              onPress={() => navigation.navigate('Relink')}
+            />
+          </View>
         </View>
       )}
     </View>
@@ -101,5 +111,6 @@ const useStyles = makeStyles((colours) => ({
   black: { backgroundColor: colours.video },
   failure: { alignItems: 'center', gap: SPACE.m, padding: SPACE.l },
   centred: { textAlign: 'center' },
-  retry: { backgroundColor: colours.board },
+  remedies: { flexDirection: 'row', gap: SPACE.s },
+  remedy: { backgroundColor: colours.board },
 }));

@@ -4,6 +4,7 @@ import { clamp, firstIndex, type Span } from '../../core/span';
 import { stepFrames } from '../../core/timeline/frames';
 import type { Deck, DeckEvents } from './deck';
 import type { FrameIndex } from './frame-index';
+import { frameMsOf, Slot, type Leg } from './slot';
 
 export const RATES = [0.25, 0.5, 1, 1.5, 2, 4] as const;
 
@@ -21,25 +22,14 @@ export interface PlayerState {
   readonly failed: boolean;
 }
 
-/** A stretch that one deck plays without a break, on the match's clock. */
-interface Leg extends Span {
-  readonly file: SourceFile;
-  readonly offsetMs: number;
-}
-
-interface Slot {
-  /** It keeps its old file for a moment after the state has asked for another. */
-  connected: { readonly deck: Deck; readonly file: SourceFile } | null;
-  /** Where the deck stands or is heading; null once it has played on from there. */
-  cued: { readonly leg: Leg; readonly timeMs: number; fileMs: number | null } | null;
-  settled: boolean;
-}
-
-/** Within this of a leg's end, a timer stands ready in case no further frame is reported. */
+/** Within this of a leg's end, timers stand ready in case no further frame is reported. */
 const APPROACH_MS = 600;
 /** A busy screen can take this long to hide a deck, and would show it seeking until then. */
 const HIDING_MS = 250;
-const other = (side: Side): Side => (side === 0 ? 1 : 0);
+/** The most that the next deck sets off before its turn, so that a bad measurement costs little. */
+const MAX_HEAD_START_MS = 100;
+
+type Timer = ReturnType<typeof setTimeout> | undefined;
 
 /**
  * Plays spans of a match, across its files, as one video. There are two decks: while one plays, the
@@ -55,20 +45,21 @@ export class Player {
     failed: false,
   }));
 
-  private readonly slots: readonly [Slot, Slot] = [emptySlot(), emptySlot()];
+  private readonly slots: readonly [Slot, Slot];
   private legs: readonly Leg[] = [];
   private leg: Leg | undefined;
-  private active: Side = 0;
+  private side: Side = 0;
   private stopAtMs = Infinity;
   private scrubbing = false;
-  private readying: ReturnType<typeof setTimeout> | undefined;
-  private ending: ReturnType<typeof setTimeout> | undefined;
+  private readying: Timer;
+  private approach: Timer[] = [];
 
   constructor(
     readonly sources: Sources,
     readonly frames: FrameIndex,
     spans: readonly Span[] = [{ startMs: 0, endMs: durationOf(sources) }],
   ) {
+    this.slots = [new Slot(frames), new Slot(frames)];
     this.setSpans(spans);
   }
 
@@ -93,20 +84,15 @@ export class Player {
     const leg = this.legs[firstIndex(this.legs, ({ endMs }) => endMs > toMs)] ?? this.legs.at(-1);
     if (!leg) return;
     const timeMs = clamp(Math.floor(toMs), leg.startMs, leg.endMs - 1);
-    const { files, playing } = this.store.getState();
-    const spare = other(this.active);
-    const waiting = this.slots[spare].cued;
-    const otherFile = files[this.active] && files[this.active] !== leg.file;
-    if (otherFile || (waiting?.leg === leg && waiting.timeMs === timeMs)) {
-      this.deckOf(this.active)?.pause();
-      this.active = spare;
-    }
-    clearTimeout(this.ending);
+    const otherFile = this.active.file !== null && this.active.file !== leg.file;
+    if (otherFile || this.spare.isCuedAt(leg, timeMs)) this.side = this.side === 0 ? 1 : 0;
+    this.spare.pause();
+    this.callOffApproach();
     this.leg = leg;
     this.stopAtMs = Infinity;
-    this.store.setState({ timeMs });
-    void this.cue(this.active, leg, timeMs);
-    if (playing) this.deckOf(this.active)?.pause();
+    // A damaged stretch fails its deck, and anywhere else may well play.
+    this.store.setState(({ failed }) => ({ timeMs, failed: failed && timeMs === this.timeMs }));
+    this.cue(this.active, leg, timeMs);
     this.proceed();
   }
 
@@ -128,6 +114,8 @@ export class Player {
     const last = this.legs.at(-1);
     if (!last) return;
     if (this.timeMs >= last.endMs - frameMsOf(last)) this.seek(0);
+    // A phone does not play while it is set to scrub.
+    if (this.scrubbing) this.setScrubbing(false);
     this.store.setState({ playing: true });
     this.proceed();
   }
@@ -166,37 +154,25 @@ export class Player {
   async stepFrames(count: 1 | -1): Promise<void> {
     this.pause();
     const frames = await this.frames.around(this.timeMs);
-    const { leg, timeMs } = this;
-    if (!leg) return;
-    const frameMs = stepFrames(frames, timeMs, count);
-    const moved = Math.sign(frameMs - timeMs) === count;
-    this.skip(moved ? frameMs - timeMs : count * Math.ceil(frameMsOf(leg)));
+    if (!this.leg) return;
+    const byMs = stepFrames(frames, this.timeMs, count) - this.timeMs;
+    this.skip(Math.sign(byMs) === count ? byMs : count * Math.ceil(frameMsOf(this.leg)));
   }
 
   /** Takes a deck into use, until the function returned is called. */
   connect(side: Side, file: SourceFile, connectDeck: (events: DeckEvents) => Deck): () => void {
-    const slot = this.slots[side];
-    const whileActive = (act: (timeMs: number) => void) => (timeMs?: number) => {
-      if (side === this.active && this.store.getState().playing) act(timeMs ?? 0);
-    };
-    const deck = connectDeck({
-      onSettled: () => {
-        slot.settled = this.deckOf(side) !== null && slot.cued?.fileMs !== null;
-        if (side === this.active) this.proceed();
-      },
-      onTime: whileActive((fileMs) => this.advance(fileMs)),
-      onEnded: whileActive(() => this.finishLeg()),
-      onInterrupted: whileActive(() => this.pause()),
-      onFailed: () => this.fail(),
+    const isHeard = (): boolean => side === this.side && this.store.getState().playing;
+    // A waiting deck's news, even of its failure, keeps until its turn comes.
+    const proceed = (): unknown => side === this.side && this.proceed();
+    this.slots[side].connect(file, connectDeck, {
+      onSettled: proceed,
+      onFailed: proceed,
+      onTime: (fileMs) => isHeard() && this.advance(fileMs),
+      onEnded: () => isHeard() && this.finishLeg(),
+      onInterrupted: () => isHeard() && this.pause(),
     });
-    slot.connected = { deck, file };
-    if (this.scrubbing) deck.setScrubbing(true);
-    if (slot.cued && slot.cued.fileMs !== null) deck.seek(slot.cued.fileMs);
-
     return () => {
-      deck.disconnect();
-      slot.connected = null;
-      slot.settled = false;
+      this.slots[side].disconnect();
       if (this.store.getState().shown === side) this.store.setState({ shown: null });
     };
   }
@@ -210,89 +186,83 @@ export class Player {
     this.store.setState({ failed: false });
   }
 
-  private deckOf(side: Side): Deck | null {
-    const { connected } = this.slots[side];
-    return connected?.file === this.store.getState().files[side] ? connected.deck : null;
+  private get active(): Slot {
+    return this.slots[this.side];
+  }
+
+  private get spare(): Slot {
+    return this.slots[this.side === 0 ? 1 : 0];
+  }
+
+  private get nextLeg(): Leg | undefined {
+    return this.leg && this.legs[this.legs.indexOf(this.leg) + 1];
   }
 
   private halt(): void {
-    clearTimeout(this.ending);
-    this.deckOf(this.active)?.pause();
+    this.callOffApproach();
+    for (const slot of this.slots) slot.pause();
     this.store.setState({ playing: false });
+  }
+
+  private callOffApproach(): void {
+    for (const timer of this.approach.splice(0)) clearTimeout(timer);
   }
 
   private setScrubbing(scrubbing: boolean): void {
     this.scrubbing = scrubbing;
-    for (const { connected } of this.slots) connected?.deck.setScrubbing(scrubbing);
+    for (const slot of this.slots) slot.setScrubbing(scrubbing);
   }
 
-  private async cue(side: Side, leg: Leg, timeMs: number): Promise<void> {
-    const slot = this.slots[side];
-    if (slot.cued?.leg === leg && slot.cued.timeMs === timeMs) return;
-    const cued = { leg, timeMs, fileMs: null as number | null };
-    slot.cued = cued;
-    slot.settled = false;
-
-    const { files } = this.store.getState();
-    if (files[side] !== leg.file) {
-      this.store.setState({ files: side === 0 ? [leg.file, files[1]] : [files[0], leg.file] });
-    }
-
-    // The frame that holds a span's start usually began before it, and so is not part of it.
-    let frameMs = timeMs;
-    if (leg.startMs > leg.offsetMs && timeMs - leg.startMs < 2 * frameMsOf(leg)) {
-      const first = (await this.frames.around(timeMs)).find((time) => time >= leg.startMs);
-      if (slot.cued !== cued) return;
-      frameMs = clamp(first ?? timeMs, timeMs, leg.endMs - 1);
-    }
-    cued.fileMs = frameMs - leg.offsetMs;
-    this.deckOf(side)?.seek(cued.fileMs);
+  private cue(slot: Slot, leg: Leg, timeMs: number): void {
+    const sameFile = slot.file === leg.file;
+    void slot.cue(leg, timeMs);
+    if (!sameFile) this.store.setState({ files: [this.slots[0].file, this.slots[1].file] });
   }
 
   /** Once the active deck has its frame: shows it, runs it if playing, and readies the other. */
   private proceed(): void {
-    const deck = this.deckOf(this.active);
-    if (!deck || !this.slots[this.active].settled) return;
+    if (this.active.is('broken')) return this.fail();
+    if (!this.active.is('ready')) return;
     const { playing, rate } = this.store.getState();
-    if (playing) {
-      this.slots[this.active].cued = null;
-      deck.play(rate);
-    }
-    this.store.setState({ shown: this.active });
+    if (playing) this.active.play(rate);
+    this.store.setState({ shown: this.side });
     clearTimeout(this.readying);
     this.readying = setTimeout(() => {
-      const next = this.nextLeg();
-      const hidden = this.store.getState().shown === this.active;
-      if (next && hidden && !this.scrubbing) void this.cue(other(this.active), next, next.startMs);
+      const next = this.nextLeg;
+      const hidden = this.store.getState().shown === this.side;
+      if (next && hidden && !this.scrubbing) this.cue(this.spare, next, next.startMs);
     }, HIDING_MS);
   }
 
-  private nextLeg(): Leg | undefined {
-    return this.leg && this.legs[this.legs.indexOf(this.leg) + 1];
-  }
-
   private advance(fileMs: number): void {
-    const { leg } = this;
+    const { leg, nextLeg: next } = this;
     if (!leg) return;
     const endMs = Math.min(leg.endMs, this.stopAtMs);
     const timeMs = Math.min(fileMs + leg.offsetMs, endMs - 1);
     this.store.setState({ timeMs });
-
-    clearTimeout(this.ending);
+    this.callOffApproach();
     if (endMs - timeMs > APPROACH_MS) return;
 
     // Stopping takes a moment, so it is done on the last frame and not after it.
+    const { rate } = this.store.getState();
     const frameMs = frameMsOf(leg);
     const known = this.frames.peek(endMs).filter((time) => time < endMs);
     const leftMs = Math.max(known.at(-1) ?? endMs - frameMs, endMs - 2 * frameMs) - timeMs;
     if (leftMs <= 0) return this.finishLeg();
-    const waitMs = (leftMs + frameMs / 2) / this.store.getState().rate;
-    this.ending = setTimeout(() => this.finishLeg(), waitMs);
+    const joinInMs = (leftMs + frameMs / 2) / rate;
+    this.approach.push(setTimeout(() => this.finishLeg(), joinInMs));
+
+    // So does starting, chiefly for the sound, and the first frame would be seen to hang.
+    const { spare } = this;
+    if (!next || next.startMs >= this.stopAtMs) return;
+    const headStartMs = Math.min(this.active.startupMs, spare.startupMs, MAX_HEAD_START_MS);
+    const roll = (): unknown =>
+      spare.is('ready') && spare.isCuedAt(next, next.startMs) && spare.roll(rate);
+    this.approach.push(setTimeout(roll, joinInMs - headStartMs));
   }
 
   private finishLeg(): void {
-    const { leg, stopAtMs } = this;
-    const next = this.nextLeg();
+    const { leg, nextLeg: next, stopAtMs } = this;
     if (next && next.startMs < stopAtMs) {
       this.seek(next.startMs);
       this.stopAtMs = stopAtMs;
@@ -302,6 +272,3 @@ export class Player {
     }
   }
 }
-
-const emptySlot = (): Slot => ({ connected: null, cued: null, settled: false });
-const frameMsOf = (leg: Leg): number => 1000 / leg.file.fps;
