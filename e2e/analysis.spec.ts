@@ -89,7 +89,7 @@ test('analysis can be cancelled, resumes after a crash, and says what it could n
     Object.defineProperty(navigator, 'hardwareConcurrency', { value: 1 }),
   );
   await page.reload();
-  const whole = numbered('whole.mp4', 60);
+  const whole = numbered('whole.mp4', 60, { filter: 'lutyuv=y=128', videoArgs: ['-g', '5'] });
   await app.createProject(
     'Empty hall',
     damageFrames(whole, scratch('hall.mp4'), { startMs: 42_000, endMs: 48_000 }, 'wiped'),

@@ -144,8 +144,6 @@ test.describe('in a browser without file handles', () => {
   test('the recording is asked for again, space is checked, and the reel downloads', async ({
     app,
     page,
-    context,
-    baseURL,
   }) => {
     const video = numbered('match.mp4', 40);
     await app.openProjectFile([video], { clips: [detected('c1', 12, 27)] });
@@ -159,15 +157,17 @@ test.describe('in a browser without file handles', () => {
     await app.choose(app.button('Choose the video'), video);
     await app.button('Export').click();
 
-    const browser = await context.newCDPSession(page);
-    const origin = new URL(baseURL!).origin;
-    const { usage } = await browser.send('Storage.getUsageAndQuota', { origin });
-    await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: usage + 600_000 });
+    // Chromium gives a made-up figure for its storage, whereas those browsers give the true one.
+    const haveRoomFor = (bytes: number) =>
+      page.evaluate((quota) => {
+        navigator.storage.estimate = async () => ({ quota, usage: 0 });
+      }, bytes);
+    await haveRoomFor(100_000);
     await app.button('Export MP4').click();
     await expect(page.getByRole('alert')).toContainText(/needs about .* of free space/);
     await expect(app.text(/^Failed today/)).toBeVisible();
 
-    await browser.send('Storage.overrideQuotaForOrigin', { origin });
+    await haveRoomFor(100_000_000);
     const [download] = await Promise.all([
       page.waitForEvent('download', LONG),
       app.button('Export MP4').click(),

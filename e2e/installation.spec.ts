@@ -1,14 +1,14 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { App, expect, scratch, test } from './support';
+import { App, detected, expect, numbered, scratch, test } from './support';
 
-/** Runs `use` with the address of a server on this computer. */
-async function serving(listener: RequestListener, use: (url: string) => Promise<void>) {
+/** Runs `visit` with the address of a server on this computer. */
+async function serving(listener: RequestListener, visit: (url: string) => Promise<void>) {
   const server = createServer(listener);
   await once(server.listen(0, '127.0.0.1'), 'listening');
   try {
-    await use(`http://127.0.0.1:${(server.address() as AddressInfo).port}`);
+    await visit(`http://127.0.0.1:${(server.address() as AddressInfo).port}`);
   } finally {
     server.close().closeAllConnections();
   }
@@ -22,6 +22,46 @@ test('a second tab says so, and takes over when the first closes', async ({ app 
   await second.checkAccessibility();
   await app.page.close();
   await expect(second.project('Sample match')).toBeVisible();
+});
+
+test('an edit that was shown survives a crash before the database has it', async ({
+  app,
+  page,
+}) => {
+  await app.seed(numbered('match.mp4', 60), {
+    clips: [detected('c1', 5, 9), detected('c2', 30, 39)],
+  });
+  await page.getByTestId('clip').first().click();
+  // The worst moment for a crash: nothing more reaches the database's worker.
+  await page.evaluate(() => void (Worker.prototype.postMessage = () => undefined));
+  await page.keyboard.press('Delete');
+  await expect(page.getByTestId('clip').filter({ hasText: 'Removed' })).toHaveCount(1);
+  const tab = await app.restart();
+  await expect(tab.project('Test match')).toContainText('1 clip ');
+});
+
+test('a save that fails is shown, and goes through once there is room', async ({
+  app,
+  page,
+  context,
+}) => {
+  const browser = await context.newCDPSession(page);
+  const { origin } = new URL(page.url());
+  const padding = page.getByRole('slider', { name: 'Padding before' });
+  await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
+  // An open file keeps the room that it was granted before.
+  await page.reload();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await padding.press('End');
+  await expect(page.getByRole('alert')).toContainText('not saved');
+  await app.checkAccessibility();
+
+  await browser.send('Storage.overrideQuotaForOrigin', { origin });
+  await app.button('Save again').click();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await page.reload();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(padding).toHaveAttribute('aria-valuenow', '10000');
 });
 
 test('it runs from a folder of a plain host, can reach no other, and updates', async ({

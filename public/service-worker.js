@@ -1,4 +1,4 @@
-/* global BUILD, caches -- scripts/build-web.mts puts BUILD, a version and a list of files, on top. */
+/* global BUILD -- scripts/build-web.mts puts BUILD, a version and a list of files, on top. */
 
 // Several copies of the app can share one host, each under its own path.
 const PREFIX = `volleyreel ${self.registration.scope} `;

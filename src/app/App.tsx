@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Button } from './components/Button';
 import { Poster } from './components/Poster';
 import { Toasts } from './components/Toasts';
+import { Unsaved } from './components/Unsaved';
 import { Navigator } from './Navigator';
 import { loadFonts, startUp } from './startup';
 import { explain } from './state/notices';
@@ -30,6 +31,7 @@ export function App(): ReactElement {
     <GestureHandlerRootView style={styles.app}>
       <SafeAreaProvider>
         <StatusBar style="auto" />
+        <Unsaved />
         {hasFonts && <Stage start={start} />}
         <Toasts />
       </SafeAreaProvider>

@@ -45,6 +45,7 @@ export function Navigator(): ReactElement {
     },
   };
   const animation = useReducedMotion() ? 'none' : 'default';
+  // Only the edge swipes back: a swipe from anywhere would fight the scrubbers and sliders.
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -52,7 +53,9 @@ export function Navigator(): ReactElement {
       linking={linking}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false, animation }}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="NewProject" component={NewProjectScreen} />
         <Stack.Screen name="GameRange" component={GameRangeScreen} />

@@ -7,6 +7,7 @@ import { installation } from './platform/installation';
 import { outputs } from './platform/outputs';
 import { recordings } from './platform/recordings';
 import { saveExportRecord } from './state/exports';
+import { startJournal } from './state/journal';
 import { notify } from './state/notices';
 import { attachLibrary, useSaving } from './state/saving';
 import { useSettings } from './state/settings';
@@ -33,9 +34,9 @@ const sourceUris = async (library: Library): Promise<string[]> =>
 
 function warnWhileUnsaved(): void {
   let stopWarning: (() => void) | undefined;
-  useSaving.subscribe(({ pending, problem }) => {
+  useSaving.subscribe(({ problem }) => {
     stopWarning?.();
-    stopWarning = pending > 0 || problem !== null ? installation.warnOnClose() : undefined;
+    stopWarning = problem === null ? undefined : installation.warnOnClose();
   });
 }
 
@@ -43,6 +44,7 @@ function warnWhileUnsaved(): void {
 export async function startUp(onWait: () => void): Promise<void> {
   const library = await Library.open(await installation.openDatabase(onWait));
   attachLibrary(library);
+  await startJournal(installation);
   useSettings.setState(await library.loadSettings());
   await failInterruptedExports(library);
   recordings.deleteCopiesBut?.(await sourceUris(library));

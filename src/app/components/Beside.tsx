@@ -26,6 +26,7 @@ const useStyles = makeStyles((colours) => ({
   row: { flexDirection: 'row', borderTopWidth: LINE.painted, borderColor: colours.ink },
   side: {
     width: '44%',
+    minWidth: 340,
     maxWidth: 420,
     borderLeftWidth: LINE.painted,
     borderColor: colours.ink,

@@ -114,7 +114,7 @@ const useStyles = makeStyles((colours) => ({
   outline: { borderWidth: LINE.painted, borderColor: colours.ink },
   danger: { borderWidth: LINE.painted, borderColor: colours.paintText },
   quiet: {},
-  pressed: { backgroundColor: colours.plank },
+  pressed: { backgroundColor: colours.plank, opacity: 0.8 },
   pressedPaint: { opacity: 0.8 },
   disabled: { opacity: 0.4 },
   label: { flexShrink: 1, textAlign: 'center' },

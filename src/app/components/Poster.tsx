@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACE, useLayout } from '../theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SPACE } from '../theme';
 import { Court, Serve } from './Court';
 import { Heading, Text } from './Text';
 
@@ -15,13 +15,16 @@ interface Props {
   readonly children?: ReactNode;
 }
 
+/** Below these heights the picture would push the words, or what follows them, out of sight. */
+const [ROOM, ROOM_WITH_MORE] = [600, 700];
+
 /** Fills a screen that has nothing else to show: a court, what is the matter, and what to do. */
 export function Poster(props: Props): ReactElement {
   const { title, message, level, drawing = <Serve />, picture, children } = props;
-  const { short } = useLayout();
+  const roomy = useWindowDimensions().height >= (children ? ROOM_WITH_MORE : ROOM);
   return (
     <View style={styles.poster}>
-      {!short && (picture ?? <Court>{drawing}</Court>)}
+      {roomy && (picture ?? <Court>{drawing}</Court>)}
       <View style={styles.words}>
         <Heading level={level} variant="title">
           {title}

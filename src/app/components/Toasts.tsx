@@ -3,22 +3,19 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dismissToast, useToast } from '../state/notices';
-import { retrySaving, useSaving } from '../state/saving';
 import { makeStyles, READING_WIDTH, SPACE, TARGET } from '../theme';
 import { Button, IconButton } from './Button';
-import { Notice } from './Notice';
 import { Text } from './Text';
 
 const GLANCE_MS = 4000;
 /** For a message that must be read, or answered. */
 const READING_MS = 10_000;
 
-/** The passing message and a failed save. They lie below the header, clear of the thumb's buttons. */
+/** The passing message. It lies below the header, clear of the thumb's buttons. */
 export function Toasts(): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const toast = useToast((state) => state.toast);
-  const problem = useSaving((state) => state.problem);
 
   const colour = toast?.tone === 'error' ? 'onPaint' : 'floor';
 
@@ -34,20 +31,10 @@ export function Toasts(): ReactElement {
 
   return (
     <View style={[styles.host, { top: top + TARGET + SPACE.l }]}>
-      {problem !== null && (
-        <View style={styles.column}>
-          <Notice
-            tone="error"
-            message={`Your latest changes are not saved (${problem}). Free some space, and keep the app open until they are.`}
-          >
-            <Button label="Save again" onPress={() => void retrySaving()} />
-          </Notice>
-        </View>
-      )}
       {toast && (
         <View
           role={toast.tone === 'error' ? 'alert' : 'status'}
-          style={[styles.column, styles.toast, toast.tone === 'error' && styles.error]}
+          style={[styles.toast, toast.tone === 'error' && styles.error]}
         >
           <Text colour={colour} style={styles.message}>
             {toast.message}
@@ -56,6 +43,7 @@ export function Toasts(): ReactElement {
             <Button
               kind="quiet"
               colour={colour}
+              style={styles.clear}
               label={toast.action.label}
               onPress={() => {
                 dismissToast();
@@ -63,7 +51,13 @@ export function Toasts(): ReactElement {
               }}
             />
           )}
-          <IconButton icon={X} colour={colour} label="Dismiss" onPress={dismissToast} />
+          <IconButton
+            icon={X}
+            colour={colour}
+            style={styles.clear}
+            label="Dismiss"
+            onPress={dismissToast}
+          />
         </View>
       )}
     </View>
@@ -76,15 +70,16 @@ const useStyles = makeStyles((colours) => ({
     left: SPACE.l,
     right: SPACE.l,
     alignItems: 'center',
-    gap: SPACE.s,
     pointerEvents: 'box-none',
   },
-  column: { width: '100%', maxWidth: READING_WIDTH },
   toast: {
+    width: '100%',
+    maxWidth: READING_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
     backgroundColor: colours.ink,
   },
   error: { backgroundColor: colours.paint },
+  clear: { backgroundColor: 'transparent' },
   message: { flex: 1, paddingLeft: SPACE.m, paddingVertical: SPACE.s },
 }));

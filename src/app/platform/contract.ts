@@ -107,6 +107,11 @@ export interface Device {
 export interface Installation {
   /** Opens the database. While another copy of the app holds it, calls `onWait` and waits. */
   openDatabase(onWait: () => void): Promise<Sql>;
+  /**
+   * One text that is safe as soon as `write` returns, for a platform that can end the app with
+   * database writes still on their way. None of its calls throws.
+   */
+  readonly journal: { read(): string | null; write(text: string): void; clear(): void } | null;
   /** Asks the platform not to clear the app's data when space runs low. */
   keepData(): void;
   /** Has the platform ask before the app is closed, until the returned function is called. */

@@ -20,8 +20,9 @@ export const featureStore: FeatureStore = {
 
   async size() {
     let bytes = 0;
-    for await (const entry of (await folder()).values()) {
-      if (entry.kind === 'file') bytes += (await entry.getFile()).size;
+    // On a full disk the folder cannot be made, and a file can go while it is being counted.
+    for await (const entry of (await folder().catch(() => null))?.values() ?? []) {
+      if (entry.kind === 'file') bytes += (await entry.getFile().catch(() => null))?.size ?? 0;
     }
     return bytes;
   },

@@ -47,11 +47,33 @@ async function checkBrowser(): Promise<void> {
   }
 }
 
+const JOURNAL = 'volleyreel-journal';
+
+/** Local storage may be full or switched off. The database does not depend on it. */
+function withStorage<T>(work: (storage: Storage) => T): T | null {
+  try {
+    return work(localStorage);
+  } catch {
+    return null;
+  }
+}
+
 export const installation: Installation = {
   async openDatabase(onWait) {
     await checkBrowser();
     await becomeOnlyTab(onWait);
     return open(OPEN_TRIES);
+  },
+
+  journal: {
+    read: () => withStorage((storage) => storage.getItem(JOURNAL)),
+    write: (text) =>
+      withStorage((storage) => {
+        // If the new text does not fit, the old one must not be taken for the latest.
+        storage.removeItem(JOURNAL);
+        storage.setItem(JOURNAL, text);
+      }),
+    clear: () => withStorage((storage) => storage.removeItem(JOURNAL)),
   },
 
   keepData: () => void navigator.storage.persist(),

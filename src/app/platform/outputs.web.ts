@@ -8,6 +8,7 @@ import {
   keepHandle,
   pickers,
   unlessDismissed,
+  unstoreHandle,
   writeFile,
 } from './browser/handles';
 import { newStagedUri, openTarget, stagedName, stagingFolder } from './browser/targets';
@@ -50,6 +51,7 @@ export const outputs: Outputs = {
 
   async finish(target) {
     if (stagedName(target.uri)) download(await reelOf(target), target.name);
+    else await unstoreHandle(target.uri);
     return target.name;
   },
 

@@ -1,8 +1,10 @@
 import { ReelError } from '../../core/errors';
+import { formatBytes } from '../../core/format';
 import { isSameRecording, type SourceFile, type Sources } from '../../core/source';
 import type { Access, PickedRecording } from '../platform/contract';
 import { engine } from '../platform/engine';
 import { recordings } from '../platform/recordings';
+import { notify } from './notices';
 import { currentProject, record } from './project';
 import { library } from './saving';
 
@@ -31,6 +33,9 @@ export async function unlockAll(sources: Sources): Promise<void> {
   }
 }
 
+export const describeCopy = (bytes: number): string =>
+  `Photos hands over a copy, which takes ${formatBytes(bytes)} on this phone. It is deleted with the project.`;
+
 /** Lets go of those of `files` that no stored project uses. */
 export async function releaseUnused(files: readonly { uri: string }[]): Promise<void> {
   const projects = await library().listProjects();
@@ -40,7 +45,7 @@ export async function releaseUnused(files: readonly { uri: string }[]): Promise<
   }
 }
 
-async function relinkOne({ uri, name }: PickedRecording): Promise<void> {
+async function relinkOne({ uri, name, copied }: PickedRecording): Promise<void> {
   const found = await engine.probe(uri);
   const { sources } = currentProject();
   if (!sources.some((file) => isSameRecording(file, found))) {
@@ -54,6 +59,7 @@ async function relinkOne({ uri, name }: PickedRecording): Promise<void> {
     isSameRecording(file, found) ? { ...file, uri, name } : file;
   const [first, ...rest] = sources;
   record({ sources: [linked(first), ...rest.map(linked)] });
+  if (copied) notify(describeCopy(found.size));
 }
 
 /** Puts each picked file in the place of the open project's file that has the same content. */

@@ -84,7 +84,7 @@ export function AnalysisScreen(): ReactElement {
       >
         <Poster
           title={`${countOf(job.found, 'rally', 'rallies')} found`}
-          message="There is one thing to know before you check them."
+          message="They are ready for you to check."
         >
           {warnings}
         </Poster>

@@ -94,7 +94,8 @@ export function ExportScreen(): ReactElement {
         <View>
           <Text variant="bigFigure">{formatTime(cut.durationMs)}</Text>
           <Text colour="inkMuted">
-            {countOf(clipCount, 'clip')} · {size.width} × {size.height} · about {formatBytes(bytes)}
+            {countOf(clipCount, 'clip')} · {size.width} × {size.height} · up to about{' '}
+            {formatBytes(bytes)}
           </Text>
         </View>
       )}

@@ -129,10 +129,10 @@ export function GameRangeScreen(): ReactElement {
           {task.kind === 'ignore' && (
             <View style={styles.group}>
               <Heading>Ignore a section</Heading>
-              <Text colour="inkMuted">
-                Mark where it starts and ends. None of it reaches the reel.
-              </Text>
               <Marks span={task.span} onMark={mark} onSeek={(timeMs) => player.seek(timeMs)} />
+              <Text colour="inkMuted">
+                Move the playhead, and mark each end. Nothing between them reaches the reel.
+              </Text>
             </View>
           )}
           {task.kind === 'court' && (

@@ -22,6 +22,7 @@ import type { RecordingPlace } from '../../platform/contract';
 import { startAt } from '../../routes';
 import { explain } from '../../state/notices';
 import { startProject } from '../../state/projects';
+import { describeCopy } from '../../state/sources';
 import { useAction } from '../../use-action';
 import { defaultName } from './names';
 import { useParts } from './use-parts';
@@ -136,11 +137,7 @@ export function NewProjectScreen(): ReactElement {
           ))}
         </View>
         {tooShort && <Notice tone="warning" message={tooShort} />}
-        {copiedBytes > 0 && (
-          <Notice
-            message={`Photos hands over a copy, which takes ${formatBytes(copiedBytes)} on this phone. It is deleted with the project.`}
-          />
-        )}
+        {copiedBytes > 0 && <Notice message={describeCopy(copiedBytes)} />}
         <PickButtons label="Add another part" busy={busy} onPick={pick} />
       </Section>
       <LeaveGuard

@@ -59,9 +59,10 @@ export function ProjectRow({ project, onOpen, onMenu }: Props): ReactElement {
             <Text variant="tag" colour={colour}>
               {label}
             </Text>
-            <Caption>· {countOf(clipCount, 'clip')}</Caption>
           </View>
-          <Caption>Edited {formatMoment(updatedAt)}</Caption>
+          <Caption>
+            {countOf(clipCount, 'clip')} · Edited {formatMoment(updatedAt)}
+          </Caption>
         </View>
         <View style={styles.cover}>
           <Still
@@ -90,7 +91,7 @@ const useStyles = makeStyles((colours) => ({
   card: { flex: 1, flexDirection: 'row-reverse', gap: SPACE.m, paddingVertical: SPACE.m },
   pressed: { backgroundColor: colours.plank },
   words: { flex: 1, gap: 2 },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.xs },
+  facts: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   cover: { width: COVER.width, alignSelf: 'flex-start', backgroundColor: colours.video },
   length: { textAlign: 'center' },
 }));

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { retrySaving, useSaving } from '../state/saving';
+import { makeStyles, SPACE } from '../theme';
+import { Button } from './Button';
+import { Caption, Text } from './Text';
+
+/** A failed save. It pushes the screens down and covers nothing, so space can be freed beneath it. */
+export function Unsaved(): ReactNode {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const problem = useSaving((state) => state.problem);
+  if (problem === null) return null;
+  return (
+    <View role="alert" aria-live="assertive" style={[styles.banner, { marginTop: top }]}>
+      <View style={styles.words}>
+        <Text variant="label" colour="paintText">
+          Your latest changes are not saved
+        </Text>
+        <Caption>Free some space, and keep the app open. ({problem})</Caption>
+      </View>
+      <Button kind="danger" label="Save again" onPress={() => void retrySaving()} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.m,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.s,
+    backgroundColor: colours.board,
+    borderBottomWidth: SPACE.xs,
+    borderColor: colours.paint,
+  },
+  words: { flex: 1 },
+}));
