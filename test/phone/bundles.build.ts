@@ -17,6 +17,14 @@ interface Metadata {
   fileMetadata: Record<string, { bundle: string; assets: { path: string; ext: string }[] }>;
 }
 
+interface SourceMap {
+  sources?: string[];
+  sections?: { map: SourceMap }[];
+}
+
+const sourcesOf = ({ sources, sections = [] }: SourceMap): string[] =>
+  sources ?? sections.flatMap(({ map }) => sourcesOf(map));
+
 beforeAll(() => {
   // Optimising and minifying would check nothing more, and take as long again.
   const options = ['--no-bytecode', '--no-minify', '--source-maps', '--output-dir', output];
@@ -27,7 +35,8 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
   const read = (path: string): Buffer => readFileSync(join(output, path));
   const exported = () =>
     (JSON.parse(read('metadata.json').toString()) as Metadata).fileMetadata[platform]!;
-  const sources = (): string[] => JSON.parse(read(`${exported().bundle}.map`).toString()).sources;
+  const sources = (): string[] =>
+    sourcesOf(JSON.parse(read(`${exported().bundle}.map`).toString()));
 
   test.runIf(COMPILER)('compiles to Hermes bytecode', () => {
     const options = ['-O0', '-w', '-emit-binary', '-out', `${platform}.hbc`, exported().bundle];
