@@ -29,7 +29,7 @@ test('checks 2 and 9: a 20-minute match is analysed offline, and only once', asy
   await app.seek(170);
   await app.button('Mark end').click();
   await expect(page.getByRole('alert')).toContainText('at least 60 seconds');
-  await app.seek(180);
+  await app.button('Ten seconds on').click();
   await page.keyboard.press('o');
   await expect(app.button('Go to the end, 3:00')).toBeVisible();
 

@@ -1,6 +1,7 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import { ReelError } from '../../core/errors';
 import type { Sql } from '../../store/sql';
+import { dropDownloadedReels } from './browser/targets';
 import type { Installation } from './contract';
 
 /** After a reload, the page before lets go of the database a moment later. */
@@ -62,6 +63,7 @@ export const installation: Installation = {
   async openDatabase(onWait) {
     await checkBrowser();
     await becomeOnlyTab(onWait);
+    void dropDownloadedReels().catch(() => undefined);
     return open(OPEN_TRIES);
   },
 

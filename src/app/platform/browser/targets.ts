@@ -10,6 +10,17 @@ export const newStagedUri = (): string => `${STAGED}${crypto.randomUUID()}`;
 export const stagedName = (uri: string): string | null =>
   uri.startsWith(STAGED) ? uri.slice(STAGED.length) : null;
 
+const DOWNLOAD_MS = 3_600_000;
+
+/** Frees the room of reels whose downloads are long over. */
+export async function dropDownloadedReels(): Promise<void> {
+  const folder = await stagingFolder();
+  for await (const entry of folder.values()) {
+    const writtenAt = entry.kind === 'file' ? (await entry.getFile()).lastModified : Infinity;
+    if (Date.now() - writtenAt > DOWNLOAD_MS) await folder.removeEntry(entry.name);
+  }
+}
+
 /** The file behind a target's `uri`. */
 export async function openTarget(uri: string): Promise<FileHandle> {
   const name = stagedName(uri);

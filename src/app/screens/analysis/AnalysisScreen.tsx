@@ -98,7 +98,11 @@ export function AnalysisScreen(): ReactElement {
       footer={
         <>
           <Button label="Add rallies by hand" onPress={review} />
-          <Button kind="primary" label="Change the game range" onPress={back} />
+          <Button
+            kind="primary"
+            label="Change the game range"
+            onPress={() => navigation.popTo('GameRange')}
+          />
         </>
       }
     >

@@ -9,6 +9,7 @@ import type { Control, ExportResult } from '../../../media/engine';
 import type { Target } from '../../platform/contract';
 import { engine } from '../../platform/engine';
 import { outputs } from '../../platform/outputs';
+import { overlayOf } from '../../scoreboard/overlay';
 import { newExportRecord, saveExportRecord } from '../../state/exports';
 import { loadFeatures } from '../../state/features';
 import { explain, notifyError } from '../../state/notices';
@@ -60,7 +61,7 @@ export async function writeReel(
       fast,
       pan,
       chapters: chaptersOf(project),
-      overlay: null,
+      overlay: overlayOf(project),
     };
     let savedAs: string | null = null;
     const destination = {

@@ -1,3 +1,5 @@
+import FastForward from 'lucide-react-native/icons/fast-forward';
+import Rewind from 'lucide-react-native/icons/rewind';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -28,6 +30,8 @@ type Task =
 const RANGE: Task = { kind: 'range' };
 /** A new ignored section starts out as long as a time-out. */
 const TIME_OUT_MS = 30_000;
+/** About what one point of a phone's scrubber covers in a long match. */
+const LEAP_MS = 10_000;
 
 export function GameRangeScreen(): ReactElement {
   const styles = useStyles();
@@ -87,7 +91,18 @@ export function GameRangeScreen(): ReactElement {
                 <TrackMarks project={project} draft={task.kind === 'ignore' ? task.span : null} />
               </Scrubber>
             </View>
-            <Transport player={player} />
+            <Transport player={player}>
+              <IconButton
+                icon={Rewind}
+                label="Ten seconds back"
+                onPress={() => player.skip(-LEAP_MS)}
+              />
+              <IconButton
+                icon={FastForward}
+                label="Ten seconds on"
+                onPress={() => player.skip(LEAP_MS)}
+              />
+            </Transport>
           </>
         }
       >
