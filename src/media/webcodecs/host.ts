@@ -13,7 +13,7 @@ export interface OpenFile {
   readonly name: string;
   readonly size: number;
   readonly modifiedAt: number;
-  /** Exactly the bytes `[start, end)`. Rejects with `sourceMissing` once the file has gone. */
+  /** A copy of the bytes `[start, end)`. Rejects with `sourceMissing` once the file has gone. */
   read(start: number, end: number): Promise<Uint8Array>;
   /** Lets go of what reading holds on to. A later read takes it up again. */
   release(): void;

@@ -4,6 +4,7 @@ import { EncodedPacketSink } from 'mediabunny';
 import { ReelError } from '../../core/errors';
 import { LIMITS } from '../../core/limits';
 import type { MediaInfo } from '../../core/source';
+import type { Span } from '../../core/span';
 import { formatTime } from '../../core/time';
 import { listPackets } from './frame-index';
 import { trackTime, type Recording } from './recording';
@@ -11,6 +12,8 @@ import { trackTime, type Recording } from './recording';
 const HEAD_BYTES = 2 ** 20;
 /** The frame rate is averaged over this much, since some containers must be read to be counted. */
 const RATE_SAMPLE_MS = 30_000;
+/** Probing needs no more of the index than this, and its two ends. */
+export const PROBED_SPAN: Span = { startMs: 0, endMs: RATE_SAMPLE_MS };
 
 function checkLimits({ name, durationMs, width, height, config }: Recording): void {
   if (durationMs > LIMITS.durationMs) {

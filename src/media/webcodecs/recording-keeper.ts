@@ -1,3 +1,4 @@
+import type { Span } from '../../core/span';
 import { asReadError } from './failures';
 import type { Host, OpenFile } from './host';
 import { readRecording, type Recording } from './recording';
@@ -6,6 +7,7 @@ export type WithRecording = <T>(
   host: Host,
   uri: string,
   use: (recording: Recording) => Promise<T>,
+  focus?: Span,
 ) => Promise<T>;
 
 /**
@@ -21,9 +23,9 @@ export function recordingKeeper(): WithRecording {
     kept = undefined;
   };
 
-  return async (host, uri, use) => {
+  return async (host, uri, use, focus) => {
     file = await host.openFile(uri);
-    const identity = JSON.stringify([uri, file.name, file.size, file.modifiedAt]);
+    const identity = JSON.stringify([uri, file.name, file.size, file.modifiedAt, focus]);
     try {
       if (kept?.identity !== identity) {
         forget();
@@ -32,7 +34,7 @@ export function recordingKeeper(): WithRecording {
           read: (start, end) => file.read(start, end),
           release: () => file.release(),
         };
-        kept = { identity, recording: await readRecording(host, current) };
+        kept = { identity, recording: await readRecording(host, current, focus) };
       }
       return await use(kept.recording);
     } catch (error) {

@@ -3,7 +3,6 @@ import {
   CustomSource,
   FLAC,
   Input,
-  IsobmffInputFormat,
   Logging,
   LogLevel,
   MATROSKA,
@@ -22,9 +21,11 @@ import {
   type VideoCodec,
 } from 'mediabunny';
 import { ReelError } from '../../core/errors';
+import type { Span } from '../../core/span';
 import { asReadError, CONVERT_ADVICE } from './failures';
 import type { Host, OpenFile } from './host';
-import { readMovieHeader } from './movie-header';
+import { applyPatches, focusTrack, type Patch } from './mp4/focus';
+import { readMovieHeader, type MovieHeader } from './mp4/movie-header';
 
 /** An open file with its main tracks chosen. */
 export interface Recording {
@@ -130,24 +131,22 @@ async function describe(
   host: Host,
   file: OpenFile,
   input: Input,
+  header: MovieHeader | null,
 ): Promise<Omit<Recording, 'close'>> {
   const { name } = file;
   if (file.size === 0) throw badFile(`${name} is empty. Copy it from the camera again.`);
   const format = await formatOf(input, name);
-  const header = format instanceof IsobmffInputFormat ? await readMovieHeader(file) : null;
   const cutShort = badFile(
     `${name} was cut short, as by a flat battery or an unfinished copy. Copy it again, or let the camera repair it.`,
   );
-  if (header && !header.isWhole) throw cutShort;
+  if ((format === MP4 || format === QTFF) && !header?.isWhole) throw cutShort;
 
   const video = await mainVideo(input, name);
   const picture = await decodable(host, video, name);
   // A transport stream's clock starts anywhere. Players keep the clock of every other container.
   const zeroS = format === MPEG_TS ? await input.getFirstTimestamp() : 0;
-  const endS = Math.min(
-    await video.computeDuration(),
-    header?.editedEnds.get(video.id) ?? Infinity,
-  );
+  const editedEndS = header?.tracks.find(({ id }) => id === video.id)?.endS ?? Infinity;
+  const endS = Math.min(await video.computeDuration(), editedEndS);
   const durationMs = Math.round((endS - zeroS) * 1000);
   if (!(durationMs > 0)) throw cutShort;
 
@@ -173,10 +172,12 @@ async function describe(
   };
 }
 
-export async function readRecording(host: Host, file: OpenFile): Promise<Recording> {
+/** With a `focus`, only that span may be read, and a long MP4's index takes far less memory. */
+export async function readRecording(host: Host, file: OpenFile, focus?: Span): Promise<Recording> {
+  const patches: Patch[] = [];
   const source = new CustomSource({
     getSize: () => file.size,
-    read: (start, end) => file.read(start, end),
+    read: async (start, end) => applyPatches(await file.read(start, end), start, patches),
     // Each host reads ahead as suits it; this only spares the parsers' small repeated reads.
     maxCacheSize: 2 ** 20,
     // A read that nobody awaits any more has nobody to tell, and the next one fails the same way.
@@ -188,22 +189,27 @@ export async function readRecording(host: Host, file: OpenFile): Promise<Recordi
     file.release();
   };
   try {
-    return { ...(await describe(host, file, input)), close };
+    const header = await readMovieHeader(file);
+    for (const track of header?.tracks ?? []) {
+      if (focus) patches.push(...(await focusTrack(file, track, focus)));
+    }
+    return { ...(await describe(host, file, input, header)), close };
   } catch (error) {
     close();
     throw asReadError(error, file.name);
   }
 }
 
-export const openRecording = async (host: Host, uri: string): Promise<Recording> =>
-  readRecording(host, await host.openFile(uri));
+export const openRecording = async (host: Host, uri: string, focus?: Span): Promise<Recording> =>
+  readRecording(host, await host.openFile(uri), focus);
 
 export async function withRecording<T>(
   host: Host,
   uri: string,
   use: (recording: Recording) => Promise<T>,
+  focus?: Span,
 ): Promise<T> {
-  const recording = await openRecording(host, uri);
+  const recording = await openRecording(host, uri, focus);
   try {
     return await use(recording);
   } finally {

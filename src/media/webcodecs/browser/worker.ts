@@ -3,7 +3,7 @@ import type { Span } from '../../../core/span';
 import type { ExportRequest } from '../../engine';
 import { featureCalls } from '../features/worker-side';
 import { frameTimes } from '../frame-index';
-import { probe } from '../probe';
+import { probe, PROBED_SPAN } from '../probe';
 import type { Recording } from '../recording';
 import { recordingKeeper } from '../recording-keeper';
 import { answer, cancel, type ProgressListener } from '../worker-calls';
@@ -13,14 +13,18 @@ import { thumbnails } from './thumbnails';
 
 const withKept = recordingKeeper();
 
-function withFile<T>(file: File, use: (recording: Recording) => Promise<T>): Promise<T> {
+function withFile<T>(
+  file: File,
+  use: (recording: Recording) => Promise<T>,
+  focus?: Span,
+): Promise<T> {
   const host = createBrowserHost(async () => file);
-  return withKept(host, file.name, use);
+  return withKept(host, file.name, use, focus);
 }
 
 const api = {
   cancel,
-  probe: (file: File) => answer(() => withFile(file, probe)),
+  probe: (file: File) => answer(() => withFile(file, probe, PROBED_SPAN)),
   frameTimes: (file: File, span: Span) =>
     answer(() => withFile(file, (recording) => frameTimes(recording, span))),
   thumbnails: (file: File, timesMs: readonly number[], height: number) =>

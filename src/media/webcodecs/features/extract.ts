@@ -25,6 +25,17 @@ export interface BatchControl extends Control {
  */
 const BLOCK_STEPS = 100;
 const PROGRESS_STEPS = 10;
+/** Neighbouring batches get the same focus, and so share one reading of the index. */
+const FOCUS_MS = 300_000;
+
+/** A span that holds all that is read for some steps. */
+export function focusFor({ firstStep, stepCount }: StepRange): Span {
+  const marginMs = 2 * BLOCK_STEPS * STEP_MS;
+  return {
+    startMs: Math.floor((firstStep * STEP_MS) / FOCUS_MS) * FOCUS_MS - marginMs,
+    endMs: Math.ceil(((firstStep + stepCount) * STEP_MS) / FOCUS_MS) * FOCUS_MS + marginMs,
+  };
+}
 
 async function soundRows(
   recording: Recording,

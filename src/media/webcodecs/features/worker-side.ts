@@ -1,7 +1,8 @@
+import type { Span } from '../../../core/span';
 import type { FeatureBatch, StepRange } from '../../engine';
 import type { Recording } from '../recording';
 import { answer, type Outcome, type ProgressListener } from '../worker-calls';
-import { extractFeatures, type FeatureTools } from './extract';
+import { extractFeatures, focusFor, type FeatureTools } from './extract';
 
 /** A worker's calls for analysis. `Source` is what names a file on this host. */
 export interface FeatureCalls<Source> {
@@ -15,7 +16,11 @@ export interface FeatureCalls<Source> {
 }
 
 export function featureCalls<Source>(
-  withSource: <T>(source: Source, use: (recording: Recording) => Promise<T>) => Promise<T>,
+  withSource: <T>(
+    source: Source,
+    use: (recording: Recording) => Promise<T>,
+    focus: Span,
+  ) => Promise<T>,
   loadTools: () => Promise<FeatureTools>,
 ): FeatureCalls<Source> {
   let limit = Infinity;
@@ -25,8 +30,11 @@ export function featureCalls<Source>(
       limit = Infinity;
       return answer(async (control) => {
         const tools = await loadTools();
-        return withSource(source, (recording) =>
-          extractFeatures(recording, steps, tools, { ...control, stepLimit: () => limit }),
+        return withSource(
+          source,
+          (recording) =>
+            extractFeatures(recording, steps, tools, { ...control, stepLimit: () => limit }),
+          focusFor(steps),
         );
       }, onProgress);
     },

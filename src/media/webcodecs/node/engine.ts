@@ -2,11 +2,12 @@ import { createRequire } from 'node:module';
 import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { Worker } from 'node:worker_threads';
+import type { Span } from '../../../core/span';
 import type { MediaEngine } from '../../engine';
 import { asReadError } from '../failures';
 import { pooledExtractor } from '../features/pool-side';
 import { frameTimes } from '../frame-index';
-import { probe } from '../probe';
+import { probe, PROBED_SPAN } from '../probe';
 import { withRecording, type Recording } from '../recording';
 import { createWorkerPool, type StartThread } from '../worker-pool';
 import { endpointOf } from './endpoint';
@@ -39,11 +40,19 @@ const threadStarter =
   };
 
 /** Reading an index needs no codec and no worker, so a run from the cache loads neither. */
-const inspect = <T>(path: string, use: (recording: Recording) => Promise<T>): Promise<T> =>
-  withRecording(nodeHost, path, (recording) =>
-    use(recording).catch((error: unknown) => {
-      throw asReadError(error, recording.name);
-    }),
+const inspect = <T>(
+  path: string,
+  focus: Span,
+  use: (recording: Recording) => Promise<T>,
+): Promise<T> =>
+  withRecording(
+    nodeHost,
+    path,
+    (recording) =>
+      use(recording).catch((error: unknown) => {
+        throw asReadError(error, recording.name);
+      }),
+    focus,
   );
 
 /** The engine of the command line. Its uris are paths. */
@@ -54,8 +63,8 @@ export function createNodeEngine(): MediaEngine & { close(): Promise<void> } {
   const pool = createWorkerPool<NodeWorkerApi>(lanes, threadStarter({ decoderThreads }));
   return {
     lanes,
-    probe: (path) => inspect(path, probe),
-    frameTimes: (path, span) => inspect(path, (recording) => frameTimes(recording, span)),
+    probe: (path) => inspect(path, PROBED_SPAN, probe),
+    frameTimes: (path, span) => inspect(path, span, (recording) => frameTimes(recording, span)),
     extractFrames: pooledExtractor<string>(pool),
     async export(request, control = {}) {
       const [{ exportOnNode }] = await Promise.all([import('../export/node'), pool.stopIdle()]);

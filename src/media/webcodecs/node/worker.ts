@@ -21,7 +21,7 @@ const withKept = recordingKeeper();
 const api = {
   cancel,
   ...featureCalls<string>(
-    (path, use) => withKept(nodeHost, path, use),
+    (path, use, focus) => withKept(nodeHost, path, use, focus),
     async () => ({ graphs: await loadNodeGraphs(), decode }),
   ),
 };
