@@ -20,13 +20,14 @@ describe('150 cuts off the frame, key-frame and sound grids', () => {
   it.each([false, true])(
     'hold exactly their frames, in time with the sound (fast: %s)',
     async (fast) => {
-      const { pieces, ignored } = manyCuts(await open(source));
+      const { pieces, edits } = manyCuts(await open(source));
       expect(pieces).toHaveLength(150);
       const reel = await runExactly(pieces, { fast });
 
       expect(reel.notFastBecause).toBeNull();
       expect(reel.soundChecks).toBeGreaterThan(290);
-      const isIgnored = (frame: number) => ignored.some((span) => contains(span, frame * FRAME_MS));
+      const isIgnored = (frame: number) =>
+        edits.ignored.some((span) => contains(span, frame * FRAME_MS));
       expect(reel.shown.filter(isIgnored)).toEqual([]);
       const unsteadiness = reel.frames.map(({ timeMs }, n) => Math.abs(timeMs - n * FRAME_MS));
       expect(Math.max(...unsteadiness)).toBeLessThan(0.1);

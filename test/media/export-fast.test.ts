@@ -74,7 +74,7 @@ describe('a fast export copies most frames untouched', () => {
   it('and keeps the turn and the colours of a phone held upright', async () => {
     const stored = makeVideo(at('phone.mp4'), {
       sound: NOISE,
-      filter: `noise=alls=12:allf=t,${inColours('smpte170m', 'pc')}`,
+      videoArgs: ['-vf', `noise=alls=12:allf=t,${inColours('smpte170m', 'pc')}`],
     });
     const source = turn(stored, 90);
     const reel = await runExactly(piecesAt(await open(source), [810, 2000]), { fast: true });

@@ -11,10 +11,20 @@ import {
 } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { readRecord, splitByLengths } from '../../src/media/webcodecs/export/avc';
+import { makeReel } from '../../src/media/webcodecs/export/make-reel';
 import { Mp4Writer } from '../../src/media/webcodecs/export/mp4-writer';
+import { nodePlatform } from '../../src/media/webcodecs/export/node';
 import { ffmpeg, ffprobe, makeVideo, readFrameNumbers } from '../support/media';
 import { exportBench } from './export-support';
-import { damage, NOISE, packetsOf, piecesAt, readFrames } from './export-witness';
+import {
+  damage,
+  NOISE,
+  packetsOf,
+  piecesAt,
+  readFrames,
+  requestFor,
+  witness,
+} from './export-witness';
 
 const { at, open, run } = exportBench();
 const source = makeVideo(at('source.mp4'), {
@@ -91,6 +101,25 @@ describe.each([false, true])('fast: %s', (fast) => {
 it('reports a size that no encoder takes', async () => {
   const reel = run(piecesAt(await open(source), [0, 1000]), { width: 40_000, height: 2 });
   await expect(reel).rejects.toMatchObject({ code: 'codec' });
+});
+
+it('goes on in software, with other parameter sets, when hardware gives up midway', async () => {
+  const pieces = piecesAt(await open(source), [100, 1200], [2300, 3400], [4500, 5600]);
+  const request = requestFor(pieces, at('handed-over.mp4'));
+  const real = nodePlatform(request);
+  const choices: string[] = [];
+  const openPictureEncoder: typeof real.openPictureEncoder = async (format, framing, choice) => {
+    const fails = choices.push(choice) === 2;
+    // Without B-frames, x264 writes its headers in another way.
+    const unlike = { ...format, besideCopies: choice === 'software' };
+    const encoder = await real.openPictureEncoder(unlike, framing, choice);
+    return fails ? { ...encoder, finish: () => Promise.reject(new Error('No session.')) } : encoder;
+  };
+  await makeReel(request, { ...real, lanes: 1, openPictureEncoder });
+
+  expect(choices).toEqual(['fastest', 'fastest', 'software', 'fastest']);
+  const { shown, wanted } = witness(request.targetUri, pieces);
+  expect(shown).toEqual(wanted);
 });
 
 it('writes more than 4 GB with the index first, holding little of it', async () => {

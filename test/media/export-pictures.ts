@@ -1,3 +1,4 @@
+import { readFileSync, writeFileSync } from 'node:fs';
 import type { ExportRequest } from '../../src/media/engine';
 import { ffprobe } from '../support/ffmpeg';
 import {
@@ -36,9 +37,19 @@ const turnedChart = (degrees: number) => (path: string) => turn(makeChart(path, 
 const VP9 = ['-c:v', 'libvpx-vp9'];
 const AS_IT_WAS = { size: [320, 180], looks: quarters(...CHART) } as const;
 
+function likeGoPro(path: string): string {
+  const bytes = readFileSync(
+    makeChart(path, inColours('bt709', 'pc'), ['-movflags', 'write_colr']),
+  );
+  bytes[bytes.lastIndexOf('colrnclx') + 14] = 0;
+  writeFileSync(path, bytes);
+  return path;
+}
+
 export const PICTURE_CASES: readonly PictureCase[] = [
   { name: 'BT.709', make: chart(PLAIN), ...AS_IT_WAS },
   { name: 'full range', make: chart(inColours('bt709', 'pc')), ...AS_IT_WAS },
+  { name: 'full range in a file that denies it', make: likeGoPro, ...AS_IT_WAS },
   { name: 'BT.601', make: chart(inColours('smpte170m', 'tv')), ...AS_IT_WAS },
   { name: 'BT.601 in full range', make: chart(inColours('smpte170m', 'pc')), ...AS_IT_WAS },
   { name: '10 bits', make: chart(`${PLAIN},format=yuv420p10le`, VP9), ...AS_IT_WAS, within: 8 },

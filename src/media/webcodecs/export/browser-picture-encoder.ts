@@ -1,7 +1,7 @@
 import { ReelError } from '../../../core/errors';
 import { BrowserPainter } from './browser-painter';
 import type { Framing } from './framing';
-import type { EncodedPicture, PictureEncoder, PictureFormat } from './platform';
+import type { EncodedPicture, EncoderChoice, PictureEncoder, PictureFormat } from './platform';
 
 /** High, Main and Constrained Baseline, as codec strings begin. */
 const PROFILES = ['6400', '4d00', '42e0'];
@@ -26,27 +26,33 @@ const MAX_LAYERED_FPS = 40;
  * but given none it holds its quantiser at 26, and with two layers every other frame's at 23. That
  * spends bits where the play needs them, much as x264's constant quality does.
  */
-function rateControls({
-  bitrate,
-  fps,
-  besideCopies,
-}: PictureFormat): Partial<VideoEncoderConfig>[] {
+function rateControls(
+  { bitrate, fps, besideCopies }: PictureFormat,
+  choice: EncoderChoice,
+): Partial<VideoEncoderConfig>[] {
   const scalabilityMode = fps <= MAX_LAYERED_FPS || besideCopies ? 'L1T2' : 'L1T1';
   const isChromium = 'userAgentData' in navigator;
   return [
-    { hardwareAcceleration: 'prefer-hardware', bitrate },
+    ...(choice === 'fastest'
+      ? [{ hardwareAcceleration: 'prefer-hardware', bitrate } as const]
+      : []),
     ...(isChromium ? [{ hardwareAcceleration: 'prefer-software', scalabilityMode } as const] : []),
     { bitrate },
   ];
 }
 
-async function configFor(format: PictureFormat): Promise<VideoEncoderConfig> {
+async function configFor(
+  format: PictureFormat,
+  choice: EncoderChoice,
+): Promise<VideoEncoderConfig> {
   const { width, height, fps, bitrate } = format;
   const blocks = Math.ceil(width / 16) * Math.ceil(height / 16);
   const level = LEVELS.find(
     (most) => blocks <= most.size && blocks * fps <= most.rate && bitrate <= most.bitrate,
   )!;
-  for (const rateControl of typeof VideoEncoder === 'undefined' ? [] : rateControls(format)) {
+  for (const rateControl of typeof VideoEncoder === 'undefined'
+    ? []
+    : rateControls(format, choice)) {
     for (const profile of PROFILES) {
       const config: VideoEncoderConfig = {
         ...rateControl,
@@ -70,8 +76,9 @@ async function configFor(format: PictureFormat): Promise<VideoEncoderConfig> {
 export async function openPictureEncoder(
   format: PictureFormat,
   framing: Framing | null,
+  choice: EncoderChoice,
 ): Promise<PictureEncoder> {
-  const config = await configFor(format);
+  const config = await configFor(format, choice);
   const painter = framing && new BrowserPainter(framing, format);
   const frameUs = 1e6 / format.fps;
   const pictures: EncodedPicture[] = [];

@@ -31,7 +31,6 @@ export function inOrder<T>(
 
   return {
     async next() {
-      if (!waiting.length) await Promise.race(running);
       try {
         return await waiting[0]!;
       } finally {

@@ -9,6 +9,7 @@ import { turned } from './framing';
 import { encodeRun, type Job } from './pictures';
 import { planReel, type Plan } from './plan';
 import type { PictureFormat, Platform } from './platform';
+import { correctRange } from './true-range';
 import { writeReel, type Recipe } from './write-reel';
 import { BT709 } from './yuv';
 
@@ -94,6 +95,7 @@ export async function makeReel(
       if (!recordings.has(file.uri))
         recordings.set(file.uri, await openRecording(platform.host, file.uri));
     }
+    for (const recording of recordings.values()) await correctRange(recording);
     const setting = { request, platform, signal, recordings };
     const fast = request.fast && recordings.size > 0 ? await fastRecipe(setting) : null;
     const recipe = fast && typeof fast === 'object' ? fast : await ordinaryRecipe(setting);

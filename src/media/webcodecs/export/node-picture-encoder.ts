@@ -18,15 +18,20 @@ import {
   Rational,
 } from 'node-av/lib';
 import type { CodecOptions } from '../node/libav';
-import type { Framing } from './framing';
 import { NodePainter } from './node-painter';
-import type { EncodedPicture, PictureEncoder, PictureFormat, Platform } from './platform';
+import type {
+  EncodedPicture,
+  EncoderChoice,
+  PictureEncoder,
+  PictureFormat,
+  Platform,
+} from './platform';
 
 /** Hardware encoders that take frames from ordinary memory. One that is absent fails to open. */
 const HARDWARE = ['h264_videotoolbox', 'h264_nvenc', 'h264_amf'];
+/** The few frames beside a copy add little to the size, and one quantiser needs no look-ahead. */
+const EDGE_QUANTISER = 18;
 const KEY_INTERVAL_S = 10;
-/** Every thread holds several frames, and two encoders run at once. */
-const MAX_THREADS = 6;
 
 /** FFmpeg's names for colour tags, where they differ from those of WebCodecs. */
 const TAG_NAMES: Record<string, string> = { 'bt2020-ncl': 'bt2020nc' };
@@ -47,14 +52,13 @@ function colourOptions({ colour }: PictureFormat): CodecOptions {
  * Measured on match footage against the `veryfast` preset: its look-ahead is what keeps a still
  * court cheap, while its finer searches cost a third of the time and save little.
  */
-function x264Options({ besideCopies }: PictureFormat, cores: number): CodecOptions {
-  const tuning = ['mbtree=1', 'rc-lookahead=8', 'sync-lookahead=2', 'b-adapt=0', 'chroma-me=0'];
+function x264Options({ besideCopies }: PictureFormat, threads: number): CodecOptions {
+  const tuning = ['mbtree=1', 'rc-lookahead=8', 'sync-lookahead=1', 'b-adapt=0', 'chroma-me=0'];
   const steady = ['weightp=0', 'scenecut=0', 'stitchable=1', 'force-cfr=1'];
   return {
     preset: 'superfast',
-    crf: besideCopies ? 18 : 20.3,
-    bf: besideCopies ? 0 : 3,
-    threads: Math.min(MAX_THREADS, cores),
+    ...(besideCopies ? { qp: EDGE_QUANTISER, bf: 0 } : { crf: 20.3, bf: 3 }),
+    threads,
     'x264-params': [...tuning, ...steady].join(':'),
   };
 }
@@ -130,12 +134,12 @@ function pictureEncoder(context: CodecContext, painter: NodePainter | null): Pic
 }
 
 /** Opens the first hardware encoder that works, or else x264. One that failed is not tried again. */
-export function pictureEncoderOpener(cores: number): Platform['openPictureEncoder'] {
+export function pictureEncoderOpener(threads: number): Platform['openPictureEncoder'] {
   const untried = new Set(HARDWARE);
 
-  async function open(format: PictureFormat): Promise<CodecContext> {
+  async function open(format: PictureFormat, choice: EncoderChoice): Promise<CodecContext> {
     // Starting one takes longer than x264 needs for the few frames beside a copy.
-    for (const name of format.besideCopies ? [] : untried) {
+    for (const name of format.besideCopies || choice === 'software' ? [] : untried) {
       const context = await openContext(name, format, {
         b: format.bitrate,
         bf: 0,
@@ -144,11 +148,11 @@ export function pictureEncoderOpener(cores: number): Platform['openPictureEncode
       if (context) return context;
       untried.delete(name);
     }
-    const context = await openContext('libx264', format, x264Options(format, cores));
+    const context = await openContext('libx264', format, x264Options(format, threads));
     if (!context) throw new Error(`no H.264 encoder takes ${format.width} x ${format.height}`);
     return context;
   }
 
-  return async (format: PictureFormat, framing: Framing | null) =>
-    pictureEncoder(await open(format), framing && new NodePainter(framing, format));
+  return async (format, framing, choice) =>
+    pictureEncoder(await open(format, choice), framing && new NodePainter(framing, format));
 }

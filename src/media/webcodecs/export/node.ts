@@ -7,8 +7,12 @@ import { nodeHost } from '../node/host';
 import { makeReel } from './make-reel';
 import { pictureEncoderOpener } from './node-picture-encoder';
 import { openSoundEncoder } from './node-sound-encoder';
-import type { ReelFile } from './platform';
+import type { Platform, ReelFile } from './platform';
 import { writing } from './write-failure';
+
+/** Among all encoders. Each thread holds frames, and more would pass 1 GB at 1080p. */
+const MAX_THREADS = 8;
+const MAX_PIXELS_FOR_TWO = 2560 * 1440;
 
 /** Writes block the thread: Node's few background threads are taken up by the codecs. */
 async function openFile(path: string): Promise<ReelFile> {
@@ -39,21 +43,22 @@ async function decodePng(png: Uint8Array, { width, height }: Size): Promise<Uint
   return context.getImageData(0, 0, width, height).data;
 }
 
-export function exportOnNode(request: ExportRequest, control?: Control): Promise<ExportResult> {
+export function nodePlatform(request: ExportRequest): Platform {
   registerNodeCodecs();
   const cores = availableParallelism();
-  // Each encoder spreads over the cores by itself; a second fills the time while one starts or ends.
-  const lanes = Math.min(2, cores);
-  return makeReel(
-    request,
-    {
-      host: nodeHost,
-      lanes,
-      openFile: () => openFile(request.targetUri),
-      openPictureEncoder: pictureEncoderOpener(cores),
-      openSoundEncoder,
-      decodePng,
-    },
-    control,
-  );
+  // Each encoder spreads over the cores by itself. A second fills the time while one starts or ends,
+  // unless the picture is so large that memory matters more.
+  const lanes = cores > 1 && request.width * request.height <= MAX_PIXELS_FOR_TWO ? 2 : 1;
+  const threads = Math.ceil(Math.min(MAX_THREADS, 1.5 * cores) / lanes);
+  return {
+    host: nodeHost,
+    lanes,
+    openFile: () => openFile(request.targetUri),
+    openPictureEncoder: pictureEncoderOpener(threads),
+    openSoundEncoder,
+    decodePng,
+  };
 }
+
+export const exportOnNode = (request: ExportRequest, control?: Control): Promise<ExportResult> =>
+  makeReel(request, nodePlatform(request), control);

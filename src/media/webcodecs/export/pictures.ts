@@ -15,8 +15,8 @@ import {
   type ParameterSets,
 } from './avc';
 import { framingOf } from './framing';
-import { reelTimeOf, type Run } from './plan';
-import type { PictureFormat, Platform } from './platform';
+import { shownAt, SLACK_S, type Run } from './plan';
+import type { EncoderChoice, PictureFormat, Platform } from './platform';
 import { spriteReader } from './sprite';
 
 /** One frame of the reel. They travel in decoding order. */
@@ -38,12 +38,6 @@ export interface Job {
   readonly format: PictureFormat;
   readonly signal: AbortSignal;
 }
-
-/** Timestamps come back from decoders rounded, by far less than this. */
-const SLACK_S = 1e-4;
-
-const shownAt = (run: Run, timestampS: number): number =>
-  timestampS < run.firstS + SLACK_S ? run.reelStartS : reelTimeOf(run.part, timestampS);
 
 /** A run's frames. After damage they go on from the next key frame. */
 async function* decode({ part, firstS, lastS }: Run): AsyncGenerator<VideoSample> {
@@ -71,7 +65,8 @@ async function* decode({ part, firstS, lastS }: Run): AsyncGenerator<VideoSample
   }
 }
 
-export async function encodeRun(
+async function encodeWith(
+  choice: EncoderChoice,
   run: Run,
   { request, platform, format, signal }: Job,
   onFrame?: () => void,
@@ -79,7 +74,7 @@ export async function encodeRun(
   const { recording, piece } = run.part;
   const framing = format.besideCopies ? null : framingOf(recording, request, request.pan !== null);
   const spriteAt = spriteReader(request.overlay, platform);
-  const encoder = await platform.openPictureEncoder(format, framing);
+  const encoder = await platform.openPictureEncoder(format, framing, choice);
   try {
     const reelTimes: number[] = [];
     for await (const sample of decode(run)) {
@@ -104,6 +99,16 @@ export async function encodeRun(
     return { sets: parameterSetsIn(adapt(unitsOf(own))), pictures };
   } finally {
     encoder.close();
+  }
+}
+
+/** Hardware can fail at any moment, as when another program takes its last session. */
+export async function encodeRun(run: Run, job: Job, onFrame?: () => void): Promise<EncodedRun> {
+  try {
+    return await encodeWith('fastest', run, job, onFrame);
+  } catch (error) {
+    if (error instanceof ReelError) throw error;
+    return encodeWith('software', run, job, onFrame);
   }
 }
 

@@ -114,8 +114,15 @@ function runStarts({ times, keys, afterS, lanes }: Frames, from: number, to: num
   return starts;
 }
 
-export const reelTimeOf = (part: Part, timestampS: number): number =>
+const reelTimeOf = (part: Part, timestampS: number): number =>
   part.reelStartS + timestampS - part.startS;
+
+/** Timestamps come back from decoders rounded, by far less than this. */
+export const SLACK_S = 1e-4;
+
+/** When the reel shows the frame of a run that has this timestamp. */
+export const shownAt = (run: Run, timestampS: number): number =>
+  timestampS < run.firstS + SLACK_S ? run.reelStartS : reelTimeOf(run.part, timestampS);
 
 async function runsOf(
   part: Part,

@@ -11,11 +11,17 @@ export interface Platform {
   readonly lanes: number;
   openFile(): Promise<ReelFile>;
   /** With no framing, frames keep their stored size, orientation and colours. */
-  openPictureEncoder(format: PictureFormat, framing: Framing | null): Promise<PictureEncoder>;
+  openPictureEncoder(
+    format: PictureFormat,
+    framing: Framing | null,
+    choice: EncoderChoice,
+  ): Promise<PictureEncoder>;
   openSoundEncoder(format: SoundFormat): Promise<SoundEncoder>;
   /** A PNG's pixels at the given size: RGBA, not premultiplied. */
   decodePng(png: Uint8Array, size: Size): Promise<Uint8ClampedArray>;
 }
+
+export type EncoderChoice = 'fastest' | 'software';
 
 /** Its calls reject with a `ReelError`. */
 export interface ReelFile {

@@ -4,7 +4,7 @@ import type { ParameterSets } from './avc';
 import { inOrder, type InOrder } from './in-order';
 import { Mp4Writer } from './mp4-writer';
 import { copyRun, encodeRun, type EncodedRun, type Job } from './pictures';
-import { reelClock, reelTimeOf, type Plan, type Run } from './plan';
+import { reelClock, shownAt, SLACK_S, type Plan, type Run } from './plan';
 import type { PictureFormat } from './platform';
 import { soundFormatOf, soundTasks } from './soundtrack';
 
@@ -44,23 +44,28 @@ async function interleave(
   { plan, copying }: Recipe,
   writer: Mp4Writer,
   work: { pictures: InOrder<EncodedRun>; sound: InOrder<number>; soundBlocks: number },
-  onPicture: (run: Run) => void,
+  { signal, onCopied }: { signal: AbortSignal; onCopied: (run: Run) => void },
 ): Promise<void> {
   let [soundS, blocksLeft] = [0, work.soundBlocks];
   const soundUpTo = async (reelS: number): Promise<void> => {
-    for (; soundS <= reelS && blocksLeft > 0; blocksLeft--) soundS = await work.sound.next();
+    for (; soundS <= reelS && blocksLeft > 0; blocksLeft--) {
+      throwIfCancelled(signal);
+      soundS = await work.sound.next();
+    }
   };
+  const lastRun = plan.runs.at(-1)!;
+  const finalS = shownAt(lastRun, lastRun.lastS);
   for (const run of plan.runs) {
     const { sets, pictures } = run.isCopied
       ? { sets: copying!.ownSets, pictures: copyRun(run) }
       : await work.pictures.next();
-    // The muxer ends each frame where the next begins, so only the very last needs a true length.
-    const finalS = run === plan.runs.at(-1) ? reelTimeOf(run.part, run.lastS) : Infinity;
     for await (const picture of pictures) {
+      throwIfCancelled(signal);
       await soundUpTo(picture.reelS);
-      const isFinal = run.frameCount === 1 ? finalS < Infinity : picture.reelS > finalS - 1e-4;
+      // The muxer ends each frame where the next begins, so only the very last needs a true length.
+      const isFinal = picture.reelS > finalS - SLACK_S;
       await writer.add(picture, sets, isFinal ? plan.durationS - picture.reelS : 1 / plan.fps);
-      onPicture(run);
+      if (run.isCopied) onCopied(run);
     }
   }
   if (writer.count === 0) {
@@ -116,10 +121,8 @@ export async function writeReel(
     );
     undo.push(() => Promise.all([sound.stop(), pictures.stop()]));
 
-    await interleave(recipe, writer, { pictures, sound, soundBlocks: blocks.length }, (run) => {
-      throwIfCancelled(signal);
-      if (run.isCopied) count(run);
-    });
+    const work = { pictures, sound, soundBlocks: blocks.length };
+    await interleave(recipe, writer, work, { signal, onCopied: count });
     await encoder?.finish();
     const bytes = await writer.finish();
     await file.close();
