@@ -7,6 +7,7 @@ import { measureBall } from './ball';
 import { measureBallDetections } from './ball-detections';
 import { measureClips } from './clips';
 import { measureRecordings } from './recordings';
+import { measureScore } from './score';
 import { measureSimulated } from './simulated';
 import { measureWhistle } from './whistle';
 
@@ -42,6 +43,7 @@ async function evaluate({ data, recording, simulated, only, json, cache }: Optio
     ...(data && {
       ballDetections: () => measureBallDetections(data),
       ball: () => measureBall(data),
+      score: () => measureScore(data),
       whistle: () => measureWhistle(data),
       clips: () => measureClips(data, tools),
     }),

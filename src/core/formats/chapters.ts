@@ -1,5 +1,6 @@
 import { ReelError } from '../errors';
 import type { Project } from '../project';
+import { namesOf } from '../score/state';
 import { formatTime } from '../time';
 import { makeCut } from '../timeline/cut';
 import { rallyRows, type RallyRow } from './rally-rows';
@@ -15,14 +16,21 @@ const YOUTUBE_MIN_CHAPTERS = 3;
 const YOUTUBE_MIN_MS = 10_000;
 /** A description holds 5,000 bytes; this leaves the user room for some words of their own. */
 const YOUTUBE_MAX_BYTES = 4500;
+const YOUTUBE_FORBIDDEN = /[<>]/g;
 
 type Shown = RallyRow & { readonly reelStartMs: number };
 
 const shownRows = (project: Project): Shown[] =>
   rallyRows(project).filter((row): row is Shown => row.reelStartMs !== null);
 
-function titleOf(first: RallyRow, last: RallyRow): string {
-  return first === last ? `Rally ${first.number}` : `Rallies ${first.number}-${last.number}`;
+/** The score is the one before the chapter, so that its title gives nothing away. */
+function titleOf({ score }: Project, first: RallyRow, last: RallyRow): string {
+  const rallies =
+    first === last ? `Rally ${first.number}` : `Rallies ${first.number}-${last.number}`;
+  if (!first.point) return rallies;
+  const { setNumber, points } = first.point.before;
+  const [a, b] = namesOf(score);
+  return `${rallies}, set ${setNumber}: ${a} ${points.join('-')} ${b}`;
 }
 
 /** Groups rallies into chapters that each last at least `minMs`, counted in whole `unitMs`. */
@@ -35,7 +43,10 @@ function group(project: Project, minMs: number, unitMs: number): Chapter[] {
     if (open && (startMs - open.startMs < minMs || endMs - startMs < minMs)) open.last = row;
     else groups.push({ startMs, first: row, last: row });
   }
-  return groups.map(({ startMs, first, last }) => ({ startMs, title: titleOf(first, last) }));
+  return groups.map(({ startMs, first, last }) => ({
+    startMs,
+    title: titleOf(project, first, last),
+  }));
 }
 
 /** A chapter for each rally in the reel. */
@@ -51,7 +62,11 @@ export function writeYouTubeChapters(project: Project): string {
         'This reel is too short for YouTube chapters, which must be three of 10 seconds or more.',
       );
     }
-    const text = chapters.map(({ startMs, title }) => `${formatTime(startMs)} ${title}\n`).join('');
+    const text = chapters
+      .map(
+        ({ startMs, title }) => `${formatTime(startMs)} ${title.replace(YOUTUBE_FORBIDDEN, '')}\n`,
+      )
+      .join('');
     if (new TextEncoder().encode(text).length <= YOUTUBE_MAX_BYTES) return text;
   }
 }

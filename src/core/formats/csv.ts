@@ -1,8 +1,10 @@
 import type { Project } from '../project';
+import { namesOf, ofTeam, TEAMS } from '../score/state';
 import { lengthOf } from '../span';
 import { rallyRows, type RallyRow } from './rally-rows';
 
 type Cell = string | number | null;
+type Column = readonly [heading: string, cellOf: (row: RallyRow) => Cell];
 
 /** Always with hours: a spreadsheet reads `1:05` as an hour and five minutes. */
 const clock = (ms: number): string => new Date(ms).toISOString().slice(11, 23);
@@ -16,6 +18,29 @@ const COLUMNS: Record<string, (row: RallyRow) => Cell> = {
   Starred: (row) => (row.starred ? 'yes' : null),
 };
 
+/** The score after each rally. Each figure has its own column, or a spreadsheet would read 3-2 as a date. */
+function scoreColumns({ score }: Project): Column[] {
+  const names = namesOf(score);
+  const winnerOf = ({ point }: RallyRow): Cell =>
+    point &&
+    (point.side !== 'none'
+      ? ofTeam(names, point.side)
+      : point.certainty === 'undecided'
+        ? 'undecided'
+        : 'nobody');
+  const figures = (['points', 'sets'] as const).flatMap((figure) =>
+    TEAMS.map((team): Column => [
+      `${ofTeam(names, team)} ${figure}`,
+      ({ point }) => point && ofTeam(point.after[figure], team),
+    ]),
+  );
+  return [
+    ['Set', ({ point }) => point && point.after.setNumber],
+    ['Point to', winnerOf],
+    ...figures,
+  ];
+}
+
 /** An apostrophe keeps a spreadsheet from running a name that begins like a formula. */
 function cell(value: Cell): string {
   if (typeof value !== 'string') return String(value ?? '');
@@ -25,9 +50,13 @@ function cell(value: Cell): string {
 
 /** One line a rally. The byte-order mark makes Excel read names as UTF-8. */
 export function writeRallyCsv(project: Project): string {
+  const columns = [
+    ...Object.entries(COLUMNS),
+    ...(project.score.enabled ? scoreColumns(project) : []),
+  ];
   const lines = [
-    Object.keys(COLUMNS),
-    ...rallyRows(project).map((row) => Object.values(COLUMNS).map((column) => column(row))),
+    columns.map(([heading]) => heading),
+    ...rallyRows(project).map((row) => columns.map(([, cellOf]) => cellOf(row))),
   ];
   return `\uFEFF${lines.map((line) => `${line.map(cell).join(',')}\r\n`).join('')}`;
 }

@@ -1,5 +1,5 @@
 import type { Clip, Project } from '../project';
-import { adoptScore } from '../score/edit-list';
+import { adoptScore, listScore } from '../score/edit-list';
 import { byStart, intersect, subtract, type Span } from '../span';
 import { plainClip } from '../timeline/edits';
 import { cutOfEditList, type EditList } from './edit-list';
@@ -41,7 +41,7 @@ export function importEditList(project: Project, list: EditList): Project {
     leftOut: placed.leftOut,
     play: placed.play,
   }));
-  return {
+  const recut = {
     ...project,
     gameStartMs: Math.min(project.gameStartMs, ...clips.map((clip) => clip.rawStartMs)),
     gameEndMs: Math.max(project.gameEndMs, ...clips.map((clip) => clip.rawEndMs)),
@@ -49,6 +49,6 @@ export function importEditList(project: Project, list: EditList): Project {
     // The list's segments are already merged; a wider gap would join some that it keeps apart.
     mergeGapMs: 0,
     clips,
-    score: list.score ? adoptScore(list.score) : project.score,
   };
+  return adoptScore(recut, list.score ?? listScore(project));
 }

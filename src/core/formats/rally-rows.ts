@@ -1,4 +1,5 @@
 import type { Project } from '../project';
+import { pointsByClip, type ScoreEvent } from '../score/score';
 import type { Span } from '../span';
 import { playSpan } from '../timeline/clip';
 import { effectiveSpans, makeCut, toReelTime } from '../timeline/cut';
@@ -10,6 +11,8 @@ export interface RallyRow extends Span {
   /** Where its clip begins in the reel; null when it is not in the reel. */
   readonly reelStartMs: number | null;
   readonly starred: boolean;
+  /** Null while the score is off. */
+  readonly point: ScoreEvent | null;
 }
 
 export function rallyRows(project: Project): RallyRow[] {
@@ -17,6 +20,7 @@ export function rallyRows(project: Project): RallyRow[] {
   const shown = new Set(cut.segments.flatMap((segment) => segment.clipIds));
   const spans = effectiveSpans(project);
   const rallies = project.clips.filter((clip) => clip.kept && (clip.leftOut || shown.has(clip.id)));
+  const points = pointsByClip(project);
   let previousEndMs = 0;
   return rallies.map((clip, index) => {
     const play = playSpan(clip);
@@ -31,6 +35,7 @@ export function rallyRows(project: Project): RallyRow[] {
       number: index + 1,
       reelStartMs: shown.has(clip.id) ? toReelTime(cut, fromMs) : null,
       starred: clip.starred,
+      point: points.get(clip.id) ?? null,
     };
   });
 }

@@ -1,6 +1,7 @@
 import type { MatchFeatures } from '../detection/types';
 import { countOf } from '../format';
 import type { Project } from '../project';
+import { setPointClips } from '../score/score';
 import { clamp, lengthOf, overlapping, type Span } from '../span';
 import { confidenceOf, playSpan } from '../timeline/clip';
 import { playableSpans } from '../timeline/range';
@@ -62,7 +63,7 @@ function standing(quality: Quality, all: readonly Facts[]): (facts: Facts) => nu
 /** Every rally that could be in the reel, those left out too, best first. */
 export function rankRallies(project: Project, features: MatchFeatures): RankedRally[] {
   const playable = playableSpans(project);
-  const setPoints = new Set<string>();
+  const setPoints = setPointClips(project);
   const measured = project.clips
     .filter((clip) => clip.kept && overlapping(playable, playSpan(clip)).length)
     .map((clip) => {
