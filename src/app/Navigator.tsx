@@ -15,6 +15,7 @@ import { PreviewScreen } from './screens/preview/PreviewScreen';
 import { ProjectsScreen } from './screens/projects/ProjectsScreen';
 import { RelinkScreen } from './screens/relink/RelinkScreen';
 import { ReviewScreen } from './screens/review/ReviewScreen';
+import { ScoreScreen } from './screens/score/ScoreScreen';
 import { SettingsScreen } from './screens/settings/SettingsScreen';
 import { useColours, useScheme } from './theme';
 
@@ -61,6 +62,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="GameRange" component={GameRangeScreen} />
         <Stack.Screen name="Analysis" component={AnalysisScreen} />
         <Stack.Screen name="Review" component={ReviewScreen} />
+        <Stack.Screen name="Score" component={ScoreScreen} />
         <Stack.Screen name="Preview" component={PreviewScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="Relink" component={RelinkScreen} />

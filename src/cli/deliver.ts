@@ -6,11 +6,14 @@ import { chaptersOf } from '../core/formats/chapters';
 import { followPlay } from '../core/highlights/pan';
 import type { Project } from '../core/project';
 import { isCropped } from '../core/reel';
+import { listScore } from '../core/score/edit-list';
 import { durationOf } from '../core/source';
 import { formatTime } from '../core/time';
 import { makeCut, type Cut } from '../core/timeline/cut';
-import { exportReel } from '../jobs/export';
+import { exportReel, type Reel } from '../jobs/export';
 import { gatherFeatures } from '../jobs/features';
+import { loadNodePainter } from '../media/scoreboard/node';
+import { drawOverlay } from '../media/scoreboard/overlay';
 import type { ReelOptions } from './arguments';
 import { openTarget, writeText } from './output';
 import { print, say, withProgress } from './terminal';
@@ -33,6 +36,11 @@ async function featuresOf(project: Project, cut: Cut, space: Workspace): Promise
   );
   return features;
 }
+
+const scoreboardOf =
+  (project: Project, cut: Cut): Reel['overlay'] =>
+  async (size) =>
+    drawOverlay(listScore(project), cut.segments, size, await loadNodePainter());
 
 /** Writes a project's reel and the other files asked for, and sums up what was written. */
 export async function deliver(
@@ -62,7 +70,7 @@ export async function deliver(
     fast,
     pan,
     chapters: chaptersOf(project),
-    overlay: null,
+    overlay: options.overlay ? scoreboardOf(project, cut) : null,
   };
   const target = await openTarget(options.output);
   const { bytes, durationMs, width, height, notFastBecause } = await withProgress(

@@ -16,6 +16,7 @@ export const ACTIONS = {
   replay: { keys: ['R'], label: 'Play the clip from its start', group: 'Play' },
   slower: { keys: ['['], label: 'Slower', group: 'Play' },
   faster: { keys: [']'], label: 'Faster', group: 'Play' },
+  endsOnly: { keys: ['E'], label: 'Play only the ends of rallies', group: 'Play' },
 
   frameBack: { keys: [','], label: 'One frame back', group: 'Move', repeats: true },
   frameOn: { keys: ['.'], label: 'One frame on', group: 'Move', repeats: true },
@@ -25,6 +26,8 @@ export const ACTIONS = {
   leapOn: { keys: ['Shift+→'], label: 'Ten seconds on', group: 'Move', repeats: true },
   previous: { keys: ['↑'], label: 'Previous clip', group: 'Move', repeats: true },
   next: { keys: ['↓'], label: 'Next clip', group: 'Move', repeats: true },
+  previousEvent: { keys: ['↑'], label: 'Previous point', group: 'Move', repeats: true },
+  nextEvent: { keys: ['↓'], label: 'Next point', group: 'Move', repeats: true },
   zoomIn: { keys: ['+', '='], label: 'Zoom in', group: 'Move', repeats: true },
   zoomOut: { keys: ['-'], label: 'Zoom out', group: 'Move', repeats: true },
 
@@ -36,6 +39,14 @@ export const ACTIONS = {
   remove: { keys: ['Delete', 'Backspace'], label: 'Remove or restore', group: 'Edit' },
   leaveOut: { keys: ['X'], label: 'Leave out or put back', group: 'Edit' },
   star: { keys: ['F'], label: 'Star', group: 'Edit' },
+  flip: { keys: ['F'], label: 'Flip the point', group: 'Edit' },
+  pointToA: { keys: ['1'], label: 'Point to team A', group: 'Edit' },
+  pointToB: { keys: ['2'], label: 'Point to team B', group: 'Edit' },
+  deleteEvent: { keys: ['Delete', 'Backspace'], label: 'No point, or delete', group: 'Edit' },
+  addEvent: { keys: ['A'], label: 'Add at the playhead', group: 'Edit' },
+  sideSwitch: { keys: ['S'], label: 'Insert a side switch', group: 'Edit' },
+  newSet: { keys: ['N'], label: 'Start a new set', group: 'Edit' },
+  result: { keys: ['R'], label: "Type the set's result", group: 'Edit' },
   undo: { keys: ['Ctrl+Z'], label: 'Undo', group: 'Edit', repeats: true },
   redo: { keys: ['Ctrl+Shift+Z', 'Ctrl+Y'], label: 'Redo', group: 'Edit', repeats: true },
 
@@ -74,7 +85,8 @@ export const ACTION_LIST = Object.entries(ACTIONS) as [ActionName, KeyAction][];
 /** Runs the action that a key stands for. Returns whether the key is one of those bound. */
 export function runKey(actions: KeyActions, press: KeyPress): boolean {
   const chord = chordOf(press);
-  const [name, action] = ACTION_LIST.find(([, { keys }]) => keys.includes(chord)) ?? [];
+  const [name, action] =
+    ACTION_LIST.find(([bound, { keys }]) => actions[bound] && keys.includes(chord)) ?? [];
   const run = name && actions[name];
   if (run && (!press.repeat || action?.repeats)) run();
   return run !== undefined;

@@ -1,16 +1,25 @@
-import { wrap } from 'comlink';
-import type { findRallies } from '../../core/detection/find-rallies';
-import type { FinderOptions, Findings, MatchFeatures } from '../../core/detection/types';
+import { wrap, type Remote } from 'comlink';
+import type { Finder } from './browser/finder-worker';
 
 /** Runs the rally finder in a worker, so that the page stays responsive. */
-export async function find(features: MatchFeatures, options: FinderOptions): Promise<Findings> {
+async function inWorker<T>(work: (finder: Remote<Finder>) => Promise<T>): Promise<T> {
   const worker = new Worker(new URL('./browser/finder-worker', window.location.href));
   const failure = new Promise<never>((_resolve, reject) =>
     worker.addEventListener('error', () => reject(new Error('The rally finder could not start.'))),
   );
   try {
-    return await Promise.race([wrap<typeof findRallies>(worker)(features, options), failure]);
+    return await Promise.race([work(wrap<Finder>(worker)), failure]);
   } finally {
     worker.terminate();
   }
 }
+
+type Call<Name extends keyof Finder> = (
+  ...given: Parameters<Finder[Name]>
+) => Promise<ReturnType<Finder[Name]>>;
+
+export const find: Call<'findRallies'> = (...given) =>
+  inWorker((finder) => finder.findRallies(...given));
+
+export const findServes: Call<'servesIn'> = (...given) =>
+  inWorker((finder) => finder.servesIn(...given));

@@ -111,7 +111,7 @@ export function endDrag(): void {
   else commitStep(beforeDrag, project);
 }
 
-type Facts = Pick<Project, 'name' | 'status' | 'sources'>;
+type Facts = Pick<Project, 'name' | 'status' | 'sources' | 'clips'>;
 
 /** Stores something that is no edit, and that undo therefore leaves alone. */
 export function record(facts: Partial<Facts>): void {

@@ -19,6 +19,12 @@ async function run(
     if (!list.segments.length) {
       throw new ReelError('invalid', `"${editList}" has no segments to export.`);
     }
+    if (options.overlay && !list.score?.events.length) {
+      throw new ReelError(
+        'invalid',
+        `"${editList}" has no score events for --overlay to show. Turn on score tracking in the app and save the edit list again, or leave --overlay out.`,
+      );
+    }
     await deliver(importEditList(project, list), options, workspace);
   });
 }
@@ -28,5 +34,9 @@ export function exportCommand(): Command {
     .description('export the segments of an edit list')
     .argument('<FILE...>', 'the recording; several files are the parts of one match')
     .requiredOption('--edit-list <FILE>', 'the edit list to read');
-  return withFormatOptions(withReelOptions(command)).action(run);
+  withReelOptions(command).option(
+    '--overlay',
+    "burn in the scoreboard, from the edit list's score",
+  );
+  return withFormatOptions(command).action(run);
 }

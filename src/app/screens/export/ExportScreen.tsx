@@ -3,8 +3,9 @@ import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { countOf, formatBytes } from '../../../core/format';
-import type { Project } from '../../../core/project';
 import { estimateBytes, isCropped, reelSize } from '../../../core/reel';
+import { changeScore } from '../../../core/score/edits';
+import { showsOverlay } from '../../../core/score/state';
 import { formatTime } from '../../../core/time';
 import { Button } from '../../components/Button';
 import { Choice } from '../../components/Chip';
@@ -39,9 +40,7 @@ const SHAPES = [
 ] as const;
 
 const setOverlay = (overlayEnabled: boolean): boolean =>
-  edit((project) => ({ ...project, score: { ...project.score, overlayEnabled } }));
-
-const hasOverlay = ({ score }: Project): boolean => score.enabled && score.overlayEnabled;
+  edit((project) => changeScore(project, { overlayEnabled }));
 
 export function ExportScreen(): ReactElement {
   const project = useProject();
@@ -62,7 +61,7 @@ export function ExportScreen(): ReactElement {
   const size = reelSize(source, resolution, shape);
   const resized = size.height < reelSize(source, 'source').height;
   const notFastWith =
-    (hasOverlay(project) && 'the score overlay') ||
+    (showsOverlay(project.score) && 'the score overlay') ||
     (shape === 'vertical' && 'a vertical reel') ||
     (resized && 'a smaller picture');
   const fast = wantsFast && !notFastWith;
@@ -122,7 +121,7 @@ export function ExportScreen(): ReactElement {
         <Toggle
           label="Include score overlay"
           hint={project.score.enabled ? undefined : 'Turn on score tracking under Score first.'}
-          value={hasOverlay(project)}
+          value={showsOverlay(project.score)}
           disabled={!project.score.enabled}
           onChange={setOverlay}
         />

@@ -16,6 +16,7 @@ import { Caption, Text } from '../../components/Text';
 import { Keys } from '../../keys';
 import { playerKeys, PlayerView, reelClock, Scrubber, Transport, usePlayer } from '../../player';
 import { useRoutes } from '../../routes';
+import { ScoreboardOverlay } from '../../scoreboard/ScoreboardOverlay';
 import { useFeatures } from '../../state/features';
 import { useCut, useProject } from '../../state/project';
 import { setReelShape, useReelShape } from '../../state/reel';
@@ -85,7 +86,9 @@ function Reel({ cut }: { readonly cut: Cut }): ReactElement {
   const height = Math.min(window.width / aspect, window.height * PICTURE_SHARE);
   const picture = (
     <>
-      <PlayerView player={player} centreAt={centre} style={wide ? styles.fill : { height }} />
+      <PlayerView player={player} centreAt={centre} style={wide ? styles.fill : { height }}>
+        <ScoreboardOverlay player={player} />
+      </PlayerView>
       <View style={styles.margins}>
         <Scrubber player={player} clock={clock} label="Position in the reel">
           {cut.segments.slice(1).map(({ reelStartMs }) => (

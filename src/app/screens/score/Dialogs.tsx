@@ -1,0 +1,107 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import FlagTriangleRight from 'lucide-react-native/icons/flag-triangle-right';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { setResult } from '../../../core/score/edits';
+import { ofTeam, pointsSchema, TEAMS, withTeam, type Pair } from '../../../core/score/state';
+import { formatTime } from '../../../core/time';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { Field } from '../../components/Field';
+import { Row } from '../../components/Row';
+import { Caption } from '../../components/Text';
+import { edit } from '../../state/project';
+import { Columns, parseNumber } from './Fields';
+import { useScore, useScoreSession, useScoreState } from './session';
+import { useNames } from './set-up';
+import { SetUpDialog } from './SetUpDialog';
+
+export function Dialogs(): ReactElement | null {
+  const session = useScoreSession();
+  const dialog = useScoreState((state) => state.dialog);
+  const close = (): void => session.show(null);
+  if (dialog === 'setUp') return <SetUpDialog onClose={close} />;
+  if (dialog === 'add') return <AddDialog onClose={close} />;
+  return dialog === null ? null : <ResultDialog setNumber={dialog} onClose={close} />;
+}
+
+function AddDialog({ onClose }: { readonly onClose: () => void }): ReactElement {
+  const session = useScoreSession();
+  const names = useNames();
+  return (
+    <Dialog title={`Add at ${formatTime(session.player.timeMs)}`} onClose={onClose}>
+      <View>
+        {TEAMS.map((team) => (
+          <Row
+            key={team}
+            icon={Plus}
+            label={`Point for ${ofTeam(names, team)}`}
+            onPress={() => session.addPoint(team)}
+          />
+        ))}
+        <Row
+          icon={ArrowLeftRight}
+          label="Side switch"
+          hint="The teams change sides before the next rally."
+          onPress={() => session.addMark('sideSwitch')}
+        />
+        <Row
+          icon={FlagTriangleRight}
+          label="New set"
+          hint="The next rally is played at 0–0."
+          onPress={() => session.addMark('newSet')}
+        />
+      </View>
+    </Dialog>
+  );
+}
+
+function ResultDialog(props: { setNumber: number; onClose: () => void }): ReactElement {
+  const { setNumber, onClose } = props;
+  const names = useNames();
+  const result = useScore().sets.find(({ number }) => number === setNumber)?.result;
+  const [typed, setTyped] = useState<Pair<string>>([
+    String(result?.[0] ?? ''),
+    String(result?.[1] ?? ''),
+  ]);
+  const [tried, setTried] = useState(false);
+  const parsed = [
+    parseNumber(typed[0], pointsSchema),
+    parseNumber(typed[1], pointsSchema),
+  ] as const;
+  const store = (points: Pair | null): void => {
+    if (edit((project) => setResult(project, setNumber, points))) onClose();
+  };
+  const fit = (): void => {
+    const [{ value: a }, { value: b }] = parsed;
+    if (a === undefined || b === undefined) setTried(true);
+    else store([a, b]);
+  };
+  return (
+    <Dialog title={`Set ${setNumber} ended`} onClose={onClose}>
+      <Columns>
+        {TEAMS.map((team) => (
+          <Field
+            key={team}
+            label={ofTeam(names, team)}
+            value={ofTeam(typed, team)}
+            error={tried ? ofTeam(parsed, team).error : null}
+            inputMode="numeric"
+            maxLength={2}
+            autoFocus={team === 'A'}
+            selectTextOnFocus
+            onChangeText={(text) => setTyped(withTeam(typed, team, text))}
+            onSubmitEditing={fit}
+          />
+        ))}
+      </Columns>
+      <Caption>
+        The likeliest points that give this result are chosen. Those that you have set stay as they
+        are.
+      </Caption>
+      <Button kind="primary" label="Fit the points" onPress={fit} />
+      {result && <Button kind="quiet" label="Forget the result" onPress={() => store(null)} />}
+    </Dialog>
+  );
+}

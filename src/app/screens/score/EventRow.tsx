@@ -1,0 +1,120 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Flag from 'lucide-react-native/icons/flag';
+import FlagTriangleRight from 'lucide-react-native/icons/flag-triangle-right';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import type { ScoreEvent } from '../../../core/score/score';
+import { ofTeam, TEAMS, type Team } from '../../../core/score/state';
+import { formatTime } from '../../../core/time';
+import { Caption, Text } from '../../components/Text';
+import { LINE, makeStyles, SPACE, TARGET, useColours } from '../../theme';
+import { needsCheck, useScoreSession, useScoreState } from './session';
+import { useNames } from './set-up';
+import { originOf, titleOf } from './words';
+
+export const ROW_HEIGHT = 56;
+/** The width of each team's column of points. */
+export const COLUMN = 64;
+
+export function EventRow({ event }: { readonly event: ScoreEvent }): ReactElement {
+  const styles = useStyles();
+  const colours = useColours();
+  const session = useScoreSession();
+  const names = useNames();
+  const selected = useScoreState((state) => state.selectedId === event.id);
+  const origin = originOf(event);
+  const Mark = event.kind === 'newSet' ? FlagTriangleRight : ArrowLeftRight;
+  return (
+    <View testID="event" style={[styles.row, selected && styles.selected]}>
+      <Pressable
+        role="button"
+        aria-current={selected}
+        accessibilityState={{ selected }}
+        onPress={() => session.open(event)}
+        style={({ pressed }) => [styles.words, pressed && styles.pressed]}
+      >
+        <View style={styles.fill}>
+          <Text variant="label" numberOfLines={1}>
+            {titleOf(event, names)}
+          </Text>
+          <Caption colour={needsCheck(event) ? 'flagText' : 'inkMuted'}>
+            {formatTime(event.timeMs)}
+            {origin && ` · ${origin}`}
+          </Caption>
+        </View>
+        {needsCheck(event) && (
+          <Flag size={20} color={colours.flagText} fill={colours.flagged} aria-hidden />
+        )}
+        {event.kind !== 'point' && (
+          <View style={styles.mark}>
+            <Mark size={22} color={colours.ink} aria-hidden />
+          </View>
+        )}
+      </Pressable>
+      {event.kind === 'point' &&
+        TEAMS.map((team) => <Points key={team} event={event} team={team} />)}
+    </View>
+  );
+}
+
+/** A team's points after the rally: solid if it won that. Pressing it gives the team the point. */
+function Points({
+  event,
+  team,
+}: {
+  readonly event: ScoreEvent;
+  readonly team: Team;
+}): ReactElement {
+  const styles = useStyles();
+  const session = useScoreSession();
+  const name = ofTeam(useNames(), team);
+  const won = event.side === team;
+  const points = ofTeam(event.after.points, team);
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${name} ${points}: ${won ? 'won the point' : 'give it the point'}`}
+      onPress={() => session.give(team, event.id)}
+      style={({ pressed }) => [styles.column, pressed && styles.pressed]}
+    >
+      <View style={[styles.points, won && styles.won]}>
+        <Text variant="heading" colour={won ? 'floor' : 'inkMuted'} maxFontSizeMultiplier={1.4}>
+          {points}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  fill: { flex: 1 },
+  row: {
+    minHeight: ROW_HEIGHT,
+    flexDirection: 'row',
+    paddingRight: SPACE.m,
+    borderLeftWidth: SPACE.xs,
+    borderLeftColor: 'transparent',
+    borderBottomWidth: LINE.seam,
+    borderBottomColor: colours.seam,
+  },
+  selected: { backgroundColor: colours.board, borderLeftColor: colours.ink },
+  pressed: { backgroundColor: colours.plank },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+    paddingLeft: SPACE.m,
+    paddingVertical: SPACE.xs,
+  },
+  mark: { width: 2 * COLUMN, alignItems: 'center' },
+  column: { width: COLUMN, justifyContent: 'center', paddingHorizontal: SPACE.xs },
+  points: {
+    minHeight: TARGET - SPACE.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: LINE.seam,
+    borderColor: colours.seam,
+  },
+  won: { backgroundColor: colours.ink, borderColor: colours.ink },
+}));

@@ -1,0 +1,153 @@
+import FastForward from 'lucide-react-native/icons/fast-forward';
+import MonitorPlay from 'lucide-react-native/icons/monitor-play';
+import Plus from 'lucide-react-native/icons/plus';
+import Redo2 from 'lucide-react-native/icons/redo-2';
+import Settings2 from 'lucide-react-native/icons/settings-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { durationOf } from '../../../core/source';
+import { Beside } from '../../components/Beside';
+import { IconButton } from '../../components/Button';
+import { ProjectScreen } from '../../components/Screen';
+import { Keys, type KeyActions } from '../../keys';
+import { playerKeys, PlayerView, Scrubber, Transport, usePlayer } from '../../player';
+import { useRoutes } from '../../routes';
+import { ScoreboardOverlay } from '../../scoreboard/ScoreboardOverlay';
+import { redo, undo, useCanRedo, useCanUndo, useProject } from '../../state/project';
+import { LINE, makeStyles, SPACE, useLayout } from '../../theme';
+import { Tool } from '../review/Tool';
+import { Dialogs } from './Dialogs';
+import { EventList } from './EventList';
+import { ScoreDock } from './ScoreDock';
+import {
+  needsCheck,
+  ScoreSession,
+  ScoreSessionContext,
+  useScore,
+  useScoreSession,
+  useScoreState,
+} from './session';
+import { useHalves } from './set-up';
+import { ScoreOff, StartingSides } from './Starting';
+import { useMissingServes } from './use-missing-serves';
+
+/** On a phone, the picture leaves the rest of the height to the list. */
+const PICTURE_SHARE = 0.26;
+
+export function ScoreScreen(): ReactElement {
+  const enabled = useProject(({ score }) => score.enabled);
+  const sided = useProject(({ score }) => score.nearTeam !== null);
+  const halves = useHalves();
+  if (!enabled) return <ScoreOff />;
+  return halves && !sided ? <StartingSides halves={halves} /> : <ScoreReview />;
+}
+
+function ScoreReview(): ReactElement {
+  const player = usePlayer(useProject((project) => project.sources));
+  const session = useMemo(() => new ScoreSession(player), [player]);
+  useEffect(() => session.follow(), [session]);
+  useMissingServes();
+  const navigation = useRoutes();
+  const actions = (
+    <>
+      <Keys withButton actions={keysOf(session)} />
+      <IconButton icon={Undo2} label="Undo" disabled={!useCanUndo()} onPress={undo} />
+      <IconButton icon={Redo2} label="Redo" disabled={!useCanRedo()} onPress={redo} />
+      <IconButton icon={Settings2} label="Teams and rules" onPress={() => session.show('setUp')} />
+      <IconButton
+        icon={MonitorPlay}
+        label="Preview"
+        onPress={() => navigation.navigate('Preview')}
+      />
+    </>
+  );
+  return (
+    <ScoreSessionContext value={session}>
+      <ProjectScreen title="Score" layout="fill" actions={actions}>
+        <Beside player={<Bench />}>
+          <EventList />
+          <ScoreDock />
+        </Beside>
+        <Dialogs />
+      </ProjectScreen>
+    </ScoreSessionContext>
+  );
+}
+
+function Bench(): ReactElement {
+  const styles = useStyles();
+  const session = useScoreSession();
+  const { player } = session;
+  const endsOnly = useScoreState((state) => state.endsOnly);
+  const { wide } = useLayout();
+  const window = useWindowDimensions();
+  const { width, height } = player.sources[0];
+  const fitted = Math.min((window.width * height) / width, window.height * PICTURE_SHARE);
+  const marked = useScore().events.filter((event) => event.kind === 'newSet' || needsCheck(event));
+  const durationMs = durationOf(player.sources);
+  return (
+    <>
+      <PlayerView player={player} style={wide ? styles.fill : { height: fitted }}>
+        <ScoreboardOverlay player={player} />
+      </PlayerView>
+      <View style={styles.margins}>
+        <Scrubber player={player} label="Position in the match">
+          {marked.map(({ id, kind, timeMs }) => (
+            <View
+              key={id}
+              style={[
+                styles.mark,
+                kind === 'newSet' && styles.setMark,
+                { left: `${Math.min(100, (100 * timeMs) / durationMs)}%` },
+              ]}
+            />
+          ))}
+        </Scrubber>
+      </View>
+      <View style={!wide && styles.seam}>
+        <Transport player={player}>
+          <Tool
+            icon={FastForward}
+            label="Ends only"
+            open={endsOnly}
+            onPress={() => session.setEndsOnly(!endsOnly)}
+          />
+          <Tool icon={Plus} label="Add" onPress={() => session.show('add')} />
+        </Transport>
+      </View>
+    </>
+  );
+}
+
+const keysOf = (session: ScoreSession): KeyActions => ({
+  ...playerKeys(session.player),
+  endsOnly: () => session.setEndsOnly(!session.store.getState().endsOnly),
+  previousEvent: () => session.step(-1),
+  nextEvent: () => session.step(1),
+  confirm: () => session.confirm(),
+  flip: () => session.flip(),
+  pointToA: () => session.give('A'),
+  pointToB: () => session.give('B'),
+  deleteEvent: () => session.remove(),
+  addEvent: () => session.show('add'),
+  sideSwitch: () => session.addMark('sideSwitch'),
+  newSet: () => session.addMark('newSet'),
+  result: () => session.show(session.selected?.before.setNumber ?? null),
+  undo,
+  redo,
+});
+
+const useStyles = makeStyles((colours) => ({
+  fill: { flex: 1 },
+  margins: { paddingHorizontal: SPACE.l },
+  seam: { borderBottomWidth: LINE.seam, borderColor: colours.seam },
+  mark: {
+    position: 'absolute',
+    top: SPACE.xs,
+    bottom: SPACE.xs,
+    width: LINE.painted,
+    backgroundColor: colours.flagText,
+  },
+  setMark: { top: 0, bottom: 0, backgroundColor: colours.ink },
+}));

@@ -1,0 +1,130 @@
+import { useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import type { Project } from '../../../core/project';
+import { changeScore } from '../../../core/score/edits';
+import { likeliestRules } from '../../../core/score/score';
+import { ofTeam, opponentOf, TEAMS, type Team } from '../../../core/score/state';
+import { ralliesOf } from '../../../core/score/turns';
+import { playSpan } from '../../../core/timeline/clip';
+import { Button } from '../../components/Button';
+import { Poster } from '../../components/Poster';
+import { ProjectScreen } from '../../components/Screen';
+import { Still } from '../../components/Still';
+import { Heading, Text } from '../../components/Text';
+import { edit, useProject } from '../../state/project';
+import { makeStyles, READING_WIDTH, SPACE, useLayout } from '../../theme';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import { Columns, NameField } from './Fields';
+import { changeSetUp, useNames } from './set-up';
+import { RulesSection, TrackingToggle } from './SetUpDialog';
+
+/** The most of the window's height that the still takes. */
+const STILL_SHARE = 0.42;
+
+export function ScoreOff(): ReactElement {
+  const start = (
+    <Button
+      kind="primary"
+      label="Keep the score"
+      onPress={() => changeSetUp(() => ({ enabled: true }))}
+    />
+  );
+  return (
+    <ProjectScreen title="Score" footer={start}>
+      <Poster
+        title="Put the score on your reel"
+        message="Whoever serves next won the point, so the score is worked out for you. One tap corrects a point, and the reel gets a scoreboard."
+      >
+        <TrackingToggle />
+      </Poster>
+    </ProjectScreen>
+  );
+}
+
+/** Unless the user has chosen rules, the rallies tell how long the sets and the match are. */
+function begin(project: Project, nearTeam: Team, rulesChosen: boolean): Project {
+  const sided = changeScore(project, { nearTeam });
+  const { rules } = sided.score;
+  return rules && !rulesChosen
+    ? changeScore(sided, { rules: likeliestRules(sided, rules) })
+    : sided;
+}
+
+/** The one thing that the picture cannot tell: which team is which. */
+export function StartingSides({
+  halves,
+}: {
+  readonly halves: readonly [string, string];
+}): ReactElement {
+  const styles = useStyles();
+  const project = useProject();
+  const names = useNames();
+  const window = useWindowDimensions();
+  const { margin } = useLayout();
+  const [near, setNear] = useState<Team>('A');
+  const [firstRules] = useState(project.score.rules);
+
+  const [first] = ralliesOf(project);
+  const aspect = project.sources[0].width / project.sources[0].height;
+  const room = Math.min(READING_WIDTH, window.width - 2 * margin);
+  const height = Math.round(Math.min(room / aspect, Math.max(180, window.height * STILL_SHARE)));
+  const sideOn = halves[0].endsWith('left');
+  const confirm = (): boolean =>
+    edit((current) => begin(current, near, current.score.rules !== firstRules));
+  const label = `${ofTeam(names, near)} starts ${halves[0]}`;
+  return (
+    <ProjectScreen title="Score" footer={<Button kind="primary" label={label} onPress={confirm} />}>
+      <View style={styles.question}>
+        <Heading>Which team starts {halves[0]}?</Heading>
+        <View style={styles.stage}>
+          <View style={{ width: height * aspect }}>
+            <Still
+              sources={project.sources}
+              timeMs={first ? playSpan(first).startMs : 0}
+              height={height}
+            />
+            <View style={[styles.tags, sideOn ? styles.across : styles.along]}>
+              {[near, opponentOf(near)].map((team, index) => (
+                <View
+                  key={team}
+                  style={[styles.tag, { borderColor: ofTeam(project.score.colours, team) }]}
+                >
+                  <Text variant="tag" colour="onVideo" numberOfLines={1}>
+                    {ofTeam(names, team)} {halves[index]}
+                  </Text>
+                </View>
+              ))}
+            </View>
+          </View>
+        </View>
+        <Button
+          icon={ArrowLeftRight}
+          label="The other way round"
+          onPress={() => setNear(opponentOf)}
+        />
+        <Columns>
+          {TEAMS.map((team) => (
+            <NameField key={team} team={team} />
+          ))}
+        </Columns>
+      </View>
+      <RulesSection />
+    </ProjectScreen>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  question: { gap: SPACE.m },
+  stage: { alignItems: 'center', backgroundColor: colours.video },
+  tags: { position: 'absolute', inset: SPACE.s, justifyContent: 'space-between', gap: SPACE.s },
+  along: { flexDirection: 'column-reverse', alignItems: 'center' },
+  across: { flexDirection: 'row', alignItems: 'flex-end' },
+  tag: {
+    flexShrink: 1,
+    maxWidth: '100%',
+    paddingVertical: SPACE.xs,
+    paddingHorizontal: SPACE.s,
+    borderLeftWidth: SPACE.s,
+    backgroundColor: colours.video,
+  },
+}));

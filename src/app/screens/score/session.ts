@@ -1,0 +1,167 @@
+import { createContext, useContext } from 'react';
+import { createStore, useStore } from 'zustand';
+import type { Project } from '../../../core/project';
+import * as edits from '../../../core/score/edits';
+import { scoreOf, type Score, type ScoreEvent } from '../../../core/score/score';
+import type { MarkKind, Team } from '../../../core/score/state';
+import { durationOf } from '../../../core/source';
+import { firstIndex, union, type Span } from '../../../core/span';
+import { device } from '../../platform/device';
+import type { Player } from '../../player';
+import { notify } from '../../state/notices';
+import { currentProject, edit, useProject } from '../../state/project';
+
+/** The last attack, and enough after it to see who celebrates. */
+const ENDING = { beforeMs: 3500, afterMs: 1500 };
+
+interface State {
+  readonly selectedId: string | null;
+  readonly endsOnly: boolean;
+  /** A number is the set whose result is being typed. */
+  readonly dialog: 'add' | 'setUp' | number | null;
+}
+
+export const useScore = (): Score => useProject(scoreOf);
+export const needsCheck = ({ certainty }: ScoreEvent): boolean => certainty !== 'sure';
+
+const currentEvents = (): readonly ScoreEvent[] => scoreOf(currentProject()).events;
+
+const endingOf = ({ startMs, timeMs, clipId }: ScoreEvent): Span => ({
+  startMs: Math.max(clipId ? startMs : 0, timeMs - ENDING.beforeMs),
+  endMs: timeMs + ENDING.afterMs,
+});
+
+/** One visit to Score review: what is selected, and what its buttons and keys do. */
+export class ScoreSession {
+  readonly store = createStore<State>(() => ({ selectedId: null, endsOnly: false, dialog: null }));
+
+  constructor(readonly player: Player) {}
+
+  get selected(): ScoreEvent | undefined {
+    const { selectedId } = this.store.getState();
+    return currentEvents().find(({ id }) => id === selectedId);
+  }
+
+  /** Keeps the selection on the rally under the playhead, until the function returned is called. */
+  follow(): () => void {
+    const [first] = currentEvents();
+    if (first) this.open(first, { play: false });
+    let shownId = first?.id;
+    return this.player.store.subscribe(({ timeMs }) => {
+      const events = currentEvents();
+      const id = events[firstIndex(events, ({ startMs }) => startMs > timeMs) - 1]?.id;
+      if (id && id !== shownId) this.store.setState({ selectedId: id });
+      shownId = id;
+    });
+  }
+
+  /** Selects an event, and shows how its rally ends. */
+  open(event: ScoreEvent, { play = true } = {}): void {
+    const ending = endingOf(event);
+    if (event.kind !== 'point' || !play) {
+      this.player.pause();
+      this.player.seek(event.kind === 'point' ? ending.startMs : event.timeMs);
+    } else if (this.store.getState().endsOnly) {
+      this.player.seek(ending.startMs);
+      this.player.play();
+    } else {
+      const next = currentEvents().find(({ startMs }) => startMs > event.timeMs);
+      this.player.playSpan({ ...ending, endMs: Math.min(ending.endMs, next?.startMs ?? Infinity) });
+    }
+    this.store.setState({ selectedId: event.id });
+  }
+
+  /** Plays a stretch where a rally may be missing or extra. */
+  look(span: Span): void {
+    this.setEndsOnly(false);
+    this.player.playSpan(span);
+  }
+
+  step(by: 1 | -1): void {
+    const events = currentEvents();
+    const { selected } = this;
+    const event = events[selected ? events.indexOf(selected) + by : 0];
+    if (event) this.open(event);
+  }
+
+  /** Goes to the next doubtful or undecided event, round to the first. False if there is none. */
+  openNextToCheck(): boolean {
+    const afterMs = this.selected?.timeMs ?? -1;
+    const open = currentEvents().filter(needsCheck);
+    const next = open.find(({ timeMs }) => timeMs > afterMs) ?? open[0];
+    if (next) this.open(next);
+    return next !== undefined;
+  }
+
+  /** "Looks right, next": to the next that needs a look, or simply the next when none does. */
+  confirm(): void {
+    const { selected } = this;
+    if (selected) edit((project) => edits.confirmEvent(project, selected.id));
+    if (this.openNextToCheck()) return;
+    if (selected && needsCheck(selected)) notify('Every doubtful point is checked.');
+    else this.step(1);
+  }
+
+  give(team: Team, id = this.selected?.id): void {
+    if (id) this.change(id, (project) => edits.setWinner(project, id, team));
+  }
+
+  flip(): void {
+    const id = this.selected?.id;
+    if (id) this.change(id, (project) => edits.flipPoint(project, id));
+  }
+
+  remove(): void {
+    const { selected } = this;
+    if (!selected) return;
+    const before = currentEvents()[currentEvents().indexOf(selected) - 1];
+    const stays = selected.clipId ? selected : before;
+    this.change(stays?.id ?? null, (project) => edits.deleteEvent(project, selected.id));
+  }
+
+  addPoint(team: Team): void {
+    this.add((project) => edits.addPoint(project, this.player.timeMs, team));
+  }
+
+  addMark(kind: MarkKind): void {
+    this.add((project) => edits.addMark(project, this.player.timeMs, kind));
+  }
+
+  setEndsOnly(endsOnly: boolean): void {
+    const whole = { startMs: 0, endMs: durationOf(this.player.sources) };
+    const endings = currentEvents()
+      .filter(({ clipId }) => clipId)
+      .map(endingOf);
+    const on = endsOnly && endings.length > 0;
+    this.store.setState({ endsOnly: on });
+    this.player.setSpans(on ? union(endings) : [whole]);
+    if (on) this.player.play();
+  }
+
+  show(dialog: State['dialog']): void {
+    if (dialog !== null) this.player.pause();
+    this.store.setState({ dialog });
+  }
+
+  private add(change: (project: Project) => Project): void {
+    this.show(null);
+    this.change(edits.nextEventId(currentProject()), change);
+  }
+
+  private change(selectedId: string | null, change: (project: Project) => Project): void {
+    if (!edit(change)) return;
+    device.tick();
+    this.store.setState({ selectedId });
+  }
+}
+
+export const ScoreSessionContext = createContext<ScoreSession | null>(null);
+
+export function useScoreSession(): ScoreSession {
+  const session = useContext(ScoreSessionContext);
+  if (!session) throw new Error('This belongs inside Score review.');
+  return session;
+}
+
+export const useScoreState = <T>(select: (state: State) => T): T =>
+  useStore(useScoreSession().store, select);

@@ -1,0 +1,50 @@
+import type { Size } from '../../core/detection/graphs';
+import { originOf, type Painter, type Shape } from './painter';
+
+/** What a browser's 2D canvas and Node's have in common. */
+interface Context {
+  font: string;
+  fillStyle: unknown;
+  fillRect(x: number, y: number, width: number, height: number): void;
+  fillText(text: string, x: number, y: number): void;
+  measureText(text: string): { width: number };
+  beginPath(): void;
+  arc(x: number, y: number, radius: number, from: number, to: number): void;
+  fill(): void;
+}
+
+export interface Surface {
+  readonly context: Context;
+  toPng(): Promise<Uint8Array>;
+}
+
+/** `family` is the bundled typeface. The system's own supply the letters that it lacks. */
+export function canvasPainter(family: string, createSurface: (size: Size) => Surface): Painter {
+  const widthIn = (context: Context, text: string, fontSize: number): number => {
+    context.font = `${fontSize.toFixed(2)}px "${family}", sans-serif`;
+    return context.measureText(text).width;
+  };
+  function draw(context: Context, shape: Shape): void {
+    const { x, y, width, height } = shape;
+    context.fillStyle = shape.colour;
+    if (shape.kind === 'words') {
+      const origin = originOf(shape, widthIn(context, shape.text, shape.fontSize));
+      context.fillText(shape.text, origin.x, origin.baseline);
+    } else if (shape.kind === 'disc') {
+      context.beginPath();
+      context.arc(x + width / 2, y + height / 2, width / 2, 0, 2 * Math.PI);
+      context.fill();
+    } else {
+      context.fillRect(x, y, width, height);
+    }
+  }
+  const ruler = createSurface({ width: 1, height: 1 }).context;
+  return {
+    measure: (text, fontSize) => widthIn(ruler, text, fontSize),
+    paint(size, shapes) {
+      const surface = createSurface(size);
+      for (const shape of shapes) draw(surface.context, shape);
+      return surface.toPng();
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import type { Size } from '../../core/detection/graphs';
+
+export interface Box extends Size {
+  readonly x: number;
+  readonly y: number;
+}
+
+export interface Fill extends Box {
+  readonly kind: 'block' | 'disc';
+  readonly colour: string;
+}
+
+/** One line of text, which fits its box. */
+export interface Words extends Box {
+  readonly kind: 'words';
+  readonly text: string;
+  readonly fontSize: number;
+  readonly align: 'left' | 'centre' | 'right';
+  readonly colour: string;
+}
+
+export type Shape = Fill | Words;
+
+/** The width of a line of text in the board's typeface. */
+export type Measure = (text: string, fontSize: number) => number;
+
+/** All that a platform has to supply for the scoreboard. */
+export interface Painter {
+  readonly measure: Measure;
+  /** A PNG of the shapes, drawn in order on a clear ground. */
+  paint(size: Size, shapes: readonly Shape[]): Promise<Uint8Array>;
+}
+
+/** Libre Franklin's capitals and figures, as a share of the font size. */
+const CAP_HEIGHT = 0.742;
+
+/** Where a line that is `width` wide begins, and the baseline that centres its capitals. */
+export function originOf(words: Words, width: number): { x: number; baseline: number } {
+  const share = { left: 0, centre: 0.5, right: 1 }[words.align];
+  return {
+    x: words.x + share * (words.width - width),
+    baseline: Math.round(words.y + (words.height + CAP_HEIGHT * words.fontSize) / 2),
+  };
+}

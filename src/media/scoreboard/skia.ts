@@ -1,0 +1,56 @@
+import type { SkCanvas, Skia, SkData, SkParagraph } from '@shopify/react-native-skia';
+import { ReelError } from '../../core/errors';
+import { originOf, type Painter, type Shape } from './painter';
+
+const FAMILY = 'VolleyReel Board';
+/** Wide enough that no line wraps. */
+const ENDLESS = 100_000;
+
+/** Text is set as paragraphs, which alone shape it and fall back to the phone's own fonts. */
+export function skiaPainter(skia: typeof Skia, font: SkData): Painter {
+  const fonts = skia.TypefaceFontProvider.Make();
+  const typeface = skia.Typeface.MakeFreeTypeFaceFromData(font);
+  if (typeface) fonts.registerFont(typeface, FAMILY);
+
+  function lineOf(text: string, fontSize: number, colour: string): SkParagraph {
+    const line = skia.ParagraphBuilder.Make({ maxLines: 1 }, fonts)
+      .pushStyle({ fontFamilies: [FAMILY], fontSize, color: skia.Color(colour) })
+      .addText(text)
+      .build();
+    line.layout(ENDLESS);
+    return line;
+  }
+
+  function draw(canvas: SkCanvas, shape: Shape): void {
+    if (shape.kind === 'words') {
+      const line = lineOf(shape.text, shape.fontSize, shape.colour);
+      const { x, baseline } = originOf(shape, line.getLongestLine());
+      line.paint(canvas, x, baseline - (line.getLineMetrics()[0]?.baseline ?? shape.fontSize));
+      return;
+    }
+    const paint = skia.Paint();
+    paint.setColor(skia.Color(shape.colour));
+    paint.setAntiAlias(shape.kind === 'disc');
+    const box = skia.XYWHRect(shape.x, shape.y, shape.width, shape.height);
+    if (shape.kind === 'disc') canvas.drawOval(box, paint);
+    else canvas.drawRect(box, paint);
+  }
+
+  return {
+    measure: (text, fontSize) => lineOf(text, fontSize, '#000000').getLongestLine(),
+    async paint({ width, height }, shapes) {
+      // Drawing holds the JavaScript thread, so each picture first lets waiting taps through.
+      await new Promise((resolve) => setTimeout(resolve));
+      const surface = skia.Surface.Make(width, height);
+      if (!surface) throw new ReelError('codec', 'This device could not draw the scoreboard.');
+      const canvas = surface.getCanvas();
+      canvas.clear(skia.Color('transparent'));
+      for (const shape of shapes) draw(canvas, shape);
+      const image = surface.makeImageSnapshot();
+      const png = image.encodeToBytes();
+      image.dispose();
+      surface.dispose();
+      return png;
+    },
+  };
+}
