@@ -191,6 +191,17 @@ describe('damage', () => {
     },
   );
 
+  test('one spoilt frame costs one step', async () => {
+    const options = {
+      filter: 'noise=alls=20:allf=t',
+      videoArgs: ['-bf', '0', '-sc_threshold', '0'],
+    };
+    const span = { startMs: 1420, endMs: 1450 };
+    const path = damageFrames(silent('grainy.mp4', options), at('glitch.mp4'), span, 'scrambled');
+    const numbers = await numbersAt(path, steps(0, 40));
+    expect(steps(0, 40).filter((step) => numbers[step] === null)).toEqual([15]);
+  });
+
   test('a failing hardware decoder costs nothing', async () => {
     const faulty: LumaDecoder = async function* (job) {
       for await (const frame of software(job)) {

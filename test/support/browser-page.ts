@@ -35,11 +35,12 @@ const methods = {
   },
   async playerRowAt(_: Control, uri: string, timeMs: number) {
     const video = document.createElement('video');
-    const event = (type: string) => new Promise((done) => video.addEventListener(type, done));
+    const presented = () => new Promise((done) => video.requestVideoFrameCallback(done));
     video.src = URL.createObjectURL(files.get(uri)!);
-    await event('loadeddata');
+    await presented();
     video.currentTime = timeMs / 1000;
-    await event('seeked');
+    // "seeked" can come before the new frame does.
+    await presented();
     const context = new OffscreenCanvas(video.videoWidth, 1).getContext('2d')!;
     context.drawImage(video, 0, 0);
     return [...context.getImageData(0, 0, video.videoWidth, 1).data].filter((_, n) => n % 4 === 1);

@@ -6,7 +6,7 @@ import { readRecording, type Recording } from './recording';
 export type WithRecording = <T>(
   host: Host,
   uri: string,
-  use: (recording: Recording) => Promise<T>,
+  work: (recording: Recording) => Promise<T>,
   focus?: Span,
 ) => Promise<T>;
 
@@ -23,7 +23,7 @@ export function recordingKeeper(): WithRecording {
     kept = undefined;
   };
 
-  return async (host, uri, use, focus) => {
+  return async (host, uri, work, focus) => {
     file = await host.openFile(uri);
     const identity = JSON.stringify([uri, file.name, file.size, file.modifiedAt, focus]);
     try {
@@ -36,7 +36,7 @@ export function recordingKeeper(): WithRecording {
         };
         kept = { identity, recording: await readRecording(host, current, focus) };
       }
-      return await use(kept.recording);
+      return await work(kept.recording);
     } catch (error) {
       forget();
       throw asReadError(error, file.name);

@@ -206,12 +206,12 @@ export const openRecording = async (host: Host, uri: string, focus?: Span): Prom
 export async function withRecording<T>(
   host: Host,
   uri: string,
-  use: (recording: Recording) => Promise<T>,
+  work: (recording: Recording) => Promise<T>,
   focus?: Span,
 ): Promise<T> {
   const recording = await openRecording(host, uri, focus);
   try {
-    return await use(recording);
+    return await work(recording);
   } finally {
     recording.close();
   }

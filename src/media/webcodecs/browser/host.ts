@@ -1,4 +1,4 @@
-import { vanished } from '../failures';
+import { cannotOpen, vanished } from '../failures';
 import type { Host, OpenFile } from '../host';
 
 /** Each read is a round trip to the browser's main process, so they are few and large. */
@@ -6,7 +6,13 @@ const BLOCK_BYTES = 2 * 2 ** 20;
 /** Room for the picture, the sound and the read-ahead of each. */
 const KEPT_BLOCKS = 6;
 
-function openFile(file: File): OpenFile {
+async function openFile(file: File): Promise<OpenFile> {
+  try {
+    // A `File` outlives the file, and only reading tells.
+    await file.slice(0, 1).arrayBuffer();
+  } catch (error) {
+    throw cannotOpen(file.name, error);
+  }
   const blocks = new Map<number, Promise<Uint8Array>>();
 
   const load = async (start: number, end: number): Promise<Uint8Array> => {

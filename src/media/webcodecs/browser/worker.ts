@@ -15,11 +15,11 @@ const withKept = recordingKeeper();
 
 function withFile<T>(
   file: File,
-  use: (recording: Recording) => Promise<T>,
+  work: (recording: Recording) => Promise<T>,
   focus?: Span,
 ): Promise<T> {
   const host = createBrowserHost(async () => file);
-  return withKept(host, file.name, use, focus);
+  return withKept(host, file.name, work, focus);
 }
 
 const api = {

@@ -18,7 +18,7 @@ export interface FeatureCalls<Source> {
 export function featureCalls<Source>(
   withSource: <T>(
     source: Source,
-    use: (recording: Recording) => Promise<T>,
+    work: (recording: Recording) => Promise<T>,
     focus: Span,
   ) => Promise<T>,
   loadTools: () => Promise<FeatureTools>,

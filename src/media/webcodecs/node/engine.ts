@@ -43,13 +43,13 @@ const threadStarter =
 const inspect = <T>(
   path: string,
   focus: Span,
-  use: (recording: Recording) => Promise<T>,
+  work: (recording: Recording) => Promise<T>,
 ): Promise<T> =>
   withRecording(
     nodeHost,
     path,
     (recording) =>
-      use(recording).catch((error: unknown) => {
+      work(recording).catch((error: unknown) => {
         throw asReadError(error, recording.name);
       }),
     focus,

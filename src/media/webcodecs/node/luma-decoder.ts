@@ -11,6 +11,25 @@ import { openVideoDecoder } from './video-decoder';
 const FRAMES_A_TURN = 16;
 
 /**
+ * Says which frames to use, and throws where the rest of a group is not to be trusted. One patched
+ * frame leaves only a smear, so it costs a single step, which gets it reported, and not a rally.
+ */
+function damageJudge(): (frame: Frame, isWanted: boolean) => boolean {
+  let [isSmeared, isUnreported] = [false, false];
+  return (frame, isWanted) => {
+    if (frame.keyFrame) isSmeared = false;
+    if (frame.decodeErrorFlags !== 0 || frame.hasFlags(AV_FRAME_FLAG_CORRUPT)) {
+      if (isSmeared || frame.keyFrame) throw new Error('A group of frames is damaged.');
+      isSmeared = isUnreported = true;
+    }
+    if (!isWanted) return false;
+    const isUsable = !isUnreported;
+    isUnreported = false;
+    return isUsable;
+  };
+}
+
+/**
  * Drives FFmpeg directly, on the worker's own thread. Mediabunny's way would hand every packet to
  * another thread and wrap every frame, though most are never looked at.
  */
@@ -26,13 +45,11 @@ export async function* decodeLuma(
   frame.alloc();
 
   const ready: DecodedLuma[] = [];
+  const judge = damageJudge();
   function send(next: Packet | null): void {
-    for (const { decodeErrorFlags } of decodeSync(context, next, frame)) {
-      if (decodeErrorFlags !== 0 || frame.hasFlags(AV_FRAME_FLAG_CORRUPT)) {
-        throw new Error('A frame is damaged.');
-      }
-      const timeUs = Number(frame.pts);
-      if (wanted.has(timeUs)) ready.push({ timeUs, luma: reader.read(frame) });
+    for (const decoded of decodeSync(context, next, frame)) {
+      const timeUs = Number(decoded.pts);
+      if (judge(decoded, wanted.has(timeUs))) ready.push({ timeUs, luma: reader.read(decoded) });
     }
   }
 

@@ -21,7 +21,7 @@ const withKept = recordingKeeper();
 const api = {
   cancel,
   ...featureCalls<string>(
-    (path, use, focus) => withKept(nodeHost, path, use, focus),
+    (path, work, focus) => withKept(nodeHost, path, work, focus),
     async () => ({ graphs: await loadNodeGraphs(), decode }),
   ),
 };
