@@ -30,6 +30,8 @@ export interface Scenario {
   readonly gapMedianMs: number;
   /** The share of serves that are aces or faults, half of each. */
   readonly shortRallyShare: number;
+  /** From 0 for drilled teams to 1 for beginners: lobbed serves, shanked passes, free balls. */
+  readonly scrappiness: number;
   /** The share of gaps that hold a time-out. */
   readonly timeOutShare: number;
   /** The teams change ends after this many rallies; null for never. */
@@ -63,6 +65,7 @@ export function createScenario(seed: number, overrides: Partial<Scenario> = {}):
     rallyMedianMs: 10_400,
     gapMedianMs: 15_000,
     shortRallyShare: 0.18,
+    scrappiness: 0,
     timeOutShare: 0.05,
     switchEvery: null,
     crossingsPerMinute: either(0.5, dice.between(0.2, 1), 0),

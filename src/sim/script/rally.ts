@@ -44,8 +44,10 @@ export function playRally(stage: Stage, serving: Side): { kind: RallyKind; winne
   const kind = isShort ? dice.pick(['ace', 'fault'] as const) : 'played';
   const receiving = opponentOf(stage, serving);
 
-  toss(stage, serverOf(serving));
-  const flightS = dice.between(0.9, 1.5);
+  const isUnderhand = slips(stage, 0.3);
+  (isUnderhand ? drop : toss)(stage, serverOf(serving));
+  const flightS =
+    isUnderhand || slips(stage, 0.3) ? dice.between(1.4, 2.4) : dice.between(0.9, 1.5);
   const winner =
     kind === 'played'
       ? exchange(stage, receiving, flightS)
@@ -55,6 +57,18 @@ export function playRally(stage: Stage, serving: Side): { kind: RallyKind; winne
     player.perform('ready', startS + (isServer ? 2 : dice.between(-1.5, 0.3)), ball.timeS);
   }
   return { kind, winner };
+}
+
+/** Whether something happens that beginners do `share` of the time, and drilled teams never. */
+const slips = ({ scenario, dice }: Stage, share: number): boolean =>
+  scenario.scrappiness > 0 && dice.chance(share * scenario.scrappiness);
+
+/** An underhand serve has next to no toss. */
+function drop(stage: Stage, server: Actor): void {
+  const { ball } = stage;
+  ball.fly(atHeight(ball.place, TOUCHES.bump.height), 0.45);
+  server.perform('bump', ball.timeS);
+  strike(stage, 'hit', 0.6);
 }
 
 function toss(stage: Stage, server: Actor): void {
@@ -79,6 +93,13 @@ function exchange(stage: Stage, receiving: Side, serveFlightS: number): Side {
   for (;;) {
     const others = (player: Actor): Actor[] => side.players.filter((other) => other !== player);
     const passer = send(stage, side, side.players, 'bump', backCourt(stage, side), flightS);
+    if (slips(stage, 0.7)) {
+      scramble(stage, side, passer);
+      flightS = dice.between(1, 2);
+      if (--possessions === 0) return (dice.chance(0.4) ? score : err)(stage, side, flightS);
+      side = opponentOf(stage, side);
+      continue;
+    }
     const setAt = placeIn(court, side.half, dice.between(0.12, 0.35), dice.within(0.4));
     const setter = send(stage, side, others(passer), 'set', setAt, dice.between(1.3, 1.95));
     const hitAt = placeIn(court, side.half, dice.between(0.09, 0.18), dice.within(0.85));
@@ -92,6 +113,17 @@ function exchange(stage: Stage, receiving: Side, serveFlightS: number): Side {
       return (dice.chance(0.7) ? score : err)(stage, side, flightS);
     }
     side = defending;
+  }
+}
+
+/** After a poor pass, up to two more touches anywhere keep the ball up until it can be sent over. */
+function scramble(stage: Stage, side: Side, passer: Actor): void {
+  const { dice, court } = stage;
+  let last = passer;
+  for (let left = dice.pick([0, 1, 2, 2]); left > 0; left--) {
+    const aim = placeIn(court, side.half, dice.between(0.1, 1), dice.within(1.3));
+    const others = side.players.filter((player) => player !== last);
+    last = send(stage, side, others, dice.pick(['bump', 'set']), aim, dice.between(0.6, 2.2));
   }
 }
 
