@@ -18,24 +18,33 @@ import { Dice } from '../../src/sim/dice';
 import { fitNetwork, type Example } from './fit-network';
 import type { Recording } from './recordings';
 
-export const F = {
-  width: 16,
-  updates: 3000,
-  real: 0.25,
-  reaches: [1, 2, 4, 8, 16, 1],
-  lr: 0.006,
-  wd: 0.05,
-  serveUpdates: 2500,
-};
-
-const CROP_BEATS = beatsIn(40);
+/** The share of the play network's examples that come from real sets. */
+const REAL_SHARE = 0.2;
+const CROP_BEATS = beatsIn(60);
 /** How far a labelled bound may be from the true one. */
 const BOUND_SPREAD_MS = 300;
 const BOUND_WEIGHT = 2;
+/** A pair warming up can look just like a rally, and losing a rally is the worse mistake. */
+const WARM_UP_WEIGHT = 0.3;
 /** How much more a wrong rally weighs than a right one in the fit of the confidence. */
 const MISTAKE_WEIGHT = 8;
 
 const around = (reach: number): number[] => [-reach, 0, reach];
+
+/** The court's measures are the same all through a recording, and exact ones would name it. */
+function blurCourt({ length, width, values }: Series, dice: Dice): void {
+  const seen = BALL_CUES.indexOf('seen');
+  for (const [name, spread] of [
+    ['courtBreadth', 0.25],
+    ['courtTrust', 0.1],
+    ['courtSlant', 0.3],
+  ] as const) {
+    const [cue, shift] = [BALL_CUES.indexOf(name), spread * dice.normal()];
+    for (let at = 0; cue < width && at < length; at++) {
+      values[at * width + cue]! += shift * values[at * width + seen]!;
+    }
+  }
+}
 
 export function fitLengths(lengthsMs: readonly number[]): Lengths {
   const logs = lengthsMs.map((ms) => Math.log(ms / 1000));
@@ -70,21 +79,33 @@ export function fitPlay(simulated: readonly Recording[], real: readonly Recordin
   const dice = new Dice(1, 'play');
   const [fromSimulated, fromReal] = [simulated, real].map((recordings) =>
     recordings.flatMap((recording) => {
-      const lesson = { input: recording.cued.play, targets: playTargets(recording) };
-      return Array.from({ length: Math.ceil(lesson.input.length / CROP_BEATS) }, () => lesson);
+      const lesson = {
+        input: recording.cued.play,
+        targets: playTargets(recording),
+        warmUpBeats: recording.warmUpMs / BEAT_MS,
+      };
+      return Array.from(
+        { length: Math.ceil((3 * lesson.input.length) / CROP_BEATS) },
+        () => lesson,
+      );
     }),
   );
   const draw = (): Example => {
-    const lesson = dice.pick(real.length && dice.chance(F.real) ? fromReal! : fromSimulated!);
+    const lesson = dice.pick(real.length && dice.chance(REAL_SHARE) ? fromReal! : fromSimulated!);
     const length = Math.min(CROP_BEATS, lesson.input.length);
     const from = Math.floor(dice.next() * (lesson.input.length - length + 1));
     const targets = excerpt(lesson.targets, from, length).values;
-    const weights = targets.map((_, index) => (index % 3 ? BOUND_WEIGHT : 1));
-    return { input: excerpt(lesson.input, from, length), targets, weights };
+    const weights = targets.map((_, index) => {
+      const isWarmUp = from + index / 3 < lesson.warmUpBeats;
+      return (index % 3 ? BOUND_WEIGHT : 1) * (isWarmUp ? WARM_UP_WEIGHT : 1);
+    });
+    const input = excerpt(lesson.input, from, length);
+    blurCourt(input, dice);
+    return { input, targets, weights };
   };
-  const offsets = [[0], ...F.reaches.map(around)];
-  const shape = { inputs: PLAY_CUES, width: F.width, outputs: 3, offsets };
-  const schedule = { updates: F.updates, batchSize: 6, learningRate: F.lr, weightDecay: F.wd };
+  const offsets = [[0], ...[1, 2, 4, 8, 16, 32, 1].map(around)];
+  const shape = { inputs: PLAY_CUES, width: 16, outputs: 3, offsets };
+  const schedule = { updates: 5000, batchSize: 4, learningRate: 0.006, weightDecay: 0.05 };
   return fitNetwork({ ...shape, ...schedule }, draw, dice.next);
 }
 
@@ -93,11 +114,14 @@ export function fitServe(simulated: readonly Recording[]): Network {
   const serves = simulated.flatMap(({ cued, rallies }) =>
     rallies.filter(({ startMs }) => startMs > 0).map((rally) => ({ cued, ...rally })),
   );
+  // Short recordings are the hard ones, and hold few of the serves.
+  const alone = serves.filter(({ cued }) => cued.stretch.beatCount < CROP_BEATS);
   const draw = (): Example => {
-    const { cued, startMs, serveSide } = dice.pick(serves);
+    const { cued, startMs, serveSide } = dice.pick(dice.chance(0.3) ? alone : serves);
     // A found start is a little off, and late when the toss was out of sight.
     const slipMs = 300 * dice.normal() + (dice.chance(0.15) ? dice.between(0, 1500) : 0);
     const input = serveWindow(cued.ball, beatAt(cued.stretch, startMs + slipMs));
+    blurCourt(input, dice);
     const [targets, weights] = [
       emptySeries(input.length, 3).values,
       emptySeries(input.length, 3).values,
@@ -107,13 +131,13 @@ export function fitServe(simulated: readonly Recording[]): Network {
       [sideView, Number(serveSide === 'near'), Number(serveSide === 'left')],
       3 * SERVE_ANSWER_BEAT,
     );
-    weights.set([0.5, 1 - sideView, sideView], 3 * SERVE_ANSWER_BEAT);
+    weights.set([0.5 + sideView, 1 - sideView, sideView], 3 * SERVE_ANSWER_BEAT);
     return { input, targets, weights };
   };
-  const offsets = [around(1), around(2), around(4), [-8, 0, 6, 12]];
+  const offsets = [around(1), around(2), around(4), [-10, -5, 0, 6, 12]];
   const shape = { inputs: BALL_CUES.length, width: 16, outputs: 3, offsets };
   const schedule = {
-    updates: F.serveUpdates,
+    updates: 6000,
     batchSize: 32,
     learningRate: 0.006,
     weightDecay: 0.1,

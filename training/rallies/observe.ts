@@ -24,6 +24,10 @@ interface Detector {
   readonly mirrored: boolean;
   readonly noisePixels: number;
   readonly radiusGain: number;
+  /** How much of a change in the ball's size the detector reports. */
+  readonly radiusResponse: number;
+  /** The share of a step's travel by which a moving ball looks larger. */
+  readonly blur: number;
   readonly missShare: number;
   /** The chance of missing a ball in front of, or behind, a person. */
   readonly missAtPeople: number;
@@ -40,18 +44,20 @@ interface Detector {
 function drawDetector(dice: Dice, mirrored: boolean): Detector {
   const fault = (most: number): number => most * dice.next() ** 2;
   return {
-    zoom: dice.between(0.65, 1.25),
+    zoom: dice.between(0.7, 1.2),
     aimX: dice.within(0.06),
     aimY: dice.within(0.08),
     mirrored,
     noisePixels: dice.between(0.2, 0.9),
     radiusGain: dice.logNormal(1.05, 0.15),
-    missShare: 0.01 + fault(0.2),
+    radiusResponse: dice.between(0.4, 1),
+    blur: fault(0.08),
+    missShare: 0.01 + fault(0.15),
     missAtPeople: dice.between(0.2, 0.9),
     missLow: fault(0.9),
     largestRadius: dice.between(6, 14),
     fastest: dice.between(30, 80),
-    blackoutsPerSecond: fault(0.15),
+    blackoutsPerSecond: fault(0.1),
     headsPerSecond: fault(1.2),
     specksPerStep: fault(1.5),
   };
@@ -81,14 +87,30 @@ function throughLens({ balls, people }: Scene, { zoom, aimX, aimY, mirrored }: D
   };
 }
 
+/** Another game, further off or at the side: the same ball at another time, smaller and elsewhere. */
+function withStrayBall(scenes: readonly Scene[], dice: Dice): Scene[] {
+  const [scale, x, y] = [dice.between(0.25, 0.65), dice.between(0.1, 0.9), dice.between(0.1, 0.5)];
+  const lag = Math.floor(scenes.length * dice.between(0.3, 0.7));
+  return scenes.map((scene, step) => {
+    const ball = scenes[(step + lag) % scenes.length]!.balls[0];
+    if (!ball) return scene;
+    const place = { x: x + (ball.x - 0.5) * scale, y: y + (ball.y - 0.45) * scale };
+    return {
+      ...scene,
+      balls: [...scene.balls, { ...ball, ...place, radius: ball.radius * scale }],
+    };
+  });
+}
+
 const holds = (box: Area, x: number, y: number): boolean =>
   x > box.x && x < box.x + box.width && y > box.y && y < box.y + box.height;
 
+const USUAL_RADIUS = 0.006;
 const PIXELS = pixelSize(ASPECT);
 
 function sight(scenes: readonly Scene[], detector: Detector, dice: Dice): Candidate[] {
   const candidates: Candidate[] = [];
-  let blindUntil = 0;
+  let [blindUntil, sizeDrift] = [0, 0];
   let mistaken = { person: 0, until: 0, score: 0, depth: 0 };
   const stepsIn = (seconds: number): number => (seconds * 1000) / STEP_MS;
   scenes.forEach(({ balls, people }, step) => {
@@ -97,13 +119,17 @@ function sight(scenes: readonly Scene[], detector: Detector, dice: Dice): Candid
         step,
         x: x + (dice.normal() * noise) / PIXELS.width,
         y: y + (dice.normal() * noise) / PIXELS.height,
-        radius: dice.logNormal(radius * detector.radiusGain, 0.15),
+        radius: dice.logNormal(
+          USUAL_RADIUS * (radius / USUAL_RADIUS) ** detector.radiusResponse * detector.radiusGain,
+          0.15,
+        ),
         score,
       });
     };
     if (dice.chance(detector.blackoutsPerSecond / stepsIn(1))) {
       blindUntil = step + stepsIn(dice.logNormal(0.8, 0.6));
     }
+    sizeDrift = 0.93 * sizeDrift + 0.37 * dice.normal();
     const headsY = people.reduce((sum, { y }) => sum + clamp(y, 0, 1), 0) / (people.length || 1);
     balls.forEach(({ x, y, radius, visible }, index) => {
       const before = scenes[step - 1]?.balls[index] ?? { x, y };
@@ -118,7 +144,9 @@ function sight(scenes: readonly Scene[], detector: Detector, dice: Dice): Candid
           dice.chance(0.7)) ||
         (y > headsY && dice.chance(detector.missLow)) ||
         (people.some((box) => holds(box, x, y)) && dice.chance(detector.missAtPeople));
-      if (!isMissed) add(x, y, radius, 1 - 0.8 * dice.next() ** 2, detector.noisePixels);
+      const blurred =
+        (radius + (detector.blur * speed) / PIXELS.width) * Math.exp(0.15 * sizeDrift);
+      if (!isMissed) add(x, y, blurred, 1 - 0.7 * dice.next() ** 3, detector.noisePixels);
     });
 
     if (dice.chance(detector.headsPerSecond / stepsIn(1))) {
@@ -181,7 +209,8 @@ export function observe(
   dice: Dice,
 ): { sightings: Sightings; motionAt: Stretch['motionAt'] } {
   const detector = drawDetector(dice, mirrored);
-  const scenes = timesMs.map((timeMs) => throughLens(sceneAt(match, timeMs), detector));
+  const scripted = timesMs.map((timeMs) => throughLens(sceneAt(match, timeMs), detector));
+  const scenes = dice.chance(0.2) ? withStrayBall(scripted, dice) : scripted;
   return {
     sightings: {
       stepCount: scenes.length,

@@ -14,10 +14,11 @@ import { ralliesIn } from '../../src/core/detection/find-rallies';
 import type { RallyModel } from '../../src/core/detection/model';
 import { lengthOf } from '../../src/core/span';
 import { fitConfidence, fitLengths, fitPlay, fitServe } from './fit-model';
-import { realRecording, simulatedRecording } from './recordings';
+import { realRecording, simulatedRecording, type Recording } from './recordings';
 
-const SIMULATED_MATCHES = 900;
-const CALIBRATION_MATCHES = 250;
+/** How many simulated recordings there are of each length in seconds. Short ones bring variety. */
+const TRAINING = { 18: 2000, 40: 600, 90: 300, 300: 500 };
+const CALIBRATION = { 90: 100, 300: 170 };
 const REAL_VARIANTS = 8;
 /** The files of `rally-times` whose licence allows training. */
 const RALLY_TIMES = ['indoor-whistle-to-whistle.json', 'beach.json'];
@@ -25,6 +26,12 @@ const RALLY_TIMES = ['indoor-whistle-to-whistle.json', 'beach.json'];
 const LONGEST_ORDINARY_GAP_MS = 45_000;
 
 const range = (count: number): number[] => Array.from({ length: count }, (_, index) => index);
+
+function simulate(counts: Record<number, number>, firstIndex: number): Recording[] {
+  return Object.entries(counts)
+    .flatMap(([seconds, count]) => range(count).map(() => Number(seconds) * 1000))
+    .map((durationMs, index) => simulatedRecording(firstIndex + index, durationMs));
+}
 
 function fitPriors(dataDir: string): Pick<RallyModel, 'rallyLengths' | 'gapLengths'> {
   const matches = RALLY_TIMES.flatMap(
@@ -43,10 +50,8 @@ function train(dataDir: string, modelPath: string, leaveOut: boolean): void {
   const priors = fitPriors(dataDir);
   const sets = readDetectedSets(dataDir);
   console.error('Scripting matches');
-  const simulated = range(SIMULATED_MATCHES).map(simulatedRecording);
-  const unseen = range(CALIBRATION_MATCHES).map((index) =>
-    simulatedRecording(SIMULATED_MATCHES + index),
-  );
+  const simulated = simulate(TRAINING, 0);
+  const unseen = simulate(CALIBRATION, simulated.length);
   const serve = fitServe(simulated);
   const fit = (real: readonly DetectedSet[]): RallyModel => {
     console.error(`Fitting with: ${['simulated matches', ...real.map(({ id }) => id)].join(', ')}`);

@@ -1,6 +1,6 @@
 import { clamp } from '../span';
 import { BEAT_STEPS } from './footage';
-import { belonging, type MainCourt } from './main-court';
+import { fitOf, type MainCourt } from './main-court';
 import { emptySeries, type Series } from './network';
 import { airtimeOf, EARTH_GRAVITY, secondsOf, TOP_EDGE, type Thread } from './threads';
 import type { Flight } from './tracker';
@@ -21,23 +21,31 @@ export const BALL_CUES = [
   /** Positive when it is nearer to the camera than the court's middle. */
   'nearness',
   'distanceAside',
-  'belongs',
+  /** Its size against the usual one. */
+  'size',
+  /** How well its thread fits the main court. */
+  'fitsAside',
+  'fitsDepth',
+  'courtBreadth',
+  'courtTrust',
   'atTopEdge',
   /** A flight begins. */
   'touch',
   /** Other balls in the air on this court, as in a warm-up. */
   'otherBalls',
-  /** The last two are signed, and only tell which side serves. */
+  /** The rest change sign in a mirror, and only tell which side serves. */
   'placeRight',
   'speedRight',
+  'courtSlant',
 ] as const;
 
 export const UNSIGNED_BALL_CUES = BALL_CUES.indexOf('placeRight');
 
 interface Candidate {
   readonly flight: Flight;
-  readonly thread: Thread;
-  readonly belongs: number;
+  readonly fit: ReturnType<typeof fitOf>;
+  /** From 0 to 1: how surely it is a flight on the main court. */
+  readonly weight: number;
 }
 
 /** Follows, at each step, the flight most likely to be this court's ball in play. */
@@ -51,15 +59,15 @@ export function ballCues(
   const followed = new Array<Candidate | undefined>(stepCount);
   const claims = new Float32Array(stepCount);
   const inAir = new Float32Array(stepCount);
-  const weightOf = ({ flight, belongs }: Candidate): number =>
-    belongs * Math.min(1, airtimeOf(flight));
   for (const thread of threads) {
-    const belongs = belonging(thread, court, aspect);
+    const fit = fitOf(thread, court, court.breadth, aspect);
+    const belongs = fit.aside * fit.depth;
     for (const flight of thread.flights) {
-      const candidate = { flight, thread, belongs };
-      const weight = weightOf(candidate);
+      const weight = belongs * Math.min(1, airtimeOf(flight));
+      const candidate = { flight, fit, weight };
       const claim =
-        weight + (belongs + 0.01) * (0.2 * secondsOf(flight) + 0.1 * Math.min(thread.airtime, 4));
+        weight +
+        (belongs + 0.01) * (0.3 + 0.2 * secondsOf(flight) + 0.1 * Math.min(thread.airtime, 4));
       for (let step = flight.firstStep; step <= flight.lastStep; step++) {
         inAir[step]! += weight;
         if (claim <= claims[step]!) continue;
@@ -73,7 +81,7 @@ export function ballCues(
   const metres = EARTH_GRAVITY / court.gravity;
   followed.forEach((candidate, step) => {
     if (!candidate) return;
-    const { flight, belongs } = candidate;
+    const { flight, fit, weight } = candidate;
     const at = step - flight.firstStep;
     const seconds = secondsOf(flight);
     const fall = flight.gravity / court.gravity;
@@ -89,12 +97,17 @@ export function ballCues(
       speedUp: clamp((-flight.vy[at]! * metres) / 5, -2, 2),
       nearness: falls && falls * clamp(1.5 * Math.log(fall), -1.5, 1.5),
       distanceAside: Math.abs(placeRight),
-      belongs,
+      size: clamp(2 * Math.log(flight.radius / court.radius), -1.5, 1.5),
+      fitsAside: fit.aside,
+      fitsDepth: fit.depth,
+      courtBreadth: 2 * court.breadth - 1,
+      courtTrust: court.trust,
       atTopEdge: Math.max(0, 1 - flight.y[at]! / TOP_EDGE),
       touch: at === 0 ? BEAT_STEPS : 0,
-      otherBalls: Math.min(2, inAir[step]! - weightOf(candidate)),
+      otherBalls: Math.min(2, inAir[step]! - weight),
       placeRight,
       speedRight,
+      courtSlant: 2 * court.slant,
     };
     const first = Math.floor(step / BEAT_STEPS) * cues.width;
     Object.values(values).forEach(

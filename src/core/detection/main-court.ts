@@ -1,22 +1,48 @@
 import type { Area } from '../project';
+import { clamp } from '../span';
 import { weightedQuantile } from './maths';
 import { airtimeOf, EARTH_GRAVITY, USUAL_GRAVITY, type Thread } from './threads';
 import type { Flight } from './tracker';
 
-/** Where the game that matters is played, measured from its own flights. */
-export interface MainCourt {
-  /** Its middle, as a share of the picture's width. */
+/** A place on the floor, as far as one camera can tell it. */
+interface Place {
+  /** As a share of the picture's width. */
   readonly x: number;
-  /** The height in the picture that passes usually peak at, as a share from the top. */
-  readonly peakY: number;
   /** A flight's usual fall there, in picture heights a second squared. */
   readonly gravity: number;
 }
+
+/** Where the game that matters is played, measured from its own flights. */
+export interface MainCourt extends Place {
+  /** The height in the picture that passes usually peak at, as a share from the top. */
+  readonly peakY: number;
+  /** The ball's usual radius, as a share of the picture's width. */
+  readonly radius: number;
+  /** From 0 when the court is seen from an end, so that play is narrow, to 1 from a side. */
+  readonly breadth: number;
+  /** From -1 to 1: how much nearer the court is on the right, as it is when seen from a corner. */
+  readonly slant: number;
+  /** From 0 to 1: whether enough play was seen to rely on these measures. */
+  readonly trust: number;
+}
+
+const UNKNOWN_COURT: MainCourt = {
+  x: 0.5,
+  gravity: USUAL_GRAVITY,
+  peakY: 0.25,
+  radius: 0.005,
+  breadth: 0.5,
+  slant: 0,
+  trust: 0,
+};
 
 /** Enough to find the busiest place, and few enough to compare each with each. */
 const MOST_THREADS = 200;
 /** How far a drawn area is widened, since serves and rescues happen outside the lines. */
 const AREA_MARGIN = 0.06;
+
+/** The weight of about one rally. */
+const TRUSTED_PLAY = 20;
 
 const bell = (distance: number): number => Math.exp(-0.5 * distance * distance);
 
@@ -35,14 +61,27 @@ export function isPlayedOver(area: Area, { flights }: Thread): boolean {
 }
 
 /**
- * From 0 to 1: how well a thread's distance and sideways place fit a court. A whole rally centres
- * on its net, whereas a single flight may be anywhere on the court, and so says less.
+ * How well a thread's sideways place and its distance fit a court, each from 0 to 1. A whole rally
+ * centres on its net, whereas a single flight may be anywhere along the court, and so says less.
  */
-export function belonging(thread: Thread, court: Omit<MainCourt, 'peakY'>, aspect: number): number {
-  const looseness = 1 / (1 + thread.airtime / 2);
+export function fitOf(
+  thread: Thread,
+  court: Place,
+  breadth: number,
+  aspect: number,
+): { aside: number; depth: number } {
+  const looseness = 1 / (1 + thread.airtime / 3);
   const metresAside = ((thread.x - court.x) * aspect * EARTH_GRAVITY) / court.gravity;
   const nearness = thread.airtime > 0 ? Math.log(thread.gravity / court.gravity) : 0;
-  return bell(metresAside / (3.5 + 5 * looseness)) * bell(nearness / (0.3 + 0.6 * looseness));
+  return {
+    aside: bell(metresAside / (3 + (1.5 + 7 * breadth) * looseness)),
+    depth: bell(nearness / (0.25 + (1.1 - 0.8 * breadth) * looseness)),
+  };
+}
+
+function belonging(thread: Thread, place: Place, aspect: number): number {
+  const { aside, depth } = fitOf(thread, place, UNKNOWN_COURT.breadth, aspect);
+  return aside * depth;
 }
 
 /** People aim the camera at their own game, and stand closer to it than to any other. */
@@ -77,7 +116,7 @@ export function findMainCourt(
     );
     if (support > most) [heart, most] = [place, support];
   }
-  if (!heart) return { x: 0.5, peakY: 0.25, gravity: USUAL_GRAVITY };
+  if (!heart) return UNKNOWN_COURT;
 
   const members = longest.flatMap((thread) => {
     const share = belonging(thread, heart, aspect) * Math.min(thread.airtime, 4);
@@ -88,9 +127,24 @@ export function findMainCourt(
       members.map(({ flight, thread, weight }) => ({ value: valueOf(flight, thread), weight })),
       0.5,
     );
+  const x = usual((_, thread) => thread.x);
+  const gravity = usual((flight) => flight.gravity);
+  const reach = usual((flight) => Math.max(...flight.x.map((at) => Math.abs(at - x))));
+  const reachMetres = (reach * aspect * EARTH_GRAVITY) / gravity;
+  const play = members.reduce((sum, { weight }) => sum + weight, 0);
+  const trust = play / (play + TRUSTED_PLAY);
+  const lean = members.reduce((sum, { flight, weight }) => {
+    const isRight = flight.x[flight.x.length >> 1]! > x;
+    return sum + (isRight === flight.gravity > gravity ? weight : -weight);
+  }, 0);
+  const aimX = area ? area.x + area.width / 2 : 0.5;
   return {
-    x: usual((_, thread) => thread.x),
+    x: aimX + Math.sqrt(trust) * (x - aimX),
+    gravity,
     peakY: usual((flight) => Math.min(...flight.y)),
-    gravity: usual((flight) => flight.gravity),
+    radius: usual((flight) => flight.radius),
+    breadth: 0.5 + trust * (clamp((reachMetres - 2) / 3, 0, 1) - 0.5),
+    slant: trust * (lean / play),
+    trust,
   };
 }

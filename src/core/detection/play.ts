@@ -17,81 +17,66 @@ export const oddsOf = (output: Series): Odds => ({
   dead: column(output, 2),
 });
 
-export const D = {
-  play: 0.25,
-  bound: 0.6,
-  prior: 0.6,
-  bonus: 3,
-  doubt: 3,
-  cap: 4,
-  gapCap: 6,
-  floor: -7,
-  longCap: 2.5,
-  shortCap: 1,
-  lenient: -0.1,
-};
-
+/** Neighbouring beats share their context, so each counts for only a part of its odds. */
+const PLAY_WEIGHT = 0.2;
+const MOST_PLAY_ODDS = 4;
+/** The weight of the odds at a bound, and of the priors. */
+const TEMPER = 0.6;
+const LEAST_BOUND_ODDS = -7;
+/** Added at each bound, because even a plain one has odds of only about 0. */
+const BOUND_BONUS = 1.7;
+/** What a doubtful rally is given on top, and the most that a beat may count against it. */
+const BENEFIT_OF_DOUBT = 3;
+const MOST_DOUBT_A_BEAT = 0.1;
 /** A recording may begin or end during a rally, which then has no toss or no dead ball. */
 const ODDS_AT_EDGE = -2;
 const SHORTEST_RALLY_S = 1;
 const SHORTEST_GAP_S = 1;
 
-/** The log-normal's logarithm against its peak, but never below `-most`: real tails are heavy. */
-function lengthCost(seconds: number, { mean, spread }: Lengths, most: number): number {
-  return -D.prior * Math.min(most, 0.5 * ((Math.log(seconds) - mean) / spread) ** 2);
+/** Beyond this, a rally or a gap is simply long. */
+const LONG_S = 35;
+
+/**
+ * A log-normal's logarithm against its peak, with floors on either side, since real lengths have
+ * heavier tails: aces and marathons, a paused camera and time-outs.
+ */
+function priorOf(
+  { mean, spread }: Lengths,
+  shortestS: number,
+  mostIfShort: number,
+  mostIfLong: number,
+): Float64Array {
+  return Float64Array.from({ length: beatsIn(LONG_S) }, (_, beats) => {
+    const seconds = (beats * BEAT_MS) / 1000;
+    if (seconds < shortestS) return -Infinity;
+    const deviation = (Math.log(seconds) - mean) / spread;
+    return -TEMPER * Math.min(deviation < 0 ? mostIfShort : mostIfLong, deviation ** 2 / 2);
+  });
 }
 
-/** Real lengths as priors. A long gap costs nothing, since a break may last any time. */
-export function priorsOf({
-  rallyLengths,
-  gapLengths,
-}: Pick<RallyModel, 'rallyLengths' | 'gapLengths'>): Priors {
-  const table = (untilS: number, valueOf: (seconds: number) => number): Float64Array =>
-    Float64Array.from({ length: beatsIn(untilS) }, (_, beats) => valueOf((beats * BEAT_MS) / 1000));
+export const priorsOf = (model: Pick<RallyModel, 'rallyLengths' | 'gapLengths'>): Priors => ({
+  rally: priorOf(model.rallyLengths, SHORTEST_RALLY_S, 1, 3),
+  gap: priorOf(model.gapLengths, SHORTEST_GAP_S, 7, 2.5),
+});
+
+export function evidenceOf({ play, toss, dead }: Odds): Evidence {
+  const bounds = (odds: Float32Array, edge: number): Float32Array =>
+    new Float32Array(odds.length + 1).map((_, bound) => {
+      const own = odds[Math.min(bound, odds.length - 1)]!;
+      return TEMPER * Math.max(own, bound === edge ? ODDS_AT_EDGE : LEAST_BOUND_ODDS) + BOUND_BONUS;
+    });
   return {
-    rally: table(35, (seconds) => {
-      if (seconds < SHORTEST_RALLY_S) return -Infinity;
-      // Aces and faults are too many for one log-normal, so being short costs little.
-      return lengthCost(
-        seconds,
-        rallyLengths,
-        Math.log(seconds) < rallyLengths.mean ? D.shortCap : 3,
-      );
-    }),
-    gap: table(35, (seconds) => {
-      if (seconds < SHORTEST_GAP_S) return -Infinity;
-      return lengthCost(
-        seconds,
-        gapLengths,
-        Math.log(seconds) < gapLengths.mean ? D.gapCap : D.longCap,
-      );
-    }),
+    play: play.map((odds) => PLAY_WEIGHT * clamp(odds, -MOST_PLAY_ODDS, MOST_PLAY_ODDS)),
+    start: bounds(toss, 0),
+    end: bounds(dead, dead.length),
   };
 }
 
-/** Neighbouring beats share their context, so each counts for only a part of its odds. */
-export function evidenceOf(odds: Odds): Evidence {
-  const bounds = (series: Float32Array, edge: number): Float32Array => {
-    const scores = new Float32Array(series.length + 1);
-    for (let bound = 0; bound < scores.length; bound++) {
-      const own = series[Math.min(bound, series.length - 1)]!;
-      scores[bound] =
-        D.bound * Math.max(own, bound === edge ? ODDS_AT_EDGE : D.floor) + D.bonus / 2;
-    }
-    return scores;
-  };
-  return {
-    play: odds.play.map((value) => D.play * clamp(value, -D.cap, D.cap)),
-    start: bounds(odds.toss, 0),
-    end: bounds(odds.dead, odds.dead.length),
-  };
-}
-
-/** Short runs that only a more lenient decoding finds, clear of `found`. */
+/** Runs that only a more lenient decoding finds, clear of `found`. */
 export function doubtfulRuns(evidence: Evidence, priors: Priors, found: readonly Run[]): Run[] {
   const lenient = {
-    play: evidence.play.map((value) => Math.max(value, D.lenient)),
-    start: evidence.start.map((value) => value + D.doubt),
+    play: evidence.play.map((value) => Math.max(value, -MOST_DOUBT_A_BEAT)),
+    start: evidence.start.map((value) => value + BENEFIT_OF_DOUBT),
     end: evidence.end,
   };
   return decode(lenient, priors).filter(

@@ -1,3 +1,4 @@
+import { UNSIGNED_BALL_CUES } from './ball-cues';
 import type { CuedStretch } from './cues';
 import { beatsIn } from './footage';
 import { sigmoid } from './maths';
@@ -5,10 +6,10 @@ import { excerpt, runNetwork, type Network, type Series } from './network';
 import type { Rally } from './types';
 
 /** From just before the toss to the attack: the serve, and whose half the next touches are in. */
-const BEFORE = beatsIn(1);
-const WINDOW = beatsIn(7);
+const BEFORE = beatsIn(1.6);
+const WINDOW = beatsIn(7.6);
 /** The beat of the window at which the network gives its answer. */
-export const SERVE_ANSWER_BEAT = beatsIn(3);
+export const SERVE_ANSWER_BEAT = beatsIn(3.6);
 
 /** Log odds. */
 export interface ServeOdds {
@@ -20,7 +21,7 @@ export interface ServeOdds {
 export const serveWindow = (ball: Series, tossBeat: number): Series =>
   excerpt(ball, tossBeat - BEFORE, WINDOW);
 
-/** Null when no ball was seen. */
+/** The mean of the picture's answer and its mirror image's. Null when no ball was seen. */
 export function serveOddsAt(
   network: Network,
   { ball }: CuedStretch,
@@ -28,12 +29,17 @@ export function serveOddsAt(
 ): ServeOdds | null {
   const window = serveWindow(ball, tossBeat);
   if (window.values.every((value) => value === 0)) return null;
-  const [sideView = 0, near = 0, left = 0] = excerpt(
-    runNetwork(network, window),
-    SERVE_ANSWER_BEAT,
-    1,
-  ).values;
-  return { sideView, near, left };
+  const values = window.values.map((value, index) =>
+    index % window.width < UNSIGNED_BALL_CUES ? value : -value,
+  );
+  const [plain, mirrored] = [window, { ...window, values }].map(
+    (input) => excerpt(runNetwork(network, input), SERVE_ANSWER_BEAT, 1).values,
+  ) as [Float32Array, Float32Array];
+  return {
+    sideView: (plain[0]! + mirrored[0]!) / 2,
+    near: (plain[1]! + mirrored[1]!) / 2,
+    left: (plain[2]! - mirrored[2]!) / 2,
+  };
 }
 
 /** The camera stays put, so all of a recording's serves vote on where it stands. */

@@ -123,14 +123,10 @@ export function judgeSound(
   return isTelling ? odds : null;
 }
 
-/** Sound moves bounds and settles close calls. It is centred, so it adds no rallies by itself. */
+/** Sound moves bounds and settles close calls. */
 export function withSound(evidence: Evidence, odds: SoundOdds): Evidence {
-  const add = (bound: keyof SoundOdds): Float32Array => {
-    const centre = maxOver(odds[bound], 0, Infinity) / 2;
-    return evidence[bound].map(
-      (value, beat) => value + SOUND_WEIGHT * (odds[bound][beat]! - centre),
-    );
-  };
+  const add = (bound: keyof SoundOdds): Float32Array =>
+    evidence[bound].map((value, beat) => value + SOUND_WEIGHT * odds[bound][beat]!);
   return { play: evidence.play, start: add('start'), end: add('end') };
 }
 

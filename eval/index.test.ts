@@ -1,0 +1,50 @@
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { expect, it } from 'vitest';
+import { createScenario, sceneAt, simulateMatch } from '../src/sim';
+import { tempDir } from '../test/support/media';
+
+const data = tempDir();
+
+it('measures a data folder with names of its own, and skips the parts that it lacks', () => {
+  const [fps, durationS] = [25, 120];
+  const plain = { view: 'end', handheld: false, neighbour: false, warmUpMs: 0 } as const;
+  const match = simulateMatch(createScenario(5, { ...plain, durationMs: durationS * 1000 }));
+  const boxes = Array.from({ length: fps * durationS }, (_, frame) =>
+    sceneAt(match, (frame * 1000) / fps)
+      .balls.filter(({ visible }) => visible)
+      .map(({ x, y, radius }) => {
+        const corner = (by: number) => [
+          x * 1920 + by * radius * 1920,
+          y * 1080 + by * radius * 1920,
+        ];
+        return [frame, 0, 0.9, ...corner(-1), ...corner(1)].join();
+      }),
+  ).flat();
+  const rallies = match.truth.rallies.map(({ startMs, endMs }) => ({
+    startS: startMs / 1000,
+    endS: endMs / 1000,
+  }));
+  const neverPlayed = { startS: 200, endS: 210 };
+
+  const folder = join(data, 'ball-detections');
+  mkdirSync(folder);
+  writeFileSync(
+    join(folder, 'final.csv.gz'),
+    gzipSync(['frame,class,conf,x1,y1,x2,y2', ...boxes].join('\n')),
+  );
+  const recordings = [{ id: 'final', fps, durationS: 220, rallies: [...rallies, neverPlayed] }];
+  writeFileSync(join(folder, 'rallies.json'), JSON.stringify({ recordings }));
+
+  const command = ['--import', 'tsx', 'eval/index.ts', '--data', data, '--json'];
+  const report = JSON.parse(
+    execFileSync(process.execPath, command, { encoding: 'utf8', stdio: 'pipe' }),
+  );
+  expect(Object.keys(report)).toEqual(['ballDetections']);
+  expect(report.ballDetections.lostShare).toBeCloseTo(1 / (rallies.length + 1));
+  expect(report.ballDetections.eventF1).toBeCloseTo(
+    (2 * rallies.length) / (2 * rallies.length + 1),
+  );
+});
