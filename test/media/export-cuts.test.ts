@@ -1,8 +1,8 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { piecesOf } from '../../src/core/source';
 import { contains, totalLength } from '../../src/core/span';
-import { ffmpeg, ffprobe, makeVideo, readFrameNumbers, readSamples } from '../support/media';
+import { ffmpeg, ffprobe, makeVideo, readSamples } from '../support/media';
 import { exportBench } from './export-support';
 import { makeLongVideo, manyCuts, NOISE, piecesAt, witness } from './export-witness';
 
@@ -45,7 +45,7 @@ describe('150 cuts off the frame, key-frame and sound grids', () => {
 
 describe.each([false, true])('frame times (fast: %s)', (fast) => {
   const video = (name: string, options: Parameters<typeof makeVideo>[1]) =>
-    makeVideo(at(`${fast}-${name}`), { seconds: 4, sound: NOISE, ...options });
+    existsSync(at(name)) ? at(name) : makeVideo(at(name), { seconds: 4, sound: NOISE, ...options });
 
   it.each([50, 120])('keep the speed of %i fps', async (fps) => {
     const file = await open(video(`${fps}.mp4`, { fps }));
@@ -182,7 +182,7 @@ describe('the file', () => {
       const firstFrames = probed.chapters.map(({ start_time }) =>
         Math.round(30 * Number(start_time)),
       );
-      expect(firstFrames.map((n) => readFrameNumbers(reel.path)[n])).toEqual([1, 37, 88]);
+      expect(firstFrames.map((n) => reel.shown[n])).toEqual([1, 37, 88]);
     }
   });
 });

@@ -14,7 +14,13 @@ const CUTS: [number, number][] = [
 
 /** Grain makes a frame that was encoded again differ from its source. */
 const video = (name: string, ...videoArgs: string[]): string =>
-  makeVideo(at(name), { seconds: 8, sound: NOISE, filter: 'noise=alls=12:allf=t', videoArgs });
+  makeVideo(at(name), {
+    seconds: 8,
+    sound: NOISE,
+    filter: 'noise=alls=12:allf=t',
+    videoArgs,
+    outputArgs: ['-aac_coder', 'fast'],
+  });
 
 function frameHashes(path: string): string[] {
   const listing = ffmpeg([
@@ -49,8 +55,9 @@ describe('a fast export copies most frames untouched', () => {
     const source = video(`${name}.mp4`, '-sc_threshold', '0', ...args);
     const reel = await runExactly(piecesAt(await open(source), ...CUTS), { fast: true });
     expect(reel.notFastBecause).toBeNull();
-    expect(copiedShare(source, reel.path)).toBeGreaterThan(0.85);
-    expect(copiedShare(source, reel.path)).toBeLessThan(1);
+    const share = copiedShare(source, reel.path);
+    expect(share).toBeGreaterThan(0.85);
+    expect(share).toBeLessThan(1);
   });
 
   it('through open groups of pictures, though it cannot start at one', async () => {

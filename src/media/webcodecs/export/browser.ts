@@ -10,6 +10,8 @@ import { writing } from './write-failure';
 
 /** Software codecs have threads of their own, hardware allows few sessions, and each holds frames. */
 const MAX_LANES = 3;
+/** The WebAssembly encoder moves all that is waiting each time it takes 1,024 samples. */
+const SLICE_SAMPLES = 16 * 1024;
 
 async function openFile(target: FileSystemFileHandle): Promise<ReelFile> {
   const stream = await writing(() => target.createWritable());
@@ -35,13 +37,15 @@ async function openSoundEncoder({
   return {
     source,
     async add(planes) {
-      const { length } = planes[0]!;
-      const data = new Float32Array(length * channels);
-      planes.forEach((plane, n) => data.set(plane, n * length));
       const shape = { format: 'f32-planar', numberOfChannels: channels, sampleRate } as const;
-      const sample = new AudioSample({ ...shape, data, timestamp: sent / sampleRate });
-      sent += length;
-      await source.add(sample).finally(() => sample.close());
+      for (let done = 0; done < planes[0]!.length; done += SLICE_SAMPLES) {
+        const length = Math.min(SLICE_SAMPLES, planes[0]!.length - done);
+        const data = new Float32Array(length * channels);
+        planes.forEach((plane, n) => data.set(plane.subarray(done, done + length), n * length));
+        const sample = new AudioSample({ ...shape, data, timestamp: sent / sampleRate });
+        sent += length;
+        await source.add(sample).finally(() => sample.close());
+      }
     },
     // The output flushes and closes its own encoders.
     finish: async () => undefined,

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { EncodedAudioPacketSource, EncodedPacket } from 'mediabunny';
 import {
   AV_CHANNEL_LAYOUT_MONO,
@@ -75,7 +76,7 @@ export async function openSoundEncoder(format: SoundFormat): Promise<SoundEncode
         if (filled < frameSize) continue;
         await sendPending();
         // The picture's codecs are fed from this thread too, and must not wait for a whole block.
-        if (sent % (4 * frameSize) === 0) await new Promise(setImmediate);
+        if (sent % (4 * frameSize) === 0) await setImmediate();
       }
     },
     async finish() {

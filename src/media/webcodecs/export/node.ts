@@ -1,5 +1,6 @@
 import { closeSync, openSync, writeSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
+import { setImmediate } from 'node:timers/promises';
 import type { Size } from '../../../core/detection/graphs';
 import type { Control, ExportRequest, ExportResult } from '../../engine';
 import { registerNodeCodecs } from '../node/codecs';
@@ -26,7 +27,9 @@ async function openFile(path: string): Promise<ReelFile> {
     });
   return {
     write: ({ data, position }) =>
-      writing(() => {
+      writing(async () => {
+        // Copying needs no other thread, so without this it would leave no turn for Ctrl-C.
+        await setImmediate();
         for (let done = 0; done < data.length;) {
           done += writeSync(descriptor, data, done, data.length - done, position + done);
         }

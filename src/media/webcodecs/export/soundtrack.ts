@@ -36,7 +36,7 @@ function crossfade(from: Float32Array, into: Float32Array): void {
 }
 
 /**
- * Tasks that encode the reel's sound block by block; run them one at a time. Each resolves to the
+ * Tasks that encode the reel's sound block by block; start them in order. Each resolves to the
  * reel time that it reached. Every part starts at the sample of its first frame, so nothing drifts.
  */
 export function soundTasks(
@@ -47,6 +47,16 @@ export function soundTasks(
   const samplesIn = (seconds: number): number => Math.round(seconds * sampleRate);
   const [fadeLength, blockLength] = [samplesIn(CROSSFADE_S), samplesIn(SOUND_BLOCK_S)];
   let tails: Float32Array[] = Array.from({ length: channels }, () => new Float32Array(fadeLength));
+  let encoded: Promise<unknown> = Promise.resolve();
+
+  async function encode(planes: readonly Float32Array[], count: number): Promise<void> {
+    planes.forEach((plane, channel) => {
+      ringOut(plane, fadeLength);
+      crossfade(tails[channel]!, plane);
+    });
+    tails = planes.map((plane) => plane.slice(count));
+    await encoder.add(planes.map((plane) => plane.subarray(0, count)));
+  }
 
   return parts.flatMap(({ recording, startS, endS, reelStartS }) => {
     const reelStart = samplesIn(reelStartS);
@@ -56,13 +66,12 @@ export function soundTasks(
       const count = Math.min(blockLength, length - done);
       const firstSample = samplesIn(startS - recording.zeroS) + done;
       const sampleCount = count + fadeLength;
-      const planes = await readSound(recording, { firstSample, sampleCount, sampleRate, channels });
-      planes.forEach((plane, channel) => {
-        ringOut(plane, fadeLength);
-        crossfade(tails[channel]!, plane);
-      });
-      tails = planes.map((plane) => plane.slice(count));
-      await encoder.add(planes.map((plane) => plane.subarray(0, count)));
+      const reading = readSound(recording, { firstSample, sampleCount, sampleRate, channels });
+      // A block may be decoded while the one before is encoded, but must then wait for its turn.
+      encoded = Promise.allSettled([reading, encoded]).then(async () =>
+        encode(await reading, count),
+      );
+      await encoded;
       return (reelStart + done + count) / sampleRate;
     });
   });

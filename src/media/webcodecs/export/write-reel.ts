@@ -84,7 +84,7 @@ export async function writeReel(
   onProgress?: (share: number) => void,
 ): Promise<number> {
   const { plan, format, copying } = recipe;
-  const undo: (() => unknown)[] = [];
+  const undo: (() => Promise<unknown>)[] = [];
   const halt = new AbortController();
   const job = { request, platform, format, signal: AbortSignal.any([signal, halt.signal]) };
   try {
@@ -93,7 +93,7 @@ export async function writeReel(
 
     const soundFormat = await soundFormatOf([...new Set(plan.parts.map((part) => part.recording))]);
     const encoder = soundFormat && (await platform.openSoundEncoder(soundFormat));
-    undo.push(() => encoder?.close());
+    undo.push(async () => encoder?.close());
     const toReel = reelClock(request.pieces, plan);
     const writer = new Mp4Writer(file, {
       format,
@@ -112,7 +112,7 @@ export async function writeReel(
 
     const count = progressCounter(plan.runs, onProgress);
     const blocks = encoder ? soundTasks(plan.parts, soundFormat, encoder) : [];
-    const sound = inOrder(blocks, { lanes: 1, ahead: SOUND_BLOCKS_AHEAD });
+    const sound = inOrder(blocks, { lanes: 2, ahead: SOUND_BLOCKS_AHEAD });
     const pictures = inOrder(
       plan.runs
         .filter((run) => !run.isCopied)
@@ -131,10 +131,7 @@ export async function writeReel(
   } catch (error) {
     halt.abort();
     // The first failure is the one to report.
-    for (const step of undo.reverse())
-      await Promise.resolve()
-        .then(step)
-        .catch(() => undefined);
+    for (const step of undo.reverse()) await step().catch(() => undefined);
     throw error;
   }
 }
