@@ -1,7 +1,9 @@
 import fc from 'fast-check';
+import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import type { Project } from '../../src/core/project';
 import { DEFAULT_SETTINGS } from '../../src/core/settings';
+import { makeCut } from '../../src/core/timeline/cut';
 import { leaveOutClip, removeClip, splitClip } from '../../src/core/timeline/edits';
 import { Library, type ExportRecord } from '../../src/store/library';
 import { migrate, MIGRATIONS } from '../../src/store/schema';
@@ -136,6 +138,38 @@ it('gives the default settings until others are stored', async () => {
 
 describe('migrations', () => {
   const ADD_VENUE = "ALTER TABLE projects ADD COLUMN venue TEXT NOT NULL DEFAULT 'unknown'";
+
+  it('opens a version 1 database with all of its work, and can write to it', async () => {
+    const sql = openSql();
+    sql.database.exec(readFileSync('test/store/version-1.sql', 'utf8'));
+    const library = await Library.open(sql);
+
+    const project = await library.loadProject('p');
+    expect(project).toMatchObject({
+      name: "Zoë's final",
+      sources: [{ uri: 'file:1' }, { uri: 'file:2' }],
+      court: { x: 0.1, width: 0.8 },
+      clips: [
+        { manualTrim: true },
+        { kept: false },
+        { starred: true },
+        { serve: { side: 'near' } },
+      ],
+      score: { teams: ['Hawks', 'Owls'], calls: [{ clipId: 'c3', side: 'B' }] },
+    });
+    expect(makeCut(project).segments).toMatchObject([
+      { startMs: 8000, endMs: 21_000 },
+      { startMs: 68_000, endMs: 83_000 },
+      { startMs: 98_000, endMs: 105_000 },
+    ]);
+    expect((await library.loadAnalysis('p'))?.curve).toEqual(Uint8Array.of(0, 128, 255));
+    expect(await library.listExports('p')).toMatchObject([{ targetName: 'final.mp4' }]);
+    expect(await library.loadSettings()).toMatchObject({ exportResolution: '720p' });
+
+    const edited = splitClip(project, 'c3', 75_000);
+    await library.saveProject(edited);
+    expect(await library.loadProject('p')).toEqual(edited);
+  });
 
   it('runs only the steps that a database lacks, and keeps its rows', async () => {
     const { sql } = await libraryWith(MATCH);

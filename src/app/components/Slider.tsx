@@ -1,19 +1,14 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import {
-  GestureDetector,
-  useCompetingGestures,
-  usePanGesture,
-  useTapGesture,
-} from 'react-native-gesture-handler';
 import { clamp } from '../../core/span';
-import { LINE, makeStyles, SPACE, TARGET } from '../theme';
-import { onKeys } from './keyboard';
+import { LINE, makeStyles, SPACE } from '../theme';
 import { Caption, Text } from './Text';
+import { Track } from './Track';
 
 interface Props {
   readonly label: string;
   readonly hint?: string;
+  /** A whole number, like the bounds and the step: screen readers on phones take no other. */
   readonly value: number;
   readonly min?: number;
   readonly max: number;
@@ -27,42 +22,21 @@ interface Props {
 }
 
 const KNOB = 20;
-const SCREEN_READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export function Slider(props: Props): ReactElement {
   const { label, hint, value, min = 0, max, step, format, onChange, onCommit } = props;
   const styles = useStyles();
-  const width = useRef(1);
 
   const move = (to: number): void => {
-    const stepped = Number((min + Math.round((to - min) / step) * step).toFixed(6));
+    const stepped = min + Math.round((to - min) / step) * step;
     const next = clamp(stepped, min, max);
     if (next !== value) onChange(next);
   };
-  const follow = ({ x }: { x: number }): void =>
-    move(min + ((x - KNOB / 2) / (width.current - KNOB)) * (max - min));
-  const jump = (to: number) => (): void => {
+  const jump = (to: number): void => {
     move(to);
     onCommit?.();
   };
-  const [less, more] = [jump(value - step), jump(value + step)];
-
-  // A drag must begin sideways, so that scrolling past a slider never moves it.
-  const pan = usePanGesture({
-    disableReanimated: true,
-    activeOffsetX: [-4, 4],
-    onUpdate: follow,
-    onDeactivate: () => onCommit?.(),
-  });
-  const tap = useTapGesture({
-    disableReanimated: true,
-    maxDistance: 8,
-    onActivate: (event) => {
-      follow(event);
-      onCommit?.();
-    },
-  });
-  const gesture = useCompetingGestures(pan, tap);
+  const valueAt = (share: number): number => min + share * (max - min);
 
   const share = clamp((value - min) / (max - min), 0, 1);
   return (
@@ -74,36 +48,20 @@ export function Slider(props: Props): ReactElement {
         <Text variant="figure">{format(value)}</Text>
       </View>
       {hint ? <Caption>{hint}</Caption> : null}
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          accessible
-          tabIndex={0}
-          role="slider"
-          aria-label={label}
-          aria-valuemin={min}
-          aria-valuemax={max}
-          aria-valuenow={value}
-          aria-valuetext={format(value)}
-          accessibilityActions={SCREEN_READER_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === 'increment' ? more() : less()
-          }
-          {...onKeys({
-            ArrowLeft: less,
-            ArrowDown: less,
-            ArrowRight: more,
-            ArrowUp: more,
-            Home: jump(min),
-            End: jump(max),
-          })}
-          onLayout={({ nativeEvent }) => (width.current = nativeEvent.layout.width)}
-          style={styles.track}
-        >
-          <View style={[styles.filled, { flex: share }]} />
-          <View style={styles.knob} />
-          <View style={[styles.rest, { flex: 1 - share }]} />
-        </View>
-      </GestureDetector>
+      <Track
+        label={label}
+        value={{ min, max, now: value, text: format(value) }}
+        knob={KNOB}
+        onDrag={(to) => move(valueAt(to))}
+        onRelease={onCommit}
+        onJump={(to) => jump(valueAt(to))}
+        onStep={(direction) => jump(value + direction * step)}
+        style={styles.track}
+      >
+        <View style={[styles.filled, { flex: share }]} />
+        <View style={styles.knob} />
+        <View style={[styles.rest, { flex: 1 - share }]} />
+      </Track>
     </View>
   );
 }
@@ -111,7 +69,7 @@ export function Slider(props: Props): ReactElement {
 const useStyles = makeStyles((colours) => ({
   words: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.s },
   label: { flex: 1 },
-  track: { height: TARGET, flexDirection: 'row', alignItems: 'center', cursor: 'pointer' },
+  track: { flexDirection: 'row', alignItems: 'center' },
   filled: { height: 6, backgroundColor: colours.ink },
   rest: { height: 6, backgroundColor: colours.seam },
   knob: {

@@ -1,16 +1,10 @@
-import { useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  GestureDetector,
-  useCompetingGestures,
-  usePanGesture,
-  useTapGesture,
-} from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { clamp } from '../../core/span';
 import { formatTime } from '../../core/time';
-import { onKeys } from '../components/keyboard';
-import { makeStyles, TARGET } from '../theme';
+import { Track } from '../components/Track';
+import { makeStyles } from '../theme';
 import { matchClock, type Clock } from './clock';
 import type { Player } from './player';
 import { usePlayerState, usePlayerValue } from './use-player';
@@ -25,7 +19,6 @@ interface Props {
 
 const KNOB = 4;
 const STEP_MS = 5000;
-const SCREEN_READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** The whole recording, or the whole reel, as one track to tap or drag along. */
 export function Scrubber({ player, label, children, ...props }: Props): ReactElement {
@@ -34,7 +27,6 @@ export function Scrubber({ player, label, children, ...props }: Props): ReactEle
   const { durationMs } = clock;
   const seconds = usePlayerState(player, ({ timeMs }) => Math.floor(clock.fromMatch(timeMs) / 1e3));
 
-  const width = useRef(1);
   const travel = useSharedValue(0);
   const share = usePlayerValue(
     player,
@@ -44,58 +36,30 @@ export function Scrubber({ player, label, children, ...props }: Props): ReactEle
     transform: [{ translateX: share.get() * travel.get() }],
   }));
 
-  const timeAt = (x: number): number => clock.toMatch(clamp(x / width.current, 0, 1) * durationMs);
-  const pan = usePanGesture({
-    disableReanimated: true,
-    activeOffsetX: [-2, 2],
-    onUpdate: ({ x }) => player.scrub(timeAt(x)),
-    onDeactivate: () => player.endScrub(),
-  });
-  const tap = useTapGesture({
-    disableReanimated: true,
-    maxDistance: 8,
-    onActivate: ({ x }) => player.seek(timeAt(x)),
-  });
-  const gesture = useCompetingGestures(pan, tap);
-
-  const skip = (byMs: number) => (): void =>
+  const timeAt = (at: number): number => clock.toMatch(at * durationMs);
+  const skip = (byMs: number): void =>
     player.seek(clock.toMatch(clamp(clock.fromMatch(player.timeMs) + byMs, 0, durationMs)));
+  const text = `${formatTime(seconds * 1000)} of ${formatTime(durationMs)}`;
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        accessible
-        tabIndex={0}
-        role="slider"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={Math.ceil(durationMs / 1000)}
-        aria-valuenow={seconds}
-        aria-valuetext={`${formatTime(seconds * 1000)} of ${formatTime(durationMs)}`}
-        accessibilityActions={SCREEN_READER_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          skip(nativeEvent.actionName === 'increment' ? STEP_MS : -STEP_MS)()
-        }
-        {...onKeys({
-          ArrowLeft: skip(-STEP_MS),
-          ArrowRight: skip(STEP_MS),
-          Home: skip(-durationMs),
-          End: skip(durationMs),
-        })}
-        onLayout={({ nativeEvent }) => {
-          width.current = nativeEvent.layout.width;
-          travel.set(nativeEvent.layout.width - KNOB);
-        }}
-        style={styles.target}
-      >
-        <View style={styles.track}>{children}</View>
-        <Animated.View style={[styles.knob, placed]} />
-      </View>
-    </GestureDetector>
+    <Track
+      label={label}
+      value={{ min: 0, max: Math.ceil(durationMs / 1000), now: seconds, text }}
+      knob={KNOB}
+      onDrag={(at) => player.scrub(timeAt(at))}
+      onRelease={() => player.endScrub()}
+      onJump={(at) => player.seek(timeAt(at))}
+      onStep={(direction) => skip(direction * STEP_MS)}
+      onMeasure={(pixels) => travel.set(pixels)}
+      style={styles.target}
+    >
+      <View style={styles.track}>{children}</View>
+      <Animated.View style={[styles.knob, placed]} />
+    </Track>
   );
 }
 
 const useStyles = makeStyles((colours) => ({
-  target: { height: TARGET, justifyContent: 'center', cursor: 'pointer' },
+  target: { justifyContent: 'center' },
   track: { height: 16, backgroundColor: colours.plank, pointerEvents: 'none' },
   knob: {
     position: 'absolute',

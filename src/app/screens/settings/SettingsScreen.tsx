@@ -55,11 +55,11 @@ export function SettingsScreen(): ReactElement {
         <Slider
           label="Confidence threshold"
           hint="A clip that VolleyReel is less sure of than this is flagged for you to check."
-          value={settings.confidenceThreshold}
-          max={1}
-          step={0.05}
-          format={(share) => `${Math.round(share * 100)}%`}
-          onChange={(confidenceThreshold) => changeSettings({ confidenceThreshold })}
+          value={Math.round(settings.confidenceThreshold * 100)}
+          max={100}
+          step={5}
+          format={(percent) => `${percent}%`}
+          onChange={(percent) => changeSettings({ confidenceThreshold: percent / 100 })}
         />
       </Section>
 
