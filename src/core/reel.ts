@@ -7,7 +7,9 @@ export type ReelShape = 'wide' | 'vertical';
 
 export const VERTICAL_ASPECT = 9 / 16;
 const SHORT_SIDE: Record<Resolution, number> = { source: Infinity, '1080p': 1080, '720p': 720 };
-const SOUND_BITRATE = 192_000;
+const SOUND_BITRATE = 160_000;
+/** In bits a second. Small pictures are often the shaky, noisy ones. */
+const LEAST_ESTIMATE = 3e6;
 /** Export is blocked unless this many times the estimated size is free. */
 export const SPACE_MARGIN = 1.2;
 
@@ -30,13 +32,16 @@ export function bitrateFor(size: Size, fps: number): number {
   return Math.round(8e6 * pixels ** 0.8 * Math.sqrt(Math.max(fps, 24) / 30));
 }
 
-/** The likely size of a reel. A fast export copies the source, and so has the source's bit rate. */
+/**
+ * A reel's size, on the high side. At constant quality a hand-held picture can cost several times
+ * what a tripod's does. A fast export copies the source's bit rate, but may have to encode after all.
+ */
 export function estimateBytes(
   source: SourceFile,
   size: Size,
   durationMs: number,
   fast: boolean,
 ): number {
-  const encoded = (bitrateFor(size, source.fps) + SOUND_BITRATE) / 8000;
+  const encoded = (Math.max(LEAST_ESTIMATE, bitrateFor(size, source.fps)) + SOUND_BITRATE) / 8000;
   return Math.ceil(durationMs * Math.max(encoded, fast ? source.size / source.durationMs : 0));
 }
