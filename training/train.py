@@ -83,6 +83,7 @@ def main() -> None:
             build_sound_graph(data, models, options.seed, options.effort)
     finally:
         update_manifest(models)
+    subprocess.run(["npm", "run", "device-check"], cwd=ROOT, check=True)
     if "rallies" in options.only:
         command = ["npx", "tsx", "training/rallies/train.ts", "--data", str(data)]
         subprocess.run(command, cwd=ROOT, check=True)

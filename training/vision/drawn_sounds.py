@@ -27,14 +27,14 @@ class Whistle:
 
 def draw_whistle(random: Generator) -> Whistle:
     """With a pea, which trills; with two or three chambers, which beat; or plain."""
-    pitch = random.uniform(2100, 4400) if random.random() < 0.7 else random.uniform(3400, 4300)
+    pitch = random.uniform(1950, 4400) if random.random() < 0.7 else random.uniform(3400, 4300)
     start = random.uniform(0.1, 1.2)
-    end = start + log_uniform(random, 0.17, 1.2)
+    end = start + log_uniform(random, 0.2, 1.2)
     pressure = _gate(start, end, random.uniform(0.01, 0.07), random.uniform(0.02, 0.12))
     pressure *= 1 + _wander(random, 8) * random.uniform(0.03, 0.2)
     arch = np.clip((2 * TIME - start - end) / (end - start), -1, 1)
     bend = 1 + (pressure - 1) * random.uniform(0.01, 0.08) - arch**2 * random.uniform(0, 0.03)
-    bend += _wander(random, 10) * random.uniform(0.001, 0.006) + arch * random.normal(-0.003, 0.008)
+    bend += _wander(random, 10) * random.uniform(0.001, 0.006) + arch * random.normal(-0.004, 0.012)
     kind = random.choice(["pea", "chambers", "plain"], p=[0.45, 0.4, 0.15])
     ratios = np.ones(1)
     if kind == "pea":
@@ -45,7 +45,7 @@ def draw_whistle(random: Generator) -> Whistle:
         gaps = np.cumsum(random.uniform(0.025, 0.09, random.integers(2, 4)))
         ratios = 1 + gaps - gaps.mean()
     roughness = log_uniform(random, 0.001, 0.025)
-    overtones = [1, log_uniform(random, 0.005, 0.3), log_uniform(random, 0.003, 0.2)]
+    overtones = [1, log_uniform(random, 0.005, 0.5), log_uniform(random, 0.003, 0.4)]
     wave = sum(
         _tone(pitch * ratio * (bend + _wander(random, 250) * roughness), overtones)
         * random.uniform(0.35, 1)
@@ -57,7 +57,7 @@ def draw_whistle(random: Generator) -> Whistle:
 
 def draw_other(random: Generator) -> Wave:
     kinds: list[Callable[[Generator], Wave]] = [_voice, _voice, _beeps, _bird, _bird]
-    kinds += [_cricket, _squeaks, _squeaks, _knocks, _hum, _hiss, _siren, _siren, _crowd, _beeps]
+    kinds += [_cricket, _squeaks, _squeaks, _knocks, _hum, _hiss, _siren, _siren, _crowd, _beeps, _knocks]
     return kinds[random.integers(len(kinds))](random)
 
 
@@ -133,6 +133,8 @@ def _siren(random: Generator) -> Wave:
 
 def _beeps(random: Generator) -> Wave:
     gate, _ = _bursts(random, log_uniform(random, 0.04, 0.6), log_uniform(random, 0.04, 0.5), 0)
+    if random.random() < 0.4:
+        gate *= np.sin(2 * np.pi * random.uniform(6, 16) * TIME) > 0
     overtones = [1, *random.uniform(0, 1, 4) ** 3]
     return _tone(np.full(LENGTH, random.uniform(900, 5000)), overtones) * gate
 

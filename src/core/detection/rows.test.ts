@@ -46,6 +46,11 @@ describe('findWhistles', () => {
     ]);
   });
 
+  it('passes over a very faint one', () => {
+    const faint = sound.map((byte) => (byte === 160 ? 90 : byte));
+    expect(findWhistles(faint, 0, 9)).toEqual([]);
+  });
+
   it('reads no row outside its range', () => {
     expect(findWhistles(sound, 4, 8)).toMatchObject([{ startMs: 400, endMs: 600 }]);
   });

@@ -14,7 +14,7 @@ export const GRAVITY = 0.93;
 const [LONGEST_LINK, FASTEST] = [5, 70];
 
 /** What each part of a story costs or earns, in log odds. Chosen against a peer model's tracks. */
-export const ODDS = {
+const ODDS = {
   seen: 1.6,
   appearing: 8,
   missedStep: 1.2,
@@ -34,7 +34,7 @@ export const ODDS = {
 };
 
 /** How far a velocity may stray: in pixels, and as shares of the speed along and across its way. */
-export const STRAY = { pixels: 1.4, along: 0.33, across: 0.06 };
+const STRAY = { pixels: 1.4, along: 0.33, across: 0.06 };
 
 /** A point's states: an arc starts at it, or passes through it in the best or second best way. */
 const [STARTS, BEST, SECOND, STATES] = [0, 1, 2, 3];
