@@ -22,7 +22,8 @@ function statusOf(clip: Clip, playable: boolean): string {
     clip.manualTrim && 'trimmed',
     clip.starred && 'starred',
   ].filter(Boolean);
-  return [where, ...(history.length || !clip.reviewed ? history : ['reviewed'])].join(', ');
+  const merelyChecked = clip.reviewed && isInReel(clip) && !history.length;
+  return [where, ...(merelyChecked ? ['reviewed'] : history)].join(', ');
 }
 
 /** The first flag is the most telling, and the others add nothing that the user could act on. */

@@ -1,14 +1,15 @@
-import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
 import type { MatchFeatures } from '../../../core/detection/types';
 import { countOf } from '../../../core/format';
 import { chooseHighlights, showEveryRally, type Highlights } from '../../../core/highlights/choose';
 import { rankRallies } from '../../../core/highlights/rank';
+import { clamp } from '../../../core/span';
 import { formatTime } from '../../../core/time';
 import { Button } from '../../components/Button';
-import { Choice } from '../../components/Chip';
 import { Dialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
+import { Slider } from '../../components/Slider';
 import { Caption, Text } from '../../components/Text';
 import { useFeatures } from '../../state/features';
 import { explain, notify } from '../../state/notices';
@@ -16,8 +17,7 @@ import { cutFor, edit, undo, useProject, type Edit } from '../../state/project';
 import { LINE, makeStyles, SPACE } from '../../theme';
 import { FeaturesPending } from './FeaturesPending';
 
-const MINUTES = [1, 2, 3, 5, 10, 15];
-const OPTIONS = MINUTES.map((value) => ({ value, label: `${value} min` }));
+const MOST_MINUTES = 30;
 const USUAL_MINUTES = 3;
 
 export function HighlightsDialog({ onClose }: { readonly onClose: () => void }): ReactElement {
@@ -38,10 +38,10 @@ function Chooser(props: { features: MatchFeatures; onClose: () => void }): React
   const styles = useStyles();
   const project = useProject();
   const ranked = useMemo(() => rankRallies(project, features), [project, features]);
-  const [minutes, setMinutes] = useState(() => {
-    const allMinutes = cutFor(showEveryRally(project)).durationMs / 60_000;
-    return allMinutes > USUAL_MINUTES ? USUAL_MINUTES : 1;
-  });
+  const allMinutes = useMemo(() => cutFor(showEveryRally(project)).durationMs / 60_000, [project]);
+  const [aim, setAim] = useState(() => clamp(Math.floor(allMinutes), 1, USUAL_MINUTES));
+  // Choosing makes a cut for every rally, which is too slow to follow a finger on a phone.
+  const minutes = useDeferredValue(aim);
   const outcome = useMemo((): Highlights | string => {
     try {
       return chooseHighlights(project, ranked, minutes * 60_000);
@@ -49,6 +49,7 @@ function Chooser(props: { features: MatchFeatures; onClose: () => void }): React
       return explain(error);
     }
   }, [project, ranked, minutes]);
+  const best = typeof outcome === 'string' ? null : outcome;
 
   function apply(change: Edit, message: string): void {
     onClose();
@@ -61,34 +62,43 @@ function Chooser(props: { features: MatchFeatures; onClose: () => void }): React
         The longest and liveliest rallies, in match order, and every one that you starred. The rest
         are left out of the reel, and still count for the score.
       </Caption>
-      <Choice label="Length of the reel" options={OPTIONS} value={minutes} onChange={setMinutes} />
-      {typeof outcome === 'string' ? (
-        <Notice tone="warning" message={outcome} />
-      ) : (
-        <Button
-          kind="primary"
-          label={`Keep ${summaryOf(outcome)}`}
-          onPress={() => apply(() => outcome.project, `The reel now has ${summaryOf(outcome)}.`)}
-        />
-      )}
+      <Slider
+        label="Length of the reel"
+        value={aim}
+        min={1}
+        max={clamp(Math.ceil(allMinutes), 2, MOST_MINUTES)}
+        step={1}
+        format={(value) => `${value} min`}
+        onChange={setAim}
+      />
+      <ScrollView nestedScrollEnabled tabIndex={0} style={styles.chosen}>
+        {typeof outcome === 'string' ? (
+          <Notice tone="warning" message={outcome} />
+        ) : (
+          <View role="list" aria-label="Chosen rallies">
+            {outcome.chosen.map(({ clipId, startMs, reasons }) => (
+              <View key={clipId} role="listitem" style={styles.rally}>
+                <Text variant="figure" style={styles.time}>
+                  {formatTime(startMs)}
+                </Text>
+                <Text style={styles.reasons}>{sentence(reasons.join(', '))}</Text>
+              </View>
+            ))}
+          </View>
+        )}
+      </ScrollView>
       {project.clips.some((clip) => clip.leftOut) && (
         <Button
           label="Put every rally back"
           onPress={() => apply(showEveryRally, 'Every rally is back in the reel.')}
         />
       )}
-      {typeof outcome !== 'string' && (
-        <View role="list" aria-label="Chosen rallies">
-          {outcome.chosen.map(({ clipId, startMs, reasons }) => (
-            <View key={clipId} role="listitem" style={styles.rally}>
-              <Text variant="figure" style={styles.time}>
-                {formatTime(startMs)}
-              </Text>
-              <Text style={styles.reasons}>{sentence(reasons.join(', '))}</Text>
-            </View>
-          ))}
-        </View>
-      )}
+      <Button
+        kind="primary"
+        label={best ? `Keep ${summaryOf(best)}` : 'Keep the best'}
+        disabled={!best}
+        onPress={() => best && apply(() => best.project, `The reel now has ${summaryOf(best)}.`)}
+      />
     </>
   );
 }
@@ -99,6 +109,8 @@ const summaryOf = ({ chosen, project }: Highlights): string =>
 const sentence = (words: string): string => words.charAt(0).toUpperCase() + words.slice(1);
 
 const useStyles = makeStyles((colours) => ({
+  // A fixed height keeps the slider still under the finger while the list changes.
+  chosen: { height: 220, flexGrow: 0 },
   rally: {
     flexDirection: 'row',
     gap: SPACE.m,

@@ -40,6 +40,7 @@ export const Curve = memo(function Curve({ scale, lanes }: Props): ReactElement 
             d={curvePath(scale, curve, lanes.curve)}
             fill={colours.seam}
             stroke={colours.inkMuted}
+            strokeOpacity={0.45}
           />
         )}
       </Svg>
