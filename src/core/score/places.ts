@@ -1,7 +1,7 @@
 import type { Project } from '../project';
+import { durationOf } from '../source';
 import { byStart, lengthOf, overlaps, type Span } from '../span';
-import { confidenceOf, rawSpan } from '../timeline/clip';
-import type { PauseOdds } from './pauses';
+import { confidenceOf, playSpan, rawSpan } from '../timeline/clip';
 import type { Turn } from './turns';
 
 /** Where to look for a rally that is missing or extra. */
@@ -24,8 +24,12 @@ const SPARE_PLACES = 2;
 const MOST_PLACES = 6;
 /** How much is shown before a set's first rally, or after its last. */
 const EDGE_MS = 40_000;
+/** The chance that a rally was lost there. Other places are rated against it. */
+const EDGE_CHANCE = 0.03;
 /** No team is ready to serve again sooner than this. */
 const LEAST_PAUSE_MS = 6000;
+/** A pause with lower odds than these is an ordinary one, and not worth a look. */
+const LEAST_ODDS = -2;
 
 const likeliest = (suspects: Suspect[], count: number): Place[] =>
   suspects
@@ -35,12 +39,7 @@ const likeliest = (suspects: Suspect[], count: number): Place[] =>
     .sort(byStart);
 
 /** The pauses of a set that most likely hide `count` rallies, in order. */
-export function placesOfMissing(
-  project: Project,
-  turns: readonly Turn[],
-  count: number,
-  judge: (pauseMs: number) => PauseOdds,
-): Place[] {
+export function placesOfMissing(project: Project, turns: readonly Turn[], count: number): Place[] {
   const removed = project.clips.filter((clip) => !clip.kept);
   const suspectIn = (pause: Span, reason: Place['reason'], odds: number): Suspect => {
     const clip = removed.find((candidate) => overlaps(rawSpan(candidate), pause));
@@ -51,19 +50,27 @@ export function placesOfMissing(
       ? { ...pause, reason: 'ignored', odds: Math.max(odds, 2) }
       : { ...pause, reason, odds };
   };
-  const suspects = turns.slice(0, -1).map(({ timeMs, pauseMs }) => {
+  const suspects = turns.slice(0, -1).map(({ timeMs, pauseMs, hidesRally }) => {
     const pause = { startMs: timeMs, endMs: timeMs + (pauseMs ?? 0) };
-    return suspectIn(pause, 'longPause', judge(lengthOf(pause)).hiddenRally);
+    return suspectIn(pause, 'longPause', Math.log(hidesRally / EDGE_CHANCE));
   });
   const [first, last] = [turns[0], turns.at(-1)];
   if (first && last) {
-    const before = { startMs: Math.max(0, first.startMs - EDGE_MS), endMs: first.startMs };
-    const after = { startMs: last.timeMs, endMs: last.timeMs + EDGE_MS };
+    const played = project.clips.filter((clip) => clip.kept).map(playSpan);
+    const earlier = played.filter(({ endMs }) => endMs <= first.startMs).at(-1);
+    const later = played.find(({ startMs }) => startMs >= last.timeMs);
+    const fromMs = Math.max(earlier?.endMs ?? 0, first.startMs - EDGE_MS);
+    const toMs = Math.min(later?.startMs ?? durationOf(project.sources), last.timeMs + EDGE_MS);
+    const before = { startMs: fromMs, endMs: first.startMs };
+    const after = { startMs: last.timeMs, endMs: toMs };
     // Many missing at once are more likely to lie outside the recording than scattered through it.
     const odds = count > MOST_PLACES ? Infinity : 0;
     suspects.push(suspectIn(before, 'beforeSet', odds), suspectIn(after, 'afterSet', odds));
   }
-  return likeliest(suspects, count);
+  const hasRoom = (place: Suspect): boolean =>
+    place.reason === 'removedClip' ||
+    (lengthOf(place) >= LEAST_PAUSE_MS && place.odds > LEAST_ODDS);
+  return likeliest(suspects.filter(hasRoom), count);
 }
 
 /** The rallies of a set that most likely count for nobody, in order. */

@@ -19,7 +19,7 @@ import type { Turn } from './turns';
 export interface Proposal {
   readonly turn: Turn;
   readonly kind: MarkKind;
-  /** The pause is no longer than any other, so only the count speaks for it. */
+  /** Its pause does not stand out, so only the count speaks for it. */
   readonly doubtful: boolean;
   readonly previous: Proposal | null;
 }
@@ -53,6 +53,8 @@ export interface SetReading {
 /** The chances that a set ends on any score at all; the first is often recorded only in part. */
 const ANY_END = { first: 1e-2, later: 1e-3 };
 const ANY_CHANGEOVER = 1e-3;
+/** A typed result may be wrong, and may be right about the total while the serves are not. */
+const [MISTYPED, ANY_SPLIT] = [0.01, 0.02];
 /** Teams do forget to change ends. */
 const MOST_PAST_CHANGEOVER = 6;
 
@@ -99,14 +101,13 @@ export function endChance({ tally, set }: Reading, turn: Turn): number {
   const anyEnd = (set.first ? ANY_END.later : ANY_END.first) * progress * progress;
   const byA = turn.given ? chanceOfA(turn, 'A') : 0.5;
   if (byA === null) return anyEnd;
-  if (set.result) {
-    const final = withPoint(tally, turn.given ? byA : Number(set.result[0] > set.result[1]));
-    const missed = set.result[0] + set.result[1] - seen - 1;
-    const split = 0.02 + countChance(final, final.a, set.result[0], missed);
-    return 0.1 * anyEnd + missedChance(missed, seen) * split;
-  }
   const [a, b] = setPointChances(tally, set.target);
-  return anyEnd + byA * a + (1 - byA) * b;
+  const byRules = anyEnd + byA * a + (1 - byA) * b;
+  if (!set.result) return byRules;
+  const final = withPoint(tally, turn.given ? byA : Number(set.result[0] > set.result[1]));
+  const missed = set.result[0] + set.result[1] - seen - 1;
+  const split = ANY_SPLIT + countChance(final, final.a, set.result[0], missed);
+  return MISTYPED * byRules + missedChance(missed, tally) * split;
 }
 
 /** The chance that the count calls for a change of ends after this turn. */
@@ -115,7 +116,10 @@ function changeoverChance({ tally, set, changedAt }: Reading, turn: Turn, near: 
   if (changedAt === null || set.changeover.when === 'never' || byA === null) return 0;
   const { when, points } = set.changeover;
   const since = countOfTally(tally) + 1 - changedAt;
-  if (when === 'every') return missedChance(points - since, since);
+  if (when === 'every') {
+    const share = since / (countOfTally(tally) + 1);
+    return missedChance(points - since, { ...tallyOf([since, 0]), unseen: share * tally.unseen });
+  }
   const [a, b] = reachingChances(tally, points);
   return byA * a + (1 - byA) * b;
 }
@@ -123,8 +127,13 @@ function changeoverChance({ tally, set, changedAt }: Reading, turn: Turn, near: 
 function pastEndOf(tally: Tally, { result, target, endless }: SetReading): number {
   if (endless) return 0;
   const { a, b } = tally;
-  if (result) return overdueBy(tally, a + b - result[0] - result[1]);
-  return overdueBy(tally, Math.min(Math.max(a, b) - target, Math.abs(a - b) / 2 - 1.25));
+  // One wrong serve moves the lead by two, so the lead is halved to match the tally's variance.
+  const byRules = overdueBy(
+    tally,
+    Math.min(Math.max(a, b) - target, (Math.abs(a - b) - 1.5) / 2 - 0.5),
+  );
+  if (!result) return byRules;
+  return Math.min(overdueBy(tally, a + b - result[0] - result[1]), byRules - Math.log(MISTYPED));
 }
 
 function pastChangeoverOf(
@@ -141,7 +150,7 @@ function pastChangeoverOf(
 /** Scores the turn and stays in the set. */
 export function playOn(reading: Reading, turn: Turn): Reading {
   const { near, set, changedAt } = reading;
-  const tally = withPoint(reading.tally, chanceOfA(turn, near));
+  const tally = withPoint(reading.tally, chanceOfA(turn, near), turn.hidesRally);
   const pastEnd = Math.max(reading.pastEnd, pastEndOf(tally, set));
   const pastChangeover = Math.max(reading.pastChangeover, pastChangeoverOf(tally, set, changedAt));
   const odds = reading.odds + reading.pastEnd - pastEnd + reading.pastChangeover - pastChangeover;
@@ -169,20 +178,29 @@ export function changeEnds(
   reading: Reading,
   turn: Turn,
   pause: PauseOdds,
+  standsOut: boolean,
   least: number,
 ): Reading | null {
   if (reading.changedAt === null) return null;
   const near = opponentOf(reading.near);
   const odds = reading.odds + pause.changeover + Math.log(changeoverChance(reading, turn, near));
   if (odds < least) return null;
-  const doubtful = pause.changeover < 0;
-  const proposals = { turn, kind: 'sideSwitch', doubtful, previous: reading.proposals } as const;
+  const proposals = {
+    turn,
+    kind: 'sideSwitch',
+    doubtful: !standsOut,
+    previous: reading.proposals,
+  } as const;
   return afterChangeover({ ...reading, proposals }, turn, near, odds);
 }
 
+/** The chance of a side switch that the rules do not call for. A second in a decider is rarest. */
+export const straySwitchChance = ({ set, changedAt }: Reading): number =>
+  changedAt === null && set.changeover.when !== 'never' ? ANY_CHANGEOVER ** 2 : ANY_CHANGEOVER;
+
 /** The user has put a side switch after the turn, or deleted one. Either settles the one to come. */
 export function settleEnds(reading: Reading, turn: Turn, near: Team): Reading {
-  const chance = changeoverChance(reading, turn, opponentOf(reading.near));
-  const least = reading.changedAt === null ? ANY_CHANGEOVER ** 2 : ANY_CHANGEOVER;
-  return afterChangeover(reading, turn, near, reading.odds + Math.log(least + chance));
+  const due = changeoverChance(reading, turn, opponentOf(reading.near));
+  const odds = reading.odds + Math.log(due + straySwitchChance(reading));
+  return afterChangeover(reading, turn, near, odds);
 }

@@ -1,5 +1,4 @@
 import type { Project } from '../project';
-import { pauseJudge } from './pauses';
 import type { Proposal } from './reading';
 import { isSetPoint, targetOf } from './rules';
 import { endsOddly, judgeSet, type Certainty, type Misfit, type PlayedSet } from './set-points';
@@ -115,7 +114,6 @@ function derive(project: Project): Score {
   const { rules, firstServes } = project.score;
   const turns = turnsOf(project);
   const structure = rules && structureOf(project, turns, rules);
-  const judge = pauseJudge(turns.turns, rules);
   let opening = openingFor(project);
   let standing = opening;
 
@@ -123,7 +121,7 @@ function derive(project: Project): Score {
     (entries, index, all): SetScore => {
       const isOver = index < all.length - 1 || !!structure?.finished;
       const set = playedSet(entries, standing, rules, isOver);
-      const { verdicts, misfit } = judgeSet(project, set, judge);
+      const { verdicts, misfit } = judgeSet(project, set);
       const firstServer = firstServes[index] ?? firstServerOf(set);
       standing = { ...standing, serving: firstServer };
       if (index === 0) opening = standing;
@@ -217,13 +215,16 @@ const FORMATS = [
   { setPoints: 15, bestOf: 5, odds: -4 },
   { setPoints: 15, bestOf: 3, odds: -3.5 },
 ];
+const SET_AFTER_DECIDER = -6;
 
 /** `rules`, with the length of the sets and of the match that best explain the rallies. */
 export function likeliestRules(project: Project, rules: Rules): Rules {
   const turns = turnsOf(project);
   const rated = FORMATS.map(({ odds, ...format }) => {
     const tried = { ...rules, ...format };
-    return { rules: tried, odds: odds + structureOf(project, turns, tried).odds };
+    const structure = structureOf(project, turns, tried);
+    const surplus = Math.max(0, structure.lastSet - tried.bestOf);
+    return { rules: tried, odds: odds + structure.odds + surplus * SET_AFTER_DECIDER };
   });
   return rated.reduce((best, tried) => (tried.odds > best.odds ? tried : best)).rules;
 }

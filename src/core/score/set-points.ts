@@ -1,9 +1,9 @@
 import type { Project } from '../project';
-import { canFit, fitResult, missingFrom, type SetToFit } from './fit';
-import type { PauseOdds } from './pauses';
+import { canFit, fitResult, missingFrom } from './fit';
 import { placesOfExtra, placesOfMissing, type Place } from './places';
 import { chanceOfA } from './reading';
-import { isFinal } from './rules';
+import { isFinal, isSetPoint } from './rules';
+import { plusOne } from './standing';
 import type { Pair, Side, Team } from './state';
 import { setPointChances, tallyOf, withPoint } from './tally';
 import type { Turn } from './turns';
@@ -45,6 +45,7 @@ export interface PlayedSet {
 const LEAST_CHANCE = { sure: 0.8, doubtful: 0.6 };
 /** What a set point's chance must outweigh before it says who won the set's last rally. */
 const ANY_SCORE = 0.01;
+const AT_SET_POINT = 0.7;
 /** The last rally that was found may not be the last that was played. */
 const WINNER_TAKES_LAST = 0.97;
 /** A result that needs this many points flipped, where its reverse needs few, is questioned. */
@@ -59,6 +60,9 @@ function verdictOf(chanceA: number | null): Verdict {
     certainty: chance < LEAST_CHANCE.sure ? 'doubtful' : 'sure',
   };
 }
+
+const pointsAfter = (from: Pair, verdicts: readonly Verdict[]): Pair =>
+  verdicts.reduce((points, { side }) => plusOne(points, side), from);
 
 /** Each point goes to the team that serves next. The last rally has no next serve. */
 function chancesFromServes({ turns }: PlayedSet): (number | null)[] {
@@ -77,12 +81,21 @@ function lastPointChance(set: PlayedSet, earlier: readonly (number | null)[]): n
     return result[0] > result[1] ? WINNER_TAKES_LAST : 1 - WINNER_TAKES_LAST;
   }
   if (!finished || target === null) return 0.5;
-  const [a, b] = setPointChances(earlier.reduce(withPoint, tallyOf(from)), target);
-  return (a + ANY_SCORE / 2) / (a + b + ANY_SCORE);
+  const tally = set.turns
+    .slice(0, -1)
+    .reduce(
+      (sum, { turn }, n) => withPoint(sum, earlier[n] ?? null, turn.hidesRally),
+      tallyOf(from),
+    );
+  const [a, b] = setPointChances(tally, target);
+  const chance = (a + ANY_SCORE / 2) / (a + b + ANY_SCORE);
+  // A team that the list shows at set point takes it, however unsure the count may be.
+  const shown = pointsAfter(from, earlier.map(verdictOf));
+  if (!isSetPoint(shown, target)) return chance;
+  return shown[0] > shown[1] ? Math.max(chance, AT_SET_POINT) : Math.min(chance, 1 - AT_SET_POINT);
 }
 
-function isReversed({ chances, from, result }: SetToFit): boolean {
-  const { a, b } = chances.map(Math.round).reduce(withPoint, tallyOf(from));
+function isReversed([a, b]: Pair, result: Pair): boolean {
   const flipsTo = (lead: number): number => Math.abs(a - b - lead) / 2;
   const lead = result[0] - result[1];
   return flipsTo(lead) - flipsTo(-lead) >= MANY_FLIPS;
@@ -92,7 +105,6 @@ function isReversed({ chances, from, result }: SetToFit): boolean {
 export function judgeSet(
   project: Project,
   set: PlayedSet,
-  judge: (pauseMs: number) => PauseOdds,
 ): { verdicts: Verdict[]; misfit: Misfit | null } {
   const { from, result, target } = set;
   const turns = set.turns.map(({ turn }) => turn);
@@ -117,9 +129,10 @@ export function judgeSet(
 
   const missing = missingFrom(toFit);
   const count = Math.abs(missing);
-  if (isReversed(toFit) && fitted) return { verdicts, misfit: { kind: 'reversed' } };
+  if (fitted && isReversed(pointsAfter(from, unfitted.slice(0, -1)), result))
+    return { verdicts, misfit: { kind: 'reversed' } };
   if (missing > 0) {
-    const places = placesOfMissing(project, turns, count, judge);
+    const places = placesOfMissing(project, turns, count);
     return { verdicts, misfit: { kind: 'missing', count, places } };
   }
   const places = missing < 0 && placesOfExtra(turns, count);

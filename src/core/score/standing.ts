@@ -28,7 +28,7 @@ export const openingOf = (start: ScoreState['start'], left: Team, serving: Side)
   serving,
 });
 
-const plusOne = (pair: Pair, side: Side): Pair =>
+export const plusOne = (pair: Pair, side: Side): Pair =>
   side === 'none' ? pair : withTeam(pair, side, ofTeam(pair, side) + 1);
 
 /** The standing after an event. `firstServer` counts only for a new set. */

@@ -5,6 +5,7 @@ import {
   openSet,
   playOn,
   settleEnds,
+  straySwitchChance,
   type Proposal,
   type Reading,
 } from './reading';
@@ -18,6 +19,8 @@ export interface Structure {
   readonly proposals: readonly Proposal[];
   /** The last turn ends a set. */
   readonly finished: boolean;
+  /** The number of the set that it is in. */
+  readonly lastSet: number;
   /** How well the rules explain the match, in log odds. */
   readonly odds: number;
 }
@@ -36,6 +39,8 @@ interface Step {
   readonly pause: PauseOdds;
   readonly rules: Rules;
   readonly mayEnd: boolean;
+  /** The pause looks like a changeover, and those on either side of it do not. */
+  readonly standsOut: boolean;
 }
 
 const marked = (turn: Turn, kind: MarkKind): number =>
@@ -61,7 +66,9 @@ function informed(reading: Reading, { result, vetoes }: Turn): Reading {
 
 function endSet(reading: Reading, step: Step, least: number): Reading | null {
   const { turn, index, pause, rules } = step;
-  const odds = reading.odds + pause.setBreak + Math.log(endChance(reading, turn));
+  // A side switch that the user puts in must not pass for a sign that the set is over.
+  const stray = hasSettledEnds(turn) ? straySwitchChance(reading) : 1;
+  const odds = reading.odds + pause.setBreak + Math.log(stray * endChance(reading, turn));
   if (odds < least) return null;
   let { proposals } = reading;
   let left = nearAfterMarks(turn, reading.near);
@@ -107,7 +114,7 @@ function afterTurn(readings: readonly Reading[], step: Step): Reading[] {
   const least = (next[0]?.odds ?? -Infinity) - BEAM.margin;
   for (const reading of readings) {
     const ended = (mustEnd || mayEnd) && endSet(reading, step, least);
-    const changed = !mustEnd && !settled && changeEnds(reading, turn, pause, least);
+    const changed = !mustEnd && !settled && changeEnds(reading, turn, pause, step.standsOut, least);
     if (ended) next.push(ended);
     if (changed) next.push(changed);
   }
@@ -131,22 +138,36 @@ export function decodeStructure(
   rules: Rules,
 ): Structure {
   const judge = pauseJudge(turns, rules);
+  const pauses = turns.map(({ pauseMs }) => (pauseMs === null ? null : judge(pauseMs)));
+  const isLong = (index: number): boolean => (pauses[index]?.changeover ?? 0) > 0;
   const vetoed = turns.flatMap(({ vetoes }, index) => (vetoes.includes('newSet') ? index : []));
   let readings = [openSet(opening, 0, rules, { odds: 0, proposals: null })];
-  let best = { odds: -Infinity, finished: false, proposals: null as Proposal | null };
+  let best = {
+    odds: -Infinity,
+    finished: false,
+    lastSet: opening.setNumber,
+    proposals: null as Proposal | null,
+  };
   turns.forEach((turn, index) => {
     readings = readings.map((reading) => informed(reading, turn));
-    if (turn.pauseMs !== null) {
-      const pause = judge(turn.pauseMs);
+    const pause = pauses[index];
+    if (pause) {
+      const standsOut = isLong(index) && !isLong(index - 1) && !isLong(index + 1);
       const reach = pause.setBreak > 0 ? 0 : VETO_REACH;
       const mayEnd = !vetoed.some((at) => Math.abs(at - index) <= reach);
-      readings = afterTurn(readings, { turn, index, pause, rules, mayEnd });
+      readings = afterTurn(readings, { turn, index, pause, rules, mayEnd, standsOut });
       return;
     }
     for (const reading of readings) {
       const ended = reading.odds + STOPS_AT_SET_END + Math.log(endChance(reading, turn));
       const odds = Math.max(ended, playOn(reading, turn).odds);
-      if (odds > best.odds) best = { odds, finished: odds === ended, proposals: reading.proposals };
+      if (odds > best.odds)
+        best = {
+          odds,
+          finished: odds === ended,
+          lastSet: reading.set.number,
+          proposals: reading.proposals,
+        };
     }
   });
   return { ...best, proposals: inOrder(best.proposals) };

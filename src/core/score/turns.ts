@@ -2,6 +2,7 @@ import type { Clip, Project } from '../project';
 import { contains, firstIndex, overlapping } from '../span';
 import { playSpan, rawSpan } from '../timeline/clip';
 import { playableSpans } from '../timeline/range';
+import { hidingJudge } from './pauses';
 import type { Added, Call, MarkKind, Pair, Side } from './state';
 
 /** No sighting of a serve is beyond doubt. */
@@ -22,6 +23,8 @@ export interface Turn {
   nextServedNear: number;
   /** Null after the last turn. */
   pauseMs: number | null;
+  /** The chance that a rally which was not found lies in the pause. */
+  hidesRally: number;
   /** The user's side switches and new sets in the pause. */
   readonly marks: Added[];
   readonly vetoes: MarkKind[];
@@ -83,6 +86,7 @@ const turnOf = ({ id, clip, startMs, timeMs, given, servedNear }: Facts): Turn =
   servedNear,
   nextServedNear: 0.5,
   pauseMs: null,
+  hidesRally: 0,
   marks: [],
   vetoes: [],
   result: null,
@@ -128,6 +132,9 @@ export function turnsOf(project: Project): Turns {
     if (rally) rally.nextServedNear = turn.servedNear;
     rally = turn;
   });
+
+  const hidingChance = hidingJudge(turns);
+  for (const turn of turns) turn.hidesRally = hidingChance(turn.pauseMs ?? 0);
 
   const lastBy = (timeMs: number): Turn | undefined =>
     turns[firstIndex(turns, (turn) => turn.timeMs > timeMs) - 1];

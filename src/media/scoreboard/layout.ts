@@ -34,7 +34,7 @@ const BALL = 0.22;
 const BESIDE_NAME = CELL.colour + CELL.margin + CELL.serve + CELL.sets + CELL.points + CELL.seam;
 
 /** The bar's height as a share of the picture's shorter side, and in pixels where that is tiny. */
-const BAR = { landscape: 0.066, portrait: 0.08, least: 22 };
+const BAR = { landscape: 0.072, portrait: 0.08, least: 22 };
 const INSET = 0.04;
 /** Chat and social apps put their own buttons over the top of an upright video. */
 const PORTRAIT_TOP = 0.09;
@@ -58,14 +58,15 @@ export function layOutBoard(picture: Size, look: BoardTeams, measure: Measure): 
   const names = namesOf(look);
   const nameSize = NAME.size * bar;
   const beside = Object.values(CELL).reduce((sum, cell) => sum + px(cell), 0);
-  const longest = Math.ceil(
-    Math.max(px(NAME.least), ...names.map((name) => measure(name, nameSize))),
-  );
-  const room = Math.max(1, Math.min(longest, px(NAME.most), halfRoom - beside));
+  const mostRoom = Math.max(1, Math.min(px(NAME.most), halfRoom - beside));
   const fitted = [
-    fitName(names[0], room, nameSize, measure),
-    fitName(names[1], room, nameSize, measure),
+    fitName(names[0], mostRoom, nameSize, measure),
+    fitName(names[1], mostRoom, nameSize, measure),
   ] as const;
+  const widths = fitted.flatMap(({ lines, fontSize }) =>
+    lines.map((line) => measure(line, fontSize)),
+  );
+  const room = Math.min(mostRoom, 2 * Math.ceil(Math.max(px(NAME.least), ...widths) / 2));
 
   const half = Math.min(beside + room, Math.floor(picture.width / 2));
   const tabHeight = even(px(TAB.height));

@@ -3,7 +3,8 @@ import { canvasPainter } from './canvas';
 import type { Painter } from './painter';
 
 const FAMILY = 'VolleyReel Board';
-const FONT_FILE = '@expo-google-fonts/libre-franklin/600SemiBold/LibreFranklin_600SemiBold.ttf';
+export const FONT_FILE =
+  '@expo-google-fonts/libre-franklin/600SemiBold/LibreFranklin_600SemiBold.ttf';
 
 /** The canvas library reads every system font as it loads, so that waits until a board is drawn. */
 export async function loadNodePainter(): Promise<Painter> {

@@ -1,9 +1,8 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import FlagTriangleRight from 'lucide-react-native/icons/flag-triangle-right';
+import ListRestart from 'lucide-react-native/icons/list-restart';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { setResult } from '../../../core/score/edits';
 import { ofTeam, pointsSchema, TEAMS, withTeam, type Pair } from '../../../core/score/state';
 import { formatTime } from '../../../core/time';
 import { Button } from '../../components/Button';
@@ -11,7 +10,6 @@ import { Dialog } from '../../components/Dialog';
 import { Field } from '../../components/Field';
 import { Row } from '../../components/Row';
 import { Caption } from '../../components/Text';
-import { edit } from '../../state/project';
 import { Columns, parseNumber } from './Fields';
 import { useScore, useScoreSession, useScoreState } from './session';
 import { useNames } from './set-up';
@@ -47,7 +45,7 @@ function AddDialog({ onClose }: { readonly onClose: () => void }): ReactElement 
           onPress={() => session.addMark('sideSwitch')}
         />
         <Row
-          icon={FlagTriangleRight}
+          icon={ListRestart}
           label="New set"
           hint="The next rally is played at 0–0."
           onPress={() => session.addMark('newSet')}
@@ -59,6 +57,7 @@ function AddDialog({ onClose }: { readonly onClose: () => void }): ReactElement 
 
 function ResultDialog(props: { setNumber: number; onClose: () => void }): ReactElement {
   const { setNumber, onClose } = props;
+  const session = useScoreSession();
   const names = useNames();
   const result = useScore().sets.find(({ number }) => number === setNumber)?.result;
   const [typed, setTyped] = useState<Pair<string>>([
@@ -70,13 +69,10 @@ function ResultDialog(props: { setNumber: number; onClose: () => void }): ReactE
     parseNumber(typed[0], pointsSchema),
     parseNumber(typed[1], pointsSchema),
   ] as const;
-  const store = (points: Pair | null): void => {
-    if (edit((project) => setResult(project, setNumber, points))) onClose();
-  };
   const fit = (): void => {
     const [{ value: a }, { value: b }] = parsed;
     if (a === undefined || b === undefined) setTried(true);
-    else store([a, b]);
+    else session.fit(setNumber, [a, b]);
   };
   return (
     <Dialog title={`Set ${setNumber} ended`} onClose={onClose}>
@@ -101,7 +97,13 @@ function ResultDialog(props: { setNumber: number; onClose: () => void }): ReactE
         are.
       </Caption>
       <Button kind="primary" label="Fit the points" onPress={fit} />
-      {result && <Button kind="quiet" label="Forget the result" onPress={() => store(null)} />}
+      {result && (
+        <Button
+          kind="quiet"
+          label="Forget the result"
+          onPress={() => session.fit(setNumber, null)}
+        />
+      )}
     </Dialog>
   );
 }

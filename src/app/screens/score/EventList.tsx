@@ -9,13 +9,13 @@ import { useProject } from '../../state/project';
 import { LINE, makeStyles, SPACE, TARGET } from '../../theme';
 import { NumberedList } from '../review/NumberedList';
 import { COLUMN, EventRow } from './EventRow';
-import { needsCheck, useScore, useScoreSession, useScoreState } from './session';
+import { needsCheck, setKey, useScore, useScoreSession, useScoreState } from './session';
 import { useNames } from './set-up';
 import { SetRow } from './SetRow';
 
 type Item = SetScore | ScoreEvent;
 
-const keyOf = (item: Item): string => ('id' in item ? item.id : `set ${item.number}`);
+const keyOf = (item: Item): string => ('id' in item ? item.id : setKey(item.number));
 const renderItem = ({ item }: { item: Item }): ReactElement =>
   'id' in item ? <EventRow event={item} /> : <SetRow set={item} />;
 
@@ -38,7 +38,7 @@ export function EventList(): ReactElement {
       <ColumnHeads toCheck={events.filter(needsCheck).length} />
       <NumberedList
         data={items}
-        current={current > 1 ? current : 0}
+        current={current === 1 ? 0 : current}
         keyOf={keyOf}
         renderItem={renderItem}
       />

@@ -1,6 +1,6 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Flag from 'lucide-react-native/icons/flag';
-import FlagTriangleRight from 'lucide-react-native/icons/flag-triangle-right';
+import ListRestart from 'lucide-react-native/icons/list-restart';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import type { ScoreEvent } from '../../../core/score/score';
@@ -12,7 +12,7 @@ import { needsCheck, useScoreSession, useScoreState } from './session';
 import { useNames } from './set-up';
 import { originOf, titleOf } from './words';
 
-export const ROW_HEIGHT = 56;
+const ROW_HEIGHT = 56;
 /** The width of each team's column of points. */
 export const COLUMN = 64;
 
@@ -23,7 +23,7 @@ export function EventRow({ event }: { readonly event: ScoreEvent }): ReactElemen
   const names = useNames();
   const selected = useScoreState((state) => state.selectedId === event.id);
   const origin = originOf(event);
-  const Mark = event.kind === 'newSet' ? FlagTriangleRight : ArrowLeftRight;
+  const Mark = event.kind === 'newSet' ? ListRestart : ArrowLeftRight;
   return (
     <View testID="event" style={[styles.row, selected && styles.selected]}>
       <Pressable
@@ -105,9 +105,10 @@ const useStyles = makeStyles((colours) => ({
     alignItems: 'center',
     gap: SPACE.s,
     paddingLeft: SPACE.m,
+    paddingRight: SPACE.xs,
     paddingVertical: SPACE.xs,
   },
-  mark: { width: 2 * COLUMN, alignItems: 'center' },
+  mark: { width: 2 * COLUMN - SPACE.s, alignItems: 'center' },
   column: { width: COLUMN, justifyContent: 'center', paddingHorizontal: SPACE.xs },
   points: {
     minHeight: TARGET - SPACE.xs,

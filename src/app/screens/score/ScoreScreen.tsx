@@ -91,19 +91,23 @@ function Bench(): ReactElement {
       <PlayerView player={player} style={wide ? styles.fill : { height: fitted }}>
         <ScoreboardOverlay player={player} />
       </PlayerView>
-      <View style={styles.margins}>
-        <Scrubber player={player} label="Position in the match">
-          {marked.map(({ id, kind, timeMs }) => (
-            <View
-              key={id}
-              style={[
-                styles.mark,
-                kind === 'newSet' && styles.setMark,
-                { left: `${Math.min(100, (100 * timeMs) / durationMs)}%` },
-              ]}
-            />
-          ))}
-        </Scrubber>
+      <View style={styles.position}>
+        <View style={styles.fill}>
+          {' '}
+          <Scrubber player={player} label="Position in the match">
+            {marked.map(({ id, kind, timeMs }) => (
+              <View
+                key={id}
+                style={[
+                  styles.mark,
+                  kind === 'newSet' && styles.setMark,
+                  { left: `${Math.min(100, (100 * timeMs) / durationMs)}%` },
+                ]}
+              />
+            ))}
+          </Scrubber>
+        </View>
+        <Tool icon={Plus} label="Add" onPress={() => session.show('add')} />
       </View>
       <View style={!wide && styles.seam}>
         <Transport player={player}>
@@ -113,7 +117,6 @@ function Bench(): ReactElement {
             open={endsOnly}
             onPress={() => session.setEndsOnly(!endsOnly)}
           />
-          <Tool icon={Plus} label="Add" onPress={() => session.show('add')} />
         </Transport>
       </View>
     </>
@@ -133,14 +136,14 @@ const keysOf = (session: ScoreSession): KeyActions => ({
   addEvent: () => session.show('add'),
   sideSwitch: () => session.addMark('sideSwitch'),
   newSet: () => session.addMark('newSet'),
-  result: () => session.show(session.selected?.before.setNumber ?? null),
+  result: () => session.show(session.nearest?.before.setNumber ?? null),
   undo,
   redo,
 });
 
 const useStyles = makeStyles((colours) => ({
   fill: { flex: 1 },
-  margins: { paddingHorizontal: SPACE.l },
+  position: { flexDirection: 'row', gap: SPACE.s, paddingLeft: SPACE.l, paddingRight: SPACE.s },
   seam: { borderBottomWidth: LINE.seam, borderColor: colours.seam },
   mark: {
     position: 'absolute',

@@ -1,3 +1,4 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Project } from '../../../core/project';
@@ -13,7 +14,6 @@ import { Still } from '../../components/Still';
 import { Heading, Text } from '../../components/Text';
 import { edit, useProject } from '../../state/project';
 import { makeStyles, READING_WIDTH, SPACE, useLayout } from '../../theme';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { Columns, NameField } from './Fields';
 import { changeSetUp, useNames } from './set-up';
 import { RulesSection, TrackingToggle } from './SetUpDialog';

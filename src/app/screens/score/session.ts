@@ -1,9 +1,11 @@
 import { createContext, useContext } from 'react';
 import { createStore, useStore } from 'zustand';
+import { countOf } from '../../../core/format';
 import type { Project } from '../../../core/project';
 import * as edits from '../../../core/score/edits';
 import { scoreOf, type Score, type ScoreEvent } from '../../../core/score/score';
-import type { MarkKind, Team } from '../../../core/score/state';
+import { formatPair } from '../../../core/score/standing';
+import type { MarkKind, Pair, Team } from '../../../core/score/state';
 import { durationOf } from '../../../core/source';
 import { firstIndex, union, type Span } from '../../../core/span';
 import { device } from '../../platform/device';
@@ -12,7 +14,7 @@ import { notify } from '../../state/notices';
 import { currentProject, edit, useProject } from '../../state/project';
 
 /** The last attack, and enough after it to see who celebrates. */
-const ENDING = { beforeMs: 3500, afterMs: 1500 };
+const ENDING = { beforeMs: 3500, afterMs: 2000 };
 
 interface State {
   readonly selectedId: string | null;
@@ -22,9 +24,16 @@ interface State {
 }
 
 export const useScore = (): Score => useProject(scoreOf);
+/** What stands for a set's heading where an event's id is expected. */
+export const setKey = (setNumber: number): string => `set ${setNumber}`;
 export const needsCheck = ({ certainty }: ScoreEvent): boolean => certainty !== 'sure';
 
 const currentEvents = (): readonly ScoreEvent[] => scoreOf(currentProject()).events;
+
+function eventAt(timeMs: number): ScoreEvent | undefined {
+  const events = currentEvents();
+  return events[firstIndex(events, ({ startMs }) => startMs > timeMs) - 1];
+}
 
 const endingOf = ({ startMs, timeMs, clipId }: ScoreEvent): Span => ({
   startMs: Math.max(clipId ? startMs : 0, timeMs - ENDING.beforeMs),
@@ -42,14 +51,18 @@ export class ScoreSession {
     return currentEvents().find(({ id }) => id === selectedId);
   }
 
+  /** The selected event, or else the one under the playhead. */
+  get nearest(): ScoreEvent | undefined {
+    return this.selected ?? eventAt(this.player.timeMs);
+  }
+
   /** Keeps the selection on the rally under the playhead, until the function returned is called. */
   follow(): () => void {
     const [first] = currentEvents();
     if (first) this.open(first, { play: false });
     let shownId = first?.id;
     return this.player.store.subscribe(({ timeMs }) => {
-      const events = currentEvents();
-      const id = events[firstIndex(events, ({ startMs }) => startMs > timeMs) - 1]?.id;
+      const id = eventAt(timeMs)?.id;
       if (id && id !== shownId) this.store.setState({ selectedId: id });
       shownId = id;
     });
@@ -79,8 +92,8 @@ export class ScoreSession {
 
   step(by: 1 | -1): void {
     const events = currentEvents();
-    const { selected } = this;
-    const event = events[selected ? events.indexOf(selected) + by : 0];
+    const { nearest } = this;
+    const event = events[nearest ? events.indexOf(nearest) + by : 0];
     if (event) this.open(event);
   }
 
@@ -125,6 +138,18 @@ export class ScoreSession {
 
   addMark(kind: MarkKind): void {
     this.add((project) => edits.addMark(project, this.player.timeMs, kind));
+  }
+
+  /** Stores a set's result, and then shows what does not fit, or says that all does. */
+  fit(setNumber: number, points: Pair | null): void {
+    if (!edit((project) => edits.setResult(project, setNumber, points))) return;
+    this.show(null);
+    const set = scoreOf(currentProject()).sets.find(({ number }) => number === setNumber);
+    if (!points || !set) return;
+    if (set.problem) return this.store.setState({ selectedId: setKey(setNumber) });
+    const doubtful = set.events.filter(needsCheck).length;
+    const advice = doubtful ? `, with ${countOf(doubtful, 'point')} to check` : '';
+    notify(`Set ${setNumber} now ends ${formatPair(points)}${advice}.`);
   }
 
   setEndsOnly(endsOnly: boolean): void {

@@ -1,0 +1,126 @@
+import { createCanvas, loadImage } from '@napi-rs/canvas';
+import fc from 'fast-check';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { beforeAll, describe, expect, it } from 'vitest';
+import type { Standing } from '../../core/score/standing';
+import { NO_SCORE, type Pair } from '../../core/score/state';
+import { layOutBoard } from './layout';
+import { FONT_FILE, loadNodePainter } from './node';
+import { drawOverlay } from './overlay';
+import type { Painter, Shape } from './painter';
+import { skiaPainter } from './skia';
+
+const load = createRequire(import.meta.url);
+const FULL_HD = { width: 1920, height: 1080 };
+const STANDING: Standing = { points: [24, 9], sets: [2, 1], setNumber: 4, left: 'A', serving: 'B' };
+const NAMES = [
+  '',
+  'Ö',
+  'Riverside Thunder U16',
+  'Зенит-Казань',
+  '東京グレートベアーズ',
+  'النادي الأهلي',
+  'W'.repeat(200),
+  'a b '.repeat(40),
+];
+
+let painter: Painter;
+beforeAll(async () => void (painter = await loadNodePainter()));
+
+const boardOf = (size: typeof FULL_HD, teams: Pair<string>, using = painter) =>
+  layOutBoard(size, { teams, colours: NO_SCORE.colours }, using.measure);
+const textsOf = (shapes: Shape[]) =>
+  shapes
+    .flatMap((shape) => (shape.kind === 'words' ? shape : []))
+    .sort((a, b) => a.x - b.x || a.y - b.y);
+
+async function pixelsOf(png: Uint8Array) {
+  const image = await loadImage(Buffer.from(png));
+  const context = createCanvas(image.width, image.height).getContext('2d');
+  context.drawImage(image, 0, 0);
+  return context.getImageData(0, 0, image.width, image.height).data;
+}
+
+describe('the scoreboard', () => {
+  it('reads from the outside in, and swaps on a side switch', () => {
+    const read = (standing: Standing) =>
+      textsOf(boardOf(FULL_HD, ['Owls', 'Foxes']).shapesOf(standing)).map(({ text }) => text);
+    expect(read(STANDING)).toEqual(['Owls', '2', '24', 'SET 4', '9', '1', 'Foxes']);
+    expect(read({ ...STANDING, left: 'B' })).toEqual([
+      'Foxes',
+      '1',
+      '9',
+      'SET 4',
+      '24',
+      '2',
+      'Owls',
+    ]);
+  });
+
+  it('lies inside any picture on even pixels, and its words inside their cells', () => {
+    const side = fc
+      .oneof(fc.integer({ min: 1, max: 100 }), fc.integer({ min: 45, max: 2048 }))
+      .map((half) => 2 * half);
+    const name = fc.constantFrom(...NAMES);
+    const check = (width: number, height: number, a: string, b: string) => {
+      const { box, shapesOf } = boardOf({ width, height }, [a, b]);
+      expect(Object.values(box).filter((length) => length % 2 || length < 0)).toEqual([]);
+      expect(box.x + box.width).toBeLessThanOrEqual(width);
+      expect(box.y + box.height).toBeLessThanOrEqual(height);
+      if (Math.min(width, height) < 90) return;
+      for (const words of textsOf(shapesOf(STANDING))) {
+        expect(painter.measure(words.text, words.fontSize)).toBeLessThanOrEqual(words.width + 1);
+        expect(words.x + words.width).toBeLessThanOrEqual(box.width);
+      }
+    };
+    fc.assert(fc.property(side, side, name, name, check), { seed: 1, numRuns: 80 });
+  });
+
+  it('puts a long name on two lines before it cuts any off', () => {
+    const shapes = boardOf({ width: 1080, height: 1920 }, ['Riverside Thunder U16', 'B']).shapesOf(
+      STANDING,
+    );
+    expect(
+      textsOf(shapes)
+        .slice(0, 2)
+        .map(({ text }) => text),
+    ).toEqual(['Riverside', 'Thunder U16']);
+  });
+
+  it('is drawn only for the scores that the reel shows', async () => {
+    const events = [1000, 2000, 3000, 4000].map(
+      (timeMs) => ({ timeMs, kind: 'point', side: 'A' }) as const,
+    );
+    const segments = [{ startMs: 1500, endMs: 3000 }];
+    const { images } = await drawOverlay(
+      { teams: NO_SCORE.teams, events },
+      segments,
+      FULL_HD,
+      painter,
+    );
+    expect(images.map(({ fromMs }) => fromMs)).toEqual([1000, 2000]);
+  });
+
+  it("comes out of the phone's painter as it does on Node, with Skia's web build standing in", async () => {
+    const library = load.resolve('@shopify/react-native-skia/lib/commonjs/skia/web');
+    const skia = load(library).JsiSkApi(
+      await createRequire(library)('canvaskit-wasm/bin/full/canvaskit')(),
+    );
+    const phone = skiaPainter(skia, skia.Data.fromBytes(readFileSync(load.resolve(FONT_FILE))));
+    const teams = ['Riverside Thunder Volleyball Club', 'Зенит'] as const;
+    const draw = (using: Painter, standing: Standing) => {
+      const { box, shapesOf } = boardOf(FULL_HD, teams);
+      return using.paint(box, shapesOf(standing)).then(pixelsOf);
+    };
+    for (const name of teams)
+      expect(phone.measure(name, 30) / painter.measure(name, 30)).toBeCloseTo(1, 1);
+    const reference = await draw(painter, STANDING);
+    const differing = (pixels: Uint8ClampedArray) =>
+      pixels.filter((value, n) => Math.abs(value - reference[n]!) > 128).length;
+    const oneFigure = differing(await draw(painter, { ...STANDING, points: [24, 1] }));
+    const drawn = await draw(phone, STANDING);
+    expect(drawn.length).toBe(reference.length);
+    expect(differing(drawn)).toBeLessThan(oneFigure);
+  });
+});
