@@ -79,12 +79,18 @@ export async function measureBall(dataDir: string): Promise<BallFigures | null> 
     .filter(({ peer }) => existsSync(peer));
 
   const engine = createNodeEngine();
-  const compared = await Promise.all(
-    clips.map(async (clip) => ({
-      ...clip,
-      positions: await compare(engine, join(folder, clip.file), clip.peer),
-    })),
-  ).finally(() => engine.close());
+  const compared: { file: string; train: boolean; positions: Position[] }[] = [];
+  try {
+    for (let first = 0; first < clips.length; first += engine.lanes) {
+      const running = clips.slice(first, first + engine.lanes).map(async (clip) => ({
+        ...clip,
+        positions: await compare(engine, join(folder, clip.file), clip.peer),
+      }));
+      compared.push(...(await Promise.all(running)));
+    }
+  } finally {
+    await engine.close();
+  }
 
   const all = compared.flatMap(({ positions }) => positions);
   return {
