@@ -57,7 +57,19 @@ def draw_whistle(random: Generator) -> Whistle:
 
 def draw_other(random: Generator) -> Wave:
     kinds: list[Callable[[Generator], Wave]] = [_voice, _voice, _beeps, _bird, _bird]
-    kinds += [_cricket, _squeaks, _squeaks, _knocks, _hum, _hiss, _siren, _siren, _crowd, _beeps, _knocks]
+    kinds += [
+        _cricket,
+        _squeaks,
+        _squeaks,
+        _knocks,
+        _hum,
+        _hiss,
+        _siren,
+        _siren,
+        _crowd,
+        _beeps,
+        _knocks,
+    ]
     return kinds[random.integers(len(kinds))](random)
 
 
