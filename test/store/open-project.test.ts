@@ -5,7 +5,9 @@ import {
   cutFor,
   drag,
   edit,
+  editText,
   endDrag,
+  offerUndo,
   record,
   redo,
   showProject,
@@ -14,6 +16,7 @@ import {
 } from '../../src/app/state/project';
 import { attachLibrary, retrySaving, useSaving } from '../../src/app/state/saving';
 import type { Project } from '../../src/core/project';
+import { changeScore } from '../../src/core/score/edits';
 import { addClip, removeClip, splitClip } from '../../src/core/timeline/edits';
 import { setCutOptions } from '../../src/core/timeline/range';
 import { Library } from '../../src/store/library';
@@ -70,6 +73,28 @@ it('shows a drag as it goes, and stores it once, as one undo step', async () => 
   endDrag();
   expect((await stored()).paddingBeforeMs).toBe(5000);
   expect(undoSteps()).toBe(1);
+});
+
+it('stores each key typed into a field, and undoes the field as one step', async () => {
+  const type = (field: string, teams: [string, string]) =>
+    editText(field, (project) => changeScore(project, { teams }));
+  for (const name of ['O', 'Ow', 'Owls']) type('A', [name, 'Away']);
+  expect((await stored()).score.teams).toEqual(['Owls', 'Away']);
+  type('B', ['Owls', 'Elks']);
+  undo();
+  type('B', ['Owls', 'Yaks']);
+  undo();
+  expect(currentProject().score.teams).toEqual(['Owls', 'Away']);
+  undo();
+  expect(currentProject().score).toEqual(MATCH.score);
+});
+
+it('withdraws the offer to undo an edit once another has been made', () => {
+  edit((project) => removeClip(project, 'c1'));
+  offerUndo('Removed.');
+  expect(useToast.getState().toast?.action?.label).toBe('Undo');
+  edit((project) => removeClip(project, 'c2'));
+  expect(useToast.getState().toast).toBeNull();
 });
 
 it('never undoes a rename or a relink', () => {

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import type { Project } from '../../core/project';
 import { makeCut, type Cut } from '../../core/timeline/cut';
 import type { StoredAnalysis } from '../../store/library';
-import { notifyError } from './notices';
+import { dismissToast, notify, notifyError, useToast } from './notices';
 import { save } from './saving';
 
 export type Edit = (project: Project) => Project;
@@ -14,6 +14,8 @@ interface OpenProject {
   readonly project: Project | null;
   /** The project as it was when the drag in progress began. */
   readonly beforeDrag: Project | null;
+  /** The text field that made the last edit, if one did. */
+  readonly field: string | null;
   readonly past: readonly Project[];
   readonly future: readonly Project[];
   /** The rally curve and damaged stretches of the last analysis. */
@@ -23,6 +25,7 @@ interface OpenProject {
 const CLOSED: OpenProject = {
   project: null,
   beforeDrag: null,
+  field: null,
   past: [],
   future: [],
   analysis: null,
@@ -31,7 +34,17 @@ const CLOSED: OpenProject = {
 export const useOpenProject = create<OpenProject>(() => CLOSED);
 const { getState, setState } = useOpenProject;
 
+/** Tells of the edit just made, with a button that undoes it. */
+export const offerUndo = (message: string): void =>
+  notify(message, { label: 'Undo', onPress: undo });
+
+/** After any other change, that button would undo something else. */
+function withdrawUndo(): void {
+  if (useToast.getState().toast?.action?.onPress === undo) dismissToast();
+}
+
 export function showProject(project: Project, analysis: StoredAnalysis | null): void {
+  withdrawUndo();
   setState({ ...CLOSED, project, analysis });
 }
 
@@ -60,13 +73,17 @@ export function cutFor(project: Project): Cut {
 }
 
 export const useCut = (): Cut => useProject(cutFor);
+export const clipCountOf = ({ segments }: Cut): number =>
+  new Set(segments.flatMap(({ clipIds }) => clipIds)).size;
+
 export const useAnalysis = (): StoredAnalysis | null => useOpenProject((state) => state.analysis);
 export const useCanUndo = (): boolean => useOpenProject((state) => state.past.length > 0);
 export const useCanRedo = (): boolean => useOpenProject((state) => state.future.length > 0);
 
 function commit(next: Project, history: Partial<Pick<OpenProject, 'past' | 'future'>>): void {
   const project = { ...next, updatedAt: Date.now() };
-  setState({ ...history, project, beforeDrag: null });
+  withdrawUndo();
+  setState({ ...history, project, beforeDrag: null, field: null });
   void save(project.id, (library) => library.saveProject(project));
 }
 
@@ -94,6 +111,12 @@ export function edit(change: Edit): boolean {
   const after = attempt(change, before);
   if (after && after !== before) commitStep(before, after);
   return after !== null;
+}
+
+/** Stores each key as it is typed, while a run of them in one field stays one undo step. */
+export function editText(field: string, change: Edit): void {
+  const { past, field: lastField } = getState();
+  if (edit(change)) setState(field === lastField ? { field, past } : { field });
 }
 
 /** Shows `change` applied to the project as it was when the drag began. Nothing is stored yet. */

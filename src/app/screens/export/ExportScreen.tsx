@@ -1,5 +1,3 @@
-import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
-import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { countOf, formatBytes } from '../../../core/format';
@@ -16,11 +14,12 @@ import { Notice } from '../../components/Notice';
 import { Poster } from '../../components/Poster';
 import { ProgressBar } from '../../components/ProgressBar';
 import { ProjectScreen } from '../../components/Screen';
+import { ShapeChoice } from '../../components/ShapeChoice';
 import { Caption, Text } from '../../components/Text';
 import { Toggle } from '../../components/Toggle';
 import { formatTimeLeft } from '../../dates';
-import { edit, useCut, useProject } from '../../state/project';
-import { setReelShape, useReelShape } from '../../state/reel';
+import { clipCountOf, edit, useCut, useProject } from '../../state/project';
+import { useReelShape } from '../../state/reel';
 import { changeSettings, useSettings } from '../../state/settings';
 import { SPACE } from '../../theme';
 import { Finished } from './Finished';
@@ -32,11 +31,6 @@ const RESOLUTIONS = [
   { value: 'source', label: 'Source' },
   { value: '1080p', label: '1080p' },
   { value: '720p', label: '720p' },
-] as const;
-
-const SHAPES = [
-  { value: 'wide', label: 'Wide', icon: RectangleHorizontal },
-  { value: 'vertical', label: 'Vertical', icon: RectangleVertical },
 ] as const;
 
 const setOverlay = (overlayEnabled: boolean): boolean =>
@@ -66,7 +60,6 @@ export function ExportScreen(): ReactElement {
     (resized && 'a smaller picture');
   const fast = wantsFast && !notFastWith;
   const empty = cut.segments.length === 0;
-  const clipCount = new Set(cut.segments.flatMap((segment) => segment.clipIds)).size;
   const bytes = estimateBytes(source, size, cut.durationMs, fast);
 
   return (
@@ -93,7 +86,7 @@ export function ExportScreen(): ReactElement {
         <View>
           <Text variant="bigFigure">{formatTime(cut.durationMs)}</Text>
           <Text colour="inkMuted">
-            {countOf(clipCount, 'clip')} · {size.width} × {size.height} · up to about{' '}
+            {countOf(clipCountOf(cut), 'clip')} · {size.width} × {size.height} · up to about{' '}
             {formatBytes(bytes)}
           </Text>
         </View>
@@ -111,7 +104,7 @@ export function ExportScreen(): ReactElement {
       {canCrop && (
         <View style={styles.group}>
           <Text variant="label">Shape</Text>
-          <Choice label="Shape" options={SHAPES} value={shape} onChange={setReelShape} />
+          <ShapeChoice />
           {shape === 'vertical' && (
             <Caption>9:16 for phones. The picture follows the play.</Caption>
           )}

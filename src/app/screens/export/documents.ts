@@ -7,7 +7,7 @@ import type { FileKind } from '../../platform/contract';
 import { outputs } from '../../platform/outputs';
 import { newExportRecord, saveExportRecord } from '../../state/exports';
 import { notify } from '../../state/notices';
-import { currentProject, cutFor, edit, undo, useOpenProject } from '../../state/project';
+import { currentProject, cutFor, edit, offerUndo, useOpenProject } from '../../state/project';
 import { PROJECT_FILE } from '../../state/projects';
 import { fileNameFor } from './file-names';
 
@@ -39,5 +39,5 @@ export async function openEditList(): Promise<void> {
   const list = readEditList(file.name, file.bytes, currentProject().sources);
   if (!edit((project) => importEditList(project, list))) return;
   const segments = countOf(cutFor(currentProject()).segments.length, 'segment');
-  notify(`The reel is now the ${segments} of “${file.name}”.`, { label: 'Undo', onPress: undo });
+  offerUndo(`The reel is now the ${segments} of “${file.name}”.`);
 }

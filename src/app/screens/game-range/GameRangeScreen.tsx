@@ -1,6 +1,5 @@
 import FastForward from 'lucide-react-native/icons/fast-forward';
 import Rewind from 'lucide-react-native/icons/rewind';
-import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { Area } from '../../../core/project';
@@ -13,10 +12,11 @@ import { Button, IconButton } from '../../components/Button';
 import { Section } from '../../components/Row';
 import { ProjectScreen } from '../../components/Screen';
 import { Caption, Heading, Text } from '../../components/Text';
+import { UndoRedo } from '../../components/UndoRedo';
 import { Keys } from '../../keys';
 import { playerKeys, PlayerView, Scrubber, Transport, usePlayer } from '../../player';
 import { useRoutes } from '../../routes';
-import { edit, redo, undo, useCanUndo, useProject } from '../../state/project';
+import { edit, redo, undo, useProject } from '../../state/project';
 import { LINE, makeStyles, SPACE, useLayout } from '../../theme';
 import { CourtFrame } from './CourtFrame';
 import { CourtPanel } from './CourtPanel';
@@ -39,7 +39,6 @@ export function GameRangeScreen(): ReactElement {
   const { wide, margin } = useLayout();
   const project = useProject();
   const player = usePlayer(project.sources);
-  const canUndo = useCanUndo();
   const [task, setTask] = useState<Task>(RANGE);
 
   const game = gameSpan(project);
@@ -69,11 +68,7 @@ export function GameRangeScreen(): ReactElement {
 
   const { width, height } = project.sources[0];
   return (
-    <ProjectScreen
-      title="Game range"
-      layout="fill"
-      actions={<IconButton icon={Undo} label="Undo" disabled={!canUndo} onPress={undo} />}
-    >
+    <ProjectScreen title="Game range" layout="fill" actions={<UndoRedo />}>
       <Beside
         player={
           <>

@@ -1,5 +1,3 @@
-import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
-import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { countOf } from '../../../core/format';
@@ -9,9 +7,10 @@ import { formatTime } from '../../../core/time';
 import type { Cut } from '../../../core/timeline/cut';
 import { Beside } from '../../components/Beside';
 import { Button } from '../../components/Button';
-import { Choice } from '../../components/Chip';
+import { FeaturesPending } from '../../components/FeaturesPending';
 import { Poster } from '../../components/Poster';
 import { ProjectScreen } from '../../components/Screen';
+import { ShapeChoice } from '../../components/ShapeChoice';
 import { Caption, Text } from '../../components/Text';
 import { Keys } from '../../keys';
 import { playerKeys, PlayerView, reelClock, Scrubber, Transport, usePlayer } from '../../player';
@@ -19,16 +18,11 @@ import { useRoutes } from '../../routes';
 import { ScoreboardOverlay } from '../../scoreboard/ScoreboardOverlay';
 import { useFeatures } from '../../state/features';
 import { useCut, useProject } from '../../state/project';
-import { setReelShape, useReelShape } from '../../state/reel';
+import { useReelShape } from '../../state/reel';
 import { LINE, makeStyles, SPACE, useLayout } from '../../theme';
-import { FeaturesPending } from '../review/FeaturesPending';
 import { StopList } from './StopList';
 import { stopIndexAt, stopsOf } from './stops';
 
-const SHAPES = [
-  { value: 'wide', label: 'Wide', icon: RectangleHorizontal },
-  { value: 'vertical', label: 'Vertical', icon: RectangleVertical },
-] as const;
 /** The most of a phone's height that the picture takes. */
 const PICTURE_SHARE = 0.45;
 /** Further than this into a clip, Previous leads to its own start, as on a music player. */
@@ -114,9 +108,7 @@ function Reel({ cut }: { readonly cut: Cut }): ReactElement {
               {countOf(stops.length, 'clip')} in {countOf(cut.segments.length, 'segment')}
             </Caption>
           </View>
-          {isCropped(source, 'vertical') && (
-            <Choice label="Shape" options={SHAPES} value={shape} onChange={setReelShape} />
-          )}
+          {isCropped(source, 'vertical') && <ShapeChoice />}
         </View>
         {cropped && analysis.status !== 'ready' && (
           <View style={styles.summary}>
@@ -142,6 +134,7 @@ const useStyles = makeStyles((colours) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    gap: SPACE.s,
     paddingHorizontal: SPACE.l,
     paddingVertical: SPACE.s,
     borderBottomWidth: LINE.seam,

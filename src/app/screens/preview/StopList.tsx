@@ -1,9 +1,9 @@
 import { memo, useCallback, type ReactElement } from 'react';
 import { lengthOf } from '../../../core/span';
 import { formatTime } from '../../../core/time';
+import { NumberedList, NumberedRow } from '../../components/NumberedList';
 import { Caption, Text } from '../../components/Text';
 import { usePlayerState, type Player } from '../../player';
-import { NumberedList, NumberedRow } from '../review/NumberedList';
 import { stopIndexAt, type Stop } from './stops';
 
 interface Props {

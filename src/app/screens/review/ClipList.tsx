@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import type { Clip } from '../../../core/project';
 import { needsReview } from '../../../core/timeline/clip';
 import { Choice } from '../../components/Chip';
+import { NumberedList } from '../../components/NumberedList';
 import { Text } from '../../components/Text';
 import { LINE, makeStyles, SPACE } from '../../theme';
 import { ClipRow } from './ClipRow';
 import { passes, type Filter } from './clips';
-import { NumberedList } from './NumberedList';
 import { useSession, useSessionState, useSettledClips, useThreshold } from './session';
 
 interface Entry {

@@ -5,12 +5,12 @@ import { lengthOf, overlapping } from '../../../core/span';
 import { formatTime } from '../../../core/time';
 import { explainFlag, flagsOf, isInReel, rawSpan } from '../../../core/timeline/clip';
 import { playableSpans } from '../../../core/timeline/range';
+import { NumberedRow } from '../../components/NumberedList';
 import { Caption, Text } from '../../components/Text';
 import { useProject } from '../../state/project';
 import { useColours } from '../../theme';
 import { ClipMark } from './ClipMark';
 import { shownSpan, stateOf } from './clips';
-import { NumberedRow } from './NumberedList';
 import { useSession, useSessionState, useThreshold } from './session';
 
 function statusOf(clip: Clip, playable: boolean): string {

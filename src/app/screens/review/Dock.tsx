@@ -13,8 +13,9 @@ import { formatTime } from '../../../core/time';
 import { needsReview } from '../../../core/timeline/clip';
 import { Button } from '../../components/Button';
 import { Caption, Text } from '../../components/Text';
+import { Tool } from '../../components/Tool';
 import { useRoutes } from '../../routes';
-import { cutFor, useProject } from '../../state/project';
+import { clipCountOf, cutFor, useProject } from '../../state/project';
 import { LINE, makeStyles, SPACE } from '../../theme';
 import { nextToCheck } from './clips';
 import { confirm, toggleRemoved } from './edits';
@@ -25,7 +26,6 @@ import {
   useSettledSelection,
   useThreshold,
 } from './session';
-import { Tool } from './Tool';
 
 /** The verdicts on the selected clip, under the thumb. */
 export function ClipDock({ withEdit }: { readonly withEdit: boolean }): ReactElement {
@@ -123,9 +123,7 @@ function Total(): ReactElement {
     (project) =>
       `${formatTime(durationOf(project.sources))} to ${formatTime(cutFor(project).durationMs)}`,
   );
-  const rallies = useProject(
-    (project) => new Set(cutFor(project).segments.flatMap(({ clipIds }) => clipIds)).size,
-  );
+  const rallies = useProject((project) => clipCountOf(cutFor(project)));
   return (
     <View style={styles.total}>
       <Text testID="total" variant="figure">

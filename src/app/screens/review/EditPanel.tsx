@@ -10,6 +10,7 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { formatTime } from '../../../core/time';
 import { Caption, Text } from '../../components/Text';
+import { Tool } from '../../components/Tool';
 import { useProject } from '../../state/project';
 import { LINE, makeStyles, SPACE, TARGET } from '../../theme';
 import { shownSpan } from './clips';
@@ -24,7 +25,6 @@ import {
   type Edge,
 } from './edits';
 import { useSelectedClip, useSession, useSettledSelection } from './session';
-import { Tool } from './Tool';
 
 const NUDGE_MS = 100;
 

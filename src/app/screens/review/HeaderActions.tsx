@@ -1,20 +1,19 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
-import Redo2 from 'lucide-react-native/icons/redo-2';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trophy from 'lucide-react-native/icons/trophy';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Row } from '../../components/Row';
+import { UndoRedo } from '../../components/UndoRedo';
 import { useRoutes } from '../../routes';
-import { useCanRedo, useCanUndo } from '../../state/project';
+import { BestMinutes } from './BestMinutes';
 import { redoEdit, undoEdit } from './edits';
-import { HighlightsDialog } from './HighlightsDialog';
 import { useSession } from './session';
 
+/** The menu and Best minutes share a dialog: iOS cannot show a modal while another is leaving. */
 export function HeaderActions(): ReactElement {
   const session = useSession();
   const navigation = useRoutes();
@@ -30,44 +29,36 @@ export function HeaderActions(): ReactElement {
   };
   return (
     <>
-      <IconButton
-        icon={Undo2}
-        label="Undo"
-        disabled={!useCanUndo()}
-        onPress={() => undoEdit(session)}
-      />
-      <IconButton
-        icon={Redo2}
-        label="Redo"
-        disabled={!useCanRedo()}
-        onPress={() => redoEdit(session)}
-      />
+      <UndoRedo onUndo={() => undoEdit(session)} onRedo={() => redoEdit(session)} />
       <IconButton icon={EllipsisVertical} label="More" onPress={more} />
-      {dialog === 'more' && (
-        <Dialog title="More" onClose={close}>
-          <View>
-            <Row
-              icon={Trophy}
-              label="Best minutes"
-              hint="A short reel of the best rallies."
-              onPress={() => setDialog('highlights')}
-            />
-            <Row
-              icon={MoveHorizontal}
-              label="Change the game range"
-              hint="Also ignored sections, and which court is yours."
-              onPress={go('GameRange')}
-            />
-            <Row
-              icon={RefreshCw}
-              label="Analyse again"
-              hint="Keeps the clips that you checked or edited."
-              onPress={go('Analysis')}
-            />
-          </View>
+      {dialog && (
+        <Dialog title={dialog === 'more' ? 'More' : 'Best minutes'} onClose={close}>
+          {dialog === 'highlights' ? (
+            <BestMinutes onClose={close} />
+          ) : (
+            <View>
+              <Row
+                icon={Trophy}
+                label="Best minutes"
+                hint="A short reel of the best rallies."
+                onPress={() => setDialog('highlights')}
+              />
+              <Row
+                icon={MoveHorizontal}
+                label="Change the game range"
+                hint="Also ignored sections, and which court is yours."
+                onPress={go('GameRange')}
+              />
+              <Row
+                icon={RefreshCw}
+                label="Analyse again"
+                hint="Keeps the clips that you checked or edited."
+                onPress={go('Analysis')}
+              />
+            </View>
+          )}
         </Dialog>
       )}
-      {dialog === 'highlights' && <HighlightsDialog onClose={close} />}
     </>
   );
 }

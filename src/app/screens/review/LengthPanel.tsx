@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { setCutOptions } from '../../../core/timeline/range';
 import { Button } from '../../components/Button';
 import { CutSliders } from '../../components/CutSliders';
+import { Dialog } from '../../components/Dialog';
 import { drag, endDrag, useProject } from '../../state/project';
 import { SPACE } from '../../theme';
-import { HighlightsDialog } from './HighlightsDialog';
+import { BestMinutes } from './BestMinutes';
 import { useSession } from './session';
 
 /** What makes the whole reel longer or shorter. */
@@ -32,6 +33,7 @@ function Sliders(): ReactElement {
 function Highlights(): ReactElement {
   const { player } = useSession();
   const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
   const show = (): void => {
     player.pause();
     setOpen(true);
@@ -39,7 +41,11 @@ function Highlights(): ReactElement {
   return (
     <>
       <Button icon={Trophy} label="Keep only the best minutes" onPress={show} />
-      {open && <HighlightsDialog onClose={() => setOpen(false)} />}
+      {open && (
+        <Dialog title="Best minutes" onClose={close}>
+          <BestMinutes onClose={close} />
+        </Dialog>
+      )}
     </>
   );
 }

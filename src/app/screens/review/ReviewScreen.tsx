@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Beside } from '../../components/Beside';
 import { ProjectScreen } from '../../components/Screen';
 import { Caption } from '../../components/Text';
+import { Tool } from '../../components/Tool';
 import { Keys, type KeyActions } from '../../keys';
 import { playerKeys, PlayerView, Transport, usePlayer } from '../../player';
 import { useRoutes } from '../../routes';
@@ -20,7 +21,6 @@ import { NoRallies } from './NoRallies';
 import { Session, SessionContext, useSession, useSessionState } from './session';
 import { Overview, ZOOM_STEP } from './timeline/Overview';
 import { Strip } from './timeline/Strip';
-import { Tool } from './Tool';
 
 /** On a phone, the picture leaves the rest of the height to the timeline and the list. */
 const PICTURE_SHARE = 0.28;

@@ -6,18 +6,19 @@ import { Pressable, View } from 'react-native';
 import type { ScoreEvent } from '../../../core/score/score';
 import { ofTeam, TEAMS, type Team } from '../../../core/score/state';
 import { formatTime } from '../../../core/time';
+import { useRowStyles } from '../../components/NumberedList';
 import { Caption, Text } from '../../components/Text';
 import { LINE, makeStyles, SPACE, TARGET, useColours } from '../../theme';
 import { needsCheck, useScoreSession, useScoreState } from './session';
 import { useNames } from './set-up';
 import { originOf, titleOf } from './words';
 
-const ROW_HEIGHT = 56;
 /** The width of each team's column of points. */
 export const COLUMN = 64;
 
 export function EventRow({ event }: { readonly event: ScoreEvent }): ReactElement {
   const styles = useStyles();
+  const rows = useRowStyles();
   const colours = useColours();
   const session = useScoreSession();
   const names = useNames();
@@ -25,13 +26,13 @@ export function EventRow({ event }: { readonly event: ScoreEvent }): ReactElemen
   const origin = originOf(event);
   const Mark = event.kind === 'newSet' ? ListRestart : ArrowLeftRight;
   return (
-    <View testID="event" style={[styles.row, selected && styles.selected]}>
+    <View testID="event" style={[rows.row, styles.row, selected && rows.current]}>
       <Pressable
         role="button"
         aria-current={selected}
         accessibilityState={{ selected }}
         onPress={() => session.open(event)}
-        style={({ pressed }) => [styles.words, pressed && styles.pressed]}
+        style={({ pressed }) => [styles.words, pressed && rows.pressed]}
       >
         <View style={styles.fill}>
           <Text variant="label" numberOfLines={1}>
@@ -66,6 +67,7 @@ function Points({
   readonly team: Team;
 }): ReactElement {
   const styles = useStyles();
+  const rows = useRowStyles();
   const session = useScoreSession();
   const name = ofTeam(useNames(), team);
   const won = event.side === team;
@@ -75,7 +77,7 @@ function Points({
       role="button"
       aria-label={`${name} ${points}: ${won ? 'won the point' : 'give it the point'}`}
       onPress={() => session.give(team, event.id)}
-      style={({ pressed }) => [styles.column, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.column, pressed && rows.pressed]}
     >
       <View style={[styles.points, won && styles.won]}>
         <Text variant="heading" colour={won ? 'floor' : 'inkMuted'} maxFontSizeMultiplier={1.4}>
@@ -88,17 +90,7 @@ function Points({
 
 const useStyles = makeStyles((colours) => ({
   fill: { flex: 1 },
-  row: {
-    minHeight: ROW_HEIGHT,
-    flexDirection: 'row',
-    paddingRight: SPACE.m,
-    borderLeftWidth: SPACE.xs,
-    borderLeftColor: 'transparent',
-    borderBottomWidth: LINE.seam,
-    borderBottomColor: colours.seam,
-  },
-  selected: { backgroundColor: colours.board, borderLeftColor: colours.ink },
-  pressed: { backgroundColor: colours.plank },
+  row: { paddingRight: SPACE.m },
   words: {
     flex: 1,
     flexDirection: 'row',

@@ -5,7 +5,7 @@ import type { z } from 'zod';
 import { MAX_NAME_LENGTH, NO_SCORE, ofTeam, withTeam, type Team } from '../../../core/score/state';
 import { Field } from '../../components/Field';
 import { onKeys } from '../../components/keyboard';
-import { endDrag, useProject } from '../../state/project';
+import { useProject } from '../../state/project';
 import { LINE, makeStyles, SPACE, TARGET } from '../../theme';
 import { changeSetUp, typeSetUp } from './set-up';
 
@@ -49,8 +49,9 @@ export function NameField({ team }: { readonly team: Team }): ReactElement {
       autoCapitalize="words"
       autoCorrect={false}
       selectTextOnFocus
-      onChangeText={(name) => typeSetUp(({ teams }) => ({ teams: withTeam(teams, team, name) }))}
-      onBlur={endDrag}
+      onChangeText={(name) =>
+        typeSetUp(`name ${team}`, ({ teams }) => ({ teams: withTeam(teams, team, name) }))
+      }
     />
   );
 }
@@ -116,10 +117,7 @@ export function NumberField({ label, value, schema, onChange }: NumberProps): Re
         const parsed = parseNumber(text, schema).value;
         if (parsed !== undefined) onChange(parsed);
       }}
-      onBlur={() => {
-        setTyped(null);
-        endDrag();
-      }}
+      onBlur={() => setTyped(null)}
     />
   );
 }

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ofTeam, opponentOf, TEAMS } from '../../../core/score/state';
 import { Button } from '../../components/Button';
+import { Tool } from '../../components/Tool';
 import { LINE, makeStyles, SPACE } from '../../theme';
-import { Tool } from '../review/Tool';
 import { useScore, useScoreSession, useScoreState } from './session';
 import { useNames } from './set-up';
 

@@ -1,22 +1,21 @@
 import FastForward from 'lucide-react-native/icons/fast-forward';
 import MonitorPlay from 'lucide-react-native/icons/monitor-play';
 import Plus from 'lucide-react-native/icons/plus';
-import Redo2 from 'lucide-react-native/icons/redo-2';
 import Settings2 from 'lucide-react-native/icons/settings-2';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { durationOf } from '../../../core/source';
 import { Beside } from '../../components/Beside';
 import { IconButton } from '../../components/Button';
 import { ProjectScreen } from '../../components/Screen';
+import { Tool } from '../../components/Tool';
+import { UndoRedo } from '../../components/UndoRedo';
 import { Keys, type KeyActions } from '../../keys';
 import { playerKeys, PlayerView, Scrubber, Transport, usePlayer } from '../../player';
 import { useRoutes } from '../../routes';
 import { ScoreboardOverlay } from '../../scoreboard/ScoreboardOverlay';
-import { redo, undo, useCanRedo, useCanUndo, useProject } from '../../state/project';
+import { redo, undo, useProject } from '../../state/project';
 import { LINE, makeStyles, SPACE, useLayout } from '../../theme';
-import { Tool } from '../review/Tool';
 import { Dialogs } from './Dialogs';
 import { EventList } from './EventList';
 import { ScoreDock } from './ScoreDock';
@@ -52,8 +51,7 @@ function ScoreReview(): ReactElement {
   const actions = (
     <>
       <Keys withButton actions={keysOf(session)} />
-      <IconButton icon={Undo2} label="Undo" disabled={!useCanUndo()} onPress={undo} />
-      <IconButton icon={Redo2} label="Redo" disabled={!useCanRedo()} onPress={redo} />
+      <UndoRedo />
       <IconButton icon={Settings2} label="Teams and rules" onPress={() => session.show('setUp')} />
       <IconButton
         icon={MonitorPlay}
@@ -93,7 +91,6 @@ function Bench(): ReactElement {
       </PlayerView>
       <View style={styles.position}>
         <View style={styles.fill}>
-          {' '}
           <Scrubber player={player} label="Position in the match">
             {marked.map(({ id, kind, timeMs }) => (
               <View

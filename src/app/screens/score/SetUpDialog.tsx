@@ -16,7 +16,7 @@ import { Dialog } from '../../components/Dialog';
 import { Section } from '../../components/Row';
 import { Caption, Text } from '../../components/Text';
 import { Toggle } from '../../components/Toggle';
-import { endDrag, useProject } from '../../state/project';
+import { useProject } from '../../state/project';
 import { Columns, NameField, NumberField, ShirtField } from './Fields';
 import { changeSetUp, typeSetUp, useHalves, useNames } from './set-up';
 import { describeRules } from './words';
@@ -53,12 +53,8 @@ export function SetUpDialog({ onClose }: { readonly onClose: () => void }): Reac
   const { overlayEnabled, nearTeam, start } = useProject(({ score }) => score);
   const names = useNames();
   const halves = useHalves();
-  const close = (): void => {
-    endDrag();
-    onClose();
-  };
   return (
-    <Dialog title="Teams and rules" onClose={close}>
+    <Dialog title="Teams and rules" onClose={onClose}>
       <TrackingToggle />
       <Toggle
         label="Scoreboard on the video"
@@ -92,7 +88,7 @@ export function SetUpDialog({ onClose }: { readonly onClose: () => void }): Reac
                 value={ofTeam(start[figure], team)}
                 schema={figure === 'points' ? pointsSchema : setsSchema}
                 onChange={(value) =>
-                  typeSetUp((score) => ({
+                  typeSetUp(`${figure} ${team}`, (score) => ({
                     start: { ...score.start, [figure]: withTeam(score.start[figure], team, value) },
                   }))
                 }
@@ -115,7 +111,7 @@ export function RulesSection(): ReactElement {
   };
   const type = (field: keyof Rules) => (value: number) => {
     setCustomising(true);
-    typeSetUp((score) => ({ rules: score.rules && { ...score.rules, [field]: value } }));
+    typeSetUp(field, (score) => ({ rules: score.rules && { ...score.rules, [field]: value } }));
   };
   return (
     <Section title="Rules">

@@ -1,16 +1,15 @@
 import { useMemo } from 'react';
 import { changeScore } from '../../../core/score/edits';
 import { namesOf, type Pair, type ScoreState } from '../../../core/score/state';
-import { drag, edit, useProject } from '../../state/project';
+import { edit, editText, useProject } from '../../state/project';
 
 type Change = (score: ScoreState) => Partial<ScoreState>;
 
 export const changeSetUp = (change: Change): boolean =>
   edit((project) => changeScore(project, change(project.score)));
 
-/** For a field: what is typed shows at once, and is stored as one undo step by `endDrag`. */
-export const typeSetUp = (change: Change): void =>
-  drag((project) => changeScore(project, change(project.score)));
+export const typeSetUp = (field: string, change: Change): void =>
+  editText(field, (project) => changeScore(project, change(project.score)));
 
 export function useNames(): Pair<string> {
   const teams = useProject(({ score }) => score.teams);

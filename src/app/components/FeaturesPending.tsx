@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Notice } from '../../components/Notice';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Caption } from '../../components/Text';
-import type { FeaturesState } from '../../state/features';
+import type { FeaturesState } from '../state/features';
+import { Notice } from './Notice';
+import { ProgressBar } from './ProgressBar';
+import { Caption } from './Text';
 
 type Pending = Exclude<FeaturesState, { status: 'ready' }>;
 

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement } from 'react';
 import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
-import { Text } from '../../components/Text';
-import { makeStyles, SPACE, TARGET, useColours } from '../../theme';
+import { makeStyles, SPACE, TARGET, useColours } from '../theme';
+import { Text } from './Text';
 
 interface Props {
   readonly icon: LucideIcon;

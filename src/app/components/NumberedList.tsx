@@ -1,8 +1,8 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-import { Text } from '../../components/Text';
-import { LINE, makeStyles, SPACE } from '../../theme';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { LINE, makeStyles, SPACE } from '../theme';
+import { Text } from './Text';
 
 const ROW_HEIGHT = 56;
 
@@ -16,7 +16,6 @@ interface ListProps<T> {
 
 /** A long list of `NumberedRow`s, of which only those in view are drawn. */
 export function NumberedList<T>({ data, current, keyOf, renderItem }: ListProps<T>): ReactElement {
-  const styles = useStyles();
   const list = useRef<LegendListRef>(null);
   const [first] = useState(current);
   const shown = useRef(current);
@@ -52,7 +51,7 @@ interface RowProps {
 
 export function NumberedRow(props: RowProps): ReactElement {
   const { testID, number, current, onPress, marks, children } = props;
-  const styles = useStyles();
+  const rows = useRowStyles();
   return (
     <Pressable
       testID={testID}
@@ -60,7 +59,12 @@ export function NumberedRow(props: RowProps): ReactElement {
       aria-current={current}
       accessibilityState={{ selected: current }}
       onPress={onPress}
-      style={({ pressed }) => [styles.row, current && styles.current, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        rows.row,
+        styles.row,
+        current && rows.current,
+        pressed && rows.pressed,
+      ]}
     >
       <Text variant="heading" style={styles.number}>
         {number}
@@ -71,16 +75,11 @@ export function NumberedRow(props: RowProps): ReactElement {
   );
 }
 
-const useStyles = makeStyles((colours) => ({
-  fill: { flex: 1 },
+/** What any row of a `NumberedList` looks like. */
+export const useRowStyles = makeStyles((colours) => ({
   row: {
     minHeight: ROW_HEIGHT,
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.s,
-    paddingVertical: SPACE.xs,
-    paddingLeft: SPACE.m,
-    paddingRight: SPACE.l,
     borderLeftWidth: SPACE.xs,
     borderLeftColor: 'transparent',
     borderBottomWidth: LINE.seam,
@@ -88,5 +87,16 @@ const useStyles = makeStyles((colours) => ({
   },
   current: { backgroundColor: colours.board, borderLeftColor: colours.ink },
   pressed: { backgroundColor: colours.plank },
-  number: { minWidth: 40 },
 }));
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: {
+    alignItems: 'center',
+    gap: SPACE.s,
+    paddingVertical: SPACE.xs,
+    paddingLeft: SPACE.m,
+    paddingRight: SPACE.l,
+  },
+  number: { minWidth: 40 },
+});

@@ -7,30 +7,23 @@ import { rankRallies } from '../../../core/highlights/rank';
 import { clamp } from '../../../core/span';
 import { formatTime } from '../../../core/time';
 import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
+import { FeaturesPending } from '../../components/FeaturesPending';
 import { Notice } from '../../components/Notice';
 import { Slider } from '../../components/Slider';
 import { Caption, Text } from '../../components/Text';
 import { useFeatures } from '../../state/features';
-import { explain, notify } from '../../state/notices';
-import { cutFor, edit, undo, useProject, type Edit } from '../../state/project';
+import { explain } from '../../state/notices';
+import { cutFor, edit, offerUndo, useProject, type Edit } from '../../state/project';
 import { LINE, makeStyles, SPACE } from '../../theme';
-import { FeaturesPending } from './FeaturesPending';
 
 const MOST_MINUTES = 30;
 const USUAL_MINUTES = 3;
 
-export function HighlightsDialog({ onClose }: { readonly onClose: () => void }): ReactElement {
+/** The inside of the "Best minutes" dialog. */
+export function BestMinutes({ onClose }: { readonly onClose: () => void }): ReactElement {
   const state = useFeatures();
-  return (
-    <Dialog title="Best minutes" onClose={onClose}>
-      {state.status === 'ready' ? (
-        <Chooser features={state.features} onClose={onClose} />
-      ) : (
-        <FeaturesPending state={state} />
-      )}
-    </Dialog>
-  );
+  if (state.status !== 'ready') return <FeaturesPending state={state} />;
+  return <Chooser features={state.features} onClose={onClose} />;
 }
 
 function Chooser(props: { features: MatchFeatures; onClose: () => void }): ReactElement {
@@ -53,7 +46,7 @@ function Chooser(props: { features: MatchFeatures; onClose: () => void }): React
 
   function apply(change: Edit, message: string): void {
     onClose();
-    if (edit(change)) notify(message, { label: 'Undo', onPress: undo });
+    if (edit(change)) offerUndo(message);
   }
 
   return (
