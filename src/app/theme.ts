@@ -48,7 +48,6 @@ export const LINE = { painted: 2, seam: 1 } as const;
 /** The smallest side of anything that can be tapped. */
 export const TARGET = 44;
 export const READING_WIDTH = 640;
-export const MOTION_MS = 150;
 const WIDE_FROM = 720;
 
 export const FONT = {

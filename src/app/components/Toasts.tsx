@@ -3,7 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dismissToast, useToast } from '../state/notices';
-import { makeStyles, READING_WIDTH, SPACE, TARGET } from '../theme';
+import { LINE, makeStyles, READING_WIDTH, SPACE, TARGET } from '../theme';
 import { Button, IconButton } from './Button';
 import { Text } from './Text';
 
@@ -78,6 +78,9 @@ const useStyles = makeStyles((colours) => ({
     flexDirection: 'row',
     alignItems: 'center',
     backgroundColor: colours.ink,
+    // It often lies over the video, which is as dark.
+    borderWidth: LINE.seam,
+    borderColor: colours.floor,
   },
   error: { backgroundColor: colours.paint },
   clear: { backgroundColor: 'transparent' },

@@ -8,7 +8,7 @@ interface KeyAction {
 }
 
 /** Every shortcut in the app. A screen binds those that it has a use for. */
-export const ACTIONS = {
+const ACTIONS = {
   toggle: { keys: ['Space'], label: 'Play or pause', group: 'Play' },
   rewind: { keys: ['J'], label: 'Rewind; again for faster', group: 'Play' },
   pause: { keys: ['K'], label: 'Pause', group: 'Play' },

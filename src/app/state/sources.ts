@@ -9,7 +9,7 @@ import { currentProject, record } from './project';
 import { library } from './saving';
 
 /** The files of a project that came from a project file have no address until they are relinked. */
-export const accessTo = async ({ uri }: SourceFile): Promise<Access> =>
+const accessTo = async ({ uri }: SourceFile): Promise<Access> =>
   uri ? recordings.access(uri) : 'locked';
 
 /** The worst of a match's files. */

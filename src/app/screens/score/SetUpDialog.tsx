@@ -101,11 +101,12 @@ export function SetUpDialog({ onClose }: { readonly onClose: () => void }): Reac
   );
 }
 
-export function RulesSection(): ReactElement {
+export function RulesSection({ onChoose }: { readonly onChoose?: () => void }): ReactElement {
   const rules = useProject(({ score }) => score.rules);
   const [customising, setCustomising] = useState(false);
   const preset = customising ? 'Custom' : presetOf(rules);
   const choose = (chosen: Preset): void => {
+    onChoose?.();
     setCustomising(chosen === 'Custom');
     changeSetUp(() => ({ rules: chosen === 'Custom' ? (rules ?? INDOOR) : PRESETS[chosen] }));
   };

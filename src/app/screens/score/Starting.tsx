@@ -1,9 +1,6 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import type { Project } from '../../../core/project';
-import { changeScore } from '../../../core/score/edits';
-import { likeliestRules } from '../../../core/score/score';
 import { ofTeam, opponentOf, TEAMS, type Team } from '../../../core/score/state';
 import { ralliesOf } from '../../../core/score/turns';
 import { playSpan } from '../../../core/timeline/clip';
@@ -12,10 +9,10 @@ import { Poster } from '../../components/Poster';
 import { ProjectScreen } from '../../components/Screen';
 import { Still } from '../../components/Still';
 import { Heading, Text } from '../../components/Text';
-import { edit, useProject } from '../../state/project';
+import { useProject } from '../../state/project';
 import { makeStyles, READING_WIDTH, SPACE, useLayout } from '../../theme';
 import { Columns, NameField } from './Fields';
-import { changeSetUp, useNames } from './set-up';
+import { beginScore, changeSetUp, useNames } from './set-up';
 import { RulesSection, TrackingToggle } from './SetUpDialog';
 
 /** The most of the window's height that the still takes. */
@@ -41,15 +38,6 @@ export function ScoreOff(): ReactElement {
   );
 }
 
-/** Unless the user has chosen rules, the rallies tell how long the sets and the match are. */
-function begin(project: Project, nearTeam: Team, rulesChosen: boolean): Project {
-  const sided = changeScore(project, { nearTeam });
-  const { rules } = sided.score;
-  return rules && !rulesChosen
-    ? changeScore(sided, { rules: likeliestRules(sided, rules) })
-    : sided;
-}
-
 /** The one thing that the picture cannot tell: which team is which. */
 export function StartingSides({
   halves,
@@ -62,15 +50,14 @@ export function StartingSides({
   const window = useWindowDimensions();
   const { margin } = useLayout();
   const [near, setNear] = useState<Team>('A');
-  const [firstRules] = useState(project.score.rules);
+  const [rulesChosen, setRulesChosen] = useState(false);
 
   const [first] = ralliesOf(project);
   const aspect = project.sources[0].width / project.sources[0].height;
   const room = Math.min(READING_WIDTH, window.width - 2 * margin);
   const height = Math.round(Math.min(room / aspect, Math.max(180, window.height * STILL_SHARE)));
   const sideOn = halves[0].endsWith('left');
-  const confirm = (): boolean =>
-    edit((current) => begin(current, near, current.score.rules !== firstRules));
+  const confirm = (): void => beginScore(near, rulesChosen);
   const label = `${ofTeam(names, near)} starts ${halves[0]}`;
   return (
     <ProjectScreen title="Score" footer={<Button kind="primary" label={label} onPress={confirm} />}>
@@ -108,7 +95,7 @@ export function StartingSides({
           ))}
         </Columns>
       </View>
-      <RulesSection />
+      <RulesSection onChoose={() => setRulesChosen(true)} />
     </ProjectScreen>
   );
 }

@@ -1,7 +1,17 @@
 import { useMemo } from 'react';
 import { changeScore } from '../../../core/score/edits';
-import { namesOf, type Pair, type ScoreState } from '../../../core/score/state';
-import { edit, editText, useProject } from '../../state/project';
+import { likeliestRules } from '../../../core/score/score';
+import {
+  namesOf,
+  NO_SCORE,
+  type Pair,
+  type Rules,
+  type ScoreState,
+  type Team,
+} from '../../../core/score/state';
+import { notify } from '../../state/notices';
+import { currentProject, edit, editText, useProject } from '../../state/project';
+import { describeRules } from './words';
 
 type Change = (score: ScoreState) => Partial<ScoreState>;
 
@@ -10,6 +20,21 @@ export const changeSetUp = (change: Change): boolean =>
 
 export const typeSetUp = (field: string, change: Change): void =>
   editText(field, (project) => changeScore(project, change(project.score)));
+
+const isUsual = (rules: Rules): boolean => describeRules(rules) === describeRules(NO_SCORE.rules);
+
+/** Unless the user has chosen rules, the rallies tell how long the sets and the match are. */
+export function beginScore(nearTeam: Team, rulesChosen: boolean): void {
+  const sided = changeScore(currentProject(), { nearTeam });
+  const shown = sided.score.rules;
+  const fitted = shown && !rulesChosen && isUsual(shown) ? likeliestRules(sided, shown) : null;
+  changeSetUp(() => ({ nearTeam, rules: fitted ?? shown }));
+  if (fitted && !isUsual(fitted)) {
+    notify(
+      `The rallies fit best of ${fitted.bestOf}, with sets to ${fitted.setPoints}. Teams and rules changes that.`,
+    );
+  }
+}
 
 export function useNames(): Pair<string> {
   const teams = useProject(({ score }) => score.teams);
