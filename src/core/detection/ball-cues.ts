@@ -39,6 +39,9 @@ export const BALL_CUES = [
   'courtSlant',
 ] as const;
 
+/** The unit of the sideways cues, for places and for speeds a second. */
+export const METRES_A_UNIT = 6;
+
 export const UNSIGNED_BALL_CUES = BALL_CUES.indexOf('placeRight');
 
 interface Candidate {
@@ -86,8 +89,8 @@ export function ballCues(
     const seconds = secondsOf(flight);
     const fall = flight.gravity / court.gravity;
     const falls = clamp((fall - 0.15) / 0.25, 0, 1) * clamp((seconds - 0.2) / 0.3, 0, 1);
-    const placeRight = clamp(((flight.x[at]! - court.x) * aspect * metres) / 6, -2, 2);
-    const speedRight = clamp((flight.vx[at]! * aspect * metres) / 6, -2.5, 2.5);
+    const placeRight = clamp(((flight.x[at]! - court.x) * aspect * metres) / METRES_A_UNIT, -2, 2);
+    const speedRight = clamp((flight.vx[at]! * aspect * metres) / METRES_A_UNIT, -2.5, 2.5);
     const values: Record<(typeof BALL_CUES)[number], number> = {
       seen: 1,
       falls,

@@ -1,8 +1,8 @@
-import { UNSIGNED_BALL_CUES } from './ball-cues';
+import { BALL_CUES, METRES_A_UNIT, UNSIGNED_BALL_CUES } from './ball-cues';
 import type { CuedStretch } from './cues';
 import { beatsIn } from './footage';
-import { sigmoid } from './maths';
-import { excerpt, runNetwork, type Network, type Series } from './network';
+import { meanOver, sigmoid } from './maths';
+import { column, excerpt, runNetwork, type Network, type Series } from './network';
 import type { Rally } from './types';
 
 /** From just before the toss to the attack: the serve, and whose half the next touches are in. */
@@ -10,6 +10,18 @@ const BEFORE = beatsIn(1.6);
 const WINDOW = beatsIn(7.6);
 /** The beat of the window at which the network gives its answer. */
 export const SERVE_ANSWER_BEAT = beatsIn(3.6);
+
+/**
+ * A serve that crosses the picture is seen from a side or a corner, which the network can confuse.
+ * Left and right serve for both, and near and far only for a corner, so doubt goes to the side.
+ */
+const CROSSING = { seconds: 2.4, metres: 10, odds: 3 };
+
+function crossesPicture(window: Series): boolean {
+  const speeds = column(window, BALL_CUES.indexOf('speedRight'));
+  const speed = METRES_A_UNIT * meanOver(speeds, BEFORE, BEFORE + beatsIn(CROSSING.seconds));
+  return Math.abs(speed) * CROSSING.seconds >= CROSSING.metres;
+}
 
 /** Log odds. */
 export interface ServeOdds {
@@ -36,7 +48,7 @@ export function serveOddsAt(
     (input) => excerpt(runNetwork(network, input), SERVE_ANSWER_BEAT, 1).values,
   ) as [Float32Array, Float32Array];
   return {
-    sideView: (plain[0]! + mirrored[0]!) / 2,
+    sideView: (plain[0]! + mirrored[0]!) / 2 + (crossesPicture(window) ? CROSSING.odds : 0),
     near: (plain[1]! + mirrored[1]!) / 2,
     left: (plain[2]! - mirrored[2]!) / 2,
   };
