@@ -1,4 +1,4 @@
-// Installs what only the tests need: ffmpeg, Chromium, and a Python environment in .venv.
+// Installs what only the tests need: ffmpeg, Chromium, Maven (for ktlint) and Python tools in .venv.
 import { execFileSync, spawnSync } from 'node:child_process';
 import { copyFileSync, existsSync, readFileSync } from 'node:fs';
 
@@ -13,6 +13,7 @@ const works = (program: string, ...args: string[]): boolean =>
 const present = {
   ffmpeg: works('ffmpeg', '-version'),
   chromium: works(process.env.CHROMIUM ?? 'chromium', '--version'),
+  maven: works('mvn', '--version'),
   'python3-venv': works('python3', '-c', 'import ensurepip'),
 };
 const missing = Object.entries(present).flatMap(([name, found]) => (found ? [] : name));
