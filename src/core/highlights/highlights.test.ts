@@ -1,0 +1,93 @@
+import { describe, expect, it } from 'vitest';
+import { scriptedFeatures } from '../../../test/detection/scripted-features';
+import { matchOf, scriptOf } from '../../../test/support/matches';
+import { holdsForEditedProjects, projectWith } from '../../../test/support/projects';
+import { GRAPHS } from '../detection/graphs';
+import { STEP_MS, type MatchFeatures } from '../detection/types';
+import { VERTICAL_ASPECT } from '../reel';
+import { makeCut } from '../timeline/cut';
+import { starClip } from '../timeline/edits';
+import { chooseHighlights, showEveryRally } from './choose';
+import { measureAction, trackWithin } from './measure';
+import { centreAt, followPlay } from './pan';
+import { rankRallies } from './rank';
+
+/** Ten minutes in which nothing is seen or heard. */
+const BLANK: MatchFeatures = {
+  stepCount: 6000,
+  picture: new Uint8Array(6000 * GRAPHS.picture.rowBytes),
+  sound: null,
+  aspect: 16 / 9,
+};
+const best = (project: Parameters<typeof makeCut>[0], targetMs: number) =>
+  chooseHighlights(project, rankRallies(project, BLANK), targetMs);
+const idsOf = ({ chosen }: ReturnType<typeof best>) => chosen.map(({ clipId }) => clipId);
+
+describe('the best minutes', () => {
+  const project = projectWith([10, 14], [40, 60], [90, 95], [120, 150], [180, 183]);
+
+  it('are the longest rallies that fit, in match order, and say so', () => {
+    const highlights = best(project, 60_000);
+    expect(idsOf(highlights)).toEqual(['c2', 'c4']);
+    expect(highlights.chosen[1]!.reasons).toEqual(['a long rally (30 s)']);
+    expect(makeCut(highlights.project).durationMs).toBe(60_000);
+    expect(makeCut(showEveryRally(highlights.project))).toEqual(makeCut(project));
+  });
+
+  it('always hold a starred rally', () => {
+    expect(idsOf(best(starClip(project, 'c5', true), 60_000))).toEqual(['c3', 'c4', 'c5']);
+    expect(idsOf(best(starClip(project, 'c4', true), 10_000))).toEqual(['c4']);
+  });
+
+  it('are refused where no rally fits', () => {
+    expect(() => best(project, 5000)).toThrow('No whole rally fits in 0:05');
+  });
+
+  it('favour a set point, and leave the score as it was', () => {
+    const match = matchOf('BBA|BA', { start: { points: [24, 3], sets: [0, 0] } });
+    const highlights = best(match, 15_000);
+    expect(highlights.chosen.map(({ reasons }) => reasons)).toEqual([['set point']]);
+    expect(scriptOf(highlights.project)).toBe(scriptOf(match));
+  });
+
+  it('never run over, and remove nothing, after any edits', () => {
+    let checked = 0;
+    holdsForEditedProjects((edited) => {
+      if (!rankRallies(edited, BLANK).some(({ startMs, endMs }) => endMs - startMs < 15_000))
+        return;
+      const { project: after } = best(edited, 60_000);
+      expect(makeCut(after).durationMs).toBeLessThanOrEqual(60_000);
+      expect(after.clips.map(({ kept }) => kept)).toEqual(edited.clips.map(({ kept }) => kept));
+      checked++;
+    });
+    expect(checked).toBeGreaterThan(100);
+  });
+});
+
+describe.each([1, 2, 3])('on simulated match %i', (seed) => {
+  const { features, truth } = scriptedFeatures(seed);
+  const spans = truth.rallies.map(({ startMs, endMs }): [number, number] => [
+    startMs / 1000,
+    endMs / 1000,
+  ]);
+
+  it('the longest rally has more ball flights than the shortest', () => {
+    const flights = truth.rallies
+      .toSorted((a, b) => a.endMs - a.startMs - (b.endMs - b.startMs))
+      .map((rally) => measureAction(features, rally, null).flights);
+    expect(flights.at(-1)).toBeGreaterThan(flights[0]! + 2);
+  });
+
+  it('the vertical crop stays in the picture, and holds the ball', () => {
+    const pan = followPlay(projectWith(...spans), features);
+    const half = VERTICAL_ASPECT / features.aspect / 2;
+    expect(Math.min(...pan.centres)).toBeGreaterThanOrEqual(half - 1e-9);
+    expect(Math.max(...pan.centres)).toBeLessThanOrEqual(1 - half + 1e-9);
+    const away = truth.rallies.flatMap((rally) =>
+      Array.from(trackWithin(features, rally, null).x, (x, step) =>
+        Math.abs(x - centreAt(pan, rally.startMs + step * STEP_MS)),
+      ).filter((distance) => !Number.isNaN(distance)),
+    );
+    expect(away.filter((distance) => distance <= half).length / away.length).toBeGreaterThan(0.95);
+  });
+});
