@@ -3,6 +3,7 @@ import type { Project } from '../../core/project';
 import { makeCut, type Cut } from '../../core/timeline/cut';
 import type { StoredAnalysis } from '../../store/library';
 import { dismissToast, notify, notifyError, useToast } from './notices';
+import { setReelShape } from './reel';
 import { save } from './saving';
 
 export type Edit = (project: Project) => Project;
@@ -45,6 +46,7 @@ function withdrawUndo(): void {
 
 export function showProject(project: Project, analysis: StoredAnalysis | null): void {
   withdrawUndo();
+  setReelShape('wide');
   setState({ ...CLOSED, project, analysis });
 }
 

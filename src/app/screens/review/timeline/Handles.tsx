@@ -97,7 +97,12 @@ function Handle({ edge, x, travel, scale, height }: HandleProps): ReactElement {
       scheduleOnRN(drop);
     },
   });
-  const placed = useAnimatedStyle(() => ({ transform: [{ translateX: fingerX.get() ?? x }] }));
+  const placed = useAnimatedStyle(() => {
+    const at = fingerX.get() ?? x;
+    // A grip lies outside its clip, so at either end of the strip it has to move in.
+    const inView = edge === 'start' ? Math.max(at, GRIP) : Math.min(at, width - GRIP);
+    return { transform: [{ translateX: at < 0 || at > width ? at : inView }] };
+  });
 
   return (
     <GestureDetector gesture={pan}>
