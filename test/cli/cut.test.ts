@@ -97,10 +97,8 @@ describe('volleyreel cut', () => {
     expect(chosen.flatMap((rally) => subtract(rally, list.segments))).toEqual([]);
     expect(lengthMs('best.mp4')).toBeLessThan(25_100);
     expect(stdout).toMatch(/a long rally|ball flights/);
-    const [{ width, height }] = ffprobe(at('best.mp4')).streams as [
-      { width: number; height: number },
-    ];
-    expect(width / height).toBeCloseTo(9 / 16, 2);
+    const { width, height } = ffprobe(at('best.mp4')).streams[0]!;
+    expect(width! / height!).toBeCloseTo(9 / 16, 2);
   });
 
   it('with --each carries on past bad files, and skips what is done', async () => {
