@@ -20,6 +20,22 @@ const engine = createBrowserEngine({
 const base64 = (bytes: Uint8Array): string =>
   btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
 
+/** Polls, since "seeked" can come before its frame, and a paused video's frame callback may not come. */
+async function frameOtherThan(timeUs: number | null, video: HTMLVideoElement): Promise<number> {
+  for (;;) {
+    await new Promise((done) => setTimeout(done, 20));
+    try {
+      const frame = new VideoFrame(video);
+      const { timestamp } = frame;
+      frame.close();
+      if (!video.seeking && timestamp !== timeUs) return timestamp;
+    } catch {
+      // It has no frame yet.
+      if (video.error) throw new Error(video.error.message);
+    }
+  }
+}
+
 const methods = {
   lanes: async () => engine.lanes,
   async takePicked(_: Control, uri: string) {
@@ -34,15 +50,14 @@ const methods = {
     );
   },
   async playerRowAt(_: Control, uri: string, timeMs: number) {
-    const video = document.createElement('video');
-    const presented = () => new Promise((done) => video.requestVideoFrameCallback(done));
+    const video = document.body.appendChild(document.createElement('video'));
     video.src = URL.createObjectURL(files.get(uri)!);
-    await presented();
+    const firstUs = await frameOtherThan(null, video);
     video.currentTime = timeMs / 1000;
-    // "seeked" can come before the new frame does.
-    await presented();
+    await frameOtherThan(firstUs, video);
     const context = new OffscreenCanvas(video.videoWidth, 1).getContext('2d')!;
     context.drawImage(video, 0, 0);
+    video.remove();
     return [...context.getImageData(0, 0, video.videoWidth, 1).data].filter((_, n) => n % 4 === 1);
   },
   async extractFrames(control: Control, uri: string, steps: StepRange) {
