@@ -16,14 +16,17 @@ import type { NodeWorkerApi, WorkerSettings } from './worker';
 
 /** Each lane costs memory. Beyond these, further cores go to the lanes' decoders. */
 const MAX_LANES = 6;
+/** A worker makes little garbage, so V8's usual 48 MB for it would only be memory held. */
+const resourceLimits = { maxYoungGenerationSizeMb: 6 };
 
 /** In a checkout the worker is TypeScript beside this file; once built, a bundle beside this one. */
 function startWorker(workerData: WorkerSettings): Worker {
+  const options = { workerData, resourceLimits };
   if (!import.meta.url.includes('/node/engine.ts')) {
-    return new Worker(new URL('engine-worker.mjs', import.meta.url), { workerData });
+    return new Worker(new URL('engine-worker.mjs', import.meta.url), options);
   }
   const execArgv = ['--require', createRequire(import.meta.url).resolve('tsx/cjs')];
-  return new Worker(fileURLToPath(new URL('worker.ts', import.meta.url)), { workerData, execArgv });
+  return new Worker(fileURLToPath(new URL('worker.ts', import.meta.url)), { ...options, execArgv });
 }
 
 const threadStarter =
