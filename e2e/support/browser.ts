@@ -13,5 +13,5 @@ const onPath = (process.env.PATH ?? '')
 
 /** A system's own Chromium or Chrome comes first, because Playwright's build may lack H.264. */
 export const LAUNCH_OPTIONS = {
-  executablePath: process.env.CHROMIUM_PATH ?? onPath,
+  executablePath: process.env.CHROMIUM ?? onPath,
 };
