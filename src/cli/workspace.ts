@@ -1,11 +1,12 @@
-import type { FeatureTools } from '../jobs/features';
+import { findRallies } from '../core/detection/find-rallies';
+import type { AnalysisTools } from '../jobs/analysis';
 import { createNodeEngine } from '../media/webcodecs/node/engine';
 import { diskCache } from './disk-cache';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 
 /** What every step of a command works with. */
-export interface Workspace extends FeatureTools {
+export interface Workspace extends AnalysisTools {
   readonly signal: AbortSignal;
 }
 
@@ -20,7 +21,10 @@ export async function inWorkspace(
   const engine = createNodeEngine();
   try {
     const cache = options.cache === false ? null : diskCache();
-    await work({ engine, cache, signal: controller.signal });
+    // Scoring a long match takes memory, which the threads that decoded it no longer need.
+    const find: AnalysisTools['find'] = (...input) =>
+      engine.rest().then(() => findRallies(...input));
+    await work({ engine, cache, find, signal: controller.signal });
   } finally {
     await engine.close();
     for (const name of STOP_SIGNALS) process.off(name, stop);
