@@ -1,7 +1,8 @@
 // Bundles the command line into dist/. Dependencies stay outside: some are native, and the codecs
-// of @mediabunny/server are under the GPL.
+// of @mediabunny/server are under the GPL. Only zod goes in, since its many files slow every start.
 import { build } from 'esbuild';
 import { readdir, rm } from 'node:fs/promises';
+import manifest from '../package.json' with { type: 'json' };
 
 const stale = (await readdir('dist').catch(() => [])).filter((name) => name.endsWith('.mjs'));
 await Promise.all(stale.map((name) => rm(`dist/${name}`)));
@@ -18,6 +19,6 @@ await build({
   format: 'esm',
   platform: 'node',
   target: 'node20',
-  packages: 'external',
+  external: Object.keys(manifest.dependencies).filter((name) => name !== 'zod'),
   logLevel: 'warning',
 });

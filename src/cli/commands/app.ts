@@ -5,8 +5,6 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import open from 'open';
-import sirv from 'sirv';
 import { ReelError } from '../../core/errors';
 import { wholeNumber } from '../arguments';
 import { print, say } from '../terminal';
@@ -21,6 +19,10 @@ async function run(options: { port: number; open: boolean }): Promise<void> {
   if (!existsSync(join(WEB_FOLDER, 'index.html'))) {
     throw new ReelError('invalid', 'The web app has not been built. Run "npm run build" first.');
   }
+  const [{ default: sirv }, { default: open }] = await Promise.all([
+    import('sirv'),
+    import('open'),
+  ]);
   // sirv lists the folder once, and answers only for the files on that list.
   const server = createServer(sirv(WEB_FOLDER, { etag: true, maxAge: 0 }));
   await once(server.listen(options.port, HOST), 'listening').catch(
