@@ -2,8 +2,6 @@ import { defineConfig } from '@playwright/test';
 import { LAUNCH_OPTIONS, PHONE } from './e2e/support/browser';
 
 const PORT = 4726;
-/** Tests a build that is already being served, in place of `dist/web`. */
-const servedAt = process.env.VOLLEYREEL_URL;
 
 export default defineConfig({
   testDir: 'e2e',
@@ -15,14 +13,12 @@ export default defineConfig({
   expect: { timeout: 30_000 },
   reporter: 'list',
   use: {
-    baseURL: servedAt ?? `http://127.0.0.1:${PORT}/`,
+    baseURL: `http://127.0.0.1:${PORT}/`,
     viewport: PHONE,
     locale: 'en-GB',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: LAUNCH_OPTIONS,
   },
-  webServer: servedAt
-    ? undefined
-    : { command: `node bin/volleyreel.mjs app --port ${PORT} --no-open`, port: PORT },
+  webServer: { command: `node bin/volleyreel.mjs app --port ${PORT} --no-open`, port: PORT },
 });

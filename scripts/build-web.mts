@@ -4,22 +4,17 @@ import { createHash } from 'node:crypto';
 import { cp, mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { basename, join, relative, sep } from 'node:path';
-import { parseArgs } from 'node:util';
+import { transform } from 'esbuild';
 import { buildWorker } from './build-worker.mjs';
 
+const OUT_FOLDER = 'dist/web';
+const MINIFY = { minify: true, target: 'es2022' };
 const SERVICE_WORKER = 'service-worker.js';
-
-const { values: options } = parseArgs({
-  options: {
-    'out-dir': { type: 'string', default: 'dist/web' },
-    'no-minify': { type: 'boolean', default: false },
-  },
-});
 
 function exportWithMetro(folder: string): void {
   const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
-  const args = ['export', '--platform', 'web', '--output-dir', folder];
-  if (options['no-minify']) args.push('--no-minify');
+  // Metro's minifier would double the time, so `flatten` has esbuild do it.
+  const args = ['export', '--platform', 'web', '--no-minify', '--output-dir', folder];
   const { status, stdout, stderr } = spawnSync(process.execPath, [expo, ...args], {
     encoding: 'utf8',
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
@@ -45,8 +40,9 @@ async function flatten(exported: string, folder: string): Promise<void> {
   for (const path of files) {
     const [from, to] = [join(exported, path), join(folder, basename(path))];
     if (/\.(js|html)$/.test(path)) {
-      const code = await readFile(from, 'utf8');
-      await writeFile(to, code.replace(/"\/(?:_expo|assets)\/[^"]*\/([^"/]+)"/g, '"$1"'));
+      const written = await readFile(from, 'utf8');
+      const code = written.replace(/"\/(?:_expo|assets)\/[^"]*\/([^"/]+)"/g, '"$1"');
+      await writeFile(to, path.endsWith('.js') ? (await transform(code, MINIFY)).code : code);
     } else {
       await cp(from, to);
     }
@@ -67,17 +63,6 @@ async function stampServiceWorker(folder: string): Promise<void> {
   await writeFile(path, `const BUILD = ${build};\n${await readFile(path, 'utf8')}`);
 }
 
-async function replaceBuild(folder: string, site: string): Promise<void> {
-  const present = await readdir(folder).catch((): string[] => []);
-  if (present.length && !present.includes(SERVICE_WORKER)) {
-    throw new Error(
-      `${folder} holds something other than an earlier build. Choose another folder.`,
-    );
-  }
-  await rm(folder, { recursive: true, force: true });
-  await cp(site, folder, { recursive: true });
-}
-
 await mkdir('.cache', { recursive: true });
 const scratch = await mkdtemp('.cache/web-');
 try {
@@ -88,7 +73,8 @@ try {
   await buildWorker(site);
   await cp('assets/sample/simulated-match.mp4', join(site, 'simulated-match.mp4'));
   await stampServiceWorker(site);
-  await replaceBuild(options['out-dir'], site);
+  await rm(OUT_FOLDER, { recursive: true, force: true });
+  await cp(site, OUT_FOLDER, { recursive: true });
 } finally {
   await rm(scratch, { recursive: true, force: true });
 }

@@ -6,9 +6,9 @@ type Lane = readonly string[];
 
 const STAGES: readonly (readonly Lane[])[] = [
   [['tsx scripts/test-tools.mts'], ['npm run -s build']],
-  [['npm run -s lint', 'npm run -s typecheck', 'npm run -s test:phone'], ['vitest run']],
-  // The browser has the machine to itself: its tests watch real playback.
-  [['playwright test']],
+  [['vitest run'], ['jest --runInBand', 'npm run -s lint']],
+  // The browser's tests watch real playback, so the rest get only the time that they leave over.
+  [['playwright test'], ['nice -n 19 npm run -s test:builds', 'nice -n 19 npm run -s typecheck']],
 ];
 
 /** Prints a step's output in one piece when it ends, so that lanes do not interleave. */
