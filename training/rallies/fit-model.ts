@@ -1,6 +1,6 @@
 import { BALL_CUES } from '../../src/core/detection/ball-cues';
 import { compareRallies } from '../../src/core/detection/compare';
-import { TRAITS, traitsOf } from '../../src/core/detection/confidence';
+import { MISTAKE_WEIGHT, TRAITS, traitsOf } from '../../src/core/detection/confidence';
 import { PLAY_CUES } from '../../src/core/detection/cues';
 import { decode } from '../../src/core/detection/decoder';
 import { BEAT_MS, beatAt, beatsIn, timeOfBeat } from '../../src/core/detection/footage';
@@ -26,8 +26,6 @@ const BOUND_SPREAD_MS = 300;
 const BOUND_WEIGHT = 2;
 /** A pair warming up can look just like a rally, and losing a rally is the worse mistake. */
 const WARM_UP_WEIGHT = 0.3;
-/** How much more a wrong rally weighs than a right one in the fit of the confidence. */
-const MISTAKE_WEIGHT = 8;
 
 const around = (reach: number): number[] => [-reach, 0, reach];
 

@@ -1,5 +1,5 @@
 import { BALL_CUES } from './ball-cues';
-import { videoScoreOf } from './confidence';
+import { easingFor, videoScoreOf } from './confidence';
 import type { CuedStretch } from './cues';
 import { decode, type Run } from './decoder';
 import { beatsIn, timeOfBeat } from './footage';
@@ -18,11 +18,16 @@ const KEPT_PER_REMOVED = 10;
 const SHORTEST_EXCHANGE = beatsIn(4);
 const SHORTEST_TIME_IN_AIR = beatsIn(3);
 
-interface Scored extends Run, Pick<Rally, 'audioScore' | 'videoScore'> {
+interface Scored extends Run {
   readonly part: CuedStretch;
+  readonly videoScore: number;
+  /** Null when the sound tells nothing. */
+  readonly audioScore: number | null;
 }
 
 const beatsOf = ({ from, to }: Run): number => to - from;
+const bothScores = ({ audioScore, videoScore }: Scored): number =>
+  (audioScore ?? videoScore) + videoScore;
 const rounded = (score: number): number => Math.round(score * 1000) / 1000;
 
 /** Whether the ball was plainly played back, which a ball thrown about is not. */
@@ -51,8 +56,8 @@ function scoredRuns(
     const evidence = heard ? withSound(seen[index]!, heard[index]!) : seen[index]!;
     const runs = heard ? decode(evidence, priors) : seenRuns[index]!;
     const score = (run: Run): Scored => {
-      const videoScore = rounded(videoScoreOf(model.confidence, odds[index]!, run));
-      const audioScore = heard ? rounded(audioScoreOf(heard[index]!, run)) : videoScore;
+      const videoScore = videoScoreOf(model.confidence, odds[index]!, run);
+      const audioScore = heard ? audioScoreOf(heard[index]!, run) : null;
       return { ...run, part, audioScore, videoScore };
     };
     return { sure: runs.map(score), doubtful: doubtfulRuns(evidence, priors, runs).map(score) };
@@ -78,19 +83,20 @@ export function assembleRallies(
   const brief = sure.filter((run) => beatsOf(run) < SHORTEST_KEPT);
   const offered = doubtful
     .filter((run) => beatsOf(run) <= LONGEST_DOUBTFUL)
-    .sort((a, b) => b.audioScore + b.videoScore - a.audioScore - a.videoScore)
+    .sort((a, b) => bothScores(b) - bothScores(a))
     .slice(0, Math.max(0, Math.floor(kept.length / KEPT_PER_REMOVED) - brief.length));
 
   const listed = [...kept, ...brief, ...offered];
   const serves = listed.map(({ part, from }) => serveOddsAt(model.serve, part, from));
   const sideView = isSideView(serves.slice(0, kept.length));
+  const eased = easingFor(kept.map(({ videoScore }) => videoScore));
   return listed
     .map(({ part, from, to, audioScore, videoScore }, index) => ({
       startMs: timeOfBeat(part.stretch, from),
       endMs: timeOfBeat(part.stretch, to),
       kept: index < kept.length,
-      audioScore,
-      videoScore,
+      audioScore: rounded(audioScore ?? eased(videoScore)),
+      videoScore: rounded(eased(videoScore)),
       serve: serveFrom(serves[index] ?? null, sideView),
     }))
     .sort((a, b) => a.startMs - b.startMs);

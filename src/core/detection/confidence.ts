@@ -1,10 +1,17 @@
+import { DEFAULT_SETTINGS } from '../settings';
+import { clamp } from '../span';
 import type { Run } from './decoder';
 import { beatsIn } from './footage';
-import { maxOver, meanOver, sigmoid } from './maths';
+import { logitOf, maxOver, meanOver, sigmoid } from './maths';
 import { runNetwork, type Network, type Series } from './network';
 import type { Odds } from './play';
 
 export const TRAITS = 9;
+/** How much more a wrong rally weighs in the fit than a right one. */
+export const MISTAKE_WEIGHT = 8;
+
+/** How many of a recording's rallies are worth a second look, however many are in some doubt. */
+const DOUBTED = { share: 0.1, least: 2 };
 
 const NEAR = beatsIn(0.4);
 const INSIDE = beatsIn(1.4);
@@ -42,3 +49,16 @@ export function traitsOf({ play, toss, dead }: Odds, { from, to }: Run): Series 
  */
 export const videoScoreOf = (network: Network, odds: Odds, run: Run): number =>
   sigmoid(runNetwork(network, traitsOf(odds, run)).values[0]!);
+
+/**
+ * In a hard hall every rally scores low, and flags on half of them would point at nothing. This takes
+ * back as much of the mistakes' extra weight as leaves only the most doubtful under the threshold.
+ * So it keeps their order, and never lifts a score above the chance of being right.
+ */
+export function easingFor(scores: readonly number[]): (score: number) => number {
+  const doubted = Math.max(DOUBTED.least, Math.floor(DOUBTED.share * scores.length));
+  const lowestTrusted = [...scores].sort((a, b) => a - b)[doubted] ?? 1;
+  const needed = logitOf(DEFAULT_SETTINGS.confidenceThreshold) - logitOf(lowestTrusted);
+  const lift = clamp(needed, 0, Math.log(MISTAKE_WEIGHT));
+  return (score) => sigmoid(logitOf(score) + lift);
+}
