@@ -1,20 +1,25 @@
 const assets = require.resolve('./test/phone/support/asset-transformer.js');
+const sharedBabel = require.resolve('./test/phone/support/shared-babel.js');
 
 /** Packages that ship only as ES modules or as source, beside those that the preset knows. */
 const UNCOMPILED =
   'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@legendapp|@noble|lucide-react-native';
 
+const SOURCE = '\\.[jt]sx?$';
+
 function phone(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const { watchPlugins: _, maxWorkers: __, passWithNoTests: ___, ...options } = preset;
+  const babel = [sharedBabel, { wrapped: preset.transform[SOURCE] }];
   return {
     ...options,
     testMatch: ['<rootDir>/test/phone/*.phone.tsx'],
     resolver: 'react-native-reanimated/jest/resolver.js',
     transform: {
       '\\.(onnx|mp4)$': assets,
-      '\\.mjs$': preset.transform['\\.[jt]sx?$'],
+      '\\.mjs$': babel,
       ...preset.transform,
+      [SOURCE]: babel,
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED})`,

@@ -6,9 +6,12 @@ type Lane = readonly string[];
 
 const STAGES: readonly (readonly Lane[])[] = [
   [['tsx scripts/test-tools.mts'], ['npm run -s build']],
-  [['vitest run'], ['jest --runInBand', 'npm run -s lint']],
+  [['vitest run'], ['jest --runInBand']],
   // The browser's tests watch real playback, so the rest get only the time that they leave over.
-  [['playwright test'], ['nice -n 19 npm run -s test:builds', 'nice -n 19 npm run -s typecheck']],
+  [
+    ['playwright test'],
+    ['typecheck', 'lint', 'test:builds'].map((name) => `nice -n 19 npm run -s ${name}`),
+  ],
 ];
 
 /** Prints a step's output in one piece when it ends, so that lanes do not interleave. */

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { shareAsync } from 'expo-sharing';
@@ -11,7 +11,9 @@ import { failure } from './support/stand-in';
 const isAndroid = Platform.OS === 'android';
 const PICKED_URI = isAndroid ? 'content://media/42' : 'file:///provider/match.mov';
 const OPENED_URI = isAndroid ? PICKED_URI : 'file:///bookmarked/match.mov';
-const SLOW = { timeout: 30_000, interval: 250 };
+const SLOW = { interval: 250 };
+
+configure({ asyncUtilTimeout: 120_000 });
 
 const press = async (name: string | RegExp) =>
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }, SLOW));

@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createReadStream, existsSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer, type Server } from 'node:http';
@@ -8,6 +7,7 @@ import { extname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { chromium } from '@playwright/test';
 import { build } from 'esbuild';
+import { LAUNCH_OPTIONS } from '../../e2e/support/browser';
 import { buildWorker } from '../../scripts/build-worker.mjs';
 import { ReelError } from '../../src/core/errors';
 import type { Control, MediaEngine } from '../../src/media/engine';
@@ -61,9 +61,7 @@ export async function openBrowserEngine(): Promise<DrivenBrowserEngine> {
   const folder = mkdtempSync(join(tmpdir(), 'volleyreel-browser-'));
   const server = await serve(folder);
   // With a profile on disk, as a user has: without one, the reel would be written to memory.
-  const browser = await chromium.launchPersistentContext(join(folder, 'profile'), {
-    executablePath: process.env.CHROMIUM ?? execFileSync('which', ['chromium']).toString().trim(),
-  });
+  const browser = await chromium.launchPersistentContext(join(folder, 'profile'), LAUNCH_OPTIONS);
   const page = browser.pages()[0]!;
   const errors: string[] = [];
   page.on('console', (line) => line.type() === 'error' && errors.push(line.text()));

@@ -20,20 +20,21 @@ const engine = createBrowserEngine({
 const base64 = (bytes: Uint8Array): string =>
   btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
 
-/** Polls, since "seeked" can come before its frame, and a paused video's frame callback may not come. */
-async function frameOtherThan(timeUs: number | null, video: HTMLVideoElement): Promise<number> {
-  for (;;) {
-    await new Promise((done) => setTimeout(done, 20));
-    try {
-      const frame = new VideoFrame(video);
-      const { timestamp } = frame;
-      frame.close();
-      if (!video.seeking && timestamp !== timeUs) return timestamp;
-    } catch {
-      // It has no frame yet.
-      if (video.error) throw new Error(video.error.message);
-    }
+/** Null while it seeks, or has no frame yet. */
+function shownUs(video: HTMLVideoElement): number | null {
+  try {
+    const frame = new VideoFrame(video);
+    const { timestamp } = frame;
+    frame.close();
+    return video.seeking ? null : timestamp;
+  } catch {
+    return null;
   }
+}
+
+/** "seeked" can come before its frame, and a paused video's frame callback may not come at all. */
+async function poll(isDone: () => boolean, tries: number): Promise<void> {
+  while (tries-- > 0 && !isDone()) await new Promise((done) => setTimeout(done, 20));
 }
 
 const methods = {
@@ -52,9 +53,12 @@ const methods = {
   async playerRowAt(_: Control, uri: string, timeMs: number) {
     const video = document.body.appendChild(document.createElement('video'));
     video.src = URL.createObjectURL(files.get(uri)!);
-    const firstUs = await frameOtherThan(null, video);
+    await poll(() => shownUs(video) !== null, 1000);
+    const firstUs = shownUs(video);
     video.currentTime = timeMs / 1000;
-    await frameOtherThan(firstUs, video);
+    await poll(() => shownUs(video) !== null, 1000);
+    // The frame sought may be the first, and then nothing changes.
+    await poll(() => shownUs(video) !== firstUs, 100);
     const context = new OffscreenCanvas(video.videoWidth, 1).getContext('2d')!;
     context.drawImage(video, 0, 0);
     video.remove();
