@@ -5,13 +5,10 @@ import { once } from 'node:events';
 type Lane = readonly string[];
 
 const STAGES: readonly (readonly Lane[])[] = [
-  [['tsx scripts/test-tools.mts'], ['npm run -s build']],
+  [['tsx scripts/test-tools.mts', 'npm run -s typecheck'], ['npm run -s build']],
   [['vitest run'], ['jest --runInBand']],
   // The browser's tests watch real playback, so the rest get only the time that they leave over.
-  [
-    ['playwright test'],
-    ['typecheck', 'lint', 'test:builds'].map((name) => `nice -n 19 npm run -s ${name}`),
-  ],
+  [['playwright test'], ['lint', 'test:builds'].map((name) => `nice -n 19 npm run -s ${name}`)],
 ];
 
 /** Prints a step's output in one piece when it ends, so that lanes do not interleave. */
