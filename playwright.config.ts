@@ -18,8 +18,7 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    // Without a graphics card Chromium would imitate one, which is slower than plain drawing.
-    launchOptions: { ...LAUNCH_OPTIONS, args: ['--disable-gpu'] },
+    launchOptions: LAUNCH_OPTIONS,
   },
   webServer: { command: `node bin/volleyreel.mjs app --port ${PORT} --no-open`, port: PORT },
 });
