@@ -1,7 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { LAUNCH_OPTIONS, PHONE } from './e2e/support/browser';
 
-const PORT = 4726;
+// Another port lets two checkouts run their tests at once.
+const PORT = Number(process.env.E2E_PORT ?? 4726);
 
 export default defineConfig({
   testDir: 'e2e',

@@ -3,6 +3,7 @@ import type { Span } from '../span';
 import { assembleRallies } from './assemble';
 import { cuesOf, type CuedStretch } from './cues';
 import { BEAT_STEPS, beatAt, footageOf, type Footage } from './footage';
+import { judgeQuality } from './judge-quality';
 import { sigmoid } from './maths';
 import { SHIPPED_MODEL, type RallyModel } from './model';
 import { runNetwork } from './network';
@@ -28,8 +29,10 @@ export function curveOf(
 export function findRallies(features: MatchFeatures, options: FinderOptions): Findings {
   const cued = cuesOf(footageOf(features, options.spans), options.court);
   const odds = cued.map(({ play }) => oddsOf(runNetwork(SHIPPED_MODEL.play, play)));
+  const rallies = assembleRallies(cued, odds, features.sound, SHIPPED_MODEL);
   return {
-    rallies: assembleRallies(cued, odds, features.sound, SHIPPED_MODEL),
+    rallies,
+    quality: judgeQuality(rallies),
     curve: curveOf(features.stepCount, cued, odds),
   };
 }

@@ -1,4 +1,5 @@
 import type { Area, Clip } from '../project';
+import type { Quality } from '../quality';
 import type { Span } from '../span';
 
 /** Features describe the recording in steps of this length. Step `n` is the moment `n * STEP_MS`. */
@@ -22,7 +23,7 @@ export interface FinderOptions {
   readonly court: Area | null;
 }
 
-/** A rally from serve toss to dead ball, unpadded. `kept` is false for a doubtful short one. */
+/** A rally from serve toss to dead ball, unpadded. `kept` is false for a possible rally. */
 export type Rally = Span & Pick<Clip, 'kept' | 'audioScore' | 'videoScore' | 'serve'>;
 
 export interface Findings {
@@ -30,4 +31,5 @@ export interface Findings {
   readonly rallies: readonly Rally[];
   /** How much each step looks like play, from 0 to 255. */
   readonly curve: Uint8Array;
+  readonly quality: Quality;
 }
