@@ -83,4 +83,6 @@ export interface ExportResult {
   readonly bytes: number;
   /** Why a fast export was made the ordinary way instead, as a sentence; otherwise null. */
   readonly notFastBecause: string | null;
+  /** Where frames could not be decoded, on the match's clock. A phone fails there instead. */
+  readonly damaged?: readonly Span[];
 }

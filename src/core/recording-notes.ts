@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import type { Span } from './span';
+import { formatSpan, formatTime } from './time';
+
+const timeMs = z.int().nonnegative();
+
+/** Something about a recording that its owner should know before exporting. Probing finds them. */
+export const recordingNoteSchema = z.discriminatedUnion('code', [
+  /** The file stops, or holds only zeros, before its index says that it ends. */
+  z.object({ code: z.literal('cutShort'), usableMs: timeMs, lostMs: timeMs }),
+  /** There is sound, but this device cannot decode it. */
+  z.object({ code: z.literal('soundUndecodable'), format: z.string() }),
+  /** The track that players start with is silent. Tracks count from 1. */
+  z.object({ code: z.literal('otherSoundTrack'), track: z.int().positive() }),
+  /** An edit list leaves parts out, repeats them or reorders them. */
+  z.object({ code: z.literal('edited'), parts: z.int().positive() }),
+  /** The file's clock starts again midway, as where recordings were joined end to end. */
+  z.object({ code: z.literal('joined'), parts: z.int().positive() }),
+  z.object({ code: z.literal('interlaced') }),
+]);
+export type RecordingNote = z.infer<typeof recordingNoteSchema>;
+
+/** The way out of every format that a browser, a phone or our own readers cannot handle. */
+export function convertAdvice(fileName: string): string {
+  const file = /^[\w.]+[\w.-]*$/.test(fileName) ? fileName : 'FILE';
+  return `Make a copy that works with: volleyreel convert ${file} -o converted.mp4`;
+}
+
+export function wordRecordingNote(note: RecordingNote, fileName: string): string {
+  switch (note.code) {
+    case 'cutShort':
+      return (
+        `${fileName} is damaged: its last ${(Math.max(100, note.lostMs) / 1000).toFixed(1)} s are missing, as after an unfinished copy. ` +
+        `The first ${formatTime(note.usableMs)} is used. Copy it from the camera again to get the rest.`
+      );
+    case 'soundUndecodable':
+      return `The sound of ${fileName} (${note.format}) cannot be decoded here, so its part of the reel will be silent. ${convertAdvice(fileName)}`;
+    case 'otherSoundTrack':
+      return `The main sound track of ${fileName} is silent, so track ${note.track} is used.`;
+    case 'edited':
+      return `${fileName} was edited into ${note.parts} parts. Only they are used, in the order that players show them.`;
+    case 'joined':
+      return `${fileName} holds ${note.parts} recordings joined end to end. All of them are used, one after another.`;
+    case 'interlaced':
+      return `${fileName} is interlaced. Its reel is deinterlaced.`;
+  }
+}
+
+/** Every note about these files, as sentences to show as they are. */
+export const wordRecordingNotes = (
+  files: readonly { readonly name: string; readonly notes?: readonly RecordingNote[] }[],
+): string[] =>
+  files.flatMap(({ name, notes = [] }) => notes.map((note) => wordRecordingNote(note, name)));
+
+/** What to say after an export that met damage, at these times of the match. Null for none. */
+export function wordExportDamage(damaged: readonly Span[] = []): string | null {
+  if (damaged.length === 0) return null;
+  const listed = damaged.slice(0, 5).map((span) => formatSpan(span, 1));
+  const more = damaged.length > 5 ? ` and ${damaged.length - 5} more places` : '';
+  return `The recording is damaged at ${listed.join(', ')}${more}. The reel holds a still picture there.`;
+}
