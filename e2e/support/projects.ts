@@ -4,6 +4,7 @@ import { basename } from 'node:path';
 import { createProject, type Clip, type Project } from '../../src/core/project';
 import type { SourceFile } from '../../src/core/source';
 import { plainClip } from '../../src/core/timeline/edits';
+import { gameSpan } from '../../src/core/timeline/range';
 import { ffprobe } from '../../test/support/ffmpeg';
 
 export const SAMPLE = 'assets/sample/simulated-match.mp4';
@@ -44,5 +45,5 @@ function sourceOf(path: string): SourceFile {
 export function projectOf([first, ...rest]: string[], changes: Partial<Project>): Project {
   const sources = [sourceOf(first!), ...rest.map(sourceOf)] as const;
   const project = createProject({ id: 'seed', name: 'Test match', sources, now: 0 });
-  return { ...project, status: 'review', ...changes };
+  return { ...project, analysed: { spans: [gameSpan(project)], court: null }, ...changes };
 }

@@ -1,11 +1,12 @@
 import type { Project } from '../core/project';
 import { navigationRef, startAt, type Routes } from './routes';
-import { currentProject } from './state/project';
+import { isDraft } from './state/cards';
+import { currentProject, useOpenProject } from './state/project';
 import { accessToAll, unlockAll, verify } from './state/sources';
 
-function screensFor({ status, clips }: Project): (keyof Routes)[] {
-  if (status === 'analysing') return ['GameRange', 'Analysis'];
-  return status === 'draft' && !clips.length ? ['GameRange'] : ['Review'];
+function screensFor(project: Project): (keyof Routes)[] {
+  if (project.analysing) return ['GameRange', 'Analysis'];
+  return isDraft(project) ? ['GameRange'] : ['Review'];
 }
 
 /** Shows the open project where the user left it. */
@@ -20,7 +21,8 @@ export async function enterProject(): Promise<void> {
 
   // Reading the files takes a moment and nearly always finds them unchanged, so nothing waits.
   void Promise.all(sources.map(verify)).then((found) => {
-    const stillShown = currentProject().sources === sources && navigationRef.canGoBack();
+    const stillShown =
+      useOpenProject.getState().project?.sources === sources && navigationRef.canGoBack();
     if (stillShown && found.some((access) => access !== 'ready')) startAt('Relink');
   });
 }

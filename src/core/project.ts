@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
+import { qualitySchema } from './quality';
 import { NO_SCORE, scoreStateSchema } from './score/state';
 import { cutOptionsSchema, DEFAULT_SETTINGS, type Settings } from './settings';
 import { durationOf, sourceFileSchema, type Sources } from './source';
@@ -55,10 +56,19 @@ export const projectSchema = cutOptionsSchema.extend({
   sources: z.tuple([sourceFileSchema], sourceFileSchema).readonly(),
   /** The recording was made by the simulator, and is labelled so wherever it shows. */
   simulated: z.boolean(),
-  status: z.enum(['draft', 'analysing', 'review', 'exported', 'sourceMissing']),
+  /** An analysis is under way. It stays set if the app is closed meanwhile, so that it resumes. */
+  analysing: z.boolean(),
+  /** Where the last analysis looked, and inside which court frame. Null before the first. */
+  analysed: z
+    .object({ spans: z.array(spanSchema).readonly(), court: areaSchema.nullable() })
+    .nullable(),
+  /** How far the last analysis can be trusted. Null where none has said. */
+  quality: qualitySchema.nullable(),
+  /** Renewed by each edit that changes the reel. An export's record names the one it wrote. */
+  revision: z.string(),
   gameStartMs: timeMs,
   gameEndMs: timeMs,
-  /** In order, disjoint and inside the game range. */
+  /** In order and disjoint. They are kept whole, wherever the game range moves. */
   ignored: z.array(spanSchema).readonly(),
   /** "My court", where several are in view. */
   court: areaSchema.nullable(),
@@ -80,7 +90,10 @@ export function createProject(
     name: start.name,
     sources: start.sources,
     simulated: start.simulated ?? false,
-    status: 'draft',
+    analysing: false,
+    analysed: null,
+    quality: null,
+    revision: '',
     gameStartMs: 0,
     gameEndMs: durationOf(start.sources),
     ignored: [],

@@ -20,7 +20,7 @@ export const finderOptions = (project: Project): FinderOptions => ({
 });
 
 /**
- * Finds the rallies of a project's game range; `applyRallies` takes them into the project.
+ * Finds the rallies of a project's game range; `applyFindings` takes them into the project.
  * Progress covers sound and picture, which are read together. Scoring begins when it reaches 1.
  */
 export async function analyse(

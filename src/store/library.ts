@@ -7,15 +7,7 @@ import { changesOf, projectOf, type Row } from './project-rows';
 import { migrate } from './schema';
 import { literal, transact, upsert, type Sql } from './sql';
 
-export interface ProjectSummary extends Pick<
-  Project,
-  'id' | 'name' | 'sources' | 'simulated' | 'status' | 'updatedAt'
-> {
-  /** The clips that are in the reel. */
-  readonly clipCount: number;
-  /** Where the first of them begins, for a cover picture. */
-  readonly firstClipMs: number | null;
-}
+export type ProjectSummary = Pick<Project, 'id' | 'name' | 'sources' | 'simulated' | 'updatedAt'>;
 
 /** What an analysis leaves beside the clips. */
 export interface StoredAnalysis {
@@ -34,15 +26,12 @@ export interface ExportRecord {
   readonly targetUri: string | null;
   readonly durationMs: number;
   readonly createdAt: number;
-  readonly status: 'running' | 'done' | 'failed' | 'cancelled';
+  /** The project's revision that was written. Null where that is not known. */
+  readonly revision: string | null;
+  /** `replaced` is a finished reel whose file was chosen for a later export, and so is gone. */
+  readonly status: 'running' | 'done' | 'failed' | 'cancelled' | 'replaced';
   readonly error: string | null;
 }
-
-const SUMMARIES = `
-  SELECT projects.id, name, sources, simulated, status, updatedAt,
-    count(clips.id) AS clipCount, min(rawStartMs) AS firstClipMs
-  FROM projects LEFT JOIN clips ON projectId = projects.id AND kept AND NOT leftOut
-  GROUP BY projects.id ORDER BY updatedAt DESC`;
 
 /** Everything the app stores but the feature cache. Calls take effect in the order they are made. */
 export class Library {
@@ -59,7 +48,10 @@ export class Library {
 
   async listProjects(): Promise<ProjectSummary[]> {
     type Stored = Omit<ProjectSummary, 'sources' | 'simulated'> & Row;
-    return (await this.read<Stored>(SUMMARIES)).map((row) => ({
+    const rows = await this.read<Stored>(
+      'SELECT id, name, sources, simulated, updatedAt FROM projects ORDER BY updatedAt DESC',
+    );
+    return rows.map((row) => ({
       ...row,
       sources: JSON.parse(String(row.sources)) as Sources,
       simulated: row.simulated === 1,
@@ -115,6 +107,11 @@ export class Library {
       'SELECT * FROM exports WHERE projectId = ? ORDER BY createdAt DESC',
       projectId,
     );
+  }
+
+  /** Of every project. */
+  finishedReels(): Promise<ExportRecord[]> {
+    return this.read("SELECT * FROM exports WHERE kind = 'mp4' AND status = 'done'");
   }
 
   /** At start-up, these are the exports that a crash or a closed tab cut short. */

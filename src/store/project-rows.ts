@@ -10,6 +10,9 @@ type Encodings<T> = Partial<Record<keyof T, 'json' | 'boolean'>>;
 const PROJECT: Encodings<Project> = {
   sources: 'json',
   simulated: 'boolean',
+  analysing: 'boolean',
+  analysed: 'json',
+  quality: 'json',
   ignored: 'json',
   court: 'json',
   score: 'json',

@@ -54,6 +54,23 @@ export const MIGRATIONS: readonly string[] = [
     error TEXT
   ) STRICT;
   CREATE TABLE settings (id INTEGER PRIMARY KEY CHECK (id = 1), json TEXT NOT NULL) STRICT`,
+
+  // The stored status gives way to the facts that it is derived from. Version 1 did not note where
+  // an analysis had looked, so that is taken to be the game range.
+  `ALTER TABLE projects ADD COLUMN analysing INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE projects ADD COLUMN analysed TEXT NOT NULL DEFAULT 'null';
+  ALTER TABLE projects ADD COLUMN quality TEXT NOT NULL DEFAULT 'null';
+  ALTER TABLE projects ADD COLUMN revision TEXT NOT NULL DEFAULT '';
+  ALTER TABLE exports ADD COLUMN revision TEXT;
+  UPDATE projects SET analysing = (status = 'analysing');
+  UPDATE projects SET analysed = json_object(
+    'spans', json_array(json_object('startMs', gameStartMs, 'endMs', gameEndMs)),
+    'court', json(court)
+  ) WHERE json_valid(court) AND (status IN ('review', 'exported')
+    OR id IN (SELECT projectId FROM analyses UNION SELECT projectId FROM clips));
+  UPDATE exports SET revision = ''
+    WHERE projectId IN (SELECT id FROM projects WHERE status = 'exported');
+  ALTER TABLE projects DROP COLUMN status`,
 ];
 
 /** Brings a database up to date. A step that fails leaves it at the version before. */

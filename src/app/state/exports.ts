@@ -17,6 +17,7 @@ export function newExportRecord(
     id: newId(),
     projectId: project.id,
     durationMs,
+    revision: project.revision,
     createdAt: Date.now(),
     error: null,
     ...facts,

@@ -1,14 +1,26 @@
 import { create } from 'zustand';
 import type { Project } from '../../core/project';
+import { listScore } from '../../core/score/edit-list';
+import { showsOverlay } from '../../core/score/state';
 import { makeCut, type Cut } from '../../core/timeline/cut';
 import type { StoredAnalysis } from '../../store/library';
+import { describeEdit } from './describe-edit';
+import { newId } from './ids';
 import { dismissToast, notify, notifyError, useToast } from './notices';
 import { setReelShape } from './reel';
-import { save } from './saving';
+import { storeAnalysis, storeProject } from './stored-projects';
 
 export type Edit = (project: Project) => Project;
 
 const UNDO_STEPS = 500;
+
+/** An edit that can be undone or redone. */
+interface Step {
+  /** The version that this leads to. */
+  readonly project: Project;
+  /** The edit in words, where comparing its two versions cannot tell what it was. */
+  readonly name?: string;
+}
 
 interface OpenProject {
   /** What the screens show, a drag in progress included. */
@@ -17,8 +29,8 @@ interface OpenProject {
   readonly beforeDrag: Project | null;
   /** The text field that made the last edit, if one did. */
   readonly field: string | null;
-  readonly past: readonly Project[];
-  readonly future: readonly Project[];
+  readonly past: readonly Step[];
+  readonly future: readonly Step[];
   /** The rally curve and damaged stretches of the last analysis. */
   readonly analysis: StoredAnalysis | null;
 }
@@ -48,6 +60,11 @@ export function showProject(project: Project, analysis: StoredAnalysis | null): 
   withdrawUndo();
   setReelShape('wide');
   setState({ ...CLOSED, project, analysis });
+}
+
+export function closeProject(): void {
+  withdrawUndo();
+  setState(CLOSED);
 }
 
 function required(project: Project | null): Project {
@@ -82,19 +99,29 @@ export const useAnalysis = (): StoredAnalysis | null => useOpenProject((state) =
 export const useCanUndo = (): boolean => useOpenProject((state) => state.past.length > 0);
 export const useCanRedo = (): boolean => useOpenProject((state) => state.future.length > 0);
 
-function commit(next: Project, history: Partial<Pick<OpenProject, 'past' | 'future'>>): void {
-  const project = { ...next, updatedAt: Date.now() };
+function commit(project: Project, history: Partial<Pick<OpenProject, 'past' | 'future'>>): void {
   withdrawUndo();
   setState({ ...history, project, beforeDrag: null, field: null });
-  void save(project.id, (library) => library.saveProject(project));
+  void storeProject(project);
 }
 
-/** The reel on disk no longer matches a project that has changed since. */
-const changed = (project: Project): Project =>
-  project.status === 'exported' ? { ...project, status: 'review' } : project;
+const timesOf = (project: Project): string =>
+  cutFor(project)
+    .segments.map(({ startMs, endMs }) => `${startMs}-${endMs}`)
+    .join();
 
-function commitStep(before: Project, after: Project): void {
-  commit(changed(after), { past: [...getState().past.slice(1 - UNDO_STEPS), before], future: [] });
+function makeSameReel(a: Project, b: Project): boolean {
+  if (timesOf(a) !== timesOf(b)) return false;
+  if (!showsOverlay(a.score) && !showsOverlay(b.score)) return true;
+  return a.score === b.score && JSON.stringify(listScore(a)) === JSON.stringify(listScore(b));
+}
+
+const revised = (before: Project, after: Project): Project =>
+  makeSameReel(before, after) ? after : { ...after, revision: newId() };
+
+function commitStep(before: Project, after: Project, name?: string): void {
+  const past = [...getState().past.slice(1 - UNDO_STEPS), { project: before, name }];
+  commit({ ...revised(before, after), updatedAt: Date.now() }, { past, future: [] });
 }
 
 function attempt(change: Edit, project: Project): Project | null {
@@ -106,12 +133,15 @@ function attempt(change: Edit, project: Project): Project | null {
   }
 }
 
-/** Applies and stores one undoable edit. If it is refused, shows why and returns false. */
-export function edit(change: Edit): boolean {
+/**
+ * Applies and stores one undoable edit. If it is refused, shows why and returns false. An edit of
+ * many clips at once needs a `name`, such as "the analysis", for Undo to call it by.
+ */
+export function edit(change: Edit, name?: string): boolean {
   endDrag();
   const before = currentProject();
   const after = attempt(change, before);
-  if (after && after !== before) commitStep(before, after);
+  if (after && after !== before) commitStep(before, after, name);
   return after !== null;
 }
 
@@ -136,31 +166,41 @@ export function endDrag(): void {
   else commitStep(beforeDrag, project);
 }
 
-type Facts = Pick<Project, 'name' | 'status' | 'sources' | 'clips'>;
+type Facts = Pick<Project, 'name' | 'analysing' | 'sources' | 'clips' | 'updatedAt'>;
 
 /** Stores something that is no edit, and that undo therefore leaves alone. */
 export function record(facts: Partial<Facts>): void {
   endDrag();
-  commit({ ...currentProject(), ...facts }, {});
+  const before = currentProject();
+  const after = { ...before, ...facts };
+  commit(facts.clips ? revised(before, after) : after, {});
 }
 
 function travel(to: Project, history: Pick<OpenProject, 'past' | 'future'>): void {
-  const { name, status, sources } = currentProject();
-  commit(changed({ ...to, name, status, sources }), history);
+  const { name, analysing, sources } = currentProject();
+  commit({ ...to, name, analysing, sources, updatedAt: Date.now() }, history);
 }
 
+/** All screens share one history, so it says what it took back: that may be out of sight. */
 export function undo(): void {
   endDrag();
   const { past, future } = getState();
-  const to = past.at(-1);
-  if (to) travel(to, { past: past.slice(0, -1), future: [...future, currentProject()] });
+  const step = past.at(-1);
+  if (!step) return;
+  const project = currentProject();
+  const name = step.name ?? describeEdit(step.project, project);
+  travel(step.project, { past: past.slice(0, -1), future: [...future, { project, name }] });
+  notify(`Undid ${name}.`);
 }
 
 export function redo(): void {
   endDrag();
   const { past, future } = getState();
-  const to = future.at(-1);
-  if (to) travel(to, { past: [...past, currentProject()], future: future.slice(0, -1) });
+  const step = future.at(-1);
+  if (!step) return;
+  const back = { ...step, project: currentProject() };
+  travel(step.project, { past: [...past, back], future: future.slice(0, -1) });
+  notify(`Redid ${step.name}.`);
 }
 
 export const forgetHistory = (): void => setState({ past: [], future: [] });
@@ -168,5 +208,5 @@ export const forgetHistory = (): void => setState({ past: [], future: [] });
 export function recordAnalysis(analysis: StoredAnalysis): void {
   const { id } = currentProject();
   setState({ analysis });
-  void save(`${id} analysis`, (library) => library.saveAnalysis(id, analysis));
+  void storeAnalysis(id, analysis);
 }

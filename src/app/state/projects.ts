@@ -8,11 +8,13 @@ import { engine } from '../platform/engine';
 import { installation } from '../platform/installation';
 import { outputs } from '../platform/outputs';
 import { recordings } from '../platform/recordings';
+import { listCards, type Card } from './cards';
 import { newId } from './ids';
-import { currentProject, record, showProject, useOpenProject } from './project';
-import { forgetFailures, library } from './saving';
+import { closeProject, currentProject, record, showProject, useOpenProject } from './project';
+import { library } from './saving';
 import { useSettings } from './settings';
 import { accessToAll, releaseUnused, relink } from './sources';
+import { eraseProject, readAnalysis, readProject, storeProject } from './stored-projects';
 
 export const PROJECT_FILE: FileKind = {
   label: 'VolleyReel project',
@@ -20,19 +22,20 @@ export const PROJECT_FILE: FileKind = {
   mimeType: 'application/json',
 };
 
-export type ListedProject = ProjectSummary & { readonly access: Access };
+export type ListedProject = Card & { readonly access: Access };
 
 export async function listProjects(): Promise<ListedProject[]> {
-  const summaries = await library().listProjects();
+  const cards = await listCards();
   return Promise.all(
-    summaries.map(async (project) => ({ ...project, access: await accessToAll(project.sources) })),
+    cards.map(async (card) => ({ ...card, access: await accessToAll(card.sources) })),
   );
 }
 
-/** The one that is open already stays as it is, with its undo steps and any unsaved change. */
+const isOpen = (id: string): boolean => useOpenProject.getState().project?.id === id;
+
+/** The one that is open already stays as it is, with its undo steps. */
 export async function openProject(id: string): Promise<void> {
-  if (useOpenProject.getState().project?.id === id) return;
-  showProject(await library().loadProject(id), await library().loadAnalysis(id));
+  if (!isOpen(id)) showProject(await readProject(id), await readAnalysis(id));
 }
 
 async function add(project: Project, analysis: StoredAnalysis | null): Promise<void> {
@@ -67,13 +70,14 @@ export async function importProject(): Promise<boolean> {
 }
 
 export async function renameProject(id: string, name: string): Promise<void> {
-  await openProject(id);
-  record({ name });
+  const change = { name, updatedAt: Date.now() };
+  if (isOpen(id)) record(change);
+  else await storeProject({ ...(await readProject(id)), ...change });
 }
 
 /** Removes the app's own data. The recording is the user's, and stays. */
 export async function deleteProject({ id, sources }: ProjectSummary): Promise<void> {
-  await library().deleteProject(id);
-  forgetFailures(id);
+  await eraseProject(id);
+  if (isOpen(id)) closeProject();
   await releaseUnused(sources);
 }

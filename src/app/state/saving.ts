@@ -25,7 +25,9 @@ interface Saving {
 
 export const useSaving = create<Saving>(() => ({ pending: 0, problem: null }));
 
-const failed = new Map<string, Write>();
+/** The last write asked for under each key, until it has gone through. */
+const latest = new Map<string, Write>();
+const failed = new Set<string>();
 
 function settle(key: string): void {
   failed.delete(key);
@@ -37,12 +39,14 @@ function settle(key: string): void {
  * write under the same key, has gone through. Keys within a project begin with its id.
  */
 export async function save(key: string, write: Write): Promise<void> {
+  latest.set(key, write);
   useSaving.setState(({ pending }) => ({ pending: pending + 1 }));
   try {
     await write(library());
+    if (latest.get(key) === write) latest.delete(key);
     settle(key);
   } catch (error) {
-    failed.set(key, write);
+    failed.add(key);
     useSaving.setState({ problem: messageOf(error) });
   } finally {
     useSaving.setState(({ pending }) => ({ pending: pending - 1 }));
@@ -50,10 +54,14 @@ export async function save(key: string, write: Write): Promise<void> {
 }
 
 export async function retrySaving(): Promise<void> {
-  await Promise.all([...failed].map(([key, write]) => save(key, write)));
+  await Promise.all([...latest].map(([key, write]) => save(key, write)));
 }
 
 /** What could not be stored of a project no longer matters once it is deleted. */
 export function forgetFailures(projectId: string): void {
-  [...failed.keys()].filter((key) => key.startsWith(projectId)).forEach(settle);
+  for (const key of latest.keys()) {
+    if (key.split(' ')[0] !== projectId) continue;
+    latest.delete(key);
+    settle(key);
+  }
 }

@@ -9,6 +9,8 @@ export interface DocumentKind<T> {
   readonly noun: string;
   /** The newest version that this release reads. */
   readonly version: number;
+  /** Gives the JSON of an earlier version the shape that `schema` reads. */
+  readonly upgrade?: (json: unknown) => unknown;
   readonly schema: z.ZodType<T>;
 }
 
@@ -46,7 +48,7 @@ export function readDocument<T>(kind: DocumentKind<T>, name: string, bytes: Uint
         `${kind.version}. Update VolleyReel to open it.`,
     );
   }
-  const { data, error } = kind.schema.safeParse(json, {
+  const { data, error } = kind.schema.safeParse(kind.upgrade?.(json) ?? json, {
     error: (issue) => (issue.input === undefined ? 'it is missing' : undefined),
   });
   if (!error) return data;

@@ -21,8 +21,10 @@ describe('a project file', () => {
   it('of version 1, as released, opens whole', () => {
     const text = readFileSync('test/store/project-file-version-1.json', 'utf8');
     const { project, curve, damaged } = JSON.parse(text);
+    const { status: _, ...kept } = project;
+    const spans = [{ startMs: project.gameStartMs, endMs: project.gameEndMs }];
     expect(read(text)).toMatchObject({
-      project: { ...project, id: 'new' },
+      project: { ...kept, id: 'new', analysing: false, analysed: { spans }, quality: null },
       curve: Uint8Array.from(curve),
       damaged,
     });
@@ -30,7 +32,7 @@ describe('a project file', () => {
 
   const saved = write(projectWith([10, 20], [30, 40]));
   it.each([
-    [saved.replace('"version":1', '"version":2'), 'is a version 2 project file'],
+    [saved.replace('"version":2', '"version":3'), 'is a version 3 project file'],
     [saved.replace('"id":"c2"', '"id":"c1"'), 'contradict each other'],
     [saved.slice(0, 200), 'not valid JSON'],
     ['{"version":1,"segments":[]}', 'not saved with "Save project"'],

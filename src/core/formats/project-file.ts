@@ -3,13 +3,13 @@ import { projectSchema, type Project } from '../project';
 import { durationOf, type SourceFile } from '../source';
 import { union, type Span } from '../span';
 import { readDocument } from './document';
+import { PROJECT_VERSION, upgradeProject } from './project-upgrades';
 
 const FORMAT = 'volleyreel-project';
-const VERSION = 1;
 
 const projectFileSchema = z.object({
   format: z.literal(FORMAT, 'it was not saved with "Save project"'),
-  version: z.literal(VERSION),
+  version: z.literal(PROJECT_VERSION),
   project: projectSchema.refine(
     (project) =>
       project.gameStartMs < project.gameEndMs &&
@@ -21,6 +21,12 @@ const projectFileSchema = z.object({
   curve: z.array(z.int().min(0).max(255)),
   damaged: projectSchema.shape.ignored,
 });
+
+function upgrade(json: unknown): unknown {
+  const file = z.looseObject({ version: z.int().min(1) }).safeParse(json).data;
+  if (!file) return json;
+  return { ...file, version: PROJECT_VERSION, project: upgradeProject(file.project, file.version) };
+}
 
 /** All of a project but its recording and its cached features. */
 export interface SavedProject {
@@ -37,7 +43,7 @@ export function writeProjectFile({ project, curve, damaged }: SavedProject): str
   const [first, ...rest] = project.sources;
   const file: z.input<typeof projectFileSchema> = {
     format: FORMAT,
-    version: VERSION,
+    version: PROJECT_VERSION,
     project: { ...project, sources: [unlinked(first), ...rest.map(unlinked)] },
     curve: [...curve],
     damaged,
@@ -47,7 +53,12 @@ export function writeProjectFile({ project, curve, damaged }: SavedProject): str
 
 /** The project comes back under the new `id`, with every source's `uri` empty until it is relinked. */
 export function readProjectFile(name: string, bytes: Uint8Array, id: string): SavedProject {
-  const kind = { noun: 'project file', version: VERSION, schema: projectFileSchema };
+  const kind = {
+    noun: 'project file',
+    version: PROJECT_VERSION,
+    upgrade,
+    schema: projectFileSchema,
+  };
   const { project, curve, damaged } = readDocument(kind, name, bytes);
   const [first, ...rest] = project.sources;
   return {

@@ -30,26 +30,21 @@ export function gameRangeProblem(range: Span, durationMs: number): string | null
   return null;
 }
 
-const within = (range: Span, spans: readonly Span[]): Span[] =>
-  union(spans.flatMap((span) => intersect(span, range) ?? []));
-
 export function setGameRange(project: Project, range: Span): Project {
   const problem = gameRangeProblem(range, durationOf(project.sources));
   if (problem) throw new ReelError('invalid', problem);
-  return {
-    ...project,
-    gameStartMs: range.startMs,
-    gameEndMs: range.endMs,
-    ignored: within(range, project.ignored),
-  };
+  if (range.startMs === project.gameStartMs && range.endMs === project.gameEndMs) return project;
+  return { ...project, gameStartMs: range.startMs, gameEndMs: range.endMs };
 }
 
-/** Clamps the range to the game range and merges it with those it meets. */
+/** Merges the range with those it meets. It may lie outside the game range, which can move. */
 export function addIgnored(project: Project, range: Span): Project {
   if (range.startMs >= range.endMs) {
     throw new ReelError('invalid', 'An ignored section must start before it ends.');
   }
-  return { ...project, ignored: within(gameSpan(project), [...project.ignored, range]) };
+  const recorded = intersect(range, { startMs: 0, endMs: durationOf(project.sources) });
+  if (!recorded) throw new ReelError('invalid', 'An ignored section must lie in the recording.');
+  return { ...project, ignored: union([...project.ignored, recorded]) };
 }
 
 export const removeIgnored = (project: Project, range: Span): Project => ({

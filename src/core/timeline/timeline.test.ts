@@ -32,14 +32,15 @@ describe('the game range', () => {
     expect(() => setGameRange(projectWith(), range)).toThrow(message);
   });
 
-  it('clamps ignored ranges to itself, and merges those that overlap', () => {
+  it('keeps ignored ranges whole wherever it moves, and merges those that overlap', () => {
     let project = setGameRange(projectWith(), span(60, 300));
     for (const range of [span(0, 70), span(100, 120), span(110, 130), span(400, 500)]) {
       project = addIgnored(project, range);
     }
-    expect(project.ignored).toEqual([span(60, 70), span(100, 130)]);
-    expect(setGameRange(project, span(120, 300)).ignored).toEqual([span(120, 130)]);
-    expect(removeIgnored(project, span(60, 70)).ignored).toEqual([span(100, 130)]);
+    const whole = [span(0, 70), span(100, 130), span(400, 500)];
+    expect(project.ignored).toEqual(whole);
+    expect(setGameRange(project, span(120, 300)).ignored).toEqual(whole);
+    expect(removeIgnored(project, span(0, 70)).ignored).toEqual(whole.slice(1));
   });
 });
 

@@ -1,11 +1,12 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
-import { applyRallies } from '../../../core/timeline/edits';
+import { applyFindings } from '../../../core/analysed';
 import { analyse, type Analysis } from '../../../jobs/analysis';
 import { timeLeftEstimator } from '../../../jobs/time-left';
 import { device } from '../../platform/device';
 import { engine } from '../../platform/engine';
 import { featureStore } from '../../platform/feature-store';
 import { find } from '../../platform/finder';
+import { isDraft } from '../../state/cards';
 import {
   currentProject,
   edit,
@@ -26,21 +27,18 @@ export type AnalysisJob =
 
 const STARTING: AnalysisJob = { phase: 'running', share: 0, leftMs: null };
 
-function takeIn({ rallies, curve, damaged }: Analysis): void {
-  const isFirst = !useOpenProject.getState().analysis;
-  const next = applyRallies(currentProject(), rallies);
+function takeIn({ curve, damaged, ...findings }: Analysis): void {
+  const isFirst = isDraft(currentProject());
+  const next = applyFindings(currentProject(), findings);
   recordAnalysis({ curve, damaged });
-  edit(() => next);
-  record({ status: 'review' });
+  edit(() => ({ ...next, analysing: false }), 'the last analysis');
   // Undoing the first analysis would only empty Review.
   if (isFirst) forgetHistory();
 }
 
 /** Only a project whose app was closed in the middle stays `analysing`, and so resumes by itself. */
 function standDown(): void {
-  const { status, clips } = currentProject();
-  const analysed = clips.length > 0 || useOpenProject.getState().analysis !== null;
-  if (status === 'analysing') record({ status: analysed ? 'review' : 'draft' });
+  if (useOpenProject.getState().project?.analysing) record({ analysing: false });
 }
 
 /**
@@ -64,7 +62,7 @@ export function useAnalysisJob(): { job: AnalysisJob; paused: boolean; retry: ()
     });
     const letSleep = device.keepAwake();
 
-    record({ status: 'analysing' });
+    record({ analysing: true });
     analyse(currentProject(), { engine, cache: featureStore, find }, { signal, onProgress })
       .then((analysis) => {
         if (signal.aborted) return;

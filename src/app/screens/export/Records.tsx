@@ -29,6 +29,15 @@ function RecordRow({ targetName, status, durationMs, createdAt, error }: ExportR
       );
     case 'cancelled':
       return <Row icon={Ban} colour="inkMuted" label={targetName} hint={`Cancelled ${when}`} />;
+    case 'replaced':
+      return (
+        <Row
+          icon={Ban}
+          colour="inkMuted"
+          label={targetName}
+          hint={`Made ${when}. A later export was saved over it, so it is gone.`}
+        />
+      );
     case 'failed':
       return (
         <Row

@@ -13,7 +13,7 @@ import { overlayOf } from '../../scoreboard/overlay';
 import { newExportRecord, saveExportRecord } from '../../state/exports';
 import { loadFeatures } from '../../state/features';
 import { explain, notifyError } from '../../state/notices';
-import { currentProject, cutFor, record } from '../../state/project';
+import { currentProject, cutFor } from '../../state/project';
 
 export interface ReelOptions {
   readonly resolution: Resolution;
@@ -79,7 +79,6 @@ export async function writeReel(
       targetName: savedAs ?? target.name,
       durationMs,
     });
-    if (currentProject().id === project.id) record({ status: 'exported' });
     return { ...result, target, savedAs };
   } catch (error) {
     await outputs.discard(target);

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -25,8 +26,10 @@ interface Props {
 const BADGES = {
   draft: { label: 'Draft', Icon: PencilLine, colour: 'inkMuted' },
   analysing: { label: 'Analysis paused', Icon: Hourglass, colour: 'flagText' },
+  partlyAnalysed: { label: 'Partly analysed', Icon: Hourglass, colour: 'flagText' },
   review: { label: 'In review', Icon: ListChecks, colour: 'ink' },
   exported: { label: 'Exported', Icon: Check, colour: 'kept' },
+  damaged: { label: 'Damaged', Icon: CircleAlert, colour: 'paintText' },
   sourceMissing: { label: 'Source missing', Icon: Unlink, colour: 'paintText' },
 } as const;
 
@@ -35,7 +38,6 @@ const COVER = { width: 96, height: 64 };
 export function ProjectRow({ project, onOpen, onMenu }: Props): ReactElement {
   const styles = useStyles();
   const { name, sources, simulated, status, access, clipCount, updatedAt } = project;
-  // Missing is a fact about the file, so the stored status is still there when it comes back.
   const { label, Icon, colour } = BADGES[access === 'missing' ? 'sourceMissing' : status];
   const color = useColours()[colour];
   const others = sources.length > 1 ? ` + ${sources.length - 1} more` : '';
@@ -67,7 +69,7 @@ export function ProjectRow({ project, onOpen, onMenu }: Props): ReactElement {
         <View style={styles.cover}>
           <Still
             sources={access === 'ready' ? sources : null}
-            timeMs={project.firstClipMs ?? Math.floor(sources[0].durationMs / 2)}
+            timeMs={project.coverMs ?? Math.floor(sources[0].durationMs / 2)}
             height={COVER.height}
           />
           <Text variant="figure" colour="onVideo" maxFontSizeMultiplier={1.2} style={styles.length}>

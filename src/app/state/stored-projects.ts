@@ -1,0 +1,44 @@
+import type { Project } from '../../core/project';
+import type { StoredAnalysis } from '../../store/library';
+import { forgetFailures, library, save } from './saving';
+
+/*
+ * The database as the screens see it: what has been handed over for storing reads back at once,
+ * even while the write is under way or has failed for want of space.
+ */
+
+const projects = new Map<string, Project>();
+const analyses = new Map<string, StoredAnalysis>();
+
+/** The latest version of each project that the database does not have yet. */
+export const unsavedProjects = (): Project[] => [...projects.values()];
+
+export function storeProject(project: Project): Promise<void> {
+  const { id } = project;
+  projects.set(id, project);
+  return save(id, async (library) => {
+    await library.saveProject(project);
+    if (projects.get(id) === project) projects.delete(id);
+  });
+}
+
+export function storeAnalysis(id: string, analysis: StoredAnalysis): Promise<void> {
+  analyses.set(id, analysis);
+  return save(`${id} analysis`, async (library) => {
+    await library.saveAnalysis(id, analysis);
+    if (analyses.get(id) === analysis) analyses.delete(id);
+  });
+}
+
+export const readProject = async (id: string): Promise<Project> =>
+  projects.get(id) ?? library().loadProject(id);
+
+export const readAnalysis = async (id: string): Promise<StoredAnalysis | null> =>
+  analyses.get(id) ?? library().loadAnalysis(id);
+
+export async function eraseProject(id: string): Promise<void> {
+  await library().deleteProject(id);
+  projects.delete(id);
+  analyses.delete(id);
+  forgetFailures(id);
+}
