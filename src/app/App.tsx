@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Button } from './components/Button';
 import { Poster } from './components/Poster';
+import { TapShield } from './components/TapShield';
 import { Toasts } from './components/Toasts';
 import { Unsaved } from './components/Unsaved';
 import { Navigator } from './Navigator';
@@ -34,6 +35,7 @@ export function App(): ReactElement {
         <Unsaved />
         {hasFonts && <Stage start={start} />}
         <Toasts />
+        <TapShield />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -74,6 +74,8 @@ export const projectSchema = cutOptionsSchema.extend({
   court: areaSchema.nullable(),
   /** In order of their raw start. They may overlap. */
   clips: z.array(clipSchema).max(LIMITS.clips).readonly(),
+  /** The ids of the clips chosen as the best minutes; null while the reel holds every rally. */
+  highlights: z.array(z.string()).max(LIMITS.clips).readonly().nullable(),
   score: scoreStateSchema,
   createdAt: z.int(),
   updatedAt: z.int(),
@@ -99,6 +101,7 @@ export function createProject(
     ignored: [],
     court: null,
     clips: [],
+    highlights: null,
     paddingBeforeMs: settings.defaultPaddingBeforeMs,
     paddingAfterMs: settings.defaultPaddingAfterMs,
     mergeGapMs: settings.defaultMergeGapMs,

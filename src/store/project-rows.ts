@@ -15,6 +15,7 @@ const PROJECT: Encodings<Project> = {
   quality: 'json',
   ignored: 'json',
   court: 'json',
+  highlights: 'json',
   score: 'json',
 };
 

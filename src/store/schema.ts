@@ -60,6 +60,7 @@ export const MIGRATIONS: readonly string[] = [
   `ALTER TABLE projects ADD COLUMN analysing INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE projects ADD COLUMN analysed TEXT NOT NULL DEFAULT 'null';
   ALTER TABLE projects ADD COLUMN quality TEXT NOT NULL DEFAULT 'null';
+  ALTER TABLE projects ADD COLUMN highlights TEXT NOT NULL DEFAULT 'null';
   ALTER TABLE projects ADD COLUMN revision TEXT NOT NULL DEFAULT '';
   ALTER TABLE exports ADD COLUMN revision TEXT;
   UPDATE projects SET analysing = (status = 'analysing');

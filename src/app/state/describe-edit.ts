@@ -36,6 +36,9 @@ export function describeEdit(before: Project, after: Project): string {
     fields.some((field) => differ(before[field], after[field]));
 
   if (changed('clips')) return describeClips(before.clips, after.clips);
+  if (changed('highlights')) {
+    return after.highlights ? 'choosing the best minutes' : 'putting every rally back';
+  }
   if (changed('gameStartMs')) return `moving the start to ${formatTime(after.gameStartMs)}`;
   if (changed('gameEndMs')) return `moving the end to ${formatTime(after.gameEndMs)}`;
   if (changed('ignored')) {

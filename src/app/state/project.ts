@@ -120,6 +120,8 @@ const revised = (before: Project, after: Project): Project =>
   makeSameReel(before, after) ? after : { ...after, revision: newId() };
 
 function commitStep(before: Project, after: Project, name?: string): void {
+  // An earlier refusal would seem to be about this edit.
+  if (useToast.getState().toast?.tone === 'error') dismissToast();
   const past = [...getState().past.slice(1 - UNDO_STEPS), { project: before, name }];
   commit({ ...revised(before, after), updatedAt: Date.now() }, { past, future: [] });
 }

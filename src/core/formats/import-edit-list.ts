@@ -49,6 +49,7 @@ export function importEditList(project: Project, list: EditList): Project {
     // The list's segments are already merged; a wider gap would join some that it keeps apart.
     mergeGapMs: 0,
     clips,
+    highlights: null,
   };
   return adoptScore(recut, list.score ?? listScore(project));
 }

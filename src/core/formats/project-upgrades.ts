@@ -13,6 +13,7 @@ function toVersion2({ status, ...project }: Fields): Fields {
     // Version 1 did not note where an analysis had looked, so that is taken to be the game range.
     analysed: wasAnalysed ? { spans: [{ startMs, endMs }], court } : null,
     quality: null,
+    highlights: null,
     revision: '',
   };
 }
