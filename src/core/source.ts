@@ -1,6 +1,16 @@
 import { z } from 'zod';
 import { intersect, type Span } from './span';
 
+/** The timecode that the camera gave a file's first frame. */
+const timecodeSchema = z.object({
+  /** Frames since 00:00:00:00. Numbers that drop-frame timecode skips are not counted. */
+  frames: z.int().nonnegative(),
+  /** The whole number of frames in a timecode second: 30 at 29.97 fps. */
+  framesPerSecond: z.int().positive(),
+  dropFrame: z.boolean(),
+});
+export type Timecode = z.infer<typeof timecodeSchema>;
+
 /** What probing a file tells. */
 export const mediaInfoSchema = z.object({
   /** The length of the picture track, counted from the file's time zero. */
@@ -17,6 +27,8 @@ export const mediaInfoSchema = z.object({
   modifiedAt: z.int(),
   /** When the camera says it recorded, in milliseconds since 1970; null where it does not. */
   recordedAt: z.int().nullable(),
+  /** Absent where the file has none. */
+  timecode: timecodeSchema.optional(),
   /** SHA-256 of the first 1,048,576 bytes, in lower-case hex. */
   headHash: z.string(),
 });
