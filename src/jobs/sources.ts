@@ -1,3 +1,4 @@
+import { skippedAsProxy, skippedByName } from '../core/companion-files';
 import { ReelError } from '../core/errors';
 import { LIMITS } from '../core/limits';
 import { durationOf, isSameRecording, type SourceFile, type Sources } from '../core/source';
@@ -8,26 +9,63 @@ export interface NamedFile {
   readonly name: string;
 }
 
-/** Probes the parts of one match, keeping their order. */
-export async function openSources(
+export interface OpenedFiles {
+  /** In the order given. */
+  readonly videos: readonly SourceFile[];
+  /** A sentence for each proxy, thumbnail or the like that was left out. */
+  readonly skipped: readonly string[];
+  readonly failed: readonly { readonly file: NamedFile; readonly error: unknown }[];
+}
+
+/** Probes what the user selected. A file that cannot be opened does not stop the others. */
+export async function openFiles(
   engine: MediaEngine,
   files: readonly NamedFile[],
-): Promise<Sources> {
-  if (files.length > LIMITS.files) {
+): Promise<OpenedFiles> {
+  const skipped: string[] = [];
+  const isKept = (skipNote: string | null): boolean => {
+    if (skipNote) skipped.push(skipNote);
+    return !skipNote;
+  };
+  const probed: SourceFile[] = [];
+  const failed: OpenedFiles['failed'][number][] = [];
+  for (const file of files.filter((each) => isKept(skippedByName(each, files)))) {
+    try {
+      probed.push({ ...(await engine.probe(file.uri)), uri: file.uri, name: file.name });
+    } catch (error) {
+      failed.push({ file, error });
+    }
+  }
+  const videos = probed.filter((file) => isKept(skippedAsProxy(file, probed)));
+  return { videos, skipped, failed };
+}
+
+/** Refuses videos that cannot be the parts of one match. */
+export function asMatch(videos: readonly SourceFile[]): Sources {
+  const [first, ...rest] = videos;
+  if (!first) throw new ReelError('invalid', 'Choose at least one video.');
+  if (videos.length > LIMITS.files) {
     throw new ReelError('invalid', `A match can have at most ${LIMITS.files} files.`);
   }
-  const opened: SourceFile[] = [];
-  for (const { uri, name } of files) {
-    const file = { ...(await engine.probe(uri)), uri, name };
-    const twin = opened.find((other) => isSameRecording(other, file));
-    if (twin) throw new ReelError('invalid', `"${twin.name}" and "${name}" are the same video.`);
-    opened.push(file);
+  for (const [index, file] of videos.entries()) {
+    const twin = videos.slice(0, index).find((other) => isSameRecording(other, file));
+    if (twin) {
+      throw new ReelError('invalid', `"${twin.name}" and "${file.name}" are the same video.`);
+    }
   }
-  const [first, ...rest] = opened;
-  if (!first) throw new ReelError('invalid', 'Choose at least one video.');
   if (durationOf([first, ...rest]) > LIMITS.durationMs) {
     const hours = LIMITS.durationMs / 3_600_000;
     throw new ReelError('invalid', `A match can be at most ${hours} hours long.`);
   }
   return [first, ...rest];
+}
+
+/** Probes the parts of one match, keeping their order. Every one of them must open. */
+export async function openSources(
+  engine: MediaEngine,
+  files: readonly NamedFile[],
+): Promise<Sources> {
+  const { videos, failed } = await openFiles(engine, files);
+  if (failed[0]) throw failed[0].error;
+  return asMatch(videos);
 }
