@@ -1,9 +1,9 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import type { Size } from '../../core/detection/graphs';
-import { listScore, standingsOf } from '../../core/score/edit-list';
+import { showsScoreboard, standingsOf } from '../../core/score/board';
 import type { Standing } from '../../core/score/standing';
-import { namesOf, ofTeam, opponentOf, showsOverlay, type Pair } from '../../core/score/state';
+import { namesOf, ofTeam, opponentOf, type Pair } from '../../core/score/state';
 import { firstIndex } from '../../core/span';
 import { layOutBoard } from '../../media/scoreboard/layout';
 import type { Shape } from '../../media/scoreboard/painter';
@@ -20,7 +20,7 @@ const JUSTIFY = { left: 'flex-start', centre: 'center', right: 'flex-end' } as c
 /** The board that the export burns in, as a child of `PlayerView`. Nothing while it is off. */
 export function ScoreboardOverlay({ player }: { readonly player: Player }): ReactElement | null {
   const [picture, setPicture] = useState<Size | null>(null);
-  if (!useProject(({ score }) => showsOverlay(score))) return null;
+  if (!useProject(showsScoreboard)) return null;
   return (
     <View style={styles.cover} onLayout={({ nativeEvent }) => setPicture(nativeEvent.layout)}>
       {picture && picture.height > 0 && <Scoreboard player={player} picture={picture} />}
@@ -39,7 +39,7 @@ function Scoreboard(props: { player: Player; picture: Size }): ReactElement | nu
     () => painter && layOutBoard({ width, height }, { teams, colours }, painter.measure),
     [painter, width, height, teams, colours],
   );
-  const standings = useMemo(() => standingsOf(listScore(project)), [project]);
+  const standings = useMemo(() => standingsOf(project), [project]);
   const standing = usePlayerState(
     player,
     ({ timeMs }) => standings[firstIndex(standings, ({ fromMs }) => fromMs > timeMs) - 1]?.standing,

@@ -1,14 +1,17 @@
 import type { Project } from '../../core/project';
-import { listScore } from '../../core/score/edit-list';
-import { showsOverlay } from '../../core/score/state';
+import { showsScoreboard } from '../../core/score/board';
 import type { Reel } from '../../jobs/export';
-import { drawOverlay } from '../../media/scoreboard/overlay';
+import { drawScoreboard, explainMissingLetters } from '../../media/scoreboard/overlay';
 import { loadPainter } from '../platform/painter';
 import { cutFor } from '../state/project';
 
-/** The scoreboard to burn into a project's reel; null when it is off. */
+/** The scoreboard to burn into a project's reel; null when there is none to show. */
 export function overlayOf(project: Project): Reel['overlay'] {
-  if (!showsOverlay(project.score)) return null;
+  if (!showsScoreboard(project)) return null;
   return async (size) =>
-    drawOverlay(listScore(project), cutFor(project).segments, size, await loadPainter());
+    drawScoreboard(project, cutFor(project).segments, size, await loadPainter());
 }
+
+/** What to ask about before that scoreboard is burned in; null if every letter can be drawn. */
+export const missingLettersOf = async (project: Project): Promise<string | null> =>
+  showsScoreboard(project) ? explainMissingLetters(project.score, await loadPainter()) : null;

@@ -1,13 +1,24 @@
 import type { Size } from '../../core/detection/graphs';
 import { originOf, type Painter, type Shape } from './painter';
 
+const METRICS = [
+  'width',
+  'actualBoundingBoxLeft',
+  'actualBoundingBoxRight',
+  'actualBoundingBoxAscent',
+  'actualBoundingBoxDescent',
+] as const;
+type Metrics = Record<(typeof METRICS)[number], number>;
+/** Large, so that no letter has the metrics of a missing one by rounding. */
+const OUTLINE_SIZE = 200;
+
 /** What a browser's 2D canvas and Node's have in common. */
 interface Context {
   font: string;
   fillStyle: unknown;
   fillRect(x: number, y: number, width: number, height: number): void;
   fillText(text: string, x: number, y: number): void;
-  measureText(text: string): { width: number };
+  measureText(text: string): Metrics;
   beginPath(): void;
   arc(x: number, y: number, radius: number, from: number, to: number): void;
   fill(): void;
@@ -20,15 +31,15 @@ export interface Surface {
 
 /** `family` is the bundled typeface. The system's own supply the letters that it lacks. */
 export function canvasPainter(family: string, createSurface: (size: Size) => Surface): Painter {
-  const widthIn = (context: Context, text: string, fontSize: number): number => {
+  const measureIn = (context: Context, text: string, fontSize: number): Metrics => {
     context.font = `${fontSize.toFixed(2)}px "${family}", sans-serif`;
-    return context.measureText(text).width;
+    return context.measureText(text);
   };
   function draw(context: Context, shape: Shape): void {
     const { x, y, width, height } = shape;
     context.fillStyle = shape.colour;
     if (shape.kind === 'words') {
-      const origin = originOf(shape, widthIn(context, shape.text, shape.fontSize));
+      const origin = originOf(shape, measureIn(context, shape.text, shape.fontSize).width);
       context.fillText(shape.text, origin.x, origin.baseline);
     } else if (shape.kind === 'disc') {
       context.beginPath();
@@ -40,7 +51,12 @@ export function canvasPainter(family: string, createSurface: (size: Size) => Sur
   }
   const ruler = createSurface({ width: 1, height: 1 }).context;
   return {
-    measure: (text, fontSize) => widthIn(ruler, text, fontSize),
+    measure: (text, fontSize) => measureIn(ruler, text, fontSize).width,
+    // Not by its pixels: some browsers write a missing character's number inside its box.
+    outlineOf(character) {
+      const metrics = measureIn(ruler, character, OUTLINE_SIZE);
+      return METRICS.map((name) => metrics[name]).join();
+    },
     paint(size, shapes) {
       const surface = createSurface(size);
       for (const shape of shapes) draw(surface.context, shape);

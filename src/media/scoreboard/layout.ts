@@ -1,7 +1,7 @@
 import type { Size } from '../../core/detection/graphs';
 import type { Standing } from '../../core/score/standing';
 import { namesOf, ofTeam, opponentOf, type Pair, type Team } from '../../core/score/state';
-import { fitName } from './names';
+import { fitNames } from './names';
 import type { Box, Fill, Measure, Shape, Words } from './painter';
 
 export interface BoardTeams {
@@ -59,10 +59,7 @@ export function layOutBoard(picture: Size, look: BoardTeams, measure: Measure): 
   const nameSize = NAME.size * bar;
   const beside = Object.values(CELL).reduce((sum, cell) => sum + px(cell), 0);
   const mostRoom = Math.max(1, Math.min(px(NAME.most), halfRoom - beside));
-  const fitted = [
-    fitName(names[0], mostRoom, nameSize, measure),
-    fitName(names[1], mostRoom, nameSize, measure),
-  ] as const;
+  const fitted = fitNames(names, mostRoom, nameSize, measure);
   const widths = fitted.flatMap(({ lines, fontSize }) =>
     lines.map((line) => measure(line, fontSize)),
   );

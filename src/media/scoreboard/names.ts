@@ -1,3 +1,5 @@
+import { lettersOf, shortNames } from '../../core/score/short-names';
+import type { Pair } from '../../core/score/state';
 import type { Measure } from './painter';
 
 export interface FittedName {
@@ -8,21 +10,13 @@ export interface FittedName {
 /** The least size on one line, and the sizes on two, as shares of the full size. */
 const SMALLEST = 0.8;
 const ON_TWO_LINES = [0.76, 0.66];
-
-/** Characters with their accents, vowel signs and joiners, which must stay together. */
-const lettersOf = (text: string): string[] => text.match(/.(?:\p{M}|\u200D.)*/gu) ?? [];
-
-function shorten(text: string, fits: (text: string) => boolean): string {
-  const letters = lettersOf(text);
-  let short = text;
-  while (!fits(short) && letters.pop()) short = `${letters.join('').trimEnd()}…`;
-  return short;
-}
+/** Scripts that put spaces between their words, and so must not be broken inside one. */
+const SPACED_SCRIPT = /^[\0-\u0dff…]*$/;
 
 /** The ways to put a name on two lines: at its spaces and hyphens, or anywhere if it has none. */
 function breaksOf(name: string): [string, string][] {
   const words = name.match(/[^ -]*[ -]|[^ -]+/g) ?? [];
-  const parts = words.length > 1 || /^[\0-\u0dff]*$/.test(name) ? words : lettersOf(name);
+  const parts = words.length > 1 || SPACED_SCRIPT.test(name) ? words : lettersOf(name);
   return parts.slice(1).map((_, n) => [
     parts
       .slice(0, n + 1)
@@ -32,25 +26,26 @@ function breaksOf(name: string): [string, string][] {
   ]);
 }
 
-/** Fits a name into `room`: smaller first, then on two lines, and cut short only after that. */
-export function fitName(
-  name: string,
+/** Fits both names into `room`: smaller first, then on two lines, and cut short only after that. */
+export function fitNames(
+  names: Pair<string>,
   room: number,
   fullSize: number,
   measure: Measure,
-): FittedName {
-  const scale = Math.min(1, room / measure(name, fullSize));
-  if (scale >= SMALLEST) return { lines: [name], fontSize: fullSize * scale };
-
-  const widthOf = (lines: readonly string[]): number =>
-    Math.max(...lines.map((line) => measure(line, fullSize)));
-  const breaks = breaksOf(name);
-  const [even = [name]] = [...breaks].sort((a, b) => widthOf(a) - widthOf(b));
-  const share = ON_TWO_LINES.find((tried) => widthOf(even) * tried <= room);
-  if (share) return { lines: even, fontSize: fullSize * share };
-
-  const fontSize = fullSize * Math.min(...ON_TWO_LINES);
-  const fits = (text: string): boolean => measure(text, fontSize) <= room;
-  const fullest = breaks.filter(([first]) => fits(first)).at(-1) ?? breaks[0] ?? [name];
-  return { lines: fullest.map((line) => shorten(line, fits)), fontSize };
+): Pair<FittedName> {
+  const onOneLine = (name: string): FittedName => ({
+    lines: [name],
+    fontSize: fullSize * Math.min(1, room / measure(name, fullSize)),
+  });
+  function fitWhole(name: string): FittedName | null {
+    const single = onOneLine(name);
+    if (single.fontSize >= SMALLEST * fullSize) return single;
+    const [narrowest] = [[name], ...breaksOf(name)]
+      .map((lines) => ({ lines, width: Math.max(...lines.map((line) => measure(line, fullSize))) }))
+      .sort((a, b) => a.width - b.width);
+    const share = narrowest && ON_TWO_LINES.find((tried) => narrowest.width * tried <= room);
+    return share ? { lines: narrowest.lines, fontSize: fullSize * share } : null;
+  }
+  const [a, b] = shortNames(names, (text) => fitWhole(text) !== null);
+  return [fitWhole(a) ?? onOneLine(a), fitWhole(b) ?? onOneLine(b)];
 }

@@ -27,6 +27,11 @@ export type Measure = (text: string, fontSize: number) => number;
 /** All that a platform has to supply for the scoreboard. */
 export interface Painter {
   readonly measure: Measure;
+  /**
+   * Sums up how one character is drawn. No platform tells whether it has a font for a character,
+   * but all characters that have none are drawn as the same box.
+   */
+  outlineOf(character: string): string;
   /** A PNG of the shapes, drawn in order on a clear ground. */
   paint(size: Size, shapes: readonly Shape[]): Promise<Uint8Array>;
 }

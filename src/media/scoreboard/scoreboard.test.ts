@@ -3,11 +3,12 @@ import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { matchOf } from '../../../test/support/matches';
 import type { Standing } from '../../core/score/standing';
 import { NO_SCORE, type Pair } from '../../core/score/state';
 import { layOutBoard } from './layout';
 import { FONT_FILE, loadNodePainter } from './node';
-import { drawOverlay } from './overlay';
+import { drawScoreboard, explainMissingLetters } from './overlay';
 import type { Painter, Shape } from './painter';
 import { skiaPainter } from './skia';
 
@@ -26,7 +27,16 @@ const NAMES = [
 ];
 
 let painter: Painter;
-beforeAll(async () => void (painter = await loadNodePainter()));
+/** The phone's painter, with Skia's web build standing in. */
+let phone: Painter;
+beforeAll(async () => {
+  painter = await loadNodePainter();
+  const library = load.resolve('@shopify/react-native-skia/lib/commonjs/skia/web');
+  const skia = load(library).JsiSkApi(
+    await createRequire(library)('canvaskit-wasm/bin/full/canvaskit')(),
+  );
+  phone = skiaPainter(skia, skia.Data.fromBytes(readFileSync(load.resolve(FONT_FILE))));
+});
 
 const boardOf = (size: typeof FULL_HD, teams: Pair<string>, using = painter) =>
   layOutBoard(size, { teams, colours: NO_SCORE.colours }, using.measure);
@@ -88,26 +98,45 @@ describe('the scoreboard', () => {
     ).toEqual(['Riverside', 'Thunder U16']);
   });
 
-  it('is drawn only for the scores that the reel shows', async () => {
-    const events = [1000, 2000, 3000, 4000].map(
-      (timeMs) => ({ timeMs, kind: 'point', side: 'A' }) as const,
-    );
-    const segments = [{ startMs: 1500, endMs: 3000 }];
-    const { images } = await drawOverlay(
-      { teams: NO_SCORE.teams, events },
-      segments,
-      FULL_HD,
-      painter,
-    );
-    expect(images.map(({ fromMs }) => fromMs)).toEqual([1000, 2000]);
+  it.each([
+    ['Northside Juniors 16 Blue', 'Northside Juniors 16 Gold', /^North.*Blue$/, /^North.*Gold$/],
+    ['Volleyballgemeinschaft1', 'Volleyballgemeinschaft2', /^Volley.*1$/, /^Volley.*2$/],
+    [
+      'Northside Volleyball Academy',
+      'Northside Volleyball Academy II',
+      /^North.*…$/,
+      /^North.*II$/,
+    ],
+  ])('cuts "%s" and "%s" so that they still differ', (a, b, shownA, shownB) => {
+    const shapes = textsOf(boardOf({ width: 1080, height: 1920 }, [a, b]).shapesOf(STANDING));
+    const nameAt = (side: string) =>
+      shapes.flatMap(({ align, text }) => (align === side ? text : [])).join(' ');
+    expect(nameAt('left')).toMatch(shownA);
+    expect(nameAt('right')).toMatch(shownB);
   });
 
-  it("comes out of the phone's painter as it does on Node, with Skia's web build standing in", async () => {
-    const library = load.resolve('@shopify/react-native-skia/lib/commonjs/skia/web');
-    const skia = load(library).JsiSkApi(
-      await createRequire(library)('canvaskit-wasm/bin/full/canvaskit')(),
+  it('is drawn only for the scores that the reel shows', async () => {
+    const segments = [{ startMs: 30_000, endMs: 70_000 }];
+    const { images } = await drawScoreboard(matchOf('AAAAA'), segments, FULL_HD, painter);
+    expect(images.map(({ fromMs }) => fromMs)).toEqual([20_000, 45_000]);
+  });
+
+  it('tells which names have letters that no font can draw', () => {
+    const drawable = ['Žalgiris Đà Nẵng', 'Зенит\u200D 1'] as const;
+    for (const using of [painter, phone]) {
+      expect(explainMissingLetters({ teams: drawable }, using)).toBeNull();
+      // Unassigned, so missing whatever fonts this machine has.
+      expect(explainMissingLetters({ teams: ['Owls', 'Fo\u0380es'] }, using)).toMatch(
+        /letters of "Fo\u0380es", so/,
+      );
+    }
+    // Skia's web build has no fonts but the bundled one.
+    expect(explainMissingLetters({ teams: ['현대건설', 'ชลบุรี'] }, phone)).toContain(
+      '"현대건설" and "ชลบุรี"',
     );
-    const phone = skiaPainter(skia, skia.Data.fromBytes(readFileSync(load.resolve(FONT_FILE))));
+  });
+
+  it("comes out of the phone's painter as it does on Node", async () => {
     const teams = ['Riverside Thunder Volleyball Club', 'Зенит'] as const;
     const draw = (using: Painter, standing: Standing) => {
       const { box, shapesOf } = boardOf(FULL_HD, teams);

@@ -1,10 +1,22 @@
 import type { SkCanvas, Skia, SkData, SkParagraph } from '@shopify/react-native-skia';
+import type { Size } from '../../core/detection/graphs';
 import { ReelError } from '../../core/errors';
 import { originOf, type Painter, type Shape } from './painter';
 
 const FAMILY = 'VolleyReel Board';
 /** Wide enough that no line wraps. */
 const ENDLESS = 100_000;
+/** How a single character is drawn, to be compared with another. */
+const SPECIMEN = {
+  kind: 'words',
+  x: 0,
+  y: 0,
+  width: 48,
+  height: 48,
+  fontSize: 24,
+  align: 'centre',
+  colour: '#000000',
+} as const;
 
 /** Text is set as paragraphs, which alone shape it and fall back to the phone's own fonts. */
 export function skiaPainter(skia: typeof Skia, font: SkData): Painter {
@@ -36,21 +48,26 @@ export function skiaPainter(skia: typeof Skia, font: SkData): Painter {
     else canvas.drawRect(box, paint);
   }
 
+  function pngOf({ width, height }: Size, shapes: readonly Shape[]): Uint8Array {
+    const surface = skia.Surface.Make(width, height);
+    if (!surface) throw new ReelError('codec', 'This device could not draw the scoreboard.');
+    const canvas = surface.getCanvas();
+    canvas.clear(skia.Color('transparent'));
+    for (const shape of shapes) draw(canvas, shape);
+    const image = surface.makeImageSnapshot();
+    const png = image.encodeToBytes();
+    image.dispose();
+    surface.dispose();
+    return png;
+  }
+
   return {
     measure: (text, fontSize) => lineOf(text, fontSize, '#000000').getLongestLine(),
-    async paint({ width, height }, shapes) {
+    outlineOf: (text) => pngOf(SPECIMEN, [{ ...SPECIMEN, text }]).join(),
+    async paint(size, shapes) {
       // Drawing holds the JavaScript thread, so each picture first lets waiting taps through.
       await new Promise((resolve) => setTimeout(resolve));
-      const surface = skia.Surface.Make(width, height);
-      if (!surface) throw new ReelError('codec', 'This device could not draw the scoreboard.');
-      const canvas = surface.getCanvas();
-      canvas.clear(skia.Color('transparent'));
-      for (const shape of shapes) draw(canvas, shape);
-      const image = surface.makeImageSnapshot();
-      const png = image.encodeToBytes();
-      image.dispose();
-      surface.dispose();
-      return png;
+      return pngOf(size, shapes);
     },
   };
 }
