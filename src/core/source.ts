@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { recordingNoteSchema } from './recording-notes';
 import { intersect, type Span } from './span';
 
 /** The timecode that the camera gave a file's first frame. */
@@ -31,6 +32,8 @@ export const mediaInfoSchema = z.object({
   timecode: timecodeSchema.optional(),
   /** SHA-256 of the first 1,048,576 bytes, in lower-case hex. */
   headHash: z.string(),
+  /** What its owner should know before exporting. Absent where there is nothing to say. */
+  notes: z.array(recordingNoteSchema).readonly().optional(),
 });
 export type MediaInfo = z.infer<typeof mediaInfoSchema>;
 
