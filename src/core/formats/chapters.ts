@@ -21,7 +21,9 @@ const YOUTUBE_FORBIDDEN = /[<>]/g;
 type Shown = RallyRow & { readonly reelStartMs: number };
 
 const shownRows = (project: Project): Shown[] =>
-  rallyRows(project).filter((row): row is Shown => row.reelStartMs !== null);
+  rallyRows(project)
+    .filter((row): row is Shown => row.reelStartMs !== null)
+    .sort((a, b) => a.reelStartMs - b.reelStartMs);
 
 /** The score is the one before the chapter, so that its title gives nothing away. */
 function titleOf({ score }: Project, first: RallyRow, last: RallyRow): string {

@@ -1,8 +1,9 @@
 import type { Project } from '../project';
+import { ralliesOf, reelEntries } from '../reel/entries';
 import { pointsByClip, type ScoreEvent } from '../score/score';
 import type { Span } from '../span';
 import { playSpan } from '../timeline/clip';
-import { effectiveSpans, makeCut, toReelTime } from '../timeline/cut';
+import { makeCut } from '../timeline/cut';
 
 /** A rally as lists for other tools show it. Its span is the play itself, without padding. */
 export interface RallyRow extends Span {
@@ -16,26 +17,15 @@ export interface RallyRow extends Span {
 }
 
 export function rallyRows(project: Project): RallyRow[] {
-  const cut = makeCut(project);
-  const shown = new Set(cut.segments.flatMap((segment) => segment.clipIds));
-  const spans = effectiveSpans(project);
-  const rallies = project.clips.filter((clip) => clip.kept && (clip.leftOut || shown.has(clip.id)));
+  const entries = new Map(
+    reelEntries(project, makeCut(project)).map((entry) => [entry.clipId, entry]),
+  );
   const points = pointsByClip(project);
-  let previousEndMs = 0;
-  return rallies.map((clip, index) => {
-    const play = playSpan(clip);
-    // Padding may reach back into the rally before, where a chapter must not begin.
-    const fromMs = Math.max(
-      spans.get(clip.id)?.startMs ?? 0,
-      Math.min(previousEndMs, play.startMs),
-    );
-    previousEndMs = play.endMs;
-    return {
-      ...play,
-      number: index + 1,
-      reelStartMs: shown.has(clip.id) ? toReelTime(cut, fromMs) : null,
-      starred: clip.starred,
-      point: points.get(clip.id) ?? null,
-    };
-  });
+  return ralliesOf(project).map((clip, index) => ({
+    ...playSpan(clip),
+    number: index + 1,
+    reelStartMs: entries.get(clip.id)?.reel.startMs ?? null,
+    starred: clip.starred,
+    point: points.get(clip.id) ?? null,
+  }));
 }

@@ -16,17 +16,21 @@ export const playSpan = (clip: Clip): Span =>
 
 export const isInReel = (clip: Clip): boolean => clip.kept && !clip.leftOut;
 
+/** The detector was too unsure to keep it, and the user has neither accepted nor dismissed it. */
+export const isPossible = (clip: Pick<Clip, 'kept' | 'reviewed'>): boolean =>
+  !clip.kept && !clip.reviewed;
+
 export const confidenceOf = (clip: Scores): number => (clip.audioScore + clip.videoScore) / 2;
 
 export const hasDisagreement = (clip: Scores): boolean =>
   Math.abs(clip.audioScore - clip.videoScore) > DISAGREEMENT_GAP + ROUNDING;
 
-export type Flag = 'shortServe' | 'disagreement' | 'lowConfidence';
+export type Flag = 'possibleRally' | 'disagreement' | 'lowConfidence';
 
 /** Why the detector is unsure of a clip; empty when it is sure. */
 export function flagsOf(clip: Scores & Pick<Clip, 'kept' | 'reviewed'>, threshold: number): Flag[] {
+  if (isPossible(clip)) return ['possibleRally'];
   const flags: Flag[] = [];
-  if (!clip.kept && !clip.reviewed) flags.push('shortServe');
   if (hasDisagreement(clip)) flags.push('disagreement');
   if (confidenceOf(clip) < threshold - ROUNDING) flags.push('lowConfidence');
   return flags;
@@ -39,8 +43,8 @@ export const needsReview = (clip: Clip, threshold: number): boolean =>
 /** A flag's reason in plain words. */
 export function explainFlag(flag: Flag, clip: Scores): string {
   switch (flag) {
-    case 'shortServe':
-      return 'Very short. It may be an ace or a missed serve.';
+    case 'possibleRally':
+      return 'Possible rally, not in the reel.';
     case 'disagreement':
       return clip.audioScore > clip.videoScore
         ? 'Disagreement: it sounds like a rally but does not look like one.'

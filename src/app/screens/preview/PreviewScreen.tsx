@@ -20,8 +20,8 @@ import { useFeatures } from '../../state/features';
 import { useCut, useProject } from '../../state/project';
 import { useReelShape } from '../../state/reel';
 import { LINE, makeStyles, SPACE, useLayout } from '../../theme';
-import { StopList } from './StopList';
-import { stopIndexAt, stopsOf } from './stops';
+import { EntryList } from './EntryList';
+import { entryIndexAt, reelEntries } from '../../../core/reel/entries';
 
 /** The most of a phone's height that the picture takes. */
 const PICTURE_SHARE = 0.45;
@@ -41,7 +41,7 @@ export function PreviewScreen(): ReactElement {
     >
       <Poster
         title="The reel is empty"
-        message="No clip is kept. Restore one in Review, or add a rally."
+        message="No clip is kept. In Review, accept a possible rally, restore a clip or add a rally."
       />
     </ProjectScreen>
   );
@@ -56,7 +56,7 @@ function Reel({ cut }: { readonly cut: Cut }): ReactElement {
   const [source] = project.sources;
   const player = usePlayer(project.sources, cut.segments);
   const clock = useMemo(() => reelClock(cut), [cut]);
-  const stops = useMemo(() => stopsOf(project, cut), [project, cut]);
+  const entries = useMemo(() => reelEntries(project, cut), [project, cut]);
   useEffect(() => player.play(), [player]);
 
   const shape = useReelShape((state) => state.shape);
@@ -69,10 +69,10 @@ function Reel({ cut }: { readonly cut: Cut }): ReactElement {
   }, [project, features]);
 
   const jump = (by: 1 | -1): void => {
-    const index = stopIndexAt(stops, player.timeMs);
-    const restart = by < 0 && player.timeMs - (stops[index]?.matchMs ?? 0) > RESTART_MS;
-    const stop = stops[Math.max(0, restart ? index : index + by)];
-    if (stop) player.seek(stop.matchMs);
+    const index = entryIndexAt(entries, player.timeMs);
+    const restart = by < 0 && player.timeMs - (entries[index]?.matchMs ?? 0) > RESTART_MS;
+    const entry = entries[Math.max(0, restart ? index : index + by)];
+    if (entry) player.seek(entry.matchMs);
   };
   const keys = { ...playerKeys(player), previous: () => jump(-1), next: () => jump(1) };
 
@@ -105,7 +105,7 @@ function Reel({ cut }: { readonly cut: Cut }): ReactElement {
               {formatTime(cut.durationMs)}
             </Text>
             <Caption>
-              {countOf(stops.length, 'clip')} in {countOf(cut.segments.length, 'segment')}
+              {countOf(entries.length, 'clip')} in {countOf(cut.segments.length, 'segment')}
             </Caption>
           </View>
           {isCropped(source, 'vertical') && <ShapeChoice />}
@@ -117,7 +117,7 @@ function Reel({ cut }: { readonly cut: Cut }): ReactElement {
             </View>
           </View>
         )}
-        <StopList player={player} stops={stops} />
+        <EntryList player={player} entries={entries} />
         <View style={[styles.footer, styles.lined]}>
           <Button kind="primary" label="Export" onPress={() => navigation.navigate('Export')} />
         </View>
