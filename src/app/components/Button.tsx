@@ -1,13 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import {
-  ActivityIndicator,
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { LINE, makeStyles, SPACE, TARGET, useColours, type ColourName } from '../theme';
+import { Pressable, type PressableProps } from './Pressable';
 import { Text } from './Text';
 
 /** `primary` is the one red button of a screen; `quiet` has no outline; `danger` destroys. */

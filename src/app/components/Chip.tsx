@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { LINE, makeStyles, SPACE, TARGET, useColours } from '../theme';
 import { onKeys } from './keyboard';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 interface Props {

@@ -1,11 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LINE, makeStyles, SPACE, useLayout } from '../theme';
 import { IconButton } from './Button';
+import { Pressable } from './Pressable';
+import { TapShield } from './TapShield';
 import { Heading } from './Text';
 
 interface Props {
@@ -49,6 +51,7 @@ export function Dialog({ title, onClose, children }: Props): ReactElement {
           </View>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
         </KeyboardAvoidingView>
+        <TapShield />
       </GestureHandlerRootView>
     </Modal>
   );

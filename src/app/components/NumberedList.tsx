@@ -1,7 +1,8 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LINE, makeStyles, SPACE } from '../theme';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 const ROW_HEIGHT = 56;

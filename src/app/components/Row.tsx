@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { LINE, makeStyles, SPACE, useColours, type ColourName } from '../theme';
+import { Pressable } from './Pressable';
 import { Caption, Heading, Text } from './Text';
 
 interface Props {

@@ -2,9 +2,10 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Volleyball from 'lucide-react-native/icons/volleyball';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { LINE, makeStyles, READING_WIDTH, SPACE, TARGET, useColours, useLayout } from '../theme';
 import { onKeys } from './keyboard';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 const TABS = [

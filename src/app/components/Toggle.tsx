@@ -1,8 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { LINE, makeStyles, SPACE, TARGET, useColours } from '../theme';
 import { onKeys } from './keyboard';
+import { Pressable } from './Pressable';
 import { Caption, Text } from './Text';
 
 interface Props {

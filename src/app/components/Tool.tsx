@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement } from 'react';
-import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles, SPACE, TARGET, useColours } from '../theme';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 interface Props {

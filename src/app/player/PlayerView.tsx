@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { Size } from '../../core/detection/graphs';
 import { VERTICAL_ASPECT } from '../../core/reel';
 import { Button } from '../components/Button';
+import { Pressable } from '../components/Pressable';
 import { Text } from '../components/Text';
 import { device } from '../platform/device';
 import { useRoutes } from '../routes';

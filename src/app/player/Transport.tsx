@@ -5,11 +5,12 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import StepBack from 'lucide-react-native/icons/step-back';
 import StepForward from 'lucide-react-native/icons/step-forward';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { formatTime } from '../../core/time';
 import { IconButton } from '../components/Button';
 import { Choice } from '../components/Chip';
 import { Dialog } from '../components/Dialog';
+import { Pressable } from '../components/Pressable';
 import { Text } from '../components/Text';
 import { makeStyles, SPACE, TARGET } from '../theme';
 import type { Clock } from './clock';
@@ -31,9 +32,20 @@ export function Transport({ player, clock, onJump, children }: Props): ReactElem
   return (
     <View style={styles.bar}>
       {onJump ? (
-        <IconButton filled icon={SkipBack} label="Previous clip" onPress={() => onJump(-1)} />
+        <IconButton
+          repeats
+          filled
+          icon={SkipBack}
+          label="Previous clip"
+          onPress={() => onJump(-1)}
+        />
       ) : (
-        <IconButton icon={StepBack} label="One frame back" onPress={() => player.stepFrames(-1)} />
+        <IconButton
+          repeats
+          icon={StepBack}
+          label="One frame back"
+          onPress={() => player.stepFrames(-1)}
+        />
       )}
       <IconButton
         filled
@@ -42,9 +54,14 @@ export function Transport({ player, clock, onJump, children }: Props): ReactElem
         onPress={() => player.toggle()}
       />
       {onJump ? (
-        <IconButton filled icon={SkipForward} label="Next clip" onPress={() => onJump(1)} />
+        <IconButton repeats filled icon={SkipForward} label="Next clip" onPress={() => onJump(1)} />
       ) : (
-        <IconButton icon={StepForward} label="One frame on" onPress={() => player.stepFrames(1)} />
+        <IconButton
+          repeats
+          icon={StepForward}
+          label="One frame on"
+          onPress={() => player.stepFrames(1)}
+        />
       )}
       <Time player={player} clock={clock} />
       <Speed player={player} />

@@ -7,8 +7,9 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Star from 'lucide-react-native/icons/star';
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { formatTime } from '../../../core/time';
+import { Pressable } from '../../components/Pressable';
 import { Caption, Text } from '../../components/Text';
 import { Tool } from '../../components/Tool';
 import { useProject } from '../../state/project';
@@ -104,6 +105,7 @@ const EdgeRow = memo(function EdgeRow({ edge }: { readonly edge: Edge }): ReactE
       {nudges.map(([amount, unit, words, nudge]) => (
         <Pressable
           key={words}
+          repeats
           role="button"
           aria-label={`${name} ${words}`}
           onPress={nudge}

@@ -31,6 +31,7 @@ export function Overview({ zooms }: { readonly zooms: boolean }): ReactElement {
   return (
     <View style={styles.row}>
       <IconButton
+        repeats
         icon={ZoomOut}
         label="Zoom out"
         disabled={windowMs >= durationMs}
@@ -38,6 +39,7 @@ export function Overview({ zooms }: { readonly zooms: boolean }): ReactElement {
       />
       <View style={styles.fill}>{track}</View>
       <IconButton
+        repeats
         icon={ZoomIn}
         label="Zoom in"
         disabled={windowMs <= MIN_WINDOW_MS}
