@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { FORMATS } from '../src/core/formats';
 import { createProject } from '../src/core/project';
-import { piecesOf } from '../src/core/source';
+import { piecesOf, type SourceFile } from '../src/core/source';
 import { makeCut } from '../src/core/timeline/cut';
 import { applyRallies } from '../src/core/timeline/edits';
 import { tempDir } from './support/media';
@@ -72,8 +72,39 @@ describe("OpenTimelineIO's own readers", () => {
 });
 
 it('FCPXML states every cut as an exact number of frames', () => {
-  const times = FORMATS.fcpxml.write(project).matchAll(/start="(\d+)\/30000s" duration="(\d+)\//g);
+  const times = FORMATS.fcpxml
+    .write(project)
+    .matchAll(/s" start="(\d+)\/30000s" duration="(\d+)\//g);
   expect([...times].map(([, start, duration]) => [+start! / 1001, +duration! / 1001])).toEqual(
     expected.map(({ start, duration }) => [start, duration]),
   );
+});
+
+describe("a recording with the camera's timecode", () => {
+  const timed = (facts: Partial<SourceFile>) =>
+    applyRallies(createProject({ id: 'p', name: 'Timed', sources: [sourceFile(facts)], now: 0 }), [
+      rally(12, 20),
+    ]);
+
+  // Each clip begins 10 seconds into its file.
+  it.each([
+    // 09:24:53:14
+    [25, { frames: 847_339, framesPerSecond: 25, dropFrame: false }, 847_339, 250, 'NDF'],
+    // 01:00:00;00
+    [29.97, { frames: 107_892, framesPerSecond: 30, dropFrame: true }, 107_892, 300, 'DF'],
+    // Cameras number 59.94 fps in pairs of frames.
+    [59.94, { frames: 107_892, framesPerSecond: 30, dropFrame: true }, 215_784, 600, 'DF'],
+  ])('starts there at %d fps', (fps, timecode, first, into, tcFormat) => {
+    const project = timed({ fps, timecode });
+    const [clip] = JSON.parse(FORMATS.otio.write(project)).tracks.children[0].children;
+    expect(clip.media_reference.available_range.start_time.value).toBe(first);
+    expect(clip.source_range.start_time.value).toBe(first + into);
+
+    const xml = FORMATS.fcpxml.write(project);
+    const ticks = Number.isInteger(fps) ? 1 : 1001;
+    expect(xml).toMatch(new RegExp(`<asset [^>]*start="${first * ticks}/`));
+    expect(xml).toMatch(
+      new RegExp(`offset="0/\\d+s" start="${(first + into) * ticks}/[^>]*tcFormat="${tcFormat}"`),
+    );
+  });
 });

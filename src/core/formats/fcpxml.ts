@@ -1,5 +1,5 @@
 import type { Project } from '../project';
-import { byName, framesIn, frameTimeline, type Locate } from './frame-timeline';
+import { byName, firstFrameOf, framesIn, frameTimeline, type Locate } from './frame-timeline';
 
 /** XML cannot hold control characters or half a surrogate pair, even escaped. */
 const escape = (value: string | number): string =>
@@ -26,6 +26,8 @@ export function writeFcpxml(project: Project, locate: Locate = byName): string {
   const { rate, clips } = frameTimeline(project);
   const time = (frames: number): string => `${frames * rate.seconds}/${rate.frames}s`;
   const [{ width, height }] = project.sources;
+  // Some apps set the drop-frame flag at rates that have no such timecode.
+  const canDropFrames = rate.frames % 30_000 === 0;
   const format = 'r1';
   const ids = new Map(project.sources.map((file, index) => [file, `r${index + 2}`]));
 
@@ -38,7 +40,7 @@ export function writeFcpxml(project: Project, locate: Locate = byName): string {
         id,
         name: file.name,
         src: locate(file),
-        start: '0s',
+        start: time(firstFrameOf(file, rate)),
         duration: time(framesIn(file, rate)),
         hasVideo: 1,
         hasAudio: Number(file.hasSound),
@@ -57,6 +59,7 @@ export function writeFcpxml(project: Project, locate: Locate = byName): string {
         start: time(start),
         duration: time(duration),
         format,
+        ...(file.timecode && { tcFormat: file.timecode.dropFrame && canDropFrames ? 'DF' : 'NDF' }),
       }),
     ),
   );

@@ -26,7 +26,7 @@ export const framesBefore = (timeMs: number, { frames, seconds }: Rate): number 
 export interface FrameClip {
   readonly name: string;
   readonly file: SourceFile;
-  /** In frames of its file. */
+  /** In frames of its file, whose first is numbered `firstFrameOf` it. */
   readonly start: number;
   readonly duration: number;
   /** In frames of the timeline. */
@@ -49,11 +49,27 @@ export function frameTimeline(project: Project): { rate: Rate; clips: FrameClip[
       const start = framesBefore(startMs, rate);
       const duration = Math.min(framesBefore(endMs, rate), framesIn(file, rate)) - start;
       if (duration <= 0) continue;
-      clips.push({ name: `Clip ${index + 1}`, file, start, duration, offset });
+      clips.push({
+        name: `Clip ${index + 1}`,
+        file,
+        start: firstFrameOf(file, rate) + start,
+        duration,
+        offset,
+      });
       offset += duration;
     }
   }
   return { rate, clips };
+}
+
+/** Editing programs number a file's frames from its timecode, and reject a clip that lies outside. */
+export function firstFrameOf({ timecode, fps }: SourceFile, rate: Rate): number {
+  if (!timecode) return 0;
+  // At 29.97 fps a timecode second is 30 frames, so it lasts 1.001 seconds.
+  const own = editingRate(fps);
+  const secondLength = Math.round(own.frames / own.seconds) / (own.frames / own.seconds);
+  const seconds = (timecode.frames / timecode.framesPerSecond) * secondLength;
+  return Math.round((seconds * rate.frames) / rate.seconds);
 }
 
 /** A file's length is rounded to a millisecond, either way. */

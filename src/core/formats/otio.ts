@@ -1,5 +1,12 @@
 import type { Project } from '../project';
-import { byName, framesIn, frameTimeline, type FrameClip, type Locate } from './frame-timeline';
+import {
+  byName,
+  firstFrameOf,
+  framesIn,
+  frameTimeline,
+  type FrameClip,
+  type Locate,
+} from './frame-timeline';
 
 /** An OpenTimelineIO timeline whose clips point at the original recording. */
 export function writeOtio(project: Project, locate: Locate = byName): string {
@@ -23,7 +30,7 @@ export function writeOtio(project: Project, locate: Locate = byName): string {
             OTIO_SCHEMA: 'ExternalReference.1',
             name: file.name,
             target_url: locate(file),
-            available_range: range(0, framesIn(file, rate)),
+            available_range: range(firstFrameOf(file, rate), framesIn(file, rate)),
           },
         }),
     name,
