@@ -4,6 +4,7 @@ import type { Random } from '../src/core/random';
 import { changeScore } from '../src/core/score/edits';
 import { opponentOf, teamSchema, type Pair, type Team } from '../src/core/score/state';
 import { LIMITS } from '../src/core/limits';
+import type { Span } from '../src/core/span';
 import { plainClip } from '../src/core/timeline/edits';
 
 export const scoresheetSchema = z.object({
@@ -20,6 +21,10 @@ export type Scoresheet = z.infer<typeof scoresheetSchema>;
 export interface Noise {
   readonly wrongServes: number;
   readonly missedRallies: number;
+  /** The share of pauses, breaks included, that hold a clip which is no rally. */
+  readonly falseClips?: number;
+  /** The camera is stopped between sets, so that a break is no longer than any pause. */
+  readonly skipsBreaks?: boolean;
   /** `flat` gives every serve one confidence; `calibrated` gives each its own chance of being right. */
   readonly confidence: 'flat' | 'calibrated';
 }
@@ -32,11 +37,14 @@ export interface Filmed {
     /** `clipId` is null for a rally that was missed. */
     readonly rallies: readonly { clipId: string | null; winner: Team; atMs: number }[];
   }[];
+  /** The clips that are no rally. They are as confident as any other. */
+  readonly falseIds: readonly string[];
 }
 
 const NO_NOISE: Noise = { wrongServes: 0, missedRallies: 0, confidence: 'flat' };
 const DECIDER_SWITCH_AT = 8;
 const TIME_OUT_SHARE = 0.08;
+const FALSE_CLIP_S = [2, 6] as const;
 /** From one serve to the next, for sheets that give no times. */
 const CYCLE_S = {
   rally: [18, 32],
@@ -91,6 +99,13 @@ export function film(sheet: Scoresheet, random: Random, noise = NO_NOISE): Filme
   const clips: Clip[] = [];
   let [near, clockS]: [Team, number] = [firstNear, 60];
 
+  const falseIds: string[] = [];
+  function detect(span: Span, serve: Clip['serve']): string {
+    const id = `c${clips.length + 1}`;
+    clips.push({ ...plainClip(id, span), origin: 'detected', reviewed: false, serve });
+    return id;
+  }
+
   const sets = played.map((rallies, set) => {
     const switchAfter =
       set === played.length - 1 && hasDecider(results)
@@ -106,23 +121,25 @@ export function film(sheet: Scoresheet, random: Random, noise = NO_NOISE): Filme
         isLast ? CYCLE_S.setBreak : index === switchAfter ? CYCLE_S.changeover : ordinary,
       );
       const timedS = (next?.videoTimeS ?? NaN) - (videoTimeS ?? NaN);
-      const cycleS = timedS > 0 ? timedS : drawnS;
+      const isSkipped = isLast && noise.skipsBreaks;
+      const cycleS = isSkipped ? draw(CYCLE_S.rally) : timedS > 0 ? timedS : drawnS;
       const startMs = Math.round(clockS * 1000);
       const endMs = startMs + Math.round(1000 * Math.min(draw([4, 14]), cycleS / 2));
-      const clipId = random() < noise.missedRallies ? null : `c${clips.length + 1}`;
+      const isMissed = random() < noise.missedRallies;
       const serve = seenServe(servingTeam === near, random, noise);
-      if (clipId)
-        clips.push({
-          ...plainClip(clipId, { startMs, endMs }),
-          origin: 'detected',
-          reviewed: false,
-          serve,
-        });
+      const clipId = isMissed ? null : detect({ startMs, endMs }, serve);
       clockS += cycleS;
+      if (noise.falseClips && random() < noise.falseClips) {
+        const pauseMs = 1000 * clockS - endMs;
+        const lengthMs = Math.round(Math.min(1000 * draw(FALSE_CLIP_S), pauseMs / 3));
+        const fromMs = Math.round(endMs + draw([0.2, 0.8]) * (pauseMs - lengthMs));
+        const span = { startMs: fromMs, endMs: fromMs + lengthMs };
+        falseIds.push(detect(span, seenServe(random() < 0.5, random, noise)));
+      }
       if (isLast || index === switchAfter) near = opponentOf(near);
       return { clipId, winner, atMs: startMs };
     });
     return { result: results[set]!, rallies: filmed };
   });
-  return { project: projectOf(clips, firstNear), sets };
+  return { project: projectOf(clips, firstNear), sets, falseIds };
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { film } from '../../../eval/scoresheets';
 import { editedProject, projectWith } from '../../../test/support/projects';
+import { playSet } from '../../../test/support/scoresheets';
 import { hasCode } from '../errors';
 import { readEditList, writeEditList } from '../formats/edit-list';
 import { importEditList } from '../formats/import-edit-list';
@@ -13,7 +14,7 @@ import * as edits from './edits';
 import { fitResult } from './fit';
 import { isWon } from './rules';
 import { scoreOf } from './score';
-import { BEACH, INDOOR, opponentOf, type Team } from './state';
+import { BEACH, INDOOR, type Team } from './state';
 import { ralliesOf } from './turns';
 
 type Edit = (project: Project) => Project;
@@ -134,19 +135,6 @@ describe('any score', () => {
     });
   });
 });
-
-function playSet(target: number, random: () => number) {
-  const rallies: { servingTeam: Team; winner: Team }[] = [];
-  const points = { A: 0, B: 0 };
-  let servingTeam: Team = random() < 0.5 ? 'A' : 'B';
-  while (!isWon(points.A, points.B, target)) {
-    const winner: Team = random() < 0.55 ? opponentOf(servingTeam) : servingTeam;
-    rallies.push({ servingTeam, winner });
-    points[winner]++;
-    servingTeam = winner;
-  }
-  return { rallies, result: [points.A, points.B] as const };
-}
 
 describe('any match played to the rules', () => {
   // A time-out next to the decider's switch can give two readings that both fit every serve.

@@ -99,11 +99,16 @@ describe('the scoreboard', () => {
   });
 
   it.each([
-    ['Northside Juniors 16 Blue', 'Northside Juniors 16 Gold', /^North.*Blue$/, /^North.*Gold$/],
+    [
+      'Northside Volleyball Club Juniors 16 Blue',
+      'Northside Volleyball Club Juniors 16 Gold',
+      /^North.*Blue$/,
+      /^North.*Gold$/,
+    ],
     ['Volleyballgemeinschaft1', 'Volleyballgemeinschaft2', /^Volley.*1$/, /^Volley.*2$/],
     [
-      'Northside Volleyball Academy',
-      'Northside Volleyball Academy II',
+      'Northside Juniors Volleyball Club Academy',
+      'Northside Juniors Volleyball Club Academy II',
       /^North.*…$/,
       /^North.*II$/,
     ],
