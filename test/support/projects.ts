@@ -43,7 +43,8 @@ type Edit = (project: Project) => Project;
 
 const moment = fc.integer({ min: 0, max: 600_000 });
 const frames = Array.from({ length: 18_000 }, (_, frame) => Math.floor((frame * 1001) / 30));
-const detected = fc
+/** What an analysis may find. */
+export const detected = fc
   .array(fc.tuple(fc.integer({ min: 1, max: 25 }), fc.integer({ min: 1, max: 15 })), {
     maxLength: 15,
     size: 'max',
@@ -68,6 +69,10 @@ const anyEdit: fc.Arbitrary<Edit> = fc.oneof(
   onClip(edits.restoreClip),
   onClip(edits.leaveOutClip),
   onClip(edits.splitClip),
+  fc.nat(3).map((skip): Edit => (project) => ({
+    ...project,
+    highlights: skip ? project.clips.filter((_, n) => n % 3 !== skip).map(({ id }) => id) : null,
+  })),
   onClip((project, id, at) => edits.trimClip(project, id, 'start', at, frames)),
   onClip((project, id, at) => edits.trimClip(project, id, 'end', at, frames)),
   onClip((project, _, at) => addIgnored(project, { startMs: at, endMs: at + 7001 })),

@@ -6,7 +6,7 @@ import { listedScoreSchema, listScore } from '../score/edit-list';
 import { durationOf, type Sources } from '../source';
 import { byStart, intersect, type Span } from '../span';
 import { formatTime } from '../time';
-import { playSpan } from '../timeline/clip';
+import { isInReel, playSpan } from '../timeline/clip';
 import { cutOf, makeCut, type Cut } from '../timeline/cut';
 import { readDocument } from './document';
 
@@ -47,7 +47,11 @@ export function writeEditList(project: Project): string {
     score: listScore(project),
     rallies: project.clips
       .filter((clip) => clip.kept)
-      .map((clip) => ({ id: clip.id, ...playSpan(clip), ...(clip.leftOut && { leftOut: true }) })),
+      .map((clip) => ({
+        id: clip.id,
+        ...playSpan(clip),
+        ...(!isInReel(project, clip) && { leftOut: true }),
+      })),
   };
   return `${JSON.stringify(list, null, 2)}\n`;
 }

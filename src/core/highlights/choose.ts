@@ -6,19 +6,17 @@ import { makeCut } from '../timeline/cut';
 import type { RankedRally } from './rank';
 
 export interface Highlights {
-  /** With the other rallies left out, so that the score stays true. */
+  /** With the choice as its `highlights`. No clip is changed, so flags and the score stay true. */
   readonly project: Project;
   /** In match order. */
   readonly chosen: readonly RankedRally[];
+  /** By how much the starred rallies alone exceed the time allowed; 0 when they fit. */
+  readonly overrunMs: number;
 }
 
-/** Taking a rally out is an edit, which re-analysis must not undo; so it counts as reviewed. */
 const showingOnly = (project: Project, ids: ReadonlySet<string>): Project => ({
   ...project,
-  clips: project.clips.map((clip) => {
-    if (!clip.kept || clip.leftOut === !ids.has(clip.id)) return clip;
-    return { ...clip, leftOut: !clip.leftOut, reviewed: true };
-  }),
+  highlights: [...ids],
 });
 
 /**
@@ -50,9 +48,9 @@ export function chooseHighlights(
   return {
     project: showingOnly(project, ids),
     chosen: ranked.filter((rally) => ids.has(rally.clipId)).sort(byStart),
+    overrunMs: Math.max(0, usedMs - targetMs),
   };
 }
 
-/** Brings back every rally that is left out. */
-export const showEveryRally = (project: Project): Project =>
-  showingOnly(project, new Set(project.clips.map((clip) => clip.id)));
+/** Ends the choice of best minutes. What the user left out by hand stays out. */
+export const showEveryRally = (project: Project): Project => ({ ...project, highlights: null });

@@ -6,7 +6,7 @@ import { GRAPHS } from '../detection/graphs';
 import { STEP_MS, type MatchFeatures } from '../detection/types';
 import { VERTICAL_ASPECT } from '../reel';
 import { makeCut } from '../timeline/cut';
-import { starClip } from '../timeline/edits';
+import { addClip, leaveOutClip, restoreClip, splitClip, starClip } from '../timeline/edits';
 import { chooseHighlights, showEveryRally } from './choose';
 import { measureAction, trackWithin } from './measure';
 import { centreAt, followPlay } from './pan';
@@ -39,6 +39,27 @@ describe('the best minutes', () => {
     expect(idsOf(best(starClip(project, 'c4', true), 10_000))).toEqual(['c4']);
   });
 
+  it('tell by how much the stars run over', () => {
+    const starred = starClip(project, 'c4', true);
+    expect([10_000, 60_000].map((ms) => best(starred, ms).overrunMs)).toEqual([25_000, 0]);
+  });
+
+  it('change no clip, and bring back no rally that was left out by hand', () => {
+    const edited = leaveOutClip(project, 'c4');
+    const highlights = best(edited, 40_000);
+    expect(idsOf(highlights)).toEqual(['c2', 'c3']);
+    expect(highlights.project.clips).toEqual(edited.clips);
+    expect(showEveryRally(highlights.project)).toEqual(edited);
+  });
+
+  it('take in what the user then adds, puts back, stars or splits off', () => {
+    let edited = addClip(best(project, 60_000).project, 300_000);
+    edited = splitClip(starClip(restoreClip(edited, 'c1'), 'c5', true), 'c2', 50_000);
+    edited = splitClip(edited, 'c3', 92_000);
+    const inReel = makeCut(edited).segments.flatMap(({ clipIds }) => clipIds);
+    expect(inReel).toEqual(['c1', 'c2', 'c7', 'c4', 'c5', 'c6']);
+  });
+
   it('are refused where no rally fits', () => {
     expect(() => best(project, 5000)).toThrow('No whole rally fits in 0:05');
   });
@@ -50,14 +71,14 @@ describe('the best minutes', () => {
     expect(scriptOf(highlights.project)).toBe(scriptOf(match));
   });
 
-  it('never run over, and remove nothing, after any edits', () => {
+  it('never run over, and change no clip, after any edits', () => {
     let checked = 0;
     holdsForEditedProjects((edited) => {
       if (!rankRallies(edited, BLANK).some(({ startMs, endMs }) => endMs - startMs < 15_000))
         return;
       const { project: after } = best(edited, 60_000);
       expect(makeCut(after).durationMs).toBeLessThanOrEqual(60_000);
-      expect(after.clips.map(({ kept }) => kept)).toEqual(edited.clips.map(({ kept }) => kept));
+      expect(after.clips).toEqual(edited.clips);
       checked++;
     });
     expect(checked).toBeGreaterThan(100);

@@ -1,10 +1,10 @@
 import type { MatchFeatures } from '../detection/types';
 import { countOf } from '../format';
 import type { Project } from '../project';
+import { ralliesOf } from '../reel/entries';
 import { setPointClips } from '../score/score';
-import { clamp, lengthOf, overlapping, type Span } from '../span';
+import { clamp, lengthOf, type Span } from '../span';
 import { confidenceOf, playSpan } from '../timeline/clip';
-import { playableSpans } from '../timeline/range';
 import { measureAction, type Action } from './measure';
 
 /** Its span is the play itself, without padding. */
@@ -60,12 +60,11 @@ function standing(quality: Quality, all: readonly Facts[]): (facts: Facts) => nu
   return (facts) => clamp((quality.of(facts) - mean) / unit, -OUTSTANDING, OUTSTANDING);
 }
 
-/** Every rally that could be in the reel, those left out too, best first. */
+/** Every rally but those that the user left out by hand, best first. */
 export function rankRallies(project: Project, features: MatchFeatures): RankedRally[] {
-  const playable = playableSpans(project);
   const setPoints = setPointClips(project);
-  const measured = project.clips
-    .filter((clip) => clip.kept && overlapping(playable, playSpan(clip)).length)
+  const measured = ralliesOf(project)
+    .filter((clip) => !clip.leftOut)
     .map((clip) => {
       const play = playSpan(clip);
       const action = measureAction(features, play, project.court);

@@ -1,4 +1,4 @@
-import type { Clip } from '../project';
+import type { Clip, Project } from '../project';
 import { intersect, type Span } from '../span';
 
 export const MIN_CLIP_MS = 1000;
@@ -14,7 +14,18 @@ export const rawSpan = (clip: Clip): Span => ({ startMs: clip.rawStartMs, endMs:
 export const playSpan = (clip: Clip): Span =>
   (clip.play && intersect(clip.play, rawSpan(clip))) ?? rawSpan(clip);
 
-export const isInReel = (clip: Clip): boolean => clip.kept && !clip.leftOut;
+const idSets = new WeakMap<readonly string[], ReadonlySet<string>>();
+
+/** Whether the reel is cut down to the best minutes, and this clip is not among them. */
+export function isPassedOver({ highlights }: Pick<Project, 'highlights'>, clip: Clip): boolean {
+  if (!highlights) return false;
+  const chosen = idSets.get(highlights) ?? new Set(highlights);
+  idSets.set(highlights, chosen);
+  return !chosen.has(clip.id);
+}
+
+export const isInReel = (project: Pick<Project, 'highlights'>, clip: Clip): boolean =>
+  clip.kept && !clip.leftOut && !isPassedOver(project, clip);
 
 /** The detector was too unsure to keep it, and the user has neither accepted nor dismissed it. */
 export const isPossible = (clip: Pick<Clip, 'kept' | 'reviewed'>): boolean =>

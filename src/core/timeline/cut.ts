@@ -10,7 +10,7 @@ import {
   union,
   type Span,
 } from '../span';
-import { isInReel, rawSpan } from './clip';
+import { isInReel, isPossible, rawSpan } from './clip';
 import { gameSpan } from './range';
 
 /** A stretch of the recording that goes into the reel. */
@@ -28,25 +28,42 @@ export interface Cut {
 
 /** What the user took out of the reel. Neither padding nor merging may bring it back. */
 const barriersOf = (project: Project): Span[] =>
-  union(project.clips.filter((clip) => !isInReel(clip) && clip.reviewed).map(rawSpan));
+  union(project.clips.filter((clip) => !isInReel(project, clip) && !isPossible(clip)).map(rawSpan));
 
-function pad(project: Project, clip: Clip, barriers: readonly Span[]): Span | null {
-  let { startMs, endMs } = rawSpan(clip);
-  if (!clip.manualTrim) {
-    const before = { startMs: startMs - project.paddingBeforeMs, endMs: startMs };
-    const after = { startMs: endMs, endMs: endMs + project.paddingAfterMs };
-    startMs = Math.min(startMs, overlapping(barriers, before).at(-1)?.endMs ?? before.startMs);
-    endMs = Math.max(endMs, overlapping(barriers, after)[0]?.startMs ?? after.endMs);
-  }
-  return intersect({ startMs, endMs }, gameSpan(project));
+/** The moments at which clips were split. A half that was trimmed since remembers its own in `play`. */
+export function splitPoints({ clips }: Pick<Project, 'clips'>): Set<number> {
+  const halves = clips
+    .filter((clip) => clip.origin === 'split')
+    .flatMap((clip) => (clip.play ? [rawSpan(clip), clip.play] : rawSpan(clip)));
+  const ends = new Set(halves.map(({ endMs }) => endMs));
+  return new Set(halves.map(({ startMs }) => startMs).filter((timeMs) => ends.has(timeMs)));
+}
+
+/** Returns what pads a clip. A split is a cut inside one stretch of play, so it gets no padding. */
+function padder(project: Project, barriers: readonly Span[]): (clip: Clip) => Span | null {
+  const splits = splitPoints(project);
+  return (clip) => {
+    let { startMs, endMs } = rawSpan(clip);
+    const isPadded = (edgeMs: number): boolean =>
+      !clip.manualTrim && !(clip.origin === 'split' && splits.has(edgeMs));
+    if (isPadded(startMs)) {
+      const before = { startMs: startMs - project.paddingBeforeMs, endMs: startMs };
+      startMs = Math.min(startMs, overlapping(barriers, before).at(-1)?.endMs ?? before.startMs);
+    }
+    if (isPadded(endMs)) {
+      const after = { startMs: endMs, endMs: endMs + project.paddingAfterMs };
+      endMs = Math.max(endMs, overlapping(barriers, after)[0]?.startMs ?? after.endMs);
+    }
+    return intersect({ startMs, endMs }, gameSpan(project));
+  };
 }
 
 /** Each clip's bounds with its padding, by id. A clip outside the game range has none. */
 export function effectiveSpans(project: Project): Map<string, Span> {
-  const barriers = barriersOf(project);
+  const pad = padder(project, barriersOf(project));
   const spans = new Map<string, Span>();
   for (const clip of project.clips) {
-    const span = pad(project, clip, barriers);
+    const span = pad(clip);
     if (span) spans.set(clip.id, span);
   }
   return spans;
@@ -66,10 +83,11 @@ export function cutOf(spans: readonly Omit<Segment, 'reelStartMs'>[]): Cut {
 /** Turns a project into what the reel holds. Preview, export, edit list and totals all read this. */
 export function makeCut(project: Project): Cut {
   const barriers = barriersOf(project);
+  const pad = padder(project, barriers);
   const padded = project.clips
-    .filter(isInReel)
+    .filter((clip) => isInReel(project, clip))
     .flatMap((clip) => {
-      const span = pad(project, clip, barriers);
+      const span = pad(clip);
       // A rally that is wholly ignored, or outside the game, leaves no stub of padding behind.
       const played = intersect(rawSpan(clip), gameSpan(project));
       const shows = played && subtract(played, project.ignored).length > 0;

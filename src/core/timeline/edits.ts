@@ -2,11 +2,12 @@ import type { Rally } from '../detection/types';
 import { ReelError } from '../errors';
 import { LIMITS } from '../limits';
 import type { Clip, Project } from '../project';
-import { intersect, lengthOf, overlapping, union, type Span } from '../span';
-import { MIN_CLIP_MS, rawSpan } from './clip';
+import { clamp, intersect, lengthOf, type Span } from '../span';
+import { isPassedOver, isPossible, MIN_CLIP_MS, playSpan, rawSpan } from './clip';
 import { effectiveSpans } from './cut';
 import { snapToFrame, type FrameTimes } from './frames';
 import { gameSpan } from './range';
+import { isSameRally, withoutDoubles } from './reanalysis';
 
 const MANUAL_REACH_MS = 5000;
 
@@ -38,21 +39,48 @@ const edit = (project: Project, id: string, ...changes: Partial<Clip>[]): Projec
   ]);
 };
 
+/** A clip that the user asks for by hand is in the reel, also while that holds only the best minutes. */
+function choosing(id: string, project: Project): Project {
+  const { highlights } = project;
+  return !highlights || highlights.includes(id)
+    ? project
+    : { ...project, highlights: [...highlights, id] };
+}
+
 export const markReviewed = (project: Project, id: string): Project => edit(project, id, {});
 
-/** "Not a rally": out of the reel and out of the score. */
+/** "Not a rally": out of the reel and out of the score. It also dismisses a possible rally. */
 export const removeClip = (project: Project, id: string): Project =>
   edit(project, id, { kept: false, leftOut: false, starred: false });
 
+/** Brings back a clip that is out of the reel, or accepts a possible rally. */
 export const restoreClip = (project: Project, id: string): Project =>
-  edit(project, id, { kept: true, leftOut: false });
+  choosing(id, edit(project, id, { kept: true, leftOut: false }));
 
 /** Out of the reel, while its point still counts. */
 export const leaveOutClip = (project: Project, id: string): Project =>
   edit(project, id, { kept: true, leftOut: true, starred: false });
 
 export const starClip = (project: Project, id: string, starred: boolean): Project =>
-  edit(project, id, starred ? { starred, kept: true, leftOut: false } : { starred });
+  edit(starred ? restoreClip(project, id) : project, id, { starred });
+
+/** Who trims or splits a possible rally takes it for a rally. Marking it reviewed alone would dismiss it. */
+const accepting = (project: Project, id: string): Project =>
+  isPossible(findClip(project, id)) ? restoreClip(project, id) : project;
+
+/**
+ * The bounds that a trim makes a clip's own: its padding, up to the rallies on either side. Taking in
+ * a part of those would keep that part in the reel when the user removes them.
+ */
+function boundsToKeep(project: Project, clip: Clip, padded: Span): Span {
+  const others = project.clips.filter((other) => other.kept && other.id !== clip.id).map(playSpan);
+  const ends = others.filter(({ startMs }) => startMs < clip.rawStartMs).map(({ endMs }) => endMs);
+  const starts = others.filter(({ endMs }) => endMs > clip.rawEndMs).map(({ startMs }) => startMs);
+  return {
+    startMs: Math.max(padded.startMs, Math.min(clip.rawStartMs, Math.max(...ends))),
+    endMs: Math.min(padded.endMs, Math.max(clip.rawEndMs, Math.min(...starts))),
+  };
+}
 
 /**
  * Moves one end of a clip to the nearest frame that leaves it a second long and inside the game
@@ -66,7 +94,8 @@ export function trimClip(
   frames: FrameTimes,
 ): Project {
   const clip = findClip(project, id);
-  const shown = effectiveSpans(project).get(id);
+  const padded = effectiveSpans(project).get(id);
+  const shown = padded && boundsToKeep(project, clip, padded);
   const [low, high] =
     edge === 'start'
       ? [project.gameStartMs, (shown?.endMs ?? -Infinity) - MIN_CLIP_MS]
@@ -75,8 +104,10 @@ export function trimClip(
     throw new ReelError('invalid', 'This clip lies outside the game range.');
   }
   const allowed = frames.filter((time) => low <= time && time <= high);
-  const at = snapToFrame(allowed, Math.min(high, Math.max(low, timeMs)));
-  return edit(project, id, {
+  // No frame begins at the game's end, yet a clip that holds its last frame ends there.
+  const at =
+    edge === 'end' && timeMs >= high ? high : snapToFrame(allowed, clamp(timeMs, low, high));
+  return edit(accepting(project, id), id, {
     rawStartMs: edge === 'start' ? at : shown.startMs,
     rawEndMs: edge === 'end' ? at : shown.endMs,
     manualTrim: true,
@@ -93,12 +124,14 @@ export function splitClip(project: Project, id: string, timeMs: number): Project
   if (!canSplit(findClip(project, id), at)) {
     throw new ReelError('invalid', 'A split must leave at least 1 second on each side.');
   }
-  return edit(
-    project,
+  const second = nextClipId(project);
+  const split = edit(
+    accepting(project, id),
     id,
     { origin: 'split', rawEndMs: at },
-    { origin: 'split', rawStartMs: at, id: nextClipId(project), serve: null },
+    { origin: 'split', rawStartMs: at, id: second, serve: null },
   );
+  return isPassedOver(split, findClip(split, id)) ? split : choosing(second, split);
 }
 
 /** A clip with no history: in the reel, untrimmed, and certain. */
@@ -126,24 +159,33 @@ export function addClip(project: Project, playheadMs: number): Project {
   if (!span || lengthOf(span) < MIN_CLIP_MS) {
     throw new ReelError('invalid', 'Move the playhead into the game range to add a rally.');
   }
-  return withClips(project, [...project.clips, plainClip(nextClipId(project), span)]);
+  const id = nextClipId(project);
+  return choosing(id, withClips(project, [...project.clips, plainClip(id, span)]));
 }
 
 /**
- * Takes in the result of an analysis. Clips that the user has touched stay as they are, the rest
- * are replaced, and a new rally that overlaps one of the user's is dropped as its double.
+ * Takes in the result of an analysis. Clips that the user has touched stay as they are, and the rest
+ * are replaced. A rally that is found again keeps its id, and with it its place among the best
+ * minutes and any correction of its point.
  */
 export function applyRallies(project: Project, rallies: readonly Rally[]): Project {
   const own = project.clips.filter((clip) => clip.reviewed);
-  const taken = union(own.map((clip) => clip.play ?? rawSpan(clip)).concat(own.map(rawSpan)));
-  const first = lastNumber(project) + 1;
-  const found = rallies
-    .filter((rally) => !overlapping(taken, rally).length)
-    .map(({ kept, audioScore, videoScore, serve, ...span }, index): Clip => ({
-      ...plainClip(`c${first + index}`, span),
+  const unchecked = project.clips.filter((clip) => !clip.reviewed);
+  const chosen = own.filter((clip) => !isPassedOver(project, clip)).map((clip) => clip.id);
+  const used = new Set<string>();
+  let number = lastNumber(project);
+  const found = withoutDoubles(project.clips, rallies).map((rally): Clip => {
+    const earlier = unchecked.filter((clip) => isSameRally(rawSpan(clip), rally));
+    const id = earlier.find((clip) => !used.has(clip.id))?.id ?? `c${++number}`;
+    used.add(id);
+    if (earlier.some((clip) => !isPassedOver(project, clip))) chosen.push(id);
+    const { kept, audioScore, videoScore, serve } = rally;
+    return {
+      ...plainClip(id, rally),
       origin: 'detected',
       reviewed: false,
       ...{ kept, audioScore, videoScore, serve },
-    }));
-  return withClips(project, [...own, ...found]);
+    };
+  });
+  return withClips({ ...project, highlights: project.highlights && chosen }, [...own, ...found]);
 }

@@ -19,3 +19,18 @@ export function stepFrames(frames: FrameTimes, timeMs: number, count: number): n
   const showing = firstIndex(frames, (time) => time > timeMs) - 1;
   return frames[Math.min(frames.length - 1, Math.max(0, showing + count))] ?? timeMs;
 }
+
+/**
+ * A clip's edge, moved by `count` frames. An edge between two frames already cuts at the later one,
+ * so they are counted from there. Beyond the frames that are known, `fps` says how far it goes.
+ */
+export function stepEdge(frames: FrameTimes, edgeMs: number, count: number, fps: number): number {
+  const cutsAt = firstIndex(frames, (time) => time >= edgeMs);
+  return frames[cutsAt + count] ?? edgeMs + Math.round((count * 1000) / fps);
+}
+
+const NUDGE_MS = 100;
+
+/** A nudge of 0.1 s in whole frames: the same number either way, so that each undoes the other. */
+export const framesInNudge = (fps: number): number =>
+  Math.max(1, Math.round((NUDGE_MS * fps) / 1000));

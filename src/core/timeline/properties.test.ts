@@ -26,7 +26,7 @@ describe('after any run of edits', () => {
     holdsForEditedProjects((project) => {
       const { segments } = makeCut(project);
       const wanted = project.clips
-        .filter(isInReel)
+        .filter((clip) => isInReel(project, clip))
         .flatMap((clip) =>
           playableSpans(project).flatMap((s) => intersect(s, rawSpan(clip)) ?? []),
         );
@@ -36,9 +36,9 @@ describe('after any run of edits', () => {
 
   it('the reel holds nothing that the user took out, but for what another clip covers', () => {
     holdsForEditedProjects((project) => {
-      const covered = union(project.clips.filter(isInReel).map(rawSpan));
+      const covered = union(project.clips.filter((clip) => isInReel(project, clip)).map(rawSpan));
       const takenOut = project.clips
-        .filter((clip) => clip.reviewed && !isInReel(clip))
+        .filter((clip) => (clip.reviewed || clip.kept) && !isInReel(project, clip))
         .flatMap((clip) => subtract(rawSpan(clip), covered));
       for (const segment of makeCut(project).segments) {
         expect(takenOut.filter((span) => overlaps(span, segment))).toEqual([]);

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { projectWith, rally } from '../../../test/support/projects';
 import { confidenceOf, flagsOf, needsReview, playSpan } from './clip';
-import { makeCut, toMatchTime, toReelTime } from './cut';
+import { effectiveSpans, makeCut, toMatchTime, toReelTime } from './cut';
 import {
   addClip,
   applyRallies,
@@ -13,7 +13,7 @@ import {
   splitClip,
   trimClip,
 } from './edits';
-import { snapToFrame, stepFrames } from './frames';
+import { framesInNudge, snapToFrame, stepEdge, stepFrames } from './frames';
 import { addIgnored, removeIgnored, setCutOptions, setGameRange } from './range';
 import type { Project } from '../project';
 
@@ -84,7 +84,7 @@ describe('the cut', () => {
     expect(seconds(restoreClip(project, 'c2'))).toEqual(['10-60']);
   });
 
-  it('pads over a clip that only the detector listed as removed', () => {
+  it('pads over a possible rally', () => {
     const project = applyRallies(projectWith(), [rally(10, 20), rally(21, 22.5, { kept: false })]);
     expect(seconds(project)).toEqual(['8-23']);
   });
@@ -121,6 +121,48 @@ describe('editing', () => {
     expect(seconds(removeClip(splitClip(project, 'c1', 15_000), 'c2'))).toEqual(['8-15']);
     for (const at of [10_500, 19_001])
       expect(() => splitClip(project, 'c1', at)).toThrow(/1 second/);
+  });
+
+  it('pads neither side of a split, so that the cut stays where it was made', () => {
+    const halves = splitClip(projectWith([10, 20]), 'c1', 15_000);
+    expect([...effectiveSpans(halves).values()]).toEqual([span(8, 15), span(15, 23)]);
+    const firstTrimmed = trimClip(halves, 'c1', 'start', 9000, []);
+    expect(seconds(removeClip(firstTrimmed, 'c2'))).toEqual(['9-15']);
+    const secondTrimmed = trimClip(halves, 'c2', 'start', 19_500, []);
+    expect(seconds(secondTrimmed)).toEqual(['8-15', '19.5-23']);
+  });
+
+  it('takes no part of a neighbouring rally into a trim, unless the edge is put there', () => {
+    const project = projectWith([10, 20], [21, 30]);
+    const without = (edge: 'start' | 'end', toMs: number) =>
+      seconds(removeClip(trimClip(project, 'c1', edge, toMs, []), 'c2'));
+    expect(without('start', 9000)).toEqual(['9-21']);
+    expect(without('end', 31_000)).toEqual(['8-31']);
+  });
+
+  it('takes a possible rally for a rally once it is trimmed or split', () => {
+    const project = applyRallies(projectWith(), [rally(10, 20, { kept: false })]);
+    expect(seconds(trimClip(project, 'c1', 'end', 21_000, []))).toEqual(['8-21']);
+    expect(seconds(splitClip(project, 'c1', 15_000))).toEqual(['8-23']);
+  });
+
+  it.each([24, 25, 29.97, 30, 50, 59.94])('takes back a nudge exactly at %d fps', (fps) => {
+    const frames = Array.from({ length: 200 }, (_, frame) => Math.floor((frame * 1000) / fps));
+    const count = framesInNudge(fps);
+    for (const edgeMs of frames.slice(10, 190)) {
+      const nudged = stepEdge(frames, edgeMs, count, fps);
+      expect(Math.abs(nudged - edgeMs - 100)).toBeLessThanOrEqual(500 / fps + 1);
+      expect(stepEdge(frames, nudged, -count, fps)).toBe(edgeMs);
+    }
+  });
+
+  it('lets an end step back from the end of the recording, and return to it', () => {
+    const frames = [599_880, 599_920, 599_960];
+    const step = (project: Project, fromMs: number, count: number) =>
+      trimClip(project, 'c1', 'end', stepEdge(frames, fromMs, count, 25), frames);
+    const back = step(projectWith([590, 599]), 600_000, -1);
+    expect(seconds(back)).toEqual(['588-599.96']);
+    expect(seconds(step(back, 599_960, 1))).toEqual(['588-600']);
   });
 
   it('adds a certain clip five seconds either side of the playhead', () => {

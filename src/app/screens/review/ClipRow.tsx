@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import type { Clip } from '../../../core/project';
 import { lengthOf, overlapping } from '../../../core/span';
 import { formatTime } from '../../../core/time';
-import { explainFlag, flagsOf, isInReel, rawSpan } from '../../../core/timeline/clip';
+import { explainFlag, flagsOf, rawSpan } from '../../../core/timeline/clip';
 import { playableSpans } from '../../../core/timeline/range';
 import { NumberedRow } from '../../components/NumberedList';
 import { Caption, Text } from '../../components/Text';
@@ -14,7 +14,8 @@ import { shownSpan, stateOf } from './clips';
 import { useSession, useSessionState, useThreshold } from './session';
 
 function statusOf(clip: Clip, playable: boolean): string {
-  if (!playable && isInReel(clip)) return 'Not in the reel: ignored, or outside the game range';
+  if (!playable && clip.kept && !clip.leftOut)
+    return 'Not in the reel: ignored, or outside the game range';
   const where = !clip.kept ? 'Removed' : clip.leftOut ? 'Left out' : 'Kept';
   const history = [
     clip.origin === 'manual' && 'added',
@@ -22,7 +23,7 @@ function statusOf(clip: Clip, playable: boolean): string {
     clip.manualTrim && 'trimmed',
     clip.starred && 'starred',
   ].filter(Boolean);
-  const merelyChecked = clip.reviewed && isInReel(clip) && !history.length;
+  const merelyChecked = clip.reviewed && clip.kept && !clip.leftOut && !history.length;
   return [where, ...(merelyChecked ? ['reviewed'] : history)].join(', ');
 }
 

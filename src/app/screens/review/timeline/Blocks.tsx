@@ -55,7 +55,9 @@ export const Blocks = memo(function Blocks(props: { scale: Scale; lanes: Lanes }
   const project = useProject();
   const { segments } = cutFor(project);
   const clips = project.clips.filter((clip) => overlaps(shownSpan(project, clip), scale.window));
-  const padded = clips.filter(isInReel).map((clip) => shownSpan(project, clip));
+  const padded = clips
+    .filter((clip) => isInReel(project, clip))
+    .map((clip) => shownSpan(project, clip));
   const join = { top: lanes.clips.top + lanes.clips.height / 2 - 1, height: 2 };
   const covered = union(padded);
   const joins = overlapping(segments, scale.window).flatMap((segment) =>
