@@ -82,6 +82,16 @@ export const projectSchema = cutOptionsSchema.extend({
 });
 export type Project = Readonly<z.infer<typeof projectSchema>>;
 
+/** What the schema alone cannot check of a project that comes from a file. */
+export const isConsistent = ({
+  gameStartMs,
+  gameEndMs,
+  clips,
+}: Pick<Project, 'gameStartMs' | 'gameEndMs' | 'clips'>): boolean =>
+  gameStartMs < gameEndMs &&
+  clips.every((clip) => clip.rawStartMs < clip.rawEndMs) &&
+  new Set(clips.map((clip) => clip.id)).size === clips.length;
+
 /** A project whose game range is the whole recording. */
 export function createProject(
   start: { id: string; name: string; sources: Sources; now: number; simulated?: boolean },

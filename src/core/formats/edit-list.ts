@@ -1,14 +1,15 @@
 import { z } from 'zod';
 import { ReelError } from '../errors';
 import { LIMITS } from '../limits';
-import type { Project } from '../project';
+import { isConsistent, projectSchema, type Project } from '../project';
 import { listedScoreSchema, listScore } from '../score/edit-list';
 import { durationOf, type Sources } from '../source';
-import { byStart, intersect, type Span } from '../span';
+import { byStart, intersect, union, type Span } from '../span';
 import { formatTime } from '../time';
 import { isInReel, playSpan } from '../timeline/clip';
 import { cutOf, makeCut, type Cut } from '../timeline/cut';
 import { readDocument } from './document';
+import { checkMilliseconds } from './seconds-slip';
 
 const VERSION = 1;
 /** Tools disagree a little on a file's length, and it may have been renamed, so only this is checked. */
@@ -22,23 +23,54 @@ const listOf = <T extends z.ZodType<Span>>(span: T): z.ZodArray<T> =>
     .array(span.refine(({ startMs, endMs }) => startMs <= endMs, 'it ends before it starts'))
     .max(LIMITS.clips, `there are more than ${LIMITS.clips}`);
 
+/** The clips as Review has them, with their doubts, stars and removals, and what shapes their cut. */
+const reviewSchema = projectSchema.pick({
+  gameStartMs: true,
+  gameEndMs: true,
+  ignored: true,
+  analysed: true,
+  quality: true,
+  paddingBeforeMs: true,
+  paddingAfterMs: true,
+  mergeGapMs: true,
+  highlights: true,
+  clips: true,
+});
+
+/** A clip that an ignored section cuts in two is listed in both segments. */
+const MAX_CLIP_IDS = 2 * LIMITS.clips;
+
 const editListSchema = z.object({
   version: z.literal(VERSION),
-  source: z.object({ name: z.string(), durationMs: timeMs, fps: z.number().positive() }),
-  segments: listOf(z.object({ startMs: timeMs, endMs: timeMs, clipIds: z.array(id).default([]) })),
+  source: z.object({
+    name: z.string(),
+    durationMs: timeMs,
+    fps: z.number().positive(),
+    /** The name of each part, in order, of a match in several files. */
+    files: z.array(z.string()).max(LIMITS.files).optional(),
+  }),
+  segments: listOf(
+    z.object({ startMs: timeMs, endMs: timeMs, clipIds: z.array(id).default([]) }),
+  ).refine(
+    (segments) => segments.reduce((sum, { clipIds }) => sum + clipIds.length, 0) <= MAX_CLIP_IDS,
+    `there are more than ${MAX_CLIP_IDS} clip ids`,
+  ),
   score: listedScoreSchema.nullish(),
   /** Each rally without its padding, which segments alone cannot give back. */
   rallies: listOf(
     z.object({ id, startMs: timeMs, endMs: timeMs, leftOut: z.boolean().optional() }),
   ).optional(),
+  /** The segments alone decide the reel, so where this has been spoilt it is passed over. */
+  review: reviewSchema.refine(isConsistent).optional().catch(undefined),
 });
 export type EditList = z.infer<typeof editListSchema>;
 
 export function writeEditList(project: Project): string {
   const [{ name, fps }] = project.sources;
+  const files = project.sources.length > 1 ? project.sources.map((file) => file.name) : undefined;
   const list: EditList = {
     version: VERSION,
-    source: { name, durationMs: durationOf(project.sources), fps },
+    source: { name, durationMs: durationOf(project.sources), fps, files },
     segments: makeCut(project).segments.map(({ startMs, endMs, clipIds }) => ({
       startMs,
       endMs,
@@ -52,15 +84,17 @@ export function writeEditList(project: Project): string {
         ...playSpan(clip),
         ...(!isInReel(project, clip) && { leftOut: true }),
       })),
+    review: reviewSchema.parse(project),
   };
   return `${JSON.stringify(list, null, 2)}\n`;
 }
 
 /** Reads an edit list, and refuses one that belongs to another recording than `sources`. */
 export function readEditList(name: string, bytes: Uint8Array, sources: Sources): EditList {
-  const kind = { noun: 'edit list', version: VERSION, schema: editListSchema };
+  const kind = { noun: 'edit list', version: VERSION, schema: editListSchema } as const;
   const list = readDocument(kind, name, bytes);
   const durationMs = durationOf(sources);
+  checkMilliseconds(name, list, durationMs);
   const length = formatTime(durationMs, 1);
   if (Math.abs(list.source.durationMs - durationMs) > DURATION_TOLERANCE_MS) {
     throw new ReelError(
@@ -80,7 +114,12 @@ export function readEditList(name: string, bytes: Uint8Array, sources: Sources):
   const whole = { startMs: 0, endMs: durationMs };
   const inside = <T extends Span>(spans: T[]): T[] =>
     spans.flatMap((span) => (intersect(span, whole) ? { ...span, ...intersect(span, whole) } : []));
-  return { ...list, segments: inside(list.segments), rallies: inside(list.rallies ?? []) };
+  const review = list.review && {
+    ...list.review,
+    ignored: union(list.review.ignored),
+    clips: [...list.review.clips].sort((a, b) => a.rawStartMs - b.rawStartMs),
+  };
+  return { ...list, segments: inside(list.segments), rallies: inside(list.rallies ?? []), review };
 }
 
 /** An edit list's segments in match order. Those that overlap become one, so no frame shows twice. */

@@ -1,55 +1,44 @@
-import type { Clip, Project } from '../project';
-import { adoptScore, listScore } from '../score/edit-list';
-import { byStart, intersect, subtract, type Span } from '../span';
-import { plainClip } from '../timeline/edits';
+import type { Project } from '../project';
+import { adoptScore, listedScoreSchema, listScore, type ListedScore } from '../score/edit-list';
+import { durationOf } from '../source';
+import { subtract, union } from '../span';
 import { cutOfEditList, type EditList } from './edit-list';
+import { fitClips } from './fit-clips';
 
-type Placed = Span & { readonly play: Span | null; readonly leftOut: boolean };
+/** The events and the board, without what only this app keeps beside them. */
+const publicPartOf = (score: ListedScore): string =>
+  JSON.stringify(listedScoreSchema.parse({ ...score, tracking: undefined }));
 
-/** Shares a segment among the rallies in it, cutting midway between them. */
-function divide(segment: Span, plays: readonly Span[]): Placed[] {
-  const placed: Placed[] = [];
-  let startMs = segment.startMs;
-  for (const [index, play] of plays.entries()) {
-    const next = plays[index + 1];
-    const endMs = next ? Math.floor((play.endMs + next.startMs) / 2) : segment.endMs;
-    if (endMs <= startMs) continue;
-    placed.push({ startMs, endMs, play, leftOut: false });
-    startMs = endMs;
-  }
-  return placed.length ? placed : [{ ...segment, play: null, leftOut: false }];
+function takeScore(project: Project, listed: ListedScore | null | undefined): Project {
+  // A list that was saved without a score says nothing against the one that the project has.
+  if (!listed || (!listed.events.length && project.score.enabled)) return project;
+  const agrees = JSON.stringify(listed) === publicPartOf(listScore(project));
+  return agrees ? project : adoptScore(project, listed);
 }
 
 /**
- * Replaces a project's clips and score so that its cut is exactly the edit list's. Where the list
- * was changed in an editor, its segments win over its rallies.
+ * Makes a project's cut the edit list's, except that what the project ignores stays out. It starts
+ * from the clips that the list was saved with, or else from the project's own, and changes only
+ * those that the list's segments disagree with.
  */
 export function importEditList(project: Project, list: EditList): Project {
   const { segments } = cutOfEditList(list);
-  const rallies = new Map(list.rallies?.map((rally) => [rally.id, rally]));
-  const inReel = segments.flatMap((segment) => {
-    const listed = segment.clipIds.flatMap((id) => rallies.get(id) ?? []);
-    return divide(segment, listed.flatMap((play) => intersect(play, segment) ?? []).sort(byStart));
-  });
-  const leftOut = [...rallies.values()]
-    .filter((rally) => rally.leftOut)
-    .map(({ startMs, endMs }): Placed => ({ startMs, endMs, play: null, leftOut: true }));
-
-  const clips = [...inReel, ...leftOut].sort(byStart).map((placed, index): Clip => ({
-    ...plainClip(`c${index + 1}`, placed),
-    manualTrim: !placed.leftOut,
-    leftOut: placed.leftOut,
-    play: placed.play,
-  }));
-  const recut = {
-    ...project,
-    gameStartMs: Math.min(project.gameStartMs, ...clips.map((clip) => clip.rawStartMs)),
-    gameEndMs: Math.max(project.gameEndMs, ...clips.map((clip) => clip.rawEndMs)),
-    ignored: project.ignored.flatMap((span) => subtract(span, segments)),
-    // The list's segments are already merged; a wider gap would join some that it keeps apart.
-    mergeGapMs: 0,
-    clips,
-    highlights: null,
+  const saved = { ...project, ...list.review };
+  const lastMs = Math.max(saved.gameEndMs, segments.at(-1)?.endMs ?? 0);
+  const ignored = union([
+    ...project.ignored,
+    ...saved.ignored.flatMap((span) => subtract(span, segments)),
+  ]);
+  const start: Project = {
+    ...saved,
+    gameStartMs: Math.min(saved.gameStartMs, segments[0]?.startMs ?? Infinity),
+    gameEndMs: Math.min(lastMs, durationOf(project.sources)),
+    ignored,
   };
-  return adoptScore(recut, list.score ?? listScore(project));
+  const wanted = segments.flatMap((segment) =>
+    subtract(segment, ignored).map((part) => ({ ...part, clipIds: segment.clipIds })),
+  );
+  const keepsPoints = !!list.score?.events.length || project.score.enabled;
+  const fitted = fitClips(start, { segments: wanted, rallies: list.rallies ?? [], keepsPoints });
+  return takeScore(fitted, list.score);
 }

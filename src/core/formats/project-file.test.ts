@@ -35,6 +35,7 @@ describe('a project file', () => {
     [saved.replace('"version":2', '"version":3'), 'is a version 3 project file'],
     [saved.replace('"id":"c2"', '"id":"c1"'), 'contradict each other'],
     [saved.slice(0, 200), 'not valid JSON'],
-    ['{"version":1,"segments":[]}', 'not saved with "Save project"'],
+    ['{"version":1,"segments":[]}', 'it is an edit list'],
+    ['[]', 'some other kind of data'],
   ])('is refused with its cause (%#)', (text, cause) => expect(() => read(text)).toThrow(cause));
 });

@@ -1,21 +1,15 @@
 import { z } from 'zod';
-import { projectSchema, type Project } from '../project';
+import { isConsistent, projectSchema, type Project } from '../project';
 import { durationOf, type SourceFile } from '../source';
 import { union, type Span } from '../span';
-import { readDocument } from './document';
+import { PROJECT_FORMAT, readDocument } from './document';
 import { PROJECT_VERSION, upgradeProject } from './project-upgrades';
 
-const FORMAT = 'volleyreel-project';
-
 const projectFileSchema = z.object({
-  format: z.literal(FORMAT, 'it was not saved with "Save project"'),
+  format: z.literal(PROJECT_FORMAT),
   version: z.literal(PROJECT_VERSION),
   project: projectSchema.refine(
-    (project) =>
-      project.gameStartMs < project.gameEndMs &&
-      project.gameEndMs <= durationOf(project.sources) &&
-      project.clips.every((clip) => clip.rawStartMs < clip.rawEndMs) &&
-      new Set(project.clips.map((clip) => clip.id)).size === project.clips.length,
+    (project) => isConsistent(project) && project.gameEndMs <= durationOf(project.sources),
     'its game range or clips contradict each other',
   ),
   curve: z.array(z.int().min(0).max(255)),
@@ -42,7 +36,7 @@ const unlinked = (file: SourceFile): SourceFile => ({ ...file, uri: '' });
 export function writeProjectFile({ project, curve, damaged }: SavedProject): string {
   const [first, ...rest] = project.sources;
   const file: z.input<typeof projectFileSchema> = {
-    format: FORMAT,
+    format: PROJECT_FORMAT,
     version: PROJECT_VERSION,
     project: { ...project, sources: [unlinked(first), ...rest.map(unlinked)] },
     curve: [...curve],
@@ -58,15 +52,17 @@ export function readProjectFile(name: string, bytes: Uint8Array, id: string): Sa
     version: PROJECT_VERSION,
     upgrade,
     schema: projectFileSchema,
-  };
+  } as const;
   const { project, curve, damaged } = readDocument(kind, name, bytes);
   const [first, ...rest] = project.sources;
+  const { analysed } = project;
   return {
     project: {
       ...project,
       id,
       sources: [unlinked(first), ...rest.map(unlinked)],
       ignored: union(project.ignored),
+      analysed: analysed && { ...analysed, spans: union(analysed.spans) },
       clips: [...project.clips].sort((a, b) => a.rawStartMs - b.rawStartMs),
     },
     curve: Uint8Array.from(curve),
