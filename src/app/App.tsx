@@ -1,39 +1,45 @@
 import { StatusBar } from 'expo-status-bar';
 import { Component, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Button } from './components/Button';
-import { Poster } from './components/Poster';
 import { TapShield } from './components/TapShield';
 import { Toasts } from './components/Toasts';
 import { Unsaved } from './components/Unsaved';
+import { CannotStart, Halt } from './Halt';
 import { Navigator } from './Navigator';
+import { installation } from './platform/installation';
 import { loadFonts, startUp } from './startup';
 import { explain } from './state/notices';
-import { makeStyles, READING_WIDTH, SPACE } from './theme';
+import { makeStyles } from './theme';
 
-type Start = { phase: 'starting' | 'waiting' | 'ready' } | { phase: 'failed'; message: string };
+type Start = { phase: 'starting' | 'waiting' | 'ready' } | { phase: 'failed'; error: unknown };
 
 export function App(): ReactElement {
   const styles = useStyles();
   const [hasFonts, setHasFonts] = useState(false);
   const [start, setStart] = useState<Start>({ phase: 'starting' });
+  const [tries, setTries] = useState(0);
 
+  useEffect(() => void loadFonts().then(() => setHasFonts(true)), []);
   useEffect(() => {
-    void loadFonts().then(() => setHasFonts(true));
     startUp(() => setStart({ phase: 'waiting' })).then(
       () => setStart({ phase: 'ready' }),
-      (error: unknown) => setStart({ phase: 'failed', message: explain(error) }),
+      (error: unknown) => setStart({ phase: 'failed', error }),
     );
-  }, []);
+  }, [tries]);
+
+  const startAgain = (): void => {
+    setStart({ phase: 'starting' });
+    setTries(tries + 1);
+  };
 
   return (
     <GestureHandlerRootView style={styles.app}>
       <SafeAreaProvider>
         <StatusBar style="auto" />
         <Unsaved />
-        {hasFonts && <Stage start={start} />}
+        {hasFonts && <Stage start={start} onRetry={installation.reload ?? startAgain} />}
         <Toasts />
         <TapShield />
       </SafeAreaProvider>
@@ -41,7 +47,7 @@ export function App(): ReactElement {
   );
 }
 
-function Stage({ start }: { start: Start }): ReactNode {
+function Stage({ start, onRetry }: { start: Start; onRetry: () => void }): ReactNode {
   switch (start.phase) {
     case 'starting':
       return null;
@@ -53,7 +59,7 @@ function Stage({ start }: { start: Start }): ReactNode {
         />
       );
     case 'failed':
-      return <Halt title="VolleyReel cannot start" message={start.message} />;
+      return <CannotStart error={start.error} onRetry={onRetry} />;
     case 'ready':
       return (
         <CrashGuard>
@@ -61,15 +67,6 @@ function Stage({ start }: { start: Start }): ReactNode {
         </CrashGuard>
       );
   }
-}
-
-function Halt(props: { title: string; message: string; children?: ReactNode }): ReactElement {
-  const styles = useStyles();
-  return (
-    <ScrollView role="main" contentContainerStyle={styles.halt}>
-      <Poster level={1} {...props} />
-    </ScrollView>
-  );
 }
 
 /** A screen that throws would otherwise leave a blank page. */
@@ -96,11 +93,4 @@ class CrashGuard extends Component<{ children: ReactNode }, { message: string | 
 
 const useStyles = makeStyles((colours) => ({
   app: { flex: 1, backgroundColor: colours.floor },
-  halt: {
-    flexGrow: 1,
-    width: '100%',
-    maxWidth: READING_WIDTH,
-    alignSelf: 'center',
-    padding: SPACE.xl,
-  },
 }));

@@ -1,11 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { TabBar } from './components/TabBar';
 import { linking } from './platform/linking';
-import { navigationRef, type Routes, type TabRoutes } from './routes';
+import { navigationRef, startAt, type Routes, type TabRoutes } from './routes';
 import { AnalysisScreen } from './screens/analysis/AnalysisScreen';
 import { DeviceCheckScreen } from './screens/device-check/DeviceCheckScreen';
 import { ExportScreen } from './screens/export/ExportScreen';
@@ -17,6 +17,7 @@ import { RelinkScreen } from './screens/relink/RelinkScreen';
 import { ReviewScreen } from './screens/review/ReviewScreen';
 import { ScoreScreen } from './screens/score/ScoreScreen';
 import { SettingsScreen } from './screens/settings/SettingsScreen';
+import { useOpenProject } from './state/project';
 import { useColours, useScheme } from './theme';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -29,6 +30,15 @@ function Tabs(): ReactElement {
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
+}
+
+/** A browser's Forward button can lead back to the screens of a project that has been deleted. */
+function NeedsProject({ children }: { readonly children: ReactNode }): ReactNode {
+  const isOpen = useOpenProject((state) => state.project !== null);
+  useEffect(() => {
+    if (!isOpen) startAt();
+  }, [isOpen]);
+  return isOpen ? children : null;
 }
 
 export function Navigator(): ReactElement {
@@ -59,14 +69,16 @@ export function Navigator(): ReactElement {
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="NewProject" component={NewProjectScreen} />
-        <Stack.Screen name="GameRange" component={GameRangeScreen} />
-        <Stack.Screen name="Analysis" component={AnalysisScreen} />
-        <Stack.Screen name="Review" component={ReviewScreen} />
-        <Stack.Screen name="Score" component={ScoreScreen} />
-        <Stack.Screen name="Preview" component={PreviewScreen} />
-        <Stack.Screen name="Export" component={ExportScreen} />
-        <Stack.Screen name="Relink" component={RelinkScreen} />
         <Stack.Screen name="DeviceCheck" component={DeviceCheckScreen} />
+        <Stack.Group screenLayout={({ children }) => <NeedsProject>{children}</NeedsProject>}>
+          <Stack.Screen name="GameRange" component={GameRangeScreen} />
+          <Stack.Screen name="Analysis" component={AnalysisScreen} />
+          <Stack.Screen name="Review" component={ReviewScreen} />
+          <Stack.Screen name="Score" component={ScoreScreen} />
+          <Stack.Screen name="Preview" component={PreviewScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="Relink" component={RelinkScreen} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

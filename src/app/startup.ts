@@ -2,6 +2,7 @@ import { LibreFranklin_400Regular } from '@expo-google-fonts/libre-franklin/400R
 import { LibreFranklin_600SemiBold } from '@expo-google-fonts/libre-franklin/600SemiBold';
 import { ZillaSlab_700Bold } from '@expo-google-fonts/zilla-slab/700Bold';
 import { loadAsync } from 'expo-font';
+import { throwWorded } from '../store/failures';
 import { Library } from '../store/library';
 import { installation } from './platform/installation';
 import { outputs } from './platform/outputs';
@@ -42,14 +43,15 @@ function warnWhileUnsaved(): void {
 
 /** Readies all that the screens rely on. `onWait` tells that another tab has the app open. */
 export async function startUp(onWait: () => void): Promise<void> {
-  const library = await Library.open(await installation.openDatabase(onWait));
+  // First, since a new version may be what it takes to start.
+  installation.onUpdate((restart) =>
+    notify('A new version of VolleyReel is ready.', { label: 'Restart', onPress: restart }),
+  );
+  const library = await Library.open(await installation.openDatabase(onWait).catch(throwWorded));
   attachLibrary(library);
+  warnWhileUnsaved();
   await startJournal(installation);
   useSettings.setState(await library.loadSettings());
   await failInterruptedExports(library);
   recordings.deleteCopiesBut?.(await sourceUris(library));
-  warnWhileUnsaved();
-  installation.onUpdate((restart) =>
-    notify('A new version of VolleyReel is ready.', { label: 'Restart', onPress: restart }),
-  );
 }

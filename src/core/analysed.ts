@@ -1,6 +1,7 @@
 import type { Findings } from './detection/types';
 import type { Area, Project } from './project';
 import { lengthOf, subtract, type Span } from './span';
+import { formatSpan } from './time';
 import { applyRallies } from './timeline/edits';
 import { playableSpans } from './timeline/range';
 
@@ -28,3 +29,19 @@ const cornersOf = (area: Area | null): string =>
 /** Whether the clips were found inside another court frame than the present one. */
 export const courtChangedSinceAnalysis = ({ analysed, court }: Project): boolean =>
   analysed !== null && cornersOf(analysed.court) !== cornersOf(court);
+
+const LISTED_SPANS = 3;
+
+/** Why the project should be analysed again, as a sentence; null if it need not, or never was. */
+export function wordUnanalysed(project: Project): string | null {
+  if (!project.analysed) return null;
+  const spans = unanalysedSpans(project);
+  if (spans.length) {
+    const listed = spans.slice(0, LISTED_SPANS).map((span) => formatSpan(span));
+    const more = spans.length > LISTED_SPANS ? ` and ${spans.length - LISTED_SPANS} more` : '';
+    return `Not analysed yet: ${listed.join(', ')}${more}. Rallies there are missing.`;
+  }
+  return courtChangedSinceAnalysis(project)
+    ? 'Your court’s frame has changed since the rallies were found.'
+    : null;
+}

@@ -1,8 +1,9 @@
 import { ReelError } from '../core/errors';
 import type { Project } from '../core/project';
-import { settingsSchema, type Settings } from '../core/settings';
+import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '../core/settings';
 import type { Sources } from '../core/source';
 import type { Span } from '../core/span';
+import { throwWorded } from './failures';
 import { changesOf, projectOf, type Row } from './project-rows';
 import { migrate } from './schema';
 import { literal, transact, upsert, type Sql } from './sql';
@@ -28,8 +29,11 @@ export interface ExportRecord {
   readonly createdAt: number;
   /** The project's revision that was written. Null where that is not known. */
   readonly revision: string | null;
-  /** `replaced` is a finished reel whose file was chosen for a later export, and so is gone. */
-  readonly status: 'running' | 'done' | 'failed' | 'cancelled' | 'replaced';
+  /**
+   * `unsaved` is a whole reel for which the user chose no place. `replaced` is one whose file was
+   * chosen for a later export, and so is gone.
+   */
+  readonly status: 'running' | 'done' | 'failed' | 'cancelled' | 'unsaved' | 'replaced';
   readonly error: string | null;
 }
 
@@ -42,7 +46,7 @@ export class Library {
   private constructor(private readonly sql: Sql) {}
 
   static async open(sql: Sql): Promise<Library> {
-    await migrate(sql);
+    await migrate(sql).catch(throwWorded);
     return new Library(sql);
   }
 
@@ -125,7 +129,12 @@ export class Library {
 
   async loadSettings(): Promise<Settings> {
     const [row] = await this.read<{ json: string }>('SELECT json FROM settings');
-    return settingsSchema.parse(JSON.parse(row?.json ?? '{}'));
+    try {
+      return settingsSchema.parse(JSON.parse(row?.json ?? '{}'));
+    } catch {
+      // Damaged settings are no reason to keep anyone from their projects.
+      return DEFAULT_SETTINGS;
+    }
   }
 
   saveSettings(settings: Settings): Promise<void> {
@@ -141,7 +150,7 @@ export class Library {
   }
 
   private inTurn<T>(work: () => Promise<T>): Promise<T> {
-    const result = this.turn.then(work);
+    const result = this.turn.then(work).catch(throwWorded);
     this.turn = result.catch(() => undefined);
     return result;
   }

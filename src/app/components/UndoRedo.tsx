@@ -12,8 +12,8 @@ interface Props {
 export function UndoRedo({ onUndo = undo, onRedo = redo }: Props): ReactElement {
   return (
     <>
-      <IconButton icon={Undo2} label="Undo" disabled={!useCanUndo()} onPress={onUndo} />
-      <IconButton icon={Redo2} label="Redo" disabled={!useCanRedo()} onPress={onRedo} />
+      <IconButton repeats icon={Undo2} label="Undo" disabled={!useCanUndo()} onPress={onUndo} />
+      <IconButton repeats icon={Redo2} label="Redo" disabled={!useCanRedo()} onPress={onRedo} />
     </>
   );
 }

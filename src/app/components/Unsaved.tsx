@@ -18,7 +18,7 @@ export function Unsaved(): ReactNode {
         <Text variant="label" colour="paintText">
           Your latest changes are not saved
         </Text>
-        <Caption>Free some space, and keep the app open. ({problem})</Caption>
+        <Caption>Keep the app open. {problem}</Caption>
       </View>
       <Button kind="danger" label="Save again" onPress={() => void retrySaving()} />
     </View>

@@ -71,6 +71,13 @@ export interface Target {
 export interface Outputs {
   /** Shows the save dialog, where the platform has one that can come before the file exists. */
   chooseTarget(suggestedName: string): Promise<Target | null>;
+  /**
+   * Whether choosing `target` has emptied the file of an earlier reel, as a browser's save dialog
+   * does at once. Never rejects.
+   */
+  hasReplaced(target: Target, earlier: Target): Promise<boolean>;
+  /** Lets go of a finished reel's address. Never touches the file, and never rejects. */
+  forget(uri: string): Promise<void>;
   /** The least free space among the places that the reel passes through; null if unknown. */
   freeBytes(target: Target): Promise<number | null>;
   /**
@@ -112,6 +119,8 @@ export interface Installation {
    * database writes still on their way. None of its calls throws.
    */
   readonly journal: { read(): string | null; write(text: string): void; clear(): void } | null;
+  /** Starts the app anew, where a second try at opening the database needs that. */
+  readonly reload: (() => void) | null;
   /** Asks the platform not to clear the app's data when space runs low. */
   keepData(): void;
   /** Has the platform ask before the app is closed, until the returned function is called. */

@@ -1,8 +1,9 @@
-import { openDatabaseAsync } from 'expo-sqlite';
 import { ReelError } from '../../core/errors';
 import type { Sql } from '../../store/sql';
+import { completeDatabasePool } from './browser/database-pool';
 import { dropDownloadedReels } from './browser/targets';
 import type { Installation } from './contract';
+import { openDatabase } from './database';
 
 /** After a reload, the page before lets go of the database a moment later. */
 const HANDOVER_MS = 500;
@@ -23,7 +24,8 @@ function becomeOnlyTab(onWait: () => void): Promise<void> {
 
 async function open(triesLeft: number): Promise<Sql> {
   try {
-    return await openDatabaseAsync('volleyreel.db');
+    await completeDatabasePool();
+    return await openDatabase();
   } catch (error) {
     if (triesLeft <= 1) throw error;
     await new Promise((resolve) => setTimeout(resolve, HANDOVER_MS));
@@ -66,6 +68,8 @@ export const installation: Installation = {
     void dropDownloadedReels().catch(() => undefined);
     return open(OPEN_TRIES);
   },
+
+  reload: () => location.reload(),
 
   journal: {
     read: () => withStorage((storage) => storage.getItem(JOURNAL)),

@@ -12,6 +12,11 @@ const MP4 = { mimeType: 'video/mp4', UTI: 'public.mpeg-4' };
 export const outputs: Outputs = {
   chooseTarget: async (name) => ({ uri: scratchFile('reels', name).uri, name }),
 
+  /** The dialog comes only once the new reel is whole. */
+  hasReplaced: async () => false,
+
+  forget: async () => undefined,
+
   /** The cache and the saved copy usually share one disk. */
   freeBytes: async () => Paths.availableDiskSpace / 2,
 

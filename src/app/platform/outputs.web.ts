@@ -4,11 +4,11 @@ import { chooseFiles, download } from './browser/dialogs';
 import {
   dropHandle,
   emptyFolder,
+  handleOf,
   isNamed,
   keepHandle,
   pickers,
   unlessDismissed,
-  unstoreHandle,
   writeFile,
 } from './browser/handles';
 import { newStagedUri, openTarget, stagedName, stagingFolder } from './browser/targets';
@@ -42,6 +42,16 @@ export const outputs: Outputs = {
     return handle && { uri: await keepHandle('target', handle), name: handle.name };
   },
 
+  async hasReplaced(target, earlier) {
+    if (stagedName(target.uri) || stagedName(earlier.uri)) return false;
+    const [file, other] = await Promise.all([handleOf(target.uri), handleOf(earlier.uri)]);
+    const sameName = target.name === earlier.name;
+    // Without both handles, the name is all there is to go by.
+    return file && other ? file.isSameEntry(other).catch(() => sameName) : sameName;
+  },
+
+  forget: dropHandle,
+
   /** A browser tells the room in its own storage, but never that on the user's disks. */
   async freeBytes({ uri }) {
     if (!stagedName(uri)) return null;
@@ -51,7 +61,6 @@ export const outputs: Outputs = {
 
   async finish(target) {
     if (stagedName(target.uri)) download(await reelOf(target), target.name);
-    else await unstoreHandle(target.uri);
     return target.name;
   },
 

@@ -3,6 +3,7 @@ import type { MatchFeatures } from '../../core/detection/types';
 import type { Project } from '../../core/project';
 import { playableSpans } from '../../core/timeline/range';
 import { gatherFeatures } from '../../jobs/features';
+import { withUnchangedSources } from '../../jobs/unchanged-sources';
 import type { Control } from '../../media/engine';
 import { engine } from '../platform/engine';
 import { featureStore } from '../platform/feature-store';
@@ -11,8 +12,13 @@ import { currentProject } from './project';
 
 /** Quick from the cache. Where that has been cleared, it takes as long as an analysis. */
 export async function loadFeatures(project: Project, control?: Control): Promise<MatchFeatures> {
-  const tools = { engine, cache: featureStore };
-  return (await gatherFeatures(project.sources, playableSpans(project), tools, control)).features;
+  const { sources } = project;
+  const { features } = await withUnchangedSources(
+    sources,
+    { engine, cache: featureStore },
+    (tools) => gatherFeatures(sources, playableSpans(project), tools, control),
+  );
+  return features;
 }
 
 export type FeaturesState =

@@ -1,7 +1,6 @@
 import { create } from 'zustand';
 import type { Project } from '../../core/project';
-import { listScore } from '../../core/score/edit-list';
-import { showsOverlay } from '../../core/score/state';
+import { showsScoreboard, standingsOf } from '../../core/score/board';
 import { makeCut, type Cut } from '../../core/timeline/cut';
 import type { StoredAnalysis } from '../../store/library';
 import { describeEdit } from './describe-edit';
@@ -110,11 +109,13 @@ const timesOf = (project: Project): string =>
     .segments.map(({ startMs, endMs }) => `${startMs}-${endMs}`)
     .join();
 
-function makeSameReel(a: Project, b: Project): boolean {
-  if (timesOf(a) !== timesOf(b)) return false;
-  if (!showsOverlay(a.score) && !showsOverlay(b.score)) return true;
-  return a.score === b.score && JSON.stringify(listScore(a)) === JSON.stringify(listScore(b));
-}
+const boardOf = (project: Project): string | null =>
+  showsScoreboard(project)
+    ? JSON.stringify([project.score.teams, project.score.colours, standingsOf(project)])
+    : null;
+
+const makeSameReel = (a: Project, b: Project): boolean =>
+  timesOf(a) === timesOf(b) && boardOf(a) === boardOf(b);
 
 const revised = (before: Project, after: Project): Project =>
   makeSameReel(before, after) ? after : { ...after, revision: newId() };

@@ -77,7 +77,9 @@ export async function renameProject(id: string, name: string): Promise<void> {
 
 /** Removes the app's own data. The recording is the user's, and stays. */
 export async function deleteProject({ id, sources }: ProjectSummary): Promise<void> {
+  const exports = await library().listExports(id);
   await eraseProject(id);
   if (isOpen(id)) closeProject();
   await releaseUnused(sources);
+  for (const { targetUri } of exports) if (targetUri) await outputs.forget(targetUri);
 }

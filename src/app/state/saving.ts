@@ -1,6 +1,6 @@
 import { create } from 'zustand';
-import { messageOf } from '../../core/errors';
 import type { Library } from '../../store/library';
+import { explain } from './notices';
 
 let opened: Library | undefined;
 
@@ -47,7 +47,7 @@ export async function save(key: string, write: Write): Promise<void> {
     settle(key);
   } catch (error) {
     failed.add(key);
-    useSaving.setState({ problem: messageOf(error) });
+    useSaving.setState({ problem: explain(error) });
   } finally {
     useSaving.setState(({ pending }) => ({ pending: pending - 1 }));
   }

@@ -1,6 +1,7 @@
 import { ReelError } from '../../core/errors';
 import { formatBytes } from '../../core/format';
 import { isSameRecording, type SourceFile, type Sources } from '../../core/source';
+import { isUnchanged } from '../../jobs/unchanged-sources';
 import type { Access, PickedRecording } from '../platform/contract';
 import { engine } from '../platform/engine';
 import { recordings } from '../platform/recordings';
@@ -22,8 +23,7 @@ export async function accessToAll(sources: Sources): Promise<Access> {
 export async function verify(file: SourceFile): Promise<Access> {
   const access = await accessTo(file);
   if (access !== 'ready') return access;
-  const found = await engine.probe(file.uri).catch(() => null);
-  return found && isSameRecording(found, file) ? 'ready' : 'missing';
+  return (await isUnchanged(engine, file)) ? 'ready' : 'missing';
 }
 
 /** One after the other, since each may put a question to the user. */
@@ -55,8 +55,10 @@ async function relinkOne({ uri, name, copied }: PickedRecording): Promise<void> 
     );
   }
   // The stored modified time stays: it is part of the key to the cached analysis.
+  // What can be decoded depends on the device, so that is taken anew.
+  const { hasSound, notes } = found;
   const linked = (file: SourceFile): SourceFile =>
-    isSameRecording(file, found) ? { ...file, uri, name } : file;
+    isSameRecording(file, found) ? { ...file, uri, name, hasSound, notes } : file;
   const [first, ...rest] = sources;
   record({ sources: [linked(first), ...rest.map(linked)] });
   if (copied) notify(describeCopy(found.size));

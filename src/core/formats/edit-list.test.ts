@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { holdsForEditedProjects, projectWith } from '../../../test/support/projects';
+import { projectWith } from '../../../test/support/projects';
 import { playSpan } from '../timeline/clip';
 import { makeCut } from '../timeline/cut';
 import { leaveOutClip } from '../timeline/edits';

@@ -51,13 +51,9 @@ export async function handleOf(key: string): Promise<FileHandle | undefined> {
   return handle;
 }
 
-/** The handle then lasts only as long as the tab. */
-export const unstoreHandle = (key: string): Promise<void> =>
-  del(key, stored).catch(() => undefined);
-
 export async function dropHandle(key: string): Promise<void> {
   live.delete(key);
-  await unstoreHandle(key);
+  await del(key, stored).catch(() => undefined);
 }
 
 /** A folder of the storage that the browser keeps for this app alone. */

@@ -1,5 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
+import { hasCode } from '../../../core/errors';
 import { countOf } from '../../../core/format';
+import { filmingAdvice } from '../../../core/quality';
 import type { Span } from '../../../core/span';
 import { formatTime } from '../../../core/time';
 import { Button } from '../../components/Button';
@@ -46,7 +48,7 @@ export function AnalysisScreen(): ReactElement {
       >
         <Poster
           drawing={null}
-          title="The analysis stopped"
+          title={hasCode(job.error, 'sourceMissing') ? 'Source missing' : 'The analysis stopped'}
           message="What was finished is kept, so another try carries on from there."
         >
           <Failure error={job.error} />
@@ -70,7 +72,7 @@ export function AnalysisScreen(): ReactElement {
       {job.cacheProblem !== null && (
         <Notice
           tone="warning"
-          message={`The clips are saved, but the analysis could not be kept for next time (${job.cacheProblem}). Free some space.`}
+          message="The clips are here, but the analysis could not be kept, so the next one will take as long. Free some space."
         />
       )}
     </>
@@ -92,12 +94,15 @@ export function AnalysisScreen(): ReactElement {
     );
   }
 
+  const reviewLabel = job.possible
+    ? `Check ${countOf(job.possible, 'possible rally', 'possible rallies')}`
+    : 'Add rallies by hand';
   return (
     <ProjectScreen
       title="Analysis"
       footer={
         <>
-          <Button label="Add rallies by hand" onPress={review} />
+          <Button label={reviewLabel} onPress={review} />
           <Button
             kind="primary"
             label="Change the game range"
@@ -111,6 +116,9 @@ export function AnalysisScreen(): ReactElement {
         title="No rallies found"
         message={`Check that the game range holds play${hasCourt ? ', and that your court’s frame takes in both teams and the ball' : ''}. The ball must be in view: next time, set the camera high and steady behind an end line.`}
       >
+        {filmingAdvice(job.quality).map(({ why, nextTime }) => (
+          <Notice key={why} tone="warning" message={`${why} ${nextTime}`} />
+        ))}
         {warnings}
       </Poster>
     </ProjectScreen>

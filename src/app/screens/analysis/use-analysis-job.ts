@@ -2,6 +2,7 @@ import { useEffect, useState, useSyncExternalStore } from 'react';
 import { applyFindings } from '../../../core/analysed';
 import { analyse, type Analysis } from '../../../jobs/analysis';
 import { timeLeftEstimator } from '../../../jobs/time-left';
+import { withUnchangedSources } from '../../../jobs/unchanged-sources';
 import { device } from '../../platform/device';
 import { engine } from '../../platform/engine';
 import { featureStore } from '../../platform/feature-store';
@@ -20,9 +21,9 @@ import { throttled } from '../../throttled';
 export type AnalysisJob =
   | { readonly phase: 'running'; readonly share: number; readonly leftMs: number | null }
   | { readonly phase: 'failed'; readonly error: unknown }
-  | ({ readonly phase: 'done'; readonly found: number } & Pick<
+  | ({ readonly phase: 'done'; readonly found: number; readonly possible: number } & Pick<
       Analysis,
-      'damaged' | 'cacheProblem'
+      'quality' | 'damaged' | 'cacheProblem'
     >);
 
 const STARTING: AnalysisJob = { phase: 'running', share: 0, leftMs: null };
@@ -63,13 +64,17 @@ export function useAnalysisJob(): { job: AnalysisJob; paused: boolean; retry: ()
     const letSleep = device.keepAwake();
 
     record({ analysing: true });
-    analyse(currentProject(), { engine, cache: featureStore, find }, { signal, onProgress })
+    const project = currentProject();
+    withUnchangedSources(project.sources, { engine, cache: featureStore }, (tools) =>
+      analyse(project, { ...tools, find }, { signal, onProgress }),
+    )
       .then((analysis) => {
         if (signal.aborted) return;
         takeIn(analysis);
-        const { rallies, damaged, cacheProblem } = analysis;
+        const { rallies, quality, damaged, cacheProblem } = analysis;
         const found = rallies.filter((rally) => rally.kept).length;
-        setJob({ phase: 'done', found, damaged, cacheProblem });
+        const possible = rallies.length - found;
+        setJob({ phase: 'done', found, possible, quality, damaged, cacheProblem });
       })
       .catch((error: unknown) => signal.aborted || setJob({ phase: 'failed', error }));
     return () => {

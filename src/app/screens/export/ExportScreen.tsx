@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { countOf, formatBytes } from '../../../core/format';
 import { estimateBytes, isCropped, reelSize } from '../../../core/reel';
+import { hasScore, showsScoreboard } from '../../../core/score/board';
 import { changeScore } from '../../../core/score/edits';
-import { showsOverlay } from '../../../core/score/state';
 import { formatTime } from '../../../core/time';
 import { Button } from '../../components/Button';
 import { Choice } from '../../components/Chip';
@@ -13,16 +13,20 @@ import { LeaveGuard } from '../../components/LeaveGuard';
 import { Notice } from '../../components/Notice';
 import { Poster } from '../../components/Poster';
 import { ProgressBar } from '../../components/ProgressBar';
+import { RecordingNotes } from '../../components/RecordingNotes';
 import { ProjectScreen } from '../../components/Screen';
 import { ShapeChoice } from '../../components/ShapeChoice';
 import { Caption, Text } from '../../components/Text';
 import { Toggle } from '../../components/Toggle';
 import { formatTimeLeft } from '../../dates';
+import { missingLettersOf } from '../../scoreboard/overlay';
 import { clipCountOf, edit, useCut, useProject } from '../../state/project';
 import { useReelShape } from '../../state/reel';
 import { changeSettings, useSettings } from '../../state/settings';
 import { SPACE } from '../../theme';
+import { useAction } from '../../use-action';
 import { Finished } from './Finished';
+import { MissingLetters } from './MissingLetters';
 import { OtherTools } from './OtherTools';
 import { Records } from './Records';
 import { useExportJob, type ExportJob } from './use-export-job';
@@ -42,6 +46,8 @@ export function ExportScreen(): ReactElement {
   const resolution = useSettings((settings) => settings.exportResolution);
   const chosenShape = useReelShape((state) => state.shape);
   const [wantsFast, setWantsFast] = useState(false);
+  const [missingLetters, setMissingLetters] = useState<string | null>(null);
+  const checking = useAction();
   const { job, start, cancel, save, reset } = useExportJob();
 
   if (job.phase === 'running') return <Running job={job} onCancel={cancel} />;
@@ -55,12 +61,23 @@ export function ExportScreen(): ReactElement {
   const size = reelSize(source, resolution, shape);
   const resized = size.height < reelSize(source, 'source').height;
   const notFastWith =
-    (showsOverlay(project.score) && 'the score overlay') ||
+    (showsScoreboard(project) && 'the score overlay') ||
     (shape === 'vertical' && 'a vertical reel') ||
     (resized && 'a smaller picture');
   const fast = wantsFast && !notFastWith;
   const empty = cut.segments.length === 0;
   const bytes = estimateBytes(source, size, cut.durationMs, fast);
+
+  const exportNow = (withScoreboard = true): void => {
+    setMissingLetters(null);
+    if (!withScoreboard) setOverlay(false);
+    start({ resolution, shape, fast });
+  };
+  const checkAndExport = async (): Promise<void> => {
+    const question = await missingLettersOf(project);
+    if (question) setMissingLetters(question);
+    else exportNow();
+  };
 
   return (
     <ProjectScreen
@@ -72,7 +89,7 @@ export function ExportScreen(): ReactElement {
             kind="primary"
             label="Export MP4"
             disabled={empty}
-            onPress={() => start({ resolution, shape, fast })}
+            onPress={() => checking.run(checkAndExport)}
           />
         </>
       }
@@ -91,6 +108,7 @@ export function ExportScreen(): ReactElement {
           </Text>
         </View>
       )}
+      <RecordingNotes sources={project.sources} />
 
       <View style={styles.group}>
         <Text variant="label">Resolution</Text>
@@ -113,9 +131,9 @@ export function ExportScreen(): ReactElement {
       <View style={styles.group}>
         <Toggle
           label="Include score overlay"
-          hint={project.score.enabled ? undefined : 'Turn on score tracking under Score first.'}
-          value={showsOverlay(project.score)}
-          disabled={!project.score.enabled}
+          hint={hasScore(project) ? undefined : 'There is no score yet. Open Score from Review.'}
+          value={showsScoreboard(project)}
+          disabled={!hasScore(project)}
           onChange={setOverlay}
         />
         <Toggle
@@ -133,6 +151,13 @@ export function ExportScreen(): ReactElement {
 
       <OtherTools empty={empty} />
       <Records />
+      {missingLetters && (
+        <MissingLetters
+          message={missingLetters}
+          onExport={exportNow}
+          onClose={() => setMissingLetters(null)}
+        />
+      )}
     </ProjectScreen>
   );
 }

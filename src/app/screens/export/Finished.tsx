@@ -1,6 +1,7 @@
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { formatBytes } from '../../../core/format';
+import { wordExportDamage } from '../../../core/recording-notes';
 import { formatTime } from '../../../core/time';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -25,6 +26,7 @@ export function Finished({ reel, onSave, onAgain }: Props): ReactElement {
   const { target, savedAs, durationMs, bytes, notFastBecause } = reel;
   const shareable = useLoaded(canShare);
   const { busy, run } = useAction();
+  const damage = wordExportDamage(reel.damaged);
   const facts = `${formatTime(durationMs)} long, ${formatBytes(bytes)}.`;
   return (
     <ProjectScreen
@@ -55,6 +57,7 @@ export function Finished({ reel, onSave, onAgain }: Props): ReactElement {
           savedAs === null ? `${facts} It is not saved yet.` : `${facts} Saved as “${savedAs}”.`
         }
       >
+        {damage && <Notice tone="warning" message={damage} />}
         {notFastBecause !== null && (
           <Notice message={`It was exported the ordinary way. ${notFastBecause}`} />
         )}

@@ -51,7 +51,7 @@ export function OtherTools({ empty }: { readonly empty: boolean }): ReactElement
           <Row
             icon={FileUp}
             label="Import an edit list"
-            hint="Replaces this project’s clips and score. It can be undone."
+            hint="Makes the clips and score those of the list. It can be undone."
             onPress={() => run(openEditList)}
           />
           <Row

@@ -29,6 +29,10 @@ function RecordRow({ targetName, status, durationMs, createdAt, error }: ExportR
       );
     case 'cancelled':
       return <Row icon={Ban} colour="inkMuted" label={targetName} hint={`Cancelled ${when}`} />;
+    case 'unsaved':
+      return (
+        <Row icon={Ban} colour="inkMuted" label={targetName} hint={`Made ${when}, but not saved`} />
+      );
     case 'replaced':
       return (
         <Row

@@ -3,6 +3,7 @@ import { FORMATS, type FormatName } from '../../../core/formats';
 import { readEditList } from '../../../core/formats/edit-list';
 import { importEditList } from '../../../core/formats/import-edit-list';
 import { writeProjectFile } from '../../../core/formats/project-file';
+import { overlapping } from '../../../core/span';
 import type { FileKind } from '../../platform/contract';
 import { outputs } from '../../platform/outputs';
 import { newExportRecord, saveExportRecord } from '../../state/exports';
@@ -37,7 +38,14 @@ export async function openEditList(): Promise<void> {
   const file = await outputs.openDocument(FORMATS.editList);
   if (!file) return;
   const list = readEditList(file.name, file.bytes, currentProject().sources);
-  if (!edit((project) => importEditList(project, list))) return;
-  const segments = countOf(cutFor(currentProject()).segments.length, 'segment');
-  offerUndo(`The reel is now the ${segments} of “${file.name}”.`);
+  const before = currentProject();
+  const after = importEditList(before, list);
+  if (JSON.stringify(after) === JSON.stringify(before)) {
+    return notify(`The project already matches “${file.name}”.`);
+  }
+  edit(() => after, `importing “${file.name}”`);
+  const segments = countOf(cutFor(after).segments.length, 'segment');
+  const isHidden = list.segments.some((segment) => overlapping(after.ignored, segment).length);
+  const less = isHidden ? ', less the sections that you ignore' : '';
+  offerUndo(`The reel is now the ${segments} of “${file.name}”${less}.`);
 }

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { fileNameFor } from './file-names';
+import { fileNameFor, reelNameFor } from './file-names';
 
 it.each([
   ['Zoë 🏐', 'Zoë 🏐.mp4'],
@@ -7,4 +7,11 @@ it.each([
   ['../..', 'VolleyReel.mp4'],
 ])('makes a file name of %s', (project, file) => {
   expect(fileNameFor(project, '.mp4')).toBe(file);
+});
+
+it('never offers the name of an earlier reel', () => {
+  expect(reelNameFor('Final', 'reel', ['Final highlights.mp4'])).toBe('Final reel.mp4');
+  expect(reelNameFor('Final', 'reel', ['final reel.mp4', 'Final reel 2.mp4'])).toBe(
+    'Final reel 3.mp4',
+  );
 });

@@ -6,3 +6,12 @@ export function fileNameFor(projectName: string, ending: string): string {
     .replace(/^[. ]+|[. ]+$/g, '');
   return `${safe || 'VolleyReel'}${ending}`;
 }
+
+/** A name that no earlier reel has, so that accepting it never costs the user one. */
+export function reelNameFor(projectName: string, kind: string, taken: readonly string[]): string {
+  const used = new Set(taken.map((name) => name.toLowerCase()));
+  for (let number = 1; ; number++) {
+    const name = fileNameFor(projectName, ` ${kind}${number > 1 ? ` ${number}` : ''}.mp4`);
+    if (!used.has(name.toLowerCase())) return name;
+  }
+}

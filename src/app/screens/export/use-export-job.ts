@@ -6,10 +6,11 @@ import { device } from '../../platform/device';
 import { installation } from '../../platform/installation';
 import { outputs } from '../../platform/outputs';
 import { currentProject } from '../../state/project';
+import { library } from '../../state/saving';
 import { throttled } from '../../throttled';
 import { useAction } from '../../use-action';
-import { fileNameFor } from './file-names';
-import { writeReel, type ReelOptions, type Stage, type WrittenReel } from './write-reel';
+import { reelNameFor } from './file-names';
+import { saveReel, writeReel, type ReelOptions, type Stage, type WrittenReel } from './write-reel';
 
 export type ExportJob =
   | { readonly phase: 'idle' }
@@ -33,6 +34,13 @@ interface Exporting {
 
 const IDLE: ExportJob = { phase: 'idle' };
 
+async function suggestName({ shape }: ReelOptions): Promise<string> {
+  const { name, highlights } = currentProject();
+  const kind = `${shape === 'vertical' ? 'vertical ' : ''}${highlights ? 'highlights' : 'reel'}`;
+  const taken = (await library().finishedReels()).map((reel) => reel.targetName);
+  return reelNameFor(name, kind, taken);
+}
+
 /** One export at a time, which leaving the screen cancels. */
 export function useExportJob(): Exporting {
   const [job, setJob] = useState(IDLE);
@@ -45,8 +53,7 @@ export function useExportJob(): Exporting {
   async function exportWith(options: ReelOptions): Promise<void> {
     stop.current = new AbortController();
     const { signal } = stop.current;
-    const ending = options.shape === 'vertical' ? ' vertical reel.mp4' : ' reel.mp4';
-    const target = await outputs.chooseTarget(fileNameFor(currentProject().name, ending));
+    const target = await outputs.chooseTarget(await suggestName(options));
     if (!target) return;
 
     const controlFor = (stage: Stage): Control => {
@@ -70,8 +77,7 @@ export function useExportJob(): Exporting {
     job,
     start: (options) => run(() => exportWith(options)),
     cancel: () => stop.current?.abort(),
-    save: async (reel) =>
-      setJob({ phase: 'done', reel: { ...reel, savedAs: await outputs.finish(reel.target) } }),
+    save: async (reel) => setJob({ phase: 'done', reel: await saveReel(reel) }),
     reset: () => setJob(IDLE),
   };
 }

@@ -5,12 +5,14 @@ import type { Project } from '../../../core/project';
 import { isCropped, type ReelShape } from '../../../core/reel';
 import type { Resolution } from '../../../core/settings';
 import { exportReel } from '../../../jobs/export';
+import { checkUnchanged } from '../../../jobs/unchanged-sources';
 import type { Control, ExportResult } from '../../../media/engine';
+import type { ExportRecord } from '../../../store/library';
 import type { Target } from '../../platform/contract';
 import { engine } from '../../platform/engine';
 import { outputs } from '../../platform/outputs';
 import { overlayOf } from '../../scoreboard/overlay';
-import { newExportRecord, saveExportRecord } from '../../state/exports';
+import { newExportRecord, noteReplacedReels, saveExportRecord } from '../../state/exports';
 import { loadFeatures } from '../../state/features';
 import { explain, notifyError } from '../../state/notices';
 import { currentProject, cutFor } from '../../state/project';
@@ -23,6 +25,7 @@ export interface ReelOptions {
 
 export interface WrittenReel extends ExportResult {
   readonly target: Target;
+  readonly record: ExportRecord;
   /** Null while the user has not said where it goes. It can be shared all the same. */
   readonly savedAs: string | null;
 }
@@ -33,6 +36,18 @@ export type Stage = 'following' | 'writing';
 async function panFor(project: Project, control: Control): Promise<Pan> {
   return followPlay(project, await loadFeatures(project, control));
 }
+
+/** A reel counts as exported only once it has been saved somewhere. */
+async function recorded(reel: WrittenReel): Promise<WrittenReel> {
+  const { record, savedAs } = reel;
+  const status = savedAs === null ? 'unsaved' : 'done';
+  await saveExportRecord({ ...record, status, targetName: savedAs ?? record.targetName });
+  return reel;
+}
+
+/** Asks again where a finished reel is to go. */
+export const saveReel = async (reel: WrittenReel): Promise<WrittenReel> =>
+  recorded({ ...reel, savedAs: await outputs.finish(reel.target) });
 
 /** Exports the open project. Its record is stored first, so that a crash leaves a trace to tidy. */
 export async function writeReel(
@@ -51,6 +66,8 @@ export async function writeReel(
   await saveExportRecord(started);
 
   try {
+    await noteReplacedReels(target);
+    await checkUnchanged(engine, sources);
     const pan = isCropped(sources[0], shape)
       ? await panFor(project, controlFor('following'))
       : null;
@@ -73,13 +90,8 @@ export async function writeReel(
     };
     const result = await exportReel(reel, engine, destination, controlFor('writing'));
     const { durationMs } = result;
-    await saveExportRecord({
-      ...started,
-      status: 'done',
-      targetName: savedAs ?? target.name,
-      durationMs,
-    });
-    return { ...result, target, savedAs };
+    const record = { ...started, durationMs };
+    return await recorded({ ...result, target, record, savedAs });
   } catch (error) {
     await outputs.discard(target);
     const status = hasCode(error, 'cancelled') ? 'cancelled' : 'failed';

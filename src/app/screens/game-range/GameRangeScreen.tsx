@@ -2,6 +2,7 @@ import FastForward from 'lucide-react-native/icons/fast-forward';
 import Rewind from 'lucide-react-native/icons/rewind';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { wordUnanalysed } from '../../../core/analysed';
 import type { Area } from '../../../core/project';
 import { durationOf } from '../../../core/source';
 import { totalLength, type Span } from '../../../core/span';
@@ -9,6 +10,7 @@ import { formatTime } from '../../../core/time';
 import { addIgnored, gameSpan, playableSpans, setGameRange } from '../../../core/timeline/range';
 import { Beside } from '../../components/Beside';
 import { Button, IconButton } from '../../components/Button';
+import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Row';
 import { ProjectScreen } from '../../components/Screen';
 import { Caption, Heading, Text } from '../../components/Text';
@@ -44,6 +46,7 @@ export function GameRangeScreen(): ReactElement {
   const game = gameSpan(project);
   const durationMs = durationOf(project.sources);
   const toAnalyseMs = totalLength(playableSpans(project));
+  const unanalysed = wordUnanalysed(project);
   const ignoreFrom = (startMs: number): Span => ({
     startMs,
     endMs: Math.min(durationMs, startMs + TIME_OUT_MS),
@@ -88,11 +91,13 @@ export function GameRangeScreen(): ReactElement {
             </View>
             <Transport player={player}>
               <IconButton
+                repeats
                 icon={Rewind}
                 label="Ten seconds back"
                 onPress={() => player.skip(-LEAP_MS)}
               />
               <IconButton
+                repeats
                 icon={FastForward}
                 label="Ten seconds on"
                 onPress={() => player.skip(LEAP_MS)}
@@ -114,9 +119,11 @@ export function GameRangeScreen(): ReactElement {
                 </Text>
                 <Marks span={game} onMark={mark} onSeek={(timeMs) => player.seek(timeMs)} />
               </View>
+              {unanalysed && <Notice tone="warning" message={unanalysed} />}
               <Section title="Ignored sections">
                 <IgnoredList
                   ignored={project.ignored}
+                  game={game}
                   onSeek={(timeMs) => player.seek(timeMs)}
                   onAdd={() =>
                     setTask({ kind: 'ignore', span: ignoreFrom(Math.floor(player.timeMs)) })

@@ -1,13 +1,14 @@
 import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line';
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import type { ReactElement } from 'react';
-import { Pressable, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import type { Project } from '../../../core/project';
 import { durationOf } from '../../../core/source';
 import { lengthOf, type Span } from '../../../core/span';
 import { formatTime } from '../../../core/time';
 import { playableSpans } from '../../../core/timeline/range';
 import { Button } from '../../components/Button';
+import { Pressable } from '../../components/Pressable';
 import { Text } from '../../components/Text';
 import { LINE, makeStyles, SPACE, TARGET } from '../../theme';
 

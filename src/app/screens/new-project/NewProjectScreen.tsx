@@ -14,6 +14,7 @@ import { LeaveGuard } from '../../components/LeaveGuard';
 import { Notice } from '../../components/Notice';
 import { PickButtons } from '../../components/PickButtons';
 import { Poster } from '../../components/Poster';
+import { RecordingNotes } from '../../components/RecordingNotes';
 import { Row, Section } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Caption } from '../../components/Text';
@@ -46,7 +47,7 @@ function lengthProblem(sources: Sources): string | null {
 }
 
 export function NewProjectScreen(): ReactElement {
-  const { sources, copiedBytes, add, moveUp, remove } = useParts();
+  const { sources, problems, notes, copiedBytes, add, moveUp, remove } = useParts();
   const [typed, setTyped] = useState<string | null>(null);
   const [failure, setFailure] = useState<string | null>(null);
   const [created, setCreated] = useState(false);
@@ -62,6 +63,15 @@ export function NewProjectScreen(): ReactElement {
     run(() => add(place));
   };
 
+  const remarks = (
+    <>
+      {problems.map((problem, index) => (
+        <Notice key={index} tone="error" message={problem} />
+      ))}
+      {notes.length > 0 && <Notice message={notes.join('\n')} />}
+    </>
+  );
+
   if (!sources) {
     return (
       <Screen
@@ -73,6 +83,7 @@ export function NewProjectScreen(): ReactElement {
           </>
         }
       >
+        {remarks}
         <Poster
           drawing={<CameraSpot />}
           title="Which match?"
@@ -112,6 +123,7 @@ export function NewProjectScreen(): ReactElement {
         onChangeText={setTyped}
         onSubmitEditing={create}
       />
+      {remarks}
       <Section title={several ? `One match in ${sources.length} parts` : 'Recording'}>
         {several && (
           <Caption>They play in this order, {formatTime(durationOf(sources))} in all.</Caption>
@@ -136,6 +148,7 @@ export function NewProjectScreen(): ReactElement {
             </Row>
           ))}
         </View>
+        <RecordingNotes sources={sources} />
         {tooShort && <Notice tone="warning" message={tooShort} />}
         {copiedBytes > 0 && <Notice message={describeCopy(copiedBytes)} />}
         <PickButtons label="Add another part" busy={busy} onPick={pick} />

@@ -1,13 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
-import { inRecordingOrder, type SourceFile, type Sources } from '../../../core/source';
-import { openSources } from '../../../jobs/sources';
+import type { SourceFile, Sources } from '../../../core/source';
 import type { PickedRecording, RecordingPlace } from '../../platform/contract';
 import { engine } from '../../platform/engine';
 import { recordings } from '../../platform/recordings';
 import { notifyError } from '../../state/notices';
 import { releaseUnused } from '../../state/sources';
+import { addParts, type AddedParts } from './add-parts';
 
-interface Parts {
+interface Parts extends Omit<AddedParts, 'files'> {
   readonly sources: Sources | null;
   /** How much space the app's own copies of them take. */
   readonly copiedBytes: number;
@@ -16,12 +16,15 @@ interface Parts {
   remove(index: number): void;
 }
 
+const NONE: AddedParts = { files: [], problems: [], notes: [] };
+
 const asSources = ([first, ...rest]: readonly SourceFile[]): Sources | null =>
   first ? [first, ...rest] : null;
 
 /** The files of a match that is no project yet. Those that none takes over are let go at the end. */
 export function useParts(): Parts {
-  const [files, setFiles] = useState<readonly SourceFile[]>([]);
+  const [{ files, problems, notes }, setParts] = useState(NONE);
+  const setFiles = (files: readonly SourceFile[]): void => setParts({ ...NONE, files });
   const [copies, setCopies] = useState<readonly string[]>([]);
   const everPicked = useRef<PickedRecording[]>([]);
   const orderedByHand = useRef(false);
@@ -33,6 +36,8 @@ export function useParts(): Parts {
 
   return {
     sources: asSources(files),
+    problems,
+    notes,
     copiedBytes: files.reduce((sum, { uri, size }) => sum + (copies.includes(uri) ? size : 0), 0),
 
     async add(place) {
@@ -40,8 +45,7 @@ export function useParts(): Parts {
       if (!picked.length) return;
       everPicked.current.push(...picked);
       setCopies(everPicked.current.filter((file) => file.copied).map((file) => file.uri));
-      const opened = await openSources(engine, [...files, ...picked]);
-      setFiles(orderedByHand.current ? opened : inRecordingOrder(opened));
+      setParts(await addParts(engine, files, picked, { keepOrder: orderedByHand.current }));
     },
 
     moveUp(index) {

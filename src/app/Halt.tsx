@@ -1,0 +1,64 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { hasCode } from '../core/errors';
+import { Button } from './components/Button';
+import { Dialog } from './components/Dialog';
+import { Poster } from './components/Poster';
+import { Text } from './components/Text';
+import { eraseDatabase } from './platform/database';
+import { explain } from './state/notices';
+import { makeStyles, READING_WIDTH, SPACE } from './theme';
+import { useAction } from './use-action';
+
+/** Stands in place of the whole app, while that cannot be shown. */
+export function Halt(props: {
+  title: string;
+  message: string;
+  children?: ReactNode;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView role="main" contentContainerStyle={styles.halt}>
+      <Poster level={1} {...props} />
+    </ScrollView>
+  );
+}
+
+/** Erasing is offered only where the stored projects are damaged, since it cannot help otherwise. */
+export function CannotStart(props: { error: unknown; onRetry: () => void }): ReactElement {
+  const { error, onRetry } = props;
+  const [asking, setAsking] = useState(false);
+  const { run } = useAction();
+  const erase = (): void => {
+    setAsking(false);
+    run(() => eraseDatabase().then(onRetry));
+  };
+  return (
+    <Halt title="VolleyReel cannot start" message={explain(error)}>
+      <Button kind="primary" label="Try again" onPress={onRetry} />
+      {hasCode(error, 'badFile') && (
+        <Button kind="danger" label="Start afresh" onPress={() => setAsking(true)} />
+      )}
+      {asking && (
+        <Dialog title="Erase all projects?" onClose={() => setAsking(false)}>
+          <Text>
+            Their clips and scores will be gone for good. Your recordings, reels and saved project
+            files stay where they are.
+          </Text>
+          <Button kind="danger" label="Erase and start" onPress={erase} />
+          <Button label="Keep them" onPress={() => setAsking(false)} />
+        </Dialog>
+      )}
+    </Halt>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  halt: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: READING_WIDTH,
+    alignSelf: 'center',
+    padding: SPACE.xl,
+  },
+}));
