@@ -16,9 +16,20 @@ export const recordingNoteSchema = z.discriminatedUnion('code', [
   z.object({ code: z.literal('edited'), parts: z.int().positive() }),
   /** The file's clock starts again midway, as where recordings were joined end to end. */
   z.object({ code: z.literal('joined'), parts: z.int().positive() }),
+  /** Some of those recordings hold no frame that decoding could start from. */
+  z.object({ code: z.literal('partsSkipped'), parts: z.int().positive() }),
+  /** The file's own clock reads this at its first frame, which is time zero in VolleyReel. */
+  z.object({ code: z.literal('lateClock'), startS: z.number().positive() }),
   z.object({ code: z.literal('interlaced') }),
+  /** The engine reads the file, but this device's video player does not. */
+  z.object({ code: z.literal('unplayable') }),
 ]);
 export type RecordingNote = z.infer<typeof recordingNoteSchema>;
+
+interface NotedFile {
+  readonly name: string;
+  readonly notes?: readonly RecordingNote[];
+}
 
 /** The way out of every format that a browser, a phone or our own readers cannot handle. */
 export function convertAdvice(fileName: string): string {
@@ -41,15 +52,23 @@ export function wordRecordingNote(note: RecordingNote, fileName: string): string
       return `${fileName} was edited into ${note.parts} parts. Only they are used, in the order that players show them.`;
     case 'joined':
       return `${fileName} holds ${note.parts} recordings joined end to end. All of them are used, one after another.`;
+    case 'partsSkipped':
+      return `${fileName} is damaged: ${note.parts === 1 ? 'one stretch' : `${note.parts} stretches`} of it cannot be decoded, and will be left out.`;
+    case 'lateClock':
+      return `The clock in ${fileName} starts at ${formatTime(note.startS * 1000)}. Times are counted from its first frame.`;
     case 'interlaced':
       return `${fileName} is interlaced. Its reel is deinterlaced.`;
+    case 'unplayable':
+      return `This browser can cut ${fileName} but cannot play it, so you could not watch its rallies here. ${convertAdvice(fileName)}`;
   }
 }
 
+/** What a browser's video element calls the file's time zero, in seconds: it keeps the file's clock. */
+export const clockStartS = ({ notes = [] }: Pick<NotedFile, 'notes'>): number =>
+  notes.find((note) => note.code === 'lateClock')?.startS ?? 0;
+
 /** Every note about these files, as sentences to show as they are. */
-export const wordRecordingNotes = (
-  files: readonly { readonly name: string; readonly notes?: readonly RecordingNote[] }[],
-): string[] =>
+export const wordRecordingNotes = (files: readonly NotedFile[]): string[] =>
   files.flatMap(({ name, notes = [] }) => notes.map((note) => wordRecordingNote(note, name)));
 
 /** What to say after an export that met damage, at these times of the match. Null for none. */
@@ -57,5 +76,5 @@ export function wordExportDamage(damaged: readonly Span[] = []): string | null {
   if (damaged.length === 0) return null;
   const listed = damaged.slice(0, 5).map((span) => formatSpan(span, 1));
   const more = damaged.length > 5 ? ` and ${damaged.length - 5} more places` : '';
-  return `The recording is damaged at ${listed.join(', ')}${more}. The reel holds a still picture there.`;
+  return `The recording is damaged at ${listed.join(', ')}${more}. The reel freezes, smears or falls silent there.`;
 }
