@@ -19,16 +19,21 @@ export class FrameIndex {
   /** Empty where the recording has no frames, or cannot be read. */
   async around(timeMs: number): Promise<FrameTimes> {
     await Promise.all(chunksAround(timeMs).map((chunk) => this.fetch(chunk)));
-    return this.known(timeMs);
+    return this.arrived(timeMs);
   }
 
   /** For a drag, which cannot wait: empty until the frames have arrived. */
   peek(timeMs: number): FrameTimes {
     for (const chunk of chunksAround(timeMs)) void this.fetch(chunk);
-    return this.chunks.has(Math.floor(timeMs / CHUNK_MS)) ? this.known(timeMs) : [];
+    return this.known(timeMs);
   }
 
-  private known(timeMs: number): FrameTimes {
+  /** Like `peek`, but it reads nothing from the recording. */
+  known(timeMs: number): FrameTimes {
+    return this.chunks.has(Math.floor(timeMs / CHUNK_MS)) ? this.arrived(timeMs) : [];
+  }
+
+  private arrived(timeMs: number): FrameTimes {
     return chunksAround(timeMs)
       .flatMap((chunk) => this.chunks.get(chunk) ?? [])
       .filter((time) => Math.abs(time - timeMs) <= REACH_MS);

@@ -48,7 +48,8 @@ function rig(sources: Sources, spans?: Span[], frames = NTSC) {
       seek(timeMs: number) {
         clearTimeout(timer);
         timer = setTimeout(() => {
-          show(frames.filter((time) => time <= timeMs).length - 1);
+          // Between two frames' times it shows the later one, as Android's player does.
+          show(frames.findIndex((time, n) => time >= timeMs || n === frames.length - 1));
           events.onSettled();
         }, SEEK_MS);
       },
@@ -131,6 +132,17 @@ describe('the player', () => {
     await player.stepFrames(-1);
     await wait(500);
     expect([player.timeMs, frames().at(-1)]).toEqual([9990, 9990]);
+  });
+
+  it("skips by the reel's time, over a cut in either direction", () => {
+    const spans = [
+      { startMs: 0, endMs: 2000 },
+      { startMs: 7000, endMs: 9000 },
+    ];
+    const { player } = rig([fileOf('a')], spans);
+    player.seek(1600);
+    const stops = [1000, -1000, 10_000, -10_000].map((byMs) => (player.skip(byMs), player.timeMs));
+    expect(stops).toEqual([7600, 1600, 8999, 0]);
   });
 
   it('steps back out of a span into the one before', async () => {

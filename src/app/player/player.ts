@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { durationOf, piecesOf, type SourceFile, type Sources } from '../../core/source';
 import { clamp, firstIndex, type Span } from '../../core/span';
+import { cutOf, toMatchTime, toReelTime } from '../../core/timeline/cut';
 import { stepFrames } from '../../core/timeline/frames';
 import type { Deck, DeckEvents } from './deck';
 import type { FrameIndex } from './frame-index';
@@ -144,11 +145,10 @@ export class Player {
     this.proceed();
   }
 
-  /** Going back out of a span leads to the end of the one before. */
+  /** Counts only the time that is played: in a reel, that is the reel's own. */
   skip(byMs: number): void {
-    const toMs = this.timeMs + byMs;
-    const leg = this.legs[firstIndex(this.legs, ({ startMs }) => startMs > toMs) - 1];
-    this.seek(leg && byMs < 0 ? Math.min(toMs, leg.endMs - 1) : toMs);
+    const played = cutOf(this.legs.map((leg) => ({ ...leg, clipIds: [] })));
+    this.seek(toMatchTime(played, toReelTime(played, this.timeMs) + byMs));
   }
 
   async stepFrames(count: 1 | -1): Promise<void> {
@@ -156,7 +156,11 @@ export class Player {
     const frames = await this.frames.around(this.timeMs);
     if (!this.leg) return;
     const byMs = stepFrames(frames, this.timeMs, count) - this.timeMs;
-    this.skip(Math.sign(byMs) === count ? byMs : count * Math.ceil(frameMsOf(this.leg)));
+    const toMs =
+      this.timeMs + (Math.sign(byMs) === count ? byMs : count * Math.ceil(frameMsOf(this.leg)));
+    // Going back out of a span leads to the last frame of the one before.
+    const leg = this.legs[firstIndex(this.legs, ({ startMs }) => startMs > toMs) - 1];
+    this.seek(leg && count < 0 ? Math.min(toMs, leg.endMs - 1) : toMs);
   }
 
   /** Takes a deck into use, until the function returned is called. */

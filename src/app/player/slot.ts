@@ -1,5 +1,6 @@
 import type { SourceFile } from '../../core/source';
-import { clamp, type Span } from '../../core/span';
+import { clamp, contains, type Span } from '../../core/span';
+import { stepFrames } from '../../core/timeline/frames';
 import type { Deck, DeckEvents } from './deck';
 import type { FrameIndex } from './frame-index';
 
@@ -82,13 +83,14 @@ export class Slot {
     this.file = leg.file;
     if (this.status === 'ready') this.status = 'seeking';
 
-    // The frame that holds a span's start usually began before it, and so is not part of it.
-    let frameMs = timeMs;
-    if (leg.startMs > leg.offsetMs && timeMs - leg.startMs < 2 * frameMsOf(leg)) {
-      const first = (await this.frames.around(timeMs)).find((time) => time >= leg.startMs);
-      if (this.cued !== cued) return;
-      frameMs = clamp(first ?? timeMs, timeMs, leg.endMs - 1);
-    }
+    // Decoders disagree on which frame shows between two frames' times, and at the end of a span or a
+    // clip one of the two is not part of it. So the deck is sent to the very time of a frame.
+    const isAtEdge = Math.min(timeMs - leg.startMs, leg.endMs - timeMs) < 2 * frameMsOf(leg);
+    const isAtCut = isAtEdge && (leg.startMs > leg.offsetMs || timeMs > leg.startMs);
+    const known = isAtCut ? await this.frames.around(timeMs) : this.frames.known(timeMs);
+    if (this.cued !== cued) return;
+    const inLeg = known.filter((time) => contains(leg, time));
+    const frameMs = stepFrames(inLeg, timeMs, 0);
     cued.fileMs = frameMs - leg.offsetMs;
     this.deck?.seek(cued.fileMs);
   }
