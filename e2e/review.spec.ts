@@ -52,47 +52,65 @@ test('a clip splits at the playhead, but not within a second of its end', async 
   await expect(shown(page, 'playhead-time')).toHaveText('0:10.00');
   await pressKeys(page, ...times(5, 'ArrowRight'));
   await app.button('Split').click();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await expect(page.getByTestId('splits')).toHaveAttribute('d', /^M[\d.]+ 0V\d+$/);
   await app.button('Edit').click();
   await expect(clipRow(page, 1)).toContainText('0:10.0 · 5.0 sKept, split');
   await expect(clipRow(page, 2)).toContainText('0:15.0 · 5.0 sKept, split');
 });
 
-test('flagged clips say why, and one tap leads from each to the next', async ({ app, page }) => {
+test('doubtful clips say why, and one tap leads from each to the next', async ({ app, page }) => {
   const doubts = new Map([
     [3, { audioScore: 0.9, videoScore: 0.3 }],
     [12, { audioScore: 0.5, videoScore: 0.5 }],
-    [19, { kept: false }],
+    [18, { kept: false, audioScore: 0.2, videoScore: 0.2 }],
+    [19, { kept: false, audioScore: 0.4, videoScore: 0.4 }],
   ]);
   const clips = Array.from({ length: 20 }, (_, n) =>
     detected(`c${n + 1}`, 6 * n + 1, 6 * n + 4, doubts.get(n + 1)),
   );
-  await app.seed(numberedMatch(), { clips, ...NO_PADDING });
-  await page.getByRole('radio', { name: 'Flagged 3' }).click();
-  await expect(shown(page, 'clip')).toHaveCount(3);
+  await app.seed(numberedMatch(), {
+    clips,
+    ...NO_PADDING,
+    quality: { grade: 'poor', causes: ['cameraMoving'] },
+    analysed: { spans: [{ startMs: 0, endMs: 118_000 }], court: null },
+  });
+  await expect(page.getByRole('status')).toHaveText(/1:58-2:00.*Analyse$/);
+  await app.button(/^Hard to read.*The camera was moving/).click();
+  await expect(app.text(/use a tripod/)).toBeInViewport();
+  await app.button('Hide this note').click();
+
+  await expect(selectedRow(page)).toContainText('Low confidence');
+  await page.getByRole('radio', { name: 'Flagged 2' }).click();
+  await expect(shown(page, 'clip')).toHaveCount(2);
   await expect(clipRow(page, 3)).toContainText('Disagreement: it sounds like a rally');
-  await app.checkAccessibility();
 
   await page.getByRole('radio', { name: 'All' }).click();
-  await app.button('Looks right, next flagged').click();
-  await expect(selectedRow(page)).toContainText('Low confidence');
+  await app.button('Looks right, next flagged').dblclick();
+  await expect(selectedRow(page)).toContainText('Disagreement');
   await expect(selectedRow(page)).toBeInViewport({ ratio: 0.9 });
   // It plays by itself, and stops on its last frame.
-  await expect(shown(page, 'playhead-time')).toHaveText('1:09.99');
-  await expect.poll(() => frameShown(page)).toBe(70 * 30 - 1);
+  await expect(shown(page, 'playhead-time')).toHaveText('0:15.99');
+  await expect.poll(() => frameShown(page)).toBe(16 * 30 - 1);
 
   await app.button('Undo').click();
-  await expect(selectedRow(page)).toContainText('Disagreement');
+  await expect(selectedRow(page)).toContainText('Low confidence');
   await app.button('Looks right, next flagged').click();
   await app.button('Remove').click();
-  await app.button('Not a rally, next flagged').click();
-  await expect(selectedRow(page)).toContainText('It may be an ace');
-  await app.button('Restore').click();
   await page.getByRole('radio', { name: 'Removed' }).click();
-  await expect(shown(page, 'clip')).toHaveText([/^12/]);
+  await expect(shown(page, 'clip')).toHaveText([/^–0:13.0.*Removed$/]);
+  await app.button('Not a rally, next possible').click();
+  await expect(selectedRow(page)).toContainText('Possible rally, 40% likely');
+  await app.checkAccessibility();
+
+  // The other possible rally moves up under the second tap.
+  await app.button('Accept the possible rally at 1:49').dblclick();
+  await expect(shown(page, 'clip')).toHaveText([/20% likely/]);
+  await app.button('Dismiss the possible rally at 1:43').click();
   await page.getByRole('radio', { name: 'Flagged' }).click();
   await expect(app.text(/Nothing is flagged/)).toBeVisible();
-  await app.button('All checked. See the reel').click();
-  await expect(app.text(/^19 clips/)).toBeVisible();
+  await app.button('See the reel (16 unchecked)').click();
+  await expect(app.text(/^18 clips/)).toBeVisible();
 });
 
 test('steps and trims land on real frames, however uneven', async ({ app, page }) => {
@@ -128,7 +146,8 @@ test('steps and trims land on real frames, however uneven', async ({ app, page }
   await page.mouse.down();
   await page.mouse.move(handle.x + 105, handle.y + 20, { steps: 10 });
   const startS = async () => Number((await shown(page, 'start-time').innerText()).slice(2));
-  await expect.poll(startS).toBeGreaterThan(14);
+  // The timeline shows 23 s across the page. The edge goes all of the 80 points with the mouse.
+  await expect.poll(startS).toBeCloseTo(10.14 + (80 * 23) / page.viewportSize()!.width, 1);
   await expect
     .poll(async () => Math.abs((await frameShown(page)) / 29.97 - (await startS())))
     .toBeLessThan(0.011);
@@ -151,7 +170,8 @@ test('a missed rally is added, and the timeline zooms and scrubs', async ({ app,
   // A tap puts the playhead, which the buttons zoom about, on a known moment.
   await strip.click({ position: { x: 195, y: 72 } });
   await expect(shown(page, 'playhead-time')).toHaveText('0:50.00');
-  await app.button('Zoom out').click();
+  await app.button('Zoom out').dblclick();
+  await app.button('Zoom in').click();
   await expect(strip).toHaveAccessibleName('Timeline from 0:30 to 1:10');
 
   const box = (await strip.boundingBox())!;
@@ -193,12 +213,12 @@ test.describe('at a laptop', () => {
     await pressKeys(page, ...times(4, 'ArrowLeft'), 's');
     await expect(clipRow(page, 2)).toContainText('0:15.0 · 4.0 s');
     await pressKeys(page, 'Delete');
-    await expect(clipRow(page, 2)).toContainText('Removed');
+    await expect(selectedRow(page)).toContainText('Removed');
     await pressKeys(page, 'Control+z');
     await expect(clipRow(page, 2)).toContainText('Kept');
     await pressKeys(page, 'Control+Shift+z', 'ArrowDown', 'x', 'Enter', 'f', 'k');
-    await expect(clipRow(page, 3)).toContainText('Left out');
-    await expect(clipRow(page, 4)).toContainText('starred');
+    await expect(clipRow(page, 2)).toContainText('Left out');
+    await expect(clipRow(page, 3)).toContainText('starred');
     await expect(shown(page, 'total')).toHaveText('2:00 to 0:21');
 
     await pressKeys(page, 'l', 'l', 'l');
@@ -216,14 +236,22 @@ test.describe('at a laptop', () => {
     await pressKeys(page, 'Space', 'Tab');
     await app.button('Undo').focus();
     await pressKeys(page, 'Space');
-    await expect(clipRow(page, 4)).not.toContainText('starred');
+    await expect(clipRow(page, 3)).not.toContainText('starred');
     await expect(app.button('Play')).toBeVisible();
+    // A button that does not repeat hands them back once it has been pressed, and so does any shortcut.
+    await pressKeys(page, 'ArrowDown', 'k', 'Space');
+    await expect(app.button('Pause')).toBeVisible();
+    await pressKeys(page, 'k', 'ArrowRight', 'Tab');
+    await app.button('Star').focus();
+    await pressKeys(page, 'Enter', 'Space');
+    await expect(app.button('Pause')).toBeVisible();
+    await expect(selectedRow(page)).toContainText('starred');
 
     await pressKeys(page, '?');
     await expect(page.getByRole('dialog')).toContainText('Split at the playhead');
     await app.checkAccessibility();
     await pressKeys(page, 'Delete', 'Escape');
     await expect(page.getByRole('dialog')).toBeHidden();
-    await expect(clipRow(page, 4)).toContainText('Kept');
+    await expect(clipRow(page, 3)).toContainText('Kept');
   });
 });

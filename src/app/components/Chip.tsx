@@ -10,12 +10,21 @@ interface Props {
   readonly label: string;
   readonly icon?: LucideIcon;
   readonly selected: boolean;
+  /** Smaller words, for a row of many. */
+  readonly compact?: boolean;
   readonly onPress: () => void;
   readonly style?: StyleProp<ViewStyle>;
 }
 
 /** One of a few alternatives. Its parent has the role `radiogroup`, as `Choice` does. */
-export function Chip({ label, icon: Icon, selected, onPress, style }: Props): ReactElement {
+export function Chip({
+  label,
+  icon: Icon,
+  selected,
+  compact,
+  onPress,
+  style,
+}: Props): ReactElement {
   const styles = useStyles();
   const colour = selected ? 'floor' : 'ink';
   const color = useColours()[colour];
@@ -28,13 +37,14 @@ export function Chip({ label, icon: Icon, selected, onPress, style }: Props): Re
       {...onKeys({ ' ': onPress })}
       style={({ pressed }) => [
         styles.chip,
+        compact && styles.compact,
         pressed && styles.pressed,
         selected && styles.selected,
         style,
       ]}
     >
       {Icon && <Icon size={18} color={color} aria-hidden />}
-      <Text variant="label" colour={colour}>
+      <Text variant={compact ? 'tag' : 'label'} colour={colour}>
         {label}
       </Text>
     </Pressable>
@@ -46,11 +56,18 @@ interface ChoiceProps<T> {
   readonly label: string;
   readonly options: readonly { value: T; label: string; icon?: LucideIcon }[];
   readonly value: T;
+  readonly compact?: boolean;
   readonly onChange: (value: T) => void;
 }
 
 /** A row of chips that share their lines, like the zones of a court. */
-export function Choice<T>({ label, options, value, onChange }: ChoiceProps<T>): ReactElement {
+export function Choice<T>({
+  label,
+  options,
+  value,
+  compact,
+  onChange,
+}: ChoiceProps<T>): ReactElement {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.row}>
@@ -59,6 +76,7 @@ export function Choice<T>({ label, options, value, onChange }: ChoiceProps<T>): 
           key={option.label}
           label={option.label}
           icon={option.icon}
+          compact={compact}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
           style={styles.joined}
@@ -80,6 +98,7 @@ const useStyles = makeStyles((colours) => ({
     borderWidth: LINE.painted,
     borderColor: colours.ink,
   },
+  compact: { paddingHorizontal: SPACE.xs },
   pressed: { backgroundColor: colours.plank },
   selected: { backgroundColor: colours.ink },
   row: {

@@ -42,37 +42,37 @@ export function NumberedList<T>({ data, current, keyOf, renderItem }: ListProps<
 
 interface RowProps {
   readonly testID: string;
-  readonly number: number;
+  /** Or a sign, for a row that has none. */
+  readonly number: number | string;
   readonly current: boolean;
   readonly onPress: () => void;
   /** Shown at the row's end. */
   readonly marks?: ReactNode;
+  /** Shown beside the row, since a button cannot hold another. */
+  readonly buttons?: ReactNode;
   readonly children: ReactNode;
 }
 
 export function NumberedRow(props: RowProps): ReactElement {
-  const { testID, number, current, onPress, marks, children } = props;
+  const { testID, number, current, onPress, marks, buttons, children } = props;
   const rows = useRowStyles();
   return (
-    <Pressable
-      testID={testID}
-      role="button"
-      aria-current={current}
-      accessibilityState={{ selected: current }}
-      onPress={onPress}
-      style={({ pressed }) => [
-        rows.row,
-        styles.row,
-        current && rows.current,
-        pressed && rows.pressed,
-      ]}
-    >
-      <Text variant="heading" style={styles.number}>
-        {number}
-      </Text>
-      <View style={styles.fill}>{children}</View>
-      {marks}
-    </Pressable>
+    <View testID={testID} style={[rows.row, current && rows.current]}>
+      <Pressable
+        role="button"
+        aria-current={current}
+        accessibilityState={{ selected: current }}
+        onPress={onPress}
+        style={({ pressed }) => [styles.row, pressed && rows.pressed]}
+      >
+        <Text variant="heading" style={styles.number}>
+          {number}
+        </Text>
+        <View style={styles.fill}>{children}</View>
+        {marks}
+      </Pressable>
+      {buttons ? <View style={styles.buttons}>{buttons}</View> : null}
+    </View>
   );
 }
 
@@ -92,7 +92,10 @@ export const useRowStyles = makeStyles((colours) => ({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, paddingRight: SPACE.l },
   row: {
+    flex: 1,
+    flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.s,
     paddingVertical: SPACE.xs,

@@ -39,6 +39,7 @@ export function Track(props: Props): ReactElement {
   const pan = usePanGesture({
     disableReanimated: true,
     activeOffsetX: [-3, 3],
+    onActivate: ({ x }) => onDrag(shareAt(x)),
     onUpdate: ({ x }) => onDrag(shareAt(x)),
     onDeactivate: () => onRelease?.(),
   });

@@ -6,6 +6,7 @@ import { chooseHighlights, showEveryRally, type Highlights } from '../../../core
 import { rankRallies } from '../../../core/highlights/rank';
 import { clamp } from '../../../core/span';
 import { formatTime } from '../../../core/time';
+import { restoreClip } from '../../../core/timeline/edits';
 import { Button } from '../../components/Button';
 import { FeaturesPending } from '../../components/FeaturesPending';
 import { Notice } from '../../components/Notice';
@@ -42,11 +43,12 @@ function Chooser(props: { features: MatchFeatures; onClose: () => void }): React
       return explain(error);
     }
   }, [project, ranked, minutes]);
+  const leftOut = project.clips.filter((clip) => clip.leftOut);
   const best = typeof outcome === 'string' ? null : outcome;
 
-  function apply(change: Edit, message: string): void {
+  function apply(change: Edit, message: string, name?: string): void {
     onClose();
-    if (edit(change)) offerUndo(message);
+    if (edit(change, name)) offerUndo(message);
   }
 
   return (
@@ -65,6 +67,12 @@ function Chooser(props: { features: MatchFeatures; onClose: () => void }): React
         onChange={setAim}
       />
       <ScrollView nestedScrollEnabled tabIndex={0} style={styles.chosen}>
+        {best && best.overrunMs > 0 && (
+          <Notice
+            tone="warning"
+            message={`Your starred rallies alone last ${formatTime(cutFor(best.project).durationMs)}, which is more than ${minutes} min. Take some stars off for a shorter reel.`}
+          />
+        )}
         {typeof outcome === 'string' ? (
           <Notice tone="warning" message={outcome} />
         ) : (
@@ -80,10 +88,27 @@ function Chooser(props: { features: MatchFeatures; onClose: () => void }): React
           </View>
         )}
       </ScrollView>
-      {project.clips.some((clip) => clip.leftOut) && (
+      {project.highlights && (
         <Button
           label="Put every rally back"
-          onPress={() => apply(showEveryRally, 'Every rally is back in the reel.')}
+          onPress={() =>
+            apply(
+              showEveryRally,
+              `Every rally is back in the reel${leftOut.length ? `, but for the ${leftOut.length} that you left out` : ''}.`,
+            )
+          }
+        />
+      )}
+      {!project.highlights && leftOut.length > 0 && (
+        <Button
+          label={`Put back the ${countOf(leftOut.length, 'rally', 'rallies')} that you left out`}
+          onPress={() =>
+            apply(
+              (from) => leftOut.reduce((edited, { id }) => restoreClip(edited, id), from),
+              'Every rally is back in the reel.',
+              'putting back what you left out',
+            )
+          }
         />
       )}
       <Button

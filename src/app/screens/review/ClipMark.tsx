@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
+import QuestionMark from 'lucide-react-native/icons/question-mark';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -8,15 +9,21 @@ import { LINE, makeStyles, PALETTES, useColours } from '../../theme';
 import type { ClipState } from './clips';
 
 export const MARK_SIZE = 22;
-const ICONS = { kept: Check, flagged: Flag, removed: X, leftOut: EyeOff };
+const ICONS = { kept: Check, flagged: Flag, possible: QuestionMark, removed: X, leftOut: EyeOff };
 
 /** A clip's state as a small square, the same in the list and on the timeline. */
 export const ClipMark = memo(function ClipMark({ state }: { state: ClipState }): ReactElement {
   const styles = useStyles();
-  const { floor, kept } = useColours();
+  const { floor, kept, flagText } = useColours();
   const Icon = ICONS[state];
   // Amber is light in both schemes, so what stands on it is dark in both.
-  const color = { kept: floor, flagged: PALETTES.light.ink, removed: floor, leftOut: kept }[state];
+  const color = {
+    kept: floor,
+    flagged: PALETTES.light.ink,
+    possible: flagText,
+    removed: floor,
+    leftOut: kept,
+  }[state];
   return (
     <View aria-hidden style={[styles.mark, styles[state]]}>
       <Icon size={16} color={color} strokeWidth={2.5} />
@@ -28,6 +35,12 @@ const useStyles = makeStyles((colours) => ({
   mark: { width: MARK_SIZE, height: MARK_SIZE, alignItems: 'center', justifyContent: 'center' },
   kept: { backgroundColor: colours.kept },
   flagged: { backgroundColor: colours.flagged },
+  possible: {
+    backgroundColor: colours.floor,
+    borderWidth: LINE.painted,
+    borderStyle: 'dashed',
+    borderColor: colours.flagText,
+  },
   removed: { backgroundColor: colours.removed },
   leftOut: { backgroundColor: colours.floor, borderWidth: LINE.painted, borderColor: colours.kept },
 }));

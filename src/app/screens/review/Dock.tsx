@@ -8,17 +8,18 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { countOf } from '../../../core/format';
+import type { Clip } from '../../../core/project';
 import { durationOf } from '../../../core/source';
 import { formatTime } from '../../../core/time';
-import { needsReview } from '../../../core/timeline/clip';
+import { isPossible, needsReview } from '../../../core/timeline/clip';
 import { Button } from '../../components/Button';
 import { Caption, Text } from '../../components/Text';
 import { Tool } from '../../components/Tool';
 import { useRoutes } from '../../routes';
 import { clipCountOf, cutFor, useProject } from '../../state/project';
 import { LINE, makeStyles, SPACE } from '../../theme';
-import { nextToCheck } from './clips';
 import { confirm, toggleRemoved } from './edits';
+import { nextToCheck } from './order';
 import {
   useSession,
   useSessionState,
@@ -26,6 +27,22 @@ import {
   useSettledSelection,
   useThreshold,
 } from './session';
+
+function onwardLabel(next: Clip, threshold: number): string {
+  if (isPossible(next)) return 'next possible';
+  return needsReview(next, threshold) ? 'next flagged' : 'next';
+}
+
+function verdictLabel(clip: Clip): string {
+  if (clip.kept) return 'Looks right';
+  return isPossible(clip) ? 'Accept' : 'Not a rally';
+}
+
+/** A filter can come to its end while other clips are still unchecked. */
+function finishedLabel(clips: readonly Clip[]): string {
+  const unchecked = clips.filter((clip) => !clip.reviewed).length;
+  return unchecked ? `See the reel (${unchecked} unchecked)` : 'All checked. See the reel';
+}
 
 /** The verdicts on the selected clip, under the thumb. */
 export function ClipDock({ withEdit }: { readonly withEdit: boolean }): ReactElement {
@@ -40,13 +57,15 @@ export function ClipDock({ withEdit }: { readonly withEdit: boolean }): ReactEle
   const next = nextToCheck(clips, clip?.id ?? null, filter, threshold);
   const preview = (): void => navigation.navigate('Preview');
   const finished = !next && (!clip || clip.reviewed);
-  const onward = next ? `, next${needsReview(next, threshold) ? ' flagged' : ''}` : '';
-  const removed = clip?.kept === false;
+  const steps = [clip ? verdictLabel(clip) : 'Go on', next && onwardLabel(next, threshold)];
+  const possible = clip !== undefined && isPossible(clip);
+  const removed = clip?.kept === false && !possible;
   return (
     <View style={styles.dock}>
       <Tool
         icon={removed ? RotateCcw : X}
-        label={removed ? 'Restore' : 'Remove'}
+        label={removed ? 'Restore' : possible ? 'Not a rally' : 'Remove'}
+        disabled={!clip}
         style={styles.verdict}
         onPress={() => toggleRemoved(session)}
       />
@@ -61,11 +80,7 @@ export function ClipDock({ withEdit }: { readonly withEdit: boolean }): ReactEle
       )}
       <Button
         kind="primary"
-        label={
-          finished
-            ? 'All checked. See the reel'
-            : `${removed ? 'Not a rally' : 'Looks right'}${onward}`
-        }
+        label={finished ? finishedLabel(clips) : steps.filter(Boolean).join(', ')}
         style={styles.main}
         onPress={finished ? preview : () => confirm(session, preview)}
       />

@@ -14,35 +14,37 @@ import { Caption, Text } from '../../components/Text';
 import { Tool } from '../../components/Tool';
 import { useProject } from '../../state/project';
 import { LINE, makeStyles, SPACE, TARGET } from '../../theme';
-import { shownSpan } from './clips';
+import { shownSpan, type Edge } from './clips';
 import {
-  markEdge,
+  isLeftOut,
   markSelectedReviewed,
-  nudgeEdge,
   splitAtPlayhead,
-  stepEdge,
   toggleLeftOut,
   toggleStar,
-  type Edge,
 } from './edits';
 import { useSelectedClip, useSession, useSettledSelection } from './session';
-
-const NUDGE_MS = 100;
+import { markEdge, nudgeEdge } from './trims';
 
 /** The finer edits of the selected clip. */
-export function EditPanel(): ReactElement | null {
+export function EditPanel(): ReactElement {
   const styles = useStyles();
   const session = useSession();
   const clip = useSettledSelection();
-  if (!clip) return null;
+  const leftOut = useProject((project) => clip !== undefined && isLeftOut(project, clip));
   return (
     <View style={styles.panel}>
       <View style={styles.edges}>
-        <EdgeRow edge="start" />
-        <EdgeRow edge="end" />
+        <EdgeRow edge="start" disabled={!clip} />
+        <EdgeRow edge="end" disabled={!clip} />
       </View>
       <View style={styles.tools}>
-        <Tool icon={Repeat} label="Replay" style={styles.tool} onPress={() => session.replay()} />
+        <Tool
+          icon={Repeat}
+          label="Replay"
+          disabled={!clip}
+          style={styles.tool}
+          onPress={() => session.replay()}
+        />
         <Tool
           icon={ArrowLeftToLine}
           label="Start here"
@@ -52,6 +54,7 @@ export function EditPanel(): ReactElement | null {
         <Tool
           icon={Scissors}
           label="Split"
+          disabled={!clip}
           style={styles.tool}
           onPress={() => splitAtPlayhead(session)}
         />
@@ -62,22 +65,24 @@ export function EditPanel(): ReactElement | null {
           onPress={() => markEdge(session, 'end')}
         />
         <Tool
-          icon={clip.leftOut ? Eye : EyeOff}
-          label={clip.leftOut ? 'Put back' : 'Leave out'}
+          icon={leftOut ? Eye : EyeOff}
+          disabled={!clip}
+          label={leftOut ? 'Put back' : 'Leave out'}
           style={styles.tool}
           onPress={() => toggleLeftOut(session)}
         />
         <Tool
           icon={Star}
-          label={clip.starred ? 'Unstar' : 'Star'}
-          filled={clip.starred}
+          disabled={!clip}
+          label={clip?.starred ? 'Unstar' : 'Star'}
+          filled={clip?.starred}
           style={styles.tool}
           onPress={() => toggleStar(session)}
         />
         <Tool
           icon={Check}
-          label={clip.reviewed ? 'Reviewed' : 'Mark reviewed'}
-          disabled={clip.reviewed}
+          label={clip?.reviewed ? 'Reviewed' : clip?.kept === false ? 'Accept' : 'Mark reviewed'}
+          disabled={!clip || clip.reviewed}
           style={styles.tool}
           onPress={() => markSelectedReviewed(session)}
         />
@@ -86,15 +91,21 @@ export function EditPanel(): ReactElement | null {
   );
 }
 
-const EdgeRow = memo(function EdgeRow({ edge }: { readonly edge: Edge }): ReactElement {
+const EdgeRow = memo(function EdgeRow({
+  edge,
+  disabled,
+}: {
+  readonly edge: Edge;
+  readonly disabled: boolean;
+}): ReactElement {
   const styles = useStyles();
   const session = useSession();
   const name = edge === 'start' ? 'Start' : 'End';
   const nudges = [
-    ['−0.1', 'second', '0.1 s earlier', () => nudgeEdge(session, edge, -NUDGE_MS)],
-    ['−1', 'frame', 'one frame earlier', () => stepEdge(session, edge, -1)],
-    ['+1', 'frame', 'one frame later', () => stepEdge(session, edge, 1)],
-    ['+0.1', 'second', '0.1 s later', () => nudgeEdge(session, edge, NUDGE_MS)],
+    ['−0.1', 'second', '0.1 s earlier', () => nudgeEdge(session, edge, -1, 'tenth')],
+    ['−1', 'frame', 'one frame earlier', () => nudgeEdge(session, edge, -1, 'frame')],
+    ['+1', 'frame', 'one frame later', () => nudgeEdge(session, edge, 1, 'frame')],
+    ['+0.1', 'second', '0.1 s later', () => nudgeEdge(session, edge, 1, 'tenth')],
   ] as const;
   return (
     <View style={styles.edge}>
@@ -108,8 +119,13 @@ const EdgeRow = memo(function EdgeRow({ edge }: { readonly edge: Edge }): ReactE
           repeats
           role="button"
           aria-label={`${name} ${words}`}
+          disabled={disabled}
           onPress={nudge}
-          style={({ pressed }) => [styles.nudge, pressed && styles.pressed]}
+          style={({ pressed }) => [
+            styles.nudge,
+            pressed && styles.pressed,
+            disabled && styles.disabled,
+          ]}
         >
           <Text variant="label" maxFontSizeMultiplier={1.3}>
             {amount}
@@ -124,7 +140,7 @@ const EdgeRow = memo(function EdgeRow({ edge }: { readonly edge: Edge }): ReactE
 function EdgeTime({ edge }: { readonly edge: Edge }): ReactElement {
   const clip = useSelectedClip();
   const time = useProject((project) =>
-    clip ? formatTime(shownSpan(project, clip)[`${edge}Ms`], 2) : '',
+    clip ? formatTime(shownSpan(project, clip)[`${edge}Ms`], 2) : '–',
   );
   return (
     <Text testID={`${edge}-time`} variant="figure">
@@ -155,6 +171,7 @@ const useStyles = makeStyles((colours) => ({
     borderColor: colours.ink,
   },
   pressed: { backgroundColor: colours.plank },
+  disabled: { opacity: 0.4 },
   tools: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.xs },
   tool: { flexGrow: 1, flexBasis: 80 },
 }));

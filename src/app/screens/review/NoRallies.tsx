@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { Heading, Text } from '../../components/Text';
 import { useRoutes } from '../../routes';
 import { SPACE } from '../../theme';
+import { FilmingAdvice, NotAnalysed } from './AnalysisNotes';
 import { addAtPlayhead } from './edits';
 import { useSession } from './session';
 
@@ -17,12 +18,14 @@ export function NoRallies(): ReactElement {
         Check that the game range covers the match, and that the ball can be seen above your court.
         You can also play the video and add each rally yourself.
       </Text>
+      <NotAnalysed />
       <Button
         kind="primary"
         label="Change the game range"
         onPress={() => navigation.navigate('GameRange')}
       />
       <Button label="Add a rally at the playhead" onPress={() => addAtPlayhead(session)} />
+      <FilmingAdvice />
     </ScrollView>
   );
 }

@@ -11,6 +11,7 @@ import { playerKeys, PlayerView, Transport, usePlayer } from '../../player';
 import { useRoutes } from '../../routes';
 import { useProject } from '../../state/project';
 import { LINE, makeStyles, SPACE, useLayout } from '../../theme';
+import { AnalysisNotes } from './AnalysisNotes';
 import { ClipList } from './ClipList';
 import { ClipDock, DoneDock, ReelBar } from './Dock';
 import { EditPanel } from './EditPanel';
@@ -21,6 +22,7 @@ import { NoRallies } from './NoRallies';
 import { Session, SessionContext, useSession, useSessionState } from './session';
 import { Overview, ZOOM_STEP } from './timeline/Overview';
 import { Strip } from './timeline/Strip';
+import { markEdge } from './trims';
 
 /** On a phone, the picture leaves the rest of the height to the timeline and the list. */
 const PICTURE_SHARE = 0.28;
@@ -92,7 +94,11 @@ function Side({ roomy }: { readonly roomy: boolean }): ReactElement {
   }
   return (
     <>
-      {(roomy || panel === 'list') && <ClipList />}
+      {(roomy || panel === 'list') && (
+        <AnalysisNotes roomy={roomy}>
+          <ClipList />
+        </AnalysisNotes>
+      )}
       {!roomy && panel !== 'list' && (
         <ScrollView style={[styles.fill, !wide && styles.seam]}>
           {panel === 'edit' ? <EditPanel /> : <LengthPanel />}
@@ -122,8 +128,8 @@ const keysOf = (session: Session, preview: () => void): KeyActions => ({
   zoomIn: () => session.zoom(ZOOM_STEP),
   zoomOut: () => session.zoom(1 / ZOOM_STEP),
   confirm: () => edits.confirm(session, preview),
-  markIn: () => edits.markEdge(session, 'start'),
-  markOut: () => edits.markEdge(session, 'end'),
+  markIn: () => markEdge(session, 'start'),
+  markOut: () => markEdge(session, 'end'),
   split: () => edits.splitAtPlayhead(session),
   add: () => edits.addAtPlayhead(session),
   remove: () => edits.toggleRemoved(session),

@@ -1,20 +1,24 @@
 import type { Clip, Project } from '../../../core/project';
 import { contains, type Span } from '../../../core/span';
-import { needsReview, rawSpan } from '../../../core/timeline/clip';
+import { isInReel, isPossible, needsReview, rawSpan } from '../../../core/timeline/clip';
 import { effectiveSpans } from '../../../core/timeline/cut';
 
-export type ClipState = 'kept' | 'flagged' | 'removed' | 'leftOut';
-export type Filter = 'all' | 'flagged' | 'kept' | 'removed';
+export type ClipState = 'kept' | 'flagged' | 'possible' | 'removed' | 'leftOut';
+export type Edge = 'start' | 'end';
 
-export function stateOf(clip: Clip, threshold: number): ClipState {
+/** A clip stays selected while the playhead is this near, as when looking past one of its ends. */
+const SELECTION_REACH_MS = 10_000;
+/** The most that "Start here" or "End here" lengthens a clip by. */
+const MARK_REACH_MS = 30_000;
+
+export function stateOf(
+  project: Pick<Project, 'highlights'>,
+  clip: Clip,
+  threshold: number,
+): ClipState {
+  if (!clip.kept) return isPossible(clip) ? 'possible' : 'removed';
   if (needsReview(clip, threshold)) return 'flagged';
-  if (!clip.kept) return 'removed';
-  return clip.leftOut ? 'leftOut' : 'kept';
-}
-
-export function passes(clip: Clip, filter: Filter, threshold: number): boolean {
-  if (filter === 'flagged') return needsReview(clip, threshold);
-  return filter === 'all' || clip.kept === (filter === 'kept');
+  return isInReel(project, clip) ? 'kept' : 'leftOut';
 }
 
 const spans = new WeakMap<Project, Map<string, Span>>();
@@ -26,25 +30,43 @@ export function shownSpan(project: Project, clip: Clip): Span {
   return all.get(clip.id) ?? rawSpan(clip);
 }
 
-/** The clip at a moment. Where they overlap, a rally goes before its neighbour's padding. */
+/** The clip at a moment. Where they overlap, play goes before padding, and a kept clip before others. */
 export function clipAt(project: Project, timeMs: number): Clip | undefined {
   const there = project.clips.filter((clip) => contains(shownSpan(project, clip), timeMs));
-  return there.find((clip) => contains(rawSpan(clip), timeMs)) ?? there.at(-1);
+  const playing = there.filter((clip) => contains(rawSpan(clip), timeMs));
+  const kept = (clips: Clip[]): Clip[] => clips.filter((clip) => clip.kept);
+  return kept(playing)[0] ?? playing[0] ?? kept(there).at(-1) ?? there.at(-1);
 }
 
-/**
- * What "Looks right, next" leads to: the next flagged clip, going round to the first, and when
- * none is left the next unchecked one that the filter shows.
- */
-export function nextToCheck(
-  clips: readonly Clip[],
-  fromId: string | null,
-  filter: Filter,
-  threshold: number,
+function distanceTo(project: Project, clip: Clip, timeMs: number): number {
+  const { startMs, endMs } = shownSpan(project, clip);
+  return Math.max(0, startMs - timeMs, timeMs - endMs);
+}
+
+/** What is selected once the playhead has moved. Far from every clip nothing is, so no tool acts unseen. */
+export function selectionAt(
+  project: Project,
+  selected: Clip | undefined,
+  timeMs: number,
 ): Clip | undefined {
-  const from = clips.findIndex(({ id }) => id === fromId);
-  const waiting = [...clips.slice(from + 1), ...clips.slice(0, Math.max(0, from))].filter(
-    (clip) => !clip.reviewed && passes(clip, filter, threshold),
-  );
-  return waiting.find((clip) => needsReview(clip, threshold)) ?? waiting[0];
+  if (selected && contains(shownSpan(project, selected), timeMs)) return selected;
+  const isNear = selected && distanceTo(project, selected, timeMs) <= SELECTION_REACH_MS;
+  return clipAt(project, timeMs) ?? (isNear ? selected : undefined);
+}
+
+/** The clip that could start or end at a moment: the selected one, or else the one beside the gap. */
+export function clipToMark(
+  project: Project,
+  selected: Clip | undefined,
+  edge: Edge,
+  timeMs: number,
+): Clip | undefined {
+  const fits = (clip: Clip): boolean => {
+    const { startMs, endMs } = shownSpan(project, clip);
+    const isAhead = edge === 'start' ? timeMs < endMs : timeMs >= startMs;
+    return isAhead && distanceTo(project, clip, timeMs) <= MARK_REACH_MS;
+  };
+  if (selected && fits(selected)) return selected;
+  const near = project.clips.filter((clip) => clip.kept && fits(clip));
+  return edge === 'start' ? near[0] : near.at(-1);
 }

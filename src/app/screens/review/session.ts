@@ -1,15 +1,18 @@
 import { createContext, useContext } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
-import type { Clip } from '../../../core/project';
+import type { Clip, Project } from '../../../core/project';
 import { durationOf } from '../../../core/source';
 import { contains, type Span } from '../../../core/span';
+import { isPossible } from '../../../core/timeline/clip';
 import type { Player } from '../../player';
 import { currentProject, useOpenProject, useProject } from '../../state/project';
 import { useSettings } from '../../state/settings';
-import { clipAt, nextToCheck, passes, shownSpan, type Filter } from './clips';
+import { selectionAt, shownSpan } from './clips';
+import { listedClips, nextToCheck, passes, type Filter } from './order';
 import { fitted, framing, revealing, zoomed } from './timeline/window';
 
 export interface SessionState {
+  /** The clip that the tools act on: the one at the playhead, or near it. */
   readonly selectedId: string | null;
   readonly filter: Filter;
   /** On a phone, the two sets of tools take the list's place. */
@@ -17,8 +20,6 @@ export interface SessionState {
   /** The stretch of the match that the timeline shows. */
   readonly window: Span;
 }
-
-const NO_CLIPS: readonly Clip[] = [];
 
 export const currentThreshold = (): number => useSettings.getState().confidenceThreshold;
 
@@ -30,12 +31,17 @@ export class Session {
   constructor(readonly player: Player) {
     this.durationMs = durationOf(player.sources);
     const project = currentProject();
-    const first = nextToCheck(project.clips, null, 'all', currentThreshold()) ?? project.clips[0];
+    const { clips } = project;
+    const first =
+      nextToCheck(clips, null, 'kept', currentThreshold()) ??
+      clips.find((clip) => clip.kept) ??
+      clips[0];
+    const onlyPossible = !clips.some((clip) => clip.kept) && clips.some(isPossible);
     const span = first && shownSpan(project, first);
     const game = { startMs: project.gameStartMs, endMs: project.gameEndMs };
     this.store = createStore<SessionState>(() => ({
       selectedId: first?.id ?? null,
-      filter: 'all',
+      filter: onlyPossible ? 'possible' : 'all',
       panel: 'list',
       window: span ? framing(span, this.durationMs) : game,
     }));
@@ -59,8 +65,7 @@ export class Session {
       // Undo, redo and a new analysis can take the selected clip away.
       useOpenProject.subscribe(({ project }, before) => {
         if (!project || project.clips === before.project?.clips || this.selected) return;
-        const clip = clipAt(project, this.player.timeMs) ?? project.clips[0];
-        this.store.setState({ selectedId: clip?.id ?? null });
+        this.selectAt(this.player.timeMs);
       }),
     ];
     return () => stops.forEach((stop) => stop());
@@ -75,25 +80,36 @@ export class Session {
     this.player.seek(span.startMs);
   }
 
+  /** Plays the next clip that waits for a verdict, under a filter that shows it. */
+  openNextToCheck(): void {
+    const { selectedId, filter } = this.store.getState();
+    const next = nextToCheck(currentProject().clips, selectedId, filter, currentThreshold());
+    if (!next) return this.player.pause();
+    if (!passes(next, filter, currentThreshold())) {
+      this.store.setState({ filter: isPossible(next) ? 'possible' : 'flagged' });
+    }
+    this.open(next);
+  }
+
   replay(): void {
     if (this.selected) this.open(this.selected);
   }
 
-  /** Opens the clip before or after the selected one, among those that the filter shows. */
+  /** Opens the clip before or after the selected one in the list, or else the playhead. */
   step(by: 1 | -1): void {
     const { selectedId, filter } = this.store.getState();
-    const listed = currentProject().clips.filter(
-      (clip) => clip.id === selectedId || passes(clip, filter, currentThreshold()),
-    );
-    const clip = listed[listed.findIndex(({ id }) => id === selectedId) + by];
+    const listed = listedClips(currentProject().clips, filter, currentThreshold(), selectedId);
+    const at = listed.findIndex(({ id }) => id === selectedId);
+    const beyond = listed.filter((clip) => by * (clip.rawStartMs - this.player.timeMs) > 0);
+    const clip = at < 0 ? beyond.at(by > 0 ? 0 : -1) : listed[at + by];
     if (clip) this.open(clip);
   }
 
   setFilter(filter: Filter): void {
-    const shows = (clip?: Clip): boolean => !!clip && passes(clip, filter, currentThreshold());
     this.store.setState({ filter });
-    const first = currentProject().clips.find(shows);
-    if (first && !shows(this.selected)) this.open(first, { play: false });
+    const [first] = listedClips(currentProject().clips, filter, currentThreshold());
+    if (first && !(this.selected && passes(this.selected, filter, currentThreshold())))
+      this.open(first, { play: false });
   }
 
   togglePanel(panel: SessionState['panel']): void {
@@ -114,12 +130,9 @@ export class Session {
     this.show(zoomed(this.store.getState().window, factor, aboutMs, this.durationMs));
   }
 
-  /** The selection stays while the playhead is in its padding, or between clips. */
   private selectAt(timeMs: number): void {
-    const { selected } = this;
-    if (selected && contains(shownSpan(currentProject(), selected), timeMs)) return;
-    const clip = clipAt(currentProject(), timeMs);
-    if (clip) this.store.setState({ selectedId: clip.id });
+    const selectedId = selectionAt(currentProject(), this.selected, timeMs)?.id ?? null;
+    if (selectedId !== this.store.getState().selectedId) this.store.setState({ selectedId });
   }
 }
 
@@ -139,9 +152,11 @@ export function useSelectedClip(): Clip | undefined {
   return useProject(({ clips }) => clips.find(({ id }) => id === selectedId));
 }
 
-/** The clips as they stood before the drag in progress, for what need not follow every move. */
-export const useSettledClips = (): readonly Clip[] =>
-  useOpenProject(({ project, beforeDrag }) => (beforeDrag ?? project)?.clips ?? NO_CLIPS);
+/** The project as it stood before the drag in progress, for what need not follow every move. */
+export const useSettledProject = (): Project =>
+  useProject((project) => useOpenProject.getState().beforeDrag ?? project);
+
+export const useSettledClips = (): readonly Clip[] => useSettledProject().clips;
 
 export function useSettledSelection(): Clip | undefined {
   const selectedId = useSessionState((state) => state.selectedId);

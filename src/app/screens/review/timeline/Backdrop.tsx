@@ -1,12 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { unanalysedSpans } from '../../../../core/analysed';
 import { durationOf } from '../../../../core/source';
 import { intersect, lengthOf, subtract, type Span } from '../../../../core/span';
 import { formatTime } from '../../../../core/time';
 import { Text } from '../../../components/Text';
 import { useAnalysis, useProject } from '../../../state/project';
 import { makeStyles, SPACE, useColours } from '../../../theme';
+import { useSettledProject } from '../session';
 import { blocksPath, curvePath, hatchPath, type Lane } from './paths';
 import { gridOf, xOf, type Scale } from './window';
 
@@ -55,7 +57,7 @@ export const Curve = memo(function Curve({ scale, lanes }: Props): ReactElement 
   );
 });
 
-/** What was never analysed: time outside the game, ignored sections, and damaged picture. */
+/** What was never analysed: time outside the game or added to it since, ignored sections, damaged picture. */
 export const Unused = memo(function Unused({ scale, lanes }: Props): ReactElement {
   const styles = useStyles();
   const colours = useColours();
@@ -65,6 +67,7 @@ export const Unused = memo(function Unused({ scale, lanes }: Props): ReactElemen
   const endMs = useProject((project) => project.gameEndMs);
   const whole = { startMs: 0, endMs: useProject(({ sources }) => durationOf(sources)) };
   const outside = subtract(whole, [{ startMs, endMs }]);
+  const unanalysed = unanalysedSpans(useSettledProject());
   const everything = { top: 0, height: lanes.height };
 
   const labels = (label: string, spans: readonly Span[]): ReactElement[] =>
@@ -86,7 +89,9 @@ export const Unused = memo(function Unused({ scale, lanes }: Props): ReactElemen
         <Path d={blocksPath(scale, [...outside, ...ignored], everything)} fill={colours.scrim} />
         <Path d={hatchPath(scale, ignored, everything)} stroke={colours.seam} />
         <Path d={hatchPath(scale, damaged, lanes.film)} stroke={colours.paint} strokeWidth={2} />
+        <Path d={hatchPath(scale, unanalysed, lanes.curve)} stroke={colours.flagText} />
       </Svg>
+      {labels('Not analysed', unanalysed)}
       {labels('Not in the game', outside)}
       {labels('Ignored', ignored)}
       {labels('Damaged', damaged)}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import type { Clip } from '../../../../core/project';
 import {
+  contains,
   intersect,
   overlapping,
   overlaps,
@@ -11,6 +12,7 @@ import {
   type Span,
 } from '../../../../core/span';
 import { isInReel, playSpan } from '../../../../core/timeline/clip';
+import { splitPoints } from '../../../../core/timeline/cut';
 import { cutFor, useProject } from '../../../state/project';
 import { useColours } from '../../../theme';
 import { ClipMark, MARK_SIZE } from '../ClipMark';
@@ -22,6 +24,7 @@ import { xOf, type Scale } from './window';
 
 /** How far a flagged clip stands above the others, so that its shape tells it apart at any zoom. */
 const FLAG_RISE = 5;
+const SPLIT_WIDTH = 3;
 
 interface RalliesProps {
   readonly scale: Scale;
@@ -29,12 +32,13 @@ interface RalliesProps {
   readonly clips: readonly Clip[];
 }
 
-/** The rallies themselves: solid if kept, taller if flagged, hatched if removed, hollow if left out. */
+/** The rallies themselves: solid if kept, taller if flagged, dashed if possible, hatched if removed, hollow if left out. */
 export function Rallies({ scale, lane, clips }: RalliesProps): ReactElement {
   const colours = useColours();
   const threshold = useThreshold();
+  const highlights = useProject((project) => project.highlights);
   const spans = (state: ClipState): Span[] =>
-    clips.filter((clip) => stateOf(clip, threshold) === state).map(playSpan);
+    clips.filter((clip) => stateOf({ highlights }, clip, threshold) === state).map(playSpan);
   const raised = { top: lane.top - FLAG_RISE, height: lane.height + FLAG_RISE };
   const inset = { top: lane.top + 0.5, height: lane.height - 1 };
   return (
@@ -42,6 +46,12 @@ export function Rallies({ scale, lane, clips }: RalliesProps): ReactElement {
       <Path d={blocksPath(scale, spans('kept'), lane)} fill={colours.kept} />
       <Path d={blocksPath(scale, spans('leftOut'), inset)} fill="none" stroke={colours.kept} />
       <Path d={hatchPath(scale, spans('removed'), lane)} stroke={colours.removed} strokeWidth={2} />
+      <Path
+        d={blocksPath(scale, spans('possible'), inset)}
+        fill="none"
+        stroke={colours.flagText}
+        strokeDasharray="3 2"
+      />
       <Path d={blocksPath(scale, spans('flagged'), raised)} fill={colours.flagged} />
     </G>
   );
@@ -64,6 +74,9 @@ export const Blocks = memo(function Blocks(props: { scale: Scale; lanes: Lanes }
     subtract(segment, covered),
   );
   const cutOut = subtract(scale.window, segments);
+  const splits = [...splitPoints(project)]
+    .filter((timeMs) => contains(scale.window, timeMs))
+    .map((timeMs) => `M${xOf(scale, timeMs)} 0V${lanes.clips.top + lanes.clips.height}`);
 
   return (
     <>
@@ -72,6 +85,12 @@ export const Blocks = memo(function Blocks(props: { scale: Scale; lanes: Lanes }
         <Path d={blocksPath(scale, padded, lanes.clips)} fill={colours.kept} opacity={0.3} />
         <Path d={blocksPath(scale, joins, join)} fill={colours.kept} />
         <Rallies scale={scale} lane={lanes.clips} clips={clips} />
+        <Path
+          testID="splits"
+          d={splits.join('')}
+          stroke={colours.floor}
+          strokeWidth={SPLIT_WIDTH}
+        />
       </Svg>
       {clips.map((clip) => {
         const seen = intersect(playSpan(clip), scale.window);
@@ -81,7 +100,7 @@ export const Blocks = memo(function Blocks(props: { scale: Scale; lanes: Lanes }
         const place = { top: lanes.clips.top, left: (left + right - MARK_SIZE) / 2 };
         return (
           <View key={clip.id} style={[styles.layer, place]}>
-            <ClipMark state={stateOf(clip, threshold)} />
+            <ClipMark state={stateOf(project, clip, threshold)} />
           </View>
         );
       })}

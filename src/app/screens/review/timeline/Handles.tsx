@@ -5,11 +5,11 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { scheduleOnRN } from 'react-native-worklets';
 import { clamp, type Span } from '../../../../core/span';
 import { MIN_CLIP_MS } from '../../../../core/timeline/clip';
-import { useOpenProject, useProject } from '../../../state/project';
+import { useProject } from '../../../state/project';
 import { LINE, makeStyles, TARGET } from '../../../theme';
-import { shownSpan } from '../clips';
-import { dragEdge, dropEdge, type Edge } from '../edits';
-import { useSelectedClip, useSession, useSettledSelection } from '../session';
+import { shownSpan, type Edge } from '../clips';
+import { useSelectedClip, useSession, useSettledProject, useSettledSelection } from '../session';
+import { dragEdge, dropEdge } from '../trims';
 import { Finger } from './finger';
 import { xOf, type Scale } from './window';
 
@@ -26,7 +26,7 @@ export function Handles({ scale, height }: { scale: Scale; height: number }): Re
   const project = useProject();
   // Judged by the clip as it was grabbed, so that a grip never vanishes under the finger.
   const grabbed = useSettledSelection();
-  const settled = useOpenProject(({ beforeDrag }) => beforeDrag) ?? project;
+  const settled = useSettledProject();
   if (!clip || !grabbed) return null;
   const { startMs, endMs } = shownSpan(settled, grabbed);
   const gripped = xOf(scale, endMs) - xOf(scale, startMs) >= NARROWEST_CLIP;
@@ -64,7 +64,8 @@ function Handle({ edge, x, travel, scale, height }: HandleProps): ReactElement {
   const styles = useStyles();
   const session = useSession();
   const { width } = scale;
-  const grabbedX = useSharedValue(0);
+  /** From the finger, in the window, to the clip's edge, in the strip. */
+  const grabOffset = useSharedValue(0);
   const fingerX = useSharedValue<number | null>(null);
 
   const { finger, move, drop } = useMemo(() => {
@@ -79,19 +80,22 @@ function Handle({ edge, x, travel, scale, height }: HandleProps): ReactElement {
 
   const low = Math.max(0, xOf(scale, travel.startMs));
   const high = Math.min(width, xOf(scale, travel.endMs));
+  // A gesture's own translation leaves out the way that the finger went before it counted as a drag.
+  const follow = ({ absoluteX }: { absoluteX: number }): void => {
+    'worklet';
+    const to = Math.min(high, Math.max(low, absoluteX + grabOffset.get()));
+    fingerX.set(to);
+    scheduleOnRN(move, to);
+  };
   const pan = usePanGesture({
     minDistance: 3,
     maxPointers: 1,
-    onActivate: () => {
+    onBegin: ({ absoluteX }) => {
       'worklet';
-      grabbedX.set(x);
+      grabOffset.set(x - absoluteX);
     },
-    onUpdate: ({ translationX }) => {
-      'worklet';
-      const to = Math.min(high, Math.max(low, grabbedX.get() + translationX));
-      fingerX.set(to);
-      scheduleOnRN(move, to);
-    },
+    onActivate: follow,
+    onUpdate: follow,
     onDeactivate: () => {
       'worklet';
       scheduleOnRN(drop);

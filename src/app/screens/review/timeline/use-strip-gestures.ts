@@ -38,6 +38,7 @@ export function useStripGestures(width: number): ComposedGesture {
     disableReanimated: true,
     activeOffsetX: [-6, 6],
     maxPointers: 1,
+    onActivate: ({ x }) => finger.move(x),
     onUpdate: ({ x }) => finger.move(x),
     onDeactivate: () => {
       finger.lift();
