@@ -95,8 +95,8 @@ test('analysis can be cancelled, resumes after a crash, and says what it could n
     damageFrames(whole, scratch('hall.mp4'), { startMs: 42_000, endMs: 48_000 }, 'wiped'),
   );
 
-  await app.button('Analyse').click();
-  await app.button('Cancel').click();
+  await app.button('Analyse').dblclick();
+  await app.button('Cancel').dblclick();
   await app.button('Back').click();
   await expect(app.project('Empty hall')).toContainText('Draft');
 

@@ -123,9 +123,18 @@ test('a cancelled or interrupted export leaves a record, and no file', async ({ 
   };
   await app.seed(SAMPLE, { clips: [detected('c1', 2, 110)] });
   await app.button('Export').click();
+  const fast = app.page.getByRole('switch', { name: 'Fast export' });
+  await fast.click();
+  await app.exportReel();
+  await app.button('More exports').click();
+  await fast.click();
+
+  await app.disk.saveNextAs('Test match reel.mp4');
   await startExport(app);
-  await app.button('Cancel').click();
+  await app.button('Cancel').dblclick();
   await expect(app.text(/^Cancelled today/)).toBeVisible();
+  await expect(app.text('A later export was saved over it')).toBeVisible();
+  await expect(app.text(/^Exported/)).toHaveCount(0);
   expect(await app.disk.list()).toEqual(['simulated-match.mp4']);
 
   await startExport(app);

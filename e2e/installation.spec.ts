@@ -24,6 +24,39 @@ test('a second tab says so, and takes over when the first closes', async ({ app 
   await expect(second.project('Sample match')).toBeVisible();
 });
 
+test('it starts after a first start that was cut short, or with a damaged database', async ({
+  page,
+}) => {
+  /** From a page of the same site that does not hold the database open. */
+  const tamper = async (work: () => Promise<void>) => {
+    await page.goto('./manifest.json');
+    await expect(() => page.evaluate(work)).toPass();
+    await page.goto('./');
+  };
+  const app = new App(page, scratch('files'));
+  await tamper(async () => {
+    const root = await navigator.storage.getDirectory();
+    const pool = await root.getDirectoryHandle('expo-sqlite', { create: true });
+    await pool.getFileHandle('only', { create: true });
+  });
+  await expect(app.heading('No projects yet')).toBeVisible();
+
+  await tamper(async () => {
+    const root = await navigator.storage.getDirectory();
+    for await (const entry of (await root.getDirectoryHandle('expo-sqlite')).values()) {
+      const file = await (entry as FileSystemFileHandle).createWritable({ keepExistingData: true });
+      // The database begins after the pool's own header.
+      await file.write({ type: 'write', position: 4096, data: 'Not what SQLite wrote.' });
+      await file.close();
+    }
+  });
+  await expect(app.text('The file that holds your projects is damaged.')).toBeVisible();
+  await app.button('Try again').click();
+  await app.button('Start afresh').click();
+  await app.button('Erase and start').click();
+  await expect(app.heading('No projects yet')).toBeVisible();
+});
+
 test('an edit that was shown survives a crash before the database has it', async ({
   app,
   page,
@@ -53,7 +86,9 @@ test('a save that fails is shown, and goes through once there is room', async ({
   await page.reload();
   await page.getByRole('tab', { name: 'Settings' }).click();
   await padding.press('End');
-  await expect(page.getByRole('alert')).toContainText('not saved');
+  await expect(page.getByRole('alert')).toContainText(
+    /not saved.*Free some space, and try again\.Save again$/,
+  );
   await app.checkAccessibility();
 
   await browser.send('Storage.overrideQuotaForOrigin', { origin });

@@ -44,9 +44,18 @@ test('settings are kept, and a project can be renamed and deleted', async ({ app
   );
   await page.getByRole('tab', { name: 'Projects' }).click();
 
+  await app.project('Final').click();
+  await expect(app.heading('Game range')).toBeVisible();
+  await page.goBack();
   await app.button('More for Final').click();
-  await app.button('Delete').click();
-  await app.button('Delete project').click();
+  await app.button('Delete').dblclick();
+  await expect(app.heading('Delete this project?')).toBeVisible();
+  await app.button('Delete project').dblclick();
+  await expect(app.heading('No projects yet')).toBeVisible();
+
+  // The browser still has the deleted project's screen in its history.
+  await page.goForward();
+  await expect(page).not.toHaveURL(/GameRange/);
   await expect(app.heading('No projects yet')).toBeVisible();
   expect(await app.disk.list()).toEqual(['match.mp4']);
 });
@@ -72,8 +81,13 @@ test('New project says why a file will not do, and puts several in order', async
   await app.checkAccessibility();
 
   await app.button('Take out short.mp4').click();
-  await app.disk.offer(numbered('part 10.mp4', 30), numbered('part 9.mp4', 40));
+  await app.disk.offer(
+    numbered('part 10.mp4', 30),
+    scratch('notes.mp4'),
+    numbered('part 9.mp4', 40),
+  );
   await app.button('Choose a video').click();
+  await expect(app.page.getByRole('alert')).toContainText('notes.mp4');
   await expect(app.text(/^part \d+\.mp4$/)).toHaveText(['part 9.mp4', 'part 10.mp4']);
   await app.button('Move part 10.mp4 up').click();
   await app.button('Continue').click();
@@ -143,4 +157,13 @@ test('a project file moves all the edits, and its parts relink one by one', asyn
   const again = JSON.parse(readFileSync(await save(), 'utf8')).project;
   expect({ ...again, id: project.id, updatedAt: project.updatedAt }).toEqual(project);
   expect(readFrameNumbers(await app.exportReel())).toEqual(framesIn([37, 40], [0, 6]));
+});
+
+test('a recording that is swapped while its project is open is not analysed', async ({ app }) => {
+  await app.createProject('Final', numbered('match.mp4', 70));
+  await app.disk.remove('match.mp4');
+  await app.disk.offer(numbered('match.mp4', 71));
+  await app.button('Analyse').click();
+  await expect(app.heading('Source missing')).toBeVisible();
+  await expect(app.button('Relink')).toBeVisible();
 });

@@ -18,6 +18,8 @@ declare global {
     disk(): Promise<FileSystemDirectoryHandle>;
     /** What the next open dialog gives. With nothing here, the user closes it. */
     toPick: string[];
+    /** The name that the user types into the next save dialog, in place of the one offered. */
+    toSaveAs?: string;
     saved: string[];
     shared: SharedFile[];
   };
@@ -39,10 +41,12 @@ function standIn(): void {
       return Promise.all(names.map((name) => disk.getFileHandle(name)));
     },
     async showSaveFilePicker({ suggestedName }: { suggestedName: string }) {
-      const handle = await (await system.disk()).getFileHandle(suggestedName, { create: true });
+      const name = system.toSaveAs ?? suggestedName;
+      delete system.toSaveAs;
+      const handle = await (await system.disk()).getFileHandle(name, { create: true });
       // Chromium's dialog empties the file that was chosen.
       await (await handle.createWritable()).close();
-      system.saved.push(suggestedName);
+      system.saved.push(name);
       return handle;
     },
   });
@@ -90,6 +94,10 @@ export class Disk {
     });
     const names = paths.map((path) => basename(path));
     await this.page.evaluate((toPick) => void (system.toPick = toPick), names);
+  }
+
+  saveNextAs(name: string): Promise<void> {
+    return this.page.evaluate((name) => void (system.toSaveAs = name), name);
   }
 
   list(): Promise<string[]> {

@@ -25,20 +25,14 @@ export function importEditList(project: Project, list: EditList): Project {
   const { segments } = cutOfEditList(list);
   const saved = { ...project, ...list.review };
   const lastMs = Math.max(saved.gameEndMs, segments.at(-1)?.endMs ?? 0);
-  const ignored = union([
-    ...project.ignored,
-    ...saved.ignored.flatMap((span) => subtract(span, segments)),
-  ]);
   const start: Project = {
     ...saved,
     gameStartMs: Math.min(saved.gameStartMs, segments[0]?.startMs ?? Infinity),
     gameEndMs: Math.min(lastMs, durationOf(project.sources)),
-    ignored,
+    ignored: saved.ignored.flatMap((span) => subtract(span, segments)),
   };
-  const wanted = segments.flatMap((segment) =>
-    subtract(segment, ignored).map((part) => ({ ...part, clipIds: segment.clipIds })),
-  );
   const keepsPoints = !!list.score?.events.length || project.score.enabled;
-  const fitted = fitClips(start, { segments: wanted, rallies: list.rallies ?? [], keepsPoints });
-  return takeScore(fitted, list.score);
+  const fitted = fitClips(start, { segments, rallies: list.rallies ?? [], keepsPoints });
+  const scored = takeScore(fitted, list.score);
+  return { ...scored, ignored: union([...scored.ignored, ...project.ignored]) };
 }
