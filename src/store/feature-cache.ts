@@ -20,8 +20,16 @@ export interface FeatureChunk {
   readonly damaged: readonly Span[];
 }
 
-export function fingerprintOf({ size, modifiedAt, durationMs, headHash }: MediaInfo): string {
-  const facts = utf8ToBytes([size, modifiedAt, durationMs, headHash].join());
+export function fingerprintOf({
+  size,
+  modifiedAt,
+  durationMs,
+  headHash,
+  notes,
+}: MediaInfo): string {
+  // Features of one sound track must not pass for those of another.
+  const track = notes?.flatMap((note) => (note.code === 'otherSoundTrack' ? note.track : [])) ?? [];
+  const facts = utf8ToBytes([size, modifiedAt, durationMs, headHash, ...track].join());
   return bytesToHex(sha256(facts)).slice(0, 32);
 }
 

@@ -63,8 +63,14 @@ export function projectOf(row: Row, clipRows: readonly Row[]): Project {
  */
 export function changesOf(stored: Project | undefined, next: Project): string[] {
   const { clips, ...fields } = next;
-  const before = new Set(stored?.clips);
-  const ids = new Set(clips.map((clip) => clip.id));
+  // Clips that start together are read in the order of their rows, so those are always written anew.
+  const tied = new Set(
+    clips.filter(({ rawStartMs }, at) =>
+      [clips[at - 1], clips[at + 1]].some((other) => other?.rawStartMs === rawStartMs),
+    ),
+  );
+  const before = new Set(stored?.clips.filter((clip) => !tied.has(clip)));
+  const ids = new Set(clips.filter((clip) => !tied.has(clip)).map((clip) => clip.id));
   const gone = stored?.clips.filter((clip) => !ids.has(clip.id)).map((clip) => literal(clip.id));
   const only = gone ? `AND id IN (${gone})` : '';
   return [

@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import type { Project } from '../../src/core/project';
 import { DEFAULT_SETTINGS } from '../../src/core/settings';
 import { makeCut } from '../../src/core/timeline/cut';
-import { removeClip, splitClip } from '../../src/core/timeline/edits';
+import { addClip, removeClip, splitClip } from '../../src/core/timeline/edits';
 import { Library, type ExportRecord } from '../../src/store/library';
 import { migrate, MIGRATIONS } from '../../src/store/schema';
 import { editedProject, projectWith } from '../support/projects';
@@ -44,6 +44,14 @@ describe('projects', () => {
       }
     });
     await fc.assert(check, { seed: 1, numRuns: 100 });
+  });
+
+  it('keeps the order of clips that start together', async () => {
+    const added = addClip(MATCH, 15_000);
+    const { library, reopened } = await libraryWith(added);
+    const edited = removeClip(added, 'c1');
+    await library.saveProject(edited);
+    expect(await reopened()).toEqual(edited);
   });
 
   it('stores any name as it was typed', async () => {
