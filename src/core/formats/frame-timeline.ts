@@ -1,4 +1,5 @@
 import type { Project } from '../project';
+import { rallyNumbers } from '../reel/entries';
 import { piecesOf, type SourceFile } from '../source';
 import { makeCut } from '../timeline/cut';
 
@@ -39,18 +40,26 @@ export type Locate = (file: SourceFile) => string;
 /** Where apps cannot learn a file's path: the editor looks beside the timeline, or asks. */
 export const byName: Locate = (file) => encodeURIComponent(file.name);
 
+function nameOf(rallies: readonly number[]): string {
+  const [first, last] = [Math.min(...rallies), Math.max(...rallies)];
+  if (!rallies.length) return 'Clip';
+  return first === last ? `Rally ${first}` : `Rallies ${first}-${last}`;
+}
+
 /** The cut in whole frames, as editing programs count. */
 export function frameTimeline(project: Project): { rate: Rate; clips: FrameClip[] } {
   const rate = editingRate(project.sources[0].fps);
   const clips: FrameClip[] = [];
   let offset = 0;
-  for (const [index, segment] of makeCut(project).segments.entries()) {
+  const numbers = rallyNumbers(project);
+  for (const segment of makeCut(project).segments) {
+    const name = nameOf(segment.clipIds.flatMap((id) => numbers.get(id) ?? []));
     for (const { file, startMs, endMs } of piecesOf(project.sources, segment)) {
       const start = framesBefore(startMs, rate);
       const duration = Math.min(framesBefore(endMs, rate), framesIn(file, rate)) - start;
       if (duration <= 0) continue;
       clips.push({
-        name: `Clip ${index + 1}`,
+        name,
         file,
         start: firstFrameOf(file, rate) + start,
         duration,
