@@ -10,6 +10,7 @@ await Promise.all(stale.map((name) => rm(`dist/${name}`)));
 await build({
   entryPoints: {
     cli: 'src/cli/main.ts',
+    program: 'src/cli/program.ts',
     'engine-worker': 'src/media/webcodecs/node/worker.ts',
   },
   outdir: 'dist',

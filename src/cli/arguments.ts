@@ -7,7 +7,7 @@ import type { Span } from '../core/span';
 import { parseTime } from '../core/time';
 
 export const TIME_HELP =
-  '\nT is seconds, m:ss or h:mm:ss. Several files are the parts of one match.';
+  '\nT is seconds, m:ss or h:mm:ss. Several files are the parts of one match, in recording order.';
 
 export function time(text: string): number {
   try {
@@ -42,7 +42,21 @@ function area(text: string): Area {
   );
 }
 
-export interface AnalysisOptions {
+export interface MatchOptions {
+  readonly keepOrder?: boolean;
+}
+
+export const withRecording = (command: Command): Command =>
+  command
+    .argument('<FILE...>', 'the recording; several files are the parts of one match')
+    .option('--keep-order', 'use the files in the order given, not in recording order');
+
+export const FORCE_OPTION = [
+  '--force',
+  'replace files that VolleyReel did not write, or that were changed since',
+] as const;
+
+export interface AnalysisOptions extends MatchOptions {
   readonly from?: number;
   readonly to?: number;
   readonly ignore?: Span[];
@@ -65,12 +79,14 @@ export type ReelOptions = Partial<Record<FormatName, string>> & {
   readonly fast?: boolean;
   readonly vertical?: boolean;
   readonly overlay?: boolean;
+  readonly force?: boolean;
 };
 
 export const withReelOptions = (command: Command): Command =>
   command
     .optionsGroup('The reel:')
     .requiredOption('-o, --output <FILE>', 'the MP4 to write')
+    .option(...FORCE_OPTION)
     .addOption(
       new Option('--resolution <R>', 'the largest size; a reel is never scaled up')
         .choices(resolutionSchema.options)

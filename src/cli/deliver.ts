@@ -5,30 +5,41 @@ import { FORMATS, type FormatName } from '../core/formats';
 import { chaptersOf } from '../core/formats/chapters';
 import { followPlay } from '../core/highlights/pan';
 import type { Project } from '../core/project';
+import { wordExportDamage } from '../core/recording-notes';
 import { isCropped } from '../core/reel';
-import { listScore } from '../core/score/edit-list';
 import { durationOf } from '../core/source';
 import { formatTime } from '../core/time';
 import { makeCut, type Cut } from '../core/timeline/cut';
 import { exportReel, type Reel } from '../jobs/export';
 import { gatherFeatures } from '../jobs/features';
 import { loadNodePainter } from '../media/scoreboard/node';
-import { drawOverlay } from '../media/scoreboard/overlay';
+import { drawScoreboard } from '../media/scoreboard/overlay';
 import type { ReelOptions } from './arguments';
-import { openTarget, writeText } from './output';
-import { print, say, withProgress } from './terminal';
+import { planOutputs, type Output, type OutputRules } from './output/plan';
+import { openTarget, writeText } from './output/target';
+import { note, print, withProgress } from './terminal';
 import type { Workspace } from './workspace';
 
-const askedFormats = (options: ReelOptions): { name: FormatName; path: string }[] =>
-  (Object.keys(FORMATS) as FormatName[]).flatMap((name) => {
-    const path = options[name];
-    return path === undefined ? [] : { name, path };
-  });
+/** Where a reel and the files for other tools go. */
+export interface ReelOutputs {
+  readonly reel: Output;
+  readonly texts: readonly (Output & { readonly kind: FormatName })[];
+}
 
-export const outputPaths = (options: ReelOptions): string[] => [
-  options.output,
-  ...askedFormats(options).map(({ path }) => path),
-];
+export async function planReelOutputs(
+  options: ReelOptions,
+  inputs: Omit<OutputRules, 'force'>,
+): Promise<ReelOutputs> {
+  const asked = (Object.keys(FORMATS) as FormatName[]).flatMap((kind) => {
+    const path = options[kind];
+    return path === undefined ? [] : { kind, path };
+  });
+  const [reel, ...texts] = await planOutputs([{ path: options.output, kind: 'reel' }, ...asked], {
+    ...inputs,
+    force: options.force,
+  });
+  return { reel, texts };
+}
 
 async function featuresOf(project: Project, cut: Cut, space: Workspace): Promise<MatchFeatures> {
   const { features } = await withProgress('Following the play', (onProgress) =>
@@ -40,22 +51,22 @@ async function featuresOf(project: Project, cut: Cut, space: Workspace): Promise
 const scoreboardOf =
   (project: Project, cut: Cut): Reel['overlay'] =>
   async (size) =>
-    drawOverlay(listScore(project), cut.segments, size, await loadNodePainter());
+    drawScoreboard(project, cut.segments, size, await loadNodePainter());
 
 /** Writes a project's reel and the other files asked for, and sums up what was written. */
 export async function deliver(
   project: Project,
   options: ReelOptions,
+  outputs: ReelOutputs,
   workspace: Workspace,
   features?: MatchFeatures,
 ): Promise<void> {
   const { sources } = project;
   const cut = makeCut(project);
   // A format may refuse this project, which should be known before the long part, not after it.
-  const texts = askedFormats(options).map(({ name, path }) => ({
-    path,
-    label: FORMATS[name].label,
-    text: FORMATS[name].write(project, (file) => pathToFileURL(file.uri).href),
+  const texts = outputs.texts.map((output) => ({
+    output,
+    text: FORMATS[output.kind].write(project, (file) => pathToFileURL(file.uri).href),
   }));
   const pan =
     options.vertical && isCropped(sources[0], 'vertical')
@@ -72,18 +83,20 @@ export async function deliver(
     chapters: chaptersOf(project),
     overlay: options.overlay ? scoreboardOf(project, cut) : null,
   };
-  const target = await openTarget(options.output);
-  const { bytes, durationMs, width, height, notFastBecause } = await withProgress(
+  const target = openTarget(outputs.reel);
+  const { bytes, durationMs, width, height, notFastBecause, damaged } = await withProgress(
     'Exporting',
     (onProgress) =>
       exportReel(reel, workspace.engine, target, { signal: workspace.signal, onProgress }),
   );
-  if (notFastBecause) say(`note: Exported the ordinary way. ${notFastBecause}`);
+  if (notFastBecause) note(`Exported the ordinary way. ${notFastBecause}`);
+  const damage = wordExportDamage(damaged);
+  if (damage) note(damage);
   const shortened = `${formatTime(durationOf(sources))} to ${formatTime(durationMs)}`;
-  print(`Reel: ${options.output} (${shortened}, ${width}x${height}, ${formatBytes(bytes)})`);
+  print(`Reel: ${outputs.reel.path} (${shortened}, ${width}x${height}, ${formatBytes(bytes)})`);
 
-  for (const { path, label, text } of texts) {
-    await writeText(path, text);
-    print(`${label}: ${path}`);
+  for (const { output, text } of texts) {
+    await writeText(output, text);
+    print(`${FORMATS[output.kind].label}: ${output.path}`);
   }
 }

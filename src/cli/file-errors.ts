@@ -1,11 +1,32 @@
 import { getSystemErrorMap } from 'node:util';
 import { messageOf, ReelError } from '../core/errors';
 
-/** A failed file operation in the system's own words, such as "permission denied". */
+const NO_SPACE = 'the drive is full. Free some space, or choose another drive';
+const NO_PERMISSION = 'you do not have permission';
+
+/** By the system's error code. For rarer ones, its own words have to do. */
+const CAUSES: Record<string, string> = {
+  ENOSPC: NO_SPACE,
+  EDQUOT: NO_SPACE,
+  EACCES: NO_PERMISSION,
+  EPERM: NO_PERMISSION,
+  EROFS: 'the drive is read-only. Choose another drive',
+  EFBIG: 'the drive does not take so large a file. Choose another drive, or a lower resolution',
+  EBUSY: 'another program has it open. Close it there',
+  EISDIR: 'it is a folder',
+  ENOTDIR: 'part of that path is a file, not a folder',
+  ELOOP: 'it is a link that leads back to itself',
+  ENAMETOOLONG: 'the name is too long',
+  EIO: 'the drive failed, or was disconnected',
+};
+const MISSING = { read: 'there is no such file', write: 'its folder does not exist' };
+
+/** A failed file operation, as one line for the user. */
 export function fileError(error: unknown, verb: 'read' | 'write', path: string): ReelError {
   if (error instanceof ReelError) return error;
-  const { code, errno } = error as NodeJS.ErrnoException;
-  const why = getSystemErrorMap().get(errno ?? 0)?.[1] ?? messageOf(error);
-  const kind = code === 'ENOSPC' || code === 'EDQUOT' ? 'noSpace' : 'invalid';
+  const { code = '', errno = 0 } = error as NodeJS.ErrnoException;
+  const known = code === 'ENOENT' ? MISSING[verb] : CAUSES[code];
+  const why = known ?? getSystemErrorMap().get(errno)?.[1] ?? messageOf(error);
+  const kind = why === NO_SPACE ? 'noSpace' : 'invalid';
   return new ReelError(kind, `Cannot ${verb} "${path}": ${why}.`, { cause: error });
 }

@@ -1,26 +1,52 @@
 import { readFile, stat } from 'node:fs/promises';
 import { basename, parse, resolve } from 'node:path';
+import { skippedByName } from '../core/companion-files';
 import { ReelError } from '../core/errors';
 import { checkDocumentSize } from '../core/formats/document';
 import { readEditList, type EditList } from '../core/formats/edit-list';
 import { createProject, type Project } from '../core/project';
-import { durationOf } from '../core/source';
+import { wordRecordingNotes } from '../core/recording-notes';
+import { durationOf, type Sources } from '../core/source';
 import { overlaps } from '../core/span';
 import { formatSpan } from '../core/time';
 import { addIgnored, gameSpan, setGameRange } from '../core/timeline/range';
 import { analyse, type Analysis } from '../jobs/analysis';
-import { openSources } from '../jobs/sources';
-import type { AnalysisOptions } from './arguments';
+import { asMatch, checkFileCount, openFiles, type NamedFile } from '../jobs/sources';
+import type { AnalysisOptions, MatchOptions } from './arguments';
 import { fileError } from './file-errors';
-import { say, withProgress } from './terminal';
+import { describeQuality } from './findings';
+import { orderParts } from './order';
+import { report } from './process/supervised';
+import { note, withProgress } from './terminal';
 import type { Workspace } from './workspace';
 
-/** A project that lives for one command. Its files keep the order they were given in. */
-export async function openMatch(paths: readonly string[], { engine }: Workspace): Promise<Project> {
-  const files = paths.map((path) => ({ uri: resolve(path), name: basename(path) }));
-  const sources = await openSources(engine, files);
+export const namedFile = (path: string): NamedFile => ({
+  uri: resolve(path),
+  name: basename(path),
+});
+
+/** A project that lives for one command. Says what its recordings' owner should know. */
+export function projectOf(sources: Sources): Project {
+  wordRecordingNotes(sources).forEach(note);
   return createProject({ id: '', name: parse(sources[0].name).name, sources, now: Date.now() });
 }
+
+/** Probes the parts of one match, in the order given, leaving out the camera's other files. */
+export async function openParts(paths: readonly string[], { engine }: Workspace): Promise<Sources> {
+  const files = paths.map(namedFile);
+  checkFileCount(files.filter((file) => !skippedByName(file, files)).length);
+  report({ type: 'reading', paths });
+  const { videos, skipped, failed } = await openFiles(engine, files);
+  if (failed[0]) throw failed[0].error;
+  const parts = asMatch(videos);
+  skipped.forEach(note);
+  report({ type: 'reading', paths: parts.map(({ uri }) => uri) });
+  return parts;
+}
+
+/** An edit list's times hold only for the order of files that it was made with. */
+export const matchOf = (parts: Sources, options: MatchOptions, list?: EditList): Project =>
+  projectOf(options.keepOrder ? parts : orderParts(parts, list));
 
 export function withRanges(whole: Project, options: AnalysisOptions): Project {
   const { from = 0, to = durationOf(whole.sources), ignore = [], court = null } = options;
@@ -43,21 +69,19 @@ export async function analyseMatch(project: Project, workspace: Workspace): Prom
     analyse(project, workspace, { signal: workspace.signal, onProgress }),
   );
   for (const span of analysis.damaged) {
-    say(`note: The video is damaged at ${formatSpan(span)}. That stretch was passed over.`);
+    note(`The video is damaged at ${formatSpan(span)}. That stretch was passed over.`);
   }
-  if (analysis.cacheProblem) say(`note: The analysis was not cached. ${analysis.cacheProblem}`);
+  if (analysis.cacheProblem)
+    note(`The analysis was not kept for next time. ${analysis.cacheProblem}`);
+  describeQuality(analysis.quality).forEach(note);
   return analysis;
 }
 
-export async function loadEditList(path: string, project: Project): Promise<EditList> {
+export async function loadEditList(path: string, sources: Sources): Promise<EditList> {
   try {
     checkDocumentSize(path, (await stat(path)).size);
-    return readEditList(path, await readFile(path), project.sources);
+    return readEditList(path, await readFile(path), sources);
   } catch (error) {
     throw fileError(error, 'read', path);
   }
 }
-
-export const NO_RALLIES =
-  'No rallies were found. The ball must be in view: film from behind the court or beside it, ' +
-  'with the whole net in the picture. With several courts in view, try --court.';

@@ -75,21 +75,3 @@ export function piecesOf(sources: Sources, span: Span): Piece[] {
 /** Whether two files hold the same recording. Copying changes the modified time, so it is left out. */
 export const isSameRecording = (a: MediaInfo, b: MediaInfo): boolean =>
   a.size === b.size && a.headHash === b.headHash && Math.abs(a.durationMs - b.durationMs) <= 1000;
-
-/** Sorts "part 9" before "part 10". Hermes lacks the numeric option of `localeCompare`. */
-const sortKey = (name: string): string =>
-  name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(20, '0'));
-
-/**
- * By the camera's own clock where every file has it, and by name where that ties, as it does for
- * the chapters of one GoPro recording.
- */
-export function inRecordingOrder(sources: Sources): Sources {
-  const dated = sources.every((file) => file.recordedAt !== null);
-  const sorted: [SourceFile, ...SourceFile[]] = [...sources];
-  return sorted.sort(
-    (a, b) =>
-      (dated ? (a.recordedAt ?? 0) - (b.recordedAt ?? 0) : 0) ||
-      (sortKey(a.name) < sortKey(b.name) ? -1 : 1),
-  );
-}

@@ -40,17 +40,23 @@ export async function openFiles(
   return { videos, skipped, failed };
 }
 
+export function checkFileCount(count: number): void {
+  if (count <= LIMITS.files) return;
+  throw new ReelError('invalid', `A match can have at most ${LIMITS.files} files, not ${count}.`);
+}
+
 /** Refuses videos that cannot be the parts of one match. */
 export function asMatch(videos: readonly SourceFile[]): Sources {
   const [first, ...rest] = videos;
   if (!first) throw new ReelError('invalid', 'Choose at least one video.');
-  if (videos.length > LIMITS.files) {
-    throw new ReelError('invalid', `A match can have at most ${LIMITS.files} files.`);
-  }
+  checkFileCount(videos.length);
   for (const [index, file] of videos.entries()) {
     const twin = videos.slice(0, index).find((other) => isSameRecording(other, file));
     if (twin) {
-      throw new ReelError('invalid', `"${twin.name}" and "${file.name}" are the same video.`);
+      throw new ReelError(
+        'invalid',
+        `"${twin.name}" and "${file.name}" are the same video. Leave one out.`,
+      );
     }
   }
   if (durationOf([first, ...rest]) > LIMITS.durationMs) {

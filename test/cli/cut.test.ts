@@ -115,11 +115,11 @@ describe('volleyreel cut', () => {
     expect(first.stdout).toContain('1 reel made, 0 already done, 2 failed.');
     expect(first.stderr).toMatch(/is empty[^]*No rallies were found/);
     expect(first.code).toBe(1);
-    const made = statSync(at('club/match-reel.mp4')).mtimeMs;
+    const made = statSync(at('club/match-best-15s.mp4')).mtimeMs;
 
-    const second = await each('card/copy.mp4', 'club/match-reel.mp4');
+    const second = await each('card/copy.mp4', 'club/match-best-15s.mp4');
     expect(second.stdout).toContain('0 reels made, 1 already done, 0 failed.');
     expect(second.code).toBe(0);
-    expect(statSync(at('club/match-reel.mp4')).mtimeMs).toBe(made);
+    expect(statSync(at('club/match-best-15s.mp4')).mtimeMs).toBe(made);
   });
 });

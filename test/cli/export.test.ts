@@ -9,13 +9,14 @@ import {
 } from 'node:fs';
 import { join } from 'node:path';
 import { beforeAll, describe, expect, it, vi } from 'vitest';
-import { commandIn } from '../support/cli';
+import { canCrash, commandIn, crash } from '../support/cli';
 import { ffprobe, makeVideo, readFrameNumbers, tempDir } from '../support/media';
 
 const folder = tempDir();
 const { start, succeed, refuse } = commandIn(folder);
 const at = (name: string) => join(folder, name);
 const AWKWARD = `-día "1" it's 🏐.MOV`;
+const EXPORT_LONG = ['export', 'long.mp4', '--edit-list', 'long.json', '-o'];
 const range = (from: number, to: number) => Array.from({ length: to - from }, (_, n) => from + n);
 
 function editList(name: string, durationMs: number, ...segments: [number, number][]) {
@@ -89,7 +90,7 @@ describe('volleyreel export', () => {
     mkdirSync(at(signal));
     const reel = join(at(signal), 'reel.mp4');
     writeFileSync(reel, 'the old reel');
-    const { child, finished } = start('export', 'long.mp4', '--edit-list', 'long.json', '-o', reel);
+    const { child, finished } = start(...EXPORT_LONG, reel, '--force');
     await once(child.stderr!, 'data');
     expect(readdirSync(at(signal))).toHaveLength(2);
     child.kill(signal);
@@ -97,6 +98,18 @@ describe('volleyreel export', () => {
     expect((await finished).code).toBe(code);
     await vi.waitFor(() => expect(readdirSync(at(signal))).toEqual(['reel.mp4']), 30_000);
     expect(readFileSync(reel, 'utf8')).toBe('the old reel');
+  });
+
+  it.runIf(canCrash)('ends a crash in one line, and leaves no partial file', async () => {
+    mkdirSync(at('crash'));
+    const { child, finished } = start(...EXPORT_LONG, 'crash/reel.mp4');
+    await once(child.stderr!, 'data');
+    crash(child);
+
+    const { code, stderr } = await finished;
+    expect(stderr).toMatch(/^(Exporting.*\n)+error: .*crashed on "long.mp4".*damaged.*\n$/);
+    expect(code).toBe(1);
+    expect(readdirSync(at('crash'))).toEqual([]);
   });
 });
 
@@ -114,7 +127,7 @@ describe('bad input gets one line, and writes nothing', () => {
     ['cut long.mp4 -o out.mp4 --before 11', /between 0 and 10 seconds/],
     ['cut long.mp4 -o out.mp4 --court 0.8,0,0.5,1', /shares of the picture/],
     ['cut long.mp4 -o out.mp4 --csv out.mp4', /named for two outputs/],
-    ['cut long.mp4 -o absent/out.mp4', /Cannot write "absent\/out.mp4": no such file/],
+    ['cut long.mp4 -o absent/out.mp4', /Cannot write "absent\/out.mp4": its folder does not exist/],
     ['cut long.mp4 -o .', /not the name of an ordinary file/],
     ['export long.mp4 --edit-list short.json -o out.mp4', /for another recording: "renamed.mp4"/],
     ['export short.mp4 --edit-list none.json -o out.mp4', /no segments/],

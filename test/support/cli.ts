@@ -1,7 +1,9 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { expect } from 'vitest';
+import { tempDir } from './media';
 
 export const SAMPLE = resolve('assets/sample/simulated-match.mp4');
 const COMMAND = resolve('bin/volleyreel.mjs');
@@ -12,10 +14,20 @@ export interface Finished {
   stderr: string;
 }
 
-/** Runs the built command in `folder`, with a feature cache of its own there. */
+export const canCrash = process.platform === 'linux';
+
+/** Gives the process that does a running command's work a segmentation fault. */
+export function crash({ pid }: ChildProcess): void {
+  const worker = parseInt(readFileSync(`/proc/${pid}/task/${pid}/children`, 'utf8'));
+  process.kill(worker, 'SIGSEGV');
+}
+
+/** Runs the built command in `folder`, with its own receipts, and a feature cache there. */
 export function commandIn(folder: string) {
+  const data = tempDir();
   const start = (...args: string[]): { child: ChildProcess; finished: Promise<Finished> } => {
-    const env = { ...process.env, VOLLEYREEL_CACHE: resolve(folder, 'cache') };
+    const own = { VOLLEYREEL_CACHE: resolve(folder, 'cache'), VOLLEYREEL_DATA: data };
+    const env = { ...process.env, ...own };
     const child = spawn(process.execPath, [COMMAND, ...args], { cwd: folder, env });
     const said = { stdout: '', stderr: '' };
     child.stdout.setEncoding('utf8').on('data', (text) => (said.stdout += text));

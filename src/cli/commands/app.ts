@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { ReelError } from '../../core/errors';
 import { wholeNumber } from '../arguments';
-import { print, say } from '../terminal';
+import { note, print } from '../terminal';
 
 /** Browsers keep projects by address, so another port is never picked silently: they would look lost. */
 const DEFAULT_PORT = 4725;
@@ -26,17 +26,18 @@ async function run(options: { port: number; open: boolean }): Promise<void> {
   // sirv lists the folder once, and answers only for the files on that list.
   const server = createServer(sirv(WEB_FOLDER, { etag: true, maxAge: 0 }));
   await once(server.listen(options.port, HOST), 'listening').catch(
-    ({ code, message }: NodeJS.ErrnoException) => {
+    ({ code }: NodeJS.ErrnoException) => {
       const busy =
         `Port ${options.port} is in use. If VolleyReel is already running, open ` +
         `http://${HOST}:${options.port}/; if not, choose another with --port.`;
-      throw new ReelError('invalid', code === 'EADDRINUSE' ? busy : message);
+      const barred = `This computer does not let VolleyReel use port ${options.port}. Choose another with --port.`;
+      throw new ReelError('invalid', code === 'EADDRINUSE' ? busy : barred);
     },
   );
 
   const url = `http://${HOST}:${(server.address() as AddressInfo).port}/`;
   print(`VolleyReel is at ${url} (Ctrl-C stops it)`);
-  if (options.open) await open(url).catch(() => say('note: Open that address in your browser.'));
+  if (options.open) await open(url).catch(() => note('Open that address in your browser.'));
 }
 
 export const appCommand = (): Command =>

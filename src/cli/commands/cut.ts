@@ -1,4 +1,5 @@
 import { Command, Option } from 'commander';
+import { applyFindings } from '../../core/analysed';
 import { ReelError } from '../../core/errors';
 import { countOf } from '../../core/format';
 import { FORMATS } from '../../core/formats';
@@ -6,24 +7,27 @@ import { chooseHighlights } from '../../core/highlights/choose';
 import { rankRallies } from '../../core/highlights/rank';
 import type { Project } from '../../core/project';
 import { DEFAULT_SETTINGS } from '../../core/settings';
+import { subtract, type Span } from '../../core/span';
 import { formatSpan } from '../../core/time';
-import { needsReview } from '../../core/timeline/clip';
-import { applyRallies } from '../../core/timeline/edits';
+import { isPossible, needsReview, rawSpan } from '../../core/timeline/clip';
+import { makeCut } from '../../core/timeline/cut';
 import { setCutOptions } from '../../core/timeline/range';
 import {
   time,
   TIME_HELP,
   withAnalysisOptions,
   withFormatOptions,
+  withRecording,
   withReelOptions,
   type AnalysisOptions,
   type ReelOptions,
 } from '../arguments';
-import { cutEach } from '../club';
-import { deliver, outputPaths } from '../deliver';
-import { analyseMatch, NO_RALLIES, openMatch, withRanges } from '../match';
-import { checkOutputs } from '../output';
-import { print } from '../terminal';
+import { deliver, planReelOutputs, type ReelOutputs } from '../deliver';
+import { cutEach, type Batch } from '../each';
+import { describePossible, NO_RALLIES } from '../findings';
+import { listInputs } from '../inputs';
+import { analyseMatch, matchOf, openParts, withRanges } from '../match';
+import { note, print } from '../terminal';
 import { inWorkspace, type Workspace } from '../workspace';
 
 interface CutOptions extends AnalysisOptions, ReelOptions {
@@ -31,23 +35,42 @@ interface CutOptions extends AnalysisOptions, ReelOptions {
   readonly after: number;
   readonly mergeGap: number;
   readonly best?: number;
+  readonly withPossible?: boolean;
   readonly each?: boolean;
 }
 
-async function cutMatch(whole: Project, options: CutOptions, workspace: Workspace): Promise<void> {
+/** Where the detector saw what may be a rally, and the reel does not show all of it. */
+function possibleLeftOut(project: Project): Span[] {
+  const { segments } = makeCut(project);
+  const possible = project.clips.filter(isPossible).map(rawSpan);
+  return possible.filter((span) => subtract(span, segments).length);
+}
+
+async function cutMatch(
+  whole: Project,
+  options: CutOptions,
+  outputs: ReelOutputs,
+  workspace: Workspace,
+): Promise<void> {
   let project = setCutOptions(withRanges(whole, options), {
     paddingBeforeMs: options.before,
     paddingAfterMs: options.after,
     mergeGapMs: options.mergeGap,
   });
-  const { rallies, features } = await analyseMatch(project, workspace);
-  project = applyRallies(project, rallies);
+  const { rallies, quality, features } = await analyseMatch(project, workspace);
+  const taken = options.withPossible ? rallies.map((rally) => ({ ...rally, kept: true })) : rallies;
+  project = applyFindings(project, { rallies: taken, quality });
 
   const kept = project.clips.filter((clip) => clip.kept);
-  if (!kept.length) throw new ReelError('invalid', NO_RALLIES);
+  const possible = possibleLeftOut(project);
+  if (!kept.length) {
+    const unsure = `No rally was certain enough to keep. ${describePossible(possible)}`;
+    throw new ReelError('invalid', possible.length ? unsure : NO_RALLIES);
+  }
   const doubtful = kept.filter((clip) => needsReview(clip, DEFAULT_SETTINGS.confidenceThreshold));
   const doubts = doubtful.length ? `, ${doubtful.length} of them doubtful` : '';
   print(`Found ${countOf(kept.length, 'rally', 'rallies')}${doubts}.`);
+  if (possible.length) note(describePossible(possible));
 
   if (options.best !== undefined) {
     const best = chooseHighlights(project, rankRallies(project, features), options.best);
@@ -55,21 +78,29 @@ async function cutMatch(whole: Project, options: CutOptions, workspace: Workspac
     print(`Chose ${best.chosen.length}:`);
     for (const rally of best.chosen) print(`  ${formatSpan(rally)}  ${rally.reasons.join(', ')}`);
   }
-  await deliver(project, options, workspace, features);
+  await deliver(project, options, outputs, workspace, features);
 }
 
-async function run(paths: string[], options: CutOptions): Promise<void> {
+function batchOf(options: CutOptions, workspace: Workspace): Batch {
+  const { output: folder, force, cache: _cache, keepOrder: _keepOrder, ...shaping } = options;
+  const selection =
+    options.best === undefined ? 'reel' : `best-${Math.round(options.best / 1000)}s`;
+  return {
+    folder,
+    force,
+    variant: options.vertical ? `${selection}-vertical` : selection,
+    settings: JSON.stringify(Object.entries(shaping).sort()),
+    cut: (project, reel) => cutMatch(project, options, { reel, texts: [] }, workspace),
+  };
+}
+
+async function run(args: string[], options: CutOptions): Promise<void> {
   await inWorkspace(options, async (workspace) => {
-    if (!options.each) {
-      await checkOutputs(outputPaths(options), paths);
-      return cutMatch(await openMatch(paths, workspace), options, workspace);
-    }
-    const { output: folder, cache: _cache, ...shaping } = options;
-    const settings = JSON.stringify(Object.entries(shaping).sort());
-    await cutEach(paths, { folder, settings }, workspace, async (project, output) => {
-      await checkOutputs([output], paths);
-      await cutMatch(project, { ...options, output }, workspace);
-    });
+    const recordings = await listInputs(args);
+    if (options.each) return cutEach(recordings, batchOf(options, workspace), workspace);
+    const outputs = await planReelOutputs(options, { recordings });
+    const project = matchOf(await openParts(recordings, workspace), options);
+    await cutMatch(project, options, outputs, workspace);
   });
 }
 
@@ -78,13 +109,14 @@ const seconds = (flags: string, description: string, defaultMs: number): Option 
 
 export function cutCommand(): Command {
   const { defaultPaddingBeforeMs, defaultPaddingAfterMs, defaultMergeGapMs } = DEFAULT_SETTINGS;
-  const command = new Command('cut')
-    .description('find the rallies and export them as one reel')
-    .argument('<FILE...>', 'the recording');
+  const command = withRecording(new Command('cut')).description(
+    'find the rallies and export them as one reel',
+  );
   withReelOptions(command)
     .addOption(seconds('--before <S>', 'seconds before each rally, to 10', defaultPaddingBeforeMs))
     .addOption(seconds('--after <S>', 'seconds after each rally, to 10', defaultPaddingAfterMs))
     .addOption(seconds('--merge-gap <S>', 'join clips this close, to 15', defaultMergeGapMs))
+    .option('--with-possible', 'also the possible rallies, which were too doubtful to keep')
     .option('--best <T>', 'only the best rallies that fit this time, such as 3:00', time)
     .addOption(
       new Option('--each', 'each file is a match of its own, and -o names a folder').conflicts(
@@ -92,7 +124,7 @@ export function cutCommand(): Command {
       ),
     );
   return withFormatOptions(withAnalysisOptions(command))
-    .option('--edit-list <FILE>', 'Edit list, as JSON')
+    .option('--edit-list <FILE>', 'Edit list, as JSON; "volleyreel export" reads one')
     .addHelpText('after', TIME_HELP)
     .action(run);
 }

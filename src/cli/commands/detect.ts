@@ -5,6 +5,7 @@ import { countOf } from '../../core/format';
 import type { EditList } from '../../core/formats/edit-list';
 import { importEditList } from '../../core/formats/import-edit-list';
 import type { Clip, Project } from '../../core/project';
+import { rallyNumbers } from '../../core/reel/entries';
 import { DEFAULT_SETTINGS } from '../../core/settings';
 import { overlapping, totalLength, type Span } from '../../core/span';
 import { formatSpan, formatTime } from '../../core/time';
@@ -13,14 +14,17 @@ import {
   explainFlag,
   flagsOf,
   hasDisagreement,
+  isPossible,
   playSpan,
   rawSpan,
 } from '../../core/timeline/clip';
 import { applyRallies } from '../../core/timeline/edits';
 import { playableSpans } from '../../core/timeline/range';
-import { TIME_HELP, withAnalysisOptions, type AnalysisOptions } from '../arguments';
-import { analyseMatch, loadEditList, NO_RALLIES, openMatch, withRanges } from '../match';
-import { print, say } from '../terminal';
+import { TIME_HELP, withAnalysisOptions, withRecording, type AnalysisOptions } from '../arguments';
+import { countPossible, NO_RALLIES } from '../findings';
+import { listInputs } from '../inputs';
+import { analyseMatch, loadEditList, matchOf, openParts, withRanges } from '../match';
+import { note, print } from '../terminal';
 import { inWorkspace } from '../workspace';
 
 interface DetectOptions extends AnalysisOptions {
@@ -43,25 +47,29 @@ const toJson = (clip: Clip): object => ({
   flagged: flagsOf(clip, THRESHOLD).length > 0,
 });
 
-function printRallies(clips: readonly Clip[]): void {
-  for (const [index, clip] of clips.entries()) {
-    const notes = flagsOf(clip, THRESHOLD).map((flag) => explainFlag(flag, clip));
+function printRallies(project: Project): void {
+  const numbers = rallyNumbers(project);
+  for (const clip of project.clips) {
     const columns = [
-      String(index + 1).padStart(3),
+      String(numbers.get(clip.id) ?? '?').padStart(3),
       formatSpan(rawSpan(clip), 1).padEnd(19),
       percent(confidenceOf(clip)).padStart(4),
-      ...(clip.kept ? notes : ['Removed.', ...notes]),
+      ...flagsOf(clip, THRESHOLD).map((flag) => explainFlag(flag, clip)),
     ];
     print(columns.join('  '));
   }
-  const kept = clips.filter((clip) => clip.kept).map(rawSpan);
+  const kept = project.clips.filter((clip) => clip.kept).map(rawSpan);
   print(`${countOf(kept.length, 'rally', 'rallies')}, ${formatTime(totalLength(kept))} of play.`);
+  const possible = project.clips.filter(isPossible).length;
+  if (possible) print(`${countPossible(possible)}, which "cut --with-possible" includes.`);
 }
 
 /** Only rallies inside the analysed range count: the detector never saw the others. */
 function compare(project: Project, rallies: readonly Rally[], corrected: EditList): Comparison {
   const searched = playableSpans(project);
-  const truth = importEditList(project, corrected).clips.map(playSpan);
+  const truth = importEditList(project, corrected)
+    .clips.filter((clip) => clip.kept)
+    .map(playSpan);
   return compareRallies(
     rallies,
     truth.filter((span) => overlapping(searched, span).length),
@@ -84,25 +92,28 @@ function printComparison(result: Comparison): void {
   list('Wrong', result.wrong);
 }
 
-async function run(paths: string[], options: DetectOptions): Promise<void> {
+async function run(args: string[], options: DetectOptions): Promise<void> {
   await inWorkspace(options, async (workspace) => {
-    const project = withRanges(await openMatch(paths, workspace), options);
-    const corrected = options.compare ? await loadEditList(options.compare, project) : undefined;
-    const { rallies } = await analyseMatch(project, workspace);
-    const { clips } = applyRallies(project, rallies);
+    const parts = await openParts(await listInputs(args), workspace);
+    const corrected = options.compare ? await loadEditList(options.compare, parts) : undefined;
+    const project = withRanges(matchOf(parts, options, corrected), options);
+    const { rallies, quality } = await analyseMatch(project, workspace);
+    const found = applyRallies(project, rallies);
     const comparison = corrected && compare(project, rallies, corrected);
 
-    if (!clips.some((clip) => clip.kept)) say(`note: ${NO_RALLIES}`);
-    if (options.json) return print(JSON.stringify({ rallies: clips.map(toJson), comparison }));
-    printRallies(clips);
+    if (!found.clips.length) note(NO_RALLIES);
+    if (options.json) {
+      const grade = { quality: quality.grade, qualityCauses: quality.causes };
+      return print(JSON.stringify({ rallies: found.clips.map(toJson), ...grade, comparison }));
+    }
+    printRallies(found);
     if (comparison) printComparison(comparison);
   });
 }
 
 export function detectCommand(): Command {
-  const command = new Command('detect')
+  const command = withRecording(new Command('detect'))
     .description('list the rallies, without padding, and export nothing')
-    .argument('<FILE...>', 'the recording')
     .option('--json', 'print JSON')
     .option('--compare <FILE>', 'score the result against an edit list that you have corrected');
   return withAnalysisOptions(command).addHelpText('after', TIME_HELP).action(run);

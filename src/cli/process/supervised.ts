@@ -1,0 +1,28 @@
+// The command's side of the supervisor, which see.
+import { STOP_SIGNALS, SUPERVISED_VARIABLE, type ScreenEvent, type WorkEvent } from './events';
+import { show } from './screen';
+
+const variable = process.env[SUPERVISED_VARIABLE];
+const isSupervised = variable !== undefined;
+
+/** The files that crashed earlier attempts at this command. */
+export const crashedPaths: readonly string[] = JSON.parse(variable ?? '[]');
+
+/** The callback swallows the error of a send to a supervisor that has been killed. */
+const send = (event: ScreenEvent | WorkEvent): void => void process.send?.(event, () => undefined);
+
+export const display = (event: ScreenEvent): void => (isSupervised ? send(event) : show(event));
+
+export const report = (event: WorkEvent): void => (isSupervised ? send(event) : undefined);
+
+/** Aborts when the user asks to stop. Should the supervisor be killed, this process dies with it. */
+export function listenForStop(): AbortSignal {
+  const controller = new AbortController();
+  for (const name of STOP_SIGNALS) process.on(name, () => controller.abort());
+  process.on('message', () => controller.abort());
+  const die = (): void => void process.kill(process.pid, 'SIGKILL');
+  process.on('disconnect', die);
+  if (isSupervised && !process.connected) die();
+  process.channel?.unref();
+  return controller.signal;
+}
