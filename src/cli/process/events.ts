@@ -17,9 +17,6 @@ export type WorkEvent =
   | { readonly type: 'reading'; readonly paths: readonly string[]; readonly canBeSkipped?: boolean }
   | { readonly type: 'ended'; readonly status: number };
 
-/** Set for a supervised process: a JSON list of the files that crashed its earlier attempts. */
-export const SUPERVISED_VARIABLE = 'VOLLEYREEL_SUPERVISED';
-
 export const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 
 /** What shells report for a command that Ctrl-C ended. */

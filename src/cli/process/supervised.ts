@@ -1,8 +1,9 @@
-// The command's side of the supervisor, which see.
-import { STOP_SIGNALS, SUPERVISED_VARIABLE, type ScreenEvent, type WorkEvent } from './events';
+// How a command talks to the supervisor. Without one, it writes to the terminal itself.
+import { STOP_SIGNALS, type ScreenEvent, type WorkEvent } from './events';
 import { show } from './screen';
 
-const variable = process.env[SUPERVISED_VARIABLE];
+/** Set by the supervisor, to a JSON list of paths. */
+const variable = process.env.VOLLEYREEL_SUPERVISED;
 const isSupervised = variable !== undefined;
 
 /** The files that crashed earlier attempts at this command. */

@@ -4,19 +4,13 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { rmSync } from 'node:fs';
 import { crashMessage } from './crash-message';
-import {
-  INTERRUPTED,
-  STOP_SIGNALS,
-  SUPERVISED_VARIABLE,
-  type ScreenEvent,
-  type WorkEvent,
-} from './events';
+import { INTERRUPTED, STOP_SIGNALS, type ScreenEvent, type WorkEvent } from './events';
 import { show } from './screen';
 
 /** Runs the program in `script` with this process's arguments, and returns its exit status. */
 export async function supervise(script: URL, crashed: readonly string[] = []): Promise<number> {
   const child = fork(script, process.argv.slice(2), {
-    env: { ...process.env, [SUPERVISED_VARIABLE]: JSON.stringify(crashed) },
+    env: { ...process.env, VOLLEYREEL_SUPERVISED: JSON.stringify(crashed) },
     // Its standard error holds only what libraries print as they crash.
     stdio: ['inherit', 'inherit', process.env.VOLLEYREEL_DEBUG ? 'inherit' : 'ignore', 'ipc'],
   });
