@@ -1,6 +1,7 @@
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { clockStartS } from '../../core/recording-notes';
 import type { SourceFile } from '../../core/source';
 import { recordings } from '../platform/recordings';
 import { connectDeck } from './connect-deck';
@@ -27,7 +28,10 @@ function LoadedDeck({ player, side, file, url }: Props & { readonly url: string 
   const view = useRef<VideoView>(null);
   useEffect(() => {
     const { current } = view;
-    if (current) return player.connect(side, file, (events) => connectDeck(video, current, events));
+    if (!current) return;
+    return player.connect(side, file, (events) =>
+      connectDeck(video, current, events, clockStartS(file)),
+    );
   }, [player, side, file, video]);
   return (
     <VideoView

@@ -3,7 +3,9 @@ import { useCallback, useEffect, useState, type ReactElement, type ReactNode } f
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { Size } from '../../core/detection/graphs';
+import { convertAdvice } from '../../core/recording-notes';
 import { VERTICAL_ASPECT } from '../../core/reel';
+import { piecesOf } from '../../core/source';
 import { Button } from '../components/Button';
 import { Pressable } from '../components/Pressable';
 import { Text } from '../components/Text';
@@ -60,6 +62,9 @@ export function PlayerView({ player, centreAt, style, children }: Props): ReactE
   const opacity = usePlayerValue(player, upperOpacity);
   const upper = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
+  const [piece] = piecesOf(player.sources, { startMs: player.timeMs, endMs: player.timeMs + 1 });
+  const failedFile = piece?.file ?? player.sources[0];
+
   const deck = (side: 0 | 1): ReactNode => {
     const file = files[side];
     return focused && !failed && file && <DeckView key={file.uri} {...{ player, side, file }} />;
@@ -84,6 +89,9 @@ export function PlayerView({ player, centreAt, style, children }: Props): ReactE
           <Text colour="onVideo" style={styles.centred}>
             The recording cannot be played here. It may be damaged at this point, or have been
             moved.
+          </Text>
+          <Text variant="caption" colour="onVideo" style={styles.centred}>
+            {convertAdvice(failedFile.name)}
           </Text>
           <View style={styles.remedies}>
             <Button label="Try again" style={styles.remedy} onPress={() => player.retry()} />
@@ -110,7 +118,7 @@ const useStyles = makeStyles((colours) => ({
   layer: { position: 'absolute', inset: 0, backgroundColor: colours.video },
   cover: { position: 'absolute', inset: 0 },
   black: { backgroundColor: colours.video },
-  failure: { alignItems: 'center', gap: SPACE.m, padding: SPACE.l },
+  failure: { alignItems: 'center', gap: SPACE.s, padding: SPACE.s },
   centred: { textAlign: 'center' },
   remedies: { flexDirection: 'row', gap: SPACE.s },
   remedy: { backgroundColor: colours.board },

@@ -7,7 +7,7 @@ const NO_FRAMES_MS = 200;
  * expo-video tells neither when a seek has finished nor which frame is showing, so in a browser the
  * deck drives the video element that its view made.
  */
-export const connectDeck: ConnectDeck = (_player, view, events) => {
+export const connectDeck: ConnectDeck = (_player, view, events, clockStartS) => {
   const video: HTMLVideoElement = view.nativeRef.current;
   const connection = new AbortController();
   const on = (name: keyof HTMLMediaElementEventMap, listener: () => void): void =>
@@ -20,12 +20,12 @@ export const connectDeck: ConnectDeck = (_player, view, events) => {
   function seekWhenFree(): void {
     if (wantedMs === null || video.seeking || video.readyState < video.HAVE_METADATA) return;
     [soughtMs, wantedMs] = [wantedMs, null];
-    video.currentTime = seekSeconds(soughtMs);
+    video.currentTime = clockStartS + seekSeconds(soughtMs);
   }
 
   function report(seconds: number): void {
     if (playing && wantedMs === null && !video.seeking) {
-      events.onTime(Math.max(soughtMs, wholeMs(seconds)));
+      events.onTime(Math.max(soughtMs, wholeMs(seconds - clockStartS)));
     }
   }
 

@@ -1,6 +1,6 @@
 import type { VideoPlayer, VideoView } from 'expo-video';
 
-/** One decoder with its picture. Times are milliseconds of its file's own clock. */
+/** One decoder with its picture. Times are milliseconds from its file's first frame. */
 export interface Deck {
   /** May be called at any rate, and before the file has loaded: the last time asked for wins. */
   seek(timeMs: number): void;
@@ -22,7 +22,13 @@ export interface DeckEvents {
   onFailed(): void;
 }
 
-export type ConnectDeck = (video: VideoPlayer, view: VideoView, events: DeckEvents) => Deck;
+/** `clockStartS` is what a browser's video element calls the file's first frame. */
+export type ConnectDeck = (
+  video: VideoPlayer,
+  view: VideoView,
+  events: DeckEvents,
+  clockStartS: number,
+) => Deck;
 
 /**
  * Frame times are rounded down, so they lie just before their frames. Browsers and AVPlayer show the
