@@ -10,6 +10,8 @@ const REWORDINGS: [RegExp, string][] = [
   [/required option '([^',]+?)(?:, [^' ]+)?( <\w+>)' not specified/, 'Add $1$2 to the command.'],
   [/option '([^',]+?)(?:, [^' ]+)? <[^']+>' argument missing/, '$1 needs a value after it.'],
   [/option '([^',]+?)(?:, [^' ]+)? <[^']+>' argument '(.*)' is invalid\./s, '$1 cannot be "$2".'],
+  [/cannot be (".*")\. \1 is not a time/s, 'needs a time, and $1 is not a time'],
+  [/too many arguments for '(\w+)'.*/, 'Too many names for $1. An output goes after -o.'],
 ];
 
 /** Makes a mistyped command end in one line that says where to look. */

@@ -19,11 +19,12 @@ export const report = (event: WorkEvent): void => (isSupervised ? send(event) : 
 /** Aborts when the user asks to stop. Should the supervisor be killed, this process dies with it. */
 export function listenForStop(): AbortSignal {
   const controller = new AbortController();
-  for (const name of STOP_SIGNALS) process.on(name, () => controller.abort());
-  process.on('message', () => controller.abort());
+  if (!isSupervised) return controller.signal;
+  const abort = (): void => controller.abort();
   const die = (): void => void process.kill(process.pid, 'SIGKILL');
-  process.on('disconnect', die);
-  if (isSupervised && !process.connected) die();
+  for (const name of STOP_SIGNALS) process.on(name, abort);
+  process.on('message', abort).on('disconnect', die);
+  if (!process.connected) die();
   process.channel?.unref();
   return controller.signal;
 }
