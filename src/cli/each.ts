@@ -1,9 +1,10 @@
 import { existsSync, statSync } from 'node:fs';
-import { basename, dirname, join, resolve } from 'node:path';
+import { basename, join, resolve } from 'node:path';
 import { hasCode, ReelError } from '../core/errors';
 import { countOf } from '../core/format';
 import type { Project } from '../core/project';
 import { asMatch, openFiles } from '../jobs/sources';
+import { withoutConvertedOriginals } from './inputs';
 import { openLedger, type Ledger, type LedgerEntry } from './ledger';
 import { namedFile, projectOf } from './match';
 import { freePath } from './output/paths';
@@ -75,11 +76,12 @@ export async function cutEach(
     throw new ReelError('invalid', message);
   }
   const ledger = await openLedger(batch.folder);
-  const isOurReel = (path: string): boolean =>
-    resolve(dirname(path)) === resolve(batch.folder) &&
-    ledger.entries.some(({ reel }) => reel === basename(path));
-  const inputs = paths.filter((path) => !isOurReel(path));
-  const opened = await openFiles(engine, inputs.map(namedFile));
+  const isOurs = (path: string): boolean =>
+    resolve(path) === resolve(batch.folder) ||
+    ledger.entries.some(({ reel }) => resolve(batch.folder, reel) === resolve(path));
+  for (const path of paths.filter(isOurs)) note(`Skipped "${path}": VolleyReel writes there.`);
+  const inputs = paths.filter((path) => !isOurs(path));
+  const opened = await openFiles(engine, (await withoutConvertedOriginals(inputs)).map(namedFile));
   opened.skipped.forEach(note);
   const matches = inputs.flatMap((path) => {
     const video = opened.videos.find(({ uri }) => uri === resolve(path));

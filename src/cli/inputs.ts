@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { isAbsolute } from 'node:path';
 import { ReelError } from '../core/errors';
-import { digestOfPaths, isUnchanged, readReceipt } from './output/receipts';
+import { digestOfRecordings, isUnchanged, readReceipt } from './output/receipts';
 import { note } from './terminal';
 
 /** Does what a Unix shell would have done, since Windows' shells pass `*.MP4` on as it is. */
@@ -26,7 +26,7 @@ async function withoutTheirOutputs(paths: readonly string[]): Promise<string[]> 
   const receipts = await Promise.all(paths.map(readReceipt));
   const isRecording = (_path: string, index: number): boolean =>
     ['sample', 'conversion', undefined].includes(receipts[index]?.kind);
-  const madeFrom = await digestOfPaths(paths.filter(isRecording));
+  const madeFrom = await digestOfRecordings(paths.filter(isRecording));
   const kept: string[] = [];
   for (const [index, path] of paths.entries()) {
     const receipt = isRecording(path, index) ? null : receipts[index];
@@ -43,4 +43,21 @@ async function withoutTheirOutputs(paths: readonly string[]): Promise<string[]> 
 export async function listInputs(args: readonly string[]): Promise<string[]> {
   const paths = (await Promise.all(args.map(expand))).flat();
   return paths.length > 1 ? withoutTheirOutputs(paths) : paths;
+}
+
+/** A recording given together with its converted copy would put every rally in the reel twice. */
+export async function withoutConvertedOriginals(paths: readonly string[]): Promise<string[]> {
+  const copies = new Map<string, string>();
+  for (const path of paths) {
+    const receipt = await readReceipt(path);
+    if (receipt?.kind !== 'conversion' || paths.length === 1) continue;
+    if (await isUnchanged(path, receipt)) copies.set(receipt.madeFrom, path);
+  }
+  const kept: string[] = [];
+  for (const path of paths) {
+    const copy = copies.get(await digestOfRecordings([path]));
+    if (copy) note(`Skipped "${path}": its converted copy "${copy}" is used.`);
+    else kept.push(path);
+  }
+  return kept;
 }

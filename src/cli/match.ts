@@ -15,6 +15,7 @@ import { asMatch, checkFileCount, openFiles, type NamedFile } from '../jobs/sour
 import type { AnalysisOptions, MatchOptions } from './arguments';
 import { fileError } from './file-errors';
 import { describeQuality } from './findings';
+import { withoutConvertedOriginals } from './inputs';
 import { orderParts } from './order';
 import { report } from './process/supervised';
 import { note, withProgress } from './terminal';
@@ -33,7 +34,7 @@ export function projectOf(sources: Sources): Project {
 
 /** Probes the parts of one match, in the order given, leaving out the camera's other files. */
 export async function openParts(paths: readonly string[], { engine }: Workspace): Promise<Sources> {
-  const files = paths.map(namedFile);
+  const files = (await withoutConvertedOriginals(paths)).map(namedFile);
   checkFileCount(files.filter((file) => !skippedByName(file, files)).length);
   report({ type: 'reading', paths });
   const { videos, skipped, failed } = await openFiles(engine, files);

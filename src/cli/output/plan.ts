@@ -5,7 +5,7 @@ import { ReelError } from '../../core/errors';
 import type { FormatName } from '../../core/formats';
 import { fileError } from '../file-errors';
 import { destinationOf, identify } from './paths';
-import { digestOfPaths, isUnchanged, readReceipt } from './receipts';
+import { digestOfRecordings, isUnchanged, readReceipt } from './receipts';
 
 const VIDEO_KINDS = ['reel', 'sample', 'conversion'] as const;
 /** An output replaces only one of its own kind: a reel never takes a converted recording's place. */
@@ -80,7 +80,7 @@ export async function planOutputs<const T extends readonly WantedOutput[]>(
 ): Promise<{ [Index in keyof T]: T[Index] & Output }> {
   const inputIds = new Set(await Promise.all([...recordings, ...otherInputs].map(identify)));
   inputIds.delete(null);
-  const madeFrom = await digestOfPaths(recordings);
+  const madeFrom = await digestOfRecordings(recordings);
   const taken = new Set<string>();
 
   async function occupantProblem(output: WantedOutput): Promise<string | null> {

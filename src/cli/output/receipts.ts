@@ -12,7 +12,7 @@ import { fileError } from '../file-errors';
 const receiptSchema = z.object({
   /** An `OutputKind`. */
   kind: z.string(),
-  /** The `digestOfPaths` of the recordings that it was made from. */
+  /** The `digestOfRecordings` of the recordings that it was made from. */
   madeFrom: z.string(),
   size: z.int(),
   sha256: z.string(),
@@ -27,9 +27,14 @@ const receiptsFolder = (): string =>
 const receiptPath = (destination: string): string =>
   join(receiptsFolder(), `${digestOf(destination)}.json`);
 
-export async function digestOfPaths(paths: readonly string[]): Promise<string> {
-  const places = await Promise.all(paths.map((path) => realpath(path).catch(() => path)));
-  return digestOf(JSON.stringify(places.sort()));
+/** Tells one set of recordings from another. Paths alone do not: the next card reuses them. */
+export async function digestOfRecordings(paths: readonly string[]): Promise<string> {
+  const describe = async (path: string): Promise<string> => {
+    const { size, mtimeMs } = await stat(path);
+    return [size, mtimeMs, await realpath(path)].join();
+  };
+  const described = await Promise.all(paths.map((path) => describe(path).catch(() => path)));
+  return digestOf(JSON.stringify(described.sort()));
 }
 
 export async function contentOf(path: string): Promise<Pick<Receipt, 'size' | 'sha256'>> {
