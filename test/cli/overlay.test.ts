@@ -16,7 +16,7 @@ const SIZE = { width: 640, height: 360 };
 const AREA = SIZE.width * SIZE.height;
 const teams = ['Owls', 'Foxes'] as const;
 
-function writeList(name: string, events: object[]) {
+function writeList(name: string, events: object[], names: readonly string[] = teams) {
   const source = { name: 'bars.mp4', durationMs: 4000, fps: 10 };
   const segments = [
     { startMs: 500, endMs: 1500, clipIds: ['c1'] },
@@ -24,7 +24,7 @@ function writeList(name: string, events: object[]) {
   ];
   writeFileSync(
     at(name),
-    JSON.stringify({ version: 1, source, segments, score: { teams, events } }),
+    JSON.stringify({ version: 1, source, segments, score: { teams: names, events } }),
   );
 }
 
@@ -95,7 +95,7 @@ beforeAll(async () => {
     ...tags,
     at('bars.mp4'),
   ]);
-  writeList('none.json', []);
+  writeList('none.json', [{ timeMs: 1000, kind: 'point', side: 'none' }]);
   writeList('score.json', [
     { timeMs: 1000, kind: 'point', side: 'A' },
     { timeMs: 1700, kind: 'point', side: 'B' },
@@ -141,6 +141,14 @@ describe('volleyreel export --overlay', () => {
         expect(difference / (AREA - below)).toBeLessThan(0.5);
       }
     }
+  });
+
+  it('asks before it burns in boxes for letters', async () => {
+    writeList('boxes.json', [{ timeMs: 1000, kind: 'point', side: 'A' }], ['Owls', 'Fo\u0380es']);
+    const line = await refuse(
+      ...'export bars.mp4 --edit-list boxes.json -o no.mp4 --overlay'.split(' '),
+    );
+    expect(line).toMatch(/"Fo\u0380es".*--allow-missing-letters/);
   });
 
   it('says so when the edit list has no score', async () => {

@@ -6,7 +6,7 @@ import {
   sourceFile,
 } from '../../../test/support/projects';
 import { createProject, type Project } from '../project';
-import { changeScore } from '../score/edits';
+import { changeScore, setWinner } from '../score/edits';
 import { parseTime } from '../time';
 import { makeCut } from '../timeline/cut';
 import { applyRallies, leaveOutClip } from '../timeline/edits';
@@ -64,7 +64,7 @@ describe('chapters', () => {
     const rallies = Array.from({ length: 230 }, (_, n) => rally(10 + 30 * n, 20 + 30 * n));
     const match = applyRallies(createProject({ id: 'p', name: 'M', sources, now: 0 }), rallies);
     const teams = ['<Волейбольный клуб>', '東京バレーボールクラブ'] as const;
-    const scored = changeScore(match, { enabled: true, teams });
+    const scored = setWinner(changeScore(match, { enabled: true, teams }), 'c1', 'A');
     expect(writeYouTubeChapters(scored)).toContain('Волейбольный клуб');
     expectYouTubeToAccept(scored);
   });

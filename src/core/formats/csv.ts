@@ -1,4 +1,5 @@
 import type { Project } from '../project';
+import { hasScore } from '../score/score';
 import { namesOf, ofTeam, TEAMS } from '../score/state';
 import { lengthOf } from '../span';
 import { rallyRows, type RallyRow } from './rally-rows';
@@ -50,10 +51,7 @@ function cell(value: Cell): string {
 
 /** One line a rally. The byte-order mark makes Excel read names as UTF-8. */
 export function writeRallyCsv(project: Project): string {
-  const columns = [
-    ...Object.entries(COLUMNS),
-    ...(project.score.enabled ? scoreColumns(project) : []),
-  ];
+  const columns = [...Object.entries(COLUMNS), ...(hasScore(project) ? scoreColumns(project) : [])];
   const lines = [
     columns.map(([heading]) => heading),
     ...rallyRows(project).map((row) => columns.map(([, cellOf]) => cellOf(row))),

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import type { Project } from '../project';
+import { ralliesOf } from '../reel/entries';
 import { firstIndex } from '../span';
 import { playSpan } from '../timeline/clip';
-import { scoreOf } from './score';
-import { advance, openingOf, type Standing } from './standing';
+import { hasScore, scoreOf } from './score';
 import {
   colourSchema,
   eventKindSchema,
@@ -11,18 +11,20 @@ import {
   NO_SCORE,
   pairOf,
   pointsSchema,
+  scoreStateSchema,
   setsSchema,
   sideSchema,
   teamSchema,
   type Added,
   type Call,
+  type ScoreState,
 } from './state';
-import { ralliesOf, rallyEndMs } from './turns';
+import { rallyEndMs } from './turns';
 
 /** A listed point belongs to a rally if it comes at most this long after that rally's end. */
 const LATEST_POINT_MS = 10_000;
 
-/** The `score` of an edit list. All but `teams` and `events` is optional, and only for the board. */
+/** The `score` of an edit list. All but `teams` and `events` is optional. */
 export const listedScoreSchema = z.object({
   teams: pairOf(z.string()),
   events: z
@@ -45,57 +47,57 @@ export const listedScoreSchema = z.object({
   startsLeft: teamSchema.optional(),
   /** One for each set. */
   firstServes: z.array(sideSchema).max(MAX_EVENTS).optional(),
+  /** The set-up and corrections that `events` were derived from. Other tools may drop it. */
+  tracking: scoreStateSchema.optional().catch(undefined),
 });
 export type ListedScore = z.infer<typeof listedScoreSchema>;
 
-export function listScore(project: Project): ListedScore {
-  const { enabled, teams, colours, start } = project.score;
-  if (!enabled) return { teams, events: [] };
-  const { opening, events, sets } = scoreOf(project);
+function listEvents(project: Project): ListedScore['events'] {
+  return (hasScore(project) ? scoreOf(project).events : [])
+    .filter(({ before, after }) => before !== after)
+    .map(({ timeMs, kind, side }) => ({ timeMs, kind, side }));
+}
+
+const isSame = (one: unknown, other: unknown): boolean =>
+  JSON.stringify(one) === JSON.stringify(other);
+
+/** Parsing puts the fields in one order. */
+const isUntouched = (score: ScoreState): boolean =>
+  isSame(scoreStateSchema.safeParse(score).data, scoreStateSchema.parse(NO_SCORE));
+
+/** All that the board shows. */
+function listBoard(project: Project): ListedScore {
+  const { teams, colours, start } = project.score;
+  const listed = {
+    teams,
+    events: listEvents(project),
+    ...(!isSame(colours, NO_SCORE.colours) && { colours }),
+    ...([...start.points, ...start.sets].some(Boolean) && { start }),
+  };
+  if (!listed.events.length) return listed;
+  const { opening, sets } = scoreOf(project);
   const firstServes = sets.map((set) => set.firstServer);
   return {
-    teams,
-    events: events
-      .filter(({ before, after }) => before !== after)
-      .map(({ timeMs, kind, side }) => ({ timeMs, kind, side })),
-    ...(colours.join() !== NO_SCORE.colours.join() && { colours }),
-    ...([...start.points, ...start.sets].some(Boolean) && { start }),
+    ...listed,
     ...(opening.left !== 'A' && { startsLeft: opening.left }),
     ...(firstServes.some((side) => side !== 'none') && { firstServes }),
   };
 }
 
+export const listScore = (project: Project): ListedScore => ({
+  ...listBoard(project),
+  ...(!isUntouched(project.score) && { tracking: project.score }),
+});
+
 const inOrder = ({ events }: ListedScore): ListedScore['events'] =>
   [...events].sort((a, b) => a.timeMs - b.timeMs);
 
-export interface TimedStanding {
-  readonly fromMs: number;
-  readonly standing: Standing;
-}
-
-/** What the board shows, each from its time until the next one's. The first is from zero. */
-export function standingsOf(listed: ListedScore): TimedStanding[] {
-  const { start = NO_SCORE.start, startsLeft = 'A', firstServes = [] } = listed;
-  const opening = openingOf(start, startsLeft, firstServes[0] ?? 'none');
-  const standings = [{ fromMs: 0, standing: opening }];
-  let standing = opening;
-  for (const event of inOrder(listed)) {
-    standing = advance(standing, event, firstServes[standing.setNumber - opening.setNumber + 1]);
-    if (standings.at(-1)?.fromMs === event.timeMs) standings.pop();
-    standings.push({ fromMs: event.timeMs, standing });
-  }
-  return standings;
-}
-
 /**
- * Makes a listed score the user's own, exactly as it is: each point goes with the rally that it
+ * A listed score as the user's own, exactly as it is: each point goes with the rally that it
  * ends, a rally with no point counts for nobody, and no set end or side switch is proposed.
  */
-export function adoptScore(project: Project, listed: ListedScore): Project {
-  const { teams, colours = NO_SCORE.colours, start = NO_SCORE.start } = listed;
+function takeAsListed(project: Project, listed: ListedScore): Partial<ScoreState> {
   const events = inOrder(listed);
-  if (!events.length) return { ...project, score: { ...NO_SCORE, teams, colours, start } };
-
   const taken = new Set<number>();
   const calls = ralliesOf(project).flatMap((clip, index, rallies): Call | [] => {
     const endMs = rallyEndMs(project, clip);
@@ -123,6 +125,30 @@ export function adoptScore(project: Project, listed: ListedScore): Project {
     taken.has(at) ? [] : { id: `e${at + 1}`, ...event },
   );
   const { startsLeft: nearTeam = 'A', firstServes = [] } = listed;
-  const adopted = { teams, colours, start, nearTeam, firstServes, calls, added };
-  return { ...project, score: { ...NO_SCORE, enabled: true, rules: null, ...adopted } };
+  return { enabled: true, rules: null, nearTeam, firstServes, calls, added };
+}
+
+/** What of a listed score does not come straight from the set-up. */
+const courseOf = (listed: ListedScore): unknown[] => [
+  inOrder(listed).map(({ timeMs, kind, side }) => [timeMs, kind, side]),
+  listed.startsLeft ?? 'A',
+  listed.firstServes ?? [],
+];
+
+/**
+ * Gives a project the score of an edit list. The list's `tracking`, or else the project's own, is
+ * kept if it yields that very score, and with it the doubts and the rules. If the list has been
+ * edited since, its events win.
+ */
+export function adoptScore(project: Project, listed: ListedScore): Project {
+  const { teams, colours = NO_SCORE.colours, start = NO_SCORE.start, tracking } = listed;
+  const known = { ...(tracking ?? project.score), teams, colours, start };
+  const restored = { ...project, score: known };
+  const mayRestore = tracking !== undefined || listed.events.length > 0;
+  if (mayRestore && isSame(courseOf(listBoard(restored)), courseOf(listed))) return restored;
+
+  const blank = { ...NO_SCORE, teams, colours, start, overlayEnabled: known.overlayEnabled };
+  if (!listed.events.length) return { ...project, score: blank };
+  const results = tracking?.results ?? [];
+  return { ...project, score: { ...blank, results, ...takeAsListed(project, listed) } };
 }

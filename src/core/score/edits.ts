@@ -1,8 +1,7 @@
 import { ReelError } from '../errors';
 import type { Project } from '../project';
-import { firstIndex } from '../span';
-import { findClip, markReviewed } from '../timeline/edits';
-import { scoreOf, type ScoreEvent, type SetScore } from './score';
+import { findClip, markReviewed, restoreClip } from '../timeline/edits';
+import { scoreOf, type Score, type ScoreEvent, type SetScore } from './score';
 import {
   MAX_EVENTS,
   opponentOf,
@@ -13,7 +12,7 @@ import {
   type Side,
   type Team,
 } from './state';
-import { callsByClip, midPauseMs, turnsOf } from './turns';
+import { callsByClip, midPauseMs, turnIndexAt, turnsOf, type Turn } from './turns';
 
 export const changeScore = (project: Project, change: Partial<ScoreState>): Project => ({
   ...project,
@@ -38,13 +37,30 @@ function add(project: Project, event: Omit<Added, 'id'>): Project {
   return changeScore(project, { added });
 }
 
+const pointsOf = (set: SetScore | undefined): ScoreEvent[] =>
+  set?.events.filter(({ kind }) => kind === 'point') ?? [];
+
 /**
- * Gives a point to a team, or with `none` a rally to nobody. Its clip counts as reviewed from then
- * on, which is what keeps it through re-analysis.
+ * A corrected count can add or drop a side switch within its set, as on sand. The next set must not
+ * be turned round by that, so the switch between the two makes up for it.
  */
-export function setWinner(project: Project, id: string, side: Side): Project {
-  const { clipId, timeMs, kind } = findEvent(project, id);
-  if (kind !== 'point') return project;
+function keepingSides(project: Project, corrected: Project): Project {
+  const [before, after] = [scoreOf(project).sets, scoreOf(corrected).sets];
+  if (before.length !== after.length) return corrected;
+  const firstPointOf = (set: SetScore | undefined): ScoreEvent | undefined => pointsOf(set)[0];
+  const turned = after.findIndex((set, index) => {
+    const [was, is] = [firstPointOf(before[index]), firstPointOf(set)];
+    return was && was.id === is?.id && was.before.left !== is.before.left;
+  });
+  const [last, first] = [pointsOf(after[turned - 1]).at(-1), firstPointOf(after[turned])];
+  if (!last || !first) return corrected;
+  const { events } = scoreOf(corrected);
+  const between = events.slice(events.indexOf(last), events.indexOf(first));
+  const change = between.find(({ kind }) => kind === 'sideSwitch');
+  return change ? deleteEvent(corrected, change.id) : addMark(corrected, last.timeMs, 'sideSwitch');
+}
+
+function withWinner(project: Project, { id, clipId, timeMs }: ScoreEvent, side: Side): Project {
   if (clipId === null) {
     const added = project.score.added.flatMap((event) =>
       event.id !== id ? event : side === 'none' ? [] : { ...event, side },
@@ -59,15 +75,40 @@ export function setWinner(project: Project, id: string, side: Side): Project {
   });
 }
 
+/**
+ * Gives a point to a team, or with `none` a rally to nobody. Its clip counts as reviewed from then
+ * on, which is what keeps it through re-analysis.
+ */
+export function setWinner(project: Project, id: string, side: Side): Project {
+  const event = findEvent(project, id);
+  return event.kind === 'point' ? keepingSides(project, withWinner(project, event, side)) : project;
+}
+
+/** Makes a rally of a clip that was removed, doubted or given no point. The serves say who won it. */
+export function countClip(project: Project, clipId: string): Project {
+  const voided = callsByClip(project).get(clipId);
+  const calls = project.score.calls.filter((call) => call !== voided || call.side !== 'none');
+  const restored = findClip(project, clipId).kept ? project : restoreClip(project, clipId);
+  return keepingSides(project, changeScore(restored, { calls }));
+}
+
 /** To the other team; a point that is nobody's goes to A. */
 export function flipPoint(project: Project, id: string): Project {
   const { side } = findEvent(project, id);
   return setWinner(project, id, side === 'none' ? 'A' : opponentOf(side));
 }
 
-/** A point that has no clip. It changes no other point. */
-export const addPoint = (project: Project, timeMs: number, side: Team): Project =>
-  add(project, { timeMs: Math.floor(timeMs), kind: 'point', side });
+const lastTurnBegun = (turns: readonly Turn[], timeMs: number): Turn | undefined =>
+  turns.filter(({ startMs }) => startMs <= timeMs).at(-1);
+
+/** A point that has no clip, at the playhead, or after the rally and the padding that it is in. */
+export function addPoint(project: Project, playheadMs: number, side: Team): Project {
+  const turn = lastTurnBegun(turnsOf(project).turns, playheadMs);
+  const roomMs = Math.floor((turn?.pauseMs ?? Infinity) / 2);
+  const earliestMs = turn?.clip ? turn.timeMs + Math.min(project.paddingAfterMs, roomMs) : 0;
+  const timeMs = Math.max(earliestMs, Math.floor(playheadMs));
+  return keepingSides(project, add(project, { timeMs, kind: 'point', side }));
+}
 
 /**
  * Puts a side switch or a new set in the pause at the playhead, or after the rally that it is in.
@@ -75,7 +116,7 @@ export const addPoint = (project: Project, timeMs: number, side: Team): Project 
  */
 export function addMark(project: Project, playheadMs: number, kind: MarkKind): Project {
   const { marks, turns } = turnsOf(project);
-  const turn = turns.filter(({ startMs }) => startMs <= playheadMs).at(-1);
+  const turn = lastTurnBegun(turns, playheadMs);
   if ((turn?.marks ?? marks).some((mark) => mark.kind === kind)) {
     const already = kind === 'newSet' ? 'A new set already starts' : 'The teams already switch';
     throw new ReelError('invalid', `${already} here.`);
@@ -85,7 +126,7 @@ export function addMark(project: Project, playheadMs: number, kind: MarkKind): P
     ? midPauseMs(turn) + (turn.pauseMs === null ? project.paddingAfterMs : 0)
     : 0;
   const timeMs = turn?.pauseMs ? earliestMs : Math.max(earliestMs, Math.floor(playheadMs));
-  const pauseOf = (atMs: number): number => firstIndex(turns, (other) => other.timeMs > atMs);
+  const pauseOf = (atMs: number): number => turnIndexAt(turns, atMs);
   const vetoes = project.score.vetoes.filter(
     (veto) => veto.kind !== kind || pauseOf(veto.timeMs) !== pauseOf(timeMs),
   );
@@ -113,10 +154,6 @@ export function deleteEvent(project: Project, id: string): Project {
   return isProposed ? changeScore(without, { vetoes }) : without;
 }
 
-function pointsOf(set: SetScore | undefined): ScoreEvent[] {
-  return set?.events.filter(({ kind }) => kind === 'point') ?? [];
-}
-
 /** "The set ended 25-21". Null forgets the result. */
 export function setResult(project: Project, setNumber: number, points: Pair | null): Project {
   const { sets } = scoreOf(project);
@@ -133,4 +170,19 @@ export function setResult(project: Project, setNumber: number, points: Pair | nu
   return changeScore(project, {
     results: points ? [...others, { timeMs: middle.timeMs, points }] : others,
   });
+}
+
+/**
+ * The point on which a set would have just the rallies of its typed result. It is offered only where
+ * no break shows the set's end, and left to the user, since taking it changes the next set.
+ */
+export function lastPointByResult({ sets }: Score, set: SetScore): ScoreEvent | undefined {
+  const { problem, events } = set;
+  if (!problem || !('count' in problem) || events.at(-1)?.certainty !== 'doubtful')
+    return undefined;
+  const counted = (of: SetScore | undefined): ScoreEvent[] =>
+    pointsOf(of).filter(({ before, after }) => before !== after);
+  const [own, next] = [counted(set), counted(sets[sets.indexOf(set) + 1])];
+  if (!next.length || problem.count >= Math.min(own.length, next.length) / 2) return undefined;
+  return problem.kind === 'extra' ? own.at(-1 - problem.count) : next[problem.count - 1];
 }

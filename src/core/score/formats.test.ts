@@ -1,10 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { matchOf, scriptOf } from '../../../test/support/matches';
+import { matchOf, scriptOf, setOf } from '../../../test/support/matches';
 import { projectWith } from '../../../test/support/projects';
 import { chaptersOf, writeYouTubeChapters } from '../formats/chapters';
 import { writeRallyCsv } from '../formats/csv';
-import { adoptScore, listedScoreSchema, listScore, standingsOf } from './edit-list';
-import { changeScore } from './edits';
+import { hasScore, showsScoreboard, standingsOf } from './board';
+import { adoptScore, listedScoreSchema, listScore } from './edit-list';
+import { changeScore, setResult, setWinner } from './edits';
+import { INDOOR, NO_SCORE } from './state';
 
 describe('the score for other tools', () => {
   it('is listed in the specified shape, with what the board needs beside it', () => {
@@ -20,6 +22,7 @@ describe('the score for other tools', () => {
       ],
       start: { points: [24, 3], sets: [0, 0] },
       firstServes: ['A', 'A'],
+      tracking: project.score,
     });
   });
 
@@ -35,7 +38,7 @@ describe('the score for other tools', () => {
     const listed = listedScoreSchema.parse({ teams: ['X', 'Y'], events });
     const project = adoptScore(projectWith([10, 20], [30, 40], [50, 60]), listed);
     expect(scriptOf(project)).toBe('A|BAB0');
-    expect(standingsOf(listScore(project))).toMatchObject([
+    expect(standingsOf(project)).toMatchObject([
       { fromMs: 0, standing: { points: [0, 1], sets: [1, 0], left: 'A' } },
       { fromMs: 15_000, standing: { points: [1, 1], serving: 'A' } },
       { fromMs: 41_500, standing: { points: [1, 2], serving: 'B' } },
@@ -54,6 +57,48 @@ describe('the score for other tools', () => {
       '1,undecided,1,1,0,0',
     ]);
     expect(writeRallyCsv(changeScore(project, { enabled: false }))).not.toContain('Point to');
+  });
+
+  it('counts a set from its last point, on the board and in the CSV', () => {
+    const project = matchOf([setOf(25, 20), setOf(18, 25), setOf(25, 21)].join('|'));
+    const rows = writeRallyCsv(project).trimEnd().split('\r\n');
+    expect([44, 45, 46, 134].map((n) => rows[n]!.split(',').slice(-4).join())).toEqual([
+      '24,20,0,0',
+      '25,20,1,0',
+      '1,0,1,0',
+      '25,21,2,1',
+    ]);
+    const { teams, events } = listScore(project);
+    for (const shown of [project, adoptScore({ ...project, score: NO_SCORE }, { teams, events })]) {
+      expect(standingsOf(shown).at(-1)!.standing).toMatchObject({ sets: [2, 1], setNumber: 3 });
+    }
+  });
+
+  it('is left out of every format until some point has a winner', () => {
+    const project = matchOf('ABBA', { nearTeam: null });
+    expect([hasScore(project), showsScoreboard(project)]).toEqual([false, false]);
+    expect(listScore(project).events).toEqual([]);
+    expect(chaptersOf(project)[1]!.title).toBe('Rally 2');
+    expect(writeRallyCsv(project)).not.toContain('Point to');
+    expect(showsScoreboard(setWinner(project, 'c1', 'A'))).toBe(true);
+  });
+
+  it('comes back from its list with its doubts, its results and its switches as they were', () => {
+    const seen = matchOf(`${setOf(25, 20)}|ABxAB`, {
+      overlayEnabled: false,
+      rules: { ...INDOOR, bestOf: 3 },
+    });
+    const project = setResult(setWinner(seen, 'c2', 'A'), 1, [25, 20]);
+    const listed = listedScoreSchema.parse(JSON.parse(JSON.stringify(listScore(project))));
+    const blank = { ...project, score: NO_SCORE };
+    expect(adoptScore(blank, listed).score).toEqual(project.score);
+
+    const events = listed.events.map((event, n) =>
+      n === 46 + 1 ? { ...event, side: 'B' as const } : event,
+    );
+    const edited = adoptScore(blank, { ...listed, events });
+    expect(listScore(edited).events).toEqual(events);
+    expect(edited.score).toMatchObject({ overlayEnabled: false, results: project.score.results });
   });
 
   it('names chapters by the score before the rally, with no angle brackets for YouTube', () => {

@@ -1,19 +1,26 @@
-import type { Project } from '../project';
+import type { Clip, Project } from '../project';
+import { ralliesOf } from '../reel/entries';
 import { durationOf } from '../source';
-import { byStart, lengthOf, overlaps, type Span } from '../span';
-import { confidenceOf, playSpan, rawSpan } from '../timeline/clip';
-import type { Turn } from './turns';
+import { byStart, clamp, contains, lengthOf, overlaps, type Span } from '../span';
+import { confidenceOf, isPossible, playSpan } from '../timeline/clip';
+import { roomForRallies } from './pauses';
+import { counts, type Turn } from './turns';
 
 /** Where to look for a rally that is missing or extra. */
 export interface Place extends Span {
+  /** The clip in question, if there is one. */
+  readonly clipId: string | null;
   readonly reason:
+    | 'possibleRally'
     | 'removedClip'
+    | 'noPoint'
     | 'longPause'
     | 'ignored'
     | 'beforeSet'
     | 'afterSet'
     | 'unsureRally'
     | 'closeRallies'
+    | 'inBreak'
     | 'sameServer';
 }
 
@@ -21,7 +28,9 @@ type Suspect = Place & { readonly odds: number };
 
 /** How many more places are named than there are rallies to find. */
 const SPARE_PLACES = 2;
-const MOST_PLACES = 6;
+const MOST_PLACES = 12;
+/** More than these, missing at once, are likelier to lie outside the recording than scattered in it. */
+const MOST_SCATTERED = 6;
 /** How much is shown before a set's first rally, or after its last. */
 const EDGE_MS = 40_000;
 /** The chance that a rally was lost there. Other places are rated against it. */
@@ -30,62 +39,96 @@ const EDGE_CHANCE = 0.03;
 const LEAST_PAUSE_MS = 6000;
 /** A pause with lower odds than these is an ordinary one, and not worth a look. */
 const LEAST_ODDS = -2;
+/** What is added to a pause's odds by each thing that may lie in it. */
+const ODDS = { possibleRally: 20, outside: 10, removedClip: 1, noPoint: 1, ignored: 2 };
 
 const likeliest = (suspects: Suspect[], count: number): Place[] =>
   suspects
     .sort((a, b) => b.odds - a.odds)
     .slice(0, Math.min(MOST_PLACES, count + SPARE_PLACES))
-    .map(({ startMs, endMs, reason }) => ({ startMs, endMs, reason }))
-    .sort(byStart);
+    .map(({ startMs, endMs, clipId, reason }) => ({ startMs, endMs, clipId, reason }));
 
-/** The pauses of a set that most likely hide `count` rallies, in order. */
+/** The stretches before a set's first rally and after its last. */
+function edgesOf(project: Project, first: Turn, last: Turn): [Span, Span] {
+  const played = ralliesOf(project).map(playSpan);
+  const earlier = played.filter(({ endMs }) => endMs <= first.startMs).at(-1);
+  const later = played.find(({ startMs }) => startMs >= last.timeMs);
+  const fromMs = Math.max(earlier?.endMs ?? 0, first.startMs - EDGE_MS);
+  const toMs = Math.min(later?.startMs ?? durationOf(project.sources), last.timeMs + EDGE_MS);
+  return [
+    { startMs: fromMs, endMs: first.startMs },
+    { startMs: last.timeMs, endMs: toMs },
+  ];
+}
+
+function clipSuspect(
+  clip: Clip,
+  reason: Place['reason'] & keyof typeof ODDS,
+  odds: number,
+): Suspect {
+  return { ...playSpan(clip), clipId: clip.id, reason, odds: odds + ODDS[reason] };
+}
+
+/** Where in a set `count` rallies most likely hide: its possible rallies first, then in order. */
 export function placesOfMissing(project: Project, turns: readonly Turn[], count: number): Place[] {
-  const removed = project.clips.filter((clip) => !clip.kept);
-  const suspectIn = (pause: Span, reason: Place['reason'], odds: number): Suspect => {
-    const clip = removed.find((candidate) => overlaps(rawSpan(candidate), pause));
-    if (clip)
-      return { ...rawSpan(clip), reason: 'removedClip', odds: odds + (clip.reviewed ? 1 : 3) };
-    const ignored = project.ignored.some((span) => overlaps(span, pause));
-    return ignored
-      ? { ...pause, reason: 'ignored', odds: Math.max(odds, 2) }
-      : { ...pause, reason, odds };
-  };
-  const suspects = turns.slice(0, -1).map(({ timeMs, pauseMs, hidesRally }) => {
+  const dropped = project.clips.filter((clip) => !clip.kept);
+  function suspectsIn(pause: Span, reason: Place['reason'], odds: number): Suspect[] {
+    const clips = dropped.filter((clip) => contains(pause, (clip.rawStartMs + clip.rawEndMs) / 2));
+    if (clips.length) {
+      return clips.map((clip) =>
+        isPossible(clip)
+          ? clipSuspect(clip, 'possibleRally', odds + 3 * confidenceOf(clip))
+          : clipSuspect(clip, 'removedClip', odds),
+      );
+    }
+    const suspect = project.ignored.some((span) => overlaps(span, pause))
+      ? { reason: 'ignored' as const, odds: Math.max(odds, ODDS.ignored) }
+      : { reason, odds };
+    const hasRoom = lengthOf(pause) >= LEAST_PAUSE_MS && suspect.odds > LEAST_ODDS;
+    return hasRoom ? [{ ...pause, clipId: null, ...suspect }] : [];
+  }
+
+  const suspects = turns.slice(0, -1).flatMap(({ timeMs, pauseMs, hidesRally }) => {
     const pause = { startMs: timeMs, endMs: timeMs + (pauseMs ?? 0) };
-    return suspectIn(pause, 'longPause', Math.log(hidesRally / EDGE_CHANCE));
+    return suspectsIn(pause, 'longPause', Math.log(hidesRally / EDGE_CHANCE));
   });
+  for (const turn of turns) {
+    if (turn.clip && !counts(turn)) suspects.push(clipSuspect(turn.clip, 'noPoint', 0));
+  }
   const [first, last] = [turns[0], turns.at(-1)];
   if (first && last) {
-    const played = project.clips.filter((clip) => clip.kept).map(playSpan);
-    const earlier = played.filter(({ endMs }) => endMs <= first.startMs).at(-1);
-    const later = played.find(({ startMs }) => startMs >= last.timeMs);
-    const fromMs = Math.max(earlier?.endMs ?? 0, first.startMs - EDGE_MS);
-    const toMs = Math.min(later?.startMs ?? durationOf(project.sources), last.timeMs + EDGE_MS);
-    const before = { startMs: fromMs, endMs: first.startMs };
-    const after = { startMs: last.timeMs, endMs: toMs };
-    // Many missing at once are more likely to lie outside the recording than scattered through it.
-    const odds = count > MOST_PLACES ? Infinity : 0;
-    suspects.push(suspectIn(before, 'beforeSet', odds), suspectIn(after, 'afterSet', odds));
+    const [before, after] = edgesOf(project, first, last);
+    const odds = count > MOST_SCATTERED ? ODDS.outside : 0;
+    suspects.push(...suspectsIn(before, 'beforeSet', odds), ...suspectsIn(after, 'afterSet', odds));
   }
-  const hasRoom = (place: Suspect): boolean =>
-    place.reason === 'removedClip' ||
-    (lengthOf(place) >= LEAST_PAUSE_MS && place.odds > LEAST_ODDS);
-  return likeliest(suspects.filter(hasRoom), count);
+  const rank = ({ reason }: Place): number => Number(reason !== 'possibleRally');
+  return likeliest(suspects, count).sort((a, b) => rank(a) - rank(b) || byStart(a, b));
 }
 
 /** The rallies of a set that most likely count for nobody, in order. */
-export function placesOfExtra(turns: readonly Turn[], count: number): Place[] {
-  const suspects = turns.flatMap((turn): Suspect | [] => {
-    const { clip, startMs, timeMs, pauseMs, given, servedNear, nextServedNear } = turn;
-    if (!clip || given === 'none') return [];
+export function placesOfExtra(turns: readonly Turn[], count: number, usualPauseS: number): Place[] {
+  const counted = turns.filter(counts);
+  const suspects = counted.flatMap((turn, index): Suspect | [] => {
+    const { clip, startMs, timeMs, given, servedNear, nextServedNear } = turn;
+    if (!clip) return [];
+    const [earlier, later] = [counted[index - 1], counted[index + 1]];
+    // Without a false clip, its neighbours are one ordinary pause apart, or it is alone in a break.
+    const room = earlier && later ? roomForRallies(later.startMs - earlier.timeMs, usualPauseS) : 1;
+    const apartMs =
+      earlier && later
+        ? 0
+        : later
+          ? later.startMs - timeMs
+          : startMs - (earlier?.timeMs ?? startMs);
     const signs: [Place['reason'], number][] = [
-      ['unsureRally', clip.reviewed ? 0 : 5 * (1 - confidenceOf(clip))],
-      ['closeRallies', pauseMs !== null && pauseMs < LEAST_PAUSE_MS ? 3 : 0],
-      ['sameServer', (servedNear - 0.5) * (nextServedNear - 0.5) > 0 ? 1 : 0],
+      ['unsureRally', clip.reviewed ? 0 : 5 * (1 - confidenceOf(clip)) + (clip.serve ? 0 : 1)],
+      ['closeRallies', 5 * clamp(1 - room, 0, 1)],
+      ['inBreak', 3 * clamp(roomForRallies(apartMs, usualPauseS), 0, 1)],
+      ['sameServer', (servedNear - 0.5) * (nextServedNear - 0.5) > 0 ? 0.5 : 0],
     ];
     const [reason] = signs.reduce((strongest, sign) => (sign[1] > strongest[1] ? sign : strongest));
     const odds = signs.reduce((sum, [, sign]) => sum + sign, given ? -2 : 0);
-    return { startMs, endMs: timeMs, reason, odds };
+    return { startMs, endMs: timeMs, clipId: clip.id, reason, odds };
   });
-  return likeliest(suspects, count);
+  return likeliest(suspects, count).sort(byStart);
 }

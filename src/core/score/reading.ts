@@ -1,9 +1,9 @@
+import { clamp } from '../span';
 import type { PauseOdds } from './pauses';
 import { changeoverOf, targetOf, type Changeover } from './rules';
 import type { Standing } from './standing';
-import { opponentOf, type MarkKind, type Pair, type Rules, type Team } from './state';
+import { opponentOf, type MarkKind, type Rules, type Team } from './state';
 import {
-  countChance,
   countOfTally,
   missedChance,
   overdueBy,
@@ -13,12 +13,13 @@ import {
   withPoint,
   type Tally,
 } from './tally';
-import type { Turn } from './turns';
+import { midPauseMs, type Turn } from './turns';
 
 /** A set end or a side switch that a reading puts in the pause after a turn. */
 export interface Proposal {
   readonly turn: Turn;
   readonly kind: MarkKind;
+  readonly timeMs: number;
   /** Its pause does not stand out, so only the count speaks for it. */
   readonly doubtful: boolean;
   readonly previous: Proposal | null;
@@ -45,18 +46,26 @@ export interface SetReading {
   readonly first: number;
   readonly target: number;
   readonly changeover: Changeover;
-  readonly result: Pair | null;
   /** The user has deleted its end, so it may run to any score. */
   readonly endless: boolean;
 }
 
-/** The chances that a set ends on any score at all; the first is often recorded only in part. */
-const ANY_END = { first: 1e-2, later: 1e-3 };
+/**
+ * The chances that a set ends whatever the count says: before it can have been won, where the first
+ * is often recorded only in part, and once it has rallies enough, since any of them may be false.
+ */
+const ANY_END = { first: 1e-2, later: 3e-4, longEnough: 0.03 };
+/** How many times its target a set's rallies are when it is short, and when it is long enough. */
+const RALLIES_PER_TARGET = { short: 1, longEnough: 1.6 };
+/** The log odds against each rally past a set's end: at most, and at least once it is in deuce. */
+const PER_RALLY = { most: 0.33, inDeuce: 0.28 };
 const ANY_CHANGEOVER = 1e-3;
-/** A typed result may be wrong, and may be right about the total while the serves are not. */
-const [MISTYPED, ANY_SPLIT] = [0.01, 0.02];
 /** Teams do forget to change ends. */
 const MOST_PAST_CHANGEOVER = 6;
+
+/** A proposal in a pause where the user has marked something is made at the same moment. */
+export const proposedTimeMs = (turn: Turn, otherwiseMs = midPauseMs(turn)): number =>
+  turn.marks.at(-1)?.timeMs ?? otherwiseMs;
 
 type Opening = Pick<Standing, 'points' | 'setNumber' | 'left'>;
 
@@ -80,7 +89,7 @@ export function openSet(
     proposals,
     near: left,
     tally: tallyOf(points),
-    set: { number: setNumber, first, target, changeover, result: null, endless: false },
+    set: { number: setNumber, first, target, changeover, endless: false },
     changedAt,
     pastEnd: 0,
     pastChangeover: 0,
@@ -94,20 +103,20 @@ export function chanceOfA({ given, clip, nextServedNear }: Turn, near: Team): nu
   return near === 'A' ? nextServedNear : 1 - nextServedNear;
 }
 
+function anyEndChance(rallies: number, { first, target }: SetReading): number {
+  const { short, longEnough } = RALLIES_PER_TARGET;
+  const early = (first ? ANY_END.later : ANY_END.first) * Math.min(1, rallies / target) ** 2;
+  const ripeness = clamp((rallies / target - short) / (longEnough - short), 0, 1);
+  return early + ANY_END.longEnough * ripeness ** 2;
+}
+
 /** The chance that the count lets the set end with this turn. */
 export function endChance({ tally, set }: Reading, turn: Turn): number {
-  const seen = countOfTally(tally);
-  const progress = Math.min(1, (seen + 1) / set.target);
-  const anyEnd = (set.first ? ANY_END.later : ANY_END.first) * progress * progress;
+  const anyEnd = anyEndChance(countOfTally(tally) + 1, set);
   const byA = turn.given ? chanceOfA(turn, 'A') : 0.5;
   if (byA === null) return anyEnd;
   const [a, b] = setPointChances(tally, set.target);
-  const byRules = anyEnd + byA * a + (1 - byA) * b;
-  if (!set.result) return byRules;
-  const final = withPoint(tally, turn.given ? byA : Number(set.result[0] > set.result[1]));
-  const missed = set.result[0] + set.result[1] - seen - 1;
-  const split = ANY_SPLIT + countChance(final, final.a, set.result[0], missed);
-  return MISTYPED * byRules + missedChance(missed, tally) * split;
+  return Math.max(anyEnd, byA * a + (1 - byA) * b);
 }
 
 /** The chance that the count calls for a change of ends after this turn. */
@@ -118,22 +127,26 @@ function changeoverChance({ tally, set, changedAt }: Reading, turn: Turn, near: 
   const since = countOfTally(tally) + 1 - changedAt;
   if (when === 'every') {
     const share = since / (countOfTally(tally) + 1);
-    return missedChance(points - since, { ...tallyOf([since, 0]), unseen: share * tally.unseen });
+    return missedChance(points - since, {
+      ...tallyOf([since, 0]),
+      unseen: share * tally.unseen,
+      madeUp: share * tally.madeUp,
+    });
   }
   const [a, b] = reachingChances(tally, points);
   return byA * a + (1 - byA) * b;
 }
 
-function pastEndOf(tally: Tally, { result, target, endless }: SetReading): number {
-  if (endless) return 0;
+function pastEndOf(tally: Tally, { set, pastEnd }: Reading): number {
+  if (set.endless) return pastEnd;
   const { a, b } = tally;
   // One wrong serve moves the lead by two, so the lead is halved to match the tally's variance.
-  const byRules = overdueBy(
+  const overdue = overdueBy(
     tally,
-    Math.min(Math.max(a, b) - target, (Math.abs(a - b) - 1.5) / 2 - 0.5),
+    Math.min(Math.max(a, b) - set.target, (Math.abs(a - b) - 1.5) / 2 - 0.5),
   );
-  if (!result) return byRules;
-  return Math.min(overdueBy(tally, a + b - result[0] - result[1]), byRules - Math.log(MISTYPED));
+  const least = a + b - tally.madeUp > 2 * set.target ? PER_RALLY.inDeuce : 0;
+  return pastEnd + clamp(overdue - pastEnd, least, PER_RALLY.most);
 }
 
 function pastChangeoverOf(
@@ -150,8 +163,8 @@ function pastChangeoverOf(
 /** Scores the turn and stays in the set. */
 export function playOn(reading: Reading, turn: Turn): Reading {
   const { near, set, changedAt } = reading;
-  const tally = withPoint(reading.tally, chanceOfA(turn, near), turn.hidesRally);
-  const pastEnd = Math.max(reading.pastEnd, pastEndOf(tally, set));
+  const tally = withPoint(reading.tally, chanceOfA(turn, near), turn);
+  const pastEnd = pastEndOf(tally, reading);
   const pastChangeover = Math.max(reading.pastChangeover, pastChangeoverOf(tally, set, changedAt));
   const odds = reading.odds + reading.pastEnd - pastEnd + reading.pastChangeover - pastChangeover;
   return {
@@ -188,6 +201,7 @@ export function changeEnds(
   const proposals = {
     turn,
     kind: 'sideSwitch',
+    timeMs: proposedTimeMs(turn),
     doubtful: !standsOut,
     previous: reading.proposals,
   } as const;

@@ -6,6 +6,9 @@ import {
   setOf,
   setScoresOf,
 } from '../../../test/support/matches';
+import { rally, sourceFile } from '../../../test/support/projects';
+import { playSet } from '../../../test/support/scoresheets';
+import { seededRandom } from '../random';
 import type { Project } from '../project';
 import { contains } from '../span';
 import * as clips from '../timeline/edits';
@@ -14,11 +17,14 @@ import {
   addPoint,
   changeScore,
   deleteEvent,
+  countClip,
   flipPoint,
+  lastPointByResult,
   setResult,
   setWinner,
 } from './edits';
-import { likeliestRules, scoreOf, setPointClips } from './score';
+import { likeliestRules } from './structure';
+import { scoreOf, setPointClips } from './score';
 import { BEACH, INDOOR } from './state';
 
 const first = (project: Project) => scoreOf(project).sets[0]!;
@@ -51,13 +57,25 @@ describe('points', () => {
     expect(events.map(({ certainty }) => certainty[0]).join('')).toBe('duusu');
   });
 
-  it('can be flipped, added and given to nobody, each without moving another', () => {
+  it('can be flipped, added and given to nobody', () => {
     const project = matchOf('ABBAAB');
     expect(scriptOf(flipPoint(project, 'c2'))).toBe('AABAA-');
     expect(scriptOf(deleteEvent(project, 'c3'))).toBe('AB0AA-');
     const added = addPoint(project, 50_000, 'A');
-    expect(scriptOf(added)).toBe('ABABAA-');
+    expect(scriptOf(added)).toBe('A-ABAA-');
     expect(scriptOf(deleteEvent(added, 'e1'))).toBe('ABBAA-');
+  });
+
+  it('look past a clip that counts for nobody to the next real serve', () => {
+    const stray = matchOf('ABxBBA');
+    expect(scriptOf(stray)).toBe('AABB-');
+    expect(scriptOf(deleteEvent(stray, 'c3'))).toBe('AB0B-');
+  });
+
+  it('are added after the rally that the playhead is in, and after its padding', () => {
+    const project = matchOf('ABBAAB');
+    const { events } = scoreOf(addPoint(project, during(project, 'c2'), 'A'));
+    expect(events[2]).toMatchObject({ id: 'e1', timeMs: 45_000 + project.paddingAfterMs });
   });
 
   it('start from any score', () => {
@@ -84,6 +102,13 @@ describe('sets and sides', () => {
     const project = matchOf(`${wrong}|${setOf(18, 25)}|${setOf(25, 22)}`);
     expect(setScoresOf(project).slice(1)).toEqual(['18-25', '25-22']);
     expect(first(project).problem).toEqual({ kind: 'oddEnd' });
+  });
+
+  it('end where the camera was stopped, though the count is out', () => {
+    const project = matchOf(`ABABA${setOf(25, 20)}/${setOf(18, 25)}`);
+    const firstMs = 50 * 25_000 + 2000;
+    const sources = [sourceFile({ durationMs: firstMs }), sourceFile({ durationMs: 5e6 })] as const;
+    expect(setScoresOf({ ...project, sources })[1]).toBe('18-25');
   });
 
   it('are not ended by a long stoppage early on', () => {
@@ -172,6 +197,89 @@ describe('a typed result', () => {
       problem: null,
       points: [25, 21],
     });
+  });
+
+  it('names possible rallies first, however ordinary the pause that they lie in', () => {
+    const seen = matchOf(`${truth.slice(0, 10)}?${truth.slice(10)}`);
+    const possible = [rally(47, 51, { kept: false }), rally(53, 58, { kept: false })];
+    const rallies = [...ralliesOfScript(`${truth.slice(0, 10)}?${truth.slice(10)}`), ...possible];
+    const { problem } = first(setResult(clips.applyRallies(seen, rallies), 1, [25, 21]));
+    const places = problem?.kind === 'missing' ? problem.places : [];
+    expect(places.map(({ reason }) => reason)).toEqual([
+      'possibleRally',
+      'possibleRally',
+      'longPause',
+    ]);
+  });
+
+  it('is borne out point for point once a missed rally is added, with or without it', () => {
+    const played = playSet(25, seededRandom(3));
+    const script = played.rallies.map(({ winner }) => winner).join('');
+    for (let missed = 1; missed < script.length - 1; missed++) {
+      const seen = matchOf(`${script.slice(0, missed)}?${script.slice(missed)}|AB`);
+      const add = (project: Project) =>
+        addPoint(project, 15_000 + 25_000 * missed, played.rallies[missed]!.winner);
+      expect(scriptOf(add(setResult(seen, 1, played.result)))).toBe(`${script}|~A-`);
+      expect(scriptOf(add(seen))).toBe(`${script}|~A-`);
+    }
+  });
+
+  describe('in a match of 25-20, 18-25 and 25-21', () => {
+    const script = [setOf(25, 20), setOf(18, 25), setOf(25, 21)].join('|');
+
+    it('finds six false clips too many, and names them', () => {
+      const strays = [2, 9, 17, 24, 30, 38].map((after) =>
+        rally(25 * after + 1, 25 * after + 5, { serve: { side: 'far', confidence: 0.95 } }),
+      );
+      const seen = clips.applyRallies(matchOf(script), [...ralliesOfScript(script), ...strays]);
+      const typed = setResult(seen, 1, [25, 20]);
+      expect(setScoresOf(typed).slice(1)).toEqual(['18-25', '25-21']);
+      const { problem } = first(typed);
+      expect(problem).toMatchObject({ kind: 'extra', count: 6 });
+      const named = problem?.kind === 'extra' ? problem.places.map(({ startMs }) => startMs) : [];
+      expect(named).toEqual(expect.arrayContaining(strays.map(({ startMs }) => startMs)));
+    });
+
+    it('stays on its own set when it is put right', () => {
+      const mistyped = setResult(matchOf(script), 1, [25, 14]);
+      expect(setScoresOf(mistyped).slice(1)).toEqual(['18-25', '25-21']);
+      const { sets } = scoreOf(setResult(mistyped, 1, [25, 20]));
+      expect(sets.map(({ result }) => result)).toEqual([[25, 20], null, null]);
+    });
+
+    it('is questioned, and changes no point, when the rallies are nothing like it', () => {
+      const typed = setResult(matchOf(script), 1, [45, 0]);
+      expect(first(typed)).toMatchObject({ problem: { kind: 'unlikely' }, points: [25, 20] });
+    });
+
+    it('gives the set to its winner while rallies are missing', () => {
+      const partial = matchOf(`${'B'.repeat(20)}${'A'.repeat(15)}|AB`);
+      const { events } = scoreOf(setResult(partial, 1, [25, 20]));
+      expect(events.at(-1)!.after.sets).toEqual([1, 0]);
+    });
+  });
+
+  it('offers to move an end that was only guessed, and does not move it unasked', () => {
+    const seen = matchOf(`${setOf(25, 10)}/${setOf(9, 25)}`);
+    const typed = setResult(seen, 1, [25, 12]);
+    expect(setScoresOf(typed)[1]).toBe('9-25');
+    expect(lastPointByResult(scoreOf(typed), first(typed))?.id).toBe('c37');
+    const atBreak = setResult(matchOf(`${setOf(25, 10)}|${setOf(9, 25)}`), 1, [25, 12]);
+    expect(lastPointByResult(scoreOf(atBreak), first(atBreak))).toBeUndefined();
+  });
+
+  it('fits again once a clip that was removed or given no point is counted', () => {
+    const typed = setResult(matchOf(truth), 1, [25, 21]);
+    for (const without of [clips.removeClip(typed, 'c5'), setWinner(typed, 'c5', 'none')]) {
+      expect(first(without).problem).toMatchObject({
+        places: expect.arrayContaining([expect.objectContaining({ clipId: 'c5' })]),
+      });
+      expect(scriptOf(countClip(without, 'c5'))).toBe(truth);
+    }
+  });
+
+  it('may end a set that was stopped by the clock', () => {
+    expect(first(setResult(matchOf(setOf(19, 17)), 1, [19, 17])).problem).toBeNull();
   });
 
   it('does not move the sets when it is mistyped', () => {

@@ -1,11 +1,18 @@
 import type { Project } from '../project';
 import type { Proposal } from './reading';
-import { isSetPoint, targetOf } from './rules';
-import { endsOddly, judgeSet, type Certainty, type Misfit, type PlayedSet } from './set-points';
-import { advance, openingOf, type Standing } from './standing';
-import { opponentOf, type Added, type Pair, type Rules, type Side } from './state';
-import { decodeStructure } from './structure';
-import { midPauseMs, turnsOf, type Turn, type Turns } from './turns';
+import { isFinal, isSetPoint, isWon, leaderOf, targetOf } from './rules';
+import {
+  endsOddly,
+  judgeSet,
+  type Certainty,
+  type JudgedSet,
+  type Misfit,
+  type PlayedSet,
+} from './set-points';
+import { advance, withSetWon, type Standing } from './standing';
+import { INDOOR, opponentOf, type Added, type Pair, type ScoreState, type Side } from './state';
+import { openingFor, structureOf } from './structure';
+import { counts, turnsOf, type Turn, type Turns } from './turns';
 
 export interface ScoreEvent extends Added {
   /** False once the user has said so. */
@@ -23,7 +30,12 @@ export interface ScoreEvent extends Added {
 
 export interface SetScore {
   readonly number: number;
+  /** As its events count up. */
   readonly points: Pair;
+  /** The typed result, unless that is in question; otherwise `points`. */
+  readonly outcome: Pair;
+  /** Nobody while it goes on. */
+  readonly winner: Side;
   /** Its points, its side switches, and the event that begins the next set. */
   readonly events: readonly ScoreEvent[];
   readonly firstServer: Side;
@@ -47,19 +59,7 @@ const isTurn = (entry: Entry): entry is Turn => 'clip' in entry;
 /** A serve that is less certain than this puts no marker on the board. */
 const KNOWN_SERVE = 0.7;
 
-const openingFor = ({ score }: Project): Standing =>
-  openingOf(score.start, score.nearTeam ?? 'A', 'none');
-
-const structureOf = (project: Project, { marks, turns }: Turns, rules: Rules) =>
-  decodeStructure(
-    turns,
-    marks.reduce((standing, mark) => advance(standing, mark), openingFor(project)),
-    rules,
-  );
-
-function proposed({ turn, kind, doubtful }: Proposal): Mark {
-  // A switch that comes with the user's own new set is made at the same moment.
-  const timeMs = turn.marks.at(-1)?.timeMs ?? midPauseMs(turn);
+function proposed({ turn, kind, timeMs, doubtful }: Proposal): Mark {
   const certainty = doubtful ? 'doubtful' : 'sure';
   return { id: `${kind} ${turn.id}`, timeMs, kind, side: 'none', inferred: true, certainty };
 }
@@ -85,92 +85,127 @@ function entriesBySet({ marks, turns }: Turns, proposals: readonly Proposal[]): 
 function playedSet(
   entries: Entry[],
   from: Standing,
-  rules: Rules | null,
-  finished: boolean,
+  { rules, results }: ScoreState,
+  isOver: boolean,
 ): PlayedSet {
   let near = from.left;
-  let result: Pair | null = null;
   const turns = entries.flatMap((entry) => {
-    if (!isTurn(entry)) {
-      if (entry.kind === 'sideSwitch') near = opponentOf(near);
-      return [];
-    }
-    result = entry.result ?? result;
-    return { turn: entry, near };
+    if (isTurn(entry)) return { turn: entry, near };
+    if (entry.kind === 'sideSwitch') near = opponentOf(near);
+    return [];
   });
+  // Two sets that have become one may each have had a result. The one typed last holds.
+  const result = results[Math.max(...turns.flatMap(({ turn }) => turn.results))]?.points ?? null;
   const target = rules && targetOf(rules, from.setNumber);
-  return { turns, from: from.points, target, finished: finished && turns.length > 0, result };
+  const finished = turns.length > 0 && (isOver || result !== null);
+  return { turns, from: from.points, target, finished, result };
 }
 
 function firstServerOf({ turns }: PlayedSet): Side {
-  const first = turns.find(({ turn }) => turn.clip);
+  const first = turns.find(({ turn }) => counts(turn));
   if (!first) return 'none';
   const { servedNear } = first.turn;
   if (Math.max(servedNear, 1 - servedNear) < KNOWN_SERVE) return 'none';
   return servedNear > 0.5 ? first.near : opponentOf(first.near);
 }
 
+/** The targets that a set may have had, where there are no rules, as in an imported score. */
+function likelyTargets({ sets: [a, b] }: Standing, earlier: readonly SetScore[]): number[] {
+  const reached = earlier.map(({ outcome }) => Math.max(...outcome));
+  const usual = Math.min(INDOOR.setPoints, ...reached.filter((top) => top >= INDOOR.deciderPoints));
+  return a === b && a > 0 ? [usual, INDOOR.deciderPoints] : [usual];
+}
+
+/** Whether a set's counted points win it. */
+function winsSet(
+  points: Pair,
+  set: PlayedSet,
+  from: Standing,
+  earlier: readonly SetScore[],
+): boolean {
+  const { target, finished } = set;
+  if (target === null) return likelyTargets(from, earlier).some((goal) => isFinal(points, goal));
+  return finished ? isWon(...points, target) : isFinal(points, target);
+}
+
+/** `from` has the set's first server. */
+function scoreSet(
+  entries: readonly Entry[],
+  set: PlayedSet,
+  { verdicts, misfit, points, trustedResult }: JudgedSet,
+  from: Standing,
+  earlier: readonly SetScore[],
+): SetScore {
+  const outcome = trustedResult ?? points;
+  const isDecided = trustedResult !== null || winsSet(points, set, from, earlier);
+  const winner = isDecided ? leaderOf(outcome) : 'none';
+  const lastPoint = set.turns.filter(({ turn }) => counts(turn)).at(-1)?.turn;
+  let standing = from;
+  let next = 0;
+  const events = entries.map((entry): ScoreEvent => {
+    const before = standing;
+    const { id, timeMs } = entry;
+    if (!isTurn(entry)) {
+      standing = advance(before, entry);
+      return {
+        ...entry,
+        serveSide: 'none',
+        clipId: null,
+        startMs: timeMs,
+        before,
+        after: standing,
+      };
+    }
+    const { side = 'none', certainty = 'undecided' } = verdicts[next++] ?? {};
+    if (counts(entry)) standing = advance(before, { kind: 'point', side });
+    if (entry === lastPoint && winner !== 'none') standing = withSetWon(standing, winner);
+    return {
+      id,
+      timeMs,
+      kind: 'point',
+      side,
+      inferred: entry.given === null,
+      certainty,
+      serveSide: before.serving,
+      clipId: entry.clip?.id ?? null,
+      startMs: Math.min(entry.startMs, timeMs),
+      before,
+      after: standing,
+    };
+  });
+  return {
+    number: from.setNumber,
+    points,
+    outcome,
+    winner: isDecided || events.at(-1)?.kind === 'newSet' ? leaderOf(outcome) : 'none',
+    events,
+    firstServer: from.serving,
+    finished: set.finished,
+    result: set.result,
+    problem: misfit ?? (endsOddly(set, points) ? { kind: 'oddEnd' } : null),
+  };
+}
+
 function derive(project: Project): Score {
-  const { rules, firstServes } = project.score;
+  const { score } = project;
   const turns = turnsOf(project);
-  const structure = rules && structureOf(project, turns, rules);
-  let opening = openingFor(project);
-  let standing = opening;
-
-  const sets = entriesBySet(turns, structure?.proposals ?? []).map(
-    (entries, index, all): SetScore => {
-      const isOver = index < all.length - 1 || !!structure?.finished;
-      const set = playedSet(entries, standing, rules, isOver);
-      const { verdicts, misfit } = judgeSet(project, set);
-      const firstServer = firstServes[index] ?? firstServerOf(set);
-      standing = { ...standing, serving: firstServer };
-      if (index === 0) opening = standing;
-      const number = standing.setNumber;
-      let { points } = standing;
-      let next = 0;
-
-      const events = entries.map((entry): ScoreEvent => {
-        const before = standing;
-        const { id, timeMs } = entry;
-        if (!isTurn(entry)) {
-          standing = advance(before, entry);
-          return {
-            ...entry,
-            serveSide: 'none',
-            clipId: null,
-            startMs: timeMs,
-            before,
-            after: standing,
-          };
-        }
-        const { side = 'none', certainty = 'undecided' } = verdicts[next++] ?? {};
-        if (entry.given !== 'none') standing = advance(before, { kind: 'point', side });
-        points = standing.points;
-        return {
-          id,
-          timeMs,
-          kind: 'point',
-          side,
-          inferred: entry.given === null,
-          certainty,
-          serveSide: entry.clip ? before.serving : 'none',
-          clipId: entry.clip?.id ?? null,
-          startMs: Math.min(entry.startMs, timeMs),
-          before,
-          after: standing,
-        };
-      });
-      const problem = misfit ?? (endsOddly(set, points) ? ({ kind: 'oddEnd' } as const) : null);
-      const { finished, result } = set;
-      return { number, points, events, firstServer, finished, result, problem };
-    },
-  );
+  const structure = score.rules && structureOf(project, turns, score.rules);
+  const sets: SetScore[] = [];
+  entriesBySet(turns, structure?.proposals ?? []).forEach((entries, index, all) => {
+    const from = sets.at(-1)?.events.at(-1)?.after ?? openingFor(project);
+    const set = playedSet(entries, from, score, index < all.length - 1 || !!structure?.finished);
+    const serving = score.firstServes[index] ?? firstServerOf(set);
+    const judged = judgeSet(project, set, turns.usualPauseS);
+    sets.push(scoreSet(entries, set, judged, { ...from, serving }, sets));
+  });
+  const opening = { ...openingFor(project), serving: sets[0]?.firstServer ?? 'none' };
   return { opening, events: sets.flatMap((set) => set.events), sets };
 }
 
 const inputsOf = (project: Project): unknown[] => [
   project.clips,
   project.ignored,
+  project.sources,
   project.gameStartMs,
   project.gameEndMs,
   project.paddingAfterMs,
@@ -187,9 +222,13 @@ export function scoreOf(project: Project): Score {
   return score;
 }
 
-/** Each rally's point by the id of its clip. Empty while the score is off. */
+/** Tracking is on, and some point has gone to a team. Until then there is no score to show. */
+export const hasScore = (project: Project): boolean =>
+  project.score.enabled && scoreOf(project).events.some(({ side }) => side !== 'none');
+
+/** Each rally's point by the id of its clip. Empty while there is no score. */
 export function pointsByClip(project: Project): Map<string, ScoreEvent> {
-  const events = project.score.enabled ? scoreOf(project).events : [];
+  const events = hasScore(project) ? scoreOf(project).events : [];
   return new Map(events.flatMap((event) => (event.clipId ? [[event.clipId, event]] : [])));
 }
 
@@ -204,27 +243,4 @@ export function setPointClips(project: Project): Set<string> {
     return rallies.filter(decides).map(({ id }) => id);
   });
   return new Set(ids);
-}
-
-/** The usual lengths of sets and matches, each with the log odds that it starts with. */
-const FORMATS = [
-  { setPoints: 25, bestOf: 5, odds: 0 },
-  { setPoints: 25, bestOf: 3, odds: -0.5 },
-  { setPoints: 21, bestOf: 5, odds: -2 },
-  { setPoints: 21, bestOf: 3, odds: -1.5 },
-  { setPoints: 15, bestOf: 5, odds: -4 },
-  { setPoints: 15, bestOf: 3, odds: -3.5 },
-];
-const SET_AFTER_DECIDER = -6;
-
-/** `rules`, with the length of the sets and of the match that best explain the rallies. */
-export function likeliestRules(project: Project, rules: Rules): Rules {
-  const turns = turnsOf(project);
-  const rated = FORMATS.map(({ odds, ...format }) => {
-    const tried = { ...rules, ...format };
-    const structure = structureOf(project, turns, tried);
-    const surplus = Math.max(0, structure.lastSet - tried.bestOf);
-    return { rules: tried, odds: odds + structure.odds + surplus * SET_AFTER_DECIDER };
-  });
-  return rated.reduce((best, tried) => (tried.odds > best.odds ? tried : best)).rules;
 }

@@ -19,6 +19,8 @@ export interface Standing {
   /** The team on the board's left, which is the one near the camera or on its left. */
   readonly left: Team;
   readonly serving: Side;
+  /** The set has been won, and `sets` already counts it. */
+  readonly setOver?: boolean;
 }
 
 export const openingOf = (start: ScoreState['start'], left: Team, serving: Side): Standing => ({
@@ -31,11 +33,17 @@ export const openingOf = (start: ScoreState['start'], left: Team, serving: Side)
 export const plusOne = (pair: Pair, side: Side): Pair =>
   side === 'none' ? pair : withTeam(pair, side, ofTeam(pair, side) + 1);
 
-/** The standing after an event. `firstServer` counts only for a new set. */
+export const withSetWon = (standing: Standing, winner: Team): Standing => ({
+  ...standing,
+  sets: plusOne(standing.sets, winner),
+  serving: 'none',
+  setOver: true,
+});
+
+/** The standing after an event. A new set gives the last one to its leader, if nobody has won it. */
 export function advance(
   standing: Standing,
   { kind, side }: { readonly kind: EventKind; readonly side: Side },
-  firstServer: Side = 'none',
 ): Standing {
   const { points, sets, setNumber, left } = standing;
   switch (kind) {
@@ -46,10 +54,10 @@ export function advance(
     case 'newSet':
       return {
         points: [0, 0],
-        sets: plusOne(sets, leaderOf(points)),
+        sets: standing.setOver ? sets : plusOne(sets, leaderOf(points)),
         setNumber: setNumber + 1,
         left,
-        serving: firstServer,
+        serving: 'none',
       };
   }
 }

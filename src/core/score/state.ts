@@ -108,8 +108,6 @@ export const NO_SCORE: ScoreState = {
   results: [],
 };
 
-export const showsOverlay = (score: ScoreState): boolean => score.enabled && score.overlayEnabled;
-
 /** A name fit to show: on one line, of bounded length, and never empty. */
 export function tidyName(name: string, team: Team): string {
   const line = name.replace(/[\s\p{Cc}]+/gu, ' ').trim();

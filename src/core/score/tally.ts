@@ -1,4 +1,5 @@
 import type { Pair } from './state';
+import type { Turn } from './turns';
 
 /**
  * A set's points as far as they can be known. Each point is shared between the teams by its chance,
@@ -11,36 +12,49 @@ export interface Tally {
   readonly variance: number;
   /** How many rallies its pauses are expected to hide. */
   readonly unseen: number;
+  /** How many of its clips are expected to be no rally. */
+  readonly madeUp: number;
 }
 
-/** The share of rallies that the detector is taken to make up. */
-const MADE_UP = 0.005;
 /** A set's first rally may have been lost in the break before it. */
 const UNSEEN_AT_FIRST = 0.03;
 /** With this variance a bell curve's peak is 1, as a count that is certain needs. */
 const LEAST_VARIANCE = 1 / (2 * Math.PI);
-const [MOST_MADE_UP, MOST_MISSED] = [2, 5];
+/** How far the sums over miscounts reach: past the false clips expected, and in missed rallies. */
+const [SPARE_MADE_UP, MOST_MISSED] = [2, 5];
+/** The chance that the turn which is about to be counted is no rally. */
+const MADE_UP_AT_FIRST = 0.005;
 /** Further than this below a score, a team cannot have reached it by any miscount. */
 const OUT_OF_REACH = 8;
 
-export const tallyOf = ([a, b]: Pair): Tally => ({ a, b, variance: 0, unseen: UNSEEN_AT_FIRST });
+export const tallyOf = ([a, b]: Pair): Tally => ({
+  a,
+  b,
+  variance: 0,
+  unseen: UNSEEN_AT_FIRST,
+  madeUp: MADE_UP_AT_FIRST,
+});
 
 /** `chanceA` is null for a rally that counts for nobody. */
-export function withPoint(tally: Tally, chanceA: number | null, unseen = 0): Tally {
-  if (chanceA === null) return { ...tally, unseen: tally.unseen + unseen };
+export function withPoint(
+  tally: Tally,
+  chanceA: number | null,
+  { hidesRally, madeUp }: Turn,
+): Tally {
+  if (chanceA === null) return { ...tally, unseen: tally.unseen + hidesRally };
   return {
     a: tally.a + chanceA,
     b: tally.b + 1 - chanceA,
     variance: tally.variance + chanceA * (1 - chanceA),
-    unseen: tally.unseen + unseen,
+    unseen: tally.unseen + hidesRally,
+    madeUp: tally.madeUp + madeUp,
   };
 }
 
 export const countOfTally = ({ a, b }: Tally): number => Math.round(a + b);
 
 /** The chance that `missed` more points were played than are tallied. It may be negative. */
-export function missedChance(missed: number, { a, b, unseen }: Tally): number {
-  const madeUp = MADE_UP * (a + b + 1);
+export function missedChance(missed: number, { unseen, madeUp }: Tally): number {
   const rate = missed < 0 ? madeUp : unseen;
   let chance = Math.exp(-unseen - madeUp);
   for (let n = 1; n <= Math.abs(missed); n++) chance *= rate / n;
@@ -48,7 +62,7 @@ export function missedChance(missed: number, { a, b, unseen }: Tally): number {
 }
 
 /** The chance that a team which seems to have `points` has `wanted`, if `missed` went unseen. */
-export function countChance(tally: Tally, points: number, wanted: number, missed: number): number {
+function countChance(tally: Tally, points: number, wanted: number, missed: number): number {
   const variance = Math.max(LEAST_VARIANCE, tally.variance + Math.abs(missed) / 4);
   const away = wanted - points - missed / 2;
   return Math.exp((-0.5 * away * away) / variance) * Math.sqrt(LEAST_VARIANCE / variance);
@@ -62,7 +76,11 @@ function chanceOfPoints(
 ): number {
   const seen = countOfTally(tally);
   let chance = 0;
-  for (let missed = -MOST_MADE_UP; missed <= MOST_MISSED; missed++) {
+  for (
+    let missed = -SPARE_MADE_UP - Math.round(2 * tally.madeUp);
+    missed <= MOST_MISSED;
+    missed++
+  ) {
     const wanted = wantedOf(seen + missed);
     if (wanted === null || wanted > seen + missed) continue;
     chance += missedChance(missed, tally) * countChance(tally, points, wanted, missed);
@@ -88,6 +106,7 @@ export const reachingChances = (tally: Tally, goal: number): Pair =>
 
 /** The log odds against play going on, when it should have stopped `points` ago. Never negative. */
 export function overdueBy(tally: Tally, points: number): number {
-  const surprise = (1.7 * (points + 0.5)) / Math.sqrt(Math.max(LEAST_VARIANCE, tally.variance));
+  const variance = Math.max(LEAST_VARIANCE, tally.variance + tally.madeUp / 2);
+  const surprise = (1.7 * (points + 0.5 - tally.madeUp / 2)) / Math.sqrt(variance);
   return surprise > 20 ? surprise : Math.log(1 + Math.exp(surprise));
 }

@@ -1,12 +1,14 @@
 import type { Clip, Project } from '../project';
-import { contains, firstIndex, overlapping } from '../span';
+import { ralliesOf } from '../reel/entries';
+import { contains, firstIndex } from '../span';
 import { playSpan, rawSpan } from '../timeline/clip';
-import { playableSpans } from '../timeline/range';
-import { hidingJudge } from './pauses';
-import type { Added, Call, MarkKind, Pair, Side } from './state';
+import { hidingChance, madeUpChance, usualPauseS } from './pauses';
+import type { Added, Call, MarkKind, Side } from './state';
 
 /** No sighting of a serve is beyond doubt. */
 const SUREST = 0.99;
+/** The share of the clips that count for nobody which begin with the right team's serve. */
+const REPLAYS = 0.5;
 
 /** A rally, or a point that the user has added, and the pause that follows it. */
 export interface Turn {
@@ -19,29 +21,29 @@ export interface Turn {
   readonly given: Side | null;
   /** The chance that it was served from the near or left end; a half when nothing is known. */
   readonly servedNear: number;
-  /** The same for the next rally. */
+  /** The same for the serve that its winner made next. */
   nextServedNear: number;
   /** Null after the last turn. */
   pauseMs: number | null;
   /** The chance that a rally which was not found lies in the pause. */
   hidesRally: number;
+  /** The chance that it is no rally, though it counts. */
+  madeUp: number;
+  /** One of the recording's files ends in the pause. */
+  changesFile: boolean;
   /** The user's side switches and new sets in the pause. */
   readonly marks: Added[];
   readonly vetoes: MarkKind[];
-  /** The typed result of the set that it is in. Only one turn of a set carries it. */
-  result: Pair | null;
+  /** The results that were typed for the set that it is in, as indices of `ScoreState.results`. */
+  readonly results: number[];
 }
 
 export interface Turns {
   /** The user's side switches and new sets before the first turn. */
   readonly marks: readonly Added[];
   readonly turns: readonly Turn[];
-}
-
-/** The clips that count for the score, in the reel or left out of it. */
-export function ralliesOf(project: Project): Clip[] {
-  const playable = playableSpans(project);
-  return project.clips.filter((clip) => clip.kept && overlapping(playable, rawSpan(clip)).length);
+  /** From the rallies alone, so that no correction changes it. */
+  readonly usualPauseS: number;
 }
 
 /** A clip that was lengthened by hand had lost the end of its rally, so the point waits for that. */
@@ -87,9 +89,11 @@ const turnOf = ({ id, clip, startMs, timeMs, given, servedNear }: Facts): Turn =
   nextServedNear: 0.5,
   pauseMs: null,
   hidesRally: 0,
+  madeUp: 0,
+  changesFile: false,
   marks: [],
   vetoes: [],
-  result: null,
+  results: [],
 });
 
 function rallyTurns(project: Project): Turn[] {
@@ -113,37 +117,68 @@ function addedTurn({ id, timeMs, side }: Added): Turn {
   return turnOf({ id, clip: null, startMs: timeMs, timeMs, given, servedNear: 0.5 });
 }
 
+export const counts = ({ given }: Turn): boolean => given !== 'none';
+
+/** The index of the turn whose pause holds a moment; -1 before the first point. */
+export const turnIndexAt = (turns: readonly Turn[], timeMs: number): number =>
+  firstIndex(turns, (turn) => turn.timeMs > timeMs) - 1;
+
+const pauseBetween = (turn: Turn, next: Turn): number => Math.max(0, next.startMs - turn.timeMs);
+
+/** Two sightings of one serve, each as its chance of being near, made into one. */
+const combined = (one: number, other: number): number =>
+  (one * other) / (one * other + (1 - one) * (1 - other));
+
+/**
+ * Finds the serve that follows each turn. An added point has none, and the serve after that says
+ * nothing of the rally before. A clip that counts for nobody is a replay, whose serve tells, or a
+ * stray ball, whose serve does not; the next rally's tells either way.
+ */
+function linkServes(turns: readonly Turn[]): void {
+  let [counted, voided] = [0.5, 0.5];
+  for (const turn of [...turns].reverse()) {
+    turn.nextServedNear = combined(counted, voided);
+    if (counts(turn)) [counted, voided] = [turn.servedNear, 0.5];
+    else voided = 0.5 + REPLAYS * (turn.servedNear - 0.5);
+  }
+}
+
 /** Puts the clips and all that the user has said in one order. */
 export function turnsOf(project: Project): Turns {
   const { added, vetoes, results } = project.score;
+  const rallies = rallyTurns(project);
   const marks: Added[] = [];
   const turns: Turn[] = [];
-  for (const entry of [...rallyTurns(project), ...added].sort((a, b) => a.timeMs - b.timeMs)) {
+  for (const entry of [...rallies, ...added].sort((a, b) => a.timeMs - b.timeMs)) {
     if (!('kind' in entry)) turns.push(entry);
     else if (entry.kind === 'point') turns.push(addedTurn(entry));
     else (turns.at(-1)?.marks ?? marks).push(entry);
   }
+  linkServes(turns);
 
-  let rally: Turn | undefined;
+  const usualS = usualPauseS(
+    rallies.slice(1).map((next, index) => pauseBetween(rallies[index] ?? next, next)),
+  );
   turns.forEach((turn, index) => {
     const next = turns[index + 1];
-    if (next) turn.pauseMs = Math.max(0, next.startMs - turn.timeMs);
-    if (!turn.clip) return;
-    if (rally) rally.nextServedNear = turn.servedNear;
-    rally = turn;
+    if (next) turn.pauseMs = pauseBetween(turn, next);
+    turn.hidesRally = hidingChance(turn.pauseMs ?? 0, usualS);
+    const earlier = turns[index - 1];
+    const gapMs = earlier?.clip && next?.clip ? pauseBetween(earlier, next) : Infinity;
+    if (!turn.given) turn.madeUp = madeUpChance(gapMs, usualS);
   });
 
-  const hidingChance = hidingJudge(turns);
-  for (const turn of turns) turn.hidesRally = hidingChance(turn.pauseMs ?? 0);
-
-  const lastBy = (timeMs: number): Turn | undefined =>
-    turns[firstIndex(turns, (turn) => turn.timeMs > timeMs) - 1];
-  for (const { timeMs, kind } of vetoes) lastBy(timeMs)?.vetoes.push(kind);
-  for (const { timeMs, points } of results) {
-    const turn = lastBy(timeMs) ?? turns[0];
-    if (turn) turn.result = points;
+  let fileEndMs = 0;
+  for (const { durationMs } of project.sources.slice(0, -1)) {
+    fileEndMs += durationMs;
+    const turn = turns[turnIndexAt(turns, fileEndMs)];
+    if (turn) turn.changesFile = fileEndMs <= turn.timeMs + (turn.pauseMs ?? 0);
   }
-  return { marks, turns };
+  for (const { timeMs, kind } of vetoes) turns[turnIndexAt(turns, timeMs)]?.vetoes.push(kind);
+  results.forEach(({ timeMs }, index) =>
+    turns[Math.max(0, turnIndexAt(turns, timeMs))]?.results.push(index),
+  );
+  return { marks, turns, usualPauseS: usualS };
 }
 
 /** The middle of the pause, where a clip's padding on either side is least likely to reach. */

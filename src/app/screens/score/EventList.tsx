@@ -1,19 +1,24 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { ScoreEvent, SetScore } from '../../../core/score/score';
-import { ofTeam, TEAMS } from '../../../core/score/state';
+import { shortNames } from '../../../core/score/short-names';
+import { ofTeam, TEAMS, type Pair } from '../../../core/score/state';
 import { Button } from '../../components/Button';
 import { NumberedList } from '../../components/NumberedList';
 import { Caption, Text } from '../../components/Text';
+import { loadPainter } from '../../platform/painter';
 import { useProject } from '../../state/project';
-import { LINE, makeStyles, SPACE, TARGET } from '../../theme';
+import { LINE, makeStyles, SPACE, TARGET, TYPE } from '../../theme';
+import { useLoaded } from '../../use-loaded';
 import { COLUMN, EventRow } from './EventRow';
 import { needsCheck, setKey, useScore, useScoreSession, useScoreState } from './session';
-import { useNames } from './set-up';
+import { useHalves, useNames } from './set-up';
 import { SetRow } from './SetRow';
 
 type Item = SetScore | ScoreEvent;
+
+const HEAD = { width: COLUMN - SPACE.s, mostScale: 1.3 };
 
 const keyOf = (item: Item): string => ('id' in item ? item.id : setKey(item.number));
 const renderItem = ({ item }: { item: Item }): ReactElement =>
@@ -22,6 +27,7 @@ const renderItem = ({ item }: { item: Item }): ReactElement =>
 export function EventList(): ReactElement {
   const styles = useStyles();
   const { sets, events } = useScore();
+  const isUnseen = !useHalves() && events.every(({ side }) => side === 'none');
   const items = useMemo(() => sets.flatMap((set): Item[] => [set, ...set.events]), [sets]);
   const current = useScoreState(({ selectedId }) =>
     items.findIndex((item) => keyOf(item) === selectedId),
@@ -35,6 +41,11 @@ export function EventList(): ReactElement {
   }
   return (
     <>
+      {isUnseen && (
+        <Caption style={styles.unseen}>
+          No serve was seen, so the points are yours to give. Tap the winner’s figure in each row.
+        </Caption>
+      )}
       <ColumnHeads toCheck={events.filter(needsCheck).length} />
       <NumberedList
         data={items}
@@ -46,10 +57,24 @@ export function EventList(): ReactElement {
   );
 }
 
+/** The names, cut to their columns so that they still differ. The board's typeface is the heads' own. */
+function useColumnNames(): Pair<string> {
+  const names = useNames();
+  const painter = useLoaded(loadPainter);
+  const fontSize = TYPE.tag.fontSize * Math.min(useWindowDimensions().fontScale, HEAD.mostScale);
+  return useMemo(
+    () =>
+      painter
+        ? shortNames(names, (text) => painter.measure(text, fontSize) < HEAD.width - 1)
+        : names,
+    [names, painter, fontSize],
+  );
+}
+
 function ColumnHeads({ toCheck }: { readonly toCheck: number }): ReactElement {
   const styles = useStyles();
   const session = useScoreSession();
-  const names = useNames();
+  const names = useColumnNames();
   const colours = useProject(({ score }) => score.colours);
   return (
     <View style={styles.heads}>
@@ -68,7 +93,7 @@ function ColumnHeads({ toCheck }: { readonly toCheck: number }): ReactElement {
       </View>
       {TEAMS.map((team) => (
         <View key={team} style={[styles.head, { borderColor: ofTeam(colours, team) }]}>
-          <Text variant="tag" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Text variant="tag" numberOfLines={1} maxFontSizeMultiplier={HEAD.mostScale}>
             {ofTeam(names, team)}
           </Text>
         </View>
@@ -79,6 +104,7 @@ function ColumnHeads({ toCheck }: { readonly toCheck: number }): ReactElement {
 
 const useStyles = makeStyles((colours) => ({
   empty: { flex: 1, padding: SPACE.l },
+  unseen: { paddingHorizontal: SPACE.l, paddingTop: SPACE.s },
   heads: {
     minHeight: TARGET,
     flexDirection: 'row',
@@ -90,7 +116,7 @@ const useStyles = makeStyles((colours) => ({
   status: { flex: 1, alignItems: 'flex-start', justifyContent: 'center' },
   hint: { paddingLeft: SPACE.m },
   head: {
-    width: COLUMN - SPACE.s,
+    width: HEAD.width,
     marginHorizontal: SPACE.xs,
     alignItems: 'center',
     justifyContent: 'flex-end',

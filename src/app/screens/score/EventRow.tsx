@@ -2,26 +2,29 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Flag from 'lucide-react-native/icons/flag';
 import ListRestart from 'lucide-react-native/icons/list-restart';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { ScoreEvent } from '../../../core/score/score';
 import { ofTeam, TEAMS, type Team } from '../../../core/score/state';
 import { formatTime } from '../../../core/time';
 import { useRowStyles } from '../../components/NumberedList';
+import { Pressable } from '../../components/Pressable';
 import { Caption, Text } from '../../components/Text';
 import { LINE, makeStyles, SPACE, TARGET, useColours } from '../../theme';
 import { needsCheck, useScoreSession, useScoreState } from './session';
-import { useNames } from './set-up';
+import { useNames, useShortNames } from './set-up';
 import { originOf, titleOf } from './words';
 
 /** The width of each team's column of points. */
 export const COLUMN = 64;
+/** As many letters as a row holds on a small phone. */
+const LONGEST_NAME = 16;
 
 export function EventRow({ event }: { readonly event: ScoreEvent }): ReactElement {
   const styles = useStyles();
   const rows = useRowStyles();
   const colours = useColours();
   const session = useScoreSession();
-  const names = useNames();
+  const names = useShortNames(LONGEST_NAME);
   const selected = useScoreState((state) => state.selectedId === event.id);
   const origin = originOf(event);
   const Mark = event.kind === 'newSet' ? ListRestart : ArrowLeftRight;
@@ -76,7 +79,7 @@ function Points({
     <Pressable
       role="button"
       aria-label={`${name} ${points}: ${won ? 'won the point' : 'give it the point'}`}
-      onPress={() => session.give(team, event.id)}
+      onPress={() => session.give(team, event)}
       style={({ pressed }) => [styles.column, pressed && rows.pressed]}
     >
       <View style={[styles.points, won && styles.won]}>

@@ -1,10 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { z } from 'zod';
 import { MAX_NAME_LENGTH, NO_SCORE, ofTeam, withTeam, type Team } from '../../../core/score/state';
 import { Field } from '../../components/Field';
 import { onKeys } from '../../components/keyboard';
+import { Pressable } from '../../components/Pressable';
 import { useProject } from '../../state/project';
 import { LINE, makeStyles, SPACE, TARGET } from '../../theme';
 import { changeSetUp, typeSetUp } from './set-up';

@@ -8,26 +8,16 @@ import { Button } from '../../components/Button';
 import { Tool } from '../../components/Tool';
 import { LINE, makeStyles, SPACE } from '../../theme';
 import { useScore, useScoreSession, useScoreState } from './session';
-import { useNames } from './set-up';
+import { useShortNames } from './set-up';
 
 /** A longer name would push the button onto more lines. */
 const LONGEST_NAME = 14;
-
-function shortened(name: string): string {
-  const letters = Array.from(name);
-  return letters.length > LONGEST_NAME
-    ? `${letters
-        .slice(0, LONGEST_NAME - 1)
-        .join('')
-        .trimEnd()}…`
-    : name;
-}
 
 /** The verdicts on the selected event, under the thumb. */
 export function ScoreDock(): ReactElement {
   const styles = useStyles();
   const session = useScoreSession();
-  const names = useNames();
+  const names = useShortNames(LONGEST_NAME);
   const selectedId = useScoreState((state) => state.selectedId);
   const event = useScore().events.find(({ id }) => id === selectedId);
   const isRally = !event || event.clipId !== null;
@@ -45,7 +35,7 @@ export function ScoreDock(): ReactElement {
         TEAMS.map((team) => (
           <Button
             key={team}
-            label={`${shortened(ofTeam(names, team))} won`}
+            label={`${ofTeam(names, team)} won`}
             style={styles.main}
             onPress={() => session.give(team)}
           />
@@ -60,7 +50,7 @@ export function ScoreDock(): ReactElement {
           />
           <Button
             kind="primary"
-            label={`Flip to ${shortened(ofTeam(names, opponentOf(winner)))}`}
+            label={`Flip to ${ofTeam(names, opponentOf(winner))}`}
             style={styles.main}
             onPress={() => session.flip()}
           />

@@ -1,24 +1,18 @@
-import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { SetScore } from '../../../core/score/score';
 import { formatPair } from '../../../core/score/standing';
-import { formatSpan } from '../../../core/time';
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { Row } from '../../components/Row';
 import { Heading } from '../../components/Text';
 import { LINE, makeStyles, SPACE } from '../../theme';
 import { useScoreSession } from './session';
-import { explainProblem, PLACE_REASONS } from './words';
+import { SetProblem } from './SetProblem';
 
 /** Heads a set: its score, the way to type its result, and what does not fit. */
 export function SetRow({ set }: { readonly set: SetScore }): ReactElement {
   const styles = useStyles();
   const session = useScoreSession();
-  const { number, points, result, problem } = set;
-  const message = explainProblem(set);
-  const places = problem && 'places' in problem ? problem.places : [];
+  const { number, points, result, events } = set;
   return (
     <View testID="set" style={styles.set}>
       <View style={styles.heading}>
@@ -27,24 +21,12 @@ export function SetRow({ set }: { readonly set: SetScore }): ReactElement {
         </Heading>
         <Button
           kind="quiet"
+          disabled={!events.some(({ kind }) => kind === 'point')}
           label={result ? `Ended ${formatPair(result)}` : 'Type the result'}
           onPress={() => session.show(number)}
         />
       </View>
-      {message && (
-        <View style={styles.problem}>
-          <Notice tone="warning" message={message} />
-          {places.map((place) => (
-            <Row
-              key={`${place.startMs} ${place.reason}`}
-              icon={Play}
-              label={`Look at ${formatSpan(place)}`}
-              hint={PLACE_REASONS[place.reason]}
-              onPress={() => session.look(place)}
-            />
-          ))}
-        </View>
-      )}
+      <SetProblem set={set} />
     </View>
   );
 }
@@ -59,5 +41,4 @@ const useStyles = makeStyles((colours) => ({
     paddingRight: SPACE.xs,
   },
   title: { flexGrow: 1 },
-  problem: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.m },
 }));

@@ -18,7 +18,7 @@ import { Caption, Text } from '../../components/Text';
 import { Toggle } from '../../components/Toggle';
 import { useProject } from '../../state/project';
 import { Columns, NameField, NumberField, ShirtField } from './Fields';
-import { changeSetUp, typeSetUp, useHalves, useNames } from './set-up';
+import { changeSetUp, typeSetUp, useHalves, useNames, useShortNames } from './set-up';
 import { describeRules } from './words';
 
 const PRESETS = { Indoor: INDOOR, Beach: BEACH, 'By hand': null } as const;
@@ -32,6 +32,8 @@ const SIDES = [
   { value: 'beach', label: 'As on sand' },
   { value: 'never', label: 'Never' },
 ] as const;
+/** Two chips of so many letters fit side by side. */
+const LONGEST_NAME = 14;
 const bestOfSchema = setsSchema.min(1, `Write a whole number from 1 to ${MAX_SETS}.`);
 
 const presetOf = (rules: Rules | null): Preset =>
@@ -44,7 +46,9 @@ export function TrackingToggle(): ReactElement {
     <Toggle
       label="Score tracking"
       value={useProject(({ score }) => score.enabled)}
-      onChange={(enabled) => changeSetUp(() => ({ enabled }))}
+      onChange={(enabled) =>
+        changeSetUp(() => ({ enabled }), `turning the score ${enabled ? 'on' : 'off'}`)
+      }
     />
   );
 }
@@ -52,6 +56,7 @@ export function TrackingToggle(): ReactElement {
 export function SetUpDialog({ onClose }: { readonly onClose: () => void }): ReactElement {
   const { overlayEnabled, nearTeam, start } = useProject(({ score }) => score);
   const names = useNames();
+  const shortNames = useShortNames(LONGEST_NAME);
   const halves = useHalves();
   return (
     <Dialog title="Teams and rules" onClose={onClose}>
@@ -71,7 +76,7 @@ export function SetUpDialog({ onClose }: { readonly onClose: () => void }): Reac
         <Text variant="label">Who starts {halves?.[0] ?? 'on the left of the board'}?</Text>
         <Choice
           label="Starting sides"
-          options={TEAMS.map((team) => ({ value: team, label: `Team ${team}` }))}
+          options={TEAMS.map((team) => ({ value: team, label: ofTeam(shortNames, team) }))}
           value={nearTeam ?? 'A'}
           onChange={(team) => changeSetUp(() => ({ nearTeam: team }))}
         />

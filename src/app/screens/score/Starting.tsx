@@ -2,7 +2,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ofTeam, opponentOf, TEAMS, type Team } from '../../../core/score/state';
-import { ralliesOf } from '../../../core/score/turns';
+import { ralliesOf } from '../../../core/reel/entries';
 import { playSpan } from '../../../core/timeline/clip';
 import { Button } from '../../components/Button';
 import { Poster } from '../../components/Poster';
@@ -12,18 +12,19 @@ import { Heading, Text } from '../../components/Text';
 import { useProject } from '../../state/project';
 import { makeStyles, READING_WIDTH, SPACE, useLayout } from '../../theme';
 import { Columns, NameField } from './Fields';
-import { beginScore, changeSetUp, useNames } from './set-up';
+import { beginScore, changeSetUp, useShortNames } from './set-up';
 import { RulesSection, TrackingToggle } from './SetUpDialog';
 
 /** The most of the window's height that the still takes. */
 const STILL_SHARE = 0.42;
+const LONGEST_NAME = 18;
 
 export function ScoreOff(): ReactElement {
   const start = (
     <Button
       kind="primary"
       label="Keep the score"
-      onPress={() => changeSetUp(() => ({ enabled: true }))}
+      onPress={() => changeSetUp(() => ({ enabled: true }), 'turning the score on')}
     />
   );
   return (
@@ -46,7 +47,7 @@ export function StartingSides({
 }): ReactElement {
   const styles = useStyles();
   const project = useProject();
-  const names = useNames();
+  const names = useShortNames(LONGEST_NAME);
   const window = useWindowDimensions();
   const { margin } = useLayout();
   const [near, setNear] = useState<Team>('A');
@@ -96,6 +97,7 @@ export function StartingSides({
         </Columns>
       </View>
       <RulesSection onChoose={() => setRulesChosen(true)} />
+      <TrackingToggle />
     </ProjectScreen>
   );
 }

@@ -1,17 +1,19 @@
 import { createContext, useContext } from 'react';
 import { createStore, useStore } from 'zustand';
 import { countOf } from '../../../core/format';
-import type { Project } from '../../../core/project';
 import * as edits from '../../../core/score/edits';
+import type { Place } from '../../../core/score/places';
 import { scoreOf, type Score, type ScoreEvent } from '../../../core/score/score';
 import { formatPair } from '../../../core/score/standing';
-import type { MarkKind, Pair, Team } from '../../../core/score/state';
+import type { EventKind, MarkKind, Pair, Team } from '../../../core/score/state';
 import { durationOf } from '../../../core/source';
-import { firstIndex, union, type Span } from '../../../core/span';
+import { clamp, firstIndex, union, type Span } from '../../../core/span';
+import { formatTime } from '../../../core/time';
+import { findClip } from '../../../core/timeline/edits';
 import { device } from '../../platform/device';
 import type { Player } from '../../player';
 import { notify } from '../../state/notices';
-import { currentProject, edit, useProject } from '../../state/project';
+import { currentProject, edit, useProject, type Edit } from '../../state/project';
 
 /** The last attack, and enough after it to see who celebrates. */
 const ENDING = { beforeMs: 3500, afterMs: 2000 };
@@ -35,6 +37,10 @@ function eventAt(timeMs: number): ScoreEvent | undefined {
   return events[firstIndex(events, ({ startMs }) => startMs > timeMs) - 1];
 }
 
+const KINDS = { point: 'point', sideSwitch: 'side switch', newSet: 'new set' } as const;
+const nameOf = ({ kind, timeMs }: ScoreEvent): string =>
+  `the ${KINDS[kind]} at ${formatTime(timeMs)}`;
+
 const endingOf = ({ startMs, timeMs, clipId }: ScoreEvent): Span => ({
   startMs: Math.max(clipId ? startMs : 0, timeMs - ENDING.beforeMs),
   endMs: timeMs + ENDING.afterMs,
@@ -43,6 +49,9 @@ const endingOf = ({ startMs, timeMs, clipId }: ScoreEvent): Span => ({
 /** One visit to Score review: what is selected, and what its buttons and keys do. */
 export class ScoreSession {
   readonly store = createStore<State>(() => ({ selectedId: null, endsOnly: false, dialog: null }));
+
+  /** What the user asked to see. While the playhead is in it, the selection stays where they put it. */
+  private held: Span | null = null;
 
   constructor(readonly player: Player) {}
 
@@ -63,31 +72,53 @@ export class ScoreSession {
     let shownId = first?.id;
     return this.player.store.subscribe(({ timeMs }) => {
       const id = eventAt(timeMs)?.id;
-      if (id && id !== shownId) this.store.setState({ selectedId: id });
+      const { held } = this;
+      if (held && held.startMs <= timeMs && timeMs <= held.endMs) return;
+      if (id && (held || id !== shownId)) this.store.setState({ selectedId: id });
+      this.held = null;
       shownId = id;
     });
   }
 
   /** Selects an event, and shows how its rally ends. */
   open(event: ScoreEvent, { play = true } = {}): void {
+    const events = currentEvents();
+    const next = events
+      .slice(events.findIndex(({ id }) => id === event.id) + 1)
+      .find(({ clipId }) => clipId);
     const ending = endingOf(event);
+    const endMs = clamp(next?.startMs ?? Infinity, event.timeMs, ending.endMs);
+    const startMs = event.kind === 'point' ? ending.startMs : event.timeMs;
+    this.held = { startMs, endMs };
     if (event.kind !== 'point' || !play) {
       this.player.pause();
-      this.player.seek(event.kind === 'point' ? ending.startMs : event.timeMs);
+      this.player.seek(startMs);
     } else if (this.store.getState().endsOnly) {
-      this.player.seek(ending.startMs);
+      this.player.seek(startMs);
       this.player.play();
     } else {
-      const next = currentEvents().find(({ startMs }) => startMs > event.timeMs);
-      this.player.playSpan({ ...ending, endMs: Math.min(ending.endMs, next?.startMs ?? Infinity) });
+      this.player.playSpan({ startMs, endMs });
     }
     this.store.setState({ selectedId: event.id });
   }
 
-  /** Plays a stretch where a rally may be missing or extra. */
-  look(span: Span): void {
+  /** Plays a stretch where a rally may be missing or extra, and leaves its set's heading in view. */
+  look(place: Place, setNumber: number): void {
     this.setEndsOnly(false);
-    this.player.playSpan(span);
+    this.held = place;
+    this.player.playSpan(place);
+    this.store.setState({ selectedId: setKey(setNumber) });
+  }
+
+  /** Settles such a place: its clip is a rally, or it is none. */
+  count(clipId: string, counts: boolean): void {
+    const at = formatTime(findClip(currentProject(), clipId).rawStartMs);
+    this.change(
+      this.store.getState().selectedId,
+      counts ? `counting the rally at ${at}` : `giving no point at ${at}`,
+      (project) =>
+        counts ? edits.countClip(project, clipId) : edits.setWinner(project, clipId, 'none'),
+    );
   }
 
   step(by: 1 | -1): void {
@@ -109,19 +140,27 @@ export class ScoreSession {
   /** "Looks right, next": to the next that needs a look, or simply the next when none does. */
   confirm(): void {
     const { selected } = this;
-    if (selected) edit((project) => edits.confirmEvent(project, selected.id));
+    if (selected) {
+      edit((project) => edits.confirmEvent(project, selected.id), `confirming ${nameOf(selected)}`);
+    }
     if (this.openNextToCheck()) return;
     if (selected && needsCheck(selected)) notify('Every doubtful point is checked.');
     else this.step(1);
   }
 
-  give(team: Team, id = this.selected?.id): void {
-    if (id) this.change(id, (project) => edits.setWinner(project, id, team));
+  give(team: Team, event = this.selected): void {
+    if (!event) return;
+    this.change(event.id, `changing ${nameOf(event)}`, (project) =>
+      edits.setWinner(project, event.id, team),
+    );
   }
 
   flip(): void {
-    const id = this.selected?.id;
-    if (id) this.change(id, (project) => edits.flipPoint(project, id));
+    const { selected } = this;
+    if (!selected) return;
+    this.change(selected.id, `flipping ${nameOf(selected)}`, (project) =>
+      edits.flipPoint(project, selected.id),
+    );
   }
 
   remove(): void {
@@ -129,20 +168,32 @@ export class ScoreSession {
     if (!selected) return;
     const before = currentEvents()[currentEvents().indexOf(selected) - 1];
     const stays = selected.clipId ? selected : before;
-    this.change(stays?.id ?? null, (project) => edits.deleteEvent(project, selected.id));
+    this.change(stays?.id ?? null, `deleting ${nameOf(selected)}`, (project) =>
+      edits.deleteEvent(project, selected.id),
+    );
   }
 
   addPoint(team: Team): void {
-    this.add((project) => edits.addPoint(project, this.player.timeMs, team));
+    const isOpen = ({ certainty }: ScoreEvent): boolean => certainty === 'undecided';
+    const open = currentEvents().filter(isOpen).length;
+    this.add('point', (project) => edits.addPoint(project, this.player.timeMs, team));
+    if (currentEvents().filter(isOpen).length > open) {
+      notify('No serve tells who won the rally before this point. Give that one to a team too.');
+    }
   }
 
   addMark(kind: MarkKind): void {
-    this.add((project) => edits.addMark(project, this.player.timeMs, kind));
+    this.add(kind, (project) => edits.addMark(project, this.player.timeMs, kind));
+  }
+
+  endSetAfter({ timeMs }: ScoreEvent): void {
+    this.add('newSet', (project) => edits.addMark(project, timeMs - 1, 'newSet'));
   }
 
   /** Stores a set's result, and then shows what does not fit, or says that all does. */
   fit(setNumber: number, points: Pair | null): void {
-    if (!edit((project) => edits.setResult(project, setNumber, points))) return;
+    const name = `${points ? 'typing' : 'forgetting'} the result of set ${setNumber}`;
+    if (!edit((project) => edits.setResult(project, setNumber, points), name)) return;
     this.show(null);
     const set = scoreOf(currentProject()).sets.find(({ number }) => number === setNumber);
     if (!points || !set) return;
@@ -168,13 +219,14 @@ export class ScoreSession {
     this.store.setState({ dialog });
   }
 
-  private add(change: (project: Project) => Project): void {
+  private add(kind: EventKind, change: Edit): void {
     this.show(null);
-    this.change(edits.nextEventId(currentProject()), change);
+    this.change(edits.nextEventId(currentProject()), `adding a ${KINDS[kind]}`, change);
   }
 
-  private change(selectedId: string | null, change: (project: Project) => Project): void {
-    if (!edit(change)) return;
+  /** `name` is what Undo calls the change. */
+  private change(selectedId: string | null, name: string, change: Edit): void {
+    if (!edit(change, name)) return;
     device.tick();
     this.store.setState({ selectedId });
   }

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { changeScore } from '../../../core/score/edits';
-import { likeliestRules } from '../../../core/score/score';
+import { likeliestRules } from '../../../core/score/structure';
+import { lettersOf, shortNames } from '../../../core/score/short-names';
 import {
   namesOf,
   NO_SCORE,
@@ -15,8 +16,8 @@ import { describeRules } from './words';
 
 type Change = (score: ScoreState) => Partial<ScoreState>;
 
-export const changeSetUp = (change: Change): boolean =>
-  edit((project) => changeScore(project, change(project.score)));
+export const changeSetUp = (change: Change, name = 'a change to the teams or the rules'): boolean =>
+  edit((project) => changeScore(project, change(project.score)), name);
 
 export const typeSetUp = (field: string, change: Change): void =>
   editText(field, (project) => changeScore(project, change(project.score)));
@@ -28,7 +29,7 @@ export function beginScore(nearTeam: Team, rulesChosen: boolean): void {
   const sided = changeScore(currentProject(), { nearTeam });
   const shown = sided.score.rules;
   const fitted = shown && !rulesChosen && isUsual(shown) ? likeliestRules(sided, shown) : null;
-  changeSetUp(() => ({ nearTeam, rules: fitted ?? shown }));
+  changeSetUp(() => ({ nearTeam, rules: fitted ?? shown }), 'choosing the sides');
   if (fitted && !isUsual(fitted)) {
     notify(
       `The rallies fit best of ${fitted.bestOf}, with sets to ${fitted.setPoints}. Teams and rules changes that.`,
@@ -39,6 +40,15 @@ export function beginScore(nearTeam: Team, rulesChosen: boolean): void {
 export function useNames(): Pair<string> {
   const teams = useProject(({ score }) => score.teams);
   return useMemo(() => namesOf({ teams }), [teams]);
+}
+
+/** The names in at most so many letters, and still different. */
+export function useShortNames(mostLetters: number): Pair<string> {
+  const names = useNames();
+  return useMemo(
+    () => shortNames(names, (text) => lettersOf(text).length <= mostLetters),
+    [names, mostLetters],
+  );
 }
 
 /** The two halves of the court as this recording shows them; null if no serve has been seen. */
