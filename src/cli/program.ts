@@ -6,12 +6,20 @@ import { cutCommand } from './commands/cut';
 import { detectCommand } from './commands/detect';
 import { exportCommand } from './commands/export';
 import { sampleCommand } from './commands/sample';
+import { statsCommand } from './commands/stats';
 import { INTERRUPTED } from './process/events';
 import { report } from './process/supervised';
 import { sayError } from './terminal';
 import { withPlainUsageErrors } from './usage-errors';
 
-const COMMANDS = [cutCommand, detectCommand, exportCommand, appCommand, sampleCommand];
+const COMMANDS = [
+  cutCommand,
+  detectCommand,
+  exportCommand,
+  statsCommand,
+  appCommand,
+  sampleCommand,
+];
 
 const program = new Command('volleyreel')
   .description(
