@@ -48,7 +48,7 @@ function rig(sources: Sources, spans?: Span[], frames = NTSC) {
       seek(timeMs: number) {
         clearTimeout(timer);
         timer = setTimeout(() => {
-          // Between two frames' times it shows the later one, as Android's player does.
+          // Between two frames' times it shows the later one, as real players may.
           show(frames.findIndex((time, n) => time >= timeMs || n === frames.length - 1));
           events.onSettled();
         }, SEEK_MS);

@@ -125,6 +125,8 @@ export class Player {
   playSpan(span: Span): void {
     this.seek(span.startMs);
     this.stopAtMs = span.endMs;
+    // Stopping on the last frame needs that frame's time.
+    this.frames.peek(span.endMs);
     this.play();
   }
 

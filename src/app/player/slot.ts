@@ -83,8 +83,8 @@ export class Slot {
     this.file = leg.file;
     if (this.status === 'ready') this.status = 'seeking';
 
-    // Decoders disagree on which frame shows between two frames' times, and at the end of a span or a
-    // clip one of the two is not part of it. So the deck is sent to the very time of a frame.
+    // Sent between two frames' times, Android shows the later frame, and so does Chromium if that is a
+    // key frame. At a clip's end it lies outside the clip, so the deck is sent to a frame's very time.
     const isAtEdge = Math.min(timeMs - leg.startMs, leg.endMs - timeMs) < 2 * frameMsOf(leg);
     const isAtCut = isAtEdge && (leg.startMs > leg.offsetMs || timeMs > leg.startMs);
     const known = isAtCut ? await this.frames.around(timeMs) : this.frames.known(timeMs);
