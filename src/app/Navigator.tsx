@@ -1,7 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationState,
+  useRoute,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { TabBar } from './components/TabBar';
 import { linking } from './platform/linking';
@@ -23,9 +30,20 @@ import { useColours, useScheme } from './theme';
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<Routes>();
 
+/** In a browser, the tab at the back would otherwise stay within reach of the Tab key. */
+function TabPage({ children }: { readonly children: ReactNode }): ReactElement {
+  const { key } = useRoute();
+  const isChosen = useNavigationState(({ routes, index }) => routes[index]?.key === key);
+  return <View style={{ flex: 1, display: isChosen ? 'flex' : 'none' }}>{children}</View>;
+}
+
 function Tabs(): ReactElement {
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
+    >
       <Tab.Screen name="Projects" component={ProjectsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
