@@ -1,4 +1,5 @@
 import { readFileSync, statSync, writeFileSync } from 'node:fs';
+import { NO_SCORE } from '../src/core/score/state';
 import { parseTime } from '../src/core/time';
 import { ffprobe, readFrameNumbers } from '../test/support/ffmpeg';
 import {
@@ -184,4 +185,25 @@ test.describe('in a browser without file handles', () => {
     expect(download.suggestedFilename()).toBe('Test match reel.mp4');
     expect(readFrameNumbers(await download.path())).toEqual(framesIn([10, 30]));
   });
+});
+
+test('Export tells what the reel will lack, and asks before drawing boxes for a name', async ({
+  app,
+  page,
+}) => {
+  const sound = { sound: 'sine', audioArgs: ['-c:a', 'adpcm_ima_qt'] };
+  const added = [{ id: 'e1', timeMs: 3000, kind: 'point', side: 'A' }] as const;
+  // No font has the letters of this unassigned plane.
+  const teams = ['Owls \u{50000}', 'Away'] as const;
+  await app.seed(numbered('match.mov', 6, sound), {
+    clips: [detected('c1', 2, 3)],
+    score: { ...NO_SCORE, enabled: true, teams, added },
+  });
+  await app.button('Export').click();
+  await expect(app.text(/will be silent.*volleyreel convert/)).toBeVisible();
+  await app.button('Export MP4').click();
+  await expect(page.getByRole('dialog')).toContainText('Owls');
+  await app.checkAccessibility();
+  await app.button('Export without the score').click();
+  await expect(app.heading('Your reel is ready')).toBeVisible(LONG);
 });

@@ -30,6 +30,7 @@ export function wordIssue(issue: z.core.$ZodRawIssue): string {
     case 'too_big':
       return wordLimit(`at most ${issue.maximum}`, issue.origin);
     case 'invalid_value':
+      if (issue.values.includes(Number(issue.input))) return `it should be ${KINDS.number}`;
       return `it should be ${issue.values.map((value) => JSON.stringify(value)).join(' or ')}`;
     default:
       return 'it has a value that cannot be used';

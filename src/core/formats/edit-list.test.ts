@@ -75,6 +75,7 @@ describe('an edit list', () => {
       /"startMs" of entry 1 of "segments", it should be a number/,
     ],
     [changed({ segments: [{ startMs: -1, endMs: 1 }] }), /it should be at least 0/],
+    [changed({ version: '1' }), /"version", it should be a number, without quotation marks/],
     [changed({ source: [] }), /at "source", it should be a group of fields/],
     [
       changed({ segments: [{ startMs: 0, endMs: 9000, clipIds: Array(20_001).fill(1) }] }),
