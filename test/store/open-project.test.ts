@@ -95,6 +95,9 @@ it('withdraws the offer to undo an edit once another has been made', () => {
   expect(useToast.getState().toast?.action?.label).toBe('Undo');
   edit((project) => removeClip(project, 'c2'));
   expect(useToast.getState().toast).toBeNull();
+  undo();
+  edit((project) => removeClip(project, 'c2'));
+  expect(useToast.getState().toast).toBeNull();
 });
 
 it('never undoes a rename or a relink', () => {

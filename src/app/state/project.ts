@@ -50,9 +50,18 @@ const { getState, setState } = useOpenProject;
 export const offerUndo = (message: string): void =>
   notify(message, { label: 'Undo', onPress: undo });
 
-/** After any other change, that button would undo something else. */
+/** What Undo or Redo last said that it did. */
+let travelNote: string | null = null;
+
+function noteTravel(message: string): void {
+  travelNote = message;
+  notify(message);
+}
+
+/** After any other change, that button would undo something else, and that note would mislead. */
 function withdrawUndo(): void {
-  if (useToast.getState().toast?.action?.onPress === undo) dismissToast();
+  const { toast } = useToast.getState();
+  if (toast?.action?.onPress === undo || toast?.message === travelNote) dismissToast();
 }
 
 export function showProject(project: Project, analysis: StoredAnalysis | null): void {
@@ -193,7 +202,7 @@ export function undo(): void {
   const project = currentProject();
   const name = step.name ?? describeEdit(step.project, project);
   travel(step.project, { past: past.slice(0, -1), future: [...future, { project, name }] });
-  notify(`Undid ${name}.`);
+  noteTravel(`Undid ${name}.`);
 }
 
 export function redo(): void {
@@ -203,7 +212,7 @@ export function redo(): void {
   if (!step) return;
   const back = { ...step, project: currentProject() };
   travel(step.project, { past: [...past, back], future: future.slice(0, -1) });
-  notify(`Redid ${step.name}.`);
+  noteTravel(`Redid ${step.name}.`);
 }
 
 export const forgetHistory = (): void => setState({ past: [], future: [] });

@@ -97,7 +97,7 @@ export function ExportScreen(): ReactElement {
       {empty ? (
         <Notice
           tone="warning"
-          message="No clips are kept, so there is nothing to export. Go back to Review, and restore or add a rally."
+          message="No clips are kept, so there is nothing to export. Go back to Review, and accept a possible rally, or restore or add one."
         />
       ) : (
         <View>
