@@ -8,6 +8,7 @@ import { findWhistles } from '../src/core/detection/whistle';
 import { registerAudioDecoder } from '../src/media/webcodecs/node/audio-decoder';
 import { loadNodeGraphs } from '../src/media/webcodecs/node/graphs';
 import { readSound } from '../src/media/webcodecs/sound';
+import { soundTrackOf } from '../src/media/webcodecs/sound-track';
 import { readJson } from './data';
 import { shareOf } from './figures';
 
@@ -31,8 +32,9 @@ async function hearsWhistle(path: string): Promise<boolean> {
     const { sampleRate, marginSteps } = GRAPHS.sound;
     const perStep = (sampleRate * STEP_MS) / 1000;
     const stepCount = Math.ceil(((await input.computeDuration()) * 1000) / STEP_MS);
+    const track = await soundTrackOf((await input.getPrimaryAudioTrack())!);
     const [samples] = await readSound(
-      { audio: await input.getPrimaryAudioTrack(), zeroS: 0 },
+      { sounds: [{ track, zeroS: 0, startS: 0, endS: Infinity }] },
       {
         firstSample: -marginSteps * perStep,
         sampleCount: (stepCount + 2 * marginSteps) * perStep,

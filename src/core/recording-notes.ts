@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Span } from './span';
+import { union, type Span } from './span';
 import { formatSpan, formatTime } from './time';
 
 const timeMs = z.int().nonnegative();
@@ -59,7 +59,7 @@ export function wordRecordingNote(note: RecordingNote, fileName: string): string
     case 'interlaced':
       return `${fileName} is interlaced. Its reel is deinterlaced.`;
     case 'unplayable':
-      return `This browser can cut ${fileName} but cannot play it, so you could not watch its rallies here. ${convertAdvice(fileName)}`;
+      return `This browser can cut ${fileName} but cannot play it properly, so you may be unable to watch its rallies here. ${convertAdvice(fileName)}`;
   }
 }
 
@@ -71,10 +71,24 @@ export const clockStartS = ({ notes = [] }: Pick<NotedFile, 'notes'>): number =>
 export const wordRecordingNotes = (files: readonly NotedFile[]): string[] =>
   files.flatMap(({ name, notes = [] }) => notes.map((note) => wordRecordingNote(note, name)));
 
-/** What to say after an export that met damage, at these times of the match. Null for none. */
-export function wordExportDamage(damaged: readonly Span[] = []): string | null {
-  if (damaged.length === 0) return null;
-  const listed = damaged.slice(0, 5).map((span) => formatSpan(span, 1));
-  const more = damaged.length > 5 ? ` and ${damaged.length - 5} more places` : '';
-  return `The recording is damaged at ${listed.join(', ')}${more}. The reel freezes, smears or falls silent there.`;
+const LISTED_PLACES = 5;
+/** Damage this close together is one place. */
+const NEAR_MS = 500;
+
+/** The first few damaged places, as part of a sentence. */
+export function listDamage(damaged: readonly Span[]): string {
+  const places = union(damaged.map((span) => ({ ...span, endMs: span.endMs + NEAR_MS })));
+  const listed = places
+    .slice(0, LISTED_PLACES)
+    .map(({ startMs, endMs }) =>
+      formatSpan({ startMs, endMs: Math.max(startMs + 100, endMs - NEAR_MS) }, 1),
+    );
+  const more = places.length - listed.length;
+  return `${listed.join(', ')}${more > 0 ? ` and ${more} more` : ''}`;
 }
+
+/** What to say after an export that met damage, at these times of the match. Null for none. */
+export const wordExportDamage = (damaged: readonly Span[] = []): string | null =>
+  damaged.length > 0
+    ? `The recording is damaged at ${listDamage(damaged)}. The reel freezes, smears or falls silent there.`
+    : null;

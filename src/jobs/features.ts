@@ -108,7 +108,8 @@ export async function gatherFeatures(
   for (const chunk of chunks) {
     throwIfCancelled(signal);
     const cached = cache && (await readChunk(cache, chunk.file, chunk.index));
-    if (cached) {
+    // An earlier version, or another browser, may have been unable to decode the sound.
+    if (cached && (cached.sound || !chunk.file.hasSound)) {
       assembly.add(chunk, cached);
       doneSteps += chunk.stepCount;
     } else {

@@ -83,6 +83,6 @@ export interface ExportResult {
   readonly bytes: number;
   /** Why a fast export was made the ordinary way instead, as a sentence; otherwise null. */
   readonly notFastBecause: string | null;
-  /** Where frames could not be decoded, on the match's clock. A phone fails there instead. */
+  /** Where picture or sound could not be decoded, on the match's clock; absent if nowhere. */
   readonly damaged?: readonly Span[];
 }

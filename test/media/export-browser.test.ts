@@ -1,13 +1,16 @@
-import { afterEach, expect, it } from 'vitest';
+import { afterEach, describe, expect, it } from 'vitest';
 import { openBrowserEngine } from '../support/browser-engine';
 import { frameNumberIn } from '../support/ffmpeg';
 import { makeVideo, readFrameNumbers } from '../support/media';
 import { judge, PICTURE_CASES } from './export-pictures';
 import { exportBench } from './export-support';
 import { damage, NOISE, piecesAt } from './export-witness';
+import { oddRecordingCases } from './odd-recording-cases';
+import { remux } from './odd-recordings';
 
 const engine = await openBrowserEngine();
-const { at, open, run, runExactly, runWhole } = exportBench(engine);
+const bench = exportBench(engine);
+const { at, open, run, runExactly, runWhole } = bench;
 afterEach(() => expect(engine.errors).toEqual([]));
 
 it.each([
@@ -73,4 +76,22 @@ it.each(PICTURE_CASES)('shows $name rightly', async (pictureCase) => {
   const { stream, wantedStream, error, within } = judge(reel.path, pictureCase);
   expect(stream).toMatchObject(wantedStream);
   expect(error).toBeLessThanOrEqual(within);
+});
+
+describe('an odd recording', () => {
+  const plain = oddRecordingCases(engine, bench);
+
+  it.each([
+    ['adpcm_ima_qt', 'mov', 'ADPCM'],
+    ['ac3', 'mp4', 'Dolby Digital'],
+    ['pcm_bluray', 'm2ts', 'Blu-ray PCM'],
+  ])('says before the export that it cannot decode sound in %s', async (codec, type, format) => {
+    const { hasSound, notes } = await open(remux(plain, at(`${codec}.${type}`), '-c:a', codec));
+    expect(hasSound).toBe(false);
+    expect(notes).toContainEqual({ code: 'soundUndecodable', format });
+  });
+
+  it('says that the player cannot show a transport stream', async () => {
+    expect((await open(remux(plain, at('stream.ts')))).notes).toEqual([{ code: 'unplayable' }]);
+  });
 });

@@ -10,7 +10,7 @@ import {
   writeSync,
 } from 'node:fs';
 import { describe, expect, it } from 'vitest';
-import { readRecord, splitByLengths } from '../../src/media/webcodecs/export/avc';
+import { readRecord, splitByLengths } from '../../src/media/webcodecs/avc';
 import { makeReel } from '../../src/media/webcodecs/export/make-reel';
 import { Mp4Writer } from '../../src/media/webcodecs/export/mp4-writer';
 import { nodePlatform } from '../../src/media/webcodecs/export/node';
@@ -108,11 +108,11 @@ it('goes on in software, with other parameter sets, when hardware gives up midwa
   const request = requestFor(pieces, at('handed-over.mp4'));
   const real = nodePlatform(request);
   const choices: string[] = [];
-  const openPictureEncoder: typeof real.openPictureEncoder = async (format, framing, choice) => {
+  const openPictureEncoder: typeof real.openPictureEncoder = async (format, choice) => {
     const fails = choices.push(choice) === 2;
     // Without B-frames, x264 writes its headers in another way.
     const unlike = { ...format, besideCopies: choice === 'software' };
-    const encoder = await real.openPictureEncoder(unlike, framing, choice);
+    const encoder = await real.openPictureEncoder(unlike, choice);
     return fails ? { ...encoder, finish: () => Promise.reject(new Error('No session.')) } : encoder;
   };
   await makeReel(request, { ...real, lanes: 1, openPictureEncoder });

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { GRAPHS } from '../../src/core/detection/graphs';
 import type { FeatureBatch } from '../../src/media/engine';
+import { clockStartS } from '../../src/core/recording-notes';
 import { createNodeEngine } from '../../src/media/webcodecs/node/engine';
 import { openBrowserEngine, type DrivenBrowserEngine } from '../support/browser-engine';
 import { damageFrames } from '../support/damage';
@@ -164,12 +165,14 @@ describe('Chromium', () => {
   ])('its player keeps the same clock, given %s', async (name, before, after) => {
     const path = at(`${name}.mp4`);
     ffmpeg([...before, '-i', match, '-c:v', 'copy', ...after, path]);
-    const { durationMs } = await browser.probe(path);
+    const info = await browser.probe(path);
+    const { durationMs } = info;
     const times = await browser.frameTimes(path, { startMs: 0, endMs: durationMs });
     // Frame 179 is the last, wherever the clock begins. After a delayed start, Chromium will not
-    // seek into as much of the end, so that is left alone.
+    // seek into as much of the end, which a note says.
     for (const back of [50, 100, times.length - 2]) {
-      const shown = await browser.playerRowAt(path, times[times.length - back]! + 2);
+      const timeMs = 1000 * clockStartS(info) + times[times.length - back]!;
+      const shown = await browser.playerRowAt(path, timeMs + 2);
       expect(frameNumberIn(shown)).toBe(180 - back);
     }
   });
@@ -180,7 +183,9 @@ describe('Chromium', () => {
       browser.probe(makeVideo(at('prores.mov'), { seconds: 0.1, videoArgs })),
     ).rejects.toMatchObject({
       code: 'codec',
-      message: expect.stringMatching(/prores\.mov, which is ProRes.*volleyreel command/),
+      message: expect.stringMatching(
+        /prores\.mov, which is ProRes.*volleyreel convert prores\.mov/,
+      ),
     });
   });
 

@@ -4,8 +4,9 @@ import { beforeAll, expect, test } from 'vitest';
 import type { Span } from '../../src/core/span';
 import { focusTrack } from '../../src/media/webcodecs/mp4/focus';
 import { readMovieHeader } from '../../src/media/webcodecs/mp4/movie-header';
+import { readSampleTables } from '../../src/media/webcodecs/mp4/tables';
 import { nodeHost } from '../../src/media/webcodecs/node/host';
-import { withRecording } from '../../src/media/webcodecs/recording';
+import { withRecording } from '../../src/media/webcodecs/open/open';
 import { ffmpeg, makeVideo } from '../support/ffmpeg';
 import { tempDir } from '../support/media';
 
@@ -52,10 +53,10 @@ test.each(['long.mp4', 'delayed.mp4', 'trimmed.mp4', 'pcm.mov'])(
         withRecording(
           nodeHost,
           at(name),
-          async ({ video, audio, durationMs }) => ({
+          async ({ stretches: [{ video }], durationMs }) => ({
             durationMs,
             video: await packetsOf(video, span),
-            audio: await packetsOf(audio!, span),
+            audio: await packetsOf((await video.input.getAudioTracks())[0]!, span),
           }),
           focus,
         );
@@ -72,7 +73,8 @@ test('a shortened index does not grow with the recording', async () => {
   for (const name of ['long.mp4', 'longer.mp4']) {
     const file = await nodeHost.openFile(at(name));
     const { tracks } = (await readMovieHeader(file))!;
-    const patches = await focusTrack(file, tracks[0]!, { startMs: 100_000, endMs: 130_000 });
+    const tables = await readSampleTables(file, tracks[0]!.box);
+    const patches = focusTrack(tracks[0]!, tables, { startMs: 100_000, endMs: 130_000 });
     file.release();
     expect(patches).toHaveLength(3);
     sizes.push(patches.reduce((sum, { bytes }) => sum + bytes.length, 0));

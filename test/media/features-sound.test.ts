@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { registerAudioDecoder } from '../../src/media/webcodecs/node/audio-decoder';
 import { nodeHost } from '../../src/media/webcodecs/node/host';
-import { withRecording } from '../../src/media/webcodecs/recording';
+import { withRecording } from '../../src/media/webcodecs/open/open';
 import { readSound } from '../../src/media/webcodecs/sound';
 import { ffmpeg, makeVideo, readPackets, type VideoOptions } from '../support/ffmpeg';
 import { tempDir } from '../support/media';

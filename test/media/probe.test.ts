@@ -78,15 +78,28 @@ describe('probe', () => {
     expect(await engine.probe(at('extra.mov'))).toMatchObject(expected);
   });
 
+  test.each([
+    ['09:24:53:14', 25, { frames: 847_339, framesPerSecond: 25, dropFrame: false }],
+    ['01:00:00;00', '30000/1001', { frames: 107_892, framesPerSecond: 30, dropFrame: true }],
+  ])("reads the camera's timecode %s", async (code, fps, timecode) => {
+    for (const name of ['timecode.mov', 'timecode.mp4']) {
+      const path = makeVideo(at(name), { seconds: 0.2, fps, outputArgs: ['-timecode', code] });
+      expect((await engine.probe(path)).timecode).toEqual(timecode);
+    }
+  });
+
   test('passes over a sound track that nothing decodes', async () => {
-    const both = remuxed(
-      'spatial.mov',
-      [],
-      ['-map', '0:v', '-map', '0:a', '-map', '0:a', '-c:a:0', 'adpcm_ima_qt'],
-    );
-    const only = remuxed('spatial-only.mov', [], ['-c:a', 'adpcm_ima_qt']);
-    expect((await engine.probe(both)).hasSound).toBe(true);
-    expect((await engine.probe(only)).hasSound).toBe(false);
+    const spatial = (name: string, maps: string[]): string => {
+      const bytes = readFileSync(remuxed(name, [], [...maps, '-c:a:0', 'adpcm_ima_qt']));
+      bytes.write('zzzz', bytes.lastIndexOf('ima4'));
+      return written(name, bytes);
+    };
+    const both = await engine.probe(spatial('spatial.mov', ['-map', '0', '-map', '0:a']));
+    expect([both.hasSound, both.notes]).toEqual([true, undefined]);
+    expect(await engine.probe(spatial('spatial-only.mov', []))).toMatchObject({
+      hasSound: false,
+      notes: [{ code: 'soundUndecodable', format: 'ZZZZ' }],
+    });
   });
 
   test('ends where the edit list does, as after trimming on a phone', async () => {
@@ -136,12 +149,11 @@ describe('probe names the cause', () => {
       /cut short/,
     ],
     [
-      'an index first, and half the frames',
-      () =>
-        written(
-          'copy.mp4',
-          readFileSync(remuxed('first.mp4', [], ['-movflags', 'faststart'])).subarray(0, -9000),
-        ),
+      'an index first, and no frames',
+      () => {
+        const bytes = readFileSync(remuxed('first.mp4', [], ['-movflags', 'faststart']));
+        return written('copy.mp4', bytes.subarray(0, bytes.indexOf('mdat') + 20));
+      },
       'badFile',
       /cut short.*unfinished copy/,
     ],
@@ -156,8 +168,30 @@ describe('probe names the cause', () => {
       'an old codec',
       made('old.mp4', { videoArgs: ['-c:v', 'mpeg4'] }),
       'codec',
-      /mp4v.*Convert it/,
+      /MPEG-4 Part 2.*volleyreel convert old\.mp4 -o/,
     ],
+    [
+      'MPEG-2 in a transport stream',
+      made('tv.ts', { sound: 'sine', videoArgs: ['-c:v', 'mpeg2video'] }),
+      'codec',
+      /picture of tv\.ts is MPEG-2.*volleyreel convert/,
+    ],
+    [
+      'an AVI',
+      made('old.avi', { sound: 'sine', outputArgs: ['-c:a', 'mp3'] }),
+      'badFile',
+      /an AVI file.*volleyreel convert/,
+    ],
+    ...[11, 15, 19].map((offset): [string, () => string, string, RegExp] => [
+      `a flipped bit at byte ${offset} of the sound's chunk table`,
+      () => {
+        const bytes = readFileSync(plain);
+        bytes[bytes.lastIndexOf('stsc') + offset]! ^= 2;
+        return written('flipped.mp4', bytes);
+      },
+      'badFile',
+      /^flipped\.mp4 is damaged: the index of its sound/,
+    ]),
     ['too wide', made('wide.mp4', { width: 8200, height: 16 }), 'badFile', /8200x16.*8192/],
     [
       'too long',

@@ -1,12 +1,10 @@
 import { messageOf, ReelError, type ErrorCode } from '../../core/errors';
+import { convertAdvice } from '../../core/recording-notes';
 import { NativeFailure, type Reason } from './binding';
 
 const WORDS: Record<Reason, readonly [ErrorCode, string]> = {
   cancelled: ['cancelled', 'Cancelled.'],
-  codec: [
-    'codec',
-    'This device cannot decode the recording. Convert it to an H.264 MP4, or try on a computer.',
-  ],
+  codec: ['codec', `This device cannot decode the recording. Use a computer. ${convertAdvice('')}`],
   damaged: ['badFile', 'Part of the recording is damaged. Ignore that section, and try again.'],
   emptyFile: ['badFile', 'The file is empty. Copy it from the camera again.'],
   noPicture: ['badFile', 'The file has sound but no picture. Choose a video.'],

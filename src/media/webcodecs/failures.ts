@@ -1,6 +1,23 @@
 import { ReelError } from '../../core/errors';
+import { convertAdvice } from '../../core/recording-notes';
+import { BrokenIndex } from './mp4/tables';
 
-export const CONVERT_ADVICE = 'Convert it to an H.264 MP4, for example with HandBrake.';
+export const badFile = (message: string): ReelError => new ReelError('badFile', message);
+
+export const cutShort = (name: string): ReelError =>
+  badFile(
+    `${name} was cut short, as by a flat battery or an unfinished copy. Copy it again, or let the camera repair it.`,
+  );
+
+export const unknownPicture = (name: string, format: string): ReelError =>
+  new ReelError(
+    'codec',
+    `The picture of ${name} is ${format}, which VolleyReel cannot cut as it is. ${convertAdvice(name)}`,
+  );
+
+/** `fault` ends a sentence about the index. */
+export const brokenIndex = (name: string, of: string, fault: string): ReelError =>
+  badFile(`${name} is damaged: the index of its ${of} ${fault}. Copy it from the camera again.`);
 
 export const cannotOpen = (name: string, cause?: unknown): ReelError =>
   new ReelError('sourceMissing', `${name} cannot be found. It may have been moved or deleted.`, {
@@ -17,6 +34,7 @@ export const vanished = (name: string, cause?: unknown): ReelError =>
 /** Whatever went wrong while parsing or decoding a file, as one line for the user. */
 export function asReadError(error: unknown, name: string): ReelError {
   if (error instanceof ReelError) return error;
+  if (error instanceof BrokenIndex) return brokenIndex(name, 'tracks', error.message);
   return new ReelError(
     'badFile',
     `${name} is damaged and cannot be read. Copy it from the camera again.`,

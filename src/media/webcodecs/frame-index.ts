@@ -1,13 +1,13 @@
 import { EncodedPacketSink, type EncodedPacket } from 'mediabunny';
-import type { Span } from '../../core/span';
-import { fileTimeMs, trackTime, type Recording } from './recording';
+import { contains, intersect, type Span } from '../../core/span';
+import { fileTimeMs, stretchesIn, trackTime, type Recording, type Stretch } from './recording';
 
 /** No decoder holds back more than 16 frames, so none comes later than that after its successors. */
-const MAX_REORDERED = 16;
+export const MAX_REORDERED = 16;
 
 /** The packets, without their data, in decoding order from `first` until all up to `untilS` are in. */
 export async function listPackets(
-  { video }: Recording,
+  { video }: Stretch,
   first: EncodedPacket | null,
   untilS: number,
 ): Promise<EncodedPacket[]> {
@@ -21,15 +21,25 @@ export async function listPackets(
   return packets;
 }
 
+/** Every packet, without its data, that has to be decoded to see a span of a stretch. */
+export async function packetsAround(stretch: Stretch, span: Span): Promise<EncodedPacket[]> {
+  const [sink, options] = [new EncodedPacketSink(stretch.video), { metadataOnly: true }];
+  const first =
+    (await sink.getKeyPacket(trackTime(stretch, span.startMs), options)) ??
+    (await sink.getFirstPacket(options));
+  return listPackets(stretch, first, trackTime(stretch, span.endMs));
+}
+
 /** The timestamps of the frames in a span, ascending, each rounded down. */
 export async function frameTimes(recording: Recording, span: Span): Promise<number[]> {
-  const [startMs, endMs] = [Math.max(0, span.startMs), Math.min(span.endMs, recording.durationMs)];
-  if (startMs >= endMs) return [];
-  const sink = new EncodedPacketSink(recording.video);
-  const first =
-    (await sink.getKeyPacket(trackTime(recording, startMs), { metadataOnly: true })) ??
-    (await sink.getFirstPacket({ metadataOnly: true }));
-  const packets = await listPackets(recording, first, trackTime(recording, endMs));
-  const times = new Set(packets.map(({ timestamp }) => fileTimeMs(recording, timestamp)));
-  return [...times].filter((time) => time >= startMs && time < endMs).sort((a, b) => a - b);
+  const times = new Set<number>();
+  for (const { stretch } of stretchesIn(recording, span)) {
+    const shown = intersect(stretch, span);
+    if (!shown) continue;
+    for (const { timestamp } of await packetsAround(stretch, shown)) {
+      const timeMs = fileTimeMs(stretch, timestamp);
+      if (contains(shown, timeMs)) times.add(timeMs);
+    }
+  }
+  return [...times].sort((a, b) => a - b);
 }

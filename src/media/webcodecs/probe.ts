@@ -15,44 +15,47 @@ const RATE_SAMPLE_MS = 30_000;
 /** Probing needs no more of the index than this, and its two ends. */
 export const PROBED_SPAN: Span = { startMs: 0, endMs: RATE_SAMPLE_MS };
 
-function checkLimits({ name, durationMs, width, height, config }: Recording): void {
+function checkLimits({ name, durationMs, stretches }: Recording): void {
   if (durationMs > LIMITS.durationMs) {
     const most = `${LIMITS.durationMs / 3_600_000} hours`;
     const message = `${name} lasts ${formatTime(durationMs)}, and the most is ${most}. Split it first.`;
     throw new ReelError('badFile', message);
   }
-  const sides = [width, height, config.codedWidth ?? 0, config.codedHeight ?? 0];
-  if (Math.max(...sides) > LIMITS.pictureSide) {
+  for (const { width, height, config } of stretches) {
+    const sides = [width, height, config.codedWidth ?? 0, config.codedHeight ?? 0];
+    if (Math.max(...sides) <= LIMITS.pictureSide) continue;
     const most = `${LIMITS.pictureSide} pixels a side`;
     const message = `${name} is ${width}x${height}, and the most is ${most}. Scale it down first.`;
     throw new ReelError('badFile', message);
   }
 }
 
-async function frameRate(recording: Recording): Promise<number> {
-  const first = await new EncodedPacketSink(recording.video).getFirstPacket({ metadataOnly: true });
-  const untilS = Math.max(first?.timestamp ?? 0, trackTime(recording, 0)) + RATE_SAMPLE_MS / 1000;
-  const times = (await listPackets(recording, first, untilS))
+async function frameRate({ stretches: [stretch], durationMs }: Recording): Promise<number> {
+  const first = await new EncodedPacketSink(stretch.video).getFirstPacket({ metadataOnly: true });
+  const untilS = Math.max(first?.timestamp ?? 0, trackTime(stretch, 0)) + RATE_SAMPLE_MS / 1000;
+  const times = (await listPackets(stretch, first, untilS))
     .map(({ timestamp }) => timestamp)
     .filter((time) => time <= untilS)
     .sort((a, b) => a - b);
   const spanS = (times[times.length - 1] ?? 0) - (times[0] ?? 0);
-  const fps = spanS > 0 ? (times.length - 1) / spanS : 1000 / recording.durationMs;
+  const fps = spanS > 0 ? (times.length - 1) / spanS : 1000 / durationMs;
   return Number(fps.toPrecision(5));
 }
 
 export async function probe(recording: Recording): Promise<MediaInfo> {
   checkLimits(recording);
-  const { durationMs, width, height, audio, file, recordedAt } = recording;
+  const { durationMs, width, height, sounds, file, recordedAt, timecode, notes } = recording;
   return {
     durationMs,
     fps: await frameRate(recording),
     width,
     height,
-    hasSound: audio !== null,
+    hasSound: sounds.length > 0,
     size: file.size,
     modifiedAt: file.modifiedAt,
     recordedAt,
+    ...(timecode && { timecode }),
+    ...(notes.length > 0 && { notes }),
     headHash: bytesToHex(sha256(await file.read(0, Math.min(file.size, HEAD_BYTES)))),
   };
 }

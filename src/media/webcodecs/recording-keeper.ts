@@ -1,7 +1,8 @@
 import type { Span } from '../../core/span';
 import { asReadError } from './failures';
 import type { Host, OpenFile } from './host';
-import { readRecording, type Recording } from './recording';
+import { readRecording } from './open/open';
+import type { Recording } from './recording';
 
 export type WithRecording = <T>(
   host: Host,

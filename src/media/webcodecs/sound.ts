@@ -1,15 +1,15 @@
-import { AudioSampleSink, type AudioSample, type InputAudioTrack } from 'mediabunny';
-import { ReelError } from '../../core/errors';
-import type { Recording } from './recording';
+import type { AudioSample } from 'mediabunny';
+import type { Span } from '../../core/span';
+import type { Recording, SoundStretch } from './recording';
 import { resampling, type SampleRange } from './resample';
 
 export interface SoundRequest extends SampleRange {
   readonly sampleRate: number;
   readonly channels: 1 | 2;
+  /** Told of sound that cannot be decoded and is left silent, on the file's clock. */
+  readonly onDamage?: (span: Span) => void;
 }
 
-/** How far to jump when the decoder fails. Damage is left silent. */
-const SKIP_S = 0.25;
 const HALF_POWER = Math.SQRT1_2;
 
 /** Each channel's share of the left and the right, in the usual order: front, centre, bass, rear. */
@@ -41,47 +41,27 @@ function mixInto(planes: readonly Float32Array[], at: number, block: AudioSample
   });
 }
 
-/** The track's own samples, at the rate at which they come out of the decoder. */
-async function decodeInto(
-  planes: readonly Float32Array[],
-  track: InputAudioTrack,
-  startS: number,
-  rate: number,
-): Promise<void> {
-  const endS = startS + planes[0]!.length / rate;
-  for (let reachedS = startS; reachedS < endS; reachedS += SKIP_S) {
-    try {
-      for await (const block of new AudioSampleSink(track).samples(reachedS, endS)) {
-        mixInto(planes, Math.round((block.timestamp - startS) * rate), block);
-        reachedS = Math.max(reachedS, block.timestamp + block.duration);
-        block.close();
-      }
-      return;
-    } catch (error) {
-      if (error instanceof ReelError) throw error;
-    }
-  }
-}
+const silence = (channels: number, length: number): Float32Array[] =>
+  Array.from({ length: channels }, () => new Float32Array(length));
 
-const decodedRates = new WeakMap<InputAudioTrack, number>();
-
-/** HE-AAC may decode at twice the rate that its header gives, so the decoder is asked. */
-async function decodedRate(track: InputAudioTrack): Promise<number> {
-  let rate = decodedRates.get(track);
-  if (rate === undefined) {
-    rate = await track.getSampleRate();
-    try {
-      for await (const block of new AudioSampleSink(track).samples()) {
-        rate = block.sampleRate;
-        block.close();
-        break;
-      }
-    } catch (error) {
-      if (error instanceof ReelError) throw error;
-    }
-    decodedRates.set(track, rate);
-  }
-  return rate;
+/** One stretch's share of the samples asked for, with silence around it. */
+async function readStretch(
+  { track, zeroS, startS, endS }: SoundStretch,
+  request: SoundRequest,
+): Promise<Float32Array[]> {
+  const rate = await track.decodedRate();
+  const { needs, apply } = resampling(rate, request.sampleRate, request);
+  const planes = silence(request.channels, needs.sampleCount);
+  const firstS = (Math.round(zeroS * rate) + needs.firstSample) / rate;
+  const fileMs = (timeS: number): number => Math.round((timeS - zeroS) * 1000);
+  await track.read(firstS, firstS + needs.sampleCount / rate, {
+    onBlock: (block) => mixInto(planes, Math.round((block.timestamp - firstS) * rate), block),
+    onDamage: (fromS, toS) => request.onDamage?.({ startMs: fileMs(fromS), endMs: fileMs(toS) }),
+  });
+  // What an edit list trims is in the file, but players never sound it.
+  const indexAt = (timeS: number): number =>
+    Math.max(0, Math.round(timeS * rate) - needs.firstSample);
+  return planes.map((plane) => apply(plane.fill(0, 0, indexAt(startS)).fill(0, indexAt(endS))));
 }
 
 /**
@@ -89,18 +69,16 @@ async function decodedRate(track: InputAudioTrack): Promise<number> {
  * the file's clock. Sound is placed by its timestamps, and is silent wherever the file has none.
  */
 export async function readSound(
-  { audio, zeroS }: Pick<Recording, 'audio' | 'zeroS'>,
+  { sounds }: Pick<Recording, 'sounds'>,
   request: SoundRequest,
 ): Promise<Float32Array[]> {
-  const silence = (length: number): Float32Array[] =>
-    Array.from({ length: request.channels }, () => new Float32Array(length));
-  if (!audio) return silence(request.sampleCount);
-
-  const rate = await decodedRate(audio);
-  const { needs, apply } = resampling(rate, request.sampleRate, request);
-  const planes = silence(needs.sampleCount);
-  const startS = (Math.round(zeroS * rate) + needs.firstSample) / rate;
-  await decodeInto(planes, audio, startS, rate);
-  // What an edit list trims from the start is in the file, but players never sound it.
-  return planes.map((plane) => apply(plane.fill(0, 0, Math.max(0, -needs.firstSample))));
+  const { firstSample, sampleCount, sampleRate, channels } = request;
+  const [fromS, toS] = [firstSample / sampleRate, (firstSample + sampleCount) / sampleRate];
+  let sum: Float32Array[] | undefined;
+  for (const stretch of sounds.filter(({ startS, endS }) => startS < toS && endS > fromS)) {
+    const planes = await readStretch(stretch, request);
+    sum?.forEach((plane, n) => planes[n]!.forEach((sample, at) => (plane[at]! += sample)));
+    sum ??= planes;
+  }
+  return sum ?? silence(channels, sampleCount);
 }

@@ -1,3 +1,4 @@
+import { convertAdvice } from '../../../core/recording-notes';
 import { cannotOpen, vanished } from '../failures';
 import type { Host, OpenFile } from '../host';
 
@@ -57,9 +58,10 @@ export function createBrowserHost(resolveFile: (uri: string) => Promise<File>): 
   return {
     openFile: async (uri) => openFile(await resolveFile(uri)),
     canDecode: (track) => track.canDecode(),
+    usesVideoElement: true,
     lacksCodec: (fileName, format) =>
       typeof VideoDecoder === 'undefined'
         ? 'This browser cannot decode video. Use a current Chrome, Edge, Firefox or Safari.'
-        : `This browser cannot decode ${fileName}, which is ${format}. Try another browser, or the volleyreel command, which can.`,
+        : `This browser cannot decode ${fileName}, which is ${format}. Try another browser. ${convertAdvice(fileName)}`,
   };
 }

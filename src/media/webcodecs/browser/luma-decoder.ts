@@ -68,7 +68,7 @@ async function scaledLuma(sample: VideoSample, scaler: Scaler): Promise<Uint8Arr
 }
 
 export async function* decodeLuma({
-  recording,
+  stretch,
   packets,
   wanted,
   scaler,
@@ -82,7 +82,7 @@ export async function* decodeLuma({
     wake();
   };
 
-  const maker = new VideoSampleSink(recording.video, {
+  const maker = new VideoSampleSink(stretch.video, {
     hardwareAcceleration: softwareOnly ? 'prefer-software' : 'no-preference',
     optimizeForLatency: SPARE_THREADS,
   }) as unknown as DecoderMaker;

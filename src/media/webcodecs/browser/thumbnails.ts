@@ -1,6 +1,6 @@
 import { CanvasSink, EncodedPacketSink } from 'mediabunny';
 import { throwIfCancelled } from '../../../core/errors';
-import { trackTime, type Recording } from '../recording';
+import { stretchAt, trackTime, type Recording, type Stretch } from '../recording';
 
 const JPEG = { type: 'image/jpeg', quality: 0.75 };
 
@@ -15,10 +15,9 @@ export async function thumbnails(
     width: Math.max(1, Math.round((height * recording.width) / recording.height)),
     height: Math.round(height),
   };
-  const packets = new EncodedPacketSink(recording.video);
-  const pictures = new CanvasSink(recording.video, { ...size, fit: 'fill', poolSize: 1 });
 
-  const draw = async (timestamp: number): Promise<Blob> => {
+  const draw = async ({ video }: Stretch, timestamp: number): Promise<Blob> => {
+    const pictures = new CanvasSink(video, { ...size, fit: 'fill' });
     const drawn = await pictures.getCanvas(timestamp).catch(() => null);
     const canvas =
       (drawn?.canvas as OffscreenCanvas) ?? new OffscreenCanvas(size.width, size.height);
@@ -26,16 +25,20 @@ export async function thumbnails(
     return canvas.convertToBlob(JPEG);
   };
 
-  const byKeyFrame = new Map<number, Blob>();
+  const byKeyFrame = new Map<string, Blob>();
   const images: Blob[] = [];
   for (const timeMs of timesMs) {
     throwIfCancelled(signal);
+    const stretch = stretchAt(recording, timeMs);
+    const packets = new EncodedPacketSink(stretch.video);
     const key =
-      (await packets.getKeyPacket(trackTime(recording, timeMs), { metadataOnly: true })) ??
+      (await packets.getKeyPacket(trackTime(stretch, timeMs), { metadataOnly: true })) ??
       (await packets.getFirstKeyPacket({ metadataOnly: true }));
-    const timestamp = key?.timestamp ?? 0;
-    if (!byKeyFrame.has(timestamp)) byKeyFrame.set(timestamp, await draw(timestamp));
-    images.push(byKeyFrame.get(timestamp)!);
+    // A key frame before the stretch is footage that an edit has cut out.
+    const timestamp = Math.max(key?.timestamp ?? 0, trackTime(stretch, stretch.startMs));
+    const id = `${stretch.startMs} ${timestamp}`;
+    if (!byKeyFrame.has(id)) byKeyFrame.set(id, await draw(stretch, timestamp));
+    images.push(byKeyFrame.get(id)!);
   }
   return images;
 }

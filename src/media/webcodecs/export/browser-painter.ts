@@ -1,4 +1,5 @@
 import type { Size } from '../../../core/detection/graphs';
+import { planeDeinterlacer } from './deinterlace';
 import { turned, windowOf, type Box, type Framing } from './framing';
 import { draw, fromRgba, toBt709, upright, type View } from './pixels';
 import type { Dressing } from './platform';
@@ -40,9 +41,10 @@ export class BrowserPainter {
   private inbox = new ArrayBuffer(0);
   private canvas: { context: OffscreenCanvasRenderingContext2D; picture: Picture420 } | undefined;
   private deep: DeepPicture | undefined;
+  private readonly deinterlacers = [0, 1, 2].map(planeDeinterlacer);
 
   constructor(
-    private readonly framing: Framing,
+    readonly framing: Framing,
     private readonly reel: Size,
   ) {}
 
@@ -57,10 +59,11 @@ export class BrowserPainter {
     const route = routeOf(frame.format, frame.colorSpace);
     const fills = place.width === reel.width && place.height === reel.height;
     const isWhole = fills && framing.rotation === 0 && !framing.flip && framing.windowShare === 1;
-    if (route === 'none' && isWhole && !sprite) return null;
+    if (route === 'none' && isWhole && !sprite && !framing.isInterlaced) return null;
 
     const views =
       route === 'canvas' ? this.throughCanvas(frame) : await this.planesOf(frame, route);
+    if (framing.isInterlaced) views.forEach((view, n) => this.deinterlacers[n]!(view));
     const { bytes, planes } = (this.result ??= blackPicture(reel));
     // The overlay may lie on the bars, where the frame does not paint over it.
     if (sprite && !fills) planes.forEach(({ data }, n) => data.fill(n === 0 ? 16 : 128));
@@ -136,7 +139,11 @@ export class BrowserPainter {
   private throughCanvas(frame: VideoFrame): Views {
     const { place, windowShare, rotation } = this.framing;
     const whole = { width: 2 * Math.round(place.width / windowShare / 2), height: place.height };
-    const size = turned(whole, rotation);
+    // Scaling would mix the two fields of an interlaced frame.
+    const stored = frame.visibleRect!;
+    const size = this.framing.isInterlaced
+      ? { width: stored.width & ~1, height: stored.height & ~1 }
+      : turned(whole, rotation);
     const { width, height } = size;
     const { context, picture } = (this.canvas ??= {
       context: new OffscreenCanvas(width, height).getContext('2d', { alpha: false })!,

@@ -1,6 +1,5 @@
 import { ReelError } from '../../../core/errors';
 import { BrowserPainter } from './browser-painter';
-import type { Framing } from './framing';
 import type { EncodedPicture, EncoderChoice, PictureEncoder, PictureFormat } from './platform';
 
 /** High, Main and Constrained Baseline, as codec strings begin. */
@@ -75,11 +74,10 @@ async function configFor(
 
 export async function openPictureEncoder(
   format: PictureFormat,
-  framing: Framing | null,
   choice: EncoderChoice,
 ): Promise<PictureEncoder> {
   const config = await configFor(format, choice);
-  const painter = framing && new BrowserPainter(framing, format);
+  let painter: BrowserPainter | undefined;
   const frameUs = 1e6 / format.fps;
   const pictures: EncodedPicture[] = [];
   let failure: DOMException | null = null;
@@ -110,9 +108,13 @@ export async function openPictureEncoder(
       const decoded = sample.toVideoFrame();
       let frame: VideoFrame | undefined;
       try {
-        frame =
-          (await painter?.paint(decoded, dressing, timing)) ?? new VideoFrame(decoded, timing);
+        if (dressing && dressing.framing !== painter?.framing) {
+          painter = new BrowserPainter(dressing.framing, format);
+        }
+        const painted = dressing && (await painter!.paint(decoded, dressing, timing));
+        frame = painted ?? new VideoFrame(decoded, timing);
         encoder.encode(frame, { keyFrame: count++ % (KEY_INTERVAL_S * format.fps) === 0 });
+        return { isPatched: false };
       } finally {
         frame?.close();
         decoded.close();

@@ -1,7 +1,7 @@
-import type { Rotation } from 'mediabunny';
+import type { Rotation, VideoSample } from 'mediabunny';
 import type { Size } from '../../../core/detection/graphs';
 import { clamp } from '../../../core/span';
-import type { Recording } from '../recording';
+import type { Picture } from '../recording';
 import type { Colour } from './yuv';
 
 export interface Box extends Size {
@@ -19,13 +19,34 @@ export interface Framing {
   readonly colour: Colour;
   /** Where the window goes in the reel's picture, all even. The rest is black. */
   readonly place: Box;
+  /** Node's decoder takes the combing out by itself. A browser's leaves it to the painter. */
+  readonly isInterlaced: boolean;
 }
 
 /** Rounding to even sizes leaves slivers up to this wide, which are stretched over, not barred. */
 const SLIVER_PX = 4;
+/** A file may count the padding that fills a picture's last blocks. */
+const BLOCK_PX = 16;
 
-export function framingOf(recording: Recording, reel: Size, pans: boolean): Framing {
-  const { rotation, flip, width, height } = recording;
+/** A frame's shape as shown. A picture may change its size midway, and is then not what its file says. */
+export function shownSize(picture: Picture, sample: VideoSample): Size {
+  const { codedWidth = 0, codedHeight = 0 } = picture.config;
+  const { width, height } = sample.visibleRect;
+  const isAsDeclared =
+    Math.max(Math.abs(width - codedWidth), Math.abs(height - codedHeight)) < BLOCK_PX;
+  const own = { width: sample.squarePixelWidth, height: sample.squarePixelHeight };
+  return isAsDeclared ? picture : turned(own, picture.rotation);
+}
+
+export function framingOf(
+  picture: Pick<Picture, 'rotation' | 'flip' | 'isInterlaced'> & {
+    config: { colorSpace?: Colour };
+  },
+  { width, height }: Size,
+  reel: Size,
+  pans: boolean,
+): Framing {
+  const { rotation, flip, isInterlaced } = picture;
   const windowShare = pans ? Math.min(1, (height * reel.width) / reel.height / width) : 1;
   const scale = Math.min(reel.width / (width * windowShare), reel.height / height);
   const fit = (side: number, room: number): [offset: number, length: number] => {
@@ -35,7 +56,14 @@ export function framingOf(recording: Recording, reel: Size, pans: boolean): Fram
   const [x, placedWidth] = fit(width * windowShare, reel.width);
   const [y, placedHeight] = fit(height, reel.height);
   const place = { x, y, width: placedWidth, height: placedHeight };
-  return { rotation, flip, windowShare, place, colour: recording.config.colorSpace ?? {} };
+  return {
+    rotation,
+    flip,
+    windowShare,
+    place,
+    isInterlaced,
+    colour: picture.config.colorSpace ?? {},
+  };
 }
 
 export const turned = ({ width, height }: Size, rotation: Rotation): Size =>

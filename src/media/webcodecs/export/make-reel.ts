@@ -2,9 +2,10 @@ import { messageOf, ReelError, throwIfCancelled } from '../../../core/errors';
 import type { Piece } from '../../../core/source';
 import { clamp } from '../../../core/span';
 import type { Control, ExportRequest, ExportResult } from '../../engine';
-import { openRecording, type Recording } from '../recording';
-import { highestId, RENUMBERED_IDS, type ParameterSets } from './avc';
-import { copiableSets, whyNotFast } from './fast';
+import { openRecording } from '../open/open';
+import type { Recording } from '../recording';
+import { highestId, RENUMBERED_IDS, type ParameterSets } from '../avc';
+import { changesSize, copiableSets, whyNotFast } from './fast';
 import { turned } from './framing';
 import { encodeRun, type Job } from './pictures';
 import { planReel, type Plan } from './plan';
@@ -35,7 +36,7 @@ async function ordinaryRecipe(setting: Setting): Promise<Recipe> {
   const { width, height, bitrate } = setting.request;
   const plan = await planOf(setting, false);
   // Players guess at an untagged picture, and should guess the same for its reel.
-  const isTagged = plan.parts.some(({ recording }) => recording.config.colorSpace?.matrix);
+  const isTagged = plan.parts.some(({ stretch }) => stretch.config.colorSpace?.matrix);
   const colour = isTagged ? BT709 : {};
   const format = { width, height, bitrate, colour, fps: rateOf(plan), besideCopies: false };
   return { plan, format, copying: null };
@@ -44,7 +45,7 @@ async function ordinaryRecipe(setting: Setting): Promise<Recipe> {
 /** The sets that our encoder uses, which the index declares before it is known where they occur. */
 async function trialSets(plan: Plan, job: Job): Promise<ParameterSets | null> {
   const run = plan.runs.find(({ isCopied }) => isCopied)!;
-  const { sets, pictures } = await encodeRun({ ...run, lastS: run.firstS, frameCount: 1 }, job);
+  const { sets, pictures } = await encodeRun({ ...run, times: run.times.slice(0, 1) }, job);
   return pictures.length > 0 && highestId(sets) <= RENUMBERED_IDS.highest ? sets : null;
 }
 
@@ -52,15 +53,26 @@ async function trialSets(plan: Plan, job: Job): Promise<ParameterSets | null> {
 async function fastRecipe(setting: Setting): Promise<Recipe | string> {
   const { request } = setting;
   const recordings = [...setting.recordings.values()];
-  const obstacle = whyNotFast(request, recordings);
+  const obstacle = whyNotFast(
+    request,
+    recordings.flatMap(({ stretches }) => stretches),
+  );
   if (obstacle) return obstacle;
   const plan = await planOf(setting, true);
   if (!plan.runs.some(({ isCopied }) => isCopied)) {
     return 'No clip holds a key frame from which the picture could be copied.';
   }
+  for (const part of plan.parts) {
+    if (await changesSize(part))
+      return 'The picture changes its size midway, and has to be fitted.';
+  }
 
-  const source = recordings[0]!;
-  const sourceBitrate = (8000 * source.file.size) / source.durationMs;
+  const {
+    stretches: [source],
+    file,
+    durationMs,
+  } = recordings[0]!;
+  const sourceBitrate = (8000 * file.size) / durationMs;
   const format: PictureFormat = {
     ...turned(source, source.rotation),
     fps: rateOf(plan),
@@ -95,13 +107,20 @@ export async function makeReel(
       if (!recordings.has(file.uri))
         recordings.set(file.uri, await openRecording(platform.host, file.uri));
     }
-    for (const recording of recordings.values()) await correctRange(recording);
+    for (const { stretches } of recordings.values()) {
+      for (const stretch of stretches) await correctRange(stretch);
+    }
     const setting = { request, platform, signal, recordings };
     const fast = request.fast && recordings.size > 0 ? await fastRecipe(setting) : null;
     const recipe = fast && typeof fast === 'object' ? fast : await ordinaryRecipe(setting);
-    const bytes = await writeReel(recipe, setting, onProgress);
+    const { bytes, damaged } = await writeReel(recipe, setting, onProgress);
     const durationMs = Math.round(recipe.plan.durationS * 1000);
-    return { durationMs, bytes, notFastBecause: typeof fast === 'string' ? fast : null };
+    return {
+      durationMs,
+      bytes,
+      notFastBecause: typeof fast === 'string' ? fast : null,
+      ...(damaged.length > 0 && { damaged }),
+    };
   } catch (error) {
     throwIfCancelled(signal);
     if (error instanceof ReelError) throw error;

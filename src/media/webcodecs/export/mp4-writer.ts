@@ -8,7 +8,7 @@ import {
   type Rotation,
   type StreamTargetChunk,
 } from 'mediabunny';
-import { areSame, joinWithLengths, unitsOf, writeRecord, type ParameterSets } from './avc';
+import { areSame, joinWithLengths, unitsOf, writeRecord, type ParameterSets } from '../avc';
 import { chapterBox } from '../../chapters';
 import type { Picture } from './pictures';
 import type { PictureFormat, ReelFile } from './platform';
@@ -37,7 +37,7 @@ export class Mp4Writer {
   private writeError: unknown = null;
   private bytes = 0;
   /** How many pictures have been added. */
-  count = 0;
+  private count = 0;
 
   constructor(
     file: ReelFile,

@@ -4,15 +4,9 @@ import {
   AVCOL_RANGE_UNSPECIFIED,
   AVCOL_SPC_UNSPECIFIED,
 } from 'node-av/constants';
-import {
-  FFmpegError,
-  Filter,
-  FilterGraph,
-  FilterInOut,
-  type FilterContext,
-  type Frame,
-} from 'node-av/lib';
+import { FFmpegError, type Frame } from 'node-av/lib';
 import type { Size } from '../../../core/detection/graphs';
+import { FilterChain, pictureSource } from '../node/filter-chain';
 import { turned, windowOf, type Framing } from './framing';
 import type { Dressing } from './platform';
 import { blend } from './sprite';
@@ -66,55 +60,25 @@ function filtersFor(frame: Frame, framing: Framing, reel: Size): string[] {
     : [];
 }
 
-class Graph {
-  private readonly graph = new FilterGraph();
-  private readonly input: FilterContext;
-  private readonly output: FilterContext;
-
-  constructor(source: string, filters: readonly string[]) {
-    const { graph } = this;
-    graph.alloc();
-    this.input = graph.createFilter(Filter.getByName('buffer')!, 'in', source)!;
-    this.output = graph.createFilter(Filter.getByName('buffersink')!, 'out')!;
-    const end = (name: string, filterCtx: FilterContext): FilterInOut | null =>
-      FilterInOut.createList([{ name, filterCtx, padIdx: 0 }]);
-    const chain = `[in]${filters.join(',')}[out]`;
-    const parsed = graph.parsePtr(chain, end('out', this.output), end('in', this.input));
-    FFmpegError.throwIfError(parsed < 0 ? parsed : graph.configSync(), 'Preparing the picture');
-  }
-
-  /** Replaces the frame's picture with the filtered one. */
-  async apply(frame: Frame, windowLeft: number): Promise<void> {
-    this.graph.sendCommand('crop@window', 'x', String(windowLeft));
-    FFmpegError.throwIfError(this.input.buffersrcAddFrameSync(frame), 'Filtering');
-    frame.unref();
-    FFmpegError.throwIfError(await this.output.buffersinkGetFrame(frame), 'Filtering');
-  }
-
-  free(): void {
-    this.graph.free();
-  }
-}
-
 /** Turns decoded frames into the reel's, in place: framed, video-range BT.709, with the overlay. */
 export class NodePainter {
-  private current: { key: string; graph: Graph } | null = null;
+  private current: { key: string; chain: FilterChain } | null = null;
 
-  constructor(
-    private readonly framing: Framing,
-    private readonly reel: Size,
-  ) {}
+  constructor(private readonly reel: Size) {}
 
-  async paint(frame: Frame, { centre, sprite }: Dressing): Promise<void> {
+  async paint(frame: Frame, { framing, centre, sprite }: Dressing): Promise<void> {
     // With its colours unnamed, no filter converts a frame but those that are asked to.
     if (frame.format === AV_PIX_FMT_YUVJ420P) frame.format = AV_PIX_FMT_YUV420P;
     frame.colorRange = AVCOL_RANGE_UNSPECIFIED;
     frame.colorSpace = AVCOL_SPC_UNSPECIFIED;
 
-    const filters = filtersFor(frame, this.framing, this.reel);
+    const filters = filtersFor(frame, framing, this.reel);
     if (filters.length > 0) {
-      const { left } = windowOf(this.framing, turned(frame, this.framing.rotation).width, centre);
-      await this.graphFor(frame, filters).apply(frame, left);
+      const { left } = windowOf(framing, turned(frame, framing.rotation).width, centre);
+      const chain = this.chainFor(frame, filters);
+      chain.command('crop@window', 'x', String(left));
+      chain.push(frame);
+      if (!(await chain.pull(frame))) throw new Error('The filters held a frame back.');
     }
     if (!sprite) return;
     // The decoder may still predict later frames from this one.
@@ -125,17 +89,17 @@ export class NodePainter {
   }
 
   close(): void {
-    this.current?.graph.free();
+    this.current?.chain.free();
     this.current = null;
   }
 
-  private graphFor(frame: Frame, filters: readonly string[]): Graph {
-    const source = `video_size=${frame.width}x${frame.height}:pix_fmt=${frame.format}:time_base=1/1000000`;
+  private chainFor(frame: Frame, filters: readonly string[]): FilterChain {
+    const source = pictureSource(frame);
     const key = [source, ...filters].join();
     if (this.current?.key !== key) {
       this.close();
-      this.current = { key, graph: new Graph(source, filters) };
+      this.current = { key, chain: new FilterChain(source, filters) };
     }
-    return this.current.graph;
+    return this.current.chain;
   }
 }

@@ -36,7 +36,7 @@ const KEY_INTERVAL_S = 10;
 /** FFmpeg's names for colour tags, where they differ from those of WebCodecs. */
 const TAG_NAMES: Record<string, string> = { 'bt2020-ncl': 'bt2020nc' };
 
-function colourOptions({ colour }: PictureFormat): CodecOptions {
+export function colourOptions({ colour }: Pick<PictureFormat, 'colour'>): CodecOptions {
   const tags = {
     color_primaries: colour.primaries,
     color_trc: colour.transfer,
@@ -90,7 +90,7 @@ async function openContext(
   return null;
 }
 
-function pictureEncoder(context: CodecContext, painter: NodePainter | null): PictureEncoder {
+function pictureEncoder(context: CodecContext, painter: NodePainter): PictureEncoder {
   const [frame, packet] = [new Frame(), new Packet()];
   frame.alloc();
   packet.alloc();
@@ -113,19 +113,21 @@ function pictureEncoder(context: CodecContext, painter: NodePainter | null): Pic
   return {
     async add(sample, dressing) {
       await toAvFrame(sample, frame);
-      await painter?.paint(frame, dressing);
+      const isPatched = frame.decodeErrorFlags !== 0;
+      if (dressing) await painter.paint(frame, dressing);
       frame.format = AV_PIX_FMT_YUV420P;
       frame.pictType = AV_PICTURE_TYPE_NONE;
       frame.pts = BigInt(count++);
       frame.duration = 1n;
       await send(frame);
+      return { isPatched };
     },
     async finish() {
       await send(null);
       return pictures;
     },
     close() {
-      painter?.close();
+      painter.close();
       context.freeContext();
       frame.free();
       packet.free();
@@ -153,6 +155,6 @@ export function pictureEncoderOpener(threads: number): Platform['openPictureEnco
     return context;
   }
 
-  return async (format, framing, choice) =>
-    pictureEncoder(await open(format, choice), framing && new NodePainter(framing, format));
+  return async (format, choice) =>
+    pictureEncoder(await open(format, choice), new NodePainter(format));
 }

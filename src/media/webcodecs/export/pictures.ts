@@ -13,8 +13,8 @@ import {
   startsAfresh,
   unitsOf,
   type ParameterSets,
-} from './avc';
-import { framingOf } from './framing';
+} from '../avc';
+import { framingOf, shownSize, type Framing } from './framing';
 import { shownAt, SLACK_S, type Run } from './plan';
 import type { EncoderChoice, PictureFormat, Platform } from './platform';
 import { spriteReader } from './sprite';
@@ -24,6 +24,8 @@ export interface Picture {
   readonly units: readonly Uint8Array[];
   readonly isKey: boolean;
   readonly reelS: number;
+  /** The decoder met damage in it, and guessed. */
+  readonly isPatched?: boolean;
 }
 
 export interface EncodedRun {
@@ -40,8 +42,9 @@ export interface Job {
 }
 
 /** A run's frames. After damage they go on from the next key frame. */
-async function* decode({ part, firstS, lastS }: Run): AsyncGenerator<VideoSample> {
-  const { video } = part.recording;
+async function* decode({ part, times }: Run): AsyncGenerator<VideoSample> {
+  const { video } = part.stretch;
+  const [firstS, lastS] = [times[0]!, times.at(-1)!];
   for (let fromS = firstS; fromS <= lastS;) {
     let reachedS = fromS;
     try {
@@ -71,29 +74,39 @@ async function encodeWith(
   { request, platform, format, signal }: Job,
   onFrame?: () => void,
 ): Promise<EncodedRun> {
-  const { recording, piece } = run.part;
-  const framing = format.besideCopies ? null : framingOf(recording, request, request.pan !== null);
+  const { stretch, piece } = run.part;
+  const framings = new Map<number, Framing>();
+  const framingFor = (sample: VideoSample): Framing => {
+    const size = shownSize(stretch, sample);
+    const shape = size.width / size.height;
+    if (!framings.has(shape))
+      framings.set(shape, framingOf(stretch, size, request, request.pan !== null));
+    return framings.get(shape)!;
+  };
   const spriteAt = spriteReader(request.overlay, platform);
-  const encoder = await platform.openPictureEncoder(format, framing, choice);
+  const encoder = await platform.openPictureEncoder(format, choice);
   try {
-    const reelTimes: number[] = [];
+    const frames: Pick<Picture, 'reelS' | 'isPatched'>[] = [];
     for await (const sample of decode(run)) {
       throwIfCancelled(signal);
-      const matchMs = piece.offsetMs + fileTimeMs(recording, sample.timestamp);
+      const matchMs = piece.offsetMs + fileTimeMs(stretch, sample.timestamp);
       const centre = request.pan ? centreAt(request.pan, matchMs) : 0.5;
-      reelTimes.push(shownAt(run, sample.timestamp));
-      await encoder.add(sample, { centre, sprite: await spriteAt(matchMs) });
+      const dressing = format.besideCopies
+        ? null
+        : { framing: framingFor(sample), centre, sprite: await spriteAt(matchMs) };
+      const { isPatched } = await encoder.add(sample, dressing);
+      frames.push({ reelS: shownAt(run, sample.timestamp), isPatched });
       onFrame?.();
     }
 
     const coded = await encoder.finish();
-    if (coded.length !== reelTimes.length) throw new Error('The encoder left frames out.');
+    if (coded.length !== frames.length) throw new Error('The encoder left frames out.');
     // Ours take other ids than the camera's, so that one track can declare both.
     const adapt = (units: readonly Uint8Array[]): readonly Uint8Array[] =>
       format.besideCopies ? units.map(renumbered) : units;
     const pictures = coded.map(({ index, data }) => {
       const units = adapt(splitAtStartCodes(data).filter(isSlice));
-      return { units, isKey: startsAfresh(units), reelS: reelTimes[index]! };
+      return { units, isKey: startsAfresh(units), ...frames[index]! };
     });
     const own = parameterSetsIn(coded[0] ? splitAtStartCodes(coded[0].data) : []);
     return { sets: parameterSetsIn(adapt(unitsOf(own))), pictures };
@@ -114,10 +127,10 @@ export async function encodeRun(run: Run, job: Job, onFrame?: () => void): Promi
 
 /** A run's frames as the camera wrote them. After damage they go on from the next key frame. */
 export async function* copyRun(run: Run): AsyncGenerator<Picture> {
-  const sink = new EncodedPacketSink(run.part.recording.video);
-  let packet = await sink.getKeyPacket(run.firstS);
-  let intactFromS = run.firstS;
-  for (let left = run.frameCount; packet && left > 0; left--) {
+  const sink = new EncodedPacketSink(run.part.stretch.video);
+  let intactFromS = run.times[0]!;
+  let packet = await sink.getKeyPacket(intactFromS);
+  for (let left = run.times.length; packet && left > 0; left--) {
     const units = splitByLengths(packet.data);
     const isKey = packet.type === 'key';
     if (!units) intactFromS = Infinity;

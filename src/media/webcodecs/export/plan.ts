@@ -1,15 +1,26 @@
 import { EncodedPacketSink, type EncodedPacket } from 'mediabunny';
 import { throwIfCancelled } from '../../../core/errors';
 import type { Piece } from '../../../core/source';
-import { clamp, contains, firstIndex, lengthOf, totalLength } from '../../../core/span';
-import { listPackets } from '../frame-index';
-import { fileTimeMs, trackTime, type Recording } from '../recording';
-import { splitByLengths, startsAfresh } from './avc';
+import {
+  clamp,
+  contains,
+  firstIndex,
+  intersect,
+  lengthOf,
+  totalLength,
+  type Span,
+} from '../../../core/span';
+import { packetsAround } from '../frame-index';
+import { fileTimeMs, stretchesIn, trackTime, type Recording, type Stretch } from '../recording';
+import { splitByLengths, startsAfresh } from '../avc';
 
-/** A piece, moved onto its frames. `startS` and `endS` are on its tracks' clock. */
+/** What a piece has of one stretch, moved onto its frames. `startS` and `endS` are on its track's clock. */
 export interface Part {
   readonly piece: Piece;
   readonly recording: Recording;
+  readonly stretch: Stretch;
+  /** Where it would start in the reel if no cut moved. */
+  readonly askedMs: number;
   readonly startS: number;
   readonly endS: number;
   readonly reelStartS: number;
@@ -18,10 +29,8 @@ export interface Part {
 /** Consecutive frames of a part that need no others: the unit of work. */
 export interface Run {
   readonly part: Part;
-  /** The timestamps of its first and last frames. */
-  readonly firstS: number;
-  readonly lastS: number;
-  readonly frameCount: number;
+  /** The timestamps of its frames, ascending. There is at least one. */
+  readonly times: readonly number[];
   /** Whether its frames go into the reel as they are. The first is then a key frame. */
   readonly isCopied: boolean;
   /** When it shows. It lasts until the next run, through any stretch that has no frames. */
@@ -43,39 +52,42 @@ const RUN_S = { least: 2, most: 12 };
 /** A run waits in memory for its turn, so it ends here even where no key frame follows. */
 const MAX_RUN_S = 60;
 
-/** A piece's packets in decoding order, without their data, and when the last of them ends. */
-async function packetsOf(
-  recording: Recording,
-  piece: Piece,
-): Promise<{ packets: EncodedPacket[]; untilS: number }> {
-  const [sink, options] = [new EncodedPacketSink(recording.video), { metadataOnly: true }];
-  const first =
-    (await sink.getKeyPacket(trackTime(recording, piece.startMs), options)) ??
-    (await sink.getFirstPacket(options));
-  const packets: EncodedPacket[] = [];
+/** A span's packets in decoding order, without their data. */
+interface Packets {
+  readonly packets: readonly EncodedPacket[];
+  /** Each one's place in that order, counting those outside the span too. */
+  readonly places: readonly number[];
+  /** When the last of them ends. */
+  readonly untilS: number;
+}
+
+async function packetsOf(stretch: Stretch, span: Span): Promise<Packets> {
+  const [packets, places] = [[] as EncodedPacket[], [] as number[]];
+  const shown = intersect(stretch, span);
   let [nextS, ownEndS] = [Infinity, Infinity];
   let latestS = -Infinity;
-  for (const packet of await listPackets(recording, first, trackTime(recording, piece.endMs))) {
+  for (const [place, packet] of (shown ? await packetsAround(stretch, shown) : []).entries()) {
     const { timestamp, duration } = packet;
-    const timeMs = fileTimeMs(recording, timestamp);
-    if (timeMs >= piece.endMs) nextS = Math.min(nextS, timestamp);
-    if (!contains(piece, timeMs)) continue;
+    const timeMs = fileTimeMs(stretch, timestamp);
+    if (timeMs >= shown!.endMs) nextS = Math.min(nextS, timestamp);
+    if (!contains(shown!, timeMs)) continue;
     packets.push(packet);
+    places.push(place);
     if (timestamp > latestS) [latestS, ownEndS] = [timestamp, timestamp + (duration || Infinity)];
   }
-  return { packets, untilS: nextS < Infinity ? nextS : ownEndS };
+  return { packets, places, untilS: nextS < Infinity ? nextS : ownEndS };
 }
 
 /**
- * The longest stretch of a piece's packets that can be copied: from a picture that starts afresh
+ * The longest row of a part's packets that can be copied: from a picture that starts afresh
  * to the last place where what has been decoded is just what has been shown.
  */
 async function copiable(
-  recording: Recording,
-  packets: readonly EncodedPacket[],
+  stretch: Stretch,
+  { packets, places }: Packets,
   times: readonly number[],
 ): Promise<{ from: number; count: number } | null> {
-  const sink = new EncodedPacketSink(recording.video);
+  const sink = new EncodedPacketSink(stretch.video);
   for (const [start, key] of packets.entries()) {
     if (key.type !== 'key') continue;
     const { data } = (await sink.getKeyPacket(key.timestamp)) ?? key;
@@ -83,8 +95,8 @@ async function copiable(
     const from = times.indexOf(key.timestamp);
     let [count, latestS] = [0, -Infinity];
     for (let n = start; n < packets.length; n++) {
-      const { timestamp, sequenceNumber } = packets[n]!;
-      if (timestamp < key.timestamp || sequenceNumber !== key.sequenceNumber + n - start) break;
+      const { timestamp } = packets[n]!;
+      if (timestamp < key.timestamp || places[n] !== places[start]! + n - start) break;
       latestS = Math.max(latestS, timestamp);
       if (latestS === times[from + n - start]) count = n - start + 1;
     }
@@ -122,17 +134,19 @@ export const SLACK_S = 1e-4;
 
 /** When the reel shows the frame of a run that has this timestamp. */
 export const shownAt = (run: Run, timestampS: number): number =>
-  timestampS < run.firstS + SLACK_S ? run.reelStartS : reelTimeOf(run.part, timestampS);
+  timestampS < run.times[0]! + SLACK_S ? run.reelStartS : reelTimeOf(run.part, timestampS);
 
 async function runsOf(
   part: Part,
-  packets: readonly EncodedPacket[],
+  found: Packets,
   times: readonly number[],
   { copies, ...sharing }: { copies: boolean; afterS: number; lanes: number },
 ): Promise<Run[]> {
-  const keys = new Set(packets.filter(({ type }) => type === 'key').map((key) => key.timestamp));
+  const keys = new Set(
+    found.packets.filter(({ type }) => type === 'key').map((key) => key.timestamp),
+  );
   const frames = { times, keys, ...sharing };
-  const copy = copies ? await copiable(part.recording, packets, times) : null;
+  const copy = copies ? await copiable(part.stretch, found, times) : null;
   const starts = copy
     ? [
         ...runStarts(frames, 0, copy.from),
@@ -144,9 +158,7 @@ async function runsOf(
     const end = starts[n + 1] ?? times.length;
     return {
       part,
-      firstS: times[start]!,
-      lastS: times[end - 1]!,
-      frameCount: end - start,
+      times: times.slice(start, end),
       isCopied: start === copy?.from,
       reelStartS: start === 0 ? part.reelStartS : reelTimeOf(part, times[start]!),
     };
@@ -166,26 +178,32 @@ export async function planReel(
   { copies, lanes, signal }: { copies: boolean; lanes: number; signal: AbortSignal },
 ): Promise<Plan> {
   const [parts, runs, frameLengths] = [[] as Part[], [] as Run[], [] as number[]];
-  let [durationS, afterS] = [0, totalLength(pieces) / 1000];
-  for (const piece of pieces) {
+  const totalMs = totalLength(pieces);
+  let [durationS, reachedMs] = [0, 0];
+  const spans = pieces.flatMap((piece) =>
+    stretchesIn(recordingOf(piece), piece).map((each) => ({ ...each, piece })),
+  );
+  for (const { piece, stretch, span } of spans) {
     throwIfCancelled(signal);
-    afterS -= lengthOf(piece) / 1000;
-    const recording = recordingOf(piece);
-    const { packets, untilS } = await packetsOf(recording, piece);
-    const times = packets.map(({ timestamp }) => timestamp).sort((a, b) => a - b);
-    if (!times.length && lengthOf(piece) <= MAX_SNAP_S * 1000) continue;
+    const askedMs = reachedMs;
+    reachedMs += lengthOf(span);
+    const found = await packetsOf(stretch, span);
+    const times = found.packets.map(({ timestamp }) => timestamp).sort((a, b) => a - b);
+    if (!times.length && lengthOf(span) <= MAX_SNAP_S * 1000) continue;
 
     const snap = (timeMs: number, frameS = Infinity): number => {
-      const cutS = trackTime(recording, timeMs);
+      const cutS = trackTime(stretch, timeMs);
       return Math.abs(frameS - cutS) <= MAX_SNAP_S ? frameS : cutS;
     };
-    const startS = snap(piece.startMs, times[0]);
-    // An edit list may end the file within its last frame.
-    const isTrimmed = fileTimeMs(recording, untilS) > recording.durationMs;
-    const endS = snap(piece.endMs, isTrimmed ? Infinity : untilS);
-    const part = { piece, recording, startS, endS, reelStartS: durationS };
+    const startS = snap(span.startMs, times[0]);
+    // An edit list may end a stretch within its last frame.
+    const isTrimmed = fileTimeMs(stretch, found.untilS) > stretch.endMs;
+    const endS = snap(span.endMs, isTrimmed ? Infinity : found.untilS);
+    const recording = recordingOf(piece);
+    const part = { piece, recording, stretch, askedMs, startS, endS, reelStartS: durationS };
     parts.push(part);
-    for (const run of await runsOf(part, packets, times, { copies, afterS, lanes })) runs.push(run);
+    const afterS = (totalMs - reachedMs) / 1000;
+    for (const run of await runsOf(part, found, times, { copies, afterS, lanes })) runs.push(run);
     frameLengths.push(median(times.slice(1).map((time, n) => time - times[n]!)) ?? endS - startS);
     durationS += endS - startS;
   }
@@ -193,18 +211,8 @@ export async function planReel(
 }
 
 /** Where a moment of the reel as it was asked for lies once the cuts have moved onto frames. */
-export function reelClock(pieces: readonly Piece[], plan: Plan): (askedMs: number) => number {
-  const askedStarts = new Map<Piece, number>();
-  let totalMs = 0;
-  for (const piece of pieces) {
-    askedStarts.set(piece, totalMs);
-    totalMs += lengthOf(piece);
-  }
-  const askedStart = ({ piece }: Part): number => askedStarts.get(piece)!;
-  return (askedMs) => {
-    const next = firstIndex(plan.parts, (part) => askedStart(part) > askedMs);
-    const part = plan.parts[Math.max(0, next - 1)]!;
-    const intoS = Math.max(0, askedMs - askedStart(part)) / 1000;
-    return part.reelStartS + Math.min(intoS, part.endS - part.startS);
-  };
+export function reelTimeAsked({ parts }: Plan, askedMs: number): number {
+  const part = parts[Math.max(0, firstIndex(parts, (next) => next.askedMs > askedMs) - 1)]!;
+  const intoS = Math.max(0, askedMs - part.askedMs) / 1000;
+  return part.reelStartS + Math.min(intoS, part.endS - part.startS);
 }

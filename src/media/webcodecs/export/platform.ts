@@ -10,12 +10,7 @@ export interface Platform {
   /** How many picture encoders to run at once. */
   readonly lanes: number;
   openFile(): Promise<ReelFile>;
-  /** With no framing, frames keep their stored size, orientation and colours. */
-  openPictureEncoder(
-    format: PictureFormat,
-    framing: Framing | null,
-    choice: EncoderChoice,
-  ): Promise<PictureEncoder>;
+  openPictureEncoder(format: PictureFormat, choice: EncoderChoice): Promise<PictureEncoder>;
   openSoundEncoder(format: SoundFormat): Promise<SoundEncoder>;
   /** A PNG's pixels at the given size: RGBA, not premultiplied. */
   decodePng(png: Uint8Array, size: Size): Promise<Uint8ClampedArray>;
@@ -41,6 +36,8 @@ export interface PictureFormat extends Size {
 
 /** What changes from frame to frame. */
 export interface Dressing {
+  /** The same object for as long as the picture keeps its size. */
+  readonly framing: Framing;
   /** The middle of the window, as a share of the upright source's width. */
   readonly centre: number;
   readonly sprite: Sprite | null;
@@ -48,8 +45,11 @@ export interface Dressing {
 
 /** Encodes one run of frames, which starts with a key frame and refers to no other run. */
 export interface PictureEncoder {
-  /** The caller closes the sample afterwards. */
-  add(sample: VideoSample, dressing: Dressing): Promise<void>;
+  /**
+   * With no dressing, the frame keeps its stored size, orientation and colours. The caller closes the
+   * sample afterwards. Resolves to whether the decoder had to patch the frame, where that is known.
+   */
+  add(sample: VideoSample, dressing: Dressing | null): Promise<{ isPatched: boolean }>;
   /** Every frame, in decoding order. */
   finish(): Promise<EncodedPicture[]>;
   close(): void;

@@ -1,3 +1,4 @@
+import type { Span } from '../../../core/span';
 import type { Recording } from '../recording';
 import { readSound } from '../sound';
 import type { Part } from './plan';
@@ -9,12 +10,11 @@ const SOUND_BLOCK_S = 10;
 const BITRATE_PER_CHANNEL = 80_000;
 
 /** The first sound's own rate where every player takes it. Null if no file has sound. */
-export async function soundFormatOf(recordings: readonly Recording[]): Promise<SoundFormat | null> {
-  const tracks = recordings.flatMap(({ audio }) => audio ?? []);
+export function soundFormatOf(recordings: readonly Recording[]): SoundFormat | null {
+  const tracks = recordings.flatMap(({ sounds }) => sounds.map(({ track }) => track));
   if (!tracks[0]) return null;
-  const counts = await Promise.all(tracks.map((track) => track.getNumberOfChannels()));
-  const channels = Math.max(...counts) > 1 ? 2 : 1;
-  const sampleRate = (await tracks[0].getSampleRate()) === 44_100 ? 44_100 : 48_000;
+  const channels = tracks.some((track) => track.channels > 1) ? 2 : 1;
+  const sampleRate = tracks[0].sampleRate === 44_100 ? 44_100 : 48_000;
   return { sampleRate, channels, bitrate: channels * BITRATE_PER_CHANNEL };
 }
 
@@ -43,6 +43,7 @@ export function soundTasks(
   parts: readonly Part[],
   { sampleRate, channels }: SoundFormat,
   encoder: SoundEncoder,
+  onDamage: (part: Part, span: Span) => void,
 ): (() => Promise<number>)[] {
   const samplesIn = (seconds: number): number => Math.round(seconds * sampleRate);
   const [fadeLength, blockLength] = [samplesIn(CROSSFADE_S), samplesIn(SOUND_BLOCK_S)];
@@ -58,15 +59,22 @@ export function soundTasks(
     await encoder.add(planes.map((plane) => plane.subarray(0, count)));
   }
 
-  return parts.flatMap(({ recording, startS, endS, reelStartS }) => {
+  return parts.flatMap((part) => {
+    const { recording, stretch, startS, endS, reelStartS } = part;
     const reelStart = samplesIn(reelStartS);
     const length = samplesIn(reelStartS + (endS - startS)) - reelStart;
     return Array.from({ length: Math.ceil(length / blockLength) }, (_, block) => async () => {
       const done = block * blockLength;
       const count = Math.min(blockLength, length - done);
-      const firstSample = samplesIn(startS - recording.zeroS) + done;
+      const firstSample = samplesIn(startS - stretch.zeroS) + done;
       const sampleCount = count + fadeLength;
-      const reading = readSound(recording, { firstSample, sampleCount, sampleRate, channels });
+      const reading = readSound(recording, {
+        firstSample,
+        sampleCount,
+        sampleRate,
+        channels,
+        onDamage: (span) => onDamage(part, span),
+      });
       // A block may be decoded while the one before is encoded, but must then wait for its turn.
       encoded = Promise.allSettled([reading, encoded]).then(async () =>
         encode(await reading, count),

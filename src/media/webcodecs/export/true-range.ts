@@ -8,10 +8,10 @@ import {
   Mp4OutputFormat,
   Output,
 } from 'mediabunny';
-import type { Recording } from '../recording';
+import type { Picture } from '../recording';
 
 /** Mediabunny reads the colours of H.264 and HEVC headers only in a file that has no other word on them. */
-async function streamIsFullRange({ codec, config }: Recording): Promise<boolean> {
+async function streamIsFullRange({ codec, config }: Picture): Promise<boolean> {
   const [source, target] = [new EncodedVideoPacketSource(codec), new BufferTarget()];
   const output = new Output({ format: new Mp4OutputFormat(), target });
   output.addVideoTrack(source);
@@ -29,10 +29,10 @@ async function streamIsFullRange({ codec, config }: Recording): Promise<boolean>
  * A GoPro's file says video range while its picture says, and is, full range. This corrects the
  * track's own configuration, from which browsers' decoders take the colours of their frames.
  */
-export async function correctRange(recording: Recording): Promise<void> {
-  const { colorSpace, description } = recording.config;
+export async function correctRange(picture: Picture): Promise<void> {
+  const { colorSpace, description } = picture.config;
   if (!description || colorSpace?.fullRange !== false) return;
-  if (recording.codec === 'avc' || recording.codec === 'hevc') {
-    colorSpace.fullRange = await streamIsFullRange(recording);
+  if (picture.codec === 'avc' || picture.codec === 'hevc') {
+    colorSpace.fullRange = await streamIsFullRange(picture);
   }
 }

@@ -1,10 +1,12 @@
 import { ReelError, throwIfCancelled } from '../../../core/errors';
-import type { Recording } from '../recording';
-import type { ParameterSets } from './avc';
+import type { Span } from '../../../core/span';
+import type { Stretch } from '../recording';
+import type { ParameterSets } from '../avc';
+import { DamageLog } from './damage-log';
 import { inOrder, type InOrder } from './in-order';
 import { Mp4Writer } from './mp4-writer';
-import { copyRun, encodeRun, type EncodedRun, type Job } from './pictures';
-import { reelClock, shownAt, SLACK_S, type Plan, type Run } from './plan';
+import { copyRun, encodeRun, type EncodedRun, type Job, type Picture } from './pictures';
+import { reelTimeAsked, shownAt, SLACK_S, type Plan, type Run } from './plan';
 import type { PictureFormat } from './platform';
 import { soundFormatOf, soundTasks } from './soundtrack';
 
@@ -13,7 +15,7 @@ export interface Recipe {
   readonly format: PictureFormat;
   /** For a fast export; otherwise null. */
   readonly copying: {
-    readonly source: Recording;
+    readonly source: Stretch;
     readonly copiedSets: ParameterSets;
     readonly ownSets: ParameterSets;
   } | null;
@@ -31,7 +33,7 @@ function progressCounter(
   report?: (share: number) => void,
 ): (run: Run) => void {
   const costOf = ({ isCopied }: Run): number => (isCopied ? COPY_COST : 1);
-  const total = runs.reduce((sum, run) => sum + run.frameCount * costOf(run), 0);
+  const total = runs.reduce((sum, run) => sum + run.times.length * costOf(run), 0);
   let [done, reported] = [0, 0];
   return (run) => {
     done += costOf(run) / total;
@@ -44,7 +46,11 @@ async function interleave(
   { plan, copying }: Recipe,
   writer: Mp4Writer,
   work: { pictures: InOrder<EncodedRun>; sound: InOrder<number>; soundBlocks: number },
-  { signal, onCopied }: { signal: AbortSignal; onCopied: (run: Run) => void },
+  {
+    signal,
+    damage,
+    onCopied,
+  }: { signal: AbortSignal; damage: DamageLog; onCopied: (run: Run) => void },
 ): Promise<void> {
   let [soundS, blocksLeft] = [0, work.soundBlocks];
   const soundUpTo = async (reelS: number): Promise<void> => {
@@ -54,35 +60,48 @@ async function interleave(
     }
   };
   const lastRun = plan.runs.at(-1)!;
-  const finalS = shownAt(lastRun, lastRun.lastS);
+  const finalS = shownAt(lastRun, lastRun.times.at(-1)!);
+  // Each picture waits for the next, since only then is it known not to be the last.
+  let held: { picture: Picture; sets: ParameterSets } | undefined;
+  let hasFinal = false;
+  const write = ({ picture, sets }: NonNullable<typeof held>, lastsToEnd: boolean) =>
+    writer.add(picture, sets, lastsToEnd ? plan.durationS - picture.reelS : 1 / plan.fps);
+  // The muxer ends each frame where the next begins, so only the very last needs a true length.
+  const isFinal = ({ reelS }: Picture): boolean => reelS > finalS - SLACK_S;
   for (const run of plan.runs) {
     const { sets, pictures } = run.isCopied
       ? { sets: copying!.ownSets, pictures: copyRun(run) }
       : await work.pictures.next();
+    const intactS: number[] = [];
     for await (const picture of pictures) {
       throwIfCancelled(signal);
       await soundUpTo(picture.reelS);
-      // The muxer ends each frame where the next begins, so only the very last needs a true length.
-      const isFinal = picture.reelS > finalS - SLACK_S;
-      await writer.add(picture, sets, isFinal ? plan.durationS - picture.reelS : 1 / plan.fps);
+      if (held) await write(held, isFinal(held.picture));
+      held = { picture, sets };
+      hasFinal ||= isFinal(picture);
+      if (!picture.isPatched) intactS.push(picture.reelS);
       if (run.isCopied) onCopied(run);
     }
+    damage.addMissingFrames(run, intactS);
   }
-  if (writer.count === 0) {
+  if (!held) {
     throw new ReelError(
       'badFile',
       'The picture of every kept clip is damaged and cannot be decoded.',
     );
   }
+  // Where the reel's end is damaged, the picture stays up for as long as the sound goes on.
+  await write(held, isFinal(held.picture) || !hasFinal);
   await soundUpTo(Infinity);
 }
 
-/** Encodes, copies and writes what a recipe lays out. Resolves to the file's size. */
+/** Encodes, copies and writes what a recipe lays out. Resolves to the file's size and the damage met. */
 export async function writeReel(
   recipe: Recipe,
   { request, platform, signal }: Omit<Job, 'format'>,
   onProgress?: (share: number) => void,
-): Promise<number> {
+): Promise<{ bytes: number; damaged: Span[] }> {
+  const damage = new DamageLog();
   const { plan, format, copying } = recipe;
   const undo: (() => Promise<unknown>)[] = [];
   const halt = new AbortController();
@@ -91,27 +110,31 @@ export async function writeReel(
     const file = await platform.openFile();
     undo.push(() => file.abandon());
 
-    const soundFormat = await soundFormatOf([...new Set(plan.parts.map((part) => part.recording))]);
+    const soundFormat = soundFormatOf([...new Set(plan.parts.map((part) => part.recording))]);
     const encoder = soundFormat && (await platform.openSoundEncoder(soundFormat));
     undo.push(async () => encoder?.close());
-    const toReel = reelClock(request.pieces, plan);
     const writer = new Mp4Writer(file, {
       format,
       orientation: { rotation: copying?.source.rotation ?? 0, flip: copying?.source.flip ?? false },
-      frameCount: plan.runs.reduce((sum, run) => sum + run.frameCount, 0),
+      frameCount: plan.runs.reduce((sum, run) => sum + run.times.length, 0),
       copiedSets: copying?.copiedSets ?? null,
       sound: encoder && {
         source: encoder.source,
         packetCount:
           Math.ceil((plan.durationS * soundFormat.sampleRate) / AAC_FRAME) + SPARE_AAC_FRAMES,
       },
-      chapters: request.chapters.map(({ startMs, title }) => ({ startS: toReel(startMs), title })),
+      chapters: request.chapters.map(({ startMs, title }) => ({
+        startS: reelTimeAsked(plan, startMs),
+        title,
+      })),
     });
     undo.push(() => writer.cancel());
     await writer.start();
 
     const count = progressCounter(plan.runs, onProgress);
-    const blocks = encoder ? soundTasks(plan.parts, soundFormat, encoder) : [];
+    const blocks = encoder
+      ? soundTasks(plan.parts, soundFormat, encoder, (part, span) => damage.add(part, span))
+      : [];
     const sound = inOrder(blocks, { lanes: 2, ahead: SOUND_BLOCKS_AHEAD });
     const pictures = inOrder(
       plan.runs
@@ -122,12 +145,12 @@ export async function writeReel(
     undo.push(() => Promise.all([sound.stop(), pictures.stop()]));
 
     const work = { pictures, sound, soundBlocks: blocks.length };
-    await interleave(recipe, writer, work, { signal, onCopied: count });
+    await interleave(recipe, writer, work, { signal, damage, onCopied: count });
     await encoder?.finish();
     const bytes = await writer.finish();
     await file.close();
     onProgress?.(1);
-    return bytes;
+    return { bytes, damaged: damage.spans };
   } catch (error) {
     halt.abort();
     // The first failure is the one to report.

@@ -1,5 +1,5 @@
 import { bytesOf } from '../bytes';
-import type { Recording } from '../recording';
+import type { Stretch } from '../recording';
 
 /** What a packet means to the frames around it. */
 export type PacketRole =
@@ -51,7 +51,7 @@ function roleOf(data: Uint8Array, lengthBytes: number, readUnit: UnitReader): Pa
 export function roleReader({
   codec,
   config,
-}: Pick<Recording, 'codec' | 'config'>): (data: Uint8Array) => PacketRole {
+}: Pick<Stretch, 'codec' | 'config'>): (data: Uint8Array) => PacketRole {
   const record = config.description && bytesOf(config.description);
   if (record && codec === 'avc') return (data) => roleOf(data, (record[4]! & 3) + 1, readAvcUnit);
   if (record && codec === 'hevc') {

@@ -75,7 +75,7 @@ async function pictureRows(
   const size = analysisSize(recording);
   const area = size.width * size.height;
   const timesMs = Array.from({ length: stepCount + 2 }, (_, n) => (firstStep + n - 1) * STEP_MS);
-  const tools = { decode, signal, scaler: createScaler(size, recording) };
+  const tools = { decode, signal, scaler: createScaler(size, recording.stretches[0]) };
 
   const picture = new Uint8Array(stepCount * rowBytes);
   const damaged: Span[] = [];
@@ -116,6 +116,9 @@ export async function extractFeatures(
 ): Promise<FeatureBatch> {
   const pictures = await pictureRows(recording, steps, tools, control);
   const kept = { ...steps, stepCount: Math.min(steps.stepCount, control.stepLimit()) };
-  const sound = recording.audio && (await soundRows(recording, kept, tools.graphs, control.signal));
+  const sound =
+    recording.sounds.length > 0
+      ? await soundRows(recording, kept, tools.graphs, control.signal)
+      : null;
   return { ...pictures, sound };
 }

@@ -1,7 +1,7 @@
 import { EncodedPacketSink, type EncodedPacket } from 'mediabunny';
-import { firstIndex } from '../../../core/span';
+import { clamp, contains, firstIndex } from '../../../core/span';
 import { listPackets } from '../frame-index';
-import { fileTimeMs, trackTime, type Recording } from '../recording';
+import { fileTimeMs, trackTime, type Stretch } from '../recording';
 import { roleReader } from './bitstream';
 
 /** The least that must be decoded to see the frames nearest to some moments. */
@@ -33,17 +33,17 @@ function nearest(ascending: readonly number[], time: number): number {
 
 /** `timesMs` is ascending. */
 export async function planDecoding(
-  recording: Recording,
+  stretch: Stretch,
   timesMs: readonly number[],
 ): Promise<DecodingPlan> {
-  const sink = new EncodedPacketSink(recording.video);
+  const sink = new EncodedPacketSink(stretch.video);
   const timesS = timesMs.map((time) =>
-    trackTime(recording, Math.min(Math.max(0, time), recording.durationMs - 1)),
+    trackTime(stretch, clamp(time, stretch.startMs, stretch.endMs - 1)),
   );
   const first =
     (await sink.getKeyPacket(timesS[0]!, { verifyKeyPackets: true })) ??
     (await sink.getFirstPacket());
-  const listed = await listPackets(recording, first, timesS[timesS.length - 1]!);
+  const listed = await listPackets(stretch, first, timesS[timesS.length - 1]!);
 
   const groups: { startUs: number; packets: PlannedPacket[] }[] = [];
   listed.forEach(({ type, microsecondTimestamp: timeUs }, n) => {
@@ -56,10 +56,9 @@ export async function planDecoding(
     .flatMap(({ packets }) => packets.map(({ timeUs }) => timeUs))
     .filter((timeUs) => timeUs >= groups[0]!.startUs)
     .sort((a, b) => a - b);
-  const shown = decodable.filter((timeUs) => {
-    const timeMs = fileTimeMs(recording, (timeUs + 1) / 1e6);
-    return timeMs >= 0 && timeMs < recording.durationMs;
-  });
+  const shown = decodable.filter((timeUs) =>
+    contains(stretch, fileTimeMs(stretch, (timeUs + 1) / 1e6)),
+  );
   const candidates = shown.length > 0 ? shown : decodable;
   return { frames: timesS.map((time) => nearest(candidates, time * 1e6)), groups };
 }
@@ -70,11 +69,11 @@ export async function planDecoding(
  * packet that is plainly damaged.
  */
 export async function* neededPackets(
-  recording: Recording,
+  stretch: Stretch,
   groups: readonly Group[],
   wanted: ReadonlySet<number>,
 ): AsyncGenerator<EncodedPacket> {
-  const roleOf = roleReader(recording);
+  const roleOf = roleReader(stretch);
   const isWanted = ({ timeUs }: PlannedPacket): boolean => wanted.has(timeUs);
   const lastGroup = groups.findLastIndex(({ packets }) => packets.some(isWanted));
 

@@ -1,5 +1,6 @@
 import type { Size } from '../../../core/detection/graphs';
-import type { Recording } from '../recording';
+import { clamp } from '../../../core/span';
+import type { Stretch } from '../recording';
 import assembled from './scale-kernel.json';
 
 /** How a frame's luma lies in memory. */
@@ -11,7 +12,7 @@ export interface LumaLayout extends Size {
   readonly fullRange: boolean;
 }
 
-export type Orientation = Pick<Recording, 'rotation' | 'flip'>;
+export type Orientation = Pick<Stretch, 'rotation' | 'flip'>;
 
 export interface Scaler {
   /** The size of the result before it is turned upright. */
@@ -33,6 +34,9 @@ const ROW_UNIT = 256;
 const COLUMN_UNIT = 16384;
 /** What one level of the result amounts to in the kernel's final sum. */
 const LEVEL = 2 ** 21;
+const BLACK = 16;
+/** Shapes this alike differ only by padding or rounding. */
+const SAME_SHAPE = 0.05;
 const PAGE_BYTES = 65536;
 /** The kernel reads whole vectors, and so a little past the end of a row. */
 const SLACK_BYTES = 256;
@@ -108,13 +112,28 @@ function prepare(
   return { rows, blocks };
 }
 
+/** The room for a frame: all of it, unless the picture has changed its shape midway. */
+function boxFor(frame: Size, room: Size, config: VideoDecoderConfig | undefined): Size {
+  const { codedWidth = frame.width, codedHeight = frame.height } = config ?? {};
+  const aspect = frame.width / frame.height;
+  const isLike = (other: number): boolean => Math.abs(aspect / other - 1) < SAME_SHAPE;
+  if (isLike(codedWidth / codedHeight) || isLike(room.width / room.height)) return room;
+  return {
+    width: clamp(Math.round(room.height * aspect), 1, room.width),
+    height: clamp(Math.round(room.width / aspect), 1, room.height),
+  };
+}
+
 /** Scalers share one kernel, so a thread uses one at a time. */
-export function createScaler(size: Size, orientation: Orientation): Scaler {
+export function createScaler(
+  size: Size,
+  orientation: Orientation & { readonly config?: VideoDecoderConfig },
+): Scaler {
   const { memory, blendRows, blendColumns } = (kernel ??= loadKernel());
   const storedSize =
     orientation.rotation % 180 === 0 ? size : { width: size.height, height: size.width };
   const { origin, across, down } = placement(size, orientation);
-  let tables: (ReturnType<typeof prepare> & { shape: string }) | undefined;
+  let tables: (ReturnType<typeof prepare> & { shape: string; box: Size }) | undefined;
 
   return {
     storedSize,
@@ -126,25 +145,26 @@ export function createScaler(size: Size, orientation: Orientation): Scaler {
     scale(layout) {
       const { width, height, stride, bits, fullRange } = layout;
       const shape = `${width} ${height} ${fullRange}`;
-      if (tables?.shape !== shape) tables = { shape, ...prepare(memory, layout, storedSize) };
+      if (tables?.shape !== shape) {
+        const box = boxFor(layout, storedSize, orientation.config);
+        tables = { shape, box, ...prepare(memory, layout, box) };
+      }
+      const { box } = tables;
+      const result = new Uint8Array(memory.buffer, AT.result, size.width * size.height);
+      if (box !== storedSize) result.fill(BLACK);
+      const inset =
+        ((storedSize.width - box.width) >> 1) * across +
+        ((storedSize.height - box.height) >> 1) * down;
       const bias = (fullRange ? 16.5 : 0.5) * LEVEL;
-      let [weightsAt, out] = [AT.rowWeights, AT.result + origin];
+      let [weightsAt, out] = [AT.rowWeights, AT.result + origin + inset];
       for (const { first, weights } of tables.rows) {
         const from = INBOX_AT + first * stride;
         blendRows(from, stride, width, bits - 8, weightsAt, weights.length, AT.row);
-        blendColumns(
-          AT.starts,
-          AT.columnWeights,
-          tables.blocks,
-          bias,
-          out,
-          across,
-          storedSize.width,
-        );
+        blendColumns(AT.starts, AT.columnWeights, tables.blocks, bias, out, across, box.width);
         weightsAt += 2 * weights.length;
         out += down;
       }
-      return new Uint8Array(memory.buffer, AT.result, size.width * size.height).slice();
+      return result.slice();
     },
   };
 }

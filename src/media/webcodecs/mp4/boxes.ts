@@ -50,9 +50,9 @@ export interface Fields {
   time(): number;
 }
 
-/** Reads the first fields of a box in order. */
-export async function fieldsOf(file: OpenFile, box: Box): Promise<Fields> {
-  const view = viewOf(await file.read(box.start, Math.min(box.end, box.start + 64)));
+/** Reads the fields in the first `bytes` of a box, in order. */
+export async function fieldsOf(file: OpenFile, box: Box, bytes: number): Promise<Fields> {
+  const view = viewOf(await file.read(box.start, Math.min(box.end, box.start + bytes)));
   let at = 4;
   const word = (): number => view.getUint32((at += 4) - 4);
   const time = (): number => {

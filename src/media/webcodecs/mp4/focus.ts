@@ -1,7 +1,7 @@
 import type { Span } from '../../../core/span';
-import type { OpenFile } from '../host';
-import { findBox, viewOf, type Box } from './boxes';
+import { viewOf } from './boxes';
 import type { TrackHeader } from './movie-header';
+import type { SampleTables, Table } from './tables';
 
 /** Bytes to read in place of the file's own, from `start`. */
 export interface Patch {
@@ -21,8 +21,6 @@ type Range = readonly [from: number, to: number];
 
 /** Kept beside the focus, and at each end for what probing reads: more than any reordering. */
 const SPARE = 64;
-/** Where the entries of a table begin, after its version and their number. */
-const ENTRIES_AT = 8;
 
 /** The runs, with those outside the focus merged into a few of the same total count and sum. */
 function merged(runs: Runs, [from, to]: Range): Run[] {
@@ -67,28 +65,6 @@ function frameAt(durations: Runs, ticks: number): number {
     frame += count;
   }
   return frame;
-}
-
-interface Table {
-  readonly box: Box;
-  readonly length: number;
-  word(entry: number, field: number): number;
-}
-
-async function readTable(
-  file: OpenFile,
-  box: Box | undefined,
-  fields: number,
-): Promise<Table | null> {
-  if (!box) return null;
-  const view = viewOf(await file.read(box.start, box.end));
-  const length = view.getUint32(4);
-  if (ENTRIES_AT + 4 * fields * length > view.byteLength) return null;
-  return {
-    box,
-    length,
-    word: (entry, field) => view.getInt32(ENTRIES_AT + 4 * (entry * fields + field)),
-  };
 }
 
 function rewritten({ box }: Table, entries: readonly (readonly number[])[]): Patch {
@@ -137,33 +113,26 @@ function startOfDecoding(keyFrames: Table | null, frame: number): number {
  * Mediabunny makes an object of every entry. For a match that is up to 100 MB, and each lane of an
  * analysis would hold it all, though it reads a few minutes.
  */
-export async function focusTrack(
-  file: OpenFile,
+export function focusTrack(
   track: TrackHeader,
+  { durations, delays, keyFrames, chunks }: SampleTables,
   focus: Span,
-): Promise<Patch[]> {
-  const tables = await findBox(file, track.box, 'mdia/minf/stbl');
-  const table = async (type: string, fields: number): Promise<Table | null> =>
-    readTable(file, tables && (await findBox(file, tables, type)), fields);
-  const durations = await table('stts', 2);
-  if (!durations) return [];
-
+): Patch[] {
   const [first, last] = [focus.startMs, focus.endMs].map((timeMs) =>
     frameAt(runsOf(durations), (timeMs / 1000 + track.zeroS) * track.ticksPerSecond),
   );
-  const frames: Range = [startOfDecoding(await table('stss', 1), first! - SPARE), last! + SPARE];
+  const frames: Range = [startOfDecoding(keyFrames, first! - SPARE), last! + SPARE];
 
   const patches: Patch[] = [];
-  for (const timing of [durations, await table('ctts', 2)]) {
+  for (const timing of [durations, delays]) {
     if (!timing) continue;
     const runs = runsOf(timing);
     patches.push(rewritten(timing, merged(runs, runsAt(runs, frames, runs.count))));
   }
-  const chunks = await table('stsc', 3);
   // A track that changes its format midway tells so in this table, which must then stay as it is.
-  const hasOneFormat =
-    chunks &&
-    Array.from({ length: chunks.length }, (_, n) => chunks.word(n, 2)).every((id) => id === 1);
+  const hasOneFormat = Array.from({ length: chunks.length }, (_, n) => chunks.word(n, 2)).every(
+    (id) => id === 1,
+  );
   return hasOneFormat && chunks.length > 0 ? [...patches, focusChunks(chunks, frames)] : patches;
 }
 

@@ -22,6 +22,8 @@ import {
   AV_SAMPLE_FMT_S16P,
   AV_SAMPLE_FMT_S32,
   AV_SAMPLE_FMT_S32P,
+  AV_SAMPLE_FMT_U8,
+  AV_SAMPLE_FMT_U8P,
   type AVCodecID,
 } from 'node-av/constants';
 import { Frame, Packet, Rational, type CodecContext } from 'node-av/lib';
@@ -46,7 +48,18 @@ const FORMATS = new Map<number, AudioSampleFormat>([
   [AV_SAMPLE_FMT_S16P, 's16-planar'],
   [AV_SAMPLE_FMT_S32, 's32'],
   [AV_SAMPLE_FMT_S32P, 's32-planar'],
+  [AV_SAMPLE_FMT_U8, 'u8'],
+  [AV_SAMPLE_FMT_U8P, 'u8-planar'],
 ]);
+
+export const blockOf = (frame: Frame, timestamp: number): AudioSample =>
+  new AudioSample({
+    data: frame.toBuffer(),
+    format: FORMATS.get(frame.format)!,
+    numberOfChannels: frame.channels,
+    sampleRate: frame.sampleRate,
+    timestamp,
+  });
 
 /** Decodes on the calling thread: a packet of sound takes less time than handing it to another. */
 class LibavAudioDecoder extends CustomAudioDecoder {
@@ -88,15 +101,7 @@ class LibavAudioDecoder extends CustomAudioDecoder {
 
   private send(packet: Packet | null): void {
     for (const frame of this.context ? decodeSync(this.context, packet, this.frame) : []) {
-      this.onSample(
-        new AudioSample({
-          data: frame.toBuffer(),
-          format: FORMATS.get(frame.format)!,
-          numberOfChannels: frame.channels,
-          sampleRate: frame.sampleRate,
-          timestamp: Number(frame.pts) / this.config.sampleRate,
-        }),
-      );
+      this.onSample(blockOf(frame, Number(frame.pts) / this.config.sampleRate));
     }
   }
 }

@@ -10,6 +10,7 @@ import {
 import { AVERROR_EAGAIN, AVERROR_EOF } from 'node-av/constants';
 import { FFmpegError, Frame, Packet, Rational, type CodecContext } from 'node-av/lib';
 import { registerAudioDecoder } from './audio-decoder';
+import { Deinterlacer } from './deinterlacer';
 import { fillPacket } from './libav';
 import { openVideoDecoder } from './video-decoder';
 
@@ -21,6 +22,8 @@ class ThreadedVideoDecoder extends CustomVideoDecoder {
   private context!: CodecContext;
   private readonly packet = new Packet();
   private readonly timings = new Map<number, { timestamp: number; duration: number }>();
+
+  private readonly deinterlacer = new Deinterlacer((frame) => this.emit(frame));
 
   static override supports(codec: VideoCodec): boolean {
     return codec !== 'prores';
@@ -41,6 +44,7 @@ class ThreadedVideoDecoder extends CustomVideoDecoder {
 
   async flush(): Promise<void> {
     await this.send(null);
+    await this.deinterlacer.flush();
     this.context.flushBuffers();
     this.timings.clear();
   }
@@ -48,6 +52,7 @@ class ThreadedVideoDecoder extends CustomVideoDecoder {
   close(): void {
     this.context.freeContext();
     this.packet.free();
+    this.deinterlacer.close();
   }
 
   private async send(packet: Packet | null): Promise<void> {
@@ -59,7 +64,7 @@ class ThreadedVideoDecoder extends CustomVideoDecoder {
       if (status < 0) frame.free();
       if (status === AVERROR_EAGAIN || status === AVERROR_EOF) return;
       FFmpegError.throwIfError(status, 'Decoding');
-      this.emit(frame);
+      await this.deinterlacer.add(frame);
     }
   }
 
@@ -67,12 +72,15 @@ class ThreadedVideoDecoder extends CustomVideoDecoder {
     const tag = Number(frame.pts);
     const timing = this.timings.get(tag) ?? { timestamp: tag / 1e6, duration: 0 };
     this.timings.delete(tag);
-    // The container's pixel shape overrules the stream's.
+    // The container's pixel shape overrules the stream's, until the picture changes its size.
+    const { codedWidth, codedHeight } = this.config;
     const { displayAspectWidth = frame.width, displayAspectHeight = frame.height } = this.config;
-    frame.sampleAspectRatio = new Rational(
-      displayAspectWidth * frame.height,
-      displayAspectHeight * frame.width,
-    );
+    if (frame.width === codedWidth && frame.height === codedHeight) {
+      frame.sampleAspectRatio = new Rational(
+        displayAspectWidth * frame.height,
+        displayAspectHeight * frame.width,
+      );
+    } else if (frame.sampleAspectRatio.num === 0) frame.sampleAspectRatio = new Rational(1, 1);
     this.onSample(new VideoSample(new AvFrameVideoSampleResource(frame), timing));
   }
 }

@@ -4,7 +4,7 @@ import {
   AV_HWDEVICE_TYPE_VIDEOTOOLBOX,
 } from 'node-av/constants';
 import { HardwareDeviceContext } from 'node-av/lib';
-import type { Recording } from '../recording';
+import type { Stretch } from '../recording';
 import { silenceLibav } from './libav';
 
 const DEVICE_TYPE =
@@ -27,7 +27,7 @@ function openDevice(): HardwareDeviceContext | null {
  * The machine's video decoder, if it has one and the picture is costly enough. All lanes share
  * that one decoder, which for H.264 up to 1080p is no match for a core each.
  */
-export function hardwareFor({ codec, width, height }: Recording): HardwareDeviceContext | null {
+export function hardwareFor({ codec, width, height }: Stretch): HardwareDeviceContext | null {
   const isCostly = codec === 'hevc' || (codec === 'avc' && width * height > 1920 * 1088);
   if (!isCostly) return null;
   return device === undefined ? (device = openDevice()) : device;

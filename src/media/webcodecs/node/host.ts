@@ -1,7 +1,8 @@
 import { closeSync, fstatSync, openSync, readSync, statSync, type Stats } from 'node:fs';
 import { basename } from 'node:path';
 import { ReelError } from '../../../core/errors';
-import { cannotOpen, CONVERT_ADVICE, vanished } from '../failures';
+import { convertAdvice } from '../../../core/recording-notes';
+import { cannotOpen, vanished } from '../failures';
 import type { Host, OpenFile } from '../host';
 
 function inspect(path: string, name: string): Stats {
@@ -28,6 +29,7 @@ async function openFile(path: string): Promise<OpenFile> {
   let descriptor: number | null = null;
   return {
     name,
+    path,
     size: stats.size,
     modifiedAt: Math.floor(stats.mtimeMs),
     async read(start, end) {
@@ -59,5 +61,7 @@ export const nodeHost: Host = {
   openFile,
   // FFmpeg has a decoder for every codec that Mediabunny can name.
   canDecode: async (track) => (await track.getCodec()) !== null,
-  lacksCodec: (fileName, format) => `${fileName} is ${format}. ${CONVERT_ADVICE}`,
+  lacksCodec: (fileName, format) => `${fileName} is ${format}. ${convertAdvice(fileName)}`,
+  usesVideoElement: false,
+  loadFfmpeg: async () => (await import('./sound-tracks')).loadFfmpeg(),
 };

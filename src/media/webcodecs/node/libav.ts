@@ -37,6 +37,8 @@ export function openDecoder(
 
 /** `tag` comes back as the `pts` of the packet's frame. */
 export function fillPacket(target: Packet, { data, type }: EncodedPacket, tag: number): void {
+  // node-av crashes on an empty buffer.
+  if (data.length === 0) throw new Error('The packet is empty.');
   target.unref();
   target.data = Buffer.from(data.buffer, data.byteOffset, data.byteLength);
   target.isKeyframe = type === 'key';

@@ -34,11 +34,11 @@ function damageJudge(): (frame: Frame, isWanted: boolean) => boolean {
  * another thread and wrap every frame, though most are never looked at.
  */
 export async function* decodeLuma(
-  { recording, packets, wanted, scaler, softwareOnly }: DecodingJob,
+  { stretch, packets, wanted, scaler, softwareOnly }: DecodingJob,
   threads: number,
 ): AsyncGenerator<DecodedLuma> {
-  const hardware = softwareOnly ? null : hardwareFor(recording);
-  const context = openVideoDecoder(recording.codec, recording.config, { threads }, hardware);
+  const hardware = softwareOnly ? null : hardwareFor(stretch);
+  const context = openVideoDecoder(stretch.codec, stretch.config, { threads }, hardware);
   const [packet, frame] = [new Packet(), new Frame()];
   const reader = new LumaReader(scaler);
   packet.alloc();

@@ -4,11 +4,11 @@ import type { LumaDecoder } from '../features/pictures';
 import { featureCalls } from '../features/worker-side';
 import { recordingKeeper } from '../recording-keeper';
 import { cancel } from '../worker-calls';
-import { registerAudioDecoder } from './audio-decoder';
 import { endpointOf } from './endpoint';
 import { loadNodeGraphs } from './graphs';
 import { nodeHost } from './host';
 import { decodeLuma } from './luma-decoder';
+import { loadFfmpeg } from './sound-tracks';
 
 export interface WorkerSettings {
   readonly decoderThreads: number;
@@ -16,16 +16,17 @@ export interface WorkerSettings {
 
 const { decoderThreads } = workerData as WorkerSettings;
 const decode: LumaDecoder = (job) => decodeLuma(job, decoderThreads);
+const ffmpeg = loadFfmpeg();
+const host = { ...nodeHost, loadFfmpeg: async () => ffmpeg };
 const withKept = recordingKeeper();
 
 const api = {
   cancel,
   ...featureCalls<string>(
-    (path, work, focus) => withKept(nodeHost, path, work, focus),
+    (path, work, focus) => withKept(host, path, work, focus),
     async () => ({ graphs: await loadNodeGraphs(), decode }),
   ),
 };
 export type NodeWorkerApi = typeof api;
 
-registerAudioDecoder();
 expose(api, endpointOf(parentPort!));

@@ -1,4 +1,4 @@
-/** Just enough H.264 to join pictures from different encoders in one MP4 track. */
+/** Just enough H.264 to move pictures between containers, and to join those of different encoders. */
 
 const [SLICE, KEY_SLICE, SEI, SPS, PPS] = [1, 5, 6, 7, 8];
 const UNREGISTERED_DATA = 5;
@@ -69,9 +69,8 @@ export function joinWithLengths(units: readonly Uint8Array[]): Uint8Array {
   return data;
 }
 
-/** Reads an `avcC` box. Null unless it is of the common kind: 8-bit 4:2:0 with 4-byte lengths. */
-export function readRecord(record: Uint8Array): ParameterSets | null {
-  if (record.length < 7 || record[1]! > HIGH_PROFILE || (record[4]! & 3) !== 3) return null;
+/** The sets in an `avcC` box. Null if it has none, or is damaged. */
+export function recordedSets(record: Uint8Array): ParameterSets | null {
   let at = 5;
   const readSets = (countMask: number): Uint8Array[] =>
     Array.from({ length: record[at++]! & countMask }, () => {
@@ -81,6 +80,10 @@ export function readRecord(record: Uint8Array): ParameterSets | null {
   const sets = { sps: readSets(0x1f), pps: readSets(0xff) };
   return sets.sps.length > 0 && sets.pps.length > 0 && at <= record.length ? sets : null;
 }
+
+/** The same, but null unless the picture is of the common kind: 8-bit 4:2:0 with 4-byte lengths. */
+export const readRecord = (record: Uint8Array): ParameterSets | null =>
+  record[1]! <= HIGH_PROFILE && (record[4]! & 3) === 3 ? recordedSets(record) : null;
 
 /** The `avcC` box and codec string of a track that uses any of these sets. */
 export function writeRecord({ sps, pps }: ParameterSets): {

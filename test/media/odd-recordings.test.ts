@@ -1,0 +1,187 @@
+import { readFileSync } from 'node:fs';
+import { describe, expect, it } from 'vitest';
+import { createNodeEngine } from '../../src/media/webcodecs/node/engine';
+import { nodeHost } from '../../src/media/webcodecs/node/host';
+import { withRecording } from '../../src/media/webcodecs/open/open';
+import { frameTimes } from '../../src/media/webcodecs/frame-index';
+import { ffmpeg, makeVideo, readFrameNumbers, readPackets } from '../support/ffmpeg';
+import { exportBench } from './export-support';
+import { piecesAt } from './export-witness';
+import { oddRecordingCases } from './odd-recording-cases';
+import {
+  concatenate,
+  numbersFrom,
+  remux,
+  rewrite,
+  spliceIndex,
+  watch,
+  withSilentFirstTrack,
+} from './odd-recordings';
+
+const engine = createNodeEngine();
+const bench = exportBench(engine);
+const { at, open, run, runWhole } = bench;
+const plain = oddRecordingCases(engine, bench);
+const CAMCORDER = ['-f', 'mpegts', '-mpegts_m2ts_mode', '1'];
+
+async function expectMiddle(path: string, fast: boolean): Promise<void> {
+  const reel = await run(piecesAt(await open(path), [2500, 5500]), { fast });
+  const { numbers, likeness } = watch(reel.path, plain);
+  expect(Math.abs(numbers[0]! - 75)).toBeLessThanOrEqual(1);
+  expect(numbers).toEqual(numbersFrom(numbers[0]!, numbers[0]! + 90));
+  expect(likeness).toBeGreaterThan(0.8);
+  expect([reel.notFastBecause, reel.damaged]).toEqual([null, undefined]);
+}
+
+it.each([
+  ['pcm_bluray', 'MTS'],
+  ['ac3', 'MTS'],
+  ['mp2', 'ts'],
+  ['adpcm_ima_qt', 'mov'],
+  ['adpcm_ms', 'mkv'],
+  ['alac', 'mp4'],
+])('keeps sound in %s, in a file of type %s', async (codec, type) => {
+  const path = remux(
+    plain,
+    at(`${codec}.${type}`),
+    '-c:a',
+    codec,
+    ...(type === 'MTS' ? CAMCORDER : []),
+  );
+  expect((await open(path)).notes).toBeUndefined();
+  await expectMiddle(path, true);
+});
+
+it('finds the audible track where only FFmpeg decodes it, and analyses it', async () => {
+  const path = withSilentFirstTrack(plain, at('adpcm-second.mov'), '-c:a:1', 'adpcm_ima_qt');
+  expect((await open(path)).notes).toEqual([{ code: 'otherSoundTrack', track: 2 }]);
+  const soundOf = async (of: string) =>
+    (await engine.extractFrames(of, { firstStep: 10, stepCount: 3 })).sound!;
+  const [heard, wanted] = [await soundOf(path), await soundOf(plain)];
+  const total = (rows: Uint8Array): number => rows.reduce((sum, value) => sum + value, 0);
+  expect(total(heard) / total(wanted)).toBeGreaterThan(0.9);
+});
+
+it.each([
+  ['late.mp4', []],
+  ['late-fragments.mp4', ['-movflags', 'frag_keyframe+delay_moov+frag_discont']],
+])('starts the clock of %s at its first frame', async (name, args) => {
+  const path = remux(plain, at(name), '-output_ts_offset', '500', ...args);
+  expect((await open(path)).durationMs).toBe(6000);
+  await expectMiddle(path, false);
+});
+
+it('names the damage of a Matroska file that stops early', async () => {
+  const whole = remux(plain, at('whole.mkv'), '-cluster_time_limit', '500');
+  const cut = rewrite(whole, at('cut.mkv'), (bytes) => bytes.subarray(0, bytes.length / 2));
+  expect((await open(whole)).notes).toBeUndefined();
+  expect((await open(cut)).notes).toMatchObject([{ code: 'cutShort' }]);
+});
+
+it('decodes each part of a movie in the format declared for it', async () => {
+  const options = { seconds: 1, sound: null, videoArgs: ['-bf', '0'] };
+  const small = makeVideo(at('small.mp4'), options);
+  const large = makeVideo(at('large.mp4'), { ...options, width: 320, height: 180 });
+  const descriptionOf = (bytes: Buffer): Buffer => {
+    const start = bytes.indexOf('stsd') + 12;
+    return bytes.subarray(start, start + bytes.readUInt32BE(start));
+  };
+  // Its first part is the small video's, but the last format that it declares is the large one's.
+  const path = rewrite(small, at('two-formats.mp4'), (bytes) => {
+    const listAt = bytes.indexOf('stsd') + 8;
+    bytes.writeUInt32BE(2, listAt);
+    const parents = ['stsd', 'stbl', 'minf', 'mdia', 'trak', 'moov'];
+    return spliceIndex(
+      bytes,
+      listAt + 4 + descriptionOf(bytes).length,
+      0,
+      descriptionOf(readFileSync(large)),
+      parents,
+    );
+  });
+  expect(readFrameNumbers((await runWhole(path, { fast: true })).path)).toEqual(numbersFrom(0, 30));
+});
+
+describe('a transport stream', () => {
+  it('gives the rows of the same picture in an MP4', async () => {
+    const steps = { firstStep: 25, stepCount: 10 };
+    const stream = await engine.extractFrames(
+      remux(plain, at('rows.MTS'), '-an', ...CAMCORDER),
+      steps,
+    );
+    expect(stream.picture).toEqual((await engine.extractFrames(plain, steps)).picture);
+  });
+
+  it('is read in blocks, not a packet at a time', async () => {
+    const path = remux(plain, at('blocks.MTS'), '-muxrate', '17M', ...CAMCORDER);
+    let reads = 0;
+    const openFile: typeof nodeHost.openFile = async (uri) => {
+      const file = await nodeHost.openFile(uri);
+      return { ...file, read: (start, end) => (reads++, file.read(start, end)) };
+    };
+    const times = await withRecording({ ...nodeHost, openFile }, path, (recording) =>
+      frameTimes(recording, { startMs: 0, endMs: 7000 }),
+    );
+    expect(times).toHaveLength(180);
+    expect(reads).toBeLessThan(100);
+  });
+
+  it('keeps its clock where the timestamps run over', async () => {
+    await expectMiddle(remux(plain, at('over.ts'), '-output_ts_offset', '95439'), false);
+  });
+
+  it.each([
+    ['a later clock', ['-output_ts_offset', '3600']],
+    ['other stream numbers', ['-mpegts_start_pid', '600']],
+  ])('is joined by one with %s, after a cut in mid-packet', async (_, args) => {
+    const first = rewrite(remux(plain, at('first.ts')), at('first.ts'), (bytes) =>
+      bytes.subarray(0, -50),
+    );
+    const path = concatenate(at('later.ts'), first, remux(plain, at('second.ts'), ...args));
+    const reel = await run(piecesAt(await open(path), [5000, 13_000]), { fast: true });
+    const { numbers, likeness } = watch(reel.path, plain);
+    expect(numbers).toEqual([...numbersFrom(150, 180), ...numbersFrom(0, 180)]);
+    expect(likeness).toBeGreaterThan(0.8);
+  });
+
+  it('has its joins found where only a glance is taken at each block', async () => {
+    const options = { seconds: 30, fps: 5, sound: null, outputArgs: ['-muxrate', '3M'] };
+    const part = makeVideo(at('dense.ts'), options);
+    const file = await open(concatenate(at('dense-joined.ts'), part, part, part));
+    expect(file).toMatchObject({ durationMs: 90_000, notes: [{ code: 'joined', parts: 3 }] });
+  });
+
+  it('keeps a long pause in the picture through which the sound runs on', async () => {
+    const options = {
+      seconds: 20,
+      fps: 5,
+      filter: "select='not(between(t,2,17))'",
+      outputArgs: ['-vsync', 'vfr'],
+    };
+    const { durationMs, notes } = await open(makeVideo(at('pause.ts'), options));
+    expect([Math.round(durationMs / 1000), notes]).toEqual([20, undefined]);
+  });
+
+  it('of HEVC is cut too, and one that begins between key frames', async () => {
+    const path = at('hevc.ts');
+    ffmpeg([
+      '-i',
+      plain,
+      '-c:a',
+      'copy',
+      '-c:v',
+      'libx265',
+      '-preset',
+      'ultrafast',
+      '-x265-params',
+      'keyint=30:log-level=none',
+      path,
+    ]);
+    await expectMiddle(path, false);
+    const whole = remux(plain, at('whole.ts'));
+    const late = rewrite(whole, at('midway.ts'), (bytes) =>
+      bytes.subarray(readPackets(whole)[45]!.position),
+    );
+    expect(readFrameNumbers((await runWhole(late)).path)).toEqual(numbersFrom(60, 180));
+  });
+});
