@@ -51,7 +51,10 @@ export class FrameIndex {
   }
 
   /** The first frame after a position in the file that passes a test. */
-  async after(position: number, test: (frame: IndexedFrame) => boolean = () => true) {
+  async after(
+    position: number,
+    test: (frame: IndexedFrame) => boolean = () => true,
+  ): Promise<IndexedFrame | undefined> {
     for (let n = Math.floor(Math.max(0, position) / BLOCK_BYTES); n < this.blockCount; n++) {
       const found = (await this.block(n)).find((frame) => frame.position > position && test(frame));
       if (found) return found;
