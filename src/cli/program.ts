@@ -2,6 +2,7 @@ import { Command, CommanderError } from 'commander';
 import { version } from '../../package.json';
 import { hasCode } from '../core/errors';
 import { appCommand } from './commands/app';
+import { convertCommand } from './commands/convert';
 import { cutCommand } from './commands/cut';
 import { detectCommand } from './commands/detect';
 import { exportCommand } from './commands/export';
@@ -16,6 +17,7 @@ const COMMANDS = [
   cutCommand,
   detectCommand,
   exportCommand,
+  convertCommand,
   statsCommand,
   appCommand,
   sampleCommand,

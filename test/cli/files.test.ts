@@ -1,4 +1,12 @@
-import { copyFileSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  copyFileSync,
+  mkdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  truncateSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { commandIn } from '../support/cli';
@@ -33,6 +41,7 @@ describe('a slip of the hand destroys nothing', () => {
   it.each([
     ['cut --youtube b.MP4 a.MP4 -o reel.mp4', 'b.MP4', /give --youtube a name.*--force/],
     ['cut -o b.MP4 a.MP4', 'b.MP4', /give -o a name.*--force/],
+    ['convert a.MP4 -o b.MP4', 'b.MP4', /--force/],
     ['sample -o a.MP4', 'a.MP4', /--force/],
     ['cut a.MP4 --edit-list corrected.json -o r.mp4', 'corrected.json', /volleyreel export/],
   ])('%s', async (command, precious, advice) => {
@@ -57,10 +66,27 @@ it('a whole card is expanded, sorted and rid of proxies, the second time too', a
   expect(readFrameNumbers(at(reel))).toEqual([0, 1, 0, 1, 2, 3, 0, 1, 2]);
 });
 
+it('a recording that cannot be read names convert, whose copy can', async () => {
+  makeVideo(at('old.avi'), { seconds: 4, fps: 10, sound: null, videoArgs: ['-c:v', 'mpeg4'] });
+  const exporting = ['--edit-list', 'corrected.json', '-o', 'old-reel.mp4'];
+  const advice = /volleyreel (convert .*)/.exec(await refuse('export', 'old.avi', ...exporting));
+  const { stdout } = await succeed(...advice![1]!.split(' '));
+  expect(stdout).toMatch(/^Converted: converted.mp4 \(0:04, 160x90, \d+ kB\)\n$/);
+  await succeed('export', 'old.avi', 'converted.mp4', ...exporting);
+  expect(readFrameNumbers(at('old-reel.mp4'))).toEqual([10, 11, 12, 13, 14, 15, 16, 17, 18, 19]);
+});
+
+it('damage is named before the export starts', async () => {
+  makeVideo(at('torn.mp4'), { seconds: 4, fps: 10, outputArgs: ['-movflags', 'faststart'] });
+  truncateSync(at('torn.mp4'), statSync(at('torn.mp4')).size - 2000);
+  const command = 'export torn.mp4 --edit-list corrected.json -o torn-reel.mp4';
+  expect((await succeed(...command.split(' '))).stderr).toMatch(/^note: torn.mp4 is damaged/);
+});
+
 it.each([
   ['cut a.MP4 -o r.gif', /writes MP4 video, not \.gif/],
   ['cut a.MP4 -o r.mp4 --csv --fast', /looks like an option/],
-  ['cut *.avi -o r.mp4', /No file matches "\*\.avi"/],
+  ['cut *.mkv -o r.mp4', /No file matches "\*\.mkv"/],
   ['cut -o a.MP4', /No recording was given.*"volleyreel cut --help"/],
 ])('%s names the cause', async (command, cause) => {
   expect(await refuse(...command.split(' '))).toMatch(cause);

@@ -1,0 +1,50 @@
+import { Command } from 'commander';
+import { resolve } from 'node:path';
+import { ReelError } from '../../core/errors';
+import { formatBytes } from '../../core/format';
+import { formatTime } from '../../core/time';
+import { FORCE_OPTION } from '../arguments';
+import { listInputs } from '../inputs';
+import { planOutputs } from '../output/plan';
+import { readReceipt } from '../output/receipts';
+import { writeOutput } from '../output/target';
+import { listenForStop, report } from '../process/supervised';
+import { note, print, withProgress } from '../terminal';
+
+async function run(args: string[], options: { output: string; force?: boolean }): Promise<void> {
+  const signal = listenForStop();
+  const recordings = await listInputs(args);
+  const [path] = recordings;
+  if (path === undefined || recordings.length > 1) {
+    const message = `${recordings.length} files were given. Convert one at a time, each with its own -o.`;
+    throw new ReelError('invalid', message);
+  }
+  const wanted = { path: options.output, kind: 'conversion' } as const;
+  const [output] = await planOutputs([wanted], { recordings, force: options.force });
+  const earlier = await readReceipt(output.path);
+  if (earlier?.kind === output.kind && earlier.madeFrom !== output.madeFrom) {
+    note(
+      `"${output.path}" is the copy of another recording, and will be replaced. Ctrl-C keeps it.`,
+    );
+  }
+
+  report({ type: 'reading', paths: recordings });
+  const { convertRecording } = await import('../../media/convert/convert');
+  const { durationMs, width, height, bytes, notes } = await writeOutput(output, (uri) =>
+    withProgress('Converting', (onProgress) =>
+      convertRecording(resolve(path), uri, { signal, onProgress }),
+    ),
+  );
+  notes.forEach(note);
+  const facts = `${formatTime(durationMs)}, ${width}x${height}, ${formatBytes(bytes)}`;
+  print(`Converted: ${output.path} (${facts})`);
+}
+
+export const convertCommand = (): Command =>
+  new Command('convert')
+    .description('copy a recording to an H.264 MP4, which every browser plays')
+    .usage('[options] <FILE>')
+    .argument('<FILE...>', 'one recording, in nearly any format')
+    .requiredOption('-o, --output <FILE>', 'the MP4 to write')
+    .option(...FORCE_OPTION)
+    .action(run);
