@@ -26,7 +26,8 @@ const longAt = (view: DataView, at: number): number =>
 /** The box whose header is `bytes`, at `start` in something that ends at `limit`. */
 function boxAt(bytes: Uint8Array, start: number, limit: number): Box {
   const short = viewOf(bytes).getUint32(0);
-  const end = start + (short === 1 ? longAt(viewOf(bytes), 8) : short || limit - start);
+  const long = bytes.length >= 2 * HEADER_BYTES ? longAt(viewOf(bytes), 8) : 0;
+  const end = start + (short === 1 ? long : short || limit - start);
   const contentStart = start + (short === 1 ? 2 : 1) * HEADER_BYTES;
   if (end < contentStart || end > limit) throw new Error(`The reel is broken at byte ${start}.`);
   return { type: String.fromCharCode(...bytes.subarray(4, 8)), start, contentStart, end };
@@ -50,7 +51,10 @@ const filler = (length: number): Uint8Array =>
 /** Always of 64 bits, so that the index has one size however far the media moves. */
 function movedOffsets(type: string, content: Uint8Array, shift: number): Uint8Array {
   const from = viewOf(content);
-  const count = from.getUint32(4);
+  const count = content.length < 8 ? Infinity : from.getUint32(4);
+  if (8 + count * (type === 'stco' ? 4 : 8) > content.length) {
+    throw new Error(`The reel has a broken ${type} box.`);
+  }
   const table = new Uint8Array(8 + 8 * count);
   const to = viewOf(table);
   to.setUint32(4, count);
