@@ -31,11 +31,13 @@ interface NotedFile {
   readonly notes?: readonly RecordingNote[];
 }
 
+/** A name that a shell would misread is left for the user to fill in. */
+export const convertCommand = (fileName: string): string =>
+  `volleyreel convert ${/^\w[\w.-]*$/.test(fileName) ? fileName : 'FILE'} -o converted.mp4`;
+
 /** The way out of every format that a browser, a phone or our own readers cannot handle. */
-export function convertAdvice(fileName: string): string {
-  const file = /^[\w.]+[\w.-]*$/.test(fileName) ? fileName : 'FILE';
-  return `Make a copy that works with: volleyreel convert ${file} -o converted.mp4`;
-}
+export const convertAdvice = (fileName: string): string =>
+  `This command makes a copy that works: ${convertCommand(fileName)}`;
 
 export function wordRecordingNote(note: RecordingNote, fileName: string): string {
   switch (note.code) {

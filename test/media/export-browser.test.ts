@@ -84,6 +84,7 @@ describe('an odd recording', () => {
   it.each([
     ['adpcm_ima_qt', 'mov', 'ADPCM'],
     ['ac3', 'mp4', 'Dolby Digital'],
+    ['aac', 'm2ts', 'unmarked AAC'],
     ['pcm_bluray', 'm2ts', 'Blu-ray PCM'],
   ])('says before the export that it cannot decode sound in %s', async (codec, type, format) => {
     const { hasSound, notes } = await open(remux(plain, at(`${codec}.${type}`), '-c:a', codec));

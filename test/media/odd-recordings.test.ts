@@ -36,6 +36,7 @@ async function expectMiddle(path: string, fast: boolean): Promise<void> {
 it.each([
   ['pcm_bluray', 'MTS'],
   ['ac3', 'MTS'],
+  ['aac', 'MTS'],
   ['mp2', 'ts'],
   ['adpcm_ima_qt', 'mov'],
   ['adpcm_ms', 'mkv'],
@@ -71,6 +72,22 @@ it.each([
   await expectMiddle(path, false);
 });
 
+it('does not take the zeros with which a phone pads its frames for damage', async () => {
+  const { position, size } = readPackets(plain).sort((a, b) => b.position - a.position)[0]!;
+  const padded = rewrite(plain, at('padded.mp4'), (bytes) =>
+    bytes.fill(0, position + size - 8, position + size),
+  );
+  expect((await open(padded)).notes).toBeUndefined();
+});
+
+it('passes over a second picture whose index is broken', async () => {
+  const twice = remux(plain, at('twice.mp4'), '-map', '0:v', '-map', '0:v');
+  const path = rewrite(twice, twice, (bytes) =>
+    bytes.fill(9, bytes.lastIndexOf('stsc') + 15, bytes.lastIndexOf('stsc') + 16),
+  );
+  expect((await open(path)).durationMs).toBe(6000);
+});
+
 it('names the damage of a Matroska file that stops early', async () => {
   const whole = remux(plain, at('whole.mkv'), '-cluster_time_limit', '500');
   const cut = rewrite(whole, at('cut.mkv'), (bytes) => bytes.subarray(0, bytes.length / 2));
@@ -103,13 +120,37 @@ it('decodes each part of a movie in the format declared for it', async () => {
 });
 
 describe('a transport stream', () => {
-  it('gives the rows of the same picture in an MP4', async () => {
+  it('gives the rows of the same picture in an MKV, and sound rows that depend on no earlier batch', async () => {
     const steps = { firstStep: 25, stepCount: 10 };
-    const stream = await engine.extractFrames(
-      remux(plain, at('rows.MTS'), '-an', ...CAMCORDER),
-      steps,
-    );
-    expect(stream.picture).toEqual((await engine.extractFrames(plain, steps)).picture);
+    const stream = remux(plain, at('rows.MTS'), ...CAMCORDER);
+    const { picture, sound } = await engine.extractFrames(stream, steps);
+    expect((await engine.extractFrames(stream, steps)).sound).toEqual(sound);
+    const delayed = remux(plain, at('rows.mkv'));
+    expect(picture).toEqual((await engine.extractFrames(delayed, steps)).picture);
+  });
+
+  it('is cut whole where each frame ends in the packet of the next', async () => {
+    const whole = remux(plain, at('aligned.ts'));
+    const path = rewrite(whole, at('unaligned.ts'), (bytes) => {
+      // Each frame's last byte moves behind the next one's header, in place of its delimiter's zero.
+      let last = -1;
+      for (let at = 0; at < bytes.length; at += 188) {
+        if ((bytes.readUInt16BE(at + 1) & 0x1fff) !== 0x100) continue;
+        const payload = at + (bytes[at + 3]! & 0x20 ? 5 + bytes[at + 4]! : 4);
+        if (bytes[at + 1]! & 0x40 && last >= 0 && bytes[last + 3]! & 0x20 && bytes[last + 4]! > 0) {
+          const own = last + 5 + bytes[last + 4]!;
+          bytes[payload + 9 + bytes[payload + 8]!] = bytes[last + 187]!;
+          bytes.copyWithin(own + 1, own, last + 187).fill(0xff, own, own + 1);
+          bytes[last + 4]!++;
+        }
+        last = at;
+      }
+      return bytes;
+    });
+    const reelOf = async (of: string) => readFileSync((await runWhole(of, { fast: true })).path);
+    const frames = (reel: Buffer): Buffer => reel.subarray(reel.indexOf('mdat'));
+    expect(readFileSync(path).equals(readFileSync(whole))).toBe(false);
+    expect(frames(await reelOf(path)).equals(frames(await reelOf(whole)))).toBe(true);
   });
 
   it('is read in blocks, not a packet at a time', async () => {

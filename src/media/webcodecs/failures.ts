@@ -1,5 +1,5 @@
 import { ReelError } from '../../core/errors';
-import { convertAdvice } from '../../core/recording-notes';
+import { convertAdvice, convertCommand } from '../../core/recording-notes';
 import { BrokenIndex } from './mp4/tables';
 
 export const badFile = (message: string): ReelError => new ReelError('badFile', message);
@@ -15,9 +15,12 @@ export const unknownPicture = (name: string, format: string): ReelError =>
     `The picture of ${name} is ${format}, which VolleyReel cannot cut as it is. ${convertAdvice(name)}`,
   );
 
+const rescueAdvice = (name: string): string =>
+  `Copy it from the camera again, or save what is left with: ${convertCommand(name)}`;
+
 /** `fault` ends a sentence about the index. */
 export const brokenIndex = (name: string, of: string, fault: string): ReelError =>
-  badFile(`${name} is damaged: the index of its ${of} ${fault}. Copy it from the camera again.`);
+  badFile(`${name} is damaged: the index of its ${of} ${fault}. ${rescueAdvice(name)}`);
 
 export const cannotOpen = (name: string, cause?: unknown): ReelError =>
   new ReelError('sourceMissing', `${name} cannot be found. It may have been moved or deleted.`, {
@@ -35,9 +38,7 @@ export const vanished = (name: string, cause?: unknown): ReelError =>
 export function asReadError(error: unknown, name: string): ReelError {
   if (error instanceof ReelError) return error;
   if (error instanceof BrokenIndex) return brokenIndex(name, 'tracks', error.message);
-  return new ReelError(
-    'badFile',
-    `${name} is damaged and cannot be read. Copy it from the camera again.`,
-    { cause: error },
-  );
+  return new ReelError('badFile', `${name} is damaged and cannot be read. ${rescueAdvice(name)}`, {
+    cause: error,
+  });
 }

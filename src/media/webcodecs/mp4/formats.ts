@@ -1,3 +1,4 @@
+import { concatBytes } from '@noble/hashes/utils.js';
 import { EncodedPacket, type InputVideoTrack } from 'mediabunny';
 import { joinWithLengths, recordedSets, unitsOf } from '../avc';
 import type { OpenFile } from '../host';
@@ -48,10 +49,8 @@ export async function withDeclaredFormats(
   return mapPackets(video, (packet) => {
     const { type, timestamp, duration, sequenceNumber } = packet;
     if (type !== 'key' || packet.isMetadataOnly) return packet;
-    const prefix = prefixes[chunkOf(tables, sequenceNumber).format - 1] ?? [];
-    const data = new Uint8Array(prefix.length + packet.data.length);
-    data.set(prefix);
-    data.set(packet.data, prefix.length);
+    const prefix = prefixes[chunkOf(tables, sequenceNumber).format - 1];
+    const data = prefix ? concatBytes(prefix, packet.data) : packet.data;
     return new EncodedPacket(data, type, timestamp, duration, sequenceNumber);
   });
 }

@@ -12,24 +12,25 @@ export interface LostEnd {
 }
 
 const TESTED_BYTES = 8;
-/** H.264 and HEVC never hold three zeros in a row, so a frame that ends in them is wiped. */
-const NEVER_ENDS_IN_ZEROS = /^(avc[13]|hvc1|hev1|dvh[1e])$/;
 
-/** Whether a sample lies past the file's end, or has been replaced with zeros. */
+/** Whether a sample runs past the file's end, or has zeros at one of its ends. */
 async function isLost(
   file: OpenFile,
   { kind, format }: TrackHeader,
   tables: SampleTables,
   sample: number,
+  side: 'start' | 'end',
 ): Promise<boolean> {
   const { chunk, firstSample } = chunkOf(tables, sample);
   let start = tables.chunkOffset(chunk);
-  // In other sound, zeros may be silence, and the listed sizes need not be bytes.
-  if (kind === 'soun' && format !== 'mp4a') return start >= file.size;
+  // QuickTime's old way with sound lists a size of 1, whatever the true one.
+  if (kind === 'soun' && tables.sampleSize(sample) === 1) return start >= file.size;
   for (let before = firstSample; before < sample; before++) start += tables.sampleSize(before);
   const end = start + tables.sampleSize(sample);
   if (end > file.size) return true;
-  const from = NEVER_ENDS_IN_ZEROS.test(format) ? Math.max(start, end - TESTED_BYTES) : start;
+  // In any sound but AAC, zeros may be silence.
+  if (kind === 'soun' && format !== 'mp4a') return false;
+  const from = side === 'end' ? Math.max(start, end - TESTED_BYTES) : start;
   const bytes = await file.read(from, Math.min(end, from + TESTED_BYTES));
   return bytes.length > 0 && bytes.every((byte) => byte === 0);
 }
@@ -41,10 +42,9 @@ export async function findLostEnd(
   tables: SampleTables,
 ): Promise<LostEnd | null> {
   const { sampleCount } = tables;
-  const lost = (sample: number): Promise<boolean> => isLost(file, track, tables, sample);
+  const lost = (sample: number, side: 'start' | 'end' = 'start'): Promise<boolean> =>
+    isLost(file, track, tables, sample, side);
   if (sampleCount === 0 || !(await lost(sampleCount - 1))) return null;
-  // A camera that pads its frames with zeros pads the first one too.
-  if ((await lost(0)) && tables.chunkOffset(tables.chunkCount - 1) < file.size) return null;
 
   let [low, high] = [0, sampleCount - 1];
   while (low < high) {
@@ -52,6 +52,8 @@ export async function findLostEnd(
     if (await lost(middle)) high = middle;
     else low = middle + 1;
   }
+  // Zeros at a frame's end prove nothing alone, since some phones pad their frames with them.
+  if (low > 0 && (await lost(low - 1, 'end'))) low--;
   const following = Array.from({ length: Math.min(MAX_REORDERED, sampleCount - low) }, (_, n) =>
     sampleTicks(tables, low + n),
   );

@@ -1,8 +1,13 @@
 import {
+  AV_CODEC_ID_AAC,
+  AV_CODEC_ID_AC3,
+  AV_CODEC_ID_EAC3,
   AV_DISPOSITION_DEFAULT,
   AVDISCARD_ALL,
   AVDISCARD_DEFAULT,
   AVMEDIA_TYPE_AUDIO,
+  AVMEDIA_TYPE_DATA,
+  AVMEDIA_TYPE_UNKNOWN,
   AVSEEK_FLAG_BACKWARD,
 } from 'node-av/constants';
 import {
@@ -19,8 +24,12 @@ import { blockOf, registerAudioDecoder } from './audio-decoder';
 import { openDemuxer, openStreamDecoder, secondsOf } from './demuxer';
 import { decodeSync } from './libav';
 
-/** Decoders need a few packets to settle, and a seek may land a little late. */
-const RUN_UP_S = 0.5;
+/** Most decoders need a few packets to settle. */
+const RUN_UP_S = 0.25;
+/** These need one, and get just that, as from Mediabunny: the noise they make up depends on it. */
+const NEEDS_ONE_PACKET = [AV_CODEC_ID_AAC, AV_CODEC_ID_AC3, AV_CODEC_ID_EAC3];
+/** A seek may land a little late. */
+const SEEK_MARGIN_S = 0.5;
 /** A track of which this many packets in a row do not decode is given up. */
 const TRIED_PACKETS = 200;
 /** Timestamps this close to where the block before ended differ only by the container's rounding. */
@@ -47,10 +56,13 @@ class StreamReader {
   /** What the first block that decodes tells. Asking FFmpeg would have it decode pictures too. */
   describe(): Pick<SoundTrack, 'firstS' | 'sampleRate' | 'channels'> | undefined {
     for (let tried = 0; tried < TRIED_PACKETS && this.nextPacket(); tried++) {
+      if (this.stream.codecpar.codecType !== AVMEDIA_TYPE_AUDIO) break;
       try {
         this.decoder ??= openStreamDecoder(this.stream);
         for (const frame of decodeSync(this.decoder, this.packet, this.frame)) {
-          const block = blockOf(frame, secondsOf(this.stream, frame.pts) ?? 0);
+          const timeS = secondsOf(this.stream, frame.pts);
+          if (timeS === undefined) continue;
+          const block = blockOf(frame, timeS);
           block.close();
           return {
             firstS: block.timestamp,
@@ -67,23 +79,27 @@ class StreamReader {
 
   read(startS: number, endS: number, { onBlock, onDamage }: SoundListener): void {
     if (startS > this.endedAtS) return;
-    const { demuxer, stream, packet, decoder } = this;
+    const { demuxer, stream, packet } = this;
     const { num, den } = stream.timeBase;
-    const target = BigInt(Math.floor(((startS - RUN_UP_S) * den) / num));
+    const target = BigInt(Math.floor(((startS - SEEK_MARGIN_S) * den) / num));
     // A seek back fails where nothing comes before the target.
     if (demuxer.seekFrameSync(stream.index, target, AVSEEK_FLAG_BACKWARD) < 0) {
       demuxer.seekFrameSync(stream.index, target);
     }
-    decoder!.flushBuffers();
+    // A fresh one, so that what it makes up does not depend on earlier reads.
+    this.decoder?.freeContext();
+    const decoder = (this.decoder = openStreamDecoder(stream));
     let reachedS = -Infinity;
     while (reachedS < endS) {
       if (!this.nextPacket()) {
         if (reachedS > -Infinity) this.endedAtS = reachedS;
         return;
       }
+      if (this.endsBeforeRunUp(startS)) continue;
       try {
-        for (const frame of decodeSync(decoder!, packet, this.frame)) {
+        for (const frame of decodeSync(decoder, packet, this.frame)) {
           const timeS = secondsOf(stream, frame.pts) ?? reachedS;
+          if (timeS === -Infinity) continue;
           const block = blockOf(frame, Math.abs(timeS - reachedS) < ROUNDING_S ? reachedS : timeS);
           reachedS = block.timestamp + block.duration;
           onBlock(block);
@@ -105,6 +121,17 @@ class StreamReader {
     this.demuxer.closeInputSync();
   }
 
+  private endsBeforeRunUp(startS: number): boolean {
+    const { stream, packet } = this;
+    const [timeS, lengthS = 0] = [
+      secondsOf(stream, packet.pts),
+      secondsOf(stream, packet.duration),
+    ];
+    if (timeS === undefined || lengthS <= 0) return false;
+    const runUpS = NEEDS_ONE_PACKET.includes(stream.codecpar.codecId) ? lengthS : RUN_UP_S;
+    return timeS + lengthS + runUpS <= startS;
+  }
+
   private nextPacket(): boolean {
     do {
       this.packet.unref();
@@ -114,14 +141,21 @@ class StreamReader {
   }
 }
 
+/** FFmpeg puts AAC into a camcorder's format as private data, and knows it again only by its packets. */
+const maybeSound = ({ streams, iformat }: FormatContext): Stream[] =>
+  streams.filter(
+    ({ codecpar: { codecType } }) =>
+      codecType === AVMEDIA_TYPE_AUDIO ||
+      (iformat?.name === 'mpegts' && [AVMEDIA_TYPE_DATA, AVMEDIA_TYPE_UNKNOWN].includes(codecType)),
+  );
+
 /** Each track has a demuxer of its own, which skips every other stream. */
 async function openSoundTracks(path: string, range: ByteRange): Promise<SoundTrack[]> {
   const tracks: SoundTrack[] = [];
-  for (let number = 1, count = 1; number <= count; number++) {
+  for (let tried = 0, count = 1, number = 0; tried < count; tried++) {
     const demuxer = await openDemuxer(path, range);
-    const streams =
-      demuxer?.streams.filter(({ codecpar }) => codecpar.codecType === AVMEDIA_TYPE_AUDIO) ?? [];
-    const stream = streams[number - 1];
+    const streams = demuxer ? maybeSound(demuxer) : [];
+    const stream = streams[tried];
     count = streams.length;
     if (!demuxer || !stream) {
       demuxer?.closeInputSync();
@@ -129,6 +163,7 @@ async function openSoundTracks(path: string, range: ByteRange): Promise<SoundTra
     }
     const reader = new StreamReader(demuxer, stream);
     const facts = reader.describe();
+    if (stream.codecpar.codecType === AVMEDIA_TYPE_AUDIO) number++;
     if (!facts) {
       reader.close();
       continue;

@@ -45,9 +45,12 @@ export async function readMovieIndex(
       const endMs = focus.endMs + 1000 * header.edits[0]!.startS;
       patches.push(...focusTrack(header, tables, { ...focus, endMs }));
     } catch (error) {
-      if (error instanceof BrokenIndex)
-        throw brokenIndex(file.name, KINDS[header.kind]!, error.message);
-      throw error;
+      if (!(error instanceof BrokenIndex)) throw error;
+      const isExtra =
+        header.kind === 'vide' && tracks.find(({ kind }) => kind === 'vide') !== header;
+      if (!isExtra) throw brokenIndex(file.name, KINDS[header.kind]!, error.message);
+      // A further picture is a preview or a depth map. Its box is renamed, so that it is passed over.
+      patches.push({ start: header.box.start - 4, bytes: new TextEncoder().encode('free') });
     }
   }
   return { patches, of: (track) => indexed.get(idInFile(track)) };

@@ -8,7 +8,7 @@ import { mapPackets } from '../packet-source';
 import type { Contents, SoundStretch, Stretch } from '../recording';
 import type { MovieIndex } from './movie-index';
 import type { Opening } from './opening';
-import { describePicture, mainVideo } from './picture';
+import { checkWholeFrames, describePicture, followsPlayableStill, mainVideo } from './picture';
 import { mainSound } from './sound';
 
 type Placing = Omit<SoundStretch, 'track'>;
@@ -42,7 +42,7 @@ export async function readMovie(
   input: Input,
   index: MovieIndex,
 ): Promise<Pick<Contents, 'stretches' | 'sounds' | 'notes'>> {
-  const { file } = opening;
+  const { host, file } = opening;
   let video = await mainVideo(input, file.name);
   const indexed = index.of(video);
   const [frameS, endS] = [await video.getFirstTimestamp(), await video.computeDuration()];
@@ -54,6 +54,7 @@ export async function readMovie(
     );
   }
   const picture = await describePicture(opening, video);
+  await checkWholeFrames(picture, file.name);
   const sound = await mainSound(opening, input, { durationS: endS - frameS });
   const soundIndex = (sound.audio && index.of(sound.audio)) ?? undefined;
 
@@ -89,6 +90,9 @@ export async function readMovie(
   if (rest.length > 0) notes.push({ code: 'edited', parts: 1 + rest.length });
   if (lateS > 0) notes.push({ code: 'lateClock', startS: lateS });
   // Where an edit list delays the start, Chromium will not seek into as much of the end.
-  if (lateS > 0 && indexed && opening.host.usesVideoElement) notes.push({ code: 'unplayable' });
+  const isDelayed = lateS > 0 && indexed !== undefined;
+  if (host.usesVideoElement && (isDelayed || (await followsPlayableStill(host, input, video)))) {
+    notes.push({ code: 'unplayable' });
+  }
   return { stretches: [first, ...rest], sounds, notes };
 }

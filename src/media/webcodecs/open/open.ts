@@ -6,7 +6,7 @@ import {
   type Input,
   type InputFormat,
 } from 'mediabunny';
-import { convertAdvice } from '../../../core/recording-notes';
+import { convertAdvice, convertCommand } from '../../../core/recording-notes';
 import type { Span } from '../../../core/span';
 import { asReadError, badFile, cutShort } from '../failures';
 import type { Host, OpenFile } from '../host';
@@ -33,7 +33,7 @@ async function formatOf(input: Input, file: OpenFile): Promise<InputFormat> {
   } catch (error) {
     if (!(error instanceof UnsupportedInputFormatError)) throw error;
     throw badFile(
-      `${name} is not a video that VolleyReel reads: MP4, MOV, MTS, MKV or WebM. Is it a video of another kind? ${convertAdvice(name)}`,
+      `${name} is not a video that VolleyReel reads: MP4, MOV, MTS, MKV or WebM. If it is a video of another kind, try: ${convertCommand(name)}`,
     );
   }
 }

@@ -1,9 +1,10 @@
 import { EncodedPacketSink, type Input, type InputVideoTrack } from 'mediabunny';
 import { ReelError } from '../../../core/errors';
-import { recordedSets } from '../avc';
-import { readSequence } from '../avc-headers';
+import { isSlice, recordedSets, splitByLengths } from '../avc';
+import { readSequence, readSliceHeader, type Sequence } from '../avc-headers';
 import { bytesOf } from '../bytes';
 import { badFile, unknownPicture } from '../failures';
+import type { Host } from '../host';
 import type { Picture } from '../recording';
 import { codecName } from './format-names';
 import type { Opening } from './opening';
@@ -30,6 +31,35 @@ export async function mainVideo(input: Input, name: string): Promise<InputVideoT
   );
 }
 
+/** A video element shows the first picture that it can decode, even a still. */
+export async function followsPlayableStill(
+  host: Host,
+  input: Input,
+  video: InputVideoTrack,
+): Promise<boolean> {
+  const [first] = await input.getVideoTracks();
+  return first!.number !== video.number && (await host.canDecode(first!)) && isStill(first!);
+}
+
+const sequenceOf = ({ codec, config }: Pick<Picture, 'codec' | 'config'>): Sequence | null => {
+  const sps =
+    codec === 'avc' && config.description && recordedSets(bytesOf(config.description))?.sps[0];
+  return sps ? readSequence(sps) : null;
+};
+
+/**
+ * A camcorder's stream that was moved into an MP4 or MKV may list each field as a frame. Decoders
+ * give back half as many, and the rest would be taken for damage.
+ */
+export async function checkWholeFrames(picture: Picture, name: string): Promise<void> {
+  if (!picture.isInterlaced) return;
+  const first = await new EncodedPacketSink(picture.video).getFirstPacket();
+  const slices = splitByLengths(first?.data ?? new Uint8Array())?.filter(isSlice) ?? [];
+  const fields = new Set(slices.map((slice) => readSliceHeader(slice, sequenceOf(picture))?.field));
+  if (fields.has('top') !== fields.has('bottom'))
+    throw unknownPicture(name, 'stored as separate fields');
+}
+
 /** Rejects with `codec` if this host cannot decode the track. */
 export async function describePicture(
   { host, file: { name } }: Opening,
@@ -44,8 +74,6 @@ export async function describePicture(
   const stored = [await video.getSquarePixelWidth(), await video.getSquarePixelHeight()] as const;
   const [width, height] = rotation % 180 === 0 ? stored : [stored[1], stored[0]];
   const pixel = await video.getPixelAspectRatio();
-  const sps =
-    codec === 'avc' && config.description && recordedSets(bytesOf(config.description))?.sps[0];
   return {
     video,
     codec,
@@ -55,6 +83,6 @@ export async function describePicture(
     rotation,
     flip: await video.getFlip(),
     pixelAspect: pixel.num / pixel.den,
-    isInterlaced: (sps && readSequence(sps)?.isInterlaced) === true,
+    isInterlaced: sequenceOf({ codec, config })?.isInterlaced ?? false,
   };
 }

@@ -58,7 +58,6 @@ async function openPart(opening: Opening, range: ByteRange, startMs: number) {
     track,
     zeroS: zeroS + turnS,
     startS: startMs / 1000,
-    endS: endMs / 1000,
   };
   return { stretch, sound, notes };
 }
@@ -79,7 +78,9 @@ export async function readTransportStream(opening: Opening): Promise<Contents> {
     try {
       const part = await openPart(opening, range, stretches.at(-1)?.endMs ?? 0);
       stretches.push(part.stretch);
-      if (part.sound) sounds.push(part.sound);
+      // Only a join cuts sound that outlasts its picture.
+      const endS = range === ranges.at(-1) ? Infinity : part.stretch.endMs / 1000;
+      if (part.sound) sounds.push({ ...part.sound, endS });
       for (const note of part.notes) notes.set(note.code, note);
     } catch (error) {
       if (error instanceof ReelError && error.code !== 'badFile') throw error;

@@ -8,6 +8,8 @@ export interface IndexedFrame {
   readonly pts: number;
   readonly dts: number;
   readonly isKey: boolean;
+  /** Whether its PES packet holds nothing of the frame before. */
+  readonly isAligned: boolean;
 }
 
 export interface PictureStream extends TransportStream {
@@ -19,16 +21,33 @@ export interface PictureStream extends TransportStream {
 const BLOCK_BYTES = 2 ** 19;
 /** Enough for the headers that come before a frame's first slice. */
 const HEAD_PACKETS = 24;
-/** The kinds of HEVC unit (H.265, table 7-1) up to the last slice, and those that decoding can start at. */
-const HEVC = { lastSlice: 31, firstKey: 16, lastKey: 23 };
+const START_CODE_BYTES = 3;
+const AVC_DELIMITER = 9;
+/** Kinds of HEVC unit (H.265, table 7-1). Decoding can start at a key one. */
+const HEVC = { lastSlice: 31, firstKey: 16, lastKey: 23, delimiter: 35 };
+
+/**
+ * Where a frame begins in its PES packet: at its delimiter, or else at the first start code. Some
+ * muxers put the end of the frame before it there, in place of padding.
+ */
+export function frameStartIn(payload: Uint8Array, codec: PictureStream['codec']): number {
+  const units = splitAtStartCodes(payload);
+  const isDelimiter = ([first = 0]: Uint8Array): boolean =>
+    codec === 'avc' ? (first & 31) === AVC_DELIMITER : first >> 1 === HEVC.delimiter;
+  const first = units.find(isDelimiter) ?? units[0];
+  return first ? first.byteOffset - payload.byteOffset - START_CODE_BYTES : payload.length;
+}
 
 function judge({ codec, sequence }: PictureStream, unit: Unit) {
-  const parts = splitAtStartCodes(unit.head(HEAD_PACKETS));
+  const head = unit.head(HEAD_PACKETS);
+  const start = frameStartIn(head, codec);
+  const isAligned = head.subarray(0, start).every((byte) => byte === 0);
+  const parts = splitAtStartCodes(head.subarray(start));
   if (codec === 'hevc') {
     const type = parts.map(([first = 0]) => (first >> 1) & 63).find((n) => n <= HEVC.lastSlice);
     const isKey =
       type === undefined ? unit.isRandomAccess : type >= HEVC.firstKey && type <= HEVC.lastKey;
-    return { isKey, field: null };
+    return { isKey, isAligned, field: null };
   }
   // After a small frame's first slice, the head runs on into the next frames.
   const slice = parts.find(isSlice);
@@ -37,7 +56,7 @@ function judge({ codec, sequence }: PictureStream, unit: Unit) {
   // Camcorders seldom start afresh, and muxers seldom mark a key frame: two signs of three will do.
   const signs = [unit.isRandomAccess, parameterSetsIn(own).sps.length > 0, header?.isIntra ?? true];
   const isKey = startsAfresh(own) || signs.filter(Boolean).length >= 2;
-  return { isKey, field: header?.field ?? null };
+  return { isKey, isAligned, field: header?.field ?? null };
 }
 
 /** The frames of one recording in decoding order, found a block at a time as they are asked for. */
@@ -87,13 +106,18 @@ export class FrameIndex {
     const units = await unitsIn(this.stream, index * BLOCK_BYTES, (index + 1) * BLOCK_BYTES);
     return units.flatMap((unit) => {
       if (unit.pid !== this.stream.pid || unit.kind === 'table') return [];
-      const { isKey, field } = judge(this.stream, unit);
+      const { field, ...facts } = judge(this.stream, unit);
       const origin = (this.origin ??= { dts: unit.dts, field: null });
-      if (isKey) origin.field ??= field;
+      if (facts.isKey) origin.field ??= field;
       // A camcorder sends a frame's two fields apart, and a decoder gives them back as one.
       if (field && field !== (origin.field ?? 'top')) return [];
       const unwrapped = (ticks: number): number => origin.dts + ticksBetween(origin.dts, ticks);
-      return { position: unit.position, pts: unwrapped(unit.pts), dts: unwrapped(unit.dts), isKey };
+      return {
+        position: unit.position,
+        pts: unwrapped(unit.pts),
+        dts: unwrapped(unit.dts),
+        ...facts,
+      };
     });
   }
 }

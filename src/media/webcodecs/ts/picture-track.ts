@@ -1,3 +1,4 @@
+import { concatBytes } from '@noble/hashes/utils.js';
 import {
   EncodedPacket,
   EncodedPacketSink,
@@ -14,7 +15,7 @@ import {
 import { readSequence } from '../avc-headers';
 import { MAX_REORDERED } from '../frame-index';
 import { idInFile, withPackets } from '../packet-source';
-import { FrameIndex, type IndexedFrame } from './frames';
+import { FrameIndex, frameStartIn, type IndexedFrame } from './frames';
 import { gatherPayload, TICKS_PER_SECOND, type TransportStream } from './packets';
 
 /** No frame is larger. A longer stretch between two is damage, or sound alone. */
@@ -70,11 +71,21 @@ export async function fastPictureTrack(
   if (!first) return null;
   const durationS = (await frameTicks(index, first)) / TICKS_PER_SECOND;
 
-  async function load({ position }: IndexedFrame): Promise<Uint8Array> {
+  async function payloadOf({ position }: IndexedFrame): Promise<Uint8Array> {
     const end = (await index.after(position))?.position ?? file.size;
     const bytes = await file.read(position, Math.min(end, position + MAX_FRAME_BYTES));
-    const payload = gatherPayload(bytes, stride, pid);
-    return sets ? joinWithLengths(splitAtStartCodes(payload)) : payload;
+    return gatherPayload(bytes, stride, pid);
+  }
+
+  async function load(frame: IndexedFrame): Promise<Uint8Array> {
+    let data = await payloadOf(frame);
+    if (!frame.isAligned) data = data.subarray(frameStartIn(data, codec));
+    const next = await index.after(frame.position);
+    if (next && !next.isAligned) {
+      const following = await payloadOf(next);
+      data = concatBytes(data, following.subarray(0, frameStartIn(following, codec)));
+    }
+    return sets ? joinWithLengths(splitAtStartCodes(data)) : data;
   }
 
   async function packetOf(frame: IndexedFrame | undefined, options: PacketRetrievalOptions) {

@@ -12,6 +12,7 @@ const SOUNDS: Record<number, string> = { 0x11: 'AAC LATM', 0x80: 'Blu-ray PCM', 
 
 const SEARCHED_BYTES = 2 ** 19;
 const PROGRAM_MAP = 2;
+const PRIVATE_DATA = 6;
 
 /** The stream types that a program map table lists. */
 function typesIn(payload: Uint8Array): number[] {
@@ -33,5 +34,13 @@ export async function unlistedFormats(
   const types = units.flatMap((unit) => (unit.kind === 'table' ? typesIn(unit.head(2)) : []));
   const named = (names: Record<number, string>): string | undefined =>
     types.map((type) => names[type]).find(Boolean);
-  return { picture: named(PICTURES), sound: named(SOUNDS) };
+  const startsAac = ([first, second = 0]: Uint8Array): boolean =>
+    first === 0xff && (second & 0xf6) === 0xf0;
+  const hidesAac =
+    types.includes(PRIVATE_DATA) &&
+    units.some((unit) => unit.kind === 'sound' && startsAac(unit.head(2)));
+  return {
+    picture: named(PICTURES),
+    sound: named(SOUNDS) ?? (hidesAac ? 'unmarked AAC' : undefined),
+  };
 }
