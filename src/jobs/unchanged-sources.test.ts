@@ -25,6 +25,15 @@ it('caches the features of a recording that stays the same', async () => {
   expect(await cached()).toEqual(CHUNK);
 });
 
+it('keeps what was cached when the recording can no longer be read', async () => {
+  const { tools, cached } = setUp();
+  await withUnchangedSources([FILE], tools, async ({ cache }) => {
+    await writeChunk(cache, FILE, 0, CHUNK);
+    tools.engine.probe = () => Promise.reject(new Error('Unplugged.'));
+  });
+  expect(await cached()).toEqual(CHUNK);
+});
+
 it('does no work on another video under the old name', async () => {
   const { tools, swap } = setUp();
   const work = vi.fn();

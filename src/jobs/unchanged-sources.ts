@@ -1,21 +1,25 @@
-import { ReelError } from '../core/errors';
+import { hasCode, ReelError } from '../core/errors';
 import { isSameRecording, type SourceFile, type Sources } from '../core/source';
 import type { MediaEngine } from '../media/engine';
 import type { BlobStore } from '../store/feature-cache';
 
-/** Whether the file's address still leads to the video that it led to when it was chosen. */
-export async function isUnchanged(engine: MediaEngine, file: SourceFile): Promise<boolean> {
-  const found = await engine.probe(file.uri).catch(() => null);
-  return found !== null && isSameRecording(found, file);
-}
+/** Whether the file's address now leads to another video than when it was chosen. */
+export const isSwapped = async (engine: MediaEngine, file: SourceFile): Promise<boolean> =>
+  !isSameRecording(await engine.probe(file.uri), file);
+
+const missing = ({ name }: SourceFile): ReelError =>
+  new ReelError(
+    'sourceMissing',
+    `"${name}" has been moved, changed or deleted. Your edits are safe. Relink it to carry on.`,
+  );
 
 export async function checkUnchanged(engine: MediaEngine, sources: Sources): Promise<void> {
   for (const file of sources) {
-    if (await isUnchanged(engine, file)) continue;
-    throw new ReelError(
-      'sourceMissing',
-      `"${file.name}" has been moved, changed or deleted. Your edits are safe. Relink it to carry on.`,
-    );
+    const changed = await isSwapped(engine, file).catch((error: unknown) => {
+      if (hasCode(error, 'sourceMissing') || hasCode(error, 'badFile')) return true;
+      throw error;
+    });
+    if (changed) throw missing(file);
   }
 }
 
@@ -37,12 +41,13 @@ export async function withUnchangedSources<T>(
     },
   };
   const checkAgain = async (): Promise<void> => {
-    if (!written.length) return;
-    await checkUnchanged(engine, sources).catch(async (error: unknown) => {
+    for (const file of written.length ? sources : []) {
+      // A probe that fails, as with a drive unplugged or a phone in the background, shows no swap.
+      if (!(await isSwapped(engine, file).catch(() => false))) continue;
       // There is no telling when the file changed. An empty chunk counts as absent.
       await Promise.allSettled(written.map((key) => cache.write(key, new Uint8Array())));
-      throw error;
-    });
+      throw missing(file);
+    }
   };
   await checkUnchanged(engine, sources);
   return work({ engine, cache: watched }).finally(checkAgain);

@@ -15,8 +15,10 @@ const SLOW = { interval: 250 };
 
 configure({ asyncUtilTimeout: 120_000 });
 
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }, SLOW));
+async function press(name: string | RegExp): Promise<void> {
+  const button = await screen.findByRole('button', { name, disabled: false }, SLOW);
+  await act(async () => fireEvent.press(button));
+}
 const see = (text: string | RegExp) => screen.findByText(text, undefined, SLOW);
 const seeHeading = (name: string) => screen.findByRole('heading', { name }, SLOW);
 
@@ -59,7 +61,9 @@ test('from an empty app to the share sheet, past a pause and a full disk', async
 
   // Analysis stops in the background, and goes on in the foreground.
   const callsBefore = native.calls.length;
-  native.answers.pictureRows = () => new Promise(() => undefined);
+  // The check that the recording is unchanged decodes a few frames too, and must get them.
+  native.answers.pictureRows = (request) =>
+    request.frameMs.length > 50 ? new Promise(() => undefined) : native.usual.pictureRows(request);
   await press('Analyse');
   await waitFor(() => expect(native.listeners.size).toBeGreaterThan(0), SLOW);
   await moveTo('background');

@@ -1,7 +1,7 @@
 import { ReelError } from '../../core/errors';
 import { formatBytes } from '../../core/format';
 import { isSameRecording, type SourceFile, type Sources } from '../../core/source';
-import { isUnchanged } from '../../jobs/unchanged-sources';
+import { isSwapped } from '../../jobs/unchanged-sources';
 import type { Access, PickedRecording } from '../platform/contract';
 import { engine } from '../platform/engine';
 import { recordings } from '../platform/recordings';
@@ -23,7 +23,7 @@ export async function accessToAll(sources: Sources): Promise<Access> {
 export async function verify(file: SourceFile): Promise<Access> {
   const access = await accessTo(file);
   if (access !== 'ready') return access;
-  return (await isUnchanged(engine, file)) ? 'ready' : 'missing';
+  return (await isSwapped(engine, file).catch(() => true)) ? 'missing' : 'ready';
 }
 
 /** One after the other, since each may put a question to the user. */

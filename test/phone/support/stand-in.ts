@@ -61,7 +61,7 @@ export class StandIn implements ReelMediaModule {
     return (this.answers[name] ?? this.usual[name])(request);
   }
 
-  private readonly usual: Answers = {
+  readonly usual: Answers = {
     locate: ({ uri }) => (uri.startsWith('bookmark:') ? 'file:///bookmarked/match.mov' : uri),
     describe: () => JSON.stringify(this.facts()),
     frameTimes: ({ startMs, endMs }) => {
