@@ -22,6 +22,12 @@ test("check 8: changing the last point to B makes 3-2 into 2-3, on Preview's ove
   await page.getByRole('switch', { name: 'Score tracking' }).click();
   await page.getByRole('textbox', { name: 'Team A' }).fill('Owls');
   await app.checkAccessibility();
+  await app.button('Back').click();
+  await app.button('Preview').click();
+  await app.button('Pause').click();
+  await expect(board(app)).toHaveCount(0);
+  await app.button('Back').click();
+  await app.button('Score').click();
   await app.button('Owls starts near the camera').click();
   await expect(app.heading('Set 1 · 3–2')).toBeVisible();
   await app.checkAccessibility();
@@ -71,8 +77,11 @@ test.describe('on a laptop', () => {
     await expect(app.text('Write a whole number from 0 to 99.')).toBeVisible();
     await page.getByRole('textbox', { name: 'Away' }).fill('3');
     await app.checkAccessibility();
-    await app.button('Fit the points').click();
+    await app.button('Fit the points').dblclick();
     await expect(app.text(/1 rally is missing for 5–3/)).toBeVisible();
+    await app.button('Undo').click();
+    await expect(app.text(/Undid typing the result of set 1/)).toBeVisible();
+    await app.button('Redo').click();
     await app.checkAccessibility();
 
     await app.button('Teams and rules').click();

@@ -41,7 +41,7 @@ export interface Filmed {
   readonly falseIds: readonly string[];
 }
 
-const NO_NOISE: Noise = { wrongServes: 0, missedRallies: 0, confidence: 'flat' };
+export const NO_NOISE: Noise = { wrongServes: 0, missedRallies: 0, confidence: 'flat' };
 const DECIDER_SWITCH_AT = 8;
 const TIME_OUT_SHARE = 0.08;
 const FALSE_CLIP_S = [2, 6] as const;

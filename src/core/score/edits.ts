@@ -172,17 +172,21 @@ export function setResult(project: Project, setNumber: number, points: Pair | nu
   });
 }
 
+/** A shorter pause may be a time-out. */
+const CLEAR_BREAK_MS = 120_000;
+
 /**
  * The point on which a set would have just the rallies of its typed result. It is offered only where
- * no break shows the set's end, and left to the user, since taking it changes the next set.
+ * no clear break shows the set's end, and left to the user, since taking it changes the next set.
  */
 export function lastPointByResult({ sets }: Score, set: SetScore): ScoreEvent | undefined {
   const { problem, events } = set;
-  if (!problem || !('count' in problem) || events.at(-1)?.certainty !== 'doubtful')
-    return undefined;
+  if (!problem || !('count' in problem) || !events.at(-1)?.inferred) return undefined;
   const counted = (of: SetScore | undefined): ScoreEvent[] =>
     pointsOf(of).filter(({ before, after }) => before !== after);
   const [own, next] = [counted(set), counted(sets[sets.indexOf(set) + 1])];
-  if (!next.length || problem.count >= Math.min(own.length, next.length) / 2) return undefined;
+  const [last, first] = [pointsOf(set).at(-1), next[0]];
+  if (!last || !first || first.startMs - last.timeMs >= CLEAR_BREAK_MS) return undefined;
+  if (problem.count >= (problem.kind === 'extra' ? own : next).length / 2) return undefined;
   return problem.kind === 'extra' ? own.at(-1 - problem.count) : next[problem.count - 1];
 }

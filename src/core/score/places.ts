@@ -42,10 +42,12 @@ const LEAST_ODDS = -2;
 /** What is added to a pause's odds by each thing that may lie in it. */
 const ODDS = { possibleRally: 20, outside: 10, removedClip: 1, noPoint: 1, ignored: 2 };
 
+const placesFor = (rallies: number): number => Math.min(MOST_PLACES, rallies + SPARE_PLACES);
+
 const likeliest = (suspects: Suspect[], count: number): Place[] =>
   suspects
     .sort((a, b) => b.odds - a.odds)
-    .slice(0, Math.min(MOST_PLACES, count + SPARE_PLACES))
+    .slice(0, count)
     .map(({ startMs, endMs, clipId, reason }) => ({ startMs, endMs, clipId, reason }));
 
 /** The stretches before a set's first rally and after its last. */
@@ -102,33 +104,43 @@ export function placesOfMissing(project: Project, turns: readonly Turn[], count:
     suspects.push(...suspectsIn(before, 'beforeSet', odds), ...suspectsIn(after, 'afterSet', odds));
   }
   const rank = ({ reason }: Place): number => Number(reason !== 'possibleRally');
-  return likeliest(suspects, count).sort((a, b) => rank(a) - rank(b) || byStart(a, b));
+  return likeliest(suspects, placesFor(count)).sort((a, b) => rank(a) - rank(b) || byStart(a, b));
 }
 
-/** The rallies of a set that most likely count for nobody, in order. */
+/** How much speaks for the turn at `index` being no rally, and the strongest sign. */
+function extraSuspect(counted: readonly Turn[], index: number, usualPauseS: number): Suspect | [] {
+  const [earlier, turn, later] = [counted[index - 1], counted[index], counted[index + 1]];
+  if (!turn?.clip) return [];
+  const { clip, startMs, timeMs, given, servedNear, nextServedNear } = turn;
+  const roomFrom = (from: Turn, to: Turn): number =>
+    clamp(roomForRallies(to.startMs - from.timeMs, usualPauseS), 0, 1);
+  // Without a false clip its neighbours are one ordinary pause apart, or it stands alone in a break.
+  const crowding = earlier && later ? 1 - roomFrom(earlier, later) : 0;
+  const isolation = earlier && later ? 0 : roomFrom(earlier ?? turn, later ?? turn);
+  const signs: [Place['reason'], number][] = [
+    ['unsureRally', clip.reviewed ? 0 : 5 * (1 - confidenceOf(clip)) + (clip.serve ? 0 : 1)],
+    ['closeRallies', 5 * crowding],
+    ['inBreak', 3 * isolation],
+    ['sameServer', (servedNear - 0.5) * (nextServedNear - 0.5) > 0 ? 0.5 : 0],
+  ];
+  const [reason] = signs.reduce((strongest, sign) => (sign[1] > strongest[1] ? sign : strongest));
+  const odds = signs.reduce((sum, [, sign]) => sum + sign, given ? -2 : 0);
+  return { startMs, endMs: timeMs, clipId: clip.id, reason, odds };
+}
+
+/**
+ * The rallies of a set that most likely count for nobody, the likeliest first. Each is judged
+ * without those before it, since a false clip makes its true neighbours look crowded too.
+ */
 export function placesOfExtra(turns: readonly Turn[], count: number, usualPauseS: number): Place[] {
-  const counted = turns.filter(counts);
-  const suspects = counted.flatMap((turn, index): Suspect | [] => {
-    const { clip, startMs, timeMs, given, servedNear, nextServedNear } = turn;
-    if (!clip) return [];
-    const [earlier, later] = [counted[index - 1], counted[index + 1]];
-    // Without a false clip, its neighbours are one ordinary pause apart, or it is alone in a break.
-    const room = earlier && later ? roomForRallies(later.startMs - earlier.timeMs, usualPauseS) : 1;
-    const apartMs =
-      earlier && later
-        ? 0
-        : later
-          ? later.startMs - timeMs
-          : startMs - (earlier?.timeMs ?? startMs);
-    const signs: [Place['reason'], number][] = [
-      ['unsureRally', clip.reviewed ? 0 : 5 * (1 - confidenceOf(clip)) + (clip.serve ? 0 : 1)],
-      ['closeRallies', 5 * clamp(1 - room, 0, 1)],
-      ['inBreak', 3 * clamp(roomForRallies(apartMs, usualPauseS), 0, 1)],
-      ['sameServer', (servedNear - 0.5) * (nextServedNear - 0.5) > 0 ? 0.5 : 0],
-    ];
-    const [reason] = signs.reduce((strongest, sign) => (sign[1] > strongest[1] ? sign : strongest));
-    const odds = signs.reduce((sum, [, sign]) => sum + sign, given ? -2 : 0);
-    return { startMs, endMs: timeMs, clipId: clip.id, reason, odds };
-  });
-  return likeliest(suspects, count).sort(byStart);
+  const places: Place[] = [];
+  let left = turns.filter(counts);
+  while (places.length < placesFor(count)) {
+    const suspects = left.flatMap((_, index, all) => extraSuspect(all, index, usualPauseS));
+    const [place] = likeliest(suspects, 1);
+    if (!place) break;
+    places.push(place);
+    left = left.filter(({ id }) => id !== place.clipId);
+  }
+  return places;
 }

@@ -22,21 +22,24 @@ export function SetProblem({ set }: { readonly set: SetScore }): ReactElement | 
   const message = explainProblem(set, set.number === score.opening.setNumber);
   if (!problem || !message) return null;
   const last = lastPointByResult(score, set);
+  const isGuess = set.events.at(-1)?.certainty === 'doubtful';
+  const moveEnd = last && (
+    <Row
+      icon={ListRestart}
+      label={`End the set at ${formatTime(last.timeMs)}`}
+      hint="No clear break marks its end, so that may be what is wrong."
+      onPress={() => session.endSetAfter(last)}
+    />
+  );
   return (
     <View style={styles.problem}>
       <Notice tone="warning" message={message} />
-      {last && (
-        <Row
-          icon={ListRestart}
-          label={`End the set at ${formatTime(last.timeMs)}`}
-          hint="No break was seen, so its end was a guess."
-          onPress={() => session.endSetAfter(last)}
-        />
-      )}
+      {isGuess && moveEnd}
       {'places' in problem &&
         problem.places.map((place) => (
           <PlaceRow key={`${place.startMs} ${place.reason}`} place={place} set={set} />
         ))}
+      {!isGuess && moveEnd}
     </View>
   );
 }

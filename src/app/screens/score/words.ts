@@ -40,7 +40,7 @@ function adviceFor({ problem, result, outcome }: SetScore, isFirst: boolean): st
       }
       return problem.kind === 'missing'
         ? 'Look in these places, and count or add what you find.'
-        : 'Look at these, and give no point for a replay or a stray ball.';
+        : 'The likeliest come first. Give no point for a replay or a stray ball.';
     case 'contradiction':
       return 'Change one of them, or the result.';
     case 'reversed':
