@@ -58,6 +58,20 @@ export default defineConfig(
     },
   },
   {
+    files: ['src/app/**'],
+    ignores: [...TESTS, 'src/app/components/Pressable.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Pressable'],
+          message: 'Use components/Pressable, which makes a double tap act once.',
+        },
+      ],
+    },
+  },
+  {
     // These index typed arrays in tight loops, within bounds that the loops themselves set.
     files: ['src/core/detection/**', 'src/media/**', 'src/sim/**', 'eval/**', 'training/**'],
     rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
