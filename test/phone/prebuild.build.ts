@@ -1,6 +1,8 @@
 import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
 import { join, resolve } from 'node:path';
+import { globSync } from 'tinyglobby';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { dependencies, devDependencies } from '../../package.json';
 import { tempDir } from '../support/media';
 import { runTool } from './support/expo';
 
@@ -12,8 +14,11 @@ interface Linked {
   dependencies: Record<string, { root: string }>;
 }
 
+const answers: Record<string, Linked> = {};
 const linked = (command: string, platform: string): Linked =>
-  JSON.parse(runTool('expo-modules-autolinking', [command, '-p', platform, '--json'], project));
+  (answers[`${command} ${platform}`] ??= JSON.parse(
+    runTool('expo-modules-autolinking', [command, '-p', platform, '--json'], project),
+  ));
 
 const permissionsIn = (manifest: string): string[] =>
   [...manifest.matchAll(/<uses-permission[^>]*android:name="([^"]+)"/g)].map((match) => match[1]!);
@@ -23,7 +28,11 @@ beforeAll(() => {
     cpSync(name, join(project, name), { recursive: true });
   }
   symlinkSync(resolve('node_modules'), join(project, 'node_modules'));
-  runTool('expo', ['prebuild', '--no-install'], project);
+  runTool('npm', ['run', 'generate:native'], project);
+});
+
+test('package.json is left as it was', () => {
+  expect(read('package.json')).toBe(readFileSync('package.json', 'utf8'));
 });
 
 describe('Android', () => {
@@ -101,4 +110,21 @@ test.each([
   expect(
     names.filter((name) => /updates|insights|observe|eas-|dev-|notifications/.test(name)),
   ).toEqual([]);
+});
+
+test.each([
+  ['android', 'android', 'android/build.gradle*'],
+  ['apple', 'ios', '{,ios/}*.podspec'],
+])('%s links every package that has native code for it', (expoName, platform, buildFile) => {
+  const names = [
+    // The generated projects name React Native itself.
+    'react-native',
+    ...linked('resolve', expoName).modules.map(({ packageName }) => packageName),
+    ...Object.keys(linked('react-native-config', platform).dependencies),
+  ];
+  const native = Object.keys({ ...dependencies, ...devDependencies }).filter(
+    (name) => globSync(buildFile, { cwd: join('node_modules', name) }).length,
+  );
+  expect(native).toContain('react-native-screens');
+  expect(native.filter((name) => !names.includes(name))).toEqual([]);
 });
