@@ -21,6 +21,7 @@ import {
 } from '../support/ffmpeg';
 import { padPast4Gb } from '../support/huge';
 import { tempDir } from '../support/media';
+import { remux, withEdits } from './odd-recordings';
 
 const folder = tempDir();
 const at = (name: string): string => join(folder, name);
@@ -211,4 +212,14 @@ describe('damage', () => {
     };
     expect(await numbersAt(source(), steps(0, 40), faulty)).toEqual(expectedAround([]));
   });
+});
+
+test('analysis sees what an edit list shows, and a transport stream as it would an MP4', async () => {
+  const plain = silent('unedited.mp4');
+  const edited = withEdits(plain, at('edited.mov'), [
+    [2.5, 3.5],
+    [0.2, 1],
+  ]);
+  expect(await numbersAt(edited, [0, 9, 10, 17])).toEqual([75, 102, 6, 27]);
+  expect(await numbersAt(remux(plain, at('camcorder.m2ts')), [0, 15, 39])).toEqual([0, 45, 117]);
 });

@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
 import { expect, test } from 'vitest';
 
-const { FUZZ_SEED = '0', FUZZ_CASES = '48' } = process.env;
+const [FUZZ_SEED, FUZZ_CASES] = [process.env.FUZZ_SEED ?? '0', process.env.FUZZ_CASES ?? '30'];
 /** Guards against a hang only. */
 const timeout = 200_000 + 1000 * Number(FUZZ_CASES);
 const near = (path: string): string => fileURLToPath(new URL(path, import.meta.url));

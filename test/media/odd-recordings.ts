@@ -1,10 +1,15 @@
 import { readFileSync, writeFileSync } from 'node:fs';
-import { ffmpeg, makeVideo, readFrameNumbers, readSamples } from '../support/ffmpeg';
+import { ffmpeg, frameNumberIn, makeVideo, readSamples } from '../support/ffmpeg';
 import { NOISE } from './export-witness';
 
 /** Six seconds of numbered frames and noise, with a key frame each second. */
 export const makePlain = (path: string): string =>
-  makeVideo(path, { seconds: 6, sound: NOISE, videoArgs: ['-sc_threshold', '0'] });
+  makeVideo(path, {
+    seconds: 6,
+    sound: NOISE,
+    videoArgs: ['-sc_threshold', '0'],
+    outputArgs: ['-aac_coder', 'fast'],
+  });
 
 export function remux(from: string, to: string, ...args: string[]): string {
   ffmpeg(['-i', from, '-c', 'copy', ...args, to]);
@@ -99,8 +104,11 @@ export const numbersFrom = (first: number, end: number): number[] =>
 
 /** How alike a tenth of a second of two sounds is, from -1 to 1, at the best shift of up to 25 ms. */
 function likeness(a: Float32Array, aS: number, b: Float32Array, bS: number): number {
-  const dot = (x: Float32Array, y: Float32Array): number =>
-    x.reduce((sum, v, n) => sum + v * y[n]!, 0);
+  const dot = (x: Float32Array, y: Float32Array): number => {
+    let sum = 0;
+    for (let n = 0; n < x.length; n++) sum += x[n]! * y[n]!;
+    return sum;
+  };
   const excerpt = (of: Float32Array, at: number): Float32Array => of.subarray(at, at + 800);
   const own = excerpt(a, Math.round(aS * 8000));
   const scores = numbersFrom(-200, 201).map((shift) => {
@@ -110,12 +118,41 @@ function likeness(a: Float32Array, aS: number, b: Float32Array, bS: number): num
   return Math.max(...scores);
 }
 
+const sourceSounds = new Map<string, Float32Array>();
+
 /** The frames of a reel of the plain video, and the least likeness of its sound to theirs. */
 export function watch(reel: string, plain: string): { numbers: number[]; likeness: number } {
-  const numbers = readFrameNumbers(reel);
-  const [heard, source] = [reel, plain].map((path) => readSamples(path, { sampleRate: 8000 }));
+  if (!sourceSounds.has(plain)) sourceSounds.set(plain, readSamples(plain, { sampleRate: 8000 }));
+  // One run of ffmpeg for both, since starting it is most of the cost.
+  const sound = [
+    '-map',
+    '0:a:0',
+    '-af',
+    'aresample=8000:async=1:first_pts=0',
+    '-ac',
+    '1',
+    '-f',
+    'f32le',
+  ];
+  const picture = [
+    '-map',
+    '0:v:0',
+    '-s',
+    '64x2',
+    '-vsync',
+    'passthrough',
+    '-pix_fmt',
+    'gray',
+    '-f',
+    'rawvideo',
+  ];
+  const rows = ffmpeg(['-threads', '1', '-i', reel, ...sound, `${reel}.raw`, ...picture, '-']);
+  const heard = new Float32Array(new Uint8Array(readFileSync(`${reel}.raw`)).buffer);
+  const numbers = numbersFrom(0, rows.length / 128).map((n) =>
+    frameNumberIn(rows.subarray(128 * n, 128 * n + 64)),
+  );
   const scores = [5, numbers.length - 8].map((n) =>
-    likeness(heard!, n / 30, source!, numbers[n]! / 30),
+    likeness(heard, n / 30, sourceSounds.get(plain)!, numbers[n]! / 30),
   );
   return { numbers, likeness: Math.min(...scores) };
 }
