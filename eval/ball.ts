@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import { join, parse } from 'node:path';
 import { z } from 'zod';
-import { ballSightings } from '../src/core/detection/ball-candidates';
-import { trackBall, type BallTrack } from '../src/core/detection/tracker';
+import { ballSightings } from '../src/core/detection/tracking/ball-candidates';
+import { trackBall, type BallTrack } from '../src/core/detection/tracking/tracker';
 import { STEP_MS } from '../src/core/detection/types';
 import type { MediaEngine } from '../src/media/engine';
 import { createNodeEngine } from '../src/media/webcodecs/node/engine';

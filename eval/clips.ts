@@ -1,40 +1,17 @@
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
-import { z } from 'zod';
 import { findRallies } from '../src/core/detection/find-rallies';
-import { courtSideSchema } from '../src/core/project';
-import { intersect, overlaps, totalLength, type Span } from '../src/core/span';
+import { intersect, overlaps, totalLength } from '../src/core/span';
 import type { FeatureTools } from '../src/jobs/features';
-import { readJson } from './data';
+import { readLabelledClips } from './clip-index';
 import { everywhere, featuresOf } from './features';
 import { shareOf } from './figures';
 
-const spansSchema = z
-  .array(z.tuple([z.number(), z.number()]))
-  .default([])
-  .transform((spans): Span[] =>
-    spans.map(([from, to]) => ({ startMs: from * 1000, endMs: to * 1000 })),
-  );
-
-const clipsSchema = z.array(
-  z.object({
-    file: z.string(),
-    live: spansSchema,
-    dead: spansSchema,
-    serve: courtSideSchema.nullish(),
-  }),
-);
-
 /** Each labelled real clip, taken as a recording of its own; null without that folder. */
 export async function measureClips(dataDir: string, tools: FeatureTools): Promise<object | null> {
-  const folder = join(dataDir, 'clips');
-  if (!existsSync(folder)) return null;
-  const labelled = readJson(join(folder, 'index.json'), clipsSchema).filter(
-    ({ live, dead }) => live.length + dead.length > 0,
-  );
+  const labelled = readLabelledClips(dataDir);
+  if (!labelled) return null;
   const clips = await Promise.all(
     labelled.map(async (clip) => {
-      const features = await featuresOf(join(folder, clip.file), tools);
+      const features = await featuresOf(clip.path, tools);
       const kept = findRallies(features, everywhere(features)).rallies.filter(
         (rally) => rally.kept,
       );

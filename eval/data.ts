@@ -2,9 +2,8 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { z } from 'zod';
-import type { Candidate, Sightings } from '../src/core/detection/ball-candidates';
-import { BEAT_STEPS, type Footage, type Stretch } from '../src/core/detection/footage';
-import { trackBall } from '../src/core/detection/tracker';
+import type { Candidate, Sightings } from '../src/core/detection/tracking/ball-candidates';
+import { FRAME_STEPS, stretchOf, type Footage, type Stretch } from '../src/core/detection/footage';
 import { STEP_MS } from '../src/core/detection/types';
 import type { Span } from '../src/core/span';
 
@@ -37,14 +36,26 @@ export const readJson = <T>(path: string, schema: z.ZodType<T>): T =>
 export interface DetectedSet {
   readonly id: string;
   readonly rallies: readonly Span[];
-  /** The boxes of the frame nearest to each step. `offsetMs` samples a little later, and `pace` faster. */
-  readonly sightings: (offsetMs?: number, pace?: number) => Sightings;
+  readonly durationMs: number;
+  /** The boxes of the nearest frame. */
+  readonly boxesAt: (timeMs: number) => readonly Box[];
 }
 
-function readBoxes(path: string): Map<number, Omit<Candidate, 'step'>[]> {
+type Box = Omit<Candidate, 'step'>;
+
+/** The set as its detector saw it, a step at a time. */
+export function footageOfSet({ durationMs, boxesAt }: DetectedSet): Footage {
+  const stepCount = Math.floor(durationMs / STEP_MS);
+  const candidates = Array.from({ length: stepCount }, (_, step) =>
+    boxesAt(step * STEP_MS).map((box) => ({ ...box, step })),
+  ).flat();
+  return footageFrom({ stepCount, aspect: WIDTH / HEIGHT, candidates });
+}
+
+function readBoxes(path: string): Map<number, Box[]> {
   const [header = '', ...lines] = gunzipSync(readFileSync(path)).toString().trim().split(/\r?\n/);
   const names = header.split(',');
-  const byFrame = new Map<number, Omit<Candidate, 'step'>[]>();
+  const byFrame = new Map<number, Box[]>();
   for (const line of lines) {
     const cells = line.split(',');
     const cell = (name: string): number => Number(cells[names.indexOf(name)]);
@@ -68,23 +79,15 @@ export function readDetectedSets(dataDir: string): DetectedSet[] {
   const { recordings } = readJson(join(folder, 'rallies.json'), detectionsSchema);
   return recordings.map(({ id, fps, durationS, rallies }) => {
     const boxes = readBoxes(join(folder, `${id}.csv.gz`));
-    const sightings = (offsetMs = 0, pace = 1): Sightings => {
-      const stepCount = Math.floor((durationS * 1000) / pace / STEP_MS);
-      const candidates = Array.from({ length: stepCount }, (_, step) => {
-        const frame = Math.round(((step * STEP_MS * pace + offsetMs) * fps) / 1000);
-        return (boxes.get(frame) ?? []).map((box) => ({ ...box, step }));
-      }).flat();
-      return { stepCount, aspect: WIDTH / HEIGHT, candidates };
-    };
-    return { id, rallies, sightings };
+    const boxesAt = (timeMs: number): Box[] => boxes.get(Math.round((timeMs * fps) / 1000)) ?? [];
+    return { id, rallies, durationMs: durationS * 1000, boxesAt };
   });
 }
 
 /** A whole recording as one stretch. */
-export function footageFrom(sightings: Sightings, motionAt: Stretch['motionAt'] = null): Footage {
-  const beatCount = Math.floor(sightings.stepCount / BEAT_STEPS);
-  const stepCount = beatCount * BEAT_STEPS;
+export function footageFrom(sightings: Sightings, motion: Stretch['motion'] = null): Footage {
+  const stepCount = sightings.stepCount - (sightings.stepCount % FRAME_STEPS);
   const candidates = sightings.candidates.filter(({ step }) => step < stepCount);
-  const { flights } = trackBall({ ...sightings, stepCount, candidates });
-  return { aspect: sightings.aspect, stretches: [{ firstStep: 0, beatCount, flights, motionAt }] };
+  const stretch = stretchOf({ ...sightings, stepCount, candidates }, 0, motion);
+  return { aspect: sightings.aspect, stretches: [stretch] };
 }

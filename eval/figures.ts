@@ -3,7 +3,7 @@ import type { Rally } from '../src/core/detection/types';
 import type { CourtSide } from '../src/core/project';
 import { DEFAULT_SETTINGS } from '../src/core/settings';
 import type { Span } from '../src/core/span';
-import { flagsOf } from '../src/core/timeline/clip';
+import { confidenceOf, flagsOf } from '../src/core/timeline/clip';
 
 /** To three decimals; null when there was nothing to count. */
 export const shareOf = (count: number, total: number): number | null =>
@@ -20,7 +20,7 @@ export function figuresOf(comparison: Comparison<Rally>): Record<string, number 
   return {
     rallies: trueCount,
     kept: keptCount,
-    removed: removedCount,
+    possible: removedCount,
     wrong: wrong.length,
     eventF1: shareOf(comparison.eventF1, 1),
     precision: shareOf(comparison.precision, 1),
@@ -30,6 +30,21 @@ export function figuresOf(comparison: Comparison<Rally>): Record<string, number 
     flaggedShare: shareOf(flagged, keptCount + removedCount),
     wrongFlaggedShare: shareOf(wrongFlagged, wrong.length),
   };
+}
+
+const CONFIDENCE_BANDS = [0, 0.3, 0.6, 0.8, 0.9];
+
+/** For kept clips of each confidence and up to the next: how many, and the share that match a rally. */
+export function calibrationOf({ matches, wrong }: Comparison<Rally>): object {
+  const bandOf = (rally: Rally): number =>
+    Math.max(...CONFIDENCE_BANDS.filter((least) => confidenceOf(rally) >= least));
+  return Object.fromEntries(
+    CONFIDENCE_BANDS.map((band) => {
+      const right = matches.filter(({ found }) => bandOf(found) === band).length;
+      const kept = right + wrong.filter((rally) => bandOf(rally) === band).length;
+      return [`from${100 * band}Percent`, { kept, matchedShare: shareOf(right, kept) }];
+    }),
+  );
 }
 
 /** Over the matched rallies whose serve is known. */

@@ -1,11 +1,15 @@
 import { existsSync } from 'node:fs';
-import { Command, InvalidArgumentError } from 'commander';
+import { join } from 'node:path';
+import { Command, InvalidArgumentError, Option } from 'commander';
 import { diskCache } from '../src/cli/disk-cache';
 import { messageOf } from '../src/core/errors';
 import { createNodeEngine } from '../src/media/webcodecs/node/engine';
 import { measureBall } from './ball';
 import { measureBallDetections } from './ball-detections';
+import { measureBallTracks } from './ball-tracks';
 import { measureClips } from './clips';
+import { measureGrid } from './grid';
+import { FORM_NAMES, type FormName } from './grid/forms';
 import { measureRecordings } from './recordings';
 import { measureScore } from './score';
 import { measureSimulated } from './simulated';
@@ -15,6 +19,10 @@ interface Options {
   readonly data?: string;
   readonly recording?: string[];
   readonly simulated?: number;
+  readonly minutes: number;
+  readonly venues?: string[];
+  readonly forms?: FormName[];
+  readonly videos: string;
   readonly only?: string[];
   readonly json?: boolean;
   readonly cache: boolean;
@@ -22,6 +30,11 @@ interface Options {
 
 function parseCount(text: string): number {
   if (!/^[1-9]\d*$/.test(text)) throw new InvalidArgumentError('Give a whole number above 0.');
+  return Number(text);
+}
+
+function parseMinutes(text: string): number {
+  if (!(Number(text) > 0)) throw new InvalidArgumentError('Give a number above 0.');
   return Number(text);
 }
 
@@ -34,7 +47,8 @@ function* lines(value: unknown, path: string): Generator<string> {
   }
 }
 
-async function evaluate({ data, recording, simulated, only, json, cache }: Options): Promise<void> {
+async function evaluate(options: Options): Promise<void> {
+  const { data, recording, simulated, only, json, cache } = options;
   if (!data && !recording && !simulated)
     throw new Error('Give --data, --recording or --simulated.');
   if (data && !existsSync(data)) throw new Error(`There is no folder "${data}".`);
@@ -42,10 +56,12 @@ async function evaluate({ data, recording, simulated, only, json, cache }: Optio
   const suites: Record<string, () => unknown> = {
     ...(data && {
       ballDetections: () => measureBallDetections(data),
+      ballTracks: () => measureBallTracks(data),
       ball: () => measureBall(data),
       score: () => measureScore(data),
       whistle: () => measureWhistle(data),
       clips: () => measureClips(data, tools),
+      grid: () => measureGrid(data, { ...options, folder: options.videos }, tools),
     }),
     ...(recording && { recordings: () => measureRecordings(recording, tools) }),
     ...(simulated && { simulated: () => measureSimulated(simulated, tools.cache) }),
@@ -76,6 +92,10 @@ new Command('npm run eval --')
     'simulated four-minute matches; each takes about a minute',
     parseCount,
   )
+  .option('--minutes <length>', "the length of each of the grid's recordings", parseMinutes, 2)
+  .option('--venues <name...>', "only these of the grid's venues")
+  .addOption(new Option('--forms <name...>', "only these of the grid's forms").choices(FORM_NAMES))
+  .option('--videos <dir>', "where the grid's videos are kept", join(__dirname, '../.cache/grid'))
   .option('--only <suite...>', 'run only these parts of the report')
   .option('--json', 'print JSON')
   .option('--no-cache', 'neither read nor write cached features')

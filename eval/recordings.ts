@@ -20,10 +20,13 @@ export async function measureRecordings(
   tools: FeatureTools,
 ): Promise<object> {
   const results = [];
+  const qualities: string[] = [];
   for (const path of paths) {
     const truth = readJson(`${path}.json`, truthSchema).rallies;
     const features = await featuresOf(path, tools);
-    results.push(compareRallies(findRallies(features, everywhere(features)).rallies, truth));
+    const { rallies, quality } = findRallies(features, everywhere(features));
+    results.push(compareRallies(rallies, truth));
+    qualities.push(quality.grade);
   }
   const [all, ...each] = [poolComparisons(results), ...results].map((result) => ({
     ...figuresOf(result),
@@ -31,6 +34,8 @@ export async function measureRecordings(
   }));
   return {
     ...all,
-    each: Object.fromEntries(paths.map((path, index) => [basename(path), each[index]])),
+    each: Object.fromEntries(
+      paths.map((path, index) => [basename(path), { ...each[index], quality: qualities[index] }]),
+    ),
   };
 }

@@ -4,7 +4,7 @@ import { ALL_FORMATS, FilePathSource, Input } from 'mediabunny';
 import { z } from 'zod';
 import { GRAPHS } from '../src/core/detection/graphs';
 import { STEP_MS } from '../src/core/detection/types';
-import { findWhistles } from '../src/core/detection/whistle';
+import { findWhistles } from '../src/core/detection/features/whistle';
 import { registerAudioDecoder } from '../src/media/webcodecs/node/audio-decoder';
 import { loadNodeGraphs } from '../src/media/webcodecs/node/graphs';
 import { readSound } from '../src/media/webcodecs/sound';

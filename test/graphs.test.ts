@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { ballSightings } from '../src/core/detection/ball-candidates';
+import { ballSightings } from '../src/core/detection/tracking/ball-candidates';
 import { analysisSize, GRAPHS, type Size } from '../src/core/detection/graphs';
-import * as rows from '../src/core/detection/rows';
-import { trackBall } from '../src/core/detection/tracker';
-import { findWhistles } from '../src/core/detection/whistle';
+import * as rows from '../src/core/detection/features/rows';
+import { trackBall } from '../src/core/detection/tracking/tracker';
+import { findWhistles } from '../src/core/detection/features/whistle';
 import { seededRandom } from '../src/core/random';
 import { clamp } from '../src/core/span';
 import { loadNodeGraphs } from '../src/media/webcodecs/node/graphs';

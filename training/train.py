@@ -6,6 +6,7 @@ import json
 import logging
 import os
 import subprocess
+import sys
 from pathlib import Path
 
 # ONNX Runtime reads this as it loads.
@@ -64,7 +65,7 @@ def main() -> None:
     parser.add_argument("--data", type=Path, required=True, help="the folder of real data")
     parser.add_argument("--only", choices=PARTS, nargs="+", default=PARTS, help="what to rebuild")
     parser.add_argument("--seed", type=int, default=0, help="for the two graphs (default: 0)")
-    parser.add_argument("--effort", type=float, default=1, help="scales their training time")
+    parser.add_argument("--effort", type=float, default=1, help="scales the training time")
     options = parser.parse_args()
     data, models = options.data.resolve(), ROOT / "models"
     if not data.is_dir():
@@ -86,7 +87,8 @@ def main() -> None:
     subprocess.run(["npm", "run", "device-check"], cwd=ROOT, check=True)
     if "rallies" in options.only:
         command = ["npx", "tsx", "training/rallies/train.ts", "--data", str(data)]
-        subprocess.run(command, cwd=ROOT, check=True)
+        command += ["--effort", str(options.effort)]
+        subprocess.run(command, cwd=ROOT, check=True, env={**os.environ, "PYTHON": sys.executable})
 
 
 if __name__ == "__main__":

@@ -32,17 +32,20 @@ export class Camera {
     court: Court,
   ) {
     const dice = new Dice(scenario.seed, 'camera');
-    const { view, cameraHeightM: height, headroomM, neighbour } = scenario;
-    const back = dice.between(3.5, 5) + height * 0.9;
+    const { view, cameraHeightM: height, headroomM, neighbour, closeness, aimAlongM } = scenario;
+    const back = (dice.between(3.5, 5) + height * 0.9) * (1 - closeness);
     this.eye = {
       end: vector(-court.halfLength - back, dice.within(1.5), height),
       corner: vector(-court.halfLength - back * 0.6, -court.halfWidth - back * 0.5, height),
-      side: vector(dice.within(2), -court.halfWidth - 4 - back * 0.6, height),
+      side: vector(dice.within(2), -court.halfWidth - 4 + 2.5 * closeness - back * 0.6, height),
     }[view];
     // From an end, only a wide lens that is turned a little takes in the next court.
     const end = neighbour ? 0.68 : 0.9;
     this.focal = { end, corner: 0.8, side: 0.6 }[view] * dice.between(0.9, 1.1);
-    const aim = vector(view === 'corner' ? -2 : 0, dice.within(0.4) + (neighbour ? 1.5 : 0));
+    const aim = vector(
+      (view === 'corner' ? -2 : 0) + aimAlongM,
+      dice.within(0.4) + (neighbour ? 1.5 : 0),
+    );
     const yaw = bearing(this.eye, aim);
     const toTop = Math.atan2(headroomM - height, Math.hypot(this.eye.x, this.eye.y));
     const pitch = toTop - Math.atan(0.5 / ASPECT / this.focal);

@@ -1,6 +1,6 @@
 export { simulateMatch, type SimulatedMatch, type TrueRally, type Truth } from './match';
 export { createScenario, SAMPLE_SCENARIO, type Scenario } from './scenario';
-export { sceneAt, type Scene } from './scene';
+export { ballsInPicture, peopleInPicture } from './scene';
 export { createPainter, type Painter } from './paint/painter';
 export { renderSound } from './sound';
 export { simulatedFeatures } from './features';

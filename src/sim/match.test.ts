@@ -3,7 +3,7 @@ import { lengthOf } from '../core/span';
 import { BALL_RADIUS, NET_HEIGHT } from './court';
 import { simulateMatch, type SimulatedMatch } from './match';
 import { createScenario } from './scenario';
-import { sceneAt } from './scene';
+import { ballsInPicture, peopleInPicture } from './scene';
 
 const matches = Array.from({ length: 12 }, (_, seed) => simulateMatch(createScenario(seed)));
 const rallies = matches.flatMap(({ truth }) => truth.rallies);
@@ -63,7 +63,7 @@ describe('simulated matches', () => {
       Math.max(...steps.map(([a, b]) => Math.hypot(a.x - b.x, a.y - b.y, a.z - b.z))),
     ).toBeLessThan(0.6);
     for (const { startMs, endMs, serveSide } of match.truth.rallies) {
-      expect(sceneAt(match, startMs).balls[0]!.x < 0.5).toBe(serveSide === 'left');
+      expect(ballsInPicture(match, startMs)[0]!.x < 0.5).toBe(serveSide === 'left');
       expect(ball(endMs).z).toBeCloseTo(BALL_RADIUS, 1);
       const crossings = pairs(timesIn(startMs, endMs, 20).map(ball)).filter(
         ([a, b]) => a.x * b.x < 0,
@@ -90,7 +90,7 @@ describe('simulated matches', () => {
     const quiet = { durationMs: 60_000, neighbour: false, crossingsPerMinute: 0, referee: false };
     const seen = (overrides: Parameters<typeof createScenario>[1]) => {
       const match = simulateMatch(createScenario(7, { ...quiet, venue: 'hall', ...overrides }));
-      const { balls, people } = sceneAt(match, 30_000);
+      const [balls, people] = [ballsInPicture(match, 30_000), peopleInPicture(match, 30_000)];
       return [match.truth.rallies.length, balls.length, people.length];
     };
     expect(seen({ warmUpMs: 60_000 })).toEqual([0, 6, 12]);

@@ -2,7 +2,7 @@ import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { readLuma, readSamples, tempDir } from '../../test/support/media';
-import { impactLevelDb, isAnalysed } from '../core/detection/rows';
+import { impactLevelDb, isAnalysed } from '../core/detection/features/rows';
 import { STEP_MS } from '../core/detection/types';
 import { loadNodeGraphs } from '../media/webcodecs/node/graphs';
 import {
@@ -10,7 +10,7 @@ import {
   createScenario,
   renderSound,
   SAMPLE_SCENARIO,
-  sceneAt,
+  ballsInPicture,
   simulatedFeatures,
   simulateMatch,
   writeSimulatedMatch,
@@ -34,7 +34,7 @@ describe('a simulated recording', () => {
     const empty = createPainter(simulateMatch({ ...scenario, activity: 'empty' }), size).lumaAt(
       timeMs,
     );
-    const { x, y, radius } = sceneAt(match, timeMs).balls[0]!;
+    const { x, y, radius } = ballsInPicture(match, timeMs)[0]!;
     const changeAt = (radii: number) => {
       const at =
         Math.floor(y * size.height) * size.width + Math.floor((x + radii * radius) * size.width);

@@ -15,6 +15,10 @@ export interface Scenario {
   readonly cameraHeightM: number;
   /** How high above the net's foot the picture reaches. Passes rise to about 5 m. */
   readonly headroomM: number;
+  /** From 0 when the camera takes in the whole court, to 1 when it stands at the lines. */
+  readonly closeness: number;
+  /** How far along the court the camera is aimed from the net, as when it follows one team. */
+  readonly aimAlongM: number;
   readonly handheld: boolean;
   /** The standard deviation of the sensor's noise, in luma levels. */
   readonly noise: number;
@@ -32,6 +36,8 @@ export interface Scenario {
   readonly shortRallyShare: number;
   /** From 0 for drilled teams to 1 for beginners: lobbed serves, shanked passes, free balls. */
   readonly scrappiness: number;
+  /** From 0 when a dead ball goes straight to the server, to 1 when people often toy with it. */
+  readonly playfulness: number;
   /** The share of gaps that hold a time-out. */
   readonly timeOutShare: number;
   /** The teams change ends after this many rallies; null for never. */
@@ -54,6 +60,8 @@ export function createScenario(seed: number, overrides: Partial<Scenario> = {}):
     view: dice.pick(['end', 'end', 'corner', 'side']),
     cameraHeightM: either(0.5, dice.between(1.2, 1.9), dice.between(2.8, 5.5)),
     headroomM: either(0.3, dice.between(3.6, 5), dice.between(5, 8)),
+    closeness: 0,
+    aimAlongM: 0,
     handheld: dice.chance(0.25),
     noise: dice.between(0.5, 3),
     exposureMs: dice.pick([4, 8, 10, 17, 20]),
@@ -66,6 +74,7 @@ export function createScenario(seed: number, overrides: Partial<Scenario> = {}):
     gapMedianMs: 15_000,
     shortRallyShare: 0.18,
     scrappiness: 0,
+    playfulness: 0,
     timeOutShare: 0.05,
     switchEvery: null,
     crossingsPerMinute: either(0.5, dice.between(0.2, 1), 0),

@@ -1,10 +1,20 @@
 import { GRAPHS } from '../../src/core/detection/graphs';
+import { GRID_CELLS, GRID_COLUMNS, GRID_ROWS } from '../../src/core/detection/features/rows';
 import { STEP_MS, type MatchFeatures } from '../../src/core/detection/types';
 import { clamp } from '../../src/core/span';
-import { createScenario, sceneAt, simulateMatch, type Scenario, type Truth } from '../../src/sim';
+import {
+  createScenario,
+  ballsInPicture,
+  peopleInPicture,
+  simulateMatch,
+  type Scenario,
+  type SimulatedMatch,
+  type Truth,
+} from '../../src/sim';
 
 const CANDIDATE_BYTES = 10;
 const CAMERA_AT = GRAPHS.picture.rowBytes - 6;
+const GRID_AT = CAMERA_AT - GRID_CELLS;
 
 /** Sound rows of a quiet hall with whistles at the given times. */
 export function whistleRows(stepCount: number, timesS: readonly number[]): Uint8Array {
@@ -19,26 +29,59 @@ export function whistleRows(stepCount: number, timesS: readonly number[]): Uint8
   return sound;
 }
 
+/** What spoils the picture. Each is given the time and the true rallies. */
+export interface Filming {
+  /** How far the camera has moved the scene, in shares of the picture's width. */
+  readonly pan?: (timeMs: number) => number;
+  readonly hides?: (ball: { x: number; y: number }, timeMs: number, truth: Truth) => boolean;
+  /** How much the bottom third of the picture moves, from 0 to 1. */
+  readonly stands?: (timeMs: number, truth: Truth) => number;
+  readonly brightness?: number;
+}
+
+/** Each person who has moved stirs the cell that they stand in. */
+function motionGrid(match: SimulatedMatch, timeMs: number, pan: number): number[] {
+  const grid = new Array<number>(GRID_CELLS).fill(0);
+  const before = peopleInPicture(match, timeMs - STEP_MS);
+  peopleInPicture(match, timeMs).forEach(({ x, y, width, height }, index) => {
+    const column = Math.floor((x + pan + width / 2) * GRID_COLUMNS);
+    const row = Math.floor((y + height / 2) * GRID_ROWS);
+    const was = before[index] ?? { x, y };
+    if (column < 0 || column >= GRID_COLUMNS || row < 0 || row >= GRID_ROWS) return;
+    grid[row * GRID_COLUMNS + column]! += Math.hypot(x - was.x, y - was.y) / width;
+  });
+  return grid.map((share) => 255 * Math.sqrt(Math.min(1, share)));
+}
+
 /** The rows that a faultless ball finder would write for a scripted match, without painting it. */
 export function scriptedFeatures(
   seed: number,
   overrides: Partial<Scenario> = {},
+  { pan = () => 0, hides, stands, brightness = 120 }: Filming = {},
 ): { features: MatchFeatures; truth: Truth; whistlesS: number[] } {
   const plain = { durationMs: 300_000, handheld: false, neighbour: false, warmUpMs: 0 };
   const match = simulateMatch(createScenario(seed, { ...plain, ...overrides }));
+  const { truth } = match;
   const stepCount = match.scenario.durationMs / STEP_MS;
   const picture = new Uint8Array(stepCount * GRAPHS.picture.rowBytes);
   const travel = (pixels: number): number => clamp(Math.round(128 + 2 * pixels), 0, 255);
   for (let step = 0; step < stepCount; step++) {
-    const row = step * GRAPHS.picture.rowBytes;
-    const [before, now, after] = [-1, 0, 1].map(
-      (by) => sceneAt(match, (step + by) * STEP_MS).balls,
+    const [row, timeMs] = [step * GRAPHS.picture.rowBytes, step * STEP_MS];
+    const [before, now, after] = [-1, 0, 1].map((by) =>
+      ballsInPicture(match, timeMs + by * STEP_MS),
     );
-    picture.set([128, 128, 128, 128, 120, 30], row + CAMERA_AT);
+    const shift = (by: number) =>
+      Math.round(128 + 4 * 512 * (pan(timeMs + by * STEP_MS) - pan(timeMs)));
+    picture.set([shift(-1), 128, shift(1), 128, brightness, 30], row + CAMERA_AT);
+    if (stands) {
+      const grid = motionGrid(match, timeMs, pan(timeMs));
+      picture.set(grid.fill(255 * stands(timeMs, truth), (2 * GRID_CELLS) / 3), row + GRID_AT);
+    }
     let at = row;
     now!.forEach((ball, index) => {
-      if (!ball.visible) return;
-      const [x, y] = [Math.floor(ball.x * 65536), Math.floor(ball.y * 65536)];
+      const seen = { x: ball.x + pan(timeMs), y: ball.y };
+      if (!ball.visible || seen.x < 0 || seen.x >= 1 || hides?.(seen, timeMs, truth)) return;
+      const [x, y] = [Math.floor(seen.x * 65536), Math.floor(seen.y * 65536)];
       const ways = [before![index] ?? ball, after![index] ?? ball].flatMap((other) => [
         travel((other.x - ball.x) * 512),
         travel((other.y - ball.y) * 288),
@@ -55,7 +98,7 @@ export function scriptedFeatures(
   );
   return {
     features: { stepCount, picture, sound: null, aspect: 16 / 9 },
-    truth: match.truth,
+    truth,
     whistlesS,
   };
 }

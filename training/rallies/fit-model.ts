@@ -1,48 +1,60 @@
-import { BALL_CUES } from '../../src/core/detection/ball-cues';
-import { compareRallies } from '../../src/core/detection/compare';
-import { MISTAKE_WEIGHT, TRAITS, traitsOf } from '../../src/core/detection/confidence';
-import { PLAY_CUES } from '../../src/core/detection/cues';
-import { decode } from '../../src/core/detection/decoder';
-import { BEAT_MS, beatAt, beatsIn, timeOfBeat } from '../../src/core/detection/footage';
+import { overlapOverUnion } from '../../src/core/detection/compare';
+import { FRAME_MS, frameAt, framesIn, timeOfFrame } from '../../src/core/detection/footage';
+import { sumOver } from '../../src/core/detection/maths';
 import type { Lengths, RallyModel } from '../../src/core/detection/model';
+import { excerpt, seriesOf, type Network } from '../../src/core/detection/network';
 import {
-  emptySeries,
-  excerpt,
-  runNetwork,
-  type Network,
-  type Series,
-} from '../../src/core/detection/network';
-import { doubtfulRuns, evidenceOf, oddsOf, priorsOf } from '../../src/core/detection/play';
-import { SERVE_ANSWER_BEAT, serveWindow } from '../../src/core/detection/serve';
+  BALL_FEATURES,
+  columnOf,
+  PLAY_FEATURES,
+} from '../../src/core/detection/rallies/ball-features';
+import { proposalFeatures } from '../../src/core/detection/rallies/confidence';
+import { evidenceOf, priorsOf } from '../../src/core/detection/rallies/evidence';
+import {
+  ballLogits,
+  fusionBase,
+  fusionInput,
+  scoreFrames,
+} from '../../src/core/detection/rallies/logits';
+import {
+  flyingOf,
+  measureBall,
+  type MeasuredStretch,
+} from '../../src/core/detection/rallies/measure';
+import { motionEvidence } from '../../src/core/detection/rallies/motion-evidence';
+import { proposeRallies } from '../../src/core/detection/rallies/proposals';
+import { SERVE_ANSWER_FRAME, serveWindow } from '../../src/core/detection/serves/serve';
+import { intersect, lengthOf, totalLength, type Span } from '../../src/core/span';
 import { Dice } from '../../src/sim/dice';
 import { fitNetwork, type Example } from './fit-network';
 import type { Recording } from './recordings';
 
 /** The share of the play network's examples that come from real sets. */
-const REAL_SHARE = 0.2;
-const CROP_BEATS = beatsIn(60);
+const REAL_SHARE = 0.3;
+const CROP_FRAMES = framesIn(50);
 /** How far a labelled bound may be from the true one. */
 const BOUND_SPREAD_MS = 300;
 const BOUND_WEIGHT = 2;
 /** A pair warming up can look just like a rally, and losing a rally is the worse mistake. */
 const WARM_UP_WEIGHT = 0.3;
+const LEAST_SEEN = { frames: framesIn(0.6), share: 0.12 };
+/** A span shows a rally when this much of it is play. */
+const LEAST_PLAY_SHARE = 0.4;
+/** A rally is cut right when both of its ends are this close. */
+const TOLERANCE_MS = 1500;
 
 const around = (reach: number): number[] => [-reach, 0, reach];
 
 /** The court's measures are the same all through a recording, and exact ones would name it. */
-function blurCourt({ length, width, values }: Series, dice: Dice): void {
-  const seen = BALL_CUES.indexOf('seen');
-  for (const [name, spread] of [
-    ['courtBreadth', 0.25],
-    ['courtTrust', 0.1],
-    ['courtSlant', 0.3],
-  ] as const) {
-    const [cue, shift] = [BALL_CUES.indexOf(name), spread * dice.normal()];
-    for (let at = 0; cue < width && at < length; at++) {
-      values[at * width + cue]! += shift * values[at * width + seen]!;
-    }
-  }
-}
+const COURT_JITTER = {
+  [columnOf('courtBreadth')]: 0.25,
+  [columnOf('courtTrust')]: 0.15,
+  [columnOf('courtScale')]: 0.15,
+  [columnOf('visibility')]: 0.1,
+};
+
+/** Real footage differs from the simulator's in unknown ways, so no one feature may be relied on. */
+const FEATURE_DROPOUT = 0.1;
 
 export function fitLengths(lengthsMs: readonly number[]): Lengths {
   const logs = lengthsMs.map((ms) => Math.log(ms / 1000));
@@ -51,126 +63,208 @@ export function fitLengths(lengthsMs: readonly number[]): Lengths {
   return { mean: Number(mean.toFixed(3)), spread: Number(Math.sqrt(variance).toFixed(3)) };
 }
 
-/** Play, toss and dead ball for each beat. A bound that the recording's own ends made is none. */
-function playTargets({ cued: { stretch }, rallies }: Recording): Series {
-  const targets = emptySeries(stretch.beatCount, 3);
-  const lastMs = timeOfBeat(stretch, stretch.beatCount);
+/** A training recording is always one stretch. */
+const measure = ({ footage }: Recording): MeasuredStretch => measureBall(footage, null)[0]!;
+
+/** Play, toss and dead ball for each frame. A bound that the recording's own ends made is none. */
+function frameLabels({
+  footage,
+  rallies,
+  warmUpMs,
+}: Recording): Pick<Example, 'targets' | 'weights'> {
+  const stretch = footage.stretches[0]!;
+  const targets = new Float32Array(stretch.frameCount * 3);
+  const lastMs = timeOfFrame(stretch, stretch.frameCount);
   const closeness = (timeMs: number, boundMs: number): number =>
     boundMs <= 0 || boundMs >= lastMs
       ? 0
       : Math.exp(-0.5 * ((timeMs - boundMs) / BOUND_SPREAD_MS) ** 2);
   for (const { startMs, endMs } of rallies) {
-    const end = Math.min(stretch.beatCount, beatAt(stretch, endMs + 1000));
-    for (let beat = Math.max(0, beatAt(stretch, startMs - 1000)); beat < end; beat++) {
-      const timeMs = timeOfBeat(stretch, beat);
-      const isPlay = startMs <= timeMs + BEAT_MS / 2 && timeMs + BEAT_MS / 2 < endMs;
-      targets.values.set(
+    const end = Math.min(stretch.frameCount, frameAt(stretch, endMs + 1000));
+    for (let frame = Math.max(0, frameAt(stretch, startMs - 1000)); frame < end; frame++) {
+      const timeMs = timeOfFrame(stretch, frame);
+      const isPlay = startMs <= timeMs + FRAME_MS / 2 && timeMs + FRAME_MS / 2 < endMs;
+      targets.set(
         [Number(isPlay), closeness(timeMs, startMs), closeness(timeMs, endMs)],
-        beat * 3,
+        frame * 3,
       );
     }
   }
-  return targets;
+  const weights = targets.map(
+    (_, at) => (at % 3 ? BOUND_WEIGHT : 1) * ((at / 3) * FRAME_MS < warmUpMs ? WARM_UP_WEIGHT : 1),
+  );
+  return { targets, weights };
 }
 
-export function fitPlay(simulated: readonly Recording[], real: readonly Recording[]): Network {
-  const dice = new Dice(1, 'play');
-  const [fromSimulated, fromReal] = [simulated, real].map((recordings) =>
-    recordings.flatMap((recording) => {
-      const lesson = {
-        input: recording.cued.play,
-        targets: playTargets(recording),
-        warmUpBeats: recording.warmUpMs / BEAT_MS,
-      };
-      return Array.from(
-        { length: Math.ceil((3 * lesson.input.length) / CROP_BEATS) },
-        () => lesson,
-      );
-    }),
-  );
-  const draw = (): Example => {
-    const lesson = dice.pick(real.length && dice.chance(REAL_SHARE) ? fromReal! : fromSimulated!);
-    const length = Math.min(CROP_BEATS, lesson.input.length);
-    const from = Math.floor(dice.next() * (lesson.input.length - length + 1));
-    const targets = excerpt(lesson.targets, from, length).values;
-    const weights = targets.map((_, index) => {
-      const isWarmUp = from + index / 3 < lesson.warmUpBeats;
-      return (index % 3 ? BOUND_WEIGHT : 1) * (isWarmUp ? WARM_UP_WEIGHT : 1);
+/** A rally that the ball does not show at all would only teach that nothing may be something. */
+function ignoreUnseenRallies(
+  weights: Float32Array,
+  part: MeasuredStretch,
+  rallies: readonly Span[],
+): void {
+  const flying = flyingOf(part);
+  for (const { startMs, endMs } of rallies) {
+    const [from, to] = [frameAt(part.stretch, startMs), frameAt(part.stretch, endMs)];
+    if (sumOver(flying, from, to) >= Math.max(LEAST_SEEN.frames, LEAST_SEEN.share * (to - from)))
+      continue;
+    weights.fill(0, 3 * Math.max(0, from - framesIn(1)), 3 * (to + framesIn(1)));
+  }
+}
+
+/** A recording is drawn as often as it has crops. */
+const cropsIn = ({ footage }: Recording): number =>
+  Math.max(0.5, footage.stretches[0]!.frameCount / CROP_FRAMES);
+
+export function fitPlay(
+  simulated: readonly Recording[],
+  real: readonly Recording[],
+  effort: number,
+): Network {
+  const examplesOf = (recordings: readonly Recording[], share: number): Example[] => {
+    const allCrops = recordings.reduce((sum, recording) => sum + cropsIn(recording), 0);
+    return recordings.map((recording) => {
+      const part = measure(recording);
+      const labels = frameLabels(recording);
+      ignoreUnseenRallies(labels.weights, part, recording.rallies);
+      return { input: part.ball, ...labels, share: (share * cropsIn(recording)) / allCrops };
     });
-    const input = excerpt(lesson.input, from, length);
-    blurCourt(input, dice);
-    return { input, targets, weights };
   };
-  const offsets = [[0], ...[1, 2, 4, 8, 16, 32, 1].map(around)];
-  const shape = { inputs: PLAY_CUES, width: 16, outputs: 3, offsets };
-  const schedule = { updates: 5000, batchSize: 4, learningRate: 0.006, weightDecay: 0.05 };
-  return fitNetwork({ ...shape, ...schedule }, draw, dice.next);
-}
-
-export function fitServe(simulated: readonly Recording[]): Network {
-  const dice = new Dice(1, 'serve');
-  const serves = simulated.flatMap(({ cued, rallies }) =>
-    rallies.filter(({ startMs }) => startMs > 0).map((rally) => ({ cued, ...rally })),
+  return fitNetwork(
+    {
+      inputs: PLAY_FEATURES,
+      width: 24,
+      outputs: 3,
+      offsets: [[0], ...[1, 2, 4, 8, 16, 27, 5, 1].map(around)],
+      jitter: COURT_JITTER,
+      dropout: FEATURE_DROPOUT,
+      cropLength: CROP_FRAMES,
+      updates: Math.ceil(7000 * effort),
+      batchSize: 16,
+      learningRate: 0.005,
+      weightDecay: 0.05,
+    },
+    [...examplesOf(simulated, 1 - REAL_SHARE), ...examplesOf(real, REAL_SHARE)],
   );
-  // Short recordings are the hard ones, and hold few of the serves.
-  const alone = serves.filter(({ cued }) => cued.stretch.beatCount < CROP_BEATS);
-  const draw = (): Example => {
-    const { cued, startMs, serveSide } = dice.pick(dice.chance(0.3) ? alone : serves);
-    // A found start is a little off, and late when the toss was out of sight.
-    const slipMs = 300 * dice.normal() + (dice.chance(0.15) ? dice.between(0, 1500) : 0);
-    const input = serveWindow(cued.ball, beatAt(cued.stretch, startMs + slipMs));
-    blurCourt(input, dice);
-    const [targets, weights] = [
-      emptySeries(input.length, 3).values,
-      emptySeries(input.length, 3).values,
-    ];
-    const sideView = Number(serveSide === 'left' || serveSide === 'right');
-    targets.set(
-      [sideView, Number(serveSide === 'near'), Number(serveSide === 'left')],
-      3 * SERVE_ANSWER_BEAT,
-    );
-    weights.set([0.5 + sideView, 1 - sideView, sideView], 3 * SERVE_ANSWER_BEAT);
-    return { input, targets, weights };
-  };
-  const offsets = [around(1), around(2), around(4), [-10, -5, 0, 6, 12]];
-  const shape = { inputs: BALL_CUES.length, width: 16, outputs: 3, offsets };
-  const schedule = {
-    updates: 6000,
-    batchSize: 32,
-    learningRate: 0.006,
-    weightDecay: 0.1,
-  };
-  return fitNetwork({ ...shape, ...schedule }, draw, dice.next);
 }
 
 /** `recordings` must be new to the play network, or its mistakes would be too few. */
+export function fitFusion(
+  play: Network,
+  recordings: readonly Recording[],
+  effort: number,
+): Network {
+  const examples = recordings.flatMap((recording): Example[] => {
+    const part = measure(recording);
+    const byBall = ballLogits(play, part);
+    const motion = motionEvidence([part.stretch], [byBall], null)?.[0];
+    if (!motion) return [];
+    const labels = frameLabels(recording);
+    const base = fusionBase(byBall);
+    const bases = seriesOf([base.play, base.toss, base.dead]).values;
+    const input = fusionInput(part, byBall, motion);
+    return [{ input, ...labels, bases, share: cropsIn(recording) }];
+  });
+  return fitNetwork(
+    {
+      inputs: examples[0]!.input.width,
+      width: 8,
+      outputs: 3,
+      offsets: [[0], ...[2, 5, 11, 1].map(around)],
+      dropout: 0,
+      cropLength: CROP_FRAMES,
+      updates: Math.ceil(3000 * effort),
+      batchSize: 16,
+      learningRate: 0.01,
+      weightDecay: 0.05,
+    },
+    examples,
+  );
+}
+
+export function fitServe(simulated: readonly Recording[], effort: number): Network {
+  const dice = new Dice(1, 'serve');
+  const examples = simulated.flatMap((recording) => {
+    const { stretch, ball } = measure(recording);
+    const serves = recording.rallies.filter(({ startMs }) => startMs > 0);
+    return serves.map(({ startMs, serveSide }): Example => {
+      // A found start is a little off, and more when the toss was out of sight.
+      const slipMs = 300 * dice.normal() + (dice.chance(0.3) ? dice.between(-2500, 1500) : 0);
+      const input = serveWindow(ball, frameAt(stretch, startMs + slipMs));
+      const targets = new Float32Array(3 * input.length);
+      const weights = targets.slice();
+      const sideView = Number(serveSide === 'left' || serveSide === 'right');
+      const answer = [sideView, Number(serveSide === 'near'), Number(serveSide === 'left')];
+      targets.set(answer, 3 * SERVE_ANSWER_FRAME);
+      weights.set([0.5 + sideView, 1 - sideView, sideView], 3 * SERVE_ANSWER_FRAME);
+      // Short recordings are the hard ones, and hold few of the serves.
+      return { input, targets, weights, share: stretch.frameCount < CROP_FRAMES ? 2 : 1 };
+    });
+  });
+  return fitNetwork(
+    {
+      inputs: BALL_FEATURES.length,
+      width: 16,
+      outputs: 3,
+      offsets: [[0], around(1), around(2), around(4), [-10, -5, 0, 6, 12]],
+      jitter: { ...COURT_JITTER, [columnOf('courtSlant')]: 0.3 },
+      dropout: FEATURE_DROPOUT,
+      cropLength: examples[0]!.input.length,
+      updates: Math.ceil(5000 * effort),
+      batchSize: 64,
+      learningRate: 0.006,
+      weightDecay: 0.2,
+    },
+    examples,
+  );
+}
+
+function isRally(span: Span, rallies: readonly Span[]): boolean {
+  const shared = rallies.flatMap((rally) => intersect(span, rally) ?? []);
+  return totalLength(shared) >= LEAST_PLAY_SHARE * lengthOf(span);
+}
+
+const isRight = (span: Span, rallies: readonly Span[]): boolean =>
+  rallies.some(
+    (rally) =>
+      overlapOverUnion(span, rally) >= 0.5 &&
+      [span.startMs - rally.startMs, rally.endMs - span.endMs].every(
+        (errorMs) => Math.abs(errorMs) <= TOLERANCE_MS,
+      ),
+  );
+
+/** Plain cross-entropy on recordings that the play network never saw, so that it gives chances. */
 export function fitConfidence(
   model: Omit<RallyModel, 'confidence' | 'serve'>,
   recordings: readonly Recording[],
+  effort: number,
 ): Network {
-  const dice = new Dice(1, 'confidence');
-  const priors = priorsOf(model);
-  const examples = recordings.flatMap(({ cued: { stretch, play }, rallies }) => {
-    const odds = oddsOf(runNetwork(model.play, play));
-    const evidence = evidenceOf(odds);
-    const runs = decode(evidence, priors);
-    const found = [...runs, ...doubtfulRuns(evidence, priors, runs)].map((run) => ({
-      run,
-      startMs: timeOfBeat(stretch, run.from),
-      endMs: timeOfBeat(stretch, run.to),
-      kept: true,
-    }));
-    const { wrong } = compareRallies(found, rallies);
-    return found.map((rally, index): Example => {
-      const isWrong = wrong.includes(rally);
-      return {
-        input: traitsOf(odds, rally.run),
-        targets: Float32Array.of(Number(!isWrong)),
-        weights: Float32Array.of(isWrong && index < runs.length ? MISTAKE_WEIGHT : 1),
-      };
+  const examples = recordings.flatMap((recording) => {
+    const part = scoreFrames([measure(recording)], null, model)[0]!;
+    const proposals = proposeRallies(part, evidenceOf(part.logits), priorsOf(model));
+    const features = proposalFeatures([part], [proposals])[0]!;
+    return proposals.flatMap(({ from, to }, row): Example[] => {
+      const span = { startMs: from * FRAME_MS, endMs: to * FRAME_MS };
+      if (span.startMs < recording.warmUpMs) return [];
+      const rally = Number(isRally(span, recording.rallies));
+      const targets = Float32Array.of(rally, Number(isRight(span, recording.rallies)));
+      return [
+        { input: excerpt(features, row, 1), targets, weights: Float32Array.of(1, rally), share: 1 },
+      ];
     });
   });
-  const shape = { inputs: TRAITS, width: 6, outputs: 1, offsets: [[0]] };
-  const schedule = { updates: 1500, batchSize: 128, learningRate: 0.01, weightDecay: 0.3 };
-  return fitNetwork({ ...shape, ...schedule }, () => dice.pick(examples), dice.next);
+  return fitNetwork(
+    {
+      inputs: examples[0]!.input.width,
+      width: 16,
+      outputs: 2,
+      offsets: [[0]],
+      dropout: 0,
+      cropLength: 1,
+      updates: Math.ceil(3000 * effort),
+      batchSize: 256,
+      learningRate: 0.01,
+      weightDecay: 0.5,
+    },
+    examples,
+  );
 }

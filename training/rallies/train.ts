@@ -1,25 +1,20 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import {
-  footageFrom,
-  rallyTimesSchema,
-  readDetectedSets,
-  readJson,
-  type DetectedSet,
-} from '../../eval/data';
+import { footageOfSet, rallyTimesSchema, readDetectedSets, readJson } from '../../eval/data';
 import { figuresOf } from '../../eval/figures';
-import { compareRallies, poolComparisons } from '../../src/core/detection/compare';
+import { compareRallies } from '../../src/core/detection/compare';
 import { ralliesIn } from '../../src/core/detection/find-rallies';
 import type { RallyModel } from '../../src/core/detection/model';
 import { lengthOf } from '../../src/core/span';
-import { fitConfidence, fitLengths, fitPlay, fitServe } from './fit-model';
+import { fitConfidence, fitFusion, fitLengths, fitPlay, fitServe } from './fit-model';
 import { realRecording, simulatedRecording, type Recording } from './recordings';
 
 /** How many simulated recordings there are of each length in seconds. Short ones bring variety. */
-const TRAINING = { 18: 2000, 40: 600, 90: 300, 300: 500 };
-const CALIBRATION = { 90: 100, 300: 170 };
-const REAL_VARIANTS = 8;
+const FOR_BALL = { 18: 1200, 45: 800, 100: 800, 240: 800 };
+/** These have motion too. The play network never sees them, so it errs on them as on new footage. */
+const FOR_THE_REST = { 18: 400, 60: 300, 180: 450, 480: 100 };
+const REAL_VARIANTS = 150;
 /** The files of `rally-times` whose licence allows training. */
 const RALLY_TIMES = ['indoor-whistle-to-whistle.json', 'beach.json'];
 /** Longer ones are time-outs and breaks between sets. */
@@ -27,10 +22,10 @@ const LONGEST_ORDINARY_GAP_MS = 45_000;
 
 const range = (count: number): number[] => Array.from({ length: count }, (_, index) => index);
 
-function simulate(counts: Record<number, number>, firstIndex: number): Recording[] {
+function simulate(counts: Record<number, number>, first: number, hasMotion: boolean): Recording[] {
   return Object.entries(counts)
     .flatMap(([seconds, count]) => range(count).map(() => Number(seconds) * 1000))
-    .map((durationMs, index) => simulatedRecording(firstIndex + index, durationMs));
+    .map((lengthMs, index) => simulatedRecording(first + index, lengthMs, hasMotion));
 }
 
 function fitPriors(dataDir: string): Pick<RallyModel, 'rallyLengths' | 'gapLengths'> {
@@ -46,48 +41,44 @@ function fitPriors(dataDir: string): Pick<RallyModel, 'rallyLengths' | 'gapLengt
   };
 }
 
-function train(dataDir: string, modelPath: string, leaveOut: boolean): void {
-  const priors = fitPriors(dataDir);
+/** With `leftOut`, prints that real set's figures by a model that never saw it, and writes nothing. */
+function train(dataDir: string, modelPath: string, effort: number, leftOut?: string): void {
   const sets = readDetectedSets(dataDir);
-  console.error('Scripting matches');
-  const simulated = simulate(TRAINING, 0);
-  const unseen = simulate(CALIBRATION, simulated.length);
-  const serve = fitServe(simulated);
-  const fit = (real: readonly DetectedSet[]): RallyModel => {
-    console.error(`Fitting with: ${['simulated matches', ...real.map(({ id }) => id)].join(', ')}`);
-    const variants = real.flatMap((set) =>
-      range(REAL_VARIANTS).map((variant) => realRecording(set, variant)),
-    );
-    const play = fitPlay(simulated, variants);
-    return { ...priors, play, serve, confidence: fitConfidence({ ...priors, play }, unseen) };
-  };
+  const unseen = sets.find(({ id }) => id === leftOut);
+  if (leftOut && !unseen)
+    throw new Error(`The real sets are: ${sets.map(({ id }) => id).join(', ')}.`);
 
-  writeFileSync(modelPath, `${JSON.stringify(fit(sets))}\n`);
-  if (!leaveOut) return;
-  const folds = sets.map((set) => {
-    const model = fit(sets.filter((other) => other !== set));
-    return compareRallies(ralliesIn(footageFrom(set.sightings()), null, model), set.rallies);
-  });
-  const each = Object.fromEntries(sets.map(({ id }, index) => [id, figuresOf(folds[index]!)]));
-  console.log(
-    JSON.stringify(
-      { leaveOneRecordingOut: { ...figuresOf(poolComparisons(folds)), each } },
-      null,
-      2,
-    ),
-  );
+  console.error('Scripting and filming matches');
+  const simulated = simulate(FOR_BALL, 0, false);
+  const withMotion = simulate(FOR_THE_REST, simulated.length, true);
+  const real = sets
+    .filter((set) => set !== unseen)
+    .flatMap((set) => range(REAL_VARIANTS).map((variant) => realRecording(set, variant)));
+
+  console.error('Fitting the networks for play, fusion, confidence and serves');
+  const play = fitPlay(simulated, real, effort);
+  const frames = { ...fitPriors(dataDir), play, fusion: fitFusion(play, withMotion, effort) };
+  const confidence = fitConfidence(frames, withMotion, effort);
+  const model: RallyModel = { ...frames, serve: fitServe(simulated, effort), confidence };
+
+  if (!unseen) return writeFileSync(modelPath, `${JSON.stringify(model)}\n`);
+  const found = ralliesIn(footageOfSet(unseen), model);
+  console.log(JSON.stringify(figuresOf(compareRallies(found, unseen.rallies)), null, 2));
 }
 
 const { values } = parseArgs({
   options: {
     data: { type: 'string' },
     out: { type: 'string', default: join(__dirname, '../../models/rallies.json') },
-    'no-report': { type: 'boolean', default: false },
+    effort: { type: 'string', default: '1' },
+    'leave-out': { type: 'string' },
   },
 });
 if (values.data) {
-  train(values.data, values.out, !values['no-report']);
+  train(values.data, values.out, Number(values.effort), values['leave-out']);
 } else {
-  console.error('Usage: tsx training/rallies/train.ts --data DIR [--out FILE] [--no-report]');
+  console.error(
+    'Usage: tsx training/rallies/train.ts --data DIR [--out FILE | --leave-out SET] [--effort SHARE]',
+  );
   process.exitCode = 2;
 }

@@ -1,9 +1,9 @@
 /** Reads picture rows of 16:9 frames on standard input, and prints what the tracker makes of them. */
 import { readFileSync } from 'node:fs';
 
-import { ballSightings } from '../../src/core/detection/ball-candidates';
+import { ballSightings } from '../../src/core/detection/tracking/ball-candidates';
 import { GRAPHS } from '../../src/core/detection/graphs';
-import { trackBall } from '../../src/core/detection/tracker';
+import { trackBall } from '../../src/core/detection/tracking/tracker';
 
 const picture = readFileSync(0);
 const stepCount = picture.length / GRAPHS.picture.rowBytes;

@@ -1,4 +1,4 @@
-"""The picture graph. `src/core/detection/rows.ts` reads the row that it writes."""
+"""The picture graph. `src/core/detection/features/rows.ts` reads the row that it writes."""
 
 from pathlib import Path
 

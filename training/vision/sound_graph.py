@@ -1,4 +1,4 @@
-"""The sound graph. `src/core/detection/rows.ts` reads the rows that it writes."""
+"""The sound graph. `src/core/detection/features/rows.ts` reads the rows that it writes."""
 
 import math
 from pathlib import Path

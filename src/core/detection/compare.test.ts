@@ -9,7 +9,15 @@ const span = (fromS: number, toS: number, kept = true) => ({
 
 it('matches at an overlap over union of a half, and no less', () => {
   expect(compareRallies([span(0, 5)], [span(0, 10)]).eventF1).toBe(1);
-  expect(compareRallies([span(0, 4.9)], [span(0, 10)])).toMatchObject({ eventF1: 0, lostShare: 0 });
+  expect(compareRallies([span(0, 4.9)], [span(0, 10)]).eventF1).toBe(0);
+});
+
+it('counts a rally as lost when the listed clips together cover less than half of it', () => {
+  const lostShare = (...found: ReturnType<typeof span>[]) =>
+    compareRallies(found, [span(0, 10)]).lostShare;
+  expect(lostShare(span(0, 4.9))).toBe(1);
+  expect(lostShare(span(0, 3), span(1, 4, false))).toBe(1);
+  expect(lostShare(span(0, 3), span(8, 12, false))).toBe(0);
 });
 
 it('matches one to one', () => {

@@ -1,4 +1,4 @@
-import { byStart, intersect, lengthOf, overlaps, type Span } from '../span';
+import { byStart, intersect, lengthOf, totalLength, union, type Span } from '../span';
 import { quantile } from './maths';
 
 /** A found rally is a true one when they share at least this much of their joint time. */
@@ -15,7 +15,7 @@ export interface Match<T extends Found = Found, U extends Span = Span> {
 export interface Comparison<T extends Found = Found, U extends Span = Span> {
   readonly trueCount: number;
   readonly keptCount: number;
-  /** Listed as removed. They keep a rally from being lost, and count for nothing else. */
+  /** Possible rallies, which are listed as removed. They keep a rally from being lost, and count for nothing else. */
   readonly removedCount: number;
   readonly precision: number;
   readonly recall: number;
@@ -28,7 +28,7 @@ export interface Comparison<T extends Found = Found, U extends Span = Span> {
   readonly wrong: readonly T[];
   /** True rallies that no kept one matches. */
   readonly missed: readonly U[];
-  /** True rallies that no listed one, kept or not, even touches. */
+  /** True rallies of which the listed ones, kept or not, cover less than half. */
   readonly lost: readonly U[];
 }
 
@@ -36,6 +36,9 @@ export function overlapOverUnion(a: Span, b: Span): number {
   const shared = intersect(a, b);
   return shared ? lengthOf(shared) / (lengthOf(a) + lengthOf(b) - lengthOf(shared)) : 0;
 }
+
+const coveredLength = (span: Span, cover: readonly Span[]): number =>
+  totalLength(union(cover.flatMap((other) => intersect(span, other) ?? [])));
 
 /** Matches kept rallies to true ones, one to one, unpadded. */
 export function compareRallies<T extends Found, U extends Span>(
@@ -62,7 +65,7 @@ export function compareRallies<T extends Found, U extends Span>(
     matches.sort((a, b) => byStart(a.truth, b.truth)),
     [...wrong],
     [...missed],
-    truth.filter((span) => !found.some((rally) => overlaps(rally, span))),
+    truth.filter((span) => 2 * coveredLength(span, found) < lengthOf(span)),
     found.length - kept.length,
   );
 }

@@ -1,51 +1,42 @@
 import type { Area } from '../project';
 import type { Span } from '../span';
-import { assembleRallies } from './assemble';
-import { cuesOf, type CuedStretch } from './cues';
-import { BEAT_STEPS, beatAt, footageOf, type Footage } from './footage';
-import { judgeQuality } from './judge-quality';
+import { footageOf, FRAME_STEPS, frameAt, type Footage } from './footage';
 import { sigmoid } from './maths';
 import { SHIPPED_MODEL, type RallyModel } from './model';
-import { runNetwork } from './network';
-import { likeliestToss, oddsOf, type Odds } from './play';
-import { isSideView, serveFrom, serveOddsAt } from './serve';
+import { judgeProposals, listRallies } from './rallies/assemble';
+import { judgeQuality } from './rallies/judge-quality';
+import { scoreFrames, type ScoredStretch } from './rallies/logits';
+import { measureBall } from './rallies/measure';
+import { isSideView, likeliestToss, serveFrom, serveLogitsAt } from './serves/serve';
 import type { FinderOptions, Findings, MatchFeatures, Rally } from './types';
 
-export function curveOf(
-  stepCount: number,
-  cued: readonly CuedStretch[],
-  odds: readonly Odds[],
-): Uint8Array {
+const score = (footage: Footage, court: Area | null, model: RallyModel): ScoredStretch[] =>
+  scoreFrames(measureBall(footage, court), court, model);
+
+function curveOf(stepCount: number, parts: readonly ScoredStretch[]): Uint8Array {
   const curve = new Uint8Array(stepCount);
-  cued.forEach(({ stretch }, index) =>
-    odds[index]!.play.forEach((value, beat) => {
-      const step = stretch.firstStep + beat * BEAT_STEPS;
-      curve.fill(Math.round(255 * sigmoid(value)), step, step + BEAT_STEPS);
-    }),
-  );
+  for (const { stretch, logits } of parts) {
+    logits.play.forEach((logit, frame) => {
+      const step = stretch.firstStep + frame * FRAME_STEPS;
+      curve.fill(Math.round(255 * sigmoid(logit)), step, step + FRAME_STEPS);
+    });
+  }
   return curve;
 }
 
 export function findRallies(features: MatchFeatures, options: FinderOptions): Findings {
-  const cued = cuesOf(footageOf(features, options.spans), options.court);
-  const odds = cued.map(({ play }) => oddsOf(runNetwork(SHIPPED_MODEL.play, play)));
-  const rallies = assembleRallies(cued, odds, features.sound, SHIPPED_MODEL);
+  const parts = score(footageOf(features, options.spans), options.court, SHIPPED_MODEL);
+  const proposals = judgeProposals(parts, features.sound, SHIPPED_MODEL);
   return {
-    rallies,
-    quality: judgeQuality(rallies),
-    curve: curveOf(features.stepCount, cued, odds),
+    rallies: listRallies(proposals, SHIPPED_MODEL),
+    curve: curveOf(features.stepCount, parts),
+    quality: judgeQuality(features.picture, parts, proposals),
   };
 }
 
 /** The same finder for footage that another ball detector saw. */
-export function ralliesIn(
-  footage: Footage,
-  court: Area | null = null,
-  model: RallyModel = SHIPPED_MODEL,
-): Rally[] {
-  const cued = cuesOf(footage, court);
-  const odds = cued.map(({ play }) => oddsOf(runNetwork(model.play, play)));
-  return assembleRallies(cued, odds, null, model);
+export function ralliesIn(footage: Footage, model: RallyModel = SHIPPED_MODEL): Rally[] {
+  return listRallies(judgeProposals(score(footage, null, model), null, model), model);
 }
 
 /**
@@ -56,25 +47,18 @@ export function serveFinder(
   features: MatchFeatures,
   options: FinderOptions,
 ): (span: Span) => Rally['serve'] {
-  const cued = cuesOf(footageOf(features, options.spans), options.court);
-  const odds = cued.map(({ play }) => oddsOf(runNetwork(SHIPPED_MODEL.play, play)));
-  const rallies = assembleRallies(cued, odds, null, SHIPPED_MODEL);
-  const known = rallies.find(({ kept, serve }) => kept && serve)?.serve?.side;
+  const parts = score(footageOf(features, options.spans), options.court, SHIPPED_MODEL);
+  const rallies = listRallies(judgeProposals(parts, null, SHIPPED_MODEL), SHIPPED_MODEL);
+  const known = rallies.find(({ serve }) => serve)?.serve?.side;
   return (span) => {
-    const index = cued.findIndex(
-      ({ stretch }) => beatAt(stretch, span.startMs) < stretch.beatCount,
-    );
-    const part = cued[index];
+    const part = parts.find(({ stretch }) => frameAt(stretch, span.startMs) < stretch.frameCount);
     if (!part) return null;
     const toss = likeliestToss(
-      odds[index]!,
-      beatAt(part.stretch, span.startMs),
-      beatAt(part.stretch, span.endMs),
+      part.logits.toss,
+      frameAt(part.stretch, span.startMs),
+      frameAt(part.stretch, span.endMs),
     );
-    const serveOdds = toss === null ? null : serveOddsAt(SHIPPED_MODEL.serve, part, toss);
-    return serveFrom(
-      serveOdds,
-      known ? known === 'left' || known === 'right' : isSideView([serveOdds]),
-    );
+    const logits = toss === null ? null : serveLogitsAt(SHIPPED_MODEL.serve, part.ball, toss);
+    return serveFrom(logits, known ? known === 'left' || known === 'right' : isSideView([logits]));
   };
 }

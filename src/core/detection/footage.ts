@@ -1,22 +1,31 @@
 import type { Span } from '../span';
-import { ballSightings } from './ball-candidates';
-import { motion } from './rows';
-import { trackBall, type Flight } from './tracker';
+import { ballSightings, type Sightings } from './tracking/ball-candidates';
+import { emptySeries, type Series } from './network';
+import { GRID_CELLS, GRID_COLUMNS, motion } from './features/rows';
+import { trackBall, type Flight } from './tracking/tracker';
 import { STEP_MS, type MatchFeatures } from './types';
 
-/** Rallies are judged in beats of two steps, which is as fine as their bounds can be told. */
-export const BEAT_STEPS = 2;
-export const BEAT_MS = BEAT_STEPS * STEP_MS;
+/** The rally finder's frame lasts two steps, which is as finely as a rally's ends can be told. */
+export const FRAME_STEPS = 2;
+export const FRAME_MS = FRAME_STEPS * STEP_MS;
 
-export const beatsIn = (seconds: number): number => Math.round((seconds * 1000) / BEAT_MS);
+export const framesIn = (seconds: number): number => Math.round((seconds * 1000) / FRAME_MS);
+
+/** The finder reads the motion grid's cells in pairs, side by side. */
+export const MOTION_COLUMNS = GRID_COLUMNS / 2;
+export const MOTION_CELLS = GRID_CELLS / 2;
+/** In pixels a step: about the fastest camera movement that the picture graph measures. */
+const FASTEST_PAN = 20;
 
 /** What was seen in one unbroken part of a recording. Its own steps count from `firstStep`. */
 export interface Stretch {
   readonly firstStep: number;
-  readonly beatCount: number;
+  readonly frameCount: number;
   readonly flights: readonly Flight[];
-  /** The motion grid, as `rows.motion` gives it; null when only the ball was recorded. */
-  readonly motionAt: ((step: number, cell: number) => number) | null;
+  /** How fast the camera moves in each frame, from 0 to 1. */
+  readonly panning: Float32Array;
+  /** For each frame, how much each of `MOTION_CELLS` moves, from 0 to 1; null when only the ball was recorded. */
+  readonly motion: Series | null;
 }
 
 /** All that the rally finder knows of the picture, whichever detector saw it. */
@@ -25,25 +34,46 @@ export interface Footage {
   readonly stretches: readonly Stretch[];
 }
 
+function motionOf(picture: Uint8Array, firstStep: number, frameCount: number): Series {
+  const series = emptySeries(frameCount, MOTION_CELLS);
+  for (let frame = 0, at = 0; frame < frameCount; frame++) {
+    const step = firstStep + frame * FRAME_STEPS;
+    for (let cell = 0; cell < GRID_CELLS; cell += 2) {
+      series.values[at++] = (motion(picture, step, cell) + motion(picture, step, cell + 1)) / 2;
+    }
+  }
+  return series;
+}
+
+/** Any detector's sightings as a stretch. They must last a whole number of frames. */
+export function stretchOf(sightings: Sightings, firstStep: number, motion: Series | null): Stretch {
+  const { camera, stepCount } = sightings;
+  const frameCount = stepCount / FRAME_STEPS;
+  const panning = new Float32Array(frameCount).map((_, frame) => {
+    const step = frame * FRAME_STEPS;
+    const moved = (along?: Float64Array): number => (along ? along[step + 1]! - along[step]! : 0);
+    return Math.min(1, Math.hypot(moved(camera?.x), moved(camera?.y)) / FASTEST_PAN);
+  });
+  return { firstStep, frameCount, flights: trackBall(sightings).flights, panning, motion };
+}
+
 /** Tracks the ball in each span apart, so that nothing outside the spans is read. */
 export function footageOf(features: MatchFeatures, spans: readonly Span[]): Footage {
   const stretches = spans.flatMap((span): Stretch[] => {
     const firstStep = Math.ceil(span.startMs / STEP_MS);
     const endStep = Math.min(features.stepCount, Math.floor(span.endMs / STEP_MS));
-    const beatCount = Math.floor((endStep - firstStep) / BEAT_STEPS);
-    if (beatCount <= 0) return [];
-    const sightings = ballSightings(features, firstStep, firstStep + beatCount * BEAT_STEPS);
-    const motionAt = (step: number, cell: number): number =>
-      motion(features.picture, firstStep + step, cell);
-    return [{ firstStep, beatCount, flights: trackBall(sightings).flights, motionAt }];
+    const frameCount = Math.floor((endStep - firstStep) / FRAME_STEPS);
+    if (frameCount <= 0) return [];
+    const sightings = ballSightings(features, firstStep, firstStep + frameCount * FRAME_STEPS);
+    return [stretchOf(sightings, firstStep, motionOf(features.picture, firstStep, frameCount))];
   });
   return { aspect: features.aspect, stretches };
 }
 
-/** When a stretch's beat begins, on the match's clock. */
-export const timeOfBeat = (stretch: Stretch, beat: number): number =>
-  stretch.firstStep * STEP_MS + beat * BEAT_MS;
+/** When a stretch's frame begins, on the match's clock. */
+export const timeOfFrame = (stretch: Stretch, frame: number): number =>
+  stretch.firstStep * STEP_MS + frame * FRAME_MS;
 
-/** The nearest bound between beats. It may lie outside the stretch. */
-export const beatAt = (stretch: Stretch, timeMs: number): number =>
-  Math.round((timeMs - stretch.firstStep * STEP_MS) / BEAT_MS);
+/** The nearest bound between frames. It may lie outside the stretch. */
+export const frameAt = (stretch: Stretch, timeMs: number): number =>
+  Math.round((timeMs - stretch.firstStep * STEP_MS) / FRAME_MS);

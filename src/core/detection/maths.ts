@@ -39,3 +39,19 @@ export function maxOver(series: ArrayLike<number>, from: number, to: number, flo
   }
   return most;
 }
+
+/** Each value's mean with its neighbours up to `reach` away, as far as the series has them. */
+export function movingMean(values: Float32Array, reach: number): Float32Array {
+  const sums = new Float64Array(values.length + 1);
+  for (let at = 0; at < values.length; at++) sums[at + 1] = sums[at]! + values[at]!;
+  const means = new Float32Array(values.length);
+  for (let at = 0; at < values.length; at++) {
+    const first = Math.max(0, at - reach);
+    const end = Math.min(values.length, at + reach + 1);
+    means[at] = (sums[end]! - sums[first]!) / (end - first);
+  }
+  return means;
+}
+
+export const sumOver = (series: ArrayLike<number>, from = 0, to = series.length): number =>
+  meanOver(series, from, to) * Math.max(0, Math.min(series.length, to) - Math.max(0, from));

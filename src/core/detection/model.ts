@@ -11,11 +11,13 @@ export interface Lengths {
 export interface RallyModel {
   readonly rallyLengths: Lengths;
   readonly gapLengths: Lengths;
-  /** From `PLAY_CUES` to the log odds that a beat is play, a toss and a dead ball. */
+  /** From `PLAY_FEATURES` to the logits that a frame is play, a toss and a dead ball. */
   readonly play: Network;
-  /** From `BALL_CUES` around a toss to the log odds of a side view, a near and a left serve. */
+  /** From `fusionInput` to what the players' motion adds to those three logits. */
+  readonly fusion: Network;
+  /** From `BALL_FEATURES` around a toss to the logits of a side view, a near and a left serve. */
   readonly serve: Network;
-  /** From `traitsOf` a found rally to the log odds that it is right. */
+  /** From `proposalFeatures` to the logits that a proposal is a rally, and that it is cut right. */
   readonly confidence: Network;
 }
 

@@ -1,4 +1,4 @@
-/** Several numbers for each moment in a row, moment after moment. */
+/** Several numbers for each frame in a row, frame after frame. */
 export interface Series {
   readonly length: number;
   readonly width: number;
@@ -17,7 +17,27 @@ export function column({ length, width, values }: Series, index: number): Float3
   return picked;
 }
 
-/** A convolution over time. It reads the moments `offsets` away, and zeros beyond the ends. */
+/** Equally long columns, side by side. */
+export function seriesOf(columns: readonly Float32Array[]): Series {
+  const series = emptySeries(columns[0]?.length ?? 0, columns.length);
+  columns.forEach((values, index) => {
+    for (let at = 0; at < values.length; at++)
+      series.values[at * series.width + index] = values[at]!;
+  });
+  return series;
+}
+
+export function joined(parts: readonly Float32Array[]): Float32Array {
+  const whole = new Float32Array(parts.reduce((sum, part) => sum + part.length, 0));
+  let at = 0;
+  for (const part of parts) {
+    whole.set(part, at);
+    at += part.length;
+  }
+  return whole;
+}
+
+/** A convolution over time. It reads the frames `offsets` away, and zeros beyond the ends. */
 export interface Layer {
   readonly offsets: readonly number[];
   /** By offset, then by input, then by output. */
@@ -34,13 +54,26 @@ export type Network = readonly Layer[];
 /** Outputs are summed this many at a time, in local variables, which is three times as fast. */
 const LANES = 8;
 
+const prepared = new WeakMap<Layer, Float64Array>();
+
+/** The weights as a typed array, with room for the last lanes to read past their end. */
+function weightsOf(layer: Layer): Float64Array {
+  let weights = prepared.get(layer);
+  if (!weights) {
+    weights = new Float64Array(layer.weights.length + LANES);
+    weights.set(layer.weights);
+    prepared.set(layer, weights);
+  }
+  return weights;
+}
+
 /** Adds the layer's result to `target`. Zeros are skipped, which halves the work. */
-export function convolve(layer: Layer, input: Series, positiveOnly: boolean, target: Series): void {
+function convolve(layer: Layer, input: Series, positiveOnly: boolean, target: Series): void {
   const { offsets } = layer;
-  const { length, width: inputs, values: from } = input;
+  const { length, width, values: from } = input;
   const { width: outputs, values: to } = target;
-  const weights = new Float64Array(layer.weights.length + LANES);
-  weights.set(layer.weights);
+  const inputs = layer.weights.length / offsets.length / outputs;
+  const weights = weightsOf(layer);
   const biases = Float64Array.from(layer.biases);
   const sums = new Float64Array(outputs + LANES);
   const values = new Float64Array(offsets.length * inputs);
@@ -52,7 +85,7 @@ export function convolve(layer: Layer, input: Series, positiveOnly: boolean, tar
       const source = at + offsets[tap]!;
       if (source < 0 || source >= length) continue;
       for (let index = 0; index < inputs; index++) {
-        const value = from[source * inputs + index]!;
+        const value = from[source * width + index]!;
         values[count] = value;
         rows[count] = (tap * inputs + index) * outputs;
         count += positiveOnly ? +(value > 0) : +(value !== 0);
@@ -86,24 +119,16 @@ export function convolve(layer: Layer, input: Series, positiveOnly: boolean, tar
   }
 }
 
-/** What each layer gives, in order. The last is the network's output. */
-export function activations(network: Network, input: Series): Series[] {
-  const states: Series[] = [];
-  let state = input;
-  network.forEach((layer, depth) => {
+/** A network that was trained on fewer columns than `input` has reads the first ones. */
+export const runNetwork = (network: Network, input: Series): Series =>
+  network.reduce((state, layer, depth) => {
     const next = emptySeries(input.length, layer.biases.length);
     if (depth > 0 && depth < network.length - 1) next.values.set(state.values);
     convolve(layer, state, depth > 0, next);
-    states.push(next);
-    state = next;
-  });
-  return states;
-}
+    return next;
+  }, input);
 
-export const runNetwork = (network: Network, input: Series): Series =>
-  activations(network, input)[network.length - 1]!;
-
-/** The moments `[from, from + length)`, with zeros where the series has none. */
+/** The frames `[from, from + length)`, with zeros where the series has none. */
 export function excerpt(series: Series, from: number, length: number): Series {
   const part = emptySeries(length, series.width);
   const [first, end] = [Math.max(0, from), Math.min(series.length, from + length)];

@@ -1,7 +1,7 @@
-import { ballSightings } from '../detection/ball-candidates';
+import { ballSightings } from '../detection/tracking/ball-candidates';
 import { quantile } from '../detection/maths';
-import { crowdBandDb, SILENCE_DB } from '../detection/rows';
-import { trackBall } from '../detection/tracker';
+import { crowdBandDb, SILENCE_DB } from '../detection/features/rows';
+import { trackBall } from '../detection/tracking/tracker';
 import { STEP_MS, type MatchFeatures } from '../detection/types';
 import type { Area } from '../project';
 import type { Span } from '../span';

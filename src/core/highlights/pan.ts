@@ -1,4 +1,4 @@
-import { GRID_CELLS, GRID_COLUMNS, motion } from '../detection/rows';
+import { GRID_CELLS, GRID_COLUMNS, motion } from '../detection/features/rows';
 import { STEP_MS, type MatchFeatures } from '../detection/types';
 import type { Area, Project } from '../project';
 import { VERTICAL_ASPECT } from '../reel';

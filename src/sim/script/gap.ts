@@ -56,8 +56,12 @@ export function prepareServe(stage: Stage, serving: Side, freeS: number, tossS: 
   const { dice, ball, court } = stage;
   const server = serverOf(serving);
   const everyone = stage.sides.flatMap(({ players }) => players);
-  const fetcher = ball.place.z > 1 ? server : nearest(everyone, ball.place, ball.timeS);
-  const pickedUpS = ball.place.z > 1 ? freeS : fetch(stage, fetcher);
+  let fetcher = ball.place.z > 1 ? server : nearest(everyone, ball.place, ball.timeS);
+  let pickedUpS = ball.place.z > 1 ? freeS : fetch(stage, fetcher);
+  while (fetcher !== server && isPlayful(stage, 0.6)) {
+    fetcher = toyWithBall(stage, fetcher, pickedUpS + dice.between(0.5, 2));
+    pickedUpS = ball.timeS;
+  }
   const spot = placeIn(court, serving.half, dice.between(1.1, 1.17), dice.within(0.75));
   const leavesS = fetcher === server ? pickedUpS + 0.4 : freeS;
   const atSpotS = server.walk(spot, leavesS, facingNet(serving.half), 1.9);
@@ -76,6 +80,32 @@ export function prepareServe(stage: Stage, serving: Side, freeS: number, tossS: 
   dribble(stage, server, readyS, tossS - STILL_S);
   ball.carry(server, Math.max(tossS, ball.timeS + STILL_S));
   whistle(stage, ball.timeS - dice.between(0.8, 3), dice.between(0.4, 0.9));
+}
+
+const isPlayful = ({ scenario, dice }: Stage, share: number): boolean =>
+  scenario.playfulness > 0 && dice.chance(share * scenario.playfulness);
+
+/** Bounces the ball, tosses it up, or throws it to someone else. Returns who then holds it. */
+function toyWithBall(stage: Stage, holder: Actor, startS: number): Actor {
+  const { ball, dice, sides } = stage;
+  const game = dice.pick(['dribble', 'toss', 'throw', 'throw'] as const);
+  if (game === 'throw') {
+    const others = sides.flatMap(({ players }) => players).filter((player) => player !== holder);
+    const catcher = dice.pick(others);
+    throwBack(stage, holder, catcher, startS);
+    return catcher;
+  }
+  ball.carry(holder, startS);
+  if (game === 'dribble') {
+    dribble(stage, holder, startS, startS + dice.between(1.5, 4));
+    return holder;
+  }
+  for (let left = dice.pick([1, 1, 2, 3]); left > 0; left--) {
+    const flightS = dice.between(0.5, 1.1);
+    ball.fly(handsOf(holder, ball.timeS + flightS), flightS);
+    ball.carry(holder, ball.timeS + dice.between(0.1, 1));
+  }
+  return holder;
 }
 
 function huddle(stage: Stage, { players }: Side, centre: Vector, startS: number): void {
@@ -116,12 +146,12 @@ function fetch({ ball }: Stage, fetcher: Actor): number {
   return ball.timeS;
 }
 
-/** Lobbed, bounced or rolled to the server. A lob across the net looks much like a serve. */
-function throwBack(stage: Stage, thrower: Actor, server: Actor, throwS: number): void {
+/** Lobbed, bounced or rolled to the catcher. A lob across the net looks much like a serve. */
+function throwBack(stage: Stage, thrower: Actor, catcher: Actor, throwS: number): void {
   const { ball, dice } = stage;
   const { place } = thrower.at(ball.timeS);
-  const distance = floorDistance(place, server.at(throwS + 2).place);
-  thrower.run(place, ball.timeS, ball.timeS + 0.6, bearing(place, server.at(throwS + 2).place));
+  const distance = floorDistance(place, catcher.at(throwS + 2).place);
+  thrower.run(place, ball.timeS, ball.timeS + 0.6, bearing(place, catcher.at(throwS + 2).place));
   ball.carry(thrower, throwS);
   const style = dice.pick(['lob', 'lob', 'bounce', 'roll'] as const);
   const isFirm = stage.scenario.venue === 'hall' && distance > 4;
@@ -129,23 +159,23 @@ function throwBack(stage: Stage, thrower: Actor, server: Actor, throwS: number):
     thrower.perform('stoop', throwS + 0.2);
     ball.fly(atHeight(plus(ball.place, heading(thrower.at(throwS).facing)), BALL_RADIUS), 0.35);
     const rollS = 0.6 + distance / 6;
-    ball.roll(atHeight(handsOf(server, ball.timeS + rollS), BALL_RADIUS), rollS);
-    server.perform('stoop', ball.timeS);
+    ball.roll(atHeight(handsOf(catcher, ball.timeS + rollS), BALL_RADIUS), rollS);
+    catcher.perform('stoop', ball.timeS);
     return;
   }
   thrower.perform('toss', throwS + 0.15);
   const flatS = 0.7 + distance / 18;
-  const overNetS = ball.timeToClear(handsOf(server, throwS + 2), flatS);
+  const overNetS = ball.timeToClear(handsOf(catcher, throwS + 2), flatS);
   // From close to the net, people throw under it.
   const flightS = overNetS < 1.9 ? overNetS : flatS;
   if (style === 'bounce' && isFirm) {
-    const hands = handsOf(server, throwS + flightS + 0.7);
+    const hands = handsOf(catcher, throwS + flightS + 0.7);
     const short = plus(hands, heading(bearing(hands, place)), distance / 5);
     ball.fly(atHeight(short, BALL_RADIUS), flightS);
     strike(stage, 'bounce', 0.6);
     ball.fly(hands, 0.7);
   } else {
-    ball.fly(handsOf(server, throwS + flightS), flightS);
+    ball.fly(handsOf(catcher, throwS + flightS), flightS);
   }
 }
 

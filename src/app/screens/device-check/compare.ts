@@ -9,7 +9,7 @@ import {
   GRID_CELLS,
   impactLevelDb,
   motion,
-} from '../../../core/detection/rows';
+} from '../../../core/detection/features/rows';
 import { fromBase64 } from '../../../media/phone/base64';
 
 /** What the command line's engine finds in the bundled clip. `npm run device-check` writes it. */

@@ -1,6 +1,6 @@
-import type { Span } from '../span';
+import type { Span } from '../../span';
 import { whistleBandDb, whistlePitchHz, whistleScore } from './rows';
-import { STEP_MS } from './types';
+import { STEP_MS } from '../types';
 
 /** One blast. Its figures are those of its likeliest step. */
 export interface Whistle extends Span {

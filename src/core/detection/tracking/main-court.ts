@@ -1,7 +1,7 @@
-import type { Area } from '../project';
-import { clamp } from '../span';
-import { weightedQuantile } from './maths';
-import { airtimeOf, EARTH_GRAVITY, USUAL_GRAVITY, type Thread } from './threads';
+import type { Area } from '../../project';
+import { clamp } from '../../span';
+import { weightedQuantile } from '../maths';
+import { airtimeOf, EARTH_GRAVITY, USUAL_GRAVITY, type Track } from './tracks';
 import type { Flight } from './tracker';
 
 /** A place on the floor, as far as one camera can tell it. */
@@ -36,8 +36,10 @@ const UNKNOWN_COURT: MainCourt = {
   trust: 0,
 };
 
-/** Enough to find the busiest place, and few enough to compare each with each. */
-const MOST_THREADS = 200;
+/** The size of the bins that tracks vote in: sideways, and in the logarithm of their fall. */
+const BIN = { x: 0.05, gravity: 0.15 };
+/** A track counts by its airtime only up to this, so that one long warm-up is not a match. */
+const FULL_AIRTIME = 4;
 /** How far a drawn area is widened, since serves and rescues happen outside the lines. */
 const AREA_MARGIN = 0.06;
 
@@ -52,8 +54,8 @@ export const isOver = (area: Area, x: number, y: number): boolean =>
   x <= area.x + area.width + AREA_MARGIN &&
   y <= area.y + area.height + AREA_MARGIN;
 
-/** Whether most of a thread is played over the area. */
-export function isPlayedOver(area: Area, { flights }: Thread): boolean {
+/** Whether most of a track is played over the area. */
+export function isPlayedOver(area: Area, { flights }: Track): boolean {
   let lead = 0;
   for (const { x, y } of flights)
     x.forEach((at, step) => (lead += isOver(area, at, y[step]!) ? 1 : -1));
@@ -61,73 +63,87 @@ export function isPlayedOver(area: Area, { flights }: Thread): boolean {
 }
 
 /**
- * How well a thread's sideways place and its distance fit a court, each from 0 to 1. A whole rally
+ * How well a track's sideways place and its distance fit a court, each from 0 to 1. A whole rally
  * centres on its net, whereas a single flight may be anywhere along the court, and so says less.
  */
 export function fitOf(
-  thread: Thread,
+  track: Omit<Track, 'flights'>,
   court: Place,
   breadth: number,
   aspect: number,
 ): { aside: number; depth: number } {
-  const looseness = 1 / (1 + thread.airtime / 3);
-  const metresAside = ((thread.x - court.x) * aspect * EARTH_GRAVITY) / court.gravity;
-  const nearness = thread.airtime > 0 ? Math.log(thread.gravity / court.gravity) : 0;
+  const looseness = 1 / (1 + track.airtime / 3);
+  const metresAside = ((track.x - court.x) * aspect * EARTH_GRAVITY) / court.gravity;
+  const nearness = track.airtime > 0 ? Math.log(track.gravity / court.gravity) : 0;
   return {
     aside: bell(metresAside / (3 + (1.5 + 7 * breadth) * looseness)),
     depth: bell(nearness / (0.25 + (1.1 - 0.8 * breadth) * looseness)),
   };
 }
 
-function belonging(thread: Thread, place: Place, aspect: number): number {
-  const { aside, depth } = fitOf(thread, place, UNKNOWN_COURT.breadth, aspect);
+function belonging(track: Omit<Track, 'flights'>, place: Place, aspect: number): number {
+  const { aside, depth } = fitOf(track, place, UNKNOWN_COURT.breadth, aspect);
   return aside * depth;
 }
 
 /** People aim the camera at their own game, and stand closer to it than to any other. */
-function prominence(thread: Thread, area: Area | null): number {
-  if (!area)
-    return thread.airtime * bell((thread.x - 0.5) / 0.2) * Math.min(thread.gravity, 2) ** 2;
+function prominence(track: Track, area: Area | null): number {
+  if (!area) return track.airtime * bell((track.x - 0.5) / 0.2) * Math.min(track.gravity, 2) ** 2;
   const lowest = weightedQuantile(
-    thread.flights.map((flight) => ({ value: Math.max(...flight.y), weight: airtimeOf(flight) })),
+    track.flights.map((flight) => ({ value: Math.max(...flight.y), weight: airtimeOf(flight) })),
     0.75,
   );
-  const aside = (thread.x - area.x - area.width / 2) / (0.3 * area.width + 0.02);
+  const aside = (track.x - area.x - area.width / 2) / (0.3 * area.width + 0.02);
   const above = Math.max(0, area.y - lowest) / 0.1;
-  return thread.airtime * bell(aside) * bell(above) * Math.min(thread.gravity, 2) ** 2;
+  return track.airtime * bell(aside) * bell(above) * Math.min(track.gravity, 2) ** 2;
+}
+
+/** How far a track's ball rises, in its own metres. A ball that is only bounced stays low. */
+const riseOf = ({ flights, gravity }: Track): number =>
+  flights.reduce((most, { y }) => Math.max(most, Math.max(...y) - Math.min(...y)), 0) *
+  (EARTH_GRAVITY / gravity);
+
+/** Every track votes, in bins, so that the answer does not depend on the recording's length. */
+function busiestPlace(tracks: readonly Track[], area: Area | null, aspect: number): Place | null {
+  const bins = new Map<string, Place & { airtime: number; votes: number }>();
+  for (const track of tracks) {
+    const x = BIN.x * Math.round(track.x / BIN.x);
+    const gravity = Math.exp(BIN.gravity * Math.round(Math.log(track.gravity) / BIN.gravity));
+    const key = `${x} ${gravity}`;
+    const bin = bins.get(key) ?? { x, gravity, airtime: FULL_AIRTIME, votes: 0 };
+    bin.votes +=
+      prominence(track, area) * Math.min(track.airtime, FULL_AIRTIME) * Math.min(riseOf(track), 3);
+    bins.set(key, bin);
+  }
+  let [busiest, most]: [Place | null, number] = [null, 0];
+  for (const place of bins.values()) {
+    let support = 0;
+    for (const bin of bins.values()) support += bin.votes * belonging(bin, place, aspect);
+    if (support > most) [busiest, most] = [place, support];
+  }
+  return busiest;
 }
 
 /** The busiest prominent place, within `area` if the user drew one. */
 export function findMainCourt(
-  threads: readonly Thread[],
+  tracks: readonly Track[],
   area: Area | null,
   aspect: number,
 ): MainCourt {
-  const longest = threads
-    .filter(({ airtime }) => airtime > 0)
-    .sort((a, b) => b.airtime - a.airtime)
-    .slice(0, MOST_THREADS);
-  const votes = longest.map((thread) => prominence(thread, area) * Math.min(thread.airtime, 4));
-  let [heart, most]: [Thread | null, number] = [null, 0];
-  for (const place of longest) {
-    const support = longest.reduce(
-      (sum, thread, index) => sum + votes[index]! * belonging(thread, place, aspect),
-      0,
-    );
-    if (support > most) [heart, most] = [place, support];
-  }
-  if (!heart) return UNKNOWN_COURT;
+  const flown = tracks.filter(({ airtime }) => airtime > 0);
+  const centre = busiestPlace(flown, area, aspect);
+  if (!centre) return UNKNOWN_COURT;
 
-  const members = longest.flatMap((thread) => {
-    const share = belonging(thread, heart, aspect) * Math.min(thread.airtime, 4);
-    return thread.flights.map((flight) => ({ flight, thread, weight: share * airtimeOf(flight) }));
+  const members = flown.flatMap((track) => {
+    const share = belonging(track, centre, aspect) * Math.min(track.airtime, FULL_AIRTIME);
+    return track.flights.map((flight) => ({ flight, track, weight: share * airtimeOf(flight) }));
   });
-  const usual = (valueOf: (flight: Flight, thread: Thread) => number): number =>
+  const usual = (valueOf: (flight: Flight, track: Track) => number): number =>
     weightedQuantile(
-      members.map(({ flight, thread, weight }) => ({ value: valueOf(flight, thread), weight })),
+      members.map(({ flight, track, weight }) => ({ value: valueOf(flight, track), weight })),
       0.5,
     );
-  const x = usual((_, thread) => thread.x);
+  const x = usual((_, track) => track.x);
   const gravity = usual((flight) => flight.gravity);
   const reach = usual((flight) => Math.max(...flight.x.map((at) => Math.abs(at - x))));
   const reachMetres = (reach * aspect * EARTH_GRAVITY) / gravity;

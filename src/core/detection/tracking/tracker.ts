@@ -1,7 +1,7 @@
 import { pixelSize, type Sightings } from './ball-candidates';
-import { GRAVITY, likeliestArcs, type Arc } from './tracker-path';
-import { movingPoints, type Point } from './tracker-points';
-import { STEP_MS } from './types';
+import { GRAVITY, likeliestArcs, type Arc } from './arcs';
+import { movingPoints, type Point } from './points';
+import { STEP_MS } from '../types';
 
 /**
  * One arc between two touches. Positions are shares of the picture's width and height, one a step
@@ -61,7 +61,7 @@ export function trackBall(sightings: Sightings): BallTrack {
       }
       before = flight;
     }
-    points = unused(points, arcs);
+    if (ball + 1 < MOST_BALLS) points = unused(points, arcs);
   }
   flights.sort((a, b) => a.firstStep - b.firstStep);
   return track;

@@ -1,6 +1,6 @@
-import { GRAPHS } from './graphs';
-import * as rows from './rows';
-import type { MatchFeatures } from './types';
+import { GRAPHS } from '../graphs';
+import * as rows from '../features/rows';
+import type { MatchFeatures } from '../types';
 
 /** Something that may be the ball, by any detector. */
 export interface Candidate {
@@ -12,10 +12,11 @@ export interface Candidate {
   readonly score: number;
   /** A share of the picture's width. */
   readonly radius: number;
-  /** The detector's guess at the ways to the ball a step earlier and later, in pixels. */
+  /** The detector's guess at the ways to the ball a step earlier and later. */
   readonly travel?: Travel;
 }
 
+/** In whole half pixels, which JavaScript stores without allocating: a match has a million. */
 export interface Travel {
   readonly backX: number;
   readonly backY: number;
@@ -37,6 +38,8 @@ const WEAKEST_SCORE = 0.08;
 
 /** Smaller shifts are the noise of the estimate, or players pulling at it. */
 const SMALLEST_SHIFT = 0.3;
+
+const halfPixels = (pixels: number): number => (2 * pixels) | 0;
 
 /** The picture's size in the pixels that distances are judged in, which are square. */
 export function pixelSize(aspect: number): { width: number; height: number } {
@@ -71,10 +74,10 @@ export function ballSightings(
         score,
         radius: rows.candidateRadius(picture, row, rank) / width,
         travel: {
-          backX: rows.candidateBackX(picture, row, rank),
-          backY: rows.candidateBackY(picture, row, rank),
-          aheadX: rows.candidateAheadX(picture, row, rank),
-          aheadY: rows.candidateAheadY(picture, row, rank),
+          backX: halfPixels(rows.candidateBackX(picture, row, rank)),
+          backY: halfPixels(rows.candidateBackY(picture, row, rank)),
+          aheadX: halfPixels(rows.candidateAheadX(picture, row, rank)),
+          aheadY: halfPixels(rows.candidateAheadY(picture, row, rank)),
         },
       });
     }

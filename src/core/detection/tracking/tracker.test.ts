@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { seededRandom } from '../random';
+import { seededRandom } from '../../random';
 import { pixelSize, type Candidate, type Sightings } from './ball-candidates';
 import { trackBall } from './tracker';
 

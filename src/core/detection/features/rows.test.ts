@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { ballSightings } from './ball-candidates';
-import { GRAPHS } from './graphs';
+import { ballSightings } from '../tracking/ball-candidates';
+import { GRAPHS } from '../graphs';
 import * as rows from './rows';
 import { findWhistles } from './whistle';
 
@@ -26,7 +26,7 @@ describe('picture rows', () => {
   it('gives the candidates and camera path of a range, counted from its first step', () => {
     const features = { stepCount: 3, picture: pictureRows(), sound: null, aspect: 16 / 9 };
     const { stepCount, candidates, camera } = ballSightings(features, 1, 3);
-    const travel = { backX: -10, backY: 2, aheadX: 10, aheadY: 0 };
+    const travel = { backX: -20, backY: 4, aheadX: 20, aheadY: 0 };
     const ball = { x: 64.5 / 256, y: 0.75, score: 0.8, radius: 3 / 512, travel };
     expect(stepCount).toBe(2);
     expect(candidates).toEqual([0, 1].map((step) => ({ ...ball, step })));

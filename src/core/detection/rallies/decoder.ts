@@ -1,7 +1,7 @@
-/** What each moment adds to the score of a rally that holds it, starts at it or ends at it. */
+/** What each frame adds to the score of a rally that holds it, starts at it or ends at it. */
 export interface Evidence {
   readonly play: Float32Array;
-  /** One longer than `play`, since a bound lies between two moments. */
+  /** One longer than `play`, since a bound lies between two frames. */
   readonly start: Float32Array;
   readonly end: Float32Array;
 }
@@ -12,20 +12,20 @@ export interface Priors {
   readonly gap: ArrayLike<number>;
 }
 
-/** The moments `[from, to)`. */
+/** The frames `[from, to)`. */
 export interface Run {
   readonly from: number;
   readonly to: number;
 }
 
 /**
- * For each bound, the best score of a stretch that began at an earlier one, by a prior over its
- * length. Stretches beyond the prior's table are kept as one running best.
+ * For each bound, the best score of a segment that began at an earlier one, by a prior over its
+ * length. Segments beyond the prior's table are kept as one running best.
  */
-class Stretches {
-  /** The score that a stretch beginning at each bound starts from. */
+class Segments {
+  /** The score that a segment beginning at each bound starts from. */
   readonly opening: Float64Array;
-  /** Where the best stretch that closes at each bound began. */
+  /** Where the best segment that closes at each bound began. */
   readonly began: Int32Array;
   private oldest = -1;
 
@@ -37,7 +37,7 @@ class Stretches {
     this.began = new Int32Array(bounds).fill(-1);
   }
 
-  /** Call for each bound in turn. Gives `unopened` if no stretch beats it. */
+  /** Call for each bound in turn. Gives `unopened` if no segment beats it. */
   close(bound: number, unopened: number): number {
     const { opening, prior } = this;
     const longest = prior.length - 1;
@@ -45,14 +45,19 @@ class Stretches {
     if (aged >= 0 && (this.oldest < 0 || opening[aged]! > opening[this.oldest]!))
       this.oldest = aged;
     let best = unopened;
-    for (let from = Math.max(0, aged); from < bound; from++) {
-      const began = from === aged ? this.oldest : from;
-      const score = opening[began]! + prior[bound - from]!;
+    let began = -1;
+    if (aged >= 0 && opening[this.oldest]! + prior[longest]! > best) {
+      best = opening[this.oldest]! + prior[longest]!;
+      began = this.oldest;
+    }
+    for (let from = Math.max(0, aged + 1); from < bound; from++) {
+      const score = opening[from]! + prior[bound - from]!;
       if (score > best) {
         best = score;
-        this.began[bound] = began;
+        began = from;
       }
     }
+    this.began[bound] = began;
     return best;
   }
 }
@@ -63,7 +68,7 @@ class Stretches {
  */
 export function decode({ play, start, end }: Evidence, priors: Priors): Run[] {
   const bounds = play.length + 1;
-  const [rallies, gaps] = [new Stretches(bounds, priors.rally), new Stretches(bounds, priors.gap)];
+  const [rallies, gaps] = [new Segments(bounds, priors.rally), new Segments(bounds, priors.gap)];
   let [played, best, last] = [0, 0, -1];
   for (let bound = 0; bound < bounds; bound++) {
     const ended = rallies.close(bound, -Infinity) + played + end[bound]!;

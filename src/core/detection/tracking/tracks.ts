@@ -1,7 +1,7 @@
-import { clamp } from '../span';
-import { weightedQuantile } from './maths';
+import { clamp } from '../../span';
+import { weightedQuantile } from '../maths';
 import type { Flight } from './tracker';
-import { STEP_MS } from './types';
+import { STEP_MS } from '../types';
 
 /** Metres a second squared. A flight's fall in the picture therefore measures a metre there. */
 export const EARTH_GRAVITY = 9.81;
@@ -11,11 +11,11 @@ export const USUAL_GRAVITY = 0.9;
 
 const LONGEST_PAUSE_STEPS = 10;
 const LONGEST_ABSENCE_STEPS = 25;
-/** The share of the picture, from its top, where a lost ball has probably flown out of it. */
-export const TOP_EDGE = 0.1;
+/** In picture heights a second. A ball that is lost while rising this fast will come down again. */
+const STEEP = 0.25;
 
 /** Flights that follow on from each other: one ball, for as long as it stays in sight. */
-export interface Thread {
+export interface Track {
   readonly flights: readonly Flight[];
   /** Seconds of `airtimeOf`. */
   readonly airtime: number;
@@ -33,19 +33,23 @@ export function airtimeOf(flight: Flight): number {
   return seconds * clamp((seconds - 0.4) / 0.6, 0, 1) * clamp((flight.gravity - 0.1) / 0.1, 0, 1);
 }
 
+/** The ball went out of the top of the picture, or was lost among the lamps. */
+export const endsRising = ({ vy }: Flight): boolean => vy[vy.length - 1]! < -STEEP;
+export const startsFalling = ({ vy }: Flight): boolean => vy[0]! > STEEP;
+
 /** How far `next` starts from where `flight` ended, as a share of what the ball could cover. */
-function strain(flight: Flight, next: Flight, aspect: number): number {
+function linkCost(flight: Flight, next: Flight, aspect: number): number {
   const pause = next.firstStep - flight.lastStep;
-  const last = flight.x.length - 1;
-  const isOverTop = flight.y[last]! < TOP_EDGE && next.y[0]! < 2 * TOP_EDGE;
-  if (pause < 0 || pause > (isOverTop ? LONGEST_ABSENCE_STEPS : LONGEST_PAUSE_STEPS))
+  const wasAloft = endsRising(flight) && startsFalling(next);
+  if (pause < 0 || pause > (wasAloft ? LONGEST_ABSENCE_STEPS : LONGEST_PAUSE_STEPS))
     return Infinity;
+  const last = flight.x.length - 1;
   const apart = Math.hypot((next.x[0]! - flight.x[last]!) * aspect, next.y[0]! - flight.y[last]!);
-  return apart / (0.1 + 0.05 * Math.min(pause, 6));
+  return apart / (0.1 + 0.05 * Math.min(pause, wasAloft ? 12 : 6));
 }
 
 /** `flights` are by first step. */
-export function threadsOf(flights: readonly Flight[], aspect: number): Thread[] {
+export function tracksOf(flights: readonly Flight[], aspect: number): Track[] {
   const chains: Flight[][] = [];
   let open: Flight[][] = [];
   for (const flight of flights) {
@@ -54,7 +58,7 @@ export function threadsOf(flights: readonly Flight[], aspect: number): Thread[] 
     );
     let [best, least]: [Flight[] | null, number] = [null, 1];
     for (const chain of open) {
-      const cost = strain(chain[chain.length - 1]!, flight, aspect);
+      const cost = linkCost(chain[chain.length - 1]!, flight, aspect);
       if (cost < least) [best, least] = [chain, cost];
     }
     if (!best) {
@@ -67,7 +71,7 @@ export function threadsOf(flights: readonly Flight[], aspect: number): Thread[] 
   return chains.map(measure);
 }
 
-function measure(flights: readonly Flight[]): Thread {
+function measure(flights: readonly Flight[]): Track {
   let [airtime, weights, x] = [0, 0, 0];
   const falls = flights.map((flight) => ({ value: flight.gravity, weight: airtimeOf(flight) }));
   flights.forEach((flight, index) => {

@@ -1,8 +1,8 @@
 import type { Evidence, Run } from './decoder';
-import { BEAT_STEPS, beatAt, beatsIn, type Stretch } from './footage';
-import { maxOver, meanOver, quantile, sigmoid } from './maths';
-import { crowdBandDb, impactLevelDb, impactRiseDb } from './rows';
-import { findWhistles } from './whistle';
+import { FRAME_STEPS, frameAt, framesIn, type Stretch } from '../footage';
+import { logitOf, maxOver, meanOver, quantile, sigmoid } from '../maths';
+import { crowdBandDb, impactLevelDb, impactRiseDb } from '../features/rows';
+import { findWhistles } from '../features/whistle';
 
 const IMPACT_RISE_DB = 9;
 const CHEER_RISE_DB = 3;
@@ -10,12 +10,12 @@ const CHEER_RISE_DB = 3;
 const SIGNIFICANCE = 3;
 /** Imaginary rallies at which a sign is as common as anywhere, so a few real ones prove little. */
 const PRIOR_RALLIES = 2;
-/** The log odds of a found rally before anything is heard. */
-const PRIOR_ODDS = 1.5;
-/** The share of a sign's odds that moves the decoder; signs are not independent of each other. */
+/** Sound starts from the picture's logit, but from no more than this, so that it can disagree. */
+const MOST_PRIOR_LOGIT = 1.5;
+/** The share of a sign's logit that moves the decoder; signs are not independent of each other. */
 const SOUND_WEIGHT = 0.5;
 
-/** One value a beat. */
+/** One value a frame. */
 interface Heard {
   /** 1 where a whistle begins. */
   readonly whistles: Float32Array;
@@ -27,15 +27,15 @@ interface Heard {
 /** Something that may be heard around one bound of a rally. */
 interface Sign {
   readonly bound: 'start' | 'end';
-  readonly isHeard: (heard: Heard, beat: number) => boolean;
+  readonly isHeard: (heard: Heard, frame: number) => boolean;
 }
 
 const within =
   (kind: 'whistles' | 'impacts', fromS: number, toS: number): Sign['isHeard'] =>
-  (heard, beat) =>
-    maxOver(heard[kind], beat + beatsIn(fromS), beat + beatsIn(toS)) > 0;
+  (heard, frame) =>
+    maxOver(heard[kind], frame + framesIn(fromS), frame + framesIn(toS)) > 0;
 
-const CHEER_BEATS = beatsIn(2);
+const CHEER_FRAMES = framesIn(2);
 
 const SIGNS: readonly Sign[] = [
   { bound: 'start', isHeard: within('whistles', -5, 0.4) },
@@ -44,40 +44,45 @@ const SIGNS: readonly Sign[] = [
   { bound: 'end', isHeard: within('impacts', -1.4, 0.4) },
   {
     bound: 'end',
-    isHeard: ({ crowdDb }, beat) =>
-      meanOver(crowdDb, beat, beat + CHEER_BEATS) - meanOver(crowdDb, beat - CHEER_BEATS, beat) >
+    isHeard: ({ crowdDb }, frame) =>
+      meanOver(crowdDb, frame, frame + CHEER_FRAMES) -
+        meanOver(crowdDb, frame - CHEER_FRAMES, frame) >
       CHEER_RISE_DB,
   },
 ];
 
 function listen(sound: Uint8Array, stretches: readonly Stretch[]): Heard[] {
-  const perBeat = (stretch: Stretch, valueAt: (step: number) => number): Float32Array =>
-    new Float32Array(stretch.beatCount).map((_, beat) => {
-      const step = stretch.firstStep + beat * BEAT_STEPS;
+  const perFrame = (stretch: Stretch, valueAt: (step: number) => number): Float32Array =>
+    new Float32Array(stretch.frameCount).map((_, frame) => {
+      const step = stretch.firstStep + frame * FRAME_STEPS;
       return Math.max(valueAt(step), valueAt(step + 1));
     });
   const levels = stretches.flatMap((stretch) =>
-    Array.from(perBeat(stretch, (step) => impactLevelDb(sound, step))),
+    Array.from(perFrame(stretch, (step) => impactLevelDb(sound, step))),
   );
   const loud = quantile(levels, 0.75);
   return stretches.map((stretch) => {
-    const { firstStep, beatCount } = stretch;
-    const whistles = new Float32Array(beatCount);
-    for (const { startMs } of findWhistles(sound, firstStep, firstStep + beatCount * BEAT_STEPS)) {
-      whistles[beatAt(stretch, startMs)] = 1;
+    const { firstStep, frameCount } = stretch;
+    const whistles = new Float32Array(frameCount);
+    for (const { startMs } of findWhistles(
+      sound,
+      firstStep,
+      firstStep + frameCount * FRAME_STEPS,
+    )) {
+      whistles[frameAt(stretch, startMs)] = 1;
     }
     return {
       whistles,
-      impacts: perBeat(stretch, (step) =>
+      impacts: perFrame(stretch, (step) =>
         Number(impactRiseDb(sound, step) > IMPACT_RISE_DB && impactLevelDb(sound, step) > loud),
       ),
-      crowdDb: perBeat(stretch, (step) => crowdBandDb(sound, step)),
+      crowdDb: perFrame(stretch, (step) => crowdBandDb(sound, step)),
     };
   });
 }
 
-/** For each bound of a stretch, the log odds by sound alone that a rally starts or ends there. */
-export type SoundOdds = Pick<Evidence, 'start' | 'end'>;
+/** For each bound of a stretch, the logit by sound alone that a rally starts or ends there. */
+export type SoundLogits = Pick<Evidence, 'start' | 'end'>;
 
 /**
  * Learns what this recording's rallies sound like, from `runs` that the picture found in each
@@ -87,16 +92,16 @@ export function judgeSound(
   sound: Uint8Array,
   stretches: readonly Stretch[],
   runs: readonly (readonly Run[])[],
-): SoundOdds[] | null {
+): SoundLogits[] | null {
   const heard = listen(sound, stretches);
-  const odds = stretches.map(({ beatCount }) => ({
-    start: new Float32Array(beatCount + 1),
-    end: new Float32Array(beatCount + 1),
+  const logits = stretches.map(({ frameCount }) => ({
+    start: new Float32Array(frameCount + 1),
+    end: new Float32Array(frameCount + 1),
   }));
   let isTelling = false;
   for (const { bound, isHeard } of SIGNS) {
-    const marks = odds.map(({ start }, index) =>
-      start.map((_, beat) => Number(isHeard(heard[index]!, beat))),
+    const marks = logits.map(({ start }, index) =>
+      start.map((_, frame) => Number(isHeard(heard[index]!, frame))),
     );
     const atRallies = runs.flatMap((found, index) =>
       found.map((run) => marks[index]![bound === 'start' ? run.from : run.to]!),
@@ -117,18 +122,20 @@ export function judgeSound(
       Math.log((1 - atRally) / (1 - byChance)),
     ];
     marks.forEach((mark, index) =>
-      mark.forEach((isMarked, beat) => (odds[index]![bound][beat]! += isMarked ? present : absent)),
+      mark.forEach(
+        (isMarked, frame) => (logits[index]![bound][frame]! += isMarked ? present : absent),
+      ),
     );
   }
-  return isTelling ? odds : null;
+  return isTelling ? logits : null;
 }
 
 /** Sound moves bounds and settles close calls. */
-export function withSound(evidence: Evidence, odds: SoundOdds): Evidence {
-  const add = (bound: keyof SoundOdds): Float32Array =>
-    evidence[bound].map((value, beat) => value + SOUND_WEIGHT * odds[bound][beat]!);
+export function withSound(evidence: Evidence, logits: SoundLogits): Evidence {
+  const add = (bound: keyof SoundLogits): Float32Array =>
+    evidence[bound].map((value, frame) => value + SOUND_WEIGHT * logits[bound][frame]!);
   return { play: evidence.play, start: add('start'), end: add('end') };
 }
 
-export const audioScoreOf = (odds: SoundOdds, { from, to }: Run): number =>
-  sigmoid(PRIOR_ODDS + odds.start[from]! + odds.end[to]!);
+export const audioScoreOf = (logits: SoundLogits, { from, to }: Run, videoScore: number): number =>
+  sigmoid(Math.min(MOST_PRIOR_LOGIT, logitOf(videoScore)) + logits.start[from]! + logits.end[to]!);
