@@ -5,7 +5,7 @@ import { ballSightings } from '../src/core/detection/tracking/ball-candidates';
 import { trackBall, type BallTrack } from '../src/core/detection/tracking/tracker';
 import { STEP_MS } from '../src/core/detection/types';
 import type { MediaEngine } from '../src/media/engine';
-import { createNodeEngine } from '../src/media/webcodecs/node/engine';
+import { createNodeEngine } from '../src/media/node/engine';
 import { readJson } from './data';
 import { shareOf } from './figures';
 

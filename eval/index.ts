@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { diskCache } from '../src/cli/disk-cache';
 import { messageOf } from '../src/core/errors';
-import { createNodeEngine } from '../src/media/webcodecs/node/engine';
+import { createNodeEngine } from '../src/media/node/engine';
 import { measureBall } from './ball';
 import { measureBallDetections } from './ball-detections';
 import { measureBallTracks } from './ball-tracks';

@@ -2,13 +2,13 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { ALL_FORMATS, FilePathSource, Input } from 'mediabunny';
 import { z } from 'zod';
-import { GRAPHS } from '../src/core/detection/graphs';
+import { GRAPHS } from '../src/core/detection/features/graphs';
 import { STEP_MS } from '../src/core/detection/types';
 import { findWhistles } from '../src/core/detection/features/whistle';
-import { registerAudioDecoder } from '../src/media/webcodecs/node/audio-decoder';
-import { loadNodeGraphs } from '../src/media/webcodecs/node/graphs';
-import { readSound } from '../src/media/webcodecs/sound';
-import { soundTrackOf } from '../src/media/webcodecs/sound-track';
+import { registerAudioDecoder } from '../src/media/node/audio-decoder';
+import { loadNodeGraphs } from '../src/media/node/graphs';
+import { readSound } from '../src/media/recording/sound';
+import { soundTrackOf } from '../src/media/recording/sound-track';
 import { readJson } from './data';
 import { shareOf } from './figures';
 

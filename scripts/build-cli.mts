@@ -49,7 +49,7 @@ const { metafile } = await build({
   entryPoints: {
     cli: 'src/cli/main.ts',
     program: 'src/cli/program.ts',
-    'engine-worker': 'src/media/webcodecs/node/worker.ts',
+    'engine-worker': 'src/media/node/worker.ts',
   },
   outdir: 'dist',
   outExtension: { '.js': '.mjs' },

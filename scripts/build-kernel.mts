@@ -2,8 +2,8 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import loadWabt from 'wabt';
 
-const SOURCE = new URL('../src/media/webcodecs/features/scale-kernel.wat', import.meta.url);
-const ASSEMBLED = new URL('../src/media/webcodecs/features/scale-kernel.json', import.meta.url);
+const SOURCE = new URL('../src/media/features/scale-kernel.wat', import.meta.url);
+const ASSEMBLED = new URL('../src/media/features/scale-kernel.json', import.meta.url);
 
 /** The scaling kernel as WebAssembly, in base 64. It is committed, so that nothing waits on a build. */
 export async function assembleKernel(): Promise<string> {

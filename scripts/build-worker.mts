@@ -15,7 +15,7 @@ export async function buildWorker(folder: string): Promise<string[]> {
   const outdir = resolve(folder, 'engine');
   await rm(outdir, { recursive: true, force: true });
   const { metafile } = await build({
-    entryPoints: [join(ROOT, 'src/media/webcodecs/browser/worker.ts')],
+    entryPoints: [join(ROOT, 'src/media/browser/worker.ts')],
     outdir,
     bundle: true,
     splitting: true,

@@ -5,7 +5,7 @@
 import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { STEP_MS } from '../src/core/detection/types';
-import { createNodeEngine } from '../src/media/webcodecs/node/engine';
+import { createNodeEngine } from '../src/media/node/engine';
 
 const CLIP = 'assets/device-check/clip.mp4';
 

@@ -1,12 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { ballSightings } from '../src/core/detection/tracking/ball-candidates';
-import { analysisSize, GRAPHS, type Size } from '../src/core/detection/graphs';
+import type { Size } from '../src/core/geometry';
+import { analysisSize, GRAPHS } from '../src/core/detection/features/graphs';
 import * as rows from '../src/core/detection/features/rows';
 import { trackBall } from '../src/core/detection/tracking/tracker';
 import { findWhistles } from '../src/core/detection/features/whistle';
 import { seededRandom } from '../src/core/random';
-import { clamp } from '../src/core/span';
-import { loadNodeGraphs } from '../src/media/webcodecs/node/graphs';
+import { clamp } from '../src/core/maths';
+import { loadNodeGraphs } from '../src/media/node/graphs';
 
 const WIDE = analysisSize({ width: 1920, height: 1080 });
 const STEPS = 14;

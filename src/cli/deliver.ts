@@ -6,7 +6,7 @@ import { chaptersOf } from '../core/formats/chapters';
 import { followPlay } from '../core/highlights/pan';
 import type { Project } from '../core/project';
 import { wordExportDamage } from '../core/recording-notes';
-import { isCropped } from '../core/reel';
+import { isCropped } from '../core/reel/size';
 import { durationOf } from '../core/source';
 import { formatTime } from '../core/time';
 import { makeCut, type Cut } from '../core/timeline/cut';

@@ -1,6 +1,6 @@
 import { findRallies } from '../core/detection/find-rallies';
 import type { AnalysisTools } from '../jobs/analysis';
-import { createNodeEngine } from '../media/webcodecs/node/engine';
+import { createNodeEngine } from '../media/node/engine';
 import { diskCache } from './disk-cache';
 import { listenForStop } from './process/supervised';
 

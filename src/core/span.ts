@@ -16,9 +16,6 @@ export const overlaps = (a: Span, b: Span): boolean => a.startMs < b.endMs && b.
 export const contains = (span: Span, timeMs: number): boolean =>
   span.startMs <= timeMs && timeMs < span.endMs;
 
-export const clamp = (value: number, low: number, high: number): number =>
-  Math.min(high, Math.max(low, value));
-
 /** The time that both spans hold, or null when they share none. */
 export function intersect(a: Span, b: Span): Span | null {
   const startMs = Math.max(a.startMs, b.startMs);

@@ -1,7 +1,7 @@
-import type { Size } from '../core/detection/graphs';
+import type { Size } from '../core/geometry';
 import { ReelError, throwIfCancelled } from '../core/errors';
 import { formatBytes } from '../core/format';
-import { bitrateFor, estimateBytes, reelSize, SPACE_MARGIN } from '../core/reel';
+import { bitrateFor, estimateBytes, reelSize, SPACE_MARGIN } from '../core/reel/size';
 import type { Resolution } from '../core/settings';
 import { piecesOf, type Sources } from '../core/source';
 import type { Cut } from '../core/timeline/cut';

@@ -1,4 +1,4 @@
-import { GRAPHS } from '../core/detection/graphs';
+import { GRAPHS } from '../core/detection/features/graphs';
 import { STEP_MS, type MatchFeatures } from '../core/detection/types';
 import { messageOf, throwIfCancelled } from '../core/errors';
 import { durationOf, piecesOf, type SourceFile, type Sources } from '../core/source';

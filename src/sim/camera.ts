@@ -1,6 +1,6 @@
-import type { Size } from '../core/detection/graphs';
+import type { Size } from '../core/geometry';
 import type { Area, CourtSide } from '../core/project';
-import { clamp } from '../core/span';
+import { clamp } from '../core/maths';
 import { cornersOf, NET_HEIGHT, type Court, type Half } from './court';
 import { Dice } from './dice';
 import type { Scenario } from './scenario';

@@ -1,6 +1,6 @@
-import { analysisSize, GRAPHS } from '../core/detection/graphs';
+import { analysisSize, GRAPHS } from '../core/detection/features/graphs';
 import { STEP_MS, type MatchFeatures } from '../core/detection/types';
-import type { Graphs } from '../media/webcodecs/features/graphs';
+import type { Graphs } from '../media/features/graphs';
 import { ASPECT } from './camera';
 import type { SimulatedMatch } from './match';
 import { createPainter } from './paint/painter';

@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { readLuma, readSamples, tempDir } from '../../test/support/media';
 import { impactLevelDb, isAnalysed } from '../core/detection/features/rows';
 import { STEP_MS } from '../core/detection/types';
-import { loadNodeGraphs } from '../media/webcodecs/node/graphs';
+import { loadNodeGraphs } from '../media/node/graphs';
 import {
   createPainter,
   createScenario,

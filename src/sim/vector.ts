@@ -1,4 +1,4 @@
-import { clamp } from '../core/span';
+import { clamp } from '../core/maths';
 
 /** Metres from the middle of the main court: `x` along it, `y` along the net, `z` up. */
 export interface Vector {

@@ -40,7 +40,7 @@ export async function writeSimulatedMatch(
   { signal, onProgress }: Control = {},
 ): Promise<Truth> {
   // Most users of the simulator encode nothing, and should not have to load the native codecs.
-  const { registerNodeCodecs } = await import('../media/webcodecs/node/codecs');
+  const { registerNodeCodecs } = await import('../media/node/codecs');
   registerNodeCodecs();
   const match = simulateMatch(scenario);
   const size = { width: even(height * ASPECT), height: even(height) };

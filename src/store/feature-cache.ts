@@ -1,6 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
-import { GRAPHS } from '../core/detection/graphs';
+import { GRAPHS } from '../core/detection/features/graphs';
 import type { MediaInfo } from '../core/source';
 import type { Span } from '../core/span';
 

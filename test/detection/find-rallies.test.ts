@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { everywhere } from '../../eval/features';
 import { compareRallies, poolComparisons } from '../../src/core/detection/compare';
 import { findRallies, serveFinder } from '../../src/core/detection/find-rallies';
-import { GRAPHS } from '../../src/core/detection/graphs';
+import { GRAPHS } from '../../src/core/detection/features/graphs';
 import { STEP_MS, type MatchFeatures } from '../../src/core/detection/types';
 import { seededRandom } from '../../src/core/random';
 import { contains, union } from '../../src/core/span';

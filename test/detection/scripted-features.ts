@@ -1,7 +1,7 @@
-import { GRAPHS } from '../../src/core/detection/graphs';
+import { GRAPHS } from '../../src/core/detection/features/graphs';
 import { GRID_CELLS, GRID_COLUMNS, GRID_ROWS } from '../../src/core/detection/features/rows';
 import { STEP_MS, type MatchFeatures } from '../../src/core/detection/types';
-import { clamp } from '../../src/core/span';
+import { clamp } from '../../src/core/maths';
 import {
   createScenario,
   ballsInPicture,

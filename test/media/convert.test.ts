@@ -1,7 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { beforeAll, expect, it } from 'vitest';
-import { convertRecording } from '../../src/media/convert/convert';
+import { convertRecording } from '../../src/media/node/convert/convert';
 import { ffprobe, readFrameNumbers, readLuma, tempDir } from '../support/media';
 import { judge, PICTURE_CASES } from './export-pictures';
 import { damage } from './export-witness';

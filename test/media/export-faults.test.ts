@@ -10,10 +10,10 @@ import {
   writeSync,
 } from 'node:fs';
 import { describe, expect, it } from 'vitest';
-import { readRecord, splitByLengths } from '../../src/media/webcodecs/avc';
-import { makeReel } from '../../src/media/webcodecs/export/make-reel';
-import { Mp4Writer } from '../../src/media/webcodecs/export/mp4-writer';
-import { nodePlatform } from '../../src/media/webcodecs/export/node';
+import { readRecord, splitByLengths } from '../../src/media/h264/avc';
+import { makeReel } from '../../src/media/export/make-reel';
+import { Mp4Writer } from '../../src/media/export/mp4-writer';
+import { nodePlatform } from '../../src/media/node/export/platform';
 import { ffmpeg, ffprobe, makeVideo, readFrameNumbers } from '../support/media';
 import { exportBench } from './export-support';
 import {

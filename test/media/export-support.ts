@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { afterAll, expect } from 'vitest';
 import type { Piece } from '../../src/core/source';
 import type { Control, ExportRequest, MediaEngine } from '../../src/media/engine';
-import { createNodeEngine } from '../../src/media/webcodecs/node/engine';
+import { createNodeEngine } from '../../src/media/node/engine';
 import { tempDir } from '../support/media';
 import { requestFor, sourceFileAt, witness } from './export-witness';
 

@@ -3,7 +3,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { createCanvas } from '@napi-rs/canvas';
 import { createProject } from '../../src/core/project';
-import { bitrateFor, reelSize } from '../../src/core/reel';
+import { bitrateFor, reelSize } from '../../src/core/reel/size';
 import { piecesOf, type Piece, type SourceFile } from '../../src/core/source';
 import { contains } from '../../src/core/span';
 import { makeCut } from '../../src/core/timeline/cut';

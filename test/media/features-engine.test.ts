@@ -2,10 +2,10 @@
 import { copyFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { GRAPHS } from '../../src/core/detection/graphs';
+import { GRAPHS } from '../../src/core/detection/features/graphs';
 import type { FeatureBatch } from '../../src/media/engine';
 import { clockStartS } from '../../src/core/recording-notes';
-import { createNodeEngine } from '../../src/media/webcodecs/node/engine';
+import { createNodeEngine } from '../../src/media/node/engine';
 import { openBrowserEngine, type DrivenBrowserEngine } from '../support/browser-engine';
 import { damageFrames } from '../support/damage';
 import { ffmpeg, ffprobe, frameNumberIn, makeVideo, readFrameNumbers } from '../support/ffmpeg';

@@ -2,11 +2,11 @@ import { join } from 'node:path';
 import { EncodedPacketSink, type InputTrack } from 'mediabunny';
 import { beforeAll, expect, test } from 'vitest';
 import type { Span } from '../../src/core/span';
-import { focusTrack } from '../../src/media/webcodecs/mp4/focus';
-import { readMovieHeader } from '../../src/media/webcodecs/mp4/movie-header';
-import { readSampleTables } from '../../src/media/webcodecs/mp4/tables';
-import { nodeHost } from '../../src/media/webcodecs/node/host';
-import { withRecording } from '../../src/media/webcodecs/open/open';
+import { focusTrack } from '../../src/media/mp4/focus';
+import { readMovieHeader } from '../../src/media/mp4/movie-header';
+import { readSampleTables } from '../../src/media/mp4/tables';
+import { nodeHost } from '../../src/media/node/host';
+import { withRecording } from '../../src/media/recording/open/open';
 import { ffmpeg, makeVideo } from '../support/ffmpeg';
 import { tempDir } from '../support/media';
 

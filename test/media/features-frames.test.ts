@@ -2,13 +2,13 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
-import { analysisSize } from '../../src/core/detection/graphs';
-import { picturesAt, type LumaDecoder } from '../../src/media/webcodecs/features/pictures';
-import { neededPackets, planDecoding } from '../../src/media/webcodecs/features/plan';
-import { createScaler } from '../../src/media/webcodecs/features/scale';
-import { nodeHost } from '../../src/media/webcodecs/node/host';
-import { decodeLuma } from '../../src/media/webcodecs/node/luma-decoder';
-import { withRecording } from '../../src/media/webcodecs/open/open';
+import { analysisSize } from '../../src/core/detection/features/graphs';
+import { picturesAt, type LumaDecoder } from '../../src/media/features/pictures';
+import { neededPackets, planDecoding } from '../../src/media/features/plan';
+import { createScaler } from '../../src/media/features/scale';
+import { nodeHost } from '../../src/media/node/host';
+import { decodeLuma } from '../../src/media/node/luma-decoder';
+import { withRecording } from '../../src/media/recording/open/open';
 import { damageFrames } from '../support/damage';
 import {
   ffmpeg,

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { assembleKernel } from '../../scripts/build-kernel.mjs';
-import { createScaler } from '../../src/media/webcodecs/features/scale';
-import assembled from '../../src/media/webcodecs/features/scale-kernel.json';
+import { createScaler } from '../../src/media/features/scale';
+import assembled from '../../src/media/features/scale-kernel.json';
 
 test('the committed scaling kernel is what its source assembles to', async () => {
   expect(assembled.base64).toBe(await assembleKernel());

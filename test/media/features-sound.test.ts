@@ -1,10 +1,10 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
-import { registerAudioDecoder } from '../../src/media/webcodecs/node/audio-decoder';
-import { nodeHost } from '../../src/media/webcodecs/node/host';
-import { withRecording } from '../../src/media/webcodecs/open/open';
-import { readSound } from '../../src/media/webcodecs/sound';
+import { registerAudioDecoder } from '../../src/media/node/audio-decoder';
+import { nodeHost } from '../../src/media/node/host';
+import { withRecording } from '../../src/media/recording/open/open';
+import { readSound } from '../../src/media/recording/sound';
 import { ffmpeg, makeVideo, readPackets, type VideoOptions } from '../support/ffmpeg';
 import { tempDir } from '../support/media';
 

@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
-import { createNodeEngine } from '../../src/media/webcodecs/node/engine';
-import { nodeHost } from '../../src/media/webcodecs/node/host';
-import { withRecording } from '../../src/media/webcodecs/open/open';
-import { readSound } from '../../src/media/webcodecs/sound';
-import { frameTimes } from '../../src/media/webcodecs/frame-index';
+import { createNodeEngine } from '../../src/media/node/engine';
+import { nodeHost } from '../../src/media/node/host';
+import { withRecording } from '../../src/media/recording/open/open';
+import { readSound } from '../../src/media/recording/sound';
+import { frameTimes } from '../../src/media/recording/frame-index';
 import { ffmpeg, makeVideo, readFrameNumbers, readPackets } from '../support/ffmpeg';
 import { exportBench } from './export-support';
 import { piecesAt } from './export-witness';

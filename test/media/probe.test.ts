@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { copyFileSync, mkdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { createNodeEngine } from '../../src/media/webcodecs/node/engine';
+import { createNodeEngine } from '../../src/media/node/engine';
 import { ffmpeg, makeVideo, readPackets, type VideoOptions } from '../support/ffmpeg';
 import { tempDir } from '../support/media';
 

@@ -2,10 +2,10 @@ import { join } from 'node:path';
 import { afterAll, expect, test } from 'vitest';
 import { pairsOf, REFERENCE, soundDifferenceDb } from '../../src/app/screens/device-check/compare';
 import { runCheck, type StepResult } from '../../src/app/screens/device-check/run-check';
-import { GRAPHS } from '../../src/core/detection/graphs';
+import { GRAPHS } from '../../src/core/detection/features/graphs';
 import { ReelError } from '../../src/core/errors';
 import type { MediaEngine } from '../../src/media/engine';
-import { createNodeEngine } from '../../src/media/webcodecs/node/engine';
+import { createNodeEngine } from '../../src/media/node/engine';
 import { tempDir } from '../support/media';
 
 const CLIP = 'assets/device-check/clip.mp4';

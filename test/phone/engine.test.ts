@@ -9,7 +9,7 @@ import {
 } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
-import { GRAPHS } from '../../src/core/detection/graphs';
+import { GRAPHS } from '../../src/core/detection/features/graphs';
 import { piecesOf } from '../../src/core/source';
 import { bind } from '../../src/media/phone/binding';
 import { createPhoneEngine } from '../../src/media/phone/engine';

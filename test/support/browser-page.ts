@@ -2,7 +2,7 @@
 import { ReelError } from '../../src/core/errors';
 import type { Span } from '../../src/core/span';
 import type { Control, ExportRequest, StepRange } from '../../src/media/engine';
-import { createBrowserEngine } from '../../src/media/webcodecs/browser/engine';
+import { createBrowserEngine } from '../../src/media/browser/engine';
 
 declare function reportProgress(callId: number, share: number): void;
 

@@ -5,7 +5,8 @@ import {
 } from '../../src/core/detection/tracking/ball-candidates';
 import { STEP_MS } from '../../src/core/detection/types';
 import type { Area } from '../../src/core/project';
-import { clamp, type Span } from '../../src/core/span';
+import { clamp } from '../../src/core/maths';
+import type { Span } from '../../src/core/span';
 import type { Dice } from '../../src/sim/dice';
 import { panSpeed, type Framing } from './framing';
 import { holds, type Scene } from './scene';

@@ -1,6 +1,6 @@
 import { overlapOverUnion } from '../../src/core/detection/compare';
 import { FRAME_MS, frameAt, framesIn, timeOfFrame } from '../../src/core/detection/footage';
-import { sumOver } from '../../src/core/detection/maths';
+import { sumOver } from '../../src/core/maths';
 import type { Lengths, RallyModel } from '../../src/core/detection/model';
 import { excerpt, seriesOf, type Network } from '../../src/core/detection/network';
 import {

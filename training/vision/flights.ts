@@ -2,7 +2,7 @@
 import { readFileSync } from 'node:fs';
 
 import { ballSightings } from '../../src/core/detection/tracking/ball-candidates';
-import { GRAPHS } from '../../src/core/detection/graphs';
+import { GRAPHS } from '../../src/core/detection/features/graphs';
 import { trackBall } from '../../src/core/detection/tracking/tracker';
 
 const picture = readFileSync(0);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { clamp } from '../../core/span';
+import { clamp } from '../../core/maths';
 import { LINE, makeStyles, SPACE } from '../theme';
 import { Caption, Text } from './Text';
 import { Track } from './Track';

@@ -6,7 +6,7 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import { clamp } from '../../core/span';
+import { clamp } from '../../core/maths';
 import { TARGET } from '../theme';
 import { onKeys } from './keyboard';
 

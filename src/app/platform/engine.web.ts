@@ -1,4 +1,4 @@
-import { createBrowserEngine } from '../../media/webcodecs/browser/engine';
+import { createBrowserEngine } from '../../media/browser/engine';
 import { openSource } from './browser/sources';
 import { openTarget } from './browser/targets';
 

@@ -1,7 +1,7 @@
 import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { clamp } from '../../core/span';
+import { clamp } from '../../core/maths';
 import { formatTime } from '../../core/time';
 import { Track } from '../components/Track';
 import { makeStyles } from '../theme';

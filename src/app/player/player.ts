@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { durationOf, piecesOf, type SourceFile, type Sources } from '../../core/source';
-import { clamp, firstIndex, type Span } from '../../core/span';
+import { clamp } from '../../core/maths';
+import { firstIndex, type Span } from '../../core/span';
 import { cutOf, toMatchTime, toReelTime } from '../../core/timeline/cut';
 import { stepFrames } from '../../core/timeline/frames';
 import type { Deck, DeckEvents } from './deck';

@@ -1,5 +1,6 @@
 import type { SourceFile } from '../../core/source';
-import { clamp, contains, type Span } from '../../core/span';
+import { clamp } from '../../core/maths';
+import { contains, type Span } from '../../core/span';
 import { stepFrames } from '../../core/timeline/frames';
 import type { Deck, DeckEvents } from './deck';
 import type { FrameIndex } from './frame-index';

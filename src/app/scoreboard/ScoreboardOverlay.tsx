@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import type { Size } from '../../core/detection/graphs';
+import type { Size } from '../../core/geometry';
 import { showsScoreboard, standingsOf } from '../../core/score/board';
 import type { Standing } from '../../core/score/standing';
 import { namesOf, ofTeam, opponentOf, type Pair } from '../../core/score/state';

@@ -29,7 +29,7 @@ async function run(args: string[], options: { output: string; force?: boolean })
   }
 
   report({ type: 'reading', paths: recordings });
-  const { convertRecording } = await import('../../media/convert/convert');
+  const { convertRecording } = await import('../../media/node/convert/convert');
   const { durationMs, width, height, bytes, notes } = await writeOutput(output, (uri) =>
     withProgress('Converting', (onProgress) =>
       convertRecording(resolve(path), uri, { signal, onProgress }),

@@ -1,5 +1,5 @@
 import { byStart, intersect, lengthOf, totalLength, union, type Span } from '../span';
-import { quantile } from './maths';
+import { quantile } from '../maths';
 
 /** A found rally is a true one when they share at least this much of their joint time. */
 const MIN_OVERLAP = 0.5;

@@ -1,7 +1,7 @@
 import type { Area } from '../project';
 import type { Span } from '../span';
 import { footageOf, FRAME_STEPS, frameAt, type Footage } from './footage';
-import { sigmoid } from './maths';
+import { sigmoid } from '../maths';
 import { SHIPPED_MODEL, type RallyModel } from './model';
 import { judgeProposals, listRallies } from './rallies/assemble';
 import { judgeQuality } from './rallies/judge-quality';

@@ -1,5 +1,5 @@
 import { ballSightings } from '../detection/tracking/ball-candidates';
-import { quantile } from '../detection/maths';
+import { quantile } from '../maths';
 import { crowdBandDb, SILENCE_DB } from '../detection/features/rows';
 import { trackBall } from '../detection/tracking/tracker';
 import { STEP_MS, type MatchFeatures } from '../detection/types';

@@ -1,8 +1,9 @@
 import { GRID_CELLS, GRID_COLUMNS, motion } from '../detection/features/rows';
 import { STEP_MS, type MatchFeatures } from '../detection/types';
 import type { Area, Project } from '../project';
-import { VERTICAL_ASPECT } from '../reel';
-import { clamp, type Span } from '../span';
+import { VERTICAL_ASPECT } from '../reel/size';
+import { clamp } from '../maths';
+import type { Span } from '../span';
 import { makeCut } from '../timeline/cut';
 import { stepsOf, trackWithin } from './measure';
 

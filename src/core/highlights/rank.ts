@@ -3,7 +3,8 @@ import { countOf } from '../format';
 import type { Project } from '../project';
 import { ralliesOf } from '../reel/entries';
 import { setPointClips } from '../score/score';
-import { clamp, lengthOf, type Span } from '../span';
+import { clamp } from '../maths';
+import { lengthOf, type Span } from '../span';
 import { confidenceOf, playSpan } from '../timeline/clip';
 import { measureAction, type Action } from './measure';
 

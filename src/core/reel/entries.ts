@@ -1,5 +1,6 @@
 import type { Clip, Project } from '../project';
-import { clamp, firstIndex, intersect, overlapping, type Span } from '../span';
+import { clamp } from '../maths';
+import { firstIndex, intersect, overlapping, type Span } from '../span';
 import { playSpan, rawSpan } from '../timeline/clip';
 import { effectiveSpans, toReelTime, type Cut } from '../timeline/cut';
 import { playableSpans } from '../timeline/range';

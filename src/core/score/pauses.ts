@@ -1,4 +1,4 @@
-import { clamp } from '../span';
+import { clamp } from '../maths';
 import type { Rules } from './state';
 
 /** What a pause's length speaks for, each as log odds against an ordinary pause. */

@@ -1,7 +1,8 @@
 import type { Clip, Project } from '../project';
 import { ralliesOf } from '../reel/entries';
 import { durationOf } from '../source';
-import { byStart, clamp, contains, lengthOf, overlaps, type Span } from '../span';
+import { clamp } from '../maths';
+import { byStart, contains, lengthOf, overlaps, type Span } from '../span';
 import { confidenceOf, isPossible, playSpan } from '../timeline/clip';
 import { roomForRallies } from './pauses';
 import { counts, type Turn } from './turns';

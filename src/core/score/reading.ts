@@ -1,4 +1,4 @@
-import { clamp } from '../span';
+import { clamp } from '../maths';
 import type { PauseOdds } from './pauses';
 import { changeoverOf, targetOf, type Changeover } from './rules';
 import type { Standing } from './standing';

@@ -1,4 +1,4 @@
-import { analysisSize, GRAPHS } from '../../core/detection/graphs';
+import { analysisSize, GRAPHS } from '../../core/detection/features/graphs';
 import { STEP_MS } from '../../core/detection/types';
 import type { MediaInfo } from '../../core/source';
 import { union, type Span } from '../../core/span';

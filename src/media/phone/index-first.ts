@@ -1,6 +1,6 @@
 import { throwIfCancelled } from '../../core/errors';
 import type { Chapter, Control } from '../engine';
-import { chapterBox } from '../chapters';
+import { chapterBox } from '../mp4/chapters';
 import type { OpenFile } from './host';
 
 const HEADER_BYTES = 8;

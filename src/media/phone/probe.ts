@@ -1,4 +1,5 @@
-import { analysisSize, type Size } from '../../core/detection/graphs';
+import type { Size } from '../../core/geometry';
+import { analysisSize } from '../../core/detection/features/graphs';
 import type { MediaInfo } from '../../core/source';
 import { fileFactsSchema, NativeFailure } from './binding';
 import { hasReason } from './failures';

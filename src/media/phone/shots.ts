@@ -1,6 +1,7 @@
 import { centreAt } from '../../core/highlights/pan';
 import type { Piece } from '../../core/source';
-import { clamp, firstIndex, lengthOf } from '../../core/span';
+import { clamp } from '../../core/maths';
+import { firstIndex, lengthOf } from '../../core/span';
 import type { ExportRequest, Overlay } from '../engine';
 import { toBase64 } from './base64';
 import type { Board, ReelRequest, Shot } from './binding';

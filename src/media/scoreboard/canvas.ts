@@ -1,4 +1,4 @@
-import type { Size } from '../../core/detection/graphs';
+import type { Size } from '../../core/geometry';
 import { originOf, type Painter, type Shape } from './painter';
 
 const METRICS = [

@@ -1,4 +1,4 @@
-import type { Size } from '../../core/detection/graphs';
+import type { Size } from '../../core/geometry';
 import type { Standing } from '../../core/score/standing';
 import { namesOf, ofTeam, opponentOf, type Pair, type Team } from '../../core/score/state';
 import { fitNames } from './names';

@@ -1,4 +1,4 @@
-import type { Size } from '../../core/detection/graphs';
+import type { Size } from '../../core/geometry';
 import type { Project } from '../../core/project';
 import { standingsOf } from '../../core/score/board';
 import { namesOf, type ScoreState } from '../../core/score/state';

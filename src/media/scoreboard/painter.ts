@@ -1,4 +1,4 @@
-import type { Size } from '../../core/detection/graphs';
+import type { Size } from '../../core/geometry';
 
 export interface Box extends Size {
   readonly x: number;

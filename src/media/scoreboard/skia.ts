@@ -1,5 +1,5 @@
 import type { SkCanvas, Skia, SkData, SkParagraph } from '@shopify/react-native-skia';
-import type { Size } from '../../core/detection/graphs';
+import type { Size } from '../../core/geometry';
 import { ReelError } from '../../core/errors';
 import { originOf, type Painter, type Shape } from './painter';
 

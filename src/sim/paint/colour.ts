@@ -1,4 +1,4 @@
-import { clamp } from '../../core/span';
+import { clamp } from '../../core/maths';
 
 /** `0xRRGGBB`. */
 export type Colour = number;

@@ -1,5 +1,5 @@
 import { createCanvas, type Canvas, type SKRSContext2D } from '@napi-rs/canvas';
-import type { Size } from '../../core/detection/graphs';
+import type { Size } from '../../core/geometry';
 import type { Camera, Point } from '../camera';
 import { plus, vector, type Vector } from '../vector';
 import { css, type Colour } from './colour';

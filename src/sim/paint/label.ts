@@ -1,6 +1,6 @@
 import { createCanvas, GlobalFonts, type Canvas } from '@napi-rs/canvas';
 import { createRequire } from 'node:module';
-import type { Size } from '../../core/detection/graphs';
+import type { Size } from '../../core/geometry';
 
 const FAMILY = 'Simulated label';
 const FONT = '@expo-google-fonts/libre-franklin/600SemiBold/LibreFranklin_600SemiBold.ttf';

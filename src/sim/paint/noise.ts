@@ -1,4 +1,4 @@
-import { clamp } from '../../core/span';
+import { clamp } from '../../core/maths';
 import { Dice } from '../dice';
 import type { Scenario } from '../scenario';
 

@@ -1,4 +1,4 @@
-import type { Size } from '../../core/detection/graphs';
+import type { Size } from '../../core/geometry';
 import { SHAKE_REACH } from '../camera';
 import { peopleAt, type SimulatedMatch } from '../match';
 import { bearing, heading, vector } from '../vector';

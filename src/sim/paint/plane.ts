@@ -1,5 +1,5 @@
 import type { Canvas } from '@napi-rs/canvas';
-import type { Size } from '../../core/detection/graphs';
+import type { Size } from '../../core/geometry';
 import type { Point } from '../camera';
 import { levelOf, type Colour } from './colour';
 

@@ -1,4 +1,5 @@
-import { clamp, firstIndex } from '../../core/span';
+import { clamp } from '../../core/maths';
+import { firstIndex } from '../../core/span';
 import { bearing, ease, floorDistance, mix, towards, type Vector } from '../vector';
 
 export type Gesture =

@@ -1,4 +1,4 @@
-import { clamp } from '../../core/span';
+import { clamp } from '../../core/maths';
 import { BALL_RADIUS, facingNet, otherHalf, placeIn } from '../court';
 import { atHeight, bearing, floorDistance, heading, plus, vector, type Vector } from '../vector';
 import type { Actor } from './actor';

@@ -1,6 +1,6 @@
 // Writes the fixed features that the stand-in gives: the sample match's first rally.
 import { mkdirSync, writeFileSync } from 'node:fs';
-import { createNodeEngine } from '../../../src/media/webcodecs/node/engine';
+import { createNodeEngine } from '../../../src/media/node/engine';
 
 const engine = createNodeEngine();
 const steps = { firstStep: 0, stepCount: 210 };

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { Database } from 'node-sqlite3-wasm';
-import { GRAPHS } from '../../../src/core/detection/graphs';
+import { GRAPHS } from '../../../src/core/detection/features/graphs';
 import { STEP_MS } from '../../../src/core/detection/types';
 import { StandIn } from './stand-in';
 

@@ -1,4 +1,4 @@
-import { GRAPHS } from '../../../src/core/detection/graphs';
+import { GRAPHS } from '../../../src/core/detection/features/graphs';
 import { STEP_MS } from '../../../src/core/detection/types';
 import { contains, type Span } from '../../../src/core/span';
 import { toBase64 } from '../../../src/media/phone/base64';

@@ -1,5 +1,5 @@
 import reference from '../../../../assets/device-check/reference.json';
-import { analysisSize } from '../../../core/detection/graphs';
+import { analysisSize } from '../../../core/detection/features/graphs';
 import {
   brightness,
   CANDIDATES,

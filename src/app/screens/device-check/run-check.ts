@@ -1,6 +1,6 @@
 import { STEP_MS } from '../../../core/detection/types';
 import { hasCode, messageOf } from '../../../core/errors';
-import { bitrateFor } from '../../../core/reel';
+import { bitrateFor } from '../../../core/reel/size';
 import { piecesOf, type MediaInfo } from '../../../core/source';
 import { totalLength } from '../../../core/span';
 import type { MediaEngine } from '../../../media/engine';

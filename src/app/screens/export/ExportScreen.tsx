@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { countOf, formatBytes } from '../../../core/format';
-import { estimateBytes, isCropped, reelSize } from '../../../core/reel';
+import { estimateBytes, isCropped, reelSize } from '../../../core/reel/size';
 import { hasScore, showsScoreboard } from '../../../core/score/board';
 import { changeScore } from '../../../core/score/edits';
 import { formatTime } from '../../../core/time';

@@ -2,7 +2,7 @@ import { hasCode } from '../../../core/errors';
 import { chaptersOf } from '../../../core/formats/chapters';
 import { followPlay, type Pan } from '../../../core/highlights/pan';
 import type { Project } from '../../../core/project';
-import { isCropped, type ReelShape } from '../../../core/reel';
+import { isCropped, type ReelShape } from '../../../core/reel/size';
 import type { Resolution } from '../../../core/settings';
 import { exportReel } from '../../../jobs/export';
 import { checkUnchanged } from '../../../jobs/unchanged-sources';

@@ -2,7 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import type { Area } from '../../../core/project';
-import { clamp } from '../../../core/span';
+import { clamp } from '../../../core/maths';
 import { LINE, makeStyles } from '../../theme';
 
 interface Props {

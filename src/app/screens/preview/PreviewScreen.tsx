@@ -2,7 +2,7 @@ import { useEffect, useMemo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { countOf } from '../../../core/format';
 import { centreAt, followPlay } from '../../../core/highlights/pan';
-import { isCropped, VERTICAL_ASPECT } from '../../../core/reel';
+import { isCropped, VERTICAL_ASPECT } from '../../../core/reel/size';
 import { formatTime } from '../../../core/time';
 import type { Cut } from '../../../core/timeline/cut';
 import { Beside } from '../../components/Beside';

@@ -4,7 +4,7 @@ import type { MatchFeatures } from '../../../core/detection/types';
 import { countOf } from '../../../core/format';
 import { chooseHighlights, showEveryRally, type Highlights } from '../../../core/highlights/choose';
 import { rankRallies } from '../../../core/highlights/rank';
-import { clamp } from '../../../core/span';
+import { clamp } from '../../../core/maths';
 import { formatTime } from '../../../core/time';
 import { restoreClip } from '../../../core/timeline/edits';
 import { Button } from '../../components/Button';

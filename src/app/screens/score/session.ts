@@ -7,7 +7,8 @@ import { scoreOf, type Score, type ScoreEvent } from '../../../core/score/score'
 import { formatPair } from '../../../core/score/standing';
 import type { EventKind, MarkKind, Pair, Team } from '../../../core/score/state';
 import { durationOf } from '../../../core/source';
-import { clamp, firstIndex, union, type Span } from '../../../core/span';
+import { clamp } from '../../../core/maths';
+import { firstIndex, union, type Span } from '../../../core/span';
 import { formatTime } from '../../../core/time';
 import { findClip } from '../../../core/timeline/edits';
 import { device } from '../../platform/device';

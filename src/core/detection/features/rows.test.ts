@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { ballSightings } from '../tracking/ball-candidates';
-import { GRAPHS } from '../graphs';
+import { GRAPHS } from './graphs';
 import * as rows from './rows';
 import { findWhistles } from './whistle';
 

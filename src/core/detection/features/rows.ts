@@ -1,4 +1,4 @@
-import { GRAPHS } from '../graphs';
+import { GRAPHS } from './graphs';
 
 /**
  * The layout of the feature graphs' rows, which `training/vision` writes.

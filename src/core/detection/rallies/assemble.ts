@@ -1,5 +1,5 @@
 import { framesIn, timeOfFrame } from '../footage';
-import { sumOver } from '../maths';
+import { sumOver } from '../../maths';
 import type { RallyModel } from '../model';
 import { isSideView, serveFrom, serveLogitsAt } from '../serves/serve';
 import type { Rally } from '../types';

@@ -1,4 +1,4 @@
-import { clamp } from '../../span';
+import { clamp } from '../../maths';
 import { pixelSize } from '../tracking/ball-candidates';
 import { FRAME_STEPS } from '../footage';
 import { emptySeries, type Series } from '../network';

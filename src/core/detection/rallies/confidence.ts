@@ -1,6 +1,6 @@
-import { clamp, firstIndex } from '../../span';
+import { firstIndex } from '../../span';
 import { framesIn } from '../footage';
-import { maxOver, meanOver, sigmoid, sumOver } from '../maths';
+import { clamp, maxOver, meanOver, sigmoid, sumOver } from '../../maths';
 import { runNetwork, seriesOf, type Network, type Series } from '../network';
 import type { ScoredStretch } from './logits';
 import { featureOf } from './measure';

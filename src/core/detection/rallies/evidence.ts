@@ -1,4 +1,4 @@
-import { clamp } from '../../span';
+import { clamp } from '../../maths';
 import { FRAME_MS, framesIn } from '../footage';
 import type { Lengths, RallyModel } from '../model';
 import type { Evidence, Priors } from './decoder';

@@ -1,6 +1,6 @@
 import type { Quality, QualityCause } from '../../quality';
 import { FRAME_STEPS } from '../footage';
-import { meanOver, quantile } from '../maths';
+import { meanOver, quantile } from '../../maths';
 import { brightness, contrast, isAnalysed, shake } from '../features/rows';
 import type { JudgedProposal } from './assemble';
 import type { ScoredStretch } from './logits';

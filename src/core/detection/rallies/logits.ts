@@ -1,7 +1,6 @@
 import type { Area } from '../../project';
-import { clamp } from '../../span';
 import { framesIn } from '../footage';
-import { movingMean } from '../maths';
+import { clamp, movingMean } from '../../maths';
 import type { RallyModel } from '../model';
 import { column, runNetwork, seriesOf, type Network, type Series } from '../network';
 import { featureOf, type MeasuredStretch } from './measure';

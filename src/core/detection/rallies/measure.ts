@@ -1,8 +1,7 @@
 import type { Area } from '../../project';
-import { clamp } from '../../span';
 import { pixelSize } from '../tracking/ball-candidates';
 import { framesIn, type Footage, type Stretch } from '../footage';
-import { movingMean, quantile } from '../maths';
+import { clamp, movingMean, quantile } from '../../maths';
 import { column, joined, type Series } from '../network';
 import { findMainCourt, isPlayedOver } from '../tracking/main-court';
 import { tracksOf } from '../tracking/tracks';

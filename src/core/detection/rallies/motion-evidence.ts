@@ -1,7 +1,6 @@
 import type { Area } from '../../project';
-import { clamp } from '../../span';
 import { framesIn, MOTION_CELLS, MOTION_COLUMNS, type Stretch } from '../footage';
-import { meanOver, movingMean, sigmoid, sumOver } from '../maths';
+import { clamp, meanOver, movingMean, sigmoid, sumOver } from '../../maths';
 import { joined, seriesOf } from '../network';
 import { isOver } from '../tracking/main-court';
 import type { Logits } from './logits';

@@ -1,5 +1,5 @@
 import { framesIn } from '../footage';
-import { sumOver } from '../maths';
+import { sumOver } from '../../maths';
 import { decode, type Evidence, type Priors, type Run } from './decoder';
 import { lenient } from './evidence';
 import { featureOf, type MeasuredStretch } from './measure';

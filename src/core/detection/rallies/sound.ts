@@ -1,6 +1,6 @@
 import type { Evidence, Run } from './decoder';
 import { FRAME_STEPS, frameAt, framesIn, type Stretch } from '../footage';
-import { logitOf, maxOver, meanOver, quantile, sigmoid } from '../maths';
+import { logitOf, maxOver, meanOver, quantile, sigmoid } from '../../maths';
 import { crowdBandDb, impactLevelDb, impactRiseDb } from '../features/rows';
 import { findWhistles } from '../features/whistle';
 

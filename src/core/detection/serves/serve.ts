@@ -1,5 +1,5 @@
 import { framesIn } from '../footage';
-import { meanOver, sigmoid } from '../maths';
+import { meanOver, sigmoid } from '../../maths';
 import { column, excerpt, runNetwork, type Network, type Series } from '../network';
 import { columnOf, METRES_A_UNIT, PLAY_FEATURES } from '../rallies/ball-features';
 import type { Rally } from '../types';

@@ -1,4 +1,4 @@
-import { GRAPHS } from '../graphs';
+import { GRAPHS } from '../features/graphs';
 import * as rows from '../features/rows';
 import type { MatchFeatures } from '../types';
 

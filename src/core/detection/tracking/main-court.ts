@@ -1,6 +1,5 @@
 import type { Area } from '../../project';
-import { clamp } from '../../span';
-import { weightedQuantile } from '../maths';
+import { clamp, weightedQuantile } from '../../maths';
 import { airtimeOf, EARTH_GRAVITY, USUAL_GRAVITY, type Track } from './tracks';
 import type { Flight } from './tracker';
 

@@ -1,4 +1,4 @@
-import { clamp } from '../../span';
+import { clamp } from '../../maths';
 import { pixelSize, type Sightings, type Travel } from './ball-candidates';
 
 /** A candidate in pixels of the scene, which stays put when the camera moves. */

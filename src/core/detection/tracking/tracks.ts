@@ -1,5 +1,4 @@
-import { clamp } from '../../span';
-import { weightedQuantile } from '../maths';
+import { clamp, weightedQuantile } from '../../maths';
 import type { Flight } from './tracker';
 import { STEP_MS } from '../types';
 

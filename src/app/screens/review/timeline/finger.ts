@@ -1,4 +1,5 @@
-import { clamp, lengthOf } from '../../../../core/span';
+import { clamp } from '../../../../core/maths';
+import { lengthOf } from '../../../../core/span';
 import type { Session } from '../session';
 import { timeAt } from './window';
 

@@ -1,4 +1,5 @@
-import { clamp, lengthOf, type Span } from '../../../../core/span';
+import { clamp } from '../../../../core/maths';
+import { lengthOf, type Span } from '../../../../core/span';
 
 // The window is the stretch of the match that the timeline shows.
 

@@ -1,0 +1,77 @@
+import { ReelError } from '../../core/errors';
+import type { Control, MediaEngine } from '../engine';
+import { cannotOpen } from '../recording/failures';
+import { pooledExtractor } from '../features/pool-side';
+import { createWorkerPool, type StartThread } from '../workers/pool';
+import { MAX_LANES } from './lanes';
+import type { BrowserWorkerApi } from './worker';
+
+export interface BrowserFiles {
+  resolveFile(uri: string): Promise<File>;
+  resolveTarget(uri: string): Promise<FileSystemFileHandle>;
+}
+
+export interface BrowserEngine extends MediaEngine {
+  /** For each moment, a JPEG of the key frame at or before it: upright, `height` pixels high. */
+  thumbnails(
+    uri: string,
+    timesMs: readonly number[],
+    height: number,
+    control?: Control,
+  ): Promise<Blob[]>;
+}
+
+/** Where `scripts/build-worker.mts` puts the worker, from the page. */
+const WORKER_PATH = 'engine/worker.js';
+
+const startThread: StartThread = (onCrash) => {
+  const worker = new Worker(new URL(WORKER_PATH, document.baseURI), { type: 'module' });
+  worker.addEventListener('error', ({ message }) =>
+    onCrash(new Error(message || 'A part of the app did not load. Reload the page.')),
+  );
+  return { endpoint: worker, stop: () => worker.terminate() };
+};
+
+/** The engine of the web app. The page's own thread only hands out files and gathers results. */
+export function createBrowserEngine({ resolveFile, resolveTarget }: BrowserFiles): BrowserEngine {
+  const lanes = Math.min(MAX_LANES, navigator.hardwareConcurrency || 2);
+  const jobs = createWorkerPool<BrowserWorkerApi>(lanes, startThread);
+  // These have their own workers, so that a frame step never waits behind a job or a film strip.
+  const lookups = createWorkerPool<BrowserWorkerApi>(1, startThread);
+  const stills = createWorkerPool<BrowserWorkerApi>(1, startThread);
+  const extract = pooledExtractor<File>(jobs);
+
+  async function open(uri: string): Promise<File> {
+    try {
+      return await resolveFile(uri);
+    } catch (error) {
+      throw error instanceof ReelError ? error : cannotOpen('The recording', error);
+    }
+  }
+
+  return {
+    lanes,
+    async probe(uri) {
+      const file = await open(uri);
+      return lookups.run((api) => api.probe(file));
+    },
+    async frameTimes(uri, span) {
+      const file = await open(uri);
+      return lookups.run((api) => api.frameTimes(file, span));
+    },
+    async thumbnails(uri, timesMs, height, control) {
+      const file = await open(uri);
+      return stills.run((api) => api.thumbnails(file, timesMs, height), control);
+    },
+    extractFrames: async (uri, steps, control) => extract(await open(uri), steps, control),
+    async export(request, control) {
+      const files = new Map<string, File>();
+      for (const uri of new Set(request.pieces.map(({ file }) => file.uri))) {
+        files.set(uri, await open(uri));
+      }
+      const target = await resolveTarget(request.targetUri);
+      await jobs.stopIdle();
+      return jobs.run((api, onProgress) => api.export(files, target, request, onProgress), control);
+    },
+  };
+}

@@ -1,0 +1,75 @@
+import { registerAacEncoder } from '@mediabunny/aac-encoder';
+import { AudioSample, AudioSampleSource, canEncodeAudio, Quality } from 'mediabunny';
+import type { Size } from '../../../core/geometry';
+import type { Control, ExportRequest, ExportResult } from '../../engine';
+import type { Host } from '../../recording/host';
+import { openPictureEncoder } from './picture-encoder';
+import { makeReel } from '../../export/make-reel';
+import type { ReelFile, SoundEncoder, SoundFormat } from '../../export/platform';
+import { writing } from '../../export/write-failure';
+
+/** Software codecs have threads of their own, hardware allows few sessions, and each holds frames. */
+const MAX_LANES = 3;
+/** The WebAssembly encoder moves all that is waiting each time it takes 1,024 samples. */
+const SLICE_SAMPLES = 16 * 1024;
+
+async function openFile(target: FileSystemFileHandle): Promise<ReelFile> {
+  const stream = await writing(() => target.createWritable());
+  return {
+    write: (chunk) => writing(() => stream.write(chunk)),
+    close: () => writing(() => stream.close()),
+    abandon: () => stream.abort(),
+  };
+}
+
+/** Mediabunny measures the delay of the browser's own encoder, and allows for it. */
+async function openSoundEncoder({
+  sampleRate,
+  channels,
+  bitrate,
+}: SoundFormat): Promise<SoundEncoder> {
+  const quality = new Quality({ bitrate });
+  if (!(await canEncodeAudio('aac', { sampleRate, numberOfChannels: channels, quality }))) {
+    registerAacEncoder();
+  }
+  const source = new AudioSampleSource({ codec: 'aac', quality });
+  let sent = 0;
+  return {
+    source,
+    async add(planes) {
+      const shape = { format: 'f32-planar', numberOfChannels: channels, sampleRate } as const;
+      for (let done = 0; done < planes[0]!.length; done += SLICE_SAMPLES) {
+        const length = Math.min(SLICE_SAMPLES, planes[0]!.length - done);
+        const data = new Float32Array(length * channels);
+        planes.forEach((plane, n) => data.set(plane.subarray(done, done + length), n * length));
+        const sample = new AudioSample({ ...shape, data, timestamp: sent / sampleRate });
+        sent += length;
+        await source.add(sample).finally(() => sample.close());
+      }
+    },
+    // The output flushes and closes its own encoders.
+    finish: async () => undefined,
+    close: () => undefined,
+  };
+}
+
+async function decodePng(png: Uint8Array, { width, height }: Size): Promise<Uint8ClampedArray> {
+  const image = await createImageBitmap(new Blob([png.slice()]), { colorSpaceConversion: 'none' });
+  const context = new OffscreenCanvas(width, height).getContext('2d', {
+    willReadFrequently: true,
+  })!;
+  context.drawImage(image, 0, 0, width, height);
+  image.close();
+  return context.getImageData(0, 0, width, height).data;
+}
+
+export function exportInBrowser(
+  host: Host,
+  target: FileSystemFileHandle,
+  request: ExportRequest,
+  control?: Control,
+): Promise<ExportResult> {
+  const lanes = Math.min(MAX_LANES, navigator.hardwareConcurrency);
+  const platform = { host, lanes, openPictureEncoder, openSoundEncoder, decodePng };
+  return makeReel(request, { ...platform, openFile: () => openFile(target) }, control);
+}

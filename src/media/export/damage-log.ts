@@ -1,0 +1,34 @@
+import { intersect, union, type Span } from '../../core/span';
+import { fileTimeMs } from '../recording/recording';
+import { shownAt, SLACK_S, type Part, type Run } from './plan';
+
+/** Collects what an export could not decode, on the match's clock. */
+export class DamageLog {
+  private readonly found: Span[] = [];
+
+  /** `span` is on the file's clock. Only what lies in the part counts. */
+  add({ piece }: Part, span: Span): void {
+    const own = intersect(piece, span);
+    if (own)
+      this.found.push({ startMs: own.startMs + piece.offsetMs, endMs: own.endMs + piece.offsetMs });
+  }
+
+  /** Notes each frame of a run that is not among those that reached the reel, by their times there. */
+  addMissingFrames(run: Run, intactS: readonly number[]): void {
+    const { part, times } = run;
+    const intact = [...intactS].sort((a, b) => a - b);
+    let next = 0;
+    times.forEach((timeS, n) => {
+      const reelS = shownAt(run, timeS);
+      while (intact[next]! < reelS - SLACK_S) next++;
+      if (intact[next]! <= reelS + SLACK_S) return;
+      const startMs = fileTimeMs(part.stretch, timeS);
+      const endMs = fileTimeMs(part.stretch, times[n + 1] ?? 2 * timeS - (times[n - 1] ?? timeS));
+      this.add(part, { startMs, endMs: Math.max(startMs + 1, endMs) });
+    });
+  }
+
+  get spans(): Span[] {
+    return union(this.found);
+  }
+}

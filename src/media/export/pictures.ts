@@ -1,0 +1,144 @@
+import { EncodedPacketSink, VideoSampleSink, type VideoSample } from 'mediabunny';
+import { ReelError, throwIfCancelled } from '../../core/errors';
+import { centreAt } from '../../core/highlights/pan';
+import type { ExportRequest } from '../engine';
+import { fileTimeMs } from '../recording/recording';
+import {
+  isPrivateData,
+  isSlice,
+  parameterSetsIn,
+  renumbered,
+  splitAtStartCodes,
+  splitByLengths,
+  startsAfresh,
+  unitsOf,
+  type ParameterSets,
+} from '../h264/avc';
+import { framingOf, shownSize, type Framing } from './framing';
+import { shownAt, SLACK_S, type Run } from './plan';
+import type { EncoderChoice, PictureFormat, Platform } from './platform';
+import { spriteReader } from './sprite';
+
+/** One frame of the reel. They travel in decoding order. */
+export interface Picture {
+  readonly units: readonly Uint8Array[];
+  readonly isKey: boolean;
+  readonly reelS: number;
+  /** The decoder met damage in it, and guessed. */
+  readonly isPatched?: boolean;
+}
+
+export interface EncodedRun {
+  readonly sets: ParameterSets;
+  /** Empty if the whole run is damaged. */
+  readonly pictures: readonly Picture[];
+}
+
+export interface Job {
+  readonly request: ExportRequest;
+  readonly platform: Platform;
+  readonly format: PictureFormat;
+  readonly signal: AbortSignal;
+}
+
+/** A run's frames. After damage they go on from the next key frame. */
+async function* decode({ part, times }: Run): AsyncGenerator<VideoSample> {
+  const { video } = part.stretch;
+  const [firstS, lastS] = [times[0]!, times.at(-1)!];
+  for (let fromS = firstS; fromS <= lastS;) {
+    let reachedS = fromS;
+    try {
+      for await (const sample of new VideoSampleSink(video).samples(fromS, lastS + SLACK_S)) {
+        try {
+          if (sample.timestamp < fromS - SLACK_S) continue;
+          reachedS = sample.timestamp;
+          yield sample;
+        } finally {
+          sample.close();
+        }
+      }
+      return;
+    } catch (error) {
+      if (error instanceof ReelError) throw error;
+      const [packets, options] = [new EncodedPacketSink(video), { metadataOnly: true }];
+      const key = await packets.getKeyPacket(reachedS + SLACK_S, options);
+      const next = key && (await packets.getNextKeyPacket(key, options));
+      fromS = next && next.timestamp > reachedS ? next.timestamp : Infinity;
+    }
+  }
+}
+
+async function encodeWith(
+  choice: EncoderChoice,
+  run: Run,
+  { request, platform, format, signal }: Job,
+  onFrame?: () => void,
+): Promise<EncodedRun> {
+  const { stretch, piece } = run.part;
+  const framings = new Map<number, Framing>();
+  const framingFor = (sample: VideoSample): Framing => {
+    const size = shownSize(stretch, sample);
+    const shape = size.width / size.height;
+    if (!framings.has(shape))
+      framings.set(shape, framingOf(stretch, size, request, request.pan !== null));
+    return framings.get(shape)!;
+  };
+  const spriteAt = spriteReader(request.overlay, platform);
+  const encoder = await platform.openPictureEncoder(format, choice);
+  try {
+    const frames: Pick<Picture, 'reelS' | 'isPatched'>[] = [];
+    for await (const sample of decode(run)) {
+      throwIfCancelled(signal);
+      const matchMs = piece.offsetMs + fileTimeMs(stretch, sample.timestamp);
+      const centre = request.pan ? centreAt(request.pan, matchMs) : 0.5;
+      const dressing = format.besideCopies
+        ? null
+        : { framing: framingFor(sample), centre, sprite: await spriteAt(matchMs) };
+      const { isPatched } = await encoder.add(sample, dressing);
+      frames.push({ reelS: shownAt(run, sample.timestamp), isPatched });
+      onFrame?.();
+    }
+
+    const coded = await encoder.finish();
+    if (coded.length !== frames.length) throw new Error('The encoder left frames out.');
+    // Ours take other ids than the camera's, so that one track can declare both.
+    const adapt = (units: readonly Uint8Array[]): readonly Uint8Array[] =>
+      format.besideCopies ? units.map(renumbered) : units;
+    const pictures = coded.map(({ index, data }) => {
+      const units = adapt(splitAtStartCodes(data).filter(isSlice));
+      return { units, isKey: startsAfresh(units), ...frames[index]! };
+    });
+    const own = parameterSetsIn(coded[0] ? splitAtStartCodes(coded[0].data) : []);
+    return { sets: parameterSetsIn(adapt(unitsOf(own))), pictures };
+  } finally {
+    encoder.close();
+  }
+}
+
+/** Hardware can fail at any moment, as when another program takes its last session. */
+export async function encodeRun(run: Run, job: Job, onFrame?: () => void): Promise<EncodedRun> {
+  try {
+    return await encodeWith('fastest', run, job, onFrame);
+  } catch (error) {
+    if (error instanceof ReelError) throw error;
+    return encodeWith('software', run, job, onFrame);
+  }
+}
+
+/** A run's frames as the camera wrote them. After damage they go on from the next key frame. */
+export async function* copyRun(run: Run): AsyncGenerator<Picture> {
+  const sink = new EncodedPacketSink(run.part.stretch.video);
+  let intactFromS = run.times[0]!;
+  let packet = await sink.getKeyPacket(intactFromS);
+  for (let left = run.times.length; packet && left > 0; left--) {
+    const units = splitByLengths(packet.data);
+    const isKey = packet.type === 'key';
+    if (!units) intactFromS = Infinity;
+    else if (isKey) intactFromS = Math.min(intactFromS, packet.timestamp);
+    if (units && packet.timestamp >= intactFromS) {
+      const kept = units.filter((unit) => !isPrivateData(unit));
+      yield { units: kept, isKey, reelS: shownAt(run, packet.timestamp) };
+    }
+    packet = await sink.getNextPacket(packet);
+  }
+}

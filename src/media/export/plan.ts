@@ -1,0 +1,217 @@
+import { EncodedPacketSink, type EncodedPacket } from 'mediabunny';
+import { throwIfCancelled } from '../../core/errors';
+import type { Piece } from '../../core/source';
+import { clamp } from '../../core/maths';
+import { contains, firstIndex, intersect, lengthOf, totalLength, type Span } from '../../core/span';
+import { packetsAround } from '../recording/frame-index';
+import {
+  fileTimeMs,
+  stretchesIn,
+  trackTime,
+  type Recording,
+  type Stretch,
+} from '../recording/recording';
+import { splitByLengths, startsAfresh } from '../h264/avc';
+
+/** What a piece has of one stretch, moved onto its frames. `startS` and `endS` are on its track's clock. */
+export interface Part {
+  readonly piece: Piece;
+  readonly recording: Recording;
+  readonly stretch: Stretch;
+  /** Where it would start in the reel if no cut moved. */
+  readonly askedMs: number;
+  readonly startS: number;
+  readonly endS: number;
+  readonly reelStartS: number;
+}
+
+/** Consecutive frames of a part that need no others: the unit of work. */
+export interface Run {
+  readonly part: Part;
+  /** The timestamps of its frames, ascending. There is at least one. */
+  readonly times: readonly number[];
+  /** Whether its frames go into the reel as they are. The first is then a key frame. */
+  readonly isCopied: boolean;
+  /** When it shows. It lasts until the next run, through any stretch that has no frames. */
+  readonly reelStartS: number;
+}
+
+export interface Plan {
+  readonly parts: readonly Part[];
+  readonly runs: readonly Run[];
+  readonly durationS: number;
+  /** The usual frame rate, whatever gaps there are. */
+  readonly fps: number;
+}
+
+/** A cut moves at most this far to reach a frame. Further off, the recording has a gap there. */
+const MAX_SNAP_S = 0.125;
+/** Each run costs a key frame and an encoder's start, but the last must be short to share out evenly. */
+const RUN_S = { least: 2, most: 12 };
+/** A run waits in memory for its turn, so it ends here even where no key frame follows. */
+const MAX_RUN_S = 60;
+
+/** A span's packets in decoding order, without their data. */
+interface Packets {
+  readonly packets: readonly EncodedPacket[];
+  /** Each one's place in that order, counting those outside the span too. */
+  readonly places: readonly number[];
+  /** When the last of them ends. */
+  readonly untilS: number;
+}
+
+async function packetsOf(stretch: Stretch, span: Span): Promise<Packets> {
+  const [packets, places] = [[] as EncodedPacket[], [] as number[]];
+  const shown = intersect(stretch, span);
+  let [nextS, ownEndS] = [Infinity, Infinity];
+  let latestS = -Infinity;
+  for (const [place, packet] of (shown ? await packetsAround(stretch, shown) : []).entries()) {
+    const { timestamp, duration } = packet;
+    const timeMs = fileTimeMs(stretch, timestamp);
+    if (timeMs >= shown!.endMs) nextS = Math.min(nextS, timestamp);
+    if (!contains(shown!, timeMs)) continue;
+    packets.push(packet);
+    places.push(place);
+    if (timestamp > latestS) [latestS, ownEndS] = [timestamp, timestamp + (duration || Infinity)];
+  }
+  return { packets, places, untilS: nextS < Infinity ? nextS : ownEndS };
+}
+
+/**
+ * The longest row of a part's packets that can be copied: from a picture that starts afresh
+ * to the last place where what has been decoded is just what has been shown.
+ */
+async function copiable(
+  stretch: Stretch,
+  { packets, places }: Packets,
+  times: readonly number[],
+): Promise<{ from: number; count: number } | null> {
+  const sink = new EncodedPacketSink(stretch.video);
+  for (const [start, key] of packets.entries()) {
+    if (key.type !== 'key') continue;
+    const { data } = (await sink.getKeyPacket(key.timestamp)) ?? key;
+    if (!startsAfresh(splitByLengths(data) ?? [])) continue;
+    const from = times.indexOf(key.timestamp);
+    let [count, latestS] = [0, -Infinity];
+    for (let n = start; n < packets.length; n++) {
+      const { timestamp } = packets[n]!;
+      if (timestamp < key.timestamp || places[n] !== places[start]! + n - start) break;
+      latestS = Math.max(latestS, timestamp);
+      if (latestS === times[from + n - start]) count = n - start + 1;
+    }
+    return { from, count };
+  }
+  return null;
+}
+
+interface Frames {
+  /** A part's timestamps, ascending, and those of its key frames. */
+  readonly times: readonly number[];
+  readonly keys: ReadonlySet<number>;
+  /** How much of the reel comes after the part, and how many encoders share the work. */
+  readonly afterS: number;
+  readonly lanes: number;
+}
+
+/** Where to start the runs that encode `times[from..to)`: at key frames, so none is decoded twice. */
+function runStarts({ times, keys, afterS, lanes }: Frames, from: number, to: number): number[] {
+  const starts = from < to ? [from] : [];
+  for (let n = from + 1; n < to; n++) {
+    const [doneS, leftS] = [times[n]! - times[starts.at(-1)!]!, times[to - 1]! - times[n]!];
+    const wantedS = clamp((doneS + leftS + afterS) / lanes, RUN_S.least, RUN_S.most);
+    if (leftS >= wantedS / 2 && doneS >= (keys.has(times[n]!) ? wantedS : MAX_RUN_S))
+      starts.push(n);
+  }
+  return starts;
+}
+
+const reelTimeOf = (part: Part, timestampS: number): number =>
+  part.reelStartS + timestampS - part.startS;
+
+/** Timestamps come back from decoders rounded, by far less than this. */
+export const SLACK_S = 1e-4;
+
+/** When the reel shows the frame of a run that has this timestamp. */
+export const shownAt = (run: Run, timestampS: number): number =>
+  timestampS < run.times[0]! + SLACK_S ? run.reelStartS : reelTimeOf(run.part, timestampS);
+
+async function runsOf(
+  part: Part,
+  found: Packets,
+  times: readonly number[],
+  { copies, ...sharing }: { copies: boolean; afterS: number; lanes: number },
+): Promise<Run[]> {
+  const keys = new Set(
+    found.packets.filter(({ type }) => type === 'key').map((key) => key.timestamp),
+  );
+  const frames = { times, keys, ...sharing };
+  const copy = copies ? await copiable(part.stretch, found, times) : null;
+  const starts = copy
+    ? [
+        ...runStarts(frames, 0, copy.from),
+        copy.from,
+        ...runStarts(frames, copy.from + copy.count, times.length),
+      ]
+    : runStarts(frames, 0, times.length);
+  return starts.map((start, n) => {
+    const end = starts[n + 1] ?? times.length;
+    return {
+      part,
+      times: times.slice(start, end),
+      isCopied: start === copy?.from,
+      reelStartS: start === 0 ? part.reelStartS : reelTimeOf(part, times[start]!),
+    };
+  });
+}
+
+const median = (values: number[]): number | undefined =>
+  values.sort((a, b) => a - b)[values.length >> 1];
+
+/**
+ * Lays the pieces end to end, from the files' indexes alone. Each lasts from its first frame to the
+ * frame after its last, so a steady frame rate stays steady across every cut.
+ */
+export async function planReel(
+  pieces: readonly Piece[],
+  recordingOf: (piece: Piece) => Recording,
+  { copies, lanes, signal }: { copies: boolean; lanes: number; signal: AbortSignal },
+): Promise<Plan> {
+  const [parts, runs, frameLengths] = [[] as Part[], [] as Run[], [] as number[]];
+  const totalMs = totalLength(pieces);
+  let [durationS, reachedMs] = [0, 0];
+  const spans = pieces.flatMap((piece) =>
+    stretchesIn(recordingOf(piece), piece).map((each) => ({ ...each, piece })),
+  );
+  for (const { piece, stretch, span } of spans) {
+    throwIfCancelled(signal);
+    const askedMs = reachedMs;
+    reachedMs += lengthOf(span);
+    const found = await packetsOf(stretch, span);
+    const times = found.packets.map(({ timestamp }) => timestamp).sort((a, b) => a - b);
+    if (!times.length && lengthOf(span) <= MAX_SNAP_S * 1000) continue;
+
+    const snap = (timeMs: number, frameS = Infinity): number => {
+      const cutS = trackTime(stretch, timeMs);
+      return Math.abs(frameS - cutS) <= MAX_SNAP_S ? frameS : cutS;
+    };
+    const startS = snap(span.startMs, times[0]);
+    // An edit list may end a stretch within its last frame.
+    const isTrimmed = fileTimeMs(stretch, found.untilS) > stretch.endMs;
+    const endS = snap(span.endMs, isTrimmed ? Infinity : found.untilS);
+    const recording = recordingOf(piece);
+    const part = { piece, recording, stretch, askedMs, startS, endS, reelStartS: durationS };
+    parts.push(part);
+    const afterS = (totalMs - reachedMs) / 1000;
+    for (const run of await runsOf(part, found, times, { copies, afterS, lanes })) runs.push(run);
+    frameLengths.push(median(times.slice(1).map((time, n) => time - times[n]!)) ?? endS - startS);
+    durationS += endS - startS;
+  }
+  return { parts, runs, durationS, fps: 1 / (median(frameLengths) || 1 / 30) };
+}
+
+/** Where a moment of the reel as it was asked for lies once the cuts have moved onto frames. */
+export function reelTimeAsked({ parts }: Plan, askedMs: number): number {
+  const part = parts[Math.max(0, firstIndex(parts, (next) => next.askedMs > askedMs) - 1)]!;
+  const intoS = Math.max(0, askedMs - part.askedMs) / 1000;
+  return part.reelStartS + Math.min(intoS, part.endS - part.startS);
+}

@@ -1,0 +1,86 @@
+import type { Span } from '../../core/span';
+import type { Recording } from '../recording/recording';
+import { readSound } from '../recording/sound';
+import type { Part } from './plan';
+import type { SoundEncoder, SoundFormat } from './platform';
+
+/** Long enough to take the click out of a join, and too short to hear as a fade. */
+const CROSSFADE_S = 0.005;
+const SOUND_BLOCK_S = 10;
+const BITRATE_PER_CHANNEL = 80_000;
+
+/** The first sound's own rate where every player takes it. Null if no file has sound. */
+export function soundFormatOf(recordings: readonly Recording[]): SoundFormat | null {
+  const tracks = recordings.flatMap(({ sounds }) => sounds.map(({ track }) => track));
+  if (!tracks[0]) return null;
+  const channels = tracks.some((track) => track.channels > 1) ? 2 : 1;
+  const sampleRate = tracks[0].sampleRate === 44_100 ? 44_100 : 48_000;
+  return { sampleRate, channels, bitrate: channels * BITRATE_PER_CHANNEL };
+}
+
+const fadeOut = (n: number, length: number): number => 0.5 + 0.5 * Math.cos((Math.PI * n) / length);
+
+/** Where a file's sound stops dead before the end of `plane`, lets its mirror image die away. */
+function ringOut(plane: Float32Array, length: number): void {
+  let last = plane.length - 1;
+  while (last >= 0 && plane[last] === 0) last--;
+  for (let n = 1; n < length && n <= last && last + n < plane.length; n++) {
+    plane[last + n] = (2 * plane[last]! - plane[last - n]!) * fadeOut(n, length);
+  }
+}
+
+function crossfade(from: Float32Array, into: Float32Array): void {
+  for (let n = 0; n < Math.min(from.length, into.length); n++) {
+    into[n]! += (from[n]! - into[n]!) * fadeOut(n, from.length);
+  }
+}
+
+/**
+ * Tasks that encode the reel's sound block by block; start them in order. Each resolves to the
+ * reel time that it reached. Every part starts at the sample of its first frame, so nothing drifts.
+ */
+export function soundTasks(
+  parts: readonly Part[],
+  { sampleRate, channels }: SoundFormat,
+  encoder: SoundEncoder,
+  onDamage: (part: Part, span: Span) => void,
+): (() => Promise<number>)[] {
+  const samplesIn = (seconds: number): number => Math.round(seconds * sampleRate);
+  const [fadeLength, blockLength] = [samplesIn(CROSSFADE_S), samplesIn(SOUND_BLOCK_S)];
+  let tails: Float32Array[] = Array.from({ length: channels }, () => new Float32Array(fadeLength));
+  let encoded: Promise<unknown> = Promise.resolve();
+
+  async function encode(planes: readonly Float32Array[], count: number): Promise<void> {
+    planes.forEach((plane, channel) => {
+      ringOut(plane, fadeLength);
+      crossfade(tails[channel]!, plane);
+    });
+    tails = planes.map((plane) => plane.slice(count));
+    await encoder.add(planes.map((plane) => plane.subarray(0, count)));
+  }
+
+  return parts.flatMap((part) => {
+    const { recording, stretch, startS, endS, reelStartS } = part;
+    const reelStart = samplesIn(reelStartS);
+    const length = samplesIn(reelStartS + (endS - startS)) - reelStart;
+    return Array.from({ length: Math.ceil(length / blockLength) }, (_, block) => async () => {
+      const done = block * blockLength;
+      const count = Math.min(blockLength, length - done);
+      const firstSample = samplesIn(startS - stretch.zeroS) + done;
+      const sampleCount = count + fadeLength;
+      const reading = readSound(recording, {
+        firstSample,
+        sampleCount,
+        sampleRate,
+        channels,
+        onDamage: (span) => onDamage(part, span),
+      });
+      // A block may be decoded while the one before is encoded, but must then wait for its turn.
+      encoded = Promise.allSettled([reading, encoded]).then(async () =>
+        encode(await reading, count),
+      );
+      await encoded;
+      return (reelStart + done + count) / sampleRate;
+    });
+  });
+}

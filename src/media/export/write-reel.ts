@@ -1,0 +1,160 @@
+import { ReelError, throwIfCancelled } from '../../core/errors';
+import type { Span } from '../../core/span';
+import type { Stretch } from '../recording/recording';
+import type { ParameterSets } from '../h264/avc';
+import { DamageLog } from './damage-log';
+import { inOrder, type InOrder } from './in-order';
+import { Mp4Writer } from './mp4-writer';
+import { copyRun, encodeRun, type EncodedRun, type Job, type Picture } from './pictures';
+import { reelTimeAsked, shownAt, SLACK_S, type Plan, type Run } from './plan';
+import type { PictureFormat } from './platform';
+import { soundFormatOf, soundTasks } from './soundtrack';
+
+export interface Recipe {
+  readonly plan: Plan;
+  readonly format: PictureFormat;
+  /** For a fast export; otherwise null. */
+  readonly copying: {
+    readonly source: Stretch;
+    readonly copiedSets: ParameterSets;
+    readonly ownSets: ParameterSets;
+  } | null;
+}
+
+const AAC_FRAME = 1024;
+/** Encoders add a few frames before and after the sound. */
+const SPARE_AAC_FRAMES = 16;
+const SOUND_BLOCKS_AHEAD = 6;
+/** The work of copying a frame and encoding its sound, beside that of encoding the frame. */
+const COPY_COST = 0.05;
+
+function progressCounter(
+  runs: readonly Run[],
+  report?: (share: number) => void,
+): (run: Run) => void {
+  const costOf = ({ isCopied }: Run): number => (isCopied ? COPY_COST : 1);
+  const total = runs.reduce((sum, run) => sum + run.times.length * costOf(run), 0);
+  let [done, reported] = [0, 0];
+  return (run) => {
+    done += costOf(run) / total;
+    if (done - reported >= 0.001 && done < 1) report?.((reported = done));
+  };
+}
+
+/** Feeds the writer run by run, keeping the sound level with the picture so that neither piles up. */
+async function interleave(
+  { plan, copying }: Recipe,
+  writer: Mp4Writer,
+  work: { pictures: InOrder<EncodedRun>; sound: InOrder<number>; soundBlocks: number },
+  {
+    signal,
+    damage,
+    onCopied,
+  }: { signal: AbortSignal; damage: DamageLog; onCopied: (run: Run) => void },
+): Promise<void> {
+  let [soundS, blocksLeft] = [0, work.soundBlocks];
+  const soundUpTo = async (reelS: number): Promise<void> => {
+    for (; soundS <= reelS && blocksLeft > 0; blocksLeft--) {
+      throwIfCancelled(signal);
+      soundS = await work.sound.next();
+    }
+  };
+  const lastRun = plan.runs.at(-1)!;
+  const finalS = shownAt(lastRun, lastRun.times.at(-1)!);
+  // Each picture waits for the next, since only then is it known not to be the last.
+  let held: { picture: Picture; sets: ParameterSets } | undefined;
+  let hasFinal = false;
+  const write = ({ picture, sets }: NonNullable<typeof held>, lastsToEnd: boolean) =>
+    writer.add(picture, sets, lastsToEnd ? plan.durationS - picture.reelS : 1 / plan.fps);
+  // The muxer ends each frame where the next begins, so only the very last needs a true length.
+  const isFinal = ({ reelS }: Picture): boolean => reelS > finalS - SLACK_S;
+  for (const run of plan.runs) {
+    const { sets, pictures } = run.isCopied
+      ? { sets: copying!.ownSets, pictures: copyRun(run) }
+      : await work.pictures.next();
+    const intactS: number[] = [];
+    for await (const picture of pictures) {
+      throwIfCancelled(signal);
+      await soundUpTo(picture.reelS);
+      if (held) await write(held, isFinal(held.picture));
+      held = { picture, sets };
+      hasFinal ||= isFinal(picture);
+      if (!picture.isPatched) intactS.push(picture.reelS);
+      if (run.isCopied) onCopied(run);
+    }
+    damage.addMissingFrames(run, intactS);
+  }
+  if (!held) {
+    throw new ReelError(
+      'badFile',
+      'The picture of every kept clip is damaged and cannot be decoded.',
+    );
+  }
+  // Where the reel's end is damaged, the picture stays up for as long as the sound goes on.
+  await write(held, isFinal(held.picture) || !hasFinal);
+  await soundUpTo(Infinity);
+}
+
+/** Encodes, copies and writes what a recipe lays out. Resolves to the file's size and the damage met. */
+export async function writeReel(
+  recipe: Recipe,
+  { request, platform, signal }: Omit<Job, 'format'>,
+  onProgress?: (share: number) => void,
+): Promise<{ bytes: number; damaged: Span[] }> {
+  const damage = new DamageLog();
+  const { plan, format, copying } = recipe;
+  const undo: (() => Promise<unknown>)[] = [];
+  const halt = new AbortController();
+  const job = { request, platform, format, signal: AbortSignal.any([signal, halt.signal]) };
+  try {
+    const file = await platform.openFile();
+    undo.push(() => file.abandon());
+
+    const soundFormat = soundFormatOf([...new Set(plan.parts.map((part) => part.recording))]);
+    const encoder = soundFormat && (await platform.openSoundEncoder(soundFormat));
+    undo.push(async () => encoder?.close());
+    const writer = new Mp4Writer(file, {
+      format,
+      orientation: { rotation: copying?.source.rotation ?? 0, flip: copying?.source.flip ?? false },
+      frameCount: plan.runs.reduce((sum, run) => sum + run.times.length, 0),
+      copiedSets: copying?.copiedSets ?? null,
+      sound: encoder && {
+        source: encoder.source,
+        packetCount:
+          Math.ceil((plan.durationS * soundFormat.sampleRate) / AAC_FRAME) + SPARE_AAC_FRAMES,
+      },
+      chapters: request.chapters.map(({ startMs, title }) => ({
+        startS: reelTimeAsked(plan, startMs),
+        title,
+      })),
+    });
+    undo.push(() => writer.cancel());
+    await writer.start();
+
+    const count = progressCounter(plan.runs, onProgress);
+    const blocks = encoder
+      ? soundTasks(plan.parts, soundFormat, encoder, (part, span) => damage.add(part, span))
+      : [];
+    const sound = inOrder(blocks, { lanes: 2, ahead: SOUND_BLOCKS_AHEAD });
+    const pictures = inOrder(
+      plan.runs
+        .filter((run) => !run.isCopied)
+        .map((run) => () => encodeRun(run, job, () => count(run))),
+      { lanes: platform.lanes, ahead: 2 * platform.lanes + 2 },
+    );
+    undo.push(() => Promise.all([sound.stop(), pictures.stop()]));
+
+    const work = { pictures, sound, soundBlocks: blocks.length };
+    await interleave(recipe, writer, work, { signal, damage, onCopied: count });
+    await encoder?.finish();
+    const bytes = await writer.finish();
+    await file.close();
+    onProgress?.(1);
+    return { bytes, damaged: damage.spans };
+  } catch (error) {
+    halt.abort();
+    // The first failure is the one to report.
+    for (const step of undo.reverse()) await step().catch(() => undefined);
+    throw error;
+  }
+}
