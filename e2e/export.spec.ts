@@ -1,6 +1,6 @@
 import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { NO_SCORE } from '../src/core/score/state';
-import { parseTime } from '../src/core/time';
+import { parseTime } from '../src/core/parse-time';
 import { ffprobe, readFrameNumbers } from '../test/support/ffmpeg';
 import {
   detected,

@@ -4,7 +4,7 @@ import { FORMATS, type FormatName } from '../core/formats';
 import { areaSchema, type Area } from '../core/project';
 import { resolutionSchema, type Resolution } from '../core/settings';
 import type { Span } from '../core/span';
-import { parseTime } from '../core/time';
+import { parseTime } from '../core/parse-time';
 
 export const TIME_HELP =
   '\nT is seconds, m:ss or h:mm:ss. Several files are the parts of one match, in recording order.';

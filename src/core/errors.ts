@@ -1,3 +1,6 @@
+import { word, type Message } from './messages';
+
+/** The kinds of failure that callers treat differently. */
 export type ErrorCode =
   /** The place being written to is full. */
   | 'noSpace'
@@ -11,16 +14,16 @@ export type ErrorCode =
   /** A range, edit, option or edit list breaks a rule. */
   | 'invalid';
 
-/** A failure that the user can act on. The message is one line, fit to show as it is. */
+/** A failure that the user can act on. `message` is its `reason` in words: one line, fit to show. */
 export class ReelError extends Error {
   override readonly name = 'ReelError';
 
   constructor(
     readonly code: ErrorCode,
-    message: string,
+    readonly reason: Message | string,
     options?: ErrorOptions,
   ) {
-    super(message, options);
+    super(typeof reason === 'string' ? reason : word(reason), options);
   }
 }
 
@@ -31,5 +34,5 @@ export const messageOf = (error: unknown): string =>
   error instanceof Error ? error.message : String(error);
 
 export function throwIfCancelled(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) throw new ReelError('cancelled', 'Cancelled.');
+  if (signal?.aborted) throw new ReelError('cancelled', { id: 'cancelled' });
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { formatTime, parseTime } from './time';
+import { parseTime } from './parse-time';
+import { formatTime } from './time';
 
 it.each([
   ['90', 90_000],

@@ -1,4 +1,3 @@
-import { ReelError } from './errors';
 import type { Span } from './span';
 
 const two = (value: number): string => String(value).padStart(2, '0');
@@ -10,15 +9,6 @@ export function formatTime(ms: number, decimals: 0 | 1 | 2 | 3 = 0): string {
   const [hours, minutes] = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60];
   const fraction = `.${String(whole % 1000).padStart(3, '0')}`.slice(0, decimals && decimals + 1);
   return `${hours ? `${hours}:${two(minutes)}` : minutes}:${two(seconds % 60)}${fraction}`;
-}
-
-/** Reads seconds, `m:ss` or `h:mm:ss`, each with an optional fraction, as whole milliseconds. */
-export function parseTime(text: string): number {
-  if (!/^\d+(:[0-5]\d){0,2}(\.\d+)?$/.test(text.trim())) {
-    throw new ReelError('invalid', `"${text}" is not a time. Write seconds, m:ss or h:mm:ss.`);
-  }
-  const seconds = text.split(':').reduce((sum, part) => sum * 60 + Number(part), 0);
-  return Math.round(seconds * 1000);
 }
 
 export const formatSpan = ({ startMs, endMs }: Span, decimals: 0 | 1 | 2 | 3 = 0): string =>

@@ -86,7 +86,7 @@ export async function openBrowserEngine(): Promise<DrivenBrowserEngine> {
       args,
     ] as Parameters<Bridge['call']>);
     control.signal?.removeEventListener('abort', cancel);
-    if (outcome.code) throw new ReelError(outcome.code, outcome.message);
+    if (outcome.code) throw new ReelError(outcome.code, outcome.reason);
     return outcome.value as Awaited<ReturnType<PageMethods[Name]>>;
   }
 

@@ -85,7 +85,7 @@ const bridge = {
     try {
       return { value: await method({ signal: stopper.signal, onProgress }, ...args) };
     } catch (error) {
-      if (error instanceof ReelError) return { code: error.code, message: error.message };
+      if (error instanceof ReelError) return { code: error.code, reason: error.reason };
       throw error;
     } finally {
       calls.delete(callId);

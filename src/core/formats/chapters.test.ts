@@ -7,7 +7,7 @@ import {
 } from '../../../test/support/projects';
 import { createProject, type Project } from '../project';
 import { changeScore, setWinner } from '../score/edits';
-import { parseTime } from '../time';
+import { parseTime } from '../parse-time';
 import { makeCut } from '../timeline/cut';
 import { applyRallies, leaveOutClip } from '../timeline/edits';
 import { chaptersOf, writeYouTubeChapters } from './chapters';

@@ -4,7 +4,7 @@ import type { Control } from '../engine';
 
 /** A call's result on its way out of a worker. A thrown error would lose its code. */
 export type Outcome<T> =
-  { readonly value: T } | { readonly code: ErrorCode; readonly message: string };
+  { readonly value: T } | { readonly code: ErrorCode; readonly reason: ReelError['reason'] };
 
 export type ProgressListener = (share: number) => void;
 
@@ -27,7 +27,7 @@ export async function answer<T>(
     const onProgress = (share: number): void => void listener?.(share);
     return { value: await work({ signal: current.signal, onProgress }) };
   } catch (error) {
-    if (error instanceof ReelError) return { code: error.code, message: error.message };
+    if (error instanceof ReelError) return { code: error.code, reason: error.reason };
     throw error;
   } finally {
     (listener as Remote<ProgressListener> | undefined)?.[releaseProxy]();

@@ -108,7 +108,7 @@ export function createWorkerPool<Api extends Cancellable>(
       let isOver = false;
       const listener = proxy((share: number) => void (isOver || onProgress?.(share)));
       const outcome = await runOn(taken, () => call(api, listener)).finally(() => (isOver = true));
-      if ('code' in outcome) throw new ReelError(outcome.code, outcome.message);
+      if ('code' in outcome) throw new ReelError(outcome.code, outcome.reason);
       return outcome.value;
     } finally {
       for (const each of signals) each.removeEventListener('abort', onAbort);

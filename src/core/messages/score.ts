@@ -1,0 +1,4 @@
+import type { Wording } from './wording';
+
+/** Edits of the score that break a rule. */
+export const SCORE = {} satisfies Wording;

@@ -1,0 +1,4 @@
+import type { Wording } from './wording';
+
+/** Failures of the database. */
+export const STORE = {} satisfies Wording;
