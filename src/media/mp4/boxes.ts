@@ -1,34 +1,73 @@
 import type { OpenFile } from '../recording/host';
 
+/** An MP4 is a tree of boxes, each a size, a type of four letters, and content (ISO 14496-12, 4.2). */
 export interface Box {
   readonly type: string;
-  /** The bounds of its content in the file. */
+  readonly headerStart: number;
+  /** The bounds of its content. */
   readonly start: number;
   readonly end: number;
   /** Whether it claims to go on past the end of the file or box that holds it. */
   readonly isCut: boolean;
 }
 
+export const HEADER_BYTES = 8;
+/** A size of 1 means that the true size follows the type, in 64 bits. */
+export const LONG_HEADER_BYTES = 16;
 /** Enough to reach the index of any real file, and to give up soon on one full of empty boxes. */
 const MAX_BOXES = 50_000;
 
 export const viewOf = (bytes: Uint8Array): DataView =>
   new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 
-/** The boxes in a stretch of the file, up to and including the index if that is among them. */
+export const uint64At = (view: DataView, at: number): number =>
+  view.getUint32(at) * 2 ** 32 + view.getUint32(at + 4);
+
+/**
+ * The box that begins with `bytes`, at `headerStart` in a file or box that ends at `limit`. Null if
+ * they are no header. A size of 0 means that the box runs to the limit.
+ */
+export function parseBox(bytes: Uint8Array, headerStart: number, limit: number): Box | null {
+  if (bytes.length < HEADER_BYTES) return null;
+  const view = viewOf(bytes);
+  const isLong = view.getUint32(0) === 1;
+  const headerBytes = isLong ? LONG_HEADER_BYTES : HEADER_BYTES;
+  if (bytes.length < headerBytes) return null;
+  const size = isLong ? uint64At(view, HEADER_BYTES) : view.getUint32(0) || limit - headerStart;
+  if (size < headerBytes) return null;
+  const type = String.fromCharCode(...bytes.subarray(4, HEADER_BYTES));
+  const end = Math.min(headerStart + size, limit);
+  return {
+    type,
+    headerStart,
+    start: headerStart + headerBytes,
+    end,
+    isCut: end < headerStart + size,
+  };
+}
+
+/** A whole box, header and all, with `parts` as its content. */
+export function writeBox(type: string, parts: readonly Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(parts.reduce((sum, part) => sum + part.length, HEADER_BYTES));
+  viewOf(bytes).setUint32(0, bytes.length);
+  for (let n = 0; n < 4; n++) bytes[4 + n] = type.charCodeAt(n);
+  let at = HEADER_BYTES;
+  for (const part of parts) {
+    bytes.set(part, at);
+    at += part.length;
+  }
+  return bytes;
+}
+
+/** The boxes in a part of the file, up to and including the index (`moov`) if that is among them. */
 export async function boxesIn(file: OpenFile, parent: Pick<Box, 'start' | 'end'>): Promise<Box[]> {
   const boxes: Box[] = [];
-  for (let at = parent.start; at + 16 <= parent.end && boxes.length < MAX_BOXES;) {
-    const bytes = await file.read(at, at + 16);
-    const short = viewOf(bytes).getUint32(0);
-    const size = short === 1 ? Number(viewOf(bytes).getBigUint64(8)) : short || parent.end - at;
-    const headerBytes = short === 1 ? 16 : 8;
-    if (size < headerBytes) break;
-    const type = String.fromCharCode(...bytes.subarray(4, 8));
-    const end = Math.min(at + size, parent.end);
-    boxes.push({ type, start: at + headerBytes, end, isCut: end < at + size });
-    if (type === 'moov') break;
-    at += size;
+  for (let at = parent.start; at + LONG_HEADER_BYTES <= parent.end && boxes.length < MAX_BOXES;) {
+    const box = parseBox(await file.read(at, at + LONG_HEADER_BYTES), at, parent.end);
+    if (!box) break;
+    boxes.push(box);
+    if (box.type === 'moov') break;
+    at = box.end;
   }
   return boxes;
 }

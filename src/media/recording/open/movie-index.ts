@@ -50,7 +50,7 @@ export async function readMovieIndex(
         header.kind === 'vide' && tracks.find(({ kind }) => kind === 'vide') !== header;
       if (!isExtra) throw brokenIndex(file.name, KINDS[header.kind]!, error.message);
       // A further picture is a preview or a depth map. Its box is renamed, so that it is passed over.
-      patches.push({ start: header.box.start - 4, bytes: new TextEncoder().encode('free') });
+      patches.push({ start: header.box.headerStart + 4, bytes: new TextEncoder().encode('free') });
     }
   }
   return { patches, of: (track) => indexed.get(idInFile(track)) };
