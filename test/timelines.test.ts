@@ -8,7 +8,7 @@ import { piecesOf, type SourceFile } from '../src/core/source';
 import { makeCut } from '../src/core/timeline/cut';
 import { applyRallies } from '../src/core/timeline/edits';
 import { tempDir } from './support/media';
-import { rally, sourceFile } from './support/projects';
+import { rally, sourceFile, written } from './support/projects';
 
 const folder = tempDir();
 const NTSC = 30_000 / 1001;
@@ -41,7 +41,7 @@ const expected = makeCut(project)
 
 function readBack(format: 'otio' | 'fcpxml') {
   const path = join(folder, `cut.${FORMATS[format].extension}`);
-  writeFileSync(path, FORMATS[format].write(project));
+  writeFileSync(path, written(FORMATS[format].write, project));
   const read = execFileSync('.venv/bin/python', ['test/support/read-timeline.py', path]);
   const timeline: {
     name: string;
@@ -72,9 +72,9 @@ describe("OpenTimelineIO's own readers", () => {
 });
 
 it('FCPXML states every cut as an exact number of frames', () => {
-  const times = FORMATS.fcpxml
-    .write(project)
-    .matchAll(/s" start="(\d+)\/30000s" duration="(\d+)\//g);
+  const times = written(FORMATS.fcpxml.write, project).matchAll(
+    /s" start="(\d+)\/30000s" duration="(\d+)\//g,
+  );
   expect([...times].map(([, start, duration]) => [+start! / 1001, +duration! / 1001])).toEqual(
     expected.map(({ start, duration }) => [start, duration]),
   );
@@ -96,11 +96,11 @@ describe("a recording with the camera's timecode", () => {
     [59.94, { frames: 107_892, framesPerSecond: 30, dropFrame: true }, 215_784, 600, 'DF'],
   ])('starts there at %d fps', (fps, timecode, first, into, tcFormat) => {
     const project = timed({ fps, timecode });
-    const [clip] = JSON.parse(FORMATS.otio.write(project)).tracks.children[0].children;
+    const [clip] = JSON.parse(written(FORMATS.otio.write, project)).tracks.children[0].children;
     expect(clip.media_reference.available_range.start_time.value).toBe(first);
     expect(clip.source_range.start_time.value).toBe(first + into);
 
-    const xml = FORMATS.fcpxml.write(project);
+    const xml = written(FORMATS.fcpxml.write, project);
     const ticks = Number.isInteger(fps) ? 1 : 1001;
     expect(xml).toMatch(new RegExp(`<asset [^>]*start="${first * ticks}/`));
     expect(xml).toMatch(

@@ -2,18 +2,17 @@ import { pathToFileURL } from 'node:url';
 import type { MatchFeatures } from '../core/detection/types';
 import { formatBytes } from '../core/format';
 import { FORMATS, type FormatName } from '../core/formats';
-import { chaptersOf } from '../core/formats/chapters';
-import { followPlay } from '../core/highlights/pan';
+import { word } from '../core/messages';
 import type { Project } from '../core/project';
 import { wordExportDamage } from '../core/recording-notes';
-import { isCropped } from '../core/reel/size';
+import { planOf } from '../core/reel/plan';
+import { needsFeatures } from '../core/reel/spec';
 import { durationOf } from '../core/source';
 import { formatTime } from '../core/time';
 import { makeCut, type Cut } from '../core/timeline/cut';
-import { exportReel, type Reel } from '../jobs/export';
+import { exportReel } from '../jobs/export';
 import { gatherFeatures } from '../jobs/features';
-import { loadNodePainter } from '../media/scoreboard/node';
-import { drawScoreboard } from '../media/scoreboard/overlay';
+import { loadNodePainter } from '../media/graphics/node';
 import type { ReelOptions } from './arguments';
 import { planOutputs, type Output, type OutputRules } from './output/plan';
 import { openTarget, writeText } from './output/target';
@@ -48,11 +47,6 @@ async function featuresOf(project: Project, cut: Cut, space: Workspace): Promise
   return features;
 }
 
-const scoreboardOf =
-  (project: Project, cut: Cut): Reel['overlay'] =>
-  async (size) =>
-    drawScoreboard(project, cut.segments, size, await loadNodePainter());
-
 /** Writes a project's reel and the other files asked for, and sums up what was written. */
 export async function deliver(
   project: Project,
@@ -66,30 +60,24 @@ export async function deliver(
   // A format may refuse this project, which should be known before the long part, not after it.
   const texts = outputs.texts.map((output) => ({
     output,
-    text: FORMATS[output.kind].write(project, (file) => pathToFileURL(file.uri).href),
+    text: FORMATS[output.kind].write(
+      project,
+      planOf(project),
+      (file) => pathToFileURL(file.uri).href,
+    ),
   }));
-  const pan =
-    options.vertical && isCropped(sources[0], 'vertical')
-      ? followPlay(project, features ?? (await featuresOf(project, cut, workspace)))
-      : null;
-
-  const { resolution, fast = false } = options;
-  const reel = {
-    sources,
-    cut,
-    resolution,
-    fast,
-    pan,
-    chapters: chaptersOf(project),
-    overlay: options.overlay ? scoreboardOf(project, cut) : null,
-  };
+  const { resolution, fast, overlay: scoreboard = false } = options;
+  const shape = options.vertical ? 'vertical' : 'wide';
+  if (needsFeatures(project, { shape })) features ??= await featuresOf(project, cut, workspace);
+  const plan = planOf(project, { resolution, shape, fast, scoreboard }, features);
+  const reel = { plan, loadPainter: loadNodePainter };
   const target = openTarget(outputs.reel);
   const { bytes, durationMs, width, height, notFastBecause, damaged } = await withProgress(
     'Exporting',
     (onProgress) =>
       exportReel(reel, workspace.engine, target, { signal: workspace.signal, onProgress }),
   );
-  if (notFastBecause) note(`Exported the ordinary way. ${notFastBecause}`);
+  if (notFastBecause) note(`Exported the ordinary way. ${word(notFastBecause)}`);
   const damage = wordExportDamage(damaged);
   if (damage) note(damage);
   const shortened = `${formatTime(durationOf(sources))} to ${formatTime(durationMs)}`;

@@ -1,6 +1,13 @@
 export const clamp = (value: number, low: number, high: number): number =>
   Math.min(high, Math.max(low, value));
 
+/** A series at a position between its entries. Beyond its ends, it keeps their values. */
+export function interpolate(series: ArrayLike<number>, position: number): number {
+  const place = clamp(position, 0, series.length - 1);
+  const below = series[Math.floor(place)]!;
+  return below + (series[Math.ceil(place)]! - below) * (place % 1);
+}
+
 export const sigmoid = (logit: number): number => 1 / (1 + Math.exp(-logit));
 
 export const logitOf = (chance: number): number => Math.log(chance / (1 - chance));
@@ -8,10 +15,7 @@ export const logitOf = (chance: number): number => Math.log(chance / (1 - chance
 /** The value that `share` of the values lie below, interpolated. Zero when there are none. */
 export function quantile(values: ArrayLike<number>, share: number): number {
   if (values.length === 0) return 0;
-  const sorted = Float64Array.from(values).sort();
-  const place = share * (sorted.length - 1);
-  const below = sorted[Math.floor(place)]!;
-  return below + (sorted[Math.ceil(place)]! - below) * (place % 1);
+  return interpolate(Float64Array.from(values).sort(), share * (values.length - 1));
 }
 
 /** The value that `share` of the weight lies below. Zero when there are none. */

@@ -1,11 +1,11 @@
 import type { Size } from '../core/geometry';
 import { ReelError, throwIfCancelled } from '../core/errors';
 import { formatBytes } from '../core/format';
-import { bitrateFor, estimateBytes, reelSize, SPACE_MARGIN } from '../core/reel/size';
-import type { Resolution } from '../core/settings';
-import { piecesOf, type Sources } from '../core/source';
-import type { Cut } from '../core/timeline/cut';
-import type { Chapter, Control, ExportResult, MediaEngine, Overlay, Pan } from '../media/engine';
+import type { ReelPlan } from '../core/reel/plan';
+import { estimateBytes, SPACE_MARGIN } from '../core/reel/size';
+import type { Control, ExportResult, MediaEngine } from '../media/engine';
+import { exportRequestFor } from '../media/export/request';
+import type { Painter } from '../media/graphics/painter';
 
 /** Where a reel goes. Nothing shows at the destination, and no old file is touched, until `finish`. */
 export interface ExportTarget {
@@ -18,15 +18,8 @@ export interface ExportTarget {
 }
 
 export interface Reel {
-  readonly sources: Sources;
-  readonly cut: Cut;
-  readonly resolution: Resolution;
-  readonly fast: boolean;
-  /** Makes the reel vertical. */
-  readonly pan: Pan | null;
-  readonly chapters: readonly Chapter[];
-  /** Draws the scoreboard for a picture of this size. */
-  readonly overlay: ((size: Size) => Promise<Overlay | null>) | null;
+  readonly plan: ReelPlan;
+  readonly loadPainter: () => Promise<Painter>;
 }
 
 function checkSpace(free: number | null, estimate: number): void {
@@ -41,33 +34,20 @@ function checkSpace(free: number | null, estimate: number): void {
 
 /** Writes a reel to its target, which is discarded on any failure. */
 export async function exportReel(
-  { sources, cut, resolution, fast, pan, chapters, overlay }: Reel,
+  { plan, loadPainter }: Reel,
   engine: MediaEngine,
   target: ExportTarget,
   control: Control = {},
 ): Promise<ExportResult & Size> {
   try {
-    const pieces = cut.segments.flatMap((segment) => piecesOf(sources, segment));
-    if (!pieces.length) throw new ReelError('invalid', 'There are no kept clips to export.');
-    const size = reelSize(sources[0], resolution, pan ? 'vertical' : 'wide');
-    checkSpace(await target.freeBytes(), estimateBytes(sources[0], size, cut.durationMs, fast));
+    if (!plan.items.length) throw new ReelError('invalid', 'There are no kept clips to export.');
+    checkSpace(await target.freeBytes(), estimateBytes(plan));
 
-    const result = await engine.export(
-      {
-        pieces,
-        ...size,
-        bitrate: bitrateFor(size, sources[0].fps),
-        overlay: overlay && (await overlay(size)),
-        pan,
-        chapters,
-        fast,
-        targetUri: target.uri,
-      },
-      control,
-    );
+    const request = await exportRequestFor(plan, target.uri, loadPainter);
+    const result = await engine.export(request, control);
     throwIfCancelled(control.signal);
     await target.finish();
-    return { ...result, ...size };
+    return { ...result, width: plan.width, height: plan.height };
   } catch (error) {
     await target.discard();
     throw error;

@@ -1,6 +1,7 @@
-import type { Chapter } from '../core/formats/chapters';
-import type { Pan } from '../core/highlights/pan';
-import type { MediaInfo, Piece } from '../core/source';
+import type { Box } from '../core/geometry';
+import type { NotFastReason } from '../core/reel/fast';
+import type { ReelPlan } from '../core/reel/plan';
+import type { MediaInfo } from '../core/source';
 import type { Span } from '../core/span';
 
 /**
@@ -50,39 +51,28 @@ export interface FeatureBatch {
   readonly damaged: readonly Span[];
 }
 
-export interface ExportRequest {
-  /** What the reel holds, in order. */
-  readonly pieces: readonly Piece[];
-  /** The reel's picture size, both even. A picture of another shape is fitted inside, on black. */
-  readonly width: number;
-  readonly height: number;
-  /** Bits a second for the picture, for encoders that cannot aim at a constant quality. */
-  readonly bitrate: number;
-  readonly overlay: Overlay | null;
-  readonly pan: Pan | null;
-  /** In order, on the reel's own clock. */
-  readonly chapters: readonly Chapter[];
-  /** Copy the original picture where possible, and encode only around the cuts. */
-  readonly fast: boolean;
+/** A plan whose overlays have been painted, as `exportRequestFor` makes it. */
+export interface ExportRequest extends Pick<
+  ReelPlan,
+  'width' | 'height' | 'bitrate' | 'fast' | 'items' | 'chapters'
+> {
+  /** In order and disjoint, on the reel's clock. */
+  readonly overlays: readonly OverlayImage[];
   /** Whatever this platform's engine writes to: a path, or a file handle's key. */
   readonly targetUri: string;
 }
 
-/** Pictures laid over the video. Their times are on the match's clock: `offsetMs` plus file time. */
-export interface Overlay {
-  /** Where every image goes in the reel's picture, in pixels, all even. */
-  readonly box: { x: number; y: number; width: number; height: number };
-  /** Ascending. Each is shown from its time until the next one's. */
-  readonly images: readonly { readonly fromMs: number; readonly png: Uint8Array }[];
+export interface OverlayImage extends Span {
+  /** Where it goes in the reel's picture, all even. */
+  readonly box: Box;
+  readonly png: Uint8Array;
 }
-
-export type { Chapter, Pan };
 
 export interface ExportResult {
   readonly durationMs: number;
   readonly bytes: number;
-  /** Why a fast export was made the ordinary way instead, as a sentence; otherwise null. */
-  readonly notFastBecause: string | null;
+  /** Why a fast export was made the ordinary way instead; otherwise null. */
+  readonly notFastBecause: NotFastReason | null;
   /** Where picture or sound could not be decoded, on the match's clock; absent if nowhere. */
   readonly damaged?: readonly Span[];
 }

@@ -4,8 +4,8 @@ import { join } from 'node:path';
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 import type { Standing } from '../../src/core/score/standing';
 import { NO_SCORE } from '../../src/core/score/state';
-import { layOutBoard } from '../../src/media/scoreboard/layout';
-import { loadNodePainter } from '../../src/media/scoreboard/node';
+import { layOutBoard } from '../../src/core/reel/graphics/scoreboard';
+import { loadNodePainter } from '../../src/media/graphics/node';
 import { commandIn } from '../support/cli';
 import { ffmpeg, tempDir } from '../support/media';
 

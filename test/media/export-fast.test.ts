@@ -95,11 +95,12 @@ describe('a fast export copies most frames untouched', () => {
 
 describe('a fast export is made the ordinary way, and says why', () => {
   const plain = inColours('bt709', 'tv');
-  const images = [{ fromMs: 0, png: halfImage('white', 20, 20) }];
+  const box = { x: 0, y: 0, width: 20, height: 20 };
+  const overlays = [{ startMs: 0, endMs: 500, box, png: halfImage('white', 20, 20) }];
 
   it.each([
-    [/scoreboard/, plain, [], { overlay: { box: { x: 0, y: 0, width: 20, height: 20 }, images } }],
-    [/vertical/, plain, [], { width: 102, pan: { stepMs: 100, centres: [0.5] } }],
+    [/scoreboard/, plain, [], { overlays }],
+    [/vertical/, plain, [], { width: 102, pan: () => 0.5 }],
     [/resized/, plain, [], { width: 160, height: 90 }],
     [/resized/, `${plain},setsar=4/3`, [], {}],
     [/HDR/, inHdr('arib-std-b67'), [], {}],

@@ -24,7 +24,8 @@ it('leaves an untagged picture for players to judge as they did the source', asy
 });
 
 it('refuses an overlay that reaches outside the picture', async () => {
-  const overlay = { box: { x: 300, y: 0, width: 40, height: 20 }, images: [] };
-  const reel = runWhole(makeChart(at('chart.mp4'), 'format=yuv420p'), { overlay });
+  const box = { x: 300, y: 0, width: 40, height: 20 };
+  const overlays = [{ startMs: 0, endMs: 500, box, png: new Uint8Array() }];
+  const reel = runWhole(makeChart(at('chart.mp4'), 'format=yuv420p'), { overlays });
   await expect(reel).rejects.toMatchObject({ code: 'invalid' });
 });

@@ -1,5 +1,4 @@
 import { readFileSync, writeFileSync } from 'node:fs';
-import type { ExportRequest } from '../../src/media/engine';
 import { ffprobe } from '../support/ffmpeg';
 import {
   CHART,
@@ -11,6 +10,7 @@ import {
   makeChart,
   QUARTERS,
   turn,
+  type Change,
   type Rgb,
 } from './export-witness';
 
@@ -18,7 +18,7 @@ import {
 export interface PictureCase {
   readonly name: string;
   make(path: string): string;
-  readonly change?: Partial<ExportRequest>;
+  readonly change?: Change;
   readonly size: readonly [width: number, height: number];
   readonly looks: readonly { frame?: number; points: number[][]; colours: readonly Rgb[] }[];
   /** The largest error allowed in a channel. The wrong matrix or range is off by 15 or more. */
@@ -96,7 +96,7 @@ export const PICTURE_CASES: readonly PictureCase[] = [
   {
     name: 'a window that pans',
     make: chart(PLAIN),
-    change: { width: 102, height: 180, pan: { stepMs: 400, centres: [0.2, 0.8] } },
+    change: { width: 102, height: 180, pan: (ms) => Math.min(0.8, 0.2 + (0.6 * ms) / 400) },
     size: [102, 180],
     looks: [
       { frame: 0, points: QUARTERS, colours: [RED, RED, BLUE, BLUE] },
@@ -115,13 +115,10 @@ export const PICTURE_CASES: readonly PictureCase[] = [
     name: 'an upright overlay that changes on time and spares the rest',
     make: (path) => turn(makeChart(path, inColours('smpte170m', 'pc')), 90),
     change: {
-      overlay: {
-        box: { x: 8, y: 16, width: 80, height: 96 },
-        images: [
-          { fromMs: 100, png: halfImage('rgb(255,220,0)', 80, 96) },
-          { fromMs: 201, png: halfImage('rgba(0,0,0,0.5)', 80, 96) },
-        ],
-      },
+      overlays: [
+        { startMs: 100, endMs: 201, png: halfImage('rgb(255,220,0)', 80, 96) },
+        { startMs: 201, endMs: 500, png: halfImage('rgba(0,0,0,0.5)', 80, 96) },
+      ].map((image) => ({ ...image, box: { x: 8, y: 16, width: 80, height: 96 } })),
     },
     size: [180, 320],
     looks: [BLUE, YELLOW, YELLOW, [25, 35, 100] as const].map((board, frame) => ({

@@ -1,10 +1,11 @@
 import { join } from 'node:path';
 import { afterAll, expect } from 'vitest';
+import { word } from '../../src/core/messages';
 import type { Piece } from '../../src/core/source';
-import type { Control, ExportRequest, MediaEngine } from '../../src/media/engine';
+import type { Control, MediaEngine } from '../../src/media/engine';
 import { createNodeEngine } from '../../src/media/node/engine';
 import { tempDir } from '../support/media';
-import { requestFor, sourceFileAt, witness } from './export-witness';
+import { requestFor, sourceFileAt, witness, type Change } from './export-witness';
 
 /** A real engine and a folder to work in. Call it at the top of a test file. */
 export function exportBench(engine: MediaEngine & { close(): Promise<void> } = createNodeEngine()) {
@@ -14,13 +15,18 @@ export function exportBench(engine: MediaEngine & { close(): Promise<void> } = c
 
   const open = (path: string) => sourceFileAt(engine, path);
 
-  async function run(pieces: readonly Piece[], change?: Partial<ExportRequest>, control?: Control) {
+  async function run(pieces: readonly Piece[], change?: Change, control?: Control) {
     const path = join(folder, `reel-${count++}.mp4`);
-    return { path, ...(await engine.export(requestFor(pieces, path, change), control)) };
+    const result = await engine.export(requestFor(pieces, path, change), control);
+    return {
+      path,
+      ...result,
+      notFastBecause: result.notFastBecause && word(result.notFastBecause),
+    };
   }
 
   /** Exports, and requires exactly the pieces' frames, at their own pace and in time with the sound. */
-  async function runExactly(pieces: readonly Piece[], change?: Partial<ExportRequest>) {
+  async function runExactly(pieces: readonly Piece[], change?: Change) {
     const reel = await run(pieces, change);
     const seen = witness(reel.path, pieces);
     expect(seen.wanted.length).toBeGreaterThan(0);
@@ -30,7 +36,7 @@ export function exportBench(engine: MediaEngine & { close(): Promise<void> } = c
     return { ...reel, ...seen };
   }
 
-  async function runWhole(uri: string, change?: Partial<ExportRequest>) {
+  async function runWhole(uri: string, change?: Change) {
     const file = await open(uri);
     return run([{ file, startMs: 0, endMs: file.durationMs, offsetMs: 0 }], change);
   }

@@ -3,6 +3,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { createCanvas } from '@napi-rs/canvas';
 import { createProject } from '../../src/core/project';
+import { planItems, type Pan } from '../../src/core/reel/items';
 import { bitrateFor, reelSize } from '../../src/core/reel/size';
 import { piecesOf, type Piece, type SourceFile } from '../../src/core/source';
 import { contains } from '../../src/core/span';
@@ -20,14 +21,19 @@ export const sourceFileAt = async (engine: MediaEngine, uri: string): Promise<So
   name: basename(uri),
 });
 
+/** How a test's request differs from a plain reel at the size of its first file. */
+export type Change = Partial<Omit<ExportRequest, 'items'>> & { readonly pan?: Pan };
+
 export function requestFor(
   pieces: readonly Piece[],
   targetUri: string,
-  change: Partial<ExportRequest> = {},
+  { pan, ...change }: Change = {},
 ): ExportRequest {
   const size = reelSize(pieces[0]!.file, 'source');
-  const plain = { overlay: null, pan: null, chapters: [], fast: false };
-  return { pieces, targetUri, ...size, bitrate: bitrateFor(size, 30), ...plain, ...change };
+  const plain = { bitrate: bitrateFor(size, 30), overlays: [], chapters: [], fast: false };
+  const request = { targetUri, ...size, ...plain, ...change };
+  const sources = pieces.map((piece) => ({ ...piece, projectId: 'p', pan }));
+  return { ...request, items: planItems(sources, request) };
 }
 
 export const piecesAt = (file: SourceFile, ...spans: [startMs: number, endMs: number][]): Piece[] =>

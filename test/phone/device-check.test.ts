@@ -48,7 +48,7 @@ test('late frame times, a picture one step late and a lost overlay are caught', 
       uri === CLIP
         ? { picture: late, sound: REFERENCE.sound, damaged: [] }
         : real.extractFrames(uri, steps),
-    export: (request) => real.export({ ...request, overlay: null }),
+    export: (request) => real.export({ ...request, overlays: [] }),
   });
   expect(failures).toEqual(['List its frames', 'Analyse it', 'Read the reel back']);
 });

@@ -15,7 +15,8 @@ import { bind } from '../../src/media/phone/binding';
 import { createPhoneEngine } from '../../src/media/phone/engine';
 import type { OpenFile } from '../../src/media/phone/host';
 import { ffmpeg, ffprobe, makeVideo, tempDir } from '../support/media';
-import { FILE, REQUEST } from './support/reels';
+import { requestFor } from '../media/export-witness';
+import { FILE } from './support/reels';
 import { failure, StandIn, type Film } from './support/stand-in';
 
 const folder = tempDir();
@@ -173,7 +174,7 @@ describe('export', () => {
       { startMs: 0, title: 'Rally 1' },
       { startMs: 1200, title: 'Ballwechsel 2 🏐' },
     ];
-    const request = { ...REQUEST, pieces, chapters, targetUri, fast: true };
+    const request = requestFor(pieces, targetUri, { chapters, fast: true });
     const result = await setUp(FILM, encoded).engine.export(request);
 
     const bytes = readFileSync(targetUri);
@@ -181,7 +182,7 @@ describe('export', () => {
     expect(result).toEqual({
       durationMs: 1999,
       bytes: bytes.length,
-      notFastBecause: expect.any(String),
+      notFastBecause: { id: 'notFastOnPhone' },
     });
     expect(bytes.indexOf('moov')).toBe(bytes.readUInt32BE(0) + 4);
     expect(bytes.includes('loci')).toBe(false);
@@ -196,12 +197,12 @@ describe('export', () => {
   test.each(['noSpace', 'codec'] as const)('passes on %s', async (code) => {
     const { native, engine } = setUp();
     native.answers.writeReel = fails(code);
-    await expect(engine.export({ ...REQUEST, pieces })).rejects.toMatchObject({ code });
+    await expect(engine.export(requestFor(pieces, targetUri))).rejects.toMatchObject({ code });
   });
 
   test('never gives the encoder a reel without a frame', async () => {
     const { native, engine } = setUp({ ...FILM, frameMs: [0, 9000] });
-    const request = { ...REQUEST, pieces: [...pieces, { ...pieces[0]!, startMs: 0, endMs: 0 }] };
+    const request = requestFor([...pieces, { ...pieces[0]!, startMs: 0, endMs: 0 }], targetUri);
     await expect(engine.export(request)).rejects.toMatchObject({ code: 'badFile' });
     expect(native.requests('writeReel')).toEqual([]);
   });

@@ -15,7 +15,7 @@ import { playSpan, rawSpan } from '../../src/core/timeline/clip';
 import { makeCut } from '../../src/core/timeline/cut';
 import * as edits from '../../src/core/timeline/edits';
 import { addIgnored, playableSpans, setGameRange } from '../../src/core/timeline/range';
-import { projectWith, rally } from '../support/projects';
+import { projectWith, rally, written } from '../support/projects';
 import type { TestSql } from './sqlite';
 
 /*
@@ -88,7 +88,7 @@ const analyse = (project: Project, errorMs: number): Project =>
 
 const bytesOf = (text: string): Uint8Array => new TextEncoder().encode(text);
 const listOf = (project: Project): EditList =>
-  readEditList('list.json', bytesOf(writeEditList(project)), project.sources);
+  readEditList('list.json', bytesOf(written(writeEditList, project)), project.sources);
 
 /** Names a step, so that a failing sequence can be read. */
 const step = <T>(

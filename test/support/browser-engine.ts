@@ -110,7 +110,7 @@ export async function openBrowserEngine(): Promise<DrivenBrowserEngine> {
   const bytes = (base64: string): Uint8Array => new Uint8Array(Buffer.from(base64, 'base64'));
 
   const exportInPage: MediaEngine['export'] = async (request, control) => {
-    for (const { file } of request.pieces) await pick(file.uri);
+    for (const { file } of request.items) await pick(file.uri);
     return call('export', [request], control);
   };
   async function saveReel(path: string): Promise<void> {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import type { Rally } from '../../src/core/detection/types';
 import { hasCode } from '../../src/core/errors';
+import { planOf, type ReelPlan } from '../../src/core/reel/plan';
 import { createProject, type Project } from '../../src/core/project';
 import type { SourceFile } from '../../src/core/source';
 import * as edits from '../../src/core/timeline/edits';
@@ -123,3 +124,9 @@ export const editedProject: fc.Arbitrary<Project> = fc
 
 export const holdsForEditedProjects = (check: (project: Project) => void): void =>
   fc.assert(fc.property(editedProject, check), { seed: 1, numRuns: 300 });
+
+/** A project's own reel in a text format. */
+export const written = (
+  write: (project: Project, plan: ReelPlan) => string,
+  project: Project,
+): string => write(project, planOf(project));

@@ -1,8 +1,8 @@
 import { LibreFranklin_600SemiBold } from '@expo-google-fonts/libre-franklin/600SemiBold';
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
-import type { Painter } from '../../media/scoreboard/painter';
-import { skiaPainter } from '../../media/scoreboard/skia';
+import type { Painter } from '../../media/graphics/painter';
+import { skiaPainter } from '../../media/graphics/skia';
 
 /** Draws the scoreboard. Skia starts only then, so a match without a score never pays for it. */
 export async function loadPainter(): Promise<Painter> {

@@ -1,6 +1,6 @@
 import { ReelError } from '../../core/errors';
-import { canvasPainter } from '../../media/scoreboard/canvas';
-import type { Painter } from '../../media/scoreboard/painter';
+import { canvasPainter } from '../../media/graphics/canvas';
+import type { Painter } from '../../media/graphics/painter';
 import { FONT } from '../theme';
 
 /** Draws the scoreboard, in the typeface that the page has already loaded. */

@@ -5,3 +5,4 @@ export { PlayerView } from './PlayerView';
 export { Scrubber } from './Scrubber';
 export { Transport } from './Transport';
 export { usePlayer, usePlayerState, usePlayhead } from './use-player';
+export { Overlays } from './Overlays';

@@ -3,8 +3,8 @@ import { ReelError } from '../../core/errors';
 import { importEditList } from '../../core/formats/import-edit-list';
 import type { Project } from '../../core/project';
 import { hasScore } from '../../core/score/board';
-import { loadNodePainter } from '../../media/scoreboard/node';
-import { explainMissingLetters } from '../../media/scoreboard/overlay';
+import { loadNodePainter } from '../../media/graphics/node';
+import { explainMissingLetters } from '../../media/graphics/missing-letters';
 import {
   withFormatOptions,
   withRecording,

@@ -10,10 +10,11 @@ import { changeScore, setWinner } from '../score/edits';
 import { parseTime } from '../parse-time';
 import { makeCut } from '../timeline/cut';
 import { applyRallies, leaveOutClip } from '../timeline/edits';
-import { chaptersOf, writeYouTubeChapters } from './chapters';
+import { writeYouTubeChapters } from './chapters';
+import { planOf } from '../reel/plan';
 
 function expectYouTubeToAccept(project: Project) {
-  const text = writeYouTubeChapters(project);
+  const text = writeYouTubeChapters(planOf(project));
   const starts = text
     .trimEnd()
     .split('\n')
@@ -29,7 +30,7 @@ function expectYouTubeToAccept(project: Project) {
 describe('chapters', () => {
   it("are on the reel's clock, and keep their numbers when a rally is left out", () => {
     const project = leaveOutClip(projectWith([10, 20], [40, 45], [70, 80]), 'c2');
-    expect(chaptersOf(project)).toEqual([
+    expect(planOf(project).chapters).toEqual([
       { startMs: 0, title: 'Rally 1' },
       { startMs: 15_000, title: 'Rally 3' },
     ]);
@@ -37,13 +38,15 @@ describe('chapters', () => {
 
   it("for YouTube share a line where a rally is too short for one's own", () => {
     const project = projectWith([10, 12], [30, 32], [50, 60], [80, 90], [110, 112]);
-    expect(writeYouTubeChapters(project)).toBe(
+    expect(writeYouTubeChapters(planOf(project))).toBe(
       '0:00 Rallies 1-2\n0:14 Rally 3\n0:29 Rallies 4-5\n',
     );
   });
 
   it('for YouTube are refused for a reel that cannot have three', () => {
-    expect(() => writeYouTubeChapters(projectWith([10, 20], [40, 50]))).toThrow('too short');
+    expect(() => writeYouTubeChapters(planOf(projectWith([10, 20], [40, 50])))).toThrow(
+      'too short',
+    );
   });
 
   it("meet YouTube's rules after any edits", () => {
@@ -65,7 +68,7 @@ describe('chapters', () => {
     const match = applyRallies(createProject({ id: 'p', name: 'M', sources, now: 0 }), rallies);
     const teams = ['<Волейбольный клуб>', '東京バレーボールクラブ'] as const;
     const scored = setWinner(changeScore(match, { enabled: true, teams }), 'c1', 'A');
-    expect(writeYouTubeChapters(scored)).toContain('Волейбольный клуб');
+    expect(writeYouTubeChapters(planOf(scored))).toContain('Волейбольный клуб');
     expectYouTubeToAccept(scored);
   });
 });

@@ -1,4 +1,5 @@
 import type { Project } from '../project';
+import type { ReelPlan } from '../reel/plan';
 import { hasScore } from '../score/score';
 import { namesOf, ofTeam, TEAMS } from '../score/state';
 import { lengthOf } from '../span';
@@ -50,11 +51,11 @@ function cell(value: Cell): string {
 }
 
 /** One line a rally. The byte-order mark makes Excel read names as UTF-8. */
-export function writeRallyCsv(project: Project): string {
+export function writeRallyCsv(project: Project, plan: ReelPlan): string {
   const columns = [...Object.entries(COLUMNS), ...(hasScore(project) ? scoreColumns(project) : [])];
   const lines = [
     columns.map(([heading]) => heading),
-    ...rallyRows(project).map((row) => columns.map(([, cellOf]) => cellOf(row))),
+    ...rallyRows(project, plan).map((row) => columns.map(([, cellOf]) => cellOf(row))),
   ];
   return `\uFEFF${lines.map((line) => `${line.map(cell).join(',')}\r\n`).join('')}`;
 }

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { projectWith } from '../../../test/support/projects';
+import { projectWith, written } from '../../../test/support/projects';
 import { playSpan } from '../timeline/clip';
 import { makeCut } from '../timeline/cut';
 import { leaveOutClip } from '../timeline/edits';
@@ -23,7 +23,7 @@ const changed = (change: object) => JSON.stringify({ ...VERSION_1, ...change }, 
 
 describe('an edit list', () => {
   it('is written in the specified shape, with the rallies and their review as additions', () => {
-    expect(JSON.parse(writeEditList(projectWith([63.2, 76.85])))).toEqual({
+    expect(JSON.parse(written(writeEditList, projectWith([63.2, 76.85])))).toEqual({
       ...VERSION_1,
       segments: [{ startMs: 61_200, endMs: 79_850, clipIds: ['c1'] }],
       score: { teams: ['Home', 'Away'], events: [] },
@@ -33,13 +33,15 @@ describe('an edit list', () => {
   });
 
   it('of version 1 opens whole', () => {
-    const saved = JSON.parse(writeEditList(importEditList(projectWith(), read(changed({})))));
+    const saved = JSON.parse(
+      written(writeEditList, importEditList(projectWith(), read(changed({})))),
+    );
     expect(saved).toMatchObject({ ...VERSION_1, segments: [{ startMs: 61_200, endMs: 79_850 }] });
   });
 
   it('gives back the rallies of a merged segment, and those left out', () => {
     const project = leaveOutClip(projectWith([10, 20], [26, 30], [100, 110]), 'c3');
-    const { clips } = importEditList(projectWith(), read(writeEditList(project)));
+    const { clips } = importEditList(projectWith(), read(written(writeEditList, project)));
     expect(clips.map(playSpan)).toEqual(project.clips.map(playSpan));
     expect(clips.map((clip) => clip.leftOut)).toEqual([false, false, true]);
   });

@@ -2,12 +2,12 @@ import { z } from 'zod';
 import { ReelError } from '../errors';
 import { LIMITS } from '../limits';
 import { isConsistent, projectSchema, type Project } from '../project';
+import type { ReelPlan } from '../reel/plan';
 import { listedScoreSchema, listScore } from '../score/edit-list';
 import { durationOf, type Sources } from '../source';
 import { byStart, intersect, union, type Span } from '../span';
-import { formatTime } from '../time';
 import { isInReel, playSpan } from '../timeline/clip';
-import { cutOf, makeCut, type Cut } from '../timeline/cut';
+import { cutOf, type Cut } from '../timeline/cut';
 import { readDocument } from './document';
 import { checkMilliseconds } from './seconds-slip';
 
@@ -65,13 +65,14 @@ const editListSchema = z.object({
 });
 export type EditList = z.infer<typeof editListSchema>;
 
-export function writeEditList(project: Project): string {
+export function writeEditList(project: Project, plan: ReelPlan): string {
+  const segments = plan.segments.filter(({ projectId }) => projectId === project.id);
   const [{ name, fps }] = project.sources;
   const files = project.sources.length > 1 ? project.sources.map((file) => file.name) : undefined;
   const list: EditList = {
     version: VERSION,
     source: { name, durationMs: durationOf(project.sources), fps, files },
-    segments: makeCut(project).segments.map(({ startMs, endMs, clipIds }) => ({
+    segments: segments.map(({ startMs, endMs, clipIds }) => ({
       startMs,
       endMs,
       clipIds: [...clipIds],
@@ -95,21 +96,17 @@ export function readEditList(name: string, bytes: Uint8Array, sources: Sources):
   const list = readDocument(kind, name, bytes);
   const durationMs = durationOf(sources);
   checkMilliseconds(name, list, durationMs);
-  const length = formatTime(durationMs, 1);
   if (Math.abs(list.source.durationMs - durationMs) > DURATION_TOLERANCE_MS) {
-    throw new ReelError(
-      'invalid',
-      `"${name}" is for another recording: "${list.source.name}", which is ` +
-        `${formatTime(list.source.durationMs, 1)} long. "${sources[0].name}" is ${length} long.`,
-    );
+    throw new ReelError('invalid', {
+      id: 'editListOfOtherRecording',
+      name,
+      its: list.source,
+      ours: { name: sources[0].name, durationMs },
+    });
   }
   const late = list.segments.find(({ endMs }) => endMs > durationMs + DURATION_TOLERANCE_MS);
   if (late) {
-    throw new ReelError(
-      'invalid',
-      `"${name}" has a segment that ends at ${formatTime(late.endMs, 1)}, after the recording ` +
-        `does (${length}).`,
-    );
+    throw new ReelError('invalid', { id: 'segmentAfterEnd', name, endMs: late.endMs, durationMs });
   }
   const whole = { startMs: 0, endMs: durationMs };
   const inside = <T extends Span>(spans: T[]): T[] =>

@@ -1,4 +1,5 @@
 import type { Project } from '../project';
+import type { ReelPlan } from '../reel/plan';
 import { byName, firstFrameOf, framesIn, frameTimeline, type Locate } from './frame-timeline';
 
 /** XML cannot hold control characters or half a surrogate pair, even escaped. */
@@ -22,14 +23,14 @@ function element(
  * A Final Cut Pro timeline whose clips point at the original recording. It is version 1.8, the
  * last with `src` on the asset, which is where OpenTimelineIO's reader looks for it.
  */
-export function writeFcpxml(project: Project, locate: Locate = byName): string {
-  const { rate, clips } = frameTimeline(project);
+export function writeFcpxml(project: Project, plan: ReelPlan, locate: Locate = byName): string {
+  const { rate, files, clips } = frameTimeline(project, plan);
   const time = (frames: number): string => `${frames * rate.seconds}/${rate.frames}s`;
   const [{ width, height }] = project.sources;
   // Some apps set the drop-frame flag at rates that have no such timecode.
   const canDropFrames = rate.frames % 30_000 === 0;
   const format = 'r1';
-  const ids = new Map(project.sources.map((file, index) => [file, `r${index + 2}`]));
+  const ids = new Map(files.map((file, index) => [file, `r${index + 2}`]));
 
   const resources = element(
     'resources',

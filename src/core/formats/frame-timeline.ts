@@ -1,7 +1,9 @@
 import type { Project } from '../project';
-import { rallyNumbers } from '../reel/entries';
-import { piecesOf, type SourceFile } from '../source';
-import { makeCut } from '../timeline/cut';
+import { ralliesTitle } from '../reel/chapters';
+import type { ReelItem } from '../reel/items';
+import type { ReelPlan } from '../reel/plan';
+import type { SourceFile } from '../source';
+import { firstIndex } from '../span';
 
 /** Frames a second as an exact fraction: 29.97 in its place drifts by a frame in nine hours. */
 export interface Rate {
@@ -40,35 +42,33 @@ export type Locate = (file: SourceFile) => string;
 /** Where apps cannot learn a file's path: the editor looks beside the timeline, or asks. */
 export const byName: Locate = (file) => encodeURIComponent(file.name);
 
-function nameOf(rallies: readonly number[]): string {
-  const [first, last] = [Math.min(...rallies), Math.max(...rallies)];
-  if (!rallies.length) return 'Clip';
-  return first === last ? `Rally ${first}` : `Rallies ${first}-${last}`;
+/** After the rallies of the item's whole segment. */
+function nameOf({ segments, entries }: ReelPlan, { reel, projectId }: ReelItem): string {
+  const { clipIds } = segments[firstIndex(segments, (it) => it.reelStartMs > reel.startMs) - 1]!;
+  const numbers = entries
+    .filter((entry) => entry.projectId === projectId && clipIds.includes(entry.clipId))
+    .map(({ number }) => number);
+  return numbers.length ? ralliesTitle(Math.min(...numbers), Math.max(...numbers)) : 'Clip';
 }
 
-/** The cut in whole frames, as editing programs count. */
-export function frameTimeline(project: Project): { rate: Rate; clips: FrameClip[] } {
-  const rate = editingRate(project.sources[0].fps);
+/** The reel's footage in whole frames at the project's rate, as editing programs count. */
+export function frameTimeline(
+  { sources }: Project,
+  plan: ReelPlan,
+): { rate: Rate; files: SourceFile[]; clips: FrameClip[] } {
+  const rate = editingRate(sources[0].fps);
   const clips: FrameClip[] = [];
   let offset = 0;
-  const numbers = rallyNumbers(project);
-  for (const segment of makeCut(project).segments) {
-    const name = nameOf(segment.clipIds.flatMap((id) => numbers.get(id) ?? []));
-    for (const { file, startMs, endMs } of piecesOf(project.sources, segment)) {
-      const start = framesBefore(startMs, rate);
-      const duration = Math.min(framesBefore(endMs, rate), framesIn(file, rate)) - start;
-      if (duration <= 0) continue;
-      clips.push({
-        name,
-        file,
-        start: firstFrameOf(file, rate) + start,
-        duration,
-        offset,
-      });
-      offset += duration;
-    }
+  for (const item of plan.items.filter(({ kind }) => kind === 'footage')) {
+    const { file, startMs, endMs } = item;
+    const first = framesBefore(startMs, rate);
+    const duration = Math.min(framesBefore(endMs, rate), framesIn(file, rate)) - first;
+    if (duration <= 0) continue;
+    const start = firstFrameOf(file, rate) + first;
+    clips.push({ name: nameOf(plan, item), file, start, duration, offset });
+    offset += duration;
   }
-  return { rate, clips };
+  return { rate, files: [...new Set([...sources, ...clips.map(({ file }) => file)])], clips };
 }
 
 /** Editing programs number a file's frames from its timecode, and reject a clip that lies outside. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { matchOf } from '../../../test/support/matches';
-import { editedProject, projectWith, rally } from '../../../test/support/projects';
+import { editedProject, projectWith, rally, written } from '../../../test/support/projects';
 import type { Project } from '../project';
 import { changeScore } from '../score/edits';
 import { overlapping, subtract, union, type Span } from '../span';
@@ -13,7 +13,7 @@ import { importEditList } from './import-edit-list';
 
 /** The project's edit list, after `change` has been at its text. */
 function listOf(project: Project, change: (list: EditList) => object = (list) => list): EditList {
-  const text = JSON.stringify(change(JSON.parse(writeEditList(project))));
+  const text = JSON.stringify(change(JSON.parse(written(writeEditList, project))));
   return readEditList('list.json', new TextEncoder().encode(text), project.sources);
 }
 

@@ -1,4 +1,5 @@
 import type { Project } from '../project';
+import type { ReelPlan } from '../reel/plan';
 import { writeYouTubeChapters } from './chapters';
 import { writeRallyCsv } from './csv';
 import { writeEditList } from './edit-list';
@@ -10,8 +11,8 @@ export interface Format {
   readonly label: string;
   readonly extension: string;
   readonly mimeType: string;
-  /** Throws a `ReelError` where the project cannot be written in this format. */
-  readonly write: (project: Project, locate?: Locate) => string;
+  /** `plan` is of a reel of `project`. Throws a `ReelError` where the format cannot hold it. */
+  readonly write: (project: Project, plan: ReelPlan, locate?: Locate) => string;
 }
 
 /** The text files that a cut can be saved as, in the app and on the command line. */
@@ -32,7 +33,7 @@ export const FORMATS = {
     label: 'YouTube chapters',
     extension: 'txt',
     mimeType: 'text/plain',
-    write: writeYouTubeChapters,
+    write: (_: Project, plan: ReelPlan) => writeYouTubeChapters(plan),
   },
   otio: {
     label: 'OpenTimelineIO timeline',

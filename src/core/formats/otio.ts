@@ -1,4 +1,5 @@
 import type { Project } from '../project';
+import type { ReelPlan } from '../reel/plan';
 import {
   byName,
   firstFrameOf,
@@ -9,8 +10,8 @@ import {
 } from './frame-timeline';
 
 /** An OpenTimelineIO timeline whose clips point at the original recording. */
-export function writeOtio(project: Project, locate: Locate = byName): string {
-  const { rate, clips } = frameTimeline(project);
+export function writeOtio(project: Project, plan: ReelPlan, locate: Locate = byName): string {
+  const { rate, files, clips } = frameTimeline(project, plan);
   const time = (value: number): object => ({
     OTIO_SCHEMA: 'RationalTime.1',
     rate: rate.frames / rate.seconds,
@@ -37,7 +38,7 @@ export function writeOtio(project: Project, locate: Locate = byName): string {
     source_range: range(start, duration),
   });
 
-  const kinds = project.sources.some((file) => file.hasSound) ? ['Video', 'Audio'] : ['Video'];
+  const kinds = files.some((file) => file.hasSound) ? ['Video', 'Audio'] : ['Video'];
   const timeline = {
     OTIO_SCHEMA: 'Timeline.1',
     name: project.name,

@@ -1,9 +1,9 @@
 import type { Project } from '../project';
-import { ralliesOf, reelEntries } from '../reel/entries';
+import { ralliesOf } from '../reel/entries';
+import type { ReelPlan } from '../reel/plan';
 import { pointsByClip, type ScoreEvent } from '../score/score';
 import type { Span } from '../span';
 import { playSpan } from '../timeline/clip';
-import { makeCut } from '../timeline/cut';
 
 /** A rally as lists for other tools show it. Its span is the play itself, without padding. */
 export interface RallyRow extends Span {
@@ -16,15 +16,14 @@ export interface RallyRow extends Span {
   readonly point: ScoreEvent | null;
 }
 
-export function rallyRows(project: Project): RallyRow[] {
-  const entries = new Map(
-    reelEntries(project, makeCut(project)).map((entry) => [entry.clipId, entry]),
-  );
+export function rallyRows(project: Project, plan: ReelPlan): RallyRow[] {
+  const entries = plan.entries.filter(({ projectId }) => projectId === project.id);
+  const starts = new Map(entries.map(({ clipId, reel }) => [clipId, reel.startMs]));
   const points = pointsByClip(project);
   return ralliesOf(project).map((clip, index) => ({
     ...playSpan(clip),
     number: index + 1,
-    reelStartMs: entries.get(clip.id)?.reel.startMs ?? null,
+    reelStartMs: starts.get(clip.id) ?? null,
     starred: clip.starred,
     point: points.get(clip.id) ?? null,
   }));

@@ -1,7 +1,6 @@
 import { ReelError } from '../errors';
 import type { Project } from '../project';
 import { byStart, lengthOf } from '../span';
-import { formatTime } from '../time';
 import { makeCut } from '../timeline/cut';
 import type { RankedRally } from './rank';
 
@@ -40,10 +39,7 @@ export function chooseHighlights(
     else ids.delete(rally.clipId);
   }
   if (!ids.size) {
-    throw new ReelError(
-      'invalid',
-      `No whole rally fits in ${formatTime(targetMs)}. Allow more time.`,
-    );
+    throw new ReelError('invalid', { id: 'noRallyFits', targetMs });
   }
   return {
     project: showingOnly(project, ids),

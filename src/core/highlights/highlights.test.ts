@@ -5,11 +5,12 @@ import { holdsForEditedProjects, projectWith } from '../../../test/support/proje
 import { GRAPHS } from '../detection/features/graphs';
 import { STEP_MS, type MatchFeatures } from '../detection/types';
 import { VERTICAL_ASPECT } from '../reel/size';
-import { makeCut } from '../timeline/cut';
+import { centreAt, itemAt } from '../reel/items';
+import { planOf } from '../reel/plan';
+import { makeCut, toReelTime } from '../timeline/cut';
 import { addClip, leaveOutClip, restoreClip, splitClip, starClip } from '../timeline/edits';
 import { chooseHighlights, showEveryRally } from './choose';
 import { measureAction, trackWithin } from './measure';
-import { centreAt, followPlay } from './pan';
 import { rankRallies } from './rank';
 
 /** Ten minutes in which nothing is seen or heard. */
@@ -100,13 +101,15 @@ describe.each([1, 2, 3])('on simulated match %i', (seed) => {
   });
 
   it('the vertical crop stays in the picture, and holds the ball', () => {
-    const pan = followPlay(projectWith(...spans), features);
+    const plan = planOf(projectWith(...spans), { shape: 'vertical' }, features);
+    const centres = plan.items.flatMap((item) => item.centres);
+    const centreOf = (reelMs: number) => centreAt(itemAt(plan.items, reelMs), reelMs);
     const half = VERTICAL_ASPECT / features.aspect / 2;
-    expect(Math.min(...pan.centres)).toBeGreaterThanOrEqual(half - 1e-9);
-    expect(Math.max(...pan.centres)).toBeLessThanOrEqual(1 - half + 1e-9);
+    expect(Math.min(...centres)).toBeGreaterThanOrEqual(half - 1e-9);
+    expect(Math.max(...centres)).toBeLessThanOrEqual(1 - half + 1e-9);
     const away = truth.rallies.flatMap((rally) =>
       Array.from(trackWithin(features, rally, null).x, (x, step) =>
-        Math.abs(x - centreAt(pan, rally.startMs + step * STEP_MS)),
+        Math.abs(x - centreOf(toReelTime(plan, rally.startMs + step * STEP_MS))),
       ).filter((distance) => !Number.isNaN(distance)),
     );
     expect(away.filter((distance) => distance <= half).length / away.length).toBeGreaterThan(0.95);

@@ -1,8 +1,10 @@
 import type { Clip, Project } from '../project';
 import { clamp } from '../maths';
+import { pointsByClip } from '../score/score';
+import { namesOf, type Pair } from '../score/state';
 import { firstIndex, intersect, overlapping, type Span } from '../span';
 import { playSpan, rawSpan } from '../timeline/clip';
-import { effectiveSpans, toReelTime, type Cut } from '../timeline/cut';
+import { effectiveSpans, type Cut } from '../timeline/cut';
 import { playableSpans } from '../timeline/range';
 
 /** The match's rallies in order, in the reel or not: kept clips with footage that may be used. */
@@ -20,6 +22,7 @@ export const rallyNumbers = (project: Project): Map<string, number> =>
 
 /** A rally as the reel holds it: a row of Preview, a chapter. */
 export interface ReelEntry {
+  readonly projectId: string;
   readonly clipId: string;
   readonly number: number;
   /** It follows the rally before with no cut between them. */
@@ -28,12 +31,19 @@ export interface ReelEntry {
   readonly matchMs: number;
   /** On the reel's clock, up to the next entry. */
   readonly reel: Span;
+  /** Before the rally; null where its match has no score. */
+  readonly score: { names: Pair<string>; setNumber: number; points: Pair } | null;
 }
 
-/** One entry for each rally in `cut`, which is the project's own, in the reel's order. */
-export function reelEntries(project: Project, cut: Cut): ReelEntry[] {
+/** One entry for each rally in a cut of the project, in order. `toReel` is from the match's clock. */
+export function reelEntries(
+  project: Project,
+  cut: Cut,
+  toReel: (matchMs: number) => number,
+): ReelEntry[] {
   const padded = effectiveSpans(project);
   const numbers = rallyNumbers(project);
+  const [points, names] = [pointsByClip(project), namesOf(project.score)];
   const waiting = new Map(project.clips.map((clip) => [clip.id, clip]));
   const found: Omit<ReelEntry, 'reel'>[] = [];
   for (const segment of cut.segments) {
@@ -46,17 +56,17 @@ export function reelEntries(project: Project, cut: Cut): ReelEntry[] {
       waiting.delete(clipId);
       const play = playSpan(clip);
       const matchMs = clamp(Math.min(earliestMs, play.startMs), held.startMs, held.endMs - 1);
-      found.push({ clipId, number, joined: matchMs > segment.startMs, matchMs });
+      const before = points.get(clipId)?.before;
+      const score = before ? { names, setNumber: before.setNumber, points: before.points } : null;
+      const joined = matchMs > segment.startMs;
+      found.push({ projectId: project.id, clipId, number, joined, matchMs, score });
       earliestMs = play.endMs;
     }
   }
   found.sort((a, b) => a.matchMs - b.matchMs);
   return found.map((entry, index) => ({
     ...entry,
-    reel: {
-      startMs: toReelTime(cut, entry.matchMs),
-      endMs: toReelTime(cut, found[index + 1]?.matchMs ?? Infinity),
-    },
+    reel: { startMs: toReel(entry.matchMs), endMs: toReel(found[index + 1]?.matchMs ?? Infinity) },
   }));
 }
 

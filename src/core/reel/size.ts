@@ -1,6 +1,7 @@
 import type { Size } from '../geometry';
 import type { Resolution } from '../settings';
-import type { SourceFile } from '../source';
+import { lengthOf } from '../span';
+import type { ReelPlan } from './plan';
 
 /** `wide` keeps the recording's own shape, whatever it is; `vertical` crops it to 9:16. */
 export type ReelShape = 'wide' | 'vertical';
@@ -36,12 +37,10 @@ export function bitrateFor(size: Size, fps: number): number {
  * A reel's size, on the high side. At constant quality a hand-held picture can cost several times
  * what a tripod's does. A fast export copies the source's bit rate, but may have to encode after all.
  */
-export function estimateBytes(
-  source: SourceFile,
-  size: Size,
-  durationMs: number,
-  fast: boolean,
-): number {
-  const encoded = (Math.max(LEAST_ESTIMATE, bitrateFor(size, source.fps)) + SOUND_BITRATE) / 8000;
-  return Math.ceil(durationMs * Math.max(encoded, fast ? source.size / source.durationMs : 0));
+export function estimateBytes({ items, bitrate, fast }: ReelPlan): number {
+  const encoded = (Math.max(LEAST_ESTIMATE, bitrate) + SOUND_BITRATE) / 8000;
+  const bytes = items.map(
+    ({ file, reel }) => lengthOf(reel) * Math.max(encoded, fast ? file.size / file.durationMs : 0),
+  );
+  return Math.ceil(bytes.reduce((sum, each) => sum + each, 0));
 }

@@ -1,12 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { matchOf, scriptOf, setOf } from '../../../test/support/matches';
-import { projectWith } from '../../../test/support/projects';
-import { chaptersOf, writeYouTubeChapters } from '../formats/chapters';
+import { projectWith, written } from '../../../test/support/projects';
+import { writeYouTubeChapters } from '../formats/chapters';
 import { writeRallyCsv } from '../formats/csv';
 import { hasScore, showsScoreboard, standingsOf } from './board';
 import { adoptScore, listedScoreSchema, listScore } from './edit-list';
 import { changeScore, setResult, setWinner } from './edits';
 import { INDOOR, NO_SCORE } from './state';
+import { planOf } from '../reel/plan';
 
 describe('the score for other tools', () => {
   it('is listed in the specified shape, with what the board needs beside it', () => {
@@ -47,7 +48,7 @@ describe('the score for other tools', () => {
 
   it('has a column for each figure, and no name that a spreadsheet would run', () => {
     const project = matchOf('ABB', { teams: ['=SUM(A1), "x"', '\t@Away'] });
-    const [heads, ...rows] = writeRallyCsv(project).trimEnd().split('\r\n');
+    const [heads, ...rows] = written(writeRallyCsv, project).trimEnd().split('\r\n');
     expect(heads).toMatch(
       /,Set,Point to,"'=SUM\(A1\), ""x"" points",'@Away points,"'=SUM.* sets",'@Away sets$/,
     );
@@ -56,12 +57,14 @@ describe('the score for other tools', () => {
       `1,'@Away,1,1,0,0`,
       '1,undecided,1,1,0,0',
     ]);
-    expect(writeRallyCsv(changeScore(project, { enabled: false }))).not.toContain('Point to');
+    expect(written(writeRallyCsv, changeScore(project, { enabled: false }))).not.toContain(
+      'Point to',
+    );
   });
 
   it('counts a set from its last point, on the board and in the CSV', () => {
     const project = matchOf([setOf(25, 20), setOf(18, 25), setOf(25, 21)].join('|'));
-    const rows = writeRallyCsv(project).trimEnd().split('\r\n');
+    const rows = written(writeRallyCsv, project).trimEnd().split('\r\n');
     expect([44, 45, 46, 134].map((n) => rows[n]!.split(',').slice(-4).join())).toEqual([
       '24,20,0,0',
       '25,20,1,0',
@@ -78,8 +81,8 @@ describe('the score for other tools', () => {
     const project = matchOf('ABBA', { nearTeam: null });
     expect([hasScore(project), showsScoreboard(project)]).toEqual([false, false]);
     expect(listScore(project).events).toEqual([]);
-    expect(chaptersOf(project)[1]!.title).toBe('Rally 2');
-    expect(writeRallyCsv(project)).not.toContain('Point to');
+    expect(planOf(project).chapters[1]!.title).toBe('Rally 2');
+    expect(written(writeRallyCsv, project)).not.toContain('Point to');
     expect(showsScoreboard(setWinner(project, 'c1', 'A'))).toBe(true);
   });
 
@@ -103,8 +106,8 @@ describe('the score for other tools', () => {
 
   it('names chapters by the score before the rally, with no angle brackets for YouTube', () => {
     const project = matchOf('ABBA', { teams: ['<Owls>', 'Away\nteam'] });
-    expect(chaptersOf(project)[1]!.title).toBe('Rally 2, set 1: <Owls> 1-0 Away team');
-    expect(writeYouTubeChapters(project).split('\n').slice(0, 2)).toEqual([
+    expect(planOf(project).chapters[1]!.title).toBe('Rally 2, set 1: <Owls> 1-0 Away team');
+    expect(writeYouTubeChapters(planOf(project)).split('\n').slice(0, 2)).toEqual([
       '0:00 Rally 1, set 1: Owls 0-0 Away team',
       '0:15 Rally 2, set 1: Owls 1-0 Away team',
     ]);

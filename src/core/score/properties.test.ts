@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { film } from '../../../eval/scoresheets';
-import { editedProject, projectWith } from '../../../test/support/projects';
+import { editedProject, projectWith, written } from '../../../test/support/projects';
 import { playSet } from '../../../test/support/scoresheets';
 import { hasCode } from '../errors';
 import { readEditList, writeEditList } from '../formats/edit-list';
@@ -107,7 +107,7 @@ describe('any score', () => {
       fc.pre(hasScore(project));
       const list = readEditList(
         'list.json',
-        new TextEncoder().encode(writeEditList(project)),
+        new TextEncoder().encode(written(writeEditList, project)),
         project.sources,
       );
       expect(standingsOf(importEditList(projectWith(), list))).toEqual(standingsOf(project));

@@ -66,7 +66,7 @@ export function createBrowserEngine({ resolveFile, resolveTarget }: BrowserFiles
     extractFrames: async (uri, steps, control) => extract(await open(uri), steps, control),
     async export(request, control) {
       const files = new Map<string, File>();
-      for (const uri of new Set(request.pieces.map(({ file }) => file.uri))) {
+      for (const uri of new Set(request.items.map(({ file }) => file.uri))) {
         files.set(uri, await open(uri));
       }
       const target = await resolveTarget(request.targetUri);

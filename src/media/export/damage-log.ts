@@ -1,16 +1,16 @@
 import { intersect, union, type Span } from '../../core/span';
 import { fileTimeMs } from '../recording/recording';
-import { shownAt, SLACK_S, type Part, type Run } from './plan';
+import { shownAt, SLACK_S, type Part, type Run } from './schedule';
 
 /** Collects what an export could not decode, on the match's clock. */
 export class DamageLog {
   private readonly found: Span[] = [];
 
   /** `span` is on the file's clock. Only what lies in the part counts. */
-  add({ piece }: Part, span: Span): void {
-    const own = intersect(piece, span);
+  add({ item }: Part, span: Span): void {
+    const own = intersect(item, span);
     if (own)
-      this.found.push({ startMs: own.startMs + piece.offsetMs, endMs: own.endMs + piece.offsetMs });
+      this.found.push({ startMs: own.startMs + item.offsetMs, endMs: own.endMs + item.offsetMs });
   }
 
   /** Notes each frame of a run that is not among those that reached the reel, by their times there. */

@@ -1,5 +1,6 @@
 import { EncodedPacketSink } from 'mediabunny';
-import type { ExportRequest } from '../engine';
+import type { Size } from '../../core/geometry';
+import type { NotFastReason } from '../../core/reel/fast';
 import { bytesOf } from '../bytes';
 import { readSequence } from '../h264/avc-headers';
 import type { Picture } from '../recording/recording';
@@ -12,7 +13,7 @@ import {
   splitByLengths,
   type ParameterSets,
 } from '../h264/avc';
-import type { Part } from './plan';
+import type { Part } from './schedule';
 import { isHdr } from './yuv';
 
 /** The parameter sets of a picture that can be copied into a reel; otherwise null. */
@@ -22,31 +23,23 @@ export function copiableSets({ codec, config }: Picture): ParameterSets | null {
   return sets && highestId(sets) < RENUMBERED_IDS.lowest ? sets : null;
 }
 
-/** Why the request or its files rule a fast export out, as a sentence; null if they do not. */
-export function whyNotFast(request: ExportRequest, pictures: readonly Picture[]): string | null {
+/** What in the files' headers rules a fast export out; null if nothing does. */
+export function whyNotCopiable(pictures: readonly Picture[], reel: Size): NotFastReason | null {
   const first = pictures[0]!;
-  if (request.overlay) return 'The scoreboard has to be drawn into every frame.';
-  if (request.pan) return 'A vertical reel crops every frame.';
-  if (pictures.some(({ config }) => isHdr(config.colorSpace ?? {}))) {
-    return 'The recording is HDR, and its colours have to be converted.';
-  }
-  if (pictures.some(({ codec }) => codec !== 'avc')) {
-    return 'The recording is not H.264, so its picture has to be converted.';
-  }
-  if (pictures.some(({ isInterlaced }) => isInterlaced)) {
-    return 'The recording is interlaced, and its picture has to be converted.';
-  }
+  if (pictures.some(({ config }) => isHdr(config.colorSpace ?? {}))) return { id: 'notFastHdr' };
+  if (pictures.some(({ codec }) => codec !== 'avc')) return { id: 'notFastCodec' };
+  if (pictures.some(({ isInterlaced }) => isInterlaced)) return { id: 'notFastInterlaced' };
   const sets = copiableSets(first);
-  if (!sets) return 'The recording is a kind of H.264 that not every player could play if copied.';
+  if (!sets) return { id: 'notFastProfile' };
   const isLikeFirst = (other: Picture): boolean => {
     const otherSets = copiableSets(other);
     const isTurnedAlike = other.rotation === first.rotation && other.flip === first.flip;
     return otherSets !== null && areSame(sets, otherSets) && isTurnedAlike;
   };
-  if (!pictures.every(isLikeFirst)) return 'The files were recorded with different settings.';
+  if (!pictures.every(isLikeFirst)) return { id: 'notFastMixedFiles' };
   const keepsSize = ({ width, height, pixelAspect }: Picture): boolean =>
-    pixelAspect === 1 && width === request.width && height === request.height;
-  return pictures.every(keepsSize) ? null : 'The picture has to be resized.';
+    pixelAspect === 1 && width === reel.width && height === reel.height;
+  return pictures.every(keepsSize) ? null : { id: 'notFastResized' };
 }
 
 /** Whether any key frame that a part depends on announces another kind of picture than its file does. */

@@ -1,30 +1,21 @@
 import type { Rotation, VideoSample } from 'mediabunny';
 import type { Size } from '../../core/geometry';
 import { clamp } from '../../core/maths';
+import type { ReelItem } from '../../core/reel/items';
+import { placementOf, type Placement } from '../../core/reel/placement';
 import type { Picture } from '../recording/recording';
 import type { Colour } from './yuv';
 
-export interface Box extends Size {
-  readonly x: number;
-  readonly y: number;
-}
-
 /** How a recording's stored frames become the reel's: turn, mirror, take a window, scale, place. */
-export interface Framing {
+export interface Framing extends Placement {
   readonly rotation: Rotation;
   readonly flip: boolean;
-  /** How much of the upright picture's width is shown. */
-  readonly windowShare: number;
   /** What the file says of its colours. */
   readonly colour: Colour;
-  /** Where the window goes in the reel's picture, all even. The rest is black. */
-  readonly place: Box;
   /** Node's decoder takes the combing out by itself. A browser's leaves it to the painter. */
   readonly isInterlaced: boolean;
 }
 
-/** Rounding to even sizes leaves slivers up to this wide, which are stretched over, not barred. */
-const SLIVER_PX = 4;
 /** A file may count the padding that fills a picture's last blocks. */
 const BLOCK_PX = 16;
 
@@ -38,32 +29,20 @@ export function shownSize(picture: Picture, sample: VideoSample): Size {
   return isAsDeclared ? picture : turned(own, picture.rotation);
 }
 
+/** The item's own placement, unless a frame has another shape than was planned for. */
+export const placementFor = (item: ReelItem, shown: Size, reel: Size): Placement =>
+  shown.width * item.file.height === shown.height * item.file.width
+    ? item
+    : placementOf(shown, reel, item.windowShare < 1);
+
 export function framingOf(
   picture: Pick<Picture, 'rotation' | 'flip' | 'isInterlaced'> & {
     config: { colorSpace?: Colour };
   },
-  { width, height }: Size,
-  reel: Size,
-  pans: boolean,
+  { windowShare, place }: Placement,
 ): Framing {
-  const { rotation, flip, isInterlaced } = picture;
-  const windowShare = pans ? Math.min(1, (height * reel.width) / reel.height / width) : 1;
-  const scale = Math.min(reel.width / (width * windowShare), reel.height / height);
-  const fit = (side: number, room: number): [offset: number, length: number] => {
-    const length = room - side * scale <= SLIVER_PX ? room : Math.ceil((side * scale) / 2) * 2;
-    return [Math.floor((room - length) / 4) * 2, length];
-  };
-  const [x, placedWidth] = fit(width * windowShare, reel.width);
-  const [y, placedHeight] = fit(height, reel.height);
-  const place = { x, y, width: placedWidth, height: placedHeight };
-  return {
-    rotation,
-    flip,
-    windowShare,
-    place,
-    isInterlaced,
-    colour: picture.config.colorSpace ?? {},
-  };
+  const { rotation, flip, isInterlaced, config } = picture;
+  return { rotation, flip, isInterlaced, windowShare, place, colour: config.colorSpace ?? {} };
 }
 
 export const turned = ({ width, height }: Size, rotation: Rotation): Size =>

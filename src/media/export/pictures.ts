@@ -1,8 +1,7 @@
 import { EncodedPacketSink, VideoSampleSink, type VideoSample } from 'mediabunny';
 import { ReelError, throwIfCancelled } from '../../core/errors';
-import { centreAt } from '../../core/highlights/pan';
+import { centreAt } from '../../core/reel/items';
 import type { ExportRequest } from '../engine';
-import { fileTimeMs } from '../recording/recording';
 import {
   isPrivateData,
   isSlice,
@@ -14,8 +13,8 @@ import {
   unitsOf,
   type ParameterSets,
 } from '../h264/avc';
-import { framingOf, shownSize, type Framing } from './framing';
-import { shownAt, SLACK_S, type Run } from './plan';
+import { framingOf, placementFor, shownSize, type Framing } from './framing';
+import { plannedTime, shownAt, SLACK_S, type Run } from './schedule';
 import type { EncoderChoice, PictureFormat, Platform } from './platform';
 import { spriteReader } from './sprite';
 
@@ -68,34 +67,42 @@ async function* decode({ part, times }: Run): AsyncGenerator<VideoSample> {
   }
 }
 
+/** A run's frames with their timestamps. A still's one frame comes again for each of its times. */
+async function* framesOf(run: Run): AsyncGenerator<[sample: VideoSample, timestampS: number]> {
+  const isStill = run.part.item.kind === 'still';
+  for await (const sample of decode(isStill ? { ...run, times: run.times.slice(0, 1) } : run)) {
+    for (const timestampS of isStill ? run.times : [sample.timestamp]) yield [sample, timestampS];
+  }
+}
+
 async function encodeWith(
   choice: EncoderChoice,
   run: Run,
   { request, platform, format, signal }: Job,
   onFrame?: () => void,
 ): Promise<EncodedRun> {
-  const { stretch, piece } = run.part;
+  const { stretch, item } = run.part;
   const framings = new Map<number, Framing>();
   const framingFor = (sample: VideoSample): Framing => {
     const size = shownSize(stretch, sample);
     const shape = size.width / size.height;
     if (!framings.has(shape))
-      framings.set(shape, framingOf(stretch, size, request, request.pan !== null));
+      framings.set(shape, framingOf(stretch, placementFor(item, size, request)));
     return framings.get(shape)!;
   };
-  const spriteAt = spriteReader(request.overlay, platform);
+  const spriteAt = spriteReader(request.overlays, platform);
   const encoder = await platform.openPictureEncoder(format, choice);
   try {
     const frames: Pick<Picture, 'reelS' | 'isPatched'>[] = [];
-    for await (const sample of decode(run)) {
+    for await (const [sample, timestampS] of framesOf(run)) {
       throwIfCancelled(signal);
-      const matchMs = piece.offsetMs + fileTimeMs(stretch, sample.timestamp);
-      const centre = request.pan ? centreAt(request.pan, matchMs) : 0.5;
-      const dressing = format.besideCopies
+      const plannedMs = plannedTime(run.part, timestampS);
+      const centre = centreAt(item, plannedMs);
+      const layout = format.besideCopies
         ? null
-        : { framing: framingFor(sample), centre, sprite: await spriteAt(matchMs) };
-      const { isPatched } = await encoder.add(sample, dressing);
-      frames.push({ reelS: shownAt(run, sample.timestamp), isPatched });
+        : { framing: framingFor(sample), centre, sprite: await spriteAt(plannedMs) };
+      const { isPatched } = await encoder.add(sample, layout);
+      frames.push({ reelS: shownAt(run, timestampS), isPatched });
       onFrame?.();
     }
 

@@ -1,6 +1,6 @@
-import type { Size } from '../../core/geometry';
+import type { Box, Size } from '../../core/geometry';
 import { clamp } from '../../core/maths';
-import type { Box, Framing } from './framing';
+import type { Framing } from './framing';
 import { blueOf, isBt601, lumaOf, redOf, type Colour, type Planes, type Plane } from './yuv';
 
 type Samples = Uint8Array | Uint16Array;

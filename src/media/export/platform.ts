@@ -35,7 +35,7 @@ export interface PictureFormat extends Size {
 }
 
 /** What changes from frame to frame. */
-export interface Dressing {
+export interface FrameLayout {
   /** The same object for as long as the picture keeps its size. */
   readonly framing: Framing;
   /** The middle of the window, as a share of the upright source's width. */
@@ -46,10 +46,10 @@ export interface Dressing {
 /** Encodes one run of frames, which starts with a key frame and refers to no other run. */
 export interface PictureEncoder {
   /**
-   * With no dressing, the frame keeps its stored size, orientation and colours. The caller closes the
+   * With no layout, the frame keeps its stored size, orientation and colours. The caller closes the
    * sample afterwards. Resolves to whether the decoder had to patch the frame, where that is known.
    */
-  add(sample: VideoSample, dressing: Dressing | null): Promise<{ isPatched: boolean }>;
+  add(sample: VideoSample, layout: FrameLayout | null): Promise<{ isPatched: boolean }>;
   /** Every frame, in decoding order. */
   finish(): Promise<EncodedPicture[]>;
   close(): void;

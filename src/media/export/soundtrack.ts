@@ -1,11 +1,10 @@
+import { FADE_MS } from '../../core/reel/items';
 import type { Span } from '../../core/span';
 import type { Recording } from '../recording/recording';
 import { readSound } from '../recording/sound';
-import type { Part } from './plan';
+import type { Part } from './schedule';
 import type { SoundEncoder, SoundFormat } from './platform';
 
-/** Long enough to take the click out of a join, and too short to hear as a fade. */
-const CROSSFADE_S = 0.005;
 const SOUND_BLOCK_S = 10;
 const BITRATE_PER_CHANNEL = 80_000;
 
@@ -46,13 +45,17 @@ export function soundTasks(
   onDamage: (part: Part, span: Span) => void,
 ): (() => Promise<number>)[] {
   const samplesIn = (seconds: number): number => Math.round(seconds * sampleRate);
-  const [fadeLength, blockLength] = [samplesIn(CROSSFADE_S), samplesIn(SOUND_BLOCK_S)];
-  let tails: Float32Array[] = Array.from({ length: channels }, () => new Float32Array(fadeLength));
+  // A file's sound may stop or start dead, so even a seam that the plan does not fade is smoothed.
+  const fadeLengthOf = (fadeMs = 0): number => samplesIn((fadeMs || FADE_MS) / 1000);
+  const silence = (length: number): Float32Array[] =>
+    Array.from({ length: channels }, () => new Float32Array(length));
+  const blockLength = samplesIn(SOUND_BLOCK_S);
+  let tails = silence(fadeLengthOf(parts[0]?.item.fadeInMs));
   let encoded: Promise<unknown> = Promise.resolve();
 
   async function encode(planes: readonly Float32Array[], count: number): Promise<void> {
     planes.forEach((plane, channel) => {
-      ringOut(plane, fadeLength);
+      ringOut(plane, plane.length - count);
       crossfade(tails[channel]!, plane);
     });
     tails = planes.map((plane) => plane.slice(count));
@@ -60,21 +63,17 @@ export function soundTasks(
   }
 
   return parts.flatMap((part) => {
-    const { recording, stretch, startS, endS, reelStartS } = part;
+    const { item, recording, stretch, startS, endS, reelStartS } = part;
     const reelStart = samplesIn(reelStartS);
     const length = samplesIn(reelStartS + (endS - startS)) - reelStart;
     return Array.from({ length: Math.ceil(length / blockLength) }, (_, block) => async () => {
       const done = block * blockLength;
       const count = Math.min(blockLength, length - done);
       const firstSample = samplesIn(startS - stretch.zeroS) + done;
-      const sampleCount = count + fadeLength;
-      const reading = readSound(recording, {
-        firstSample,
-        sampleCount,
-        sampleRate,
-        channels,
-        onDamage: (span) => onDamage(part, span),
-      });
+      const sampleCount = count + fadeLengthOf(item.fadeOutMs);
+      const onDamaged = (span: Span): void => onDamage(part, span);
+      const wanted = { firstSample, sampleCount, sampleRate, channels, onDamage: onDamaged };
+      const reading = item.kind === 'still' ? silence(sampleCount) : readSound(recording, wanted);
       // A block may be decoded while the one before is encoded, but must then wait for its turn.
       encoded = Promise.allSettled([reading, encoded]).then(async () =>
         encode(await reading, count),

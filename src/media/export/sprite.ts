@@ -1,6 +1,6 @@
-import { firstIndex } from '../../core/span';
-import type { Overlay } from '../engine';
-import type { Box } from './framing';
+import type { Box } from '../../core/geometry';
+import { contains, firstIndex } from '../../core/span';
+import type { OverlayImage } from '../engine';
 import type { Platform } from './platform';
 import { blueOf, lumaOf, redOf, type Plane, type Planes } from './yuv';
 
@@ -51,24 +51,24 @@ export function blend(planes: Planes, sprite: Sprite): void {
   planes.forEach((plane, n) => blendLayer(plane, sprite[n]!));
 }
 
-/** Gives the image that shows at a moment of the match, and remembers only the latest. */
+/** Gives the image that shows at a moment of the reel, and remembers only the latest. */
 export function spriteReader(
-  overlay: Overlay | null,
+  overlays: readonly OverlayImage[],
   platform: Platform,
-): (matchMs: number) => Promise<Sprite | null> {
-  let latest: { index: number; sprite: Sprite } | null = null;
-  return async (matchMs) => {
-    const index = firstIndex(overlay?.images ?? [], ({ fromMs }) => fromMs > matchMs) - 1;
-    if (!overlay || index < 0) return null;
-    if (latest?.index !== index) {
-      const { box } = overlay;
-      const rgba = await platform.decodePng(overlay.images[index]!.png, box);
+): (reelMs: number) => Promise<Sprite | null> {
+  let latest: { image: OverlayImage; sprite: Sprite } | null = null;
+  return async (reelMs) => {
+    const image = overlays[firstIndex(overlays, ({ endMs }) => endMs > reelMs)];
+    if (!image || !contains(image, reelMs)) return null;
+    if (latest?.image !== image) {
+      const { box, png } = image;
+      const rgba = await platform.decodePng(png, box);
       const sprite = [
         layerOf(rgba, box, 1, 16, lumaOf),
         layerOf(rgba, box, 2, 128, blueOf),
         layerOf(rgba, box, 2, 128, redOf),
       ];
-      latest = { index, sprite };
+      latest = { image, sprite };
     }
     return latest.sprite;
   };

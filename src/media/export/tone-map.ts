@@ -1,4 +1,4 @@
-import type { Box } from './framing';
+import type { Box } from '../../core/geometry';
 import { blueOf, lumaOf, redOf, type Colour, type Planes } from './yuv';
 
 /** ITU-R BT.2408. Both platforms map HDR by these, so their reels look alike. */

@@ -9,23 +9,10 @@ export async function writing<T>(step: () => T | Promise<T>): Promise<T> {
     return await step();
   } catch (cause) {
     const { code, name } = cause as { code?: unknown; name?: unknown };
-    const fail = (kind: 'noSpace' | 'invalid', message: string): ReelError =>
-      new ReelError(kind, message, { cause });
     if (NO_SPACE.some((known) => known === code || known === name)) {
-      throw fail(
-        'noSpace',
-        'The disk filled up while the reel was being written. Free some space, or choose a lower resolution.',
-      );
+      throw new ReelError('noSpace', { id: 'diskFilledUp' }, { cause });
     }
-    if (code === 'EFBIG') {
-      throw fail(
-        'noSpace',
-        'The reel is larger than any file that this disk can hold. Save it somewhere else.',
-      );
-    }
-    throw fail(
-      'invalid',
-      `The reel cannot be written there (${messageOf(cause)}). Save it somewhere else.`,
-    );
+    if (code === 'EFBIG') throw new ReelError('noSpace', { id: 'reelTooLargeForDisk' }, { cause });
+    throw new ReelError('invalid', { id: 'reelNotWritable', detail: messageOf(cause) }, { cause });
   }
 }

@@ -51,6 +51,8 @@ export interface Shot {
   readonly reelMs: number;
   /** False for a stretch in which the camera recorded only sound. */
   readonly hasFrames: boolean;
+  /** Above zero for a still: the shot's one frame stays up this much longer, and all is silent. */
+  readonly holdMs: number;
   /** Of the sound. Together they are shorter than the shot. */
   readonly fadeInMs: number;
   readonly fadeOutMs: number;

@@ -2,7 +2,7 @@ import { throwIfCancelled } from '../../core/errors';
 import type { MediaInfo } from '../../core/source';
 import { contains } from '../../core/span';
 import type { MediaEngine } from '../engine';
-import { writeReel } from './export';
+import { exportOnPhone } from './export';
 import { asReelError, EXPORT_FAILED } from './failures';
 import { extractFeatures } from './features';
 import { framesAround } from './frames';
@@ -56,8 +56,8 @@ export function createPhoneEngine(host: PhoneHost): MediaEngine {
       }),
 
     export(request, control = {}) {
-      const sources = new Set(request.pieces.map(({ file }) => file.uri));
-      return reading([...sources], () => writeReel(host, request, control), EXPORT_FAILED);
+      const sources = new Set(request.items.map(({ file }) => file.uri));
+      return reading([...sources], () => exportOnPhone(host, request, control), EXPORT_FAILED);
     },
   };
 }

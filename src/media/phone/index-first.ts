@@ -1,5 +1,6 @@
 import { throwIfCancelled } from '../../core/errors';
-import type { Chapter, Control } from '../engine';
+import type { Chapter } from '../../core/reel/chapters';
+import type { Control } from '../engine';
 import { chapterBox } from '../mp4/chapters';
 import type { OpenFile } from './host';
 

@@ -1,7 +1,7 @@
 import type { SourceFile } from '../../../src/core/source';
-import type { ExportRequest } from '../../../src/media/engine';
 import type { ReelRequest } from '../../../src/media/phone/binding';
-import { planReel } from '../../../src/media/phone/shots';
+import { nativeReel } from '../../../src/media/phone/shots';
+import { requestFor, type Change } from '../../media/export-witness';
 
 export const FILE: SourceFile = {
   uri: 'file:///match.mp4',
@@ -17,26 +17,19 @@ export const FILE: SourceFile = {
   headHash: '',
 };
 
-export const REQUEST: ExportRequest = {
-  pieces: [],
-  width: 1920,
-  height: 1080,
-  bitrate: 8e6,
-  overlay: null,
-  pan: null,
-  chapters: [],
-  fast: false,
-  targetUri: 'file:///reel.mp4',
-};
+export const TARGET = 'file:///reel.mp4';
 
 /** The native request for cuts of `FILE`. Each has a frame at its start, unless it says otherwise. */
 export function plan(
   cuts: readonly (readonly [startMs: number, endMs: number, firstFrameMs?: number])[],
-  changes: Partial<ExportRequest> = {},
+  change: Change = {},
 ): ReelRequest {
-  const pieces = cuts.map(([startMs, endMs, firstFrameMs = startMs]) => ({
-    ...{ startMs, endMs, firstFrameMs },
-    ...{ file: FILE, uri: FILE.uri, offsetMs: 0 },
+  const pieces = cuts.map(([startMs, endMs]) => ({ startMs, endMs, file: FILE, offsetMs: 0 }));
+  const request = requestFor(pieces, TARGET, change);
+  const located = request.items.map((item, n) => ({
+    ...item,
+    uri: FILE.uri,
+    frameMs: cuts[n]![2] ?? item.startMs,
   }));
-  return planReel({ ...REQUEST, ...changes }, pieces);
+  return nativeReel(request, located).request;
 }

@@ -1,7 +1,8 @@
 import { STEP_MS } from '../../../core/detection/types';
 import { hasCode, messageOf } from '../../../core/errors';
+import { planItems } from '../../../core/reel/items';
 import { bitrateFor } from '../../../core/reel/size';
-import { piecesOf, type MediaInfo } from '../../../core/source';
+import type { MediaInfo } from '../../../core/source';
 import { totalLength } from '../../../core/span';
 import type { MediaEngine } from '../../../media/engine';
 import { fromBase64 } from '../../../media/phone/base64';
@@ -95,11 +96,13 @@ async function exportReel({ engine, files, signal }: Setting): Promise<Outcome> 
   const file = { ...(await engine.probe(uri)), uri, name: 'The clip' };
   const { durationMs, bytes } = await engine.export(
     {
-      pieces: SEGMENTS.flatMap((segment) => piecesOf([file], segment)),
+      items: planItems(
+        SEGMENTS.map((span) => ({ ...span, file, offsetMs: 0, projectId: '' })),
+        REEL_SIZE,
+      ),
       ...REEL_SIZE,
       bitrate: bitrateFor(REEL_SIZE, file.fps),
-      overlay: { box: WHITE_BOX, images: [{ fromMs: 0, png: fromBase64(WHITE_PNG) }] },
-      pan: null,
+      overlays: [{ startMs: 0, endMs: REEL_MS, box: WHITE_BOX, png: fromBase64(WHITE_PNG) }],
       chapters: [{ startMs: 0, title: 'Check' }],
       fast: false,
       targetUri: await files.newReel(),

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { countOf, formatBytes } from '../../../core/format';
+import { planOf } from '../../../core/reel/plan';
 import { estimateBytes, isCropped, reelSize } from '../../../core/reel/size';
 import { hasScore, showsScoreboard } from '../../../core/score/board';
 import { changeScore } from '../../../core/score/edits';
@@ -66,7 +67,7 @@ export function ExportScreen(): ReactElement {
     (resized && 'a smaller picture');
   const fast = wantsFast && !notFastWith;
   const empty = cut.segments.length === 0;
-  const bytes = estimateBytes(source, size, cut.durationMs, fast);
+  const bytes = estimateBytes(planOf(project, { resolution, shape, fast }));
 
   const exportNow = (withScoreboard = true): void => {
     setMissingLetters(null);

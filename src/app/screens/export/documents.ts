@@ -3,6 +3,7 @@ import { FORMATS, type FormatName } from '../../../core/formats';
 import { readEditList } from '../../../core/formats/edit-list';
 import { importEditList } from '../../../core/formats/import-edit-list';
 import { writeProjectFile } from '../../../core/formats/project-file';
+import { planOf } from '../../../core/reel/plan';
 import { overlapping } from '../../../core/span';
 import type { FileKind } from '../../platform/contract';
 import { outputs } from '../../platform/outputs';
@@ -21,7 +22,11 @@ async function saveText(kind: FileKind, suffix: string, text: string): Promise<s
 
 export async function saveFormat(name: FormatName): Promise<void> {
   const format = FORMATS[name];
-  const targetName = await saveText(format, '', format.write(currentProject()));
+  const targetName = await saveText(
+    format,
+    '',
+    format.write(currentProject(), planOf(currentProject())),
+  );
   if (!targetName || name !== 'editList') return;
   await saveExportRecord(
     newExportRecord({ kind: 'json', targetName, targetUri: null, status: 'done' }),

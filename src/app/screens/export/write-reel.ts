@@ -1,8 +1,7 @@
 import { hasCode } from '../../../core/errors';
-import { chaptersOf } from '../../../core/formats/chapters';
-import { followPlay, type Pan } from '../../../core/highlights/pan';
-import type { Project } from '../../../core/project';
-import { isCropped, type ReelShape } from '../../../core/reel/size';
+import { planOf } from '../../../core/reel/plan';
+import type { ReelShape } from '../../../core/reel/size';
+import { needsFeatures } from '../../../core/reel/spec';
 import type { Resolution } from '../../../core/settings';
 import { exportReel } from '../../../jobs/export';
 import { checkUnchanged } from '../../../jobs/unchanged-sources';
@@ -11,11 +10,11 @@ import type { ExportRecord } from '../../../store/library';
 import type { Target } from '../../platform/contract';
 import { engine } from '../../platform/engine';
 import { outputs } from '../../platform/outputs';
-import { overlayOf } from '../../scoreboard/overlay';
+import { loadPainter } from '../../platform/painter';
 import { newExportRecord, noteReplacedReels, saveExportRecord } from '../../state/exports';
 import { loadFeatures } from '../../state/features';
 import { explain, notifyError } from '../../state/notices';
-import { currentProject, cutFor } from '../../state/project';
+import { currentProject } from '../../state/project';
 
 export interface ReelOptions {
   readonly resolution: Resolution;
@@ -32,10 +31,6 @@ export interface WrittenReel extends ExportResult {
 
 /** `following` works out a vertical reel's crop; it takes time only if the cache was cleared. */
 export type Stage = 'following' | 'writing';
-
-async function panFor(project: Project, control: Control): Promise<Pan> {
-  return followPlay(project, await loadFeatures(project, control));
-}
 
 /** A reel counts as exported only once it has been saved somewhere. */
 async function recorded(reel: WrittenReel): Promise<WrittenReel> {
@@ -68,18 +63,10 @@ export async function writeReel(
   try {
     await noteReplacedReels(target);
     await checkUnchanged(engine, sources);
-    const pan = isCropped(sources[0], shape)
-      ? await panFor(project, controlFor('following'))
-      : null;
-    const reel = {
-      sources,
-      cut: cutFor(project),
-      resolution,
-      fast,
-      pan,
-      chapters: chaptersOf(project),
-      overlay: overlayOf(project),
-    };
+    const features = needsFeatures(project, { shape })
+      ? await loadFeatures(project, controlFor('following'))
+      : undefined;
+    const reel = { plan: planOf(project, { resolution, shape, fast }, features), loadPainter };
     let savedAs: string | null = null;
     const destination = {
       uri: target.uri,

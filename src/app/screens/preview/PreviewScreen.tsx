@@ -1,10 +1,11 @@
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { countOf } from '../../../core/format';
-import { centreAt, followPlay } from '../../../core/highlights/pan';
+import { entryIndexAt } from '../../../core/reel/entries';
+import { centreAt, itemAt } from '../../../core/reel/items';
+import { planOf } from '../../../core/reel/plan';
 import { isCropped, VERTICAL_ASPECT } from '../../../core/reel/size';
 import { formatTime } from '../../../core/time';
-import type { Cut } from '../../../core/timeline/cut';
 import { Beside } from '../../components/Beside';
 import { Button } from '../../components/Button';
 import { FeaturesPending } from '../../components/FeaturesPending';
@@ -13,15 +14,21 @@ import { ProjectScreen } from '../../components/Screen';
 import { ShapeChoice } from '../../components/ShapeChoice';
 import { Caption, Text } from '../../components/Text';
 import { Keys } from '../../keys';
-import { playerKeys, PlayerView, reelClock, Scrubber, Transport, usePlayer } from '../../player';
+import {
+  Overlays,
+  playerKeys,
+  PlayerView,
+  reelClock,
+  Scrubber,
+  Transport,
+  usePlayer,
+} from '../../player';
 import { useRoutes } from '../../routes';
-import { ScoreboardOverlay } from '../../scoreboard/ScoreboardOverlay';
 import { useFeatures } from '../../state/features';
 import { useCut, useProject } from '../../state/project';
 import { useReelShape } from '../../state/reel';
 import { LINE, makeStyles, SPACE, useLayout } from '../../theme';
 import { EntryList } from './EntryList';
-import { entryIndexAt, reelEntries } from '../../../core/reel/entries';
 
 /** The most of a phone's height that the picture takes. */
 const PICTURE_SHARE = 0.45;
@@ -30,8 +37,7 @@ const RESTART_MS = 2000;
 
 export function PreviewScreen(): ReactElement {
   const navigation = useRoutes();
-  const cut = useCut();
-  if (cut.segments.length) return <Reel cut={cut} />;
+  if (useCut().segments.length) return <Reel />;
   return (
     <ProjectScreen
       title="Preview"
@@ -47,26 +53,30 @@ export function PreviewScreen(): ReactElement {
   );
 }
 
-function Reel({ cut }: { readonly cut: Cut }): ReactElement {
+function Reel(): ReactElement {
   const styles = useStyles();
   const navigation = useRoutes();
   const { wide } = useLayout();
   const window = useWindowDimensions();
   const project = useProject();
   const [source] = project.sources;
-  const player = usePlayer(project.sources, cut.segments);
-  const clock = useMemo(() => reelClock(cut), [cut]);
-  const entries = useMemo(() => reelEntries(project, cut), [project, cut]);
-  useEffect(() => player.play(), [player]);
-
   const shape = useReelShape((state) => state.shape);
   const cropped = isCropped(source, shape);
   const analysis = useFeatures(cropped);
-  const features = cropped && analysis.status === 'ready' ? analysis.features : null;
-  const centre = useMemo(() => {
-    const pan = features && followPlay(project, features);
-    return pan ? (timeMs: number) => centreAt(pan, timeMs) : undefined;
-  }, [project, features]);
+  const features = cropped && analysis.status === 'ready' ? analysis.features : undefined;
+  const plan = useMemo(() => planOf(project, { shape }, features), [project, shape, features]);
+  const { segments, entries, durationMs } = plan;
+  const player = usePlayer(project.sources, segments);
+  const clock = useMemo(() => reelClock(plan), [plan]);
+  useEffect(() => player.play(), [player]);
+  const centreOfMatch = useCallback(
+    (matchMs: number) => {
+      const reelMs = clock.fromMatch(matchMs);
+      return centreAt(itemAt(plan.items, reelMs), reelMs);
+    },
+    [plan, clock],
+  );
+  const centre = features && centreOfMatch;
 
   const jump = (by: 1 | -1): void => {
     const index = entryIndexAt(entries, player.timeMs);
@@ -81,14 +91,14 @@ function Reel({ cut }: { readonly cut: Cut }): ReactElement {
   const picture = (
     <>
       <PlayerView player={player} centreAt={centre} style={wide ? styles.fill : { height }}>
-        <ScoreboardOverlay player={player} />
+        <Overlays player={player} overlays={plan.overlays} clock={clock} />
       </PlayerView>
       <View style={styles.margins}>
         <Scrubber player={player} clock={clock} label="Position in the reel">
-          {cut.segments.slice(1).map(({ reelStartMs }) => (
+          {segments.slice(1).map(({ reelStartMs }) => (
             <View
               key={reelStartMs}
-              style={[styles.cut, { left: `${(100 * reelStartMs) / cut.durationMs}%` }]}
+              style={[styles.cut, { left: `${(100 * reelStartMs) / durationMs}%` }]}
             />
           ))}
         </Scrubber>
@@ -102,10 +112,10 @@ function Reel({ cut }: { readonly cut: Cut }): ReactElement {
         <View style={[styles.summary, !wide && styles.lined]}>
           <View style={styles.total}>
             <Text testID="reel-length" variant="title">
-              {formatTime(cut.durationMs)}
+              {formatTime(durationMs)}
             </Text>
             <Caption>
-              {countOf(entries.length, 'clip')} in {countOf(cut.segments.length, 'segment')}
+              {countOf(entries.length, 'clip')} in {countOf(segments.length, 'segment')}
             </Caption>
           </View>
           {isCropped(source, 'vertical') && <ShapeChoice />}

@@ -1,8 +1,8 @@
-import type { Size } from '../../../core/geometry';
+import type { Box, Size } from '../../../core/geometry';
 import { planeDeinterlacer } from '../../export/deinterlace';
-import { turned, windowOf, type Box, type Framing } from '../../export/framing';
+import { turned, windowOf, type Framing } from '../../export/framing';
 import { draw, fromRgba, toBt709, upright, type View } from '../../export/pixels';
-import type { Dressing } from '../../export/platform';
+import type { FrameLayout } from '../../export/platform';
 import { blend } from '../../export/sprite';
 import { toneMapper } from '../../export/tone-map';
 import {
@@ -41,7 +41,9 @@ export class BrowserPainter {
   private inbox = new ArrayBuffer(0);
   private canvas: { context: OffscreenCanvasRenderingContext2D; picture: Picture420 } | undefined;
   private deep: DeepPicture | undefined;
-  private readonly deinterlacers = [0, 1, 2].map(planeDeinterlacer);
+  private deinterlacers = [0, 1, 2].map(planeDeinterlacer);
+  private hasOverlay = false;
+  private lastTimestamp = NaN;
 
   constructor(
     readonly framing: Framing,
@@ -51,7 +53,7 @@ export class BrowserPainter {
   /** Null if the frame needs at most scaling, which the encoder does by itself, and faster. */
   async paint(
     frame: VideoFrame,
-    { centre, sprite }: Dressing,
+    { centre, sprite }: FrameLayout,
     timing: { timestamp: number; duration: number },
   ): Promise<VideoFrame | null> {
     const { framing, reel } = this;
@@ -63,10 +65,15 @@ export class BrowserPainter {
 
     const views =
       route === 'canvas' ? this.throughCanvas(frame) : await this.planesOf(frame, route);
+    // A still's frame seems not to move when it is compared with itself, and would keep its combing.
+    if (frame.timestamp === this.lastTimestamp)
+      this.deinterlacers = [0, 1, 2].map(planeDeinterlacer);
+    this.lastTimestamp = frame.timestamp;
     if (framing.isInterlaced) views.forEach((view, n) => this.deinterlacers[n]!(view));
     const { bytes, planes } = (this.result ??= blackPicture(reel));
-    // The overlay may lie on the bars, where the frame does not paint over it.
-    if (sprite && !fills) planes.forEach(({ data }, n) => data.fill(n === 0 ? 16 : 128));
+    // An overlay may have lain on the bars, where the frame does not paint over it.
+    if (this.hasOverlay && !fills) planes.forEach(({ data }, n) => data.fill(n === 0 ? 16 : 128));
+    this.hasOverlay = !!sprite;
     if (route === 'toneMap') {
       const deep = (this.deep ??= this.deepPicture(frame.colorSpace));
       this.drawWindow(views, centre, deep.planes, { ...place, x: 0, y: 0 });

@@ -71,10 +71,7 @@ async function configFor(
       if ((await VideoEncoder.isConfigSupported(config)).supported) return config;
     }
   }
-  throw new ReelError(
-    'codec',
-    `This browser cannot encode H.264 at ${width} × ${height}. Choose a lower resolution, or use Chrome, Edge or the volleyreel command.`,
-  );
+  throw new ReelError('codec', { id: 'browserCannotEncode', width, height });
 }
 
 export async function openPictureEncoder(
@@ -104,7 +101,7 @@ export async function openPictureEncoder(
   encoder.configure(config);
 
   return {
-    async add(sample, dressing) {
+    async add(sample, layout) {
       while (!failure && encoder.encodeQueueSize >= MAX_QUEUED) {
         await new Promise<void>((resolve) => (wake = resolve));
       }
@@ -113,10 +110,10 @@ export async function openPictureEncoder(
       const decoded = sample.toVideoFrame();
       let frame: VideoFrame | undefined;
       try {
-        if (dressing && dressing.framing !== painter?.framing) {
-          painter = new BrowserPainter(dressing.framing, format);
+        if (layout && layout.framing !== painter?.framing) {
+          painter = new BrowserPainter(layout.framing, format);
         }
-        const painted = dressing && (await painter!.paint(decoded, dressing, timing));
+        const painted = layout && (await painter!.paint(decoded, layout, timing));
         frame = painted ?? new VideoFrame(decoded, timing);
         encoder.encode(frame, { keyFrame: count++ % (KEY_INTERVAL_S * format.fps) === 0 });
         return { isPatched: false };

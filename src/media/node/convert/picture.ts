@@ -12,6 +12,7 @@ import {
 import { Rational, type CodecParameters, type Frame, type Stream } from 'node-av/lib';
 import type { Size } from '../../../core/geometry';
 import { LIMITS } from '../../../core/limits';
+import { placementOf } from '../../../core/reel/placement';
 import { reelSize } from '../../../core/reel/size';
 import { framingOf, turned } from '../../export/framing';
 import { NodePainter } from '../export/painter';
@@ -117,7 +118,7 @@ export async function pictureWriter(
         isInterlaced: false,
         config: { colorSpace: colourOf(frame) },
       };
-      const framing = framingOf(source, shownSize(stream, frame), size, false);
+      const framing = framingOf(source, placementOf(shownSize(stream, frame), size, false));
       await painter.paint(frame, { framing, centre: 0.5, sprite: null });
       const duration = BigInt(Math.round(frameS * TICKS_PER_SECOND));
       Object.assign(frame, {

@@ -8,7 +8,7 @@ import { FFmpegError, type Frame } from 'node-av/lib';
 import type { Size } from '../../../core/geometry';
 import { FilterChain, pictureSource } from '../filter-chain';
 import { turned, windowOf, type Framing } from '../../export/framing';
-import type { Dressing } from '../../export/platform';
+import type { FrameLayout } from '../../export/platform';
 import { blend } from '../../export/sprite';
 import { KNEE, PAPER_WHITE_NITS, PEAK } from '../../export/tone-map';
 import { isBt2020, isBt601, isHdr, type Colour, type Plane } from '../../export/yuv';
@@ -66,7 +66,7 @@ export class NodePainter {
 
   constructor(private readonly reel: Size) {}
 
-  async paint(frame: Frame, { framing, centre, sprite }: Dressing): Promise<void> {
+  async paint(frame: Frame, { framing, centre, sprite }: FrameLayout): Promise<void> {
     // With its colours unnamed, no filter converts a frame but those that are asked to.
     if (frame.format === AV_PIX_FMT_YUVJ420P) frame.format = AV_PIX_FMT_YUV420P;
     frame.colorRange = AVCOL_RANGE_UNSPECIFIED;

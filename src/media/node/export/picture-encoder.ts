@@ -111,10 +111,10 @@ function pictureEncoder(context: CodecContext, painter: NodePainter): PictureEnc
   }
 
   return {
-    async add(sample, dressing) {
+    async add(sample, layout) {
       await toAvFrame(sample, frame);
       const isPatched = frame.decodeErrorFlags !== 0;
-      if (dressing) await painter.paint(frame, dressing);
+      if (layout) await painter.paint(frame, layout);
       frame.format = AV_PIX_FMT_YUV420P;
       frame.pictType = AV_PICTURE_TYPE_NONE;
       frame.pts = BigInt(count++);

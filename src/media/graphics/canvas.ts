@@ -1,5 +1,6 @@
 import type { Size } from '../../core/geometry';
-import { originOf, type Painter, type Shape } from './painter';
+import type { Shape } from '../../core/reel/graphics/shapes';
+import { originOf, type Painter } from './painter';
 
 const METRICS = [
   'width',

@@ -6,12 +6,12 @@ import { DamageLog } from './damage-log';
 import { inOrder, type InOrder } from './in-order';
 import { Mp4Writer } from './mp4-writer';
 import { copyRun, encodeRun, type EncodedRun, type Job, type Picture } from './pictures';
-import { reelTimeAsked, shownAt, SLACK_S, type Plan, type Run } from './plan';
 import type { PictureFormat } from './platform';
+import { scheduledTime, shownAt, SLACK_S, type Run, type Schedule } from './schedule';
 import { soundFormatOf, soundTasks } from './soundtrack';
 
 export interface Recipe {
-  readonly plan: Plan;
+  readonly schedule: Schedule;
   readonly format: PictureFormat;
   /** For a fast export; otherwise null. */
   readonly copying: {
@@ -43,7 +43,7 @@ function progressCounter(
 
 /** Feeds the writer run by run, keeping the sound level with the picture so that neither piles up. */
 async function interleave(
-  { plan, copying }: Recipe,
+  { schedule, copying }: Recipe,
   writer: Mp4Writer,
   work: { pictures: InOrder<EncodedRun>; sound: InOrder<number>; soundBlocks: number },
   {
@@ -59,16 +59,16 @@ async function interleave(
       soundS = await work.sound.next();
     }
   };
-  const lastRun = plan.runs.at(-1)!;
+  const lastRun = schedule.runs.at(-1)!;
   const finalS = shownAt(lastRun, lastRun.times.at(-1)!);
   // Each picture waits for the next, since only then is it known not to be the last.
   let held: { picture: Picture; sets: ParameterSets } | undefined;
   let hasFinal = false;
   const write = ({ picture, sets }: NonNullable<typeof held>, lastsToEnd: boolean) =>
-    writer.add(picture, sets, lastsToEnd ? plan.durationS - picture.reelS : 1 / plan.fps);
+    writer.add(picture, sets, lastsToEnd ? schedule.durationS - picture.reelS : 1 / schedule.fps);
   // The muxer ends each frame where the next begins, so only the very last needs a true length.
   const isFinal = ({ reelS }: Picture): boolean => reelS > finalS - SLACK_S;
-  for (const run of plan.runs) {
+  for (const run of schedule.runs) {
     const { sets, pictures } = run.isCopied
       ? { sets: copying!.ownSets, pictures: copyRun(run) }
       : await work.pictures.next();
@@ -85,10 +85,7 @@ async function interleave(
     damage.addMissingFrames(run, intactS);
   }
   if (!held) {
-    throw new ReelError(
-      'badFile',
-      'The picture of every kept clip is damaged and cannot be decoded.',
-    );
+    throw new ReelError('badFile', { id: 'allFramesDamaged' });
   }
   // Where the reel's end is damaged, the picture stays up for as long as the sound goes on.
   await write(held, isFinal(held.picture) || !hasFinal);
@@ -96,13 +93,13 @@ async function interleave(
 }
 
 /** Encodes, copies and writes what a recipe lays out. Resolves to the file's size and the damage met. */
-export async function writeReel(
+export async function writeMp4(
   recipe: Recipe,
   { request, platform, signal }: Omit<Job, 'format'>,
   onProgress?: (share: number) => void,
 ): Promise<{ bytes: number; damaged: Span[] }> {
   const damage = new DamageLog();
-  const { plan, format, copying } = recipe;
+  const { schedule, format, copying } = recipe;
   const undo: (() => Promise<unknown>)[] = [];
   const halt = new AbortController();
   const job = { request, platform, format, signal: AbortSignal.any([signal, halt.signal]) };
@@ -110,34 +107,34 @@ export async function writeReel(
     const file = await platform.openFile();
     undo.push(() => file.abandon());
 
-    const soundFormat = soundFormatOf([...new Set(plan.parts.map((part) => part.recording))]);
+    const soundFormat = soundFormatOf([...new Set(schedule.parts.map((part) => part.recording))]);
     const encoder = soundFormat && (await platform.openSoundEncoder(soundFormat));
     undo.push(async () => encoder?.close());
     const writer = new Mp4Writer(file, {
       format,
       orientation: { rotation: copying?.source.rotation ?? 0, flip: copying?.source.flip ?? false },
-      frameCount: plan.runs.reduce((sum, run) => sum + run.times.length, 0),
+      frameCount: schedule.runs.reduce((sum, run) => sum + run.times.length, 0),
       copiedSets: copying?.copiedSets ?? null,
       sound: encoder && {
         source: encoder.source,
         packetCount:
-          Math.ceil((plan.durationS * soundFormat.sampleRate) / AAC_FRAME) + SPARE_AAC_FRAMES,
+          Math.ceil((schedule.durationS * soundFormat.sampleRate) / AAC_FRAME) + SPARE_AAC_FRAMES,
       },
       chapters: request.chapters.map(({ startMs, title }) => ({
-        startS: reelTimeAsked(plan, startMs),
+        startS: scheduledTime(schedule, startMs),
         title,
       })),
     });
     undo.push(() => writer.cancel());
     await writer.start();
 
-    const count = progressCounter(plan.runs, onProgress);
+    const count = progressCounter(schedule.runs, onProgress);
     const blocks = encoder
-      ? soundTasks(plan.parts, soundFormat, encoder, (part, span) => damage.add(part, span))
+      ? soundTasks(schedule.parts, soundFormat, encoder, (part, span) => damage.add(part, span))
       : [];
     const sound = inOrder(blocks, { lanes: 2, ahead: SOUND_BLOCKS_AHEAD });
     const pictures = inOrder(
-      plan.runs
+      schedule.runs
         .filter((run) => !run.isCopied)
         .map((run) => () => encodeRun(run, job, () => count(run))),
       { lanes: platform.lanes, ahead: 2 * platform.lanes + 2 },

@@ -1,30 +1,7 @@
 import type { Size } from '../../core/geometry';
+import type { Measure, Shape, Words } from '../../core/reel/graphics/shapes';
 
-export interface Box extends Size {
-  readonly x: number;
-  readonly y: number;
-}
-
-export interface Fill extends Box {
-  readonly kind: 'block' | 'disc';
-  readonly colour: string;
-}
-
-/** One line of text, which fits its box. */
-export interface Words extends Box {
-  readonly kind: 'words';
-  readonly text: string;
-  readonly fontSize: number;
-  readonly align: 'left' | 'centre' | 'right';
-  readonly colour: string;
-}
-
-export type Shape = Fill | Words;
-
-/** The width of a line of text in the board's typeface. */
-export type Measure = (text: string, fontSize: number) => number;
-
-/** All that a platform has to supply for the scoreboard. */
+/** All that a platform has to supply for a reel's overlays. */
 export interface Painter {
   readonly measure: Measure;
   /**

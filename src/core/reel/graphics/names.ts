@@ -1,6 +1,6 @@
-import { lettersOf, shortNames } from '../../core/score/short-names';
-import type { Pair } from '../../core/score/state';
-import type { Measure } from './painter';
+import { lettersOf, shortNames } from '../../score/short-names';
+import type { Pair } from '../../score/state';
+import type { Measure } from './shapes';
 
 export interface FittedName {
   readonly lines: readonly string[];

@@ -1,8 +1,8 @@
 import { EncodedPacketSink, type EncodedPacket } from 'mediabunny';
 import { throwIfCancelled } from '../../core/errors';
-import type { Piece } from '../../core/source';
 import { clamp } from '../../core/maths';
-import { contains, firstIndex, intersect, lengthOf, totalLength, type Span } from '../../core/span';
+import type { ReelItem } from '../../core/reel/items';
+import { contains, firstIndex, intersect, lengthOf, type Span } from '../../core/span';
 import { packetsAround } from '../recording/frame-index';
 import {
   fileTimeMs,
@@ -13,13 +13,13 @@ import {
 } from '../recording/recording';
 import { splitByLengths, startsAfresh } from '../h264/avc';
 
-/** What a piece has of one stretch, moved onto its frames. `startS` and `endS` are on its track's clock. */
+/** What an item has of one stretch, moved onto its frames. `startS` and `endS` are on its track's clock. */
 export interface Part {
-  readonly piece: Piece;
+  readonly item: ReelItem;
   readonly recording: Recording;
   readonly stretch: Stretch;
-  /** Where it would start in the reel if no cut moved. */
-  readonly askedMs: number;
+  /** Where it starts on the plan's clock, on which no cut has moved. */
+  readonly plannedMs: number;
   readonly startS: number;
   readonly endS: number;
   readonly reelStartS: number;
@@ -28,7 +28,7 @@ export interface Part {
 /** Consecutive frames of a part that need no others: the unit of work. */
 export interface Run {
   readonly part: Part;
-  /** The timestamps of its frames, ascending. There is at least one. */
+  /** The timestamps of its frames, ascending, and at least one. Only the first of a still's is real. */
   readonly times: readonly number[];
   /** Whether its frames go into the reel as they are. The first is then a key frame. */
   readonly isCopied: boolean;
@@ -36,7 +36,8 @@ export interface Run {
   readonly reelStartS: number;
 }
 
-export interface Plan {
+/** A plan moved onto its files' frames, and divided into work. */
+export interface Schedule {
   readonly parts: readonly Part[];
   readonly runs: readonly Run[];
   readonly durationS: number;
@@ -167,25 +168,51 @@ async function runsOf(
 const median = (values: number[]): number | undefined =>
   values.sort((a, b) => a - b)[values.length >> 1];
 
+/** A still repeats its frame at its file's rate, for a whole number of frames. */
+async function stillRun(
+  item: ReelItem,
+  recording: Recording,
+  stretch: Stretch,
+  reelStartS: number,
+): Promise<Run> {
+  const [sink, options] = [new EncodedPacketSink(stretch.video), { metadataOnly: true }];
+  const frame =
+    (await sink.getPacket(trackTime(stretch, item.endMs) - 1e-6, options)) ??
+    (await sink.getFirstPacket(options));
+  const [startS, { fps }] = [frame?.timestamp ?? 0, item.file];
+  const length = Math.max(1, Math.round((lengthOf(item.reel) * fps) / 1000));
+  const [plannedMs, endS] = [item.reel.startMs, startS + length / fps];
+  const part = { item, recording, stretch, plannedMs, startS, endS, reelStartS };
+  const times = Array.from({ length }, (_, n) => startS + n / fps);
+  return { part, times, isCopied: false, reelStartS };
+}
+
 /**
- * Lays the pieces end to end, from the files' indexes alone. Each lasts from its first frame to the
+ * Lays the items end to end, from the files' indexes alone. Each lasts from its first frame to the
  * frame after its last, so a steady frame rate stays steady across every cut.
  */
-export async function planReel(
-  pieces: readonly Piece[],
-  recordingOf: (piece: Piece) => Recording,
+export async function scheduleItems(
+  items: readonly ReelItem[],
+  recordingOf: (item: ReelItem) => Recording,
   { copies, lanes, signal }: { copies: boolean; lanes: number; signal: AbortSignal },
-): Promise<Plan> {
+): Promise<Schedule> {
   const [parts, runs, frameLengths] = [[] as Part[], [] as Run[], [] as number[]];
-  const totalMs = totalLength(pieces);
-  let [durationS, reachedMs] = [0, 0];
-  const spans = pieces.flatMap((piece) =>
-    stretchesIn(recordingOf(piece), piece).map((each) => ({ ...each, piece })),
+  const totalMs = items.at(-1)?.reel.endMs ?? 0;
+  let durationS = 0;
+  const spans = items.flatMap((item) =>
+    stretchesIn(recordingOf(item), item).map((each) => ({ ...each, item })),
   );
-  for (const { piece, stretch, span } of spans) {
+  for (const { item, stretch, span } of spans) {
     throwIfCancelled(signal);
-    const askedMs = reachedMs;
-    reachedMs += lengthOf(span);
+    const recording = recordingOf(item);
+    if (item.kind === 'still') {
+      const run = await stillRun(item, recording, stretch, durationS);
+      parts.push(run.part);
+      runs.push(run);
+      durationS += run.part.endS - run.part.startS;
+      continue;
+    }
+    const plannedMs = item.reel.startMs + span.startMs - item.startMs;
     const found = await packetsOf(stretch, span);
     const times = found.packets.map(({ timestamp }) => timestamp).sort((a, b) => a - b);
     if (!times.length && lengthOf(span) <= MAX_SNAP_S * 1000) continue;
@@ -198,10 +225,9 @@ export async function planReel(
     // An edit list may end a stretch within its last frame.
     const isTrimmed = fileTimeMs(stretch, found.untilS) > stretch.endMs;
     const endS = snap(span.endMs, isTrimmed ? Infinity : found.untilS);
-    const recording = recordingOf(piece);
-    const part = { piece, recording, stretch, askedMs, startS, endS, reelStartS: durationS };
+    const part = { item, recording, stretch, plannedMs, startS, endS, reelStartS: durationS };
     parts.push(part);
-    const afterS = (totalMs - reachedMs) / 1000;
+    const afterS = (totalMs - plannedMs - lengthOf(span)) / 1000;
     for (const run of await runsOf(part, found, times, { copies, afterS, lanes })) runs.push(run);
     frameLengths.push(median(times.slice(1).map((time, n) => time - times[n]!)) ?? endS - startS);
     durationS += endS - startS;
@@ -209,9 +235,16 @@ export async function planReel(
   return { parts, runs, durationS, fps: 1 / (median(frameLengths) || 1 / 30) };
 }
 
-/** Where a moment of the reel as it was asked for lies once the cuts have moved onto frames. */
-export function reelTimeAsked({ parts }: Plan, askedMs: number): number {
-  const part = parts[Math.max(0, firstIndex(parts, (next) => next.askedMs > askedMs) - 1)]!;
-  const intoS = Math.max(0, askedMs - part.askedMs) / 1000;
+/** Where a part's frame lies on the plan's clock, by which its crop and overlays are timed. */
+export const plannedTime = ({ item, stretch, startS }: Part, timestampS: number): number =>
+  item.reel.startMs +
+  (item.kind === 'still'
+    ? fileTimeMs({ zeroS: startS }, timestampS)
+    : fileTimeMs(stretch, timestampS) - item.startMs);
+
+/** Where a moment of the plan lies in the reel, once the cuts have moved onto frames. */
+export function scheduledTime({ parts }: Schedule, plannedMs: number): number {
+  const part = parts[Math.max(0, firstIndex(parts, (next) => next.plannedMs > plannedMs) - 1)]!;
+  const intoS = Math.max(0, plannedMs - part.plannedMs) / 1000;
   return part.reelStartS + Math.min(intoS, part.endS - part.startS);
 }

@@ -1,21 +1,11 @@
 import { GRID_CELLS, GRID_COLUMNS, motion } from '../detection/features/rows';
 import { STEP_MS, type MatchFeatures } from '../detection/types';
-import type { Area, Project } from '../project';
-import { VERTICAL_ASPECT } from '../reel/size';
-import { clamp } from '../maths';
+import { stepsOf, trackWithin } from '../highlights/measure';
+import { clamp, interpolate } from '../maths';
+import type { Area } from '../project';
 import type { Span } from '../span';
-import { makeCut } from '../timeline/cut';
-import { stepsOf, trackWithin } from './measure';
-
-/**
- * Fills the reel's picture with a full-height window of the upright source, which moves sideways.
- * `centres[n]` is the window's centre at `n * stepMs` on the match's clock, as a share of the
- * source's width; between two it moves evenly. Each keeps the window inside the picture.
- */
-export interface Pan {
-  readonly stepMs: number;
-  readonly centres: readonly number[];
-}
+import type { Pan } from './items';
+import { VERTICAL_ASPECT } from './size';
 
 /** The ball leads, and the players' motion takes over only where no ball is seen for a while. */
 const MOTION_WEIGHT = 0.08;
@@ -59,7 +49,8 @@ function busiest(picture: Uint8Array, step: number, court: Area): { x: number; w
   return { x, weight: weight + REST_WEIGHT };
 }
 
-function pathThrough(features: MatchFeatures, span: Span, court: Area | null): number[] {
+/** The crop of a vertical reel through a span of the match. */
+export function followPlay(features: MatchFeatures, span: Span, court: Area | null): Pan {
   const half = VERTICAL_ASPECT / features.aspect / 2;
   const [first] = stepsOf(features, span);
   const ball = Array.from(trackWithin(features, span, court).x);
@@ -81,27 +72,5 @@ function pathThrough(features: MatchFeatures, span: Span, court: Area | null): n
     });
     path = smooth(pulled, CORRECTION);
   }
-  return path;
-}
-
-/** The crop of a vertical reel. Each segment has a path of its own, so nothing swings at a join. */
-export function followPlay(project: Project, features: MatchFeatures): Pan {
-  const centres = new Array<number>(features.stepCount + 1).fill(0.5);
-  for (const segment of makeCut(project).segments) {
-    const path = pathThrough(features, segment, project.court);
-    const [first, end] = stepsOf(features, segment);
-    // A step beyond each end too, since frames fall between steps.
-    for (let step = Math.max(0, first - 1); step <= Math.min(end + 1, features.stepCount); step++) {
-      centres[step] = path[clamp(step - first, 0, path.length - 1)] ?? 0.5;
-    }
-  }
-  return { stepMs: STEP_MS, centres };
-}
-
-/** The window's centre at a moment of the match. */
-export function centreAt({ stepMs, centres }: Pan, matchMs: number): number {
-  'worklet';
-  const position = Math.min(centres.length - 1, Math.max(0, matchMs / stepMs));
-  const before = centres[Math.floor(position)] ?? 0.5;
-  return before + ((centres[Math.ceil(position)] ?? before) - before) * (position % 1);
+  return (matchMs) => (path.length ? interpolate(path, matchMs / STEP_MS - first) : 0.5);
 }

@@ -1,7 +1,8 @@
 import type { SkCanvas, Skia, SkData, SkParagraph } from '@shopify/react-native-skia';
 import type { Size } from '../../core/geometry';
 import { ReelError } from '../../core/errors';
-import { originOf, type Painter, type Shape } from './painter';
+import type { Shape } from '../../core/reel/graphics/shapes';
+import { originOf, type Painter } from './painter';
 
 const FAMILY = 'VolleyReel Board';
 /** Wide enough that no line wraps. */
@@ -50,7 +51,7 @@ export function skiaPainter(skia: typeof Skia, font: SkData): Painter {
 
   function pngOf({ width, height }: Size, shapes: readonly Shape[]): Uint8Array {
     const surface = skia.Surface.Make(width, height);
-    if (!surface) throw new ReelError('codec', 'This device could not draw the scoreboard.');
+    if (!surface) throw new ReelError('codec', { id: 'overlayNotDrawn' });
     const canvas = surface.getCanvas();
     canvas.clear(skia.Color('transparent'));
     for (const shape of shapes) draw(canvas, shape);

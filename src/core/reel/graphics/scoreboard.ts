@@ -1,8 +1,8 @@
-import type { Size } from '../../core/geometry';
-import type { Standing } from '../../core/score/standing';
-import { namesOf, ofTeam, opponentOf, type Pair, type Team } from '../../core/score/state';
+import type { Box, Size } from '../../geometry';
+import type { Standing } from '../../score/standing';
+import { namesOf, ofTeam, opponentOf, type Pair, type Team } from '../../score/state';
 import { fitNames } from './names';
-import type { Box, Fill, Measure, Shape, Words } from './painter';
+import { block, COLOURS, even, words, type Measure, type Shape, type Words } from './shapes';
 
 export interface BoardTeams {
   readonly teams: Pair<string>;
@@ -17,14 +17,6 @@ export interface Board {
   shapesOf(standing: Standing): Shape[];
 }
 
-const COLOURS = {
-  dark: '#16130F',
-  sets: '#3B352E',
-  light: '#FFFBF2',
-  muted: '#E4DACA',
-  ball: '#FFC533',
-};
-
 /** Widths, heights and font sizes, in heights of the bar. */
 const CELL = { colour: 0.2, margin: 0.28, serve: 0.56, sets: 0.66, points: 1.2, seam: 0.03 };
 const NAME = { least: 1.7, most: 4.4, size: 0.42, leading: 1.16 };
@@ -38,8 +30,6 @@ const BAR = { landscape: 0.072, portrait: 0.08, least: 22 };
 const INSET = 0.04;
 /** Chat and social apps put their own buttons over the top of an upright video. */
 const PORTRAIT_TOP = 0.09;
-
-const even = (length: number): number => 2 * Math.floor(length / 2);
 
 /**
  * One bar, mirrored about the points: colour, name, serve, sets, points. It sits at the top left,
@@ -79,15 +69,6 @@ export function layOutBoard(picture: Size, look: BoardTeams, measure: Measure): 
   const nameX = px(CELL.colour) + px(CELL.margin);
   const setsX = nameX + room + px(CELL.serve);
   const pointsX = setsX + px(CELL.sets);
-  const block = (box: Box, colour: string): Fill => ({ kind: 'block', ...box, colour });
-  const words = (box: Box, text: string, fontSize: number, colour: string): Words => ({
-    kind: 'words',
-    ...box,
-    text,
-    fontSize,
-    colour,
-    align: 'centre',
-  });
 
   function halfOf(team: Team, standing: Standing): Shape[] {
     const onLeft = team === standing.left;

@@ -1,0 +1,131 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import type { Size } from '../../core/geometry';
+import { layOut, type Graphic, type Overlay } from '../../core/reel/graphics/graphic';
+import type { Shape } from '../../core/reel/graphics/shapes';
+import type { Standing } from '../../core/score/standing';
+import { namesOf, ofTeam, opponentOf, type Pair } from '../../core/score/state';
+import { contains } from '../../core/span';
+import { loadPainter } from '../platform/painter';
+import { FONT } from '../theme';
+import { useLoaded } from '../use-loaded';
+import type { Clock } from './clock';
+import type { Player } from './player';
+import { usePlayerState } from './use-player';
+
+/** Graphics are laid out as for a 1080p reel and then scaled, so their proportions are the export's. */
+const REEL_SHORT_SIDE = 1080;
+const JUSTIFY = { left: 'flex-start', centre: 'center', right: 'flex-end' } as const;
+
+interface Props {
+  readonly player: Player;
+  readonly overlays: readonly Overlay[];
+  /** The one that the overlays are timed by, if not the match's. */
+  readonly clock?: Clock;
+}
+
+/** What the export burns in, as a child of `PlayerView`. */
+export function Overlays({ player, overlays, clock }: Props): ReactElement {
+  const [picture, setPicture] = useState<Size | null>(null);
+  const shown = usePlayerState(
+    player,
+    useShallow(({ timeMs }) => {
+      // The last picture stays up at the end, and its overlays with it.
+      const shownMs = clock ? Math.min(clock.fromMatch(timeMs), clock.durationMs - 1) : timeMs;
+      return overlays.filter((overlay) => contains(overlay, shownMs));
+    }),
+  );
+  return (
+    <View style={styles.cover} onLayout={({ nativeEvent }) => setPicture(nativeEvent.layout)}>
+      {picture &&
+        picture.height > 0 &&
+        shown.map(({ graphic }, index) => <GraphicView key={index} {...{ graphic, picture }} />)}
+    </View>
+  );
+}
+
+function GraphicView({
+  graphic,
+  picture,
+}: {
+  graphic: Graphic;
+  picture: Size;
+}): ReactElement | null {
+  const painter = useLoaded(loadPainter);
+  const scale = Math.min(picture.width, picture.height) / REEL_SHORT_SIDE;
+  const [width, height] = [Math.round(picture.width / scale), Math.round(picture.height / scale)];
+  const drawing = useMemo(
+    () => painter && layOut(graphic, { width, height }, painter.measure),
+    [painter, width, height, graphic],
+  );
+  if (!drawing) return null;
+  const { box, shapes } = drawing;
+  return (
+    <View
+      accessible
+      role="img"
+      testID={graphic.kind}
+      aria-label={
+        graphic.kind === 'scoreboard'
+          ? describe(graphic.standing, namesOf(graphic))
+          : shapes.flatMap((shape) => (shape.kind === 'words' ? shape.text : [])).join('. ')
+      }
+      style={[
+        styles.board,
+        { left: box.x * scale, top: box.y * scale, width: box.width, height: box.height },
+        { transform: [{ scale }] },
+      ]}
+    >
+      {shapes.map((shape, index) => (
+        <Drawn key={index} shape={shape} />
+      ))}
+    </View>
+  );
+}
+
+function describe({ left, points, sets, setNumber }: Standing, names: Pair<string>): string {
+  const order = [left, opponentOf(left)];
+  const scores = order.map((team) => `${ofTeam(names, team)} ${ofTeam(points, team)}`);
+  return `Set ${setNumber}: ${scores.join(', ')}. Sets ${order.map((team) => ofTeam(sets, team)).join(' to ')}.`;
+}
+
+function Drawn({ shape }: { readonly shape: Shape }): ReactElement {
+  const { x: left, y: top, width, height, colour } = shape;
+  if (shape.kind !== 'words') {
+    const borderRadius = shape.kind === 'disc' ? width / 2 : 0;
+    return (
+      <View
+        style={[styles.shape, { left, top, width, height, borderRadius, backgroundColor: colour }]}
+      />
+    );
+  }
+  // Screen text can be a hair wider than what was measured, so it gets room beyond its free end.
+  const { text, fontSize, align } = shape;
+  const spare = { left: 0, centre: fontSize / 2, right: fontSize }[align];
+  const box = {
+    left: left - spare,
+    top: top - fontSize,
+    width: width + fontSize,
+    height: height + 2 * fontSize,
+  };
+  return (
+    <View style={[styles.shape, styles.line, box, { justifyContent: JUSTIFY[align] }]}>
+      <Text
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={[styles.words, { fontSize, color: colour }]}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  board: { position: 'absolute', transformOrigin: 'top left' },
+  shape: { position: 'absolute' },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  words: { fontFamily: FONT.semibold, includeFontPadding: false },
+});

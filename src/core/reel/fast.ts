@@ -1,0 +1,21 @@
+import type { Message } from '../messages';
+import type { Span } from '../span';
+import type { ReelPlan } from './plan';
+import { reelSize } from './size';
+
+/** Why a reel cannot copy the original picture. */
+export type NotFastReason = Extract<Message, { id: `notFast${string}` }>;
+
+/** What in a plan rules a fast export out; null if nothing does. An engine may find more in the files. */
+export function whyNotFast({
+  items,
+  overlays,
+  height,
+}: Pick<ReelPlan, 'items' | 'height'> & { overlays: readonly Span[] }): NotFastReason | null {
+  if (items.some(({ kind }) => kind === 'still')) return { id: 'notFastStill' };
+  if (overlays.length) return { id: 'notFastOverlay' };
+  if (items.some(({ windowShare }) => windowShare < 1)) return { id: 'notFastCropped' };
+  return items[0] && height < reelSize(items[0].file, 'source').height
+    ? { id: 'notFastResized' }
+    : null;
+}

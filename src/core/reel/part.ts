@@ -1,0 +1,104 @@
+import type { MatchFeatures } from '../detection/types';
+import type { Project } from '../project';
+import { hasScore } from '../score/score';
+import { piecesOf } from '../source';
+import { contains, totalLength, type Span } from '../span';
+import { makeCut, toReelTime, type Cut, type Segment } from '../timeline/cut';
+import { reelEntries, type ReelEntry } from './entries';
+import { scoreboardsOf, type Overlay } from './graphics/graphic';
+import type { ItemSource } from './items';
+import { followPlay } from './pan';
+import { isCropped } from './size';
+import { needsFeatures, type RalliesPart, type ReelOptions } from './spec';
+
+export interface ReelSegment extends Segment {
+  readonly projectId: string;
+}
+
+/** What one part of a spec adds to the plan. */
+export interface PlannedPart {
+  readonly sources: readonly ItemSource[];
+  readonly segments: readonly ReelSegment[];
+  readonly entries: readonly ReelEntry[];
+  readonly overlays: readonly Overlay[];
+  readonly endMs: number;
+}
+
+function cutFor(project: Project, clipIds: readonly string[] | undefined): Cut {
+  if (!clipIds) return makeCut(project);
+  const clips = project.clips.map((clip) => ({ ...clip, leftOut: false }));
+  return makeCut({ ...project, clips, highlights: clipIds });
+}
+
+/** A segment as footage, with a still of one millisecond's span before each freeze in it goes on. */
+function splitAtFreezes(
+  segment: Span,
+  freezes: NonNullable<RalliesPart['freezes']>,
+): (Span & { holdMs?: number })[] {
+  const own = freezes.filter(({ matchMs }) => contains(segment, matchMs));
+  const endOf = (n: number): number => own[n]?.matchMs ?? segment.endMs;
+  return [
+    { startMs: segment.startMs, endMs: endOf(0) },
+    ...own.flatMap(({ matchMs, durationMs }, n) => [
+      { startMs: matchMs, endMs: matchMs + 1, holdMs: durationMs },
+      { startMs: matchMs, endMs: endOf(n + 1) },
+    ]),
+  ].filter(({ startMs, endMs }) => startMs < endMs);
+}
+
+/** Plans the rallies of one project, from `startMs` on the reel's clock. */
+export function planRallies(
+  part: RalliesPart,
+  project: Project,
+  startMs: number,
+  options: ReelOptions,
+  features: MatchFeatures | undefined,
+): PlannedPart {
+  const { projectId, captions = [] } = part;
+  const cut = cutFor(project, part.clipIds);
+  const freezes = (part.freezes ?? [])
+    .filter(({ matchMs }) => cut.segments.some((segment) => contains(segment, matchMs)))
+    .filter(({ durationMs }) => durationMs > 0)
+    .sort((a, b) => a.matchMs - b.matchMs);
+  /** When the reel first shows a moment of the match. One that was cut out maps to the next join. */
+  const toReel = (matchMs: number): number =>
+    freezes.reduce(
+      (reelMs, freeze) => reelMs + (freeze.matchMs < matchMs ? freeze.durationMs : 0),
+      startMs + toReelTime(cut, matchMs),
+    );
+
+  const [sources, segments] = [[] as ItemSource[], [] as ReelSegment[]];
+  let reelStartMs = startMs;
+  for (const segment of cut.segments) {
+    // Each segment has a path of its own, so nothing swings at a join.
+    const path =
+      features && needsFeatures(project, options)
+        ? followPlay(features, segment, project.court)
+        : () => 0.5;
+    for (const { holdMs, ...span } of splitAtFreezes(segment, freezes)) {
+      const pieces = piecesOf(project.sources, span);
+      for (const piece of pieces) {
+        const pan = isCropped(piece.file, options.shape) ? path : undefined;
+        sources.push({ ...piece, projectId, holdMs, pan });
+      }
+      if (!holdMs) segments.push({ ...segment, ...span, projectId, reelStartMs });
+      reelStartMs += holdMs ?? totalLength(pieces);
+    }
+  }
+
+  const overlays = [
+    ...(options.scoreboard && hasScore(project) ? scoreboardsOf(project) : []),
+    ...captions.map(({ text, ...span }): Overlay => ({
+      ...span,
+      graphic: { kind: 'caption', text },
+    })),
+  ]
+    .map((overlay) => ({
+      ...overlay,
+      startMs: toReel(overlay.startMs),
+      endMs: toReel(overlay.endMs),
+    }))
+    .filter((overlay) => overlay.startMs < overlay.endMs);
+  const entries = reelEntries(project, cut, toReel);
+  return { sources, segments, entries, overlays, endMs: reelStartMs };
+}
