@@ -1,6 +1,7 @@
 // What `cut` and `detect` say about an analysis, beyond its rallies.
 import { countOf } from '../core/format';
-import { filmingAdvice, POOR_QUALITY, type Quality } from '../core/quality';
+import { filmingAdvice, POOR_QUALITY } from '../core/messages/quality';
+import type { Quality } from '../core/quality';
 import type { Span } from '../core/span';
 import { formatSpan } from '../core/time';
 

@@ -4,8 +4,9 @@ import { skippedByName } from '../core/companion-files';
 import { ReelError } from '../core/errors';
 import { checkDocumentSize } from '../core/formats/document';
 import { readEditList, type EditList } from '../core/formats/edit-list';
+import { word } from '../core/messages';
+import { wordRecordingNotes } from '../core/messages/recording-notes';
 import { createProject, type Project } from '../core/project';
-import { wordRecordingNotes } from '../core/recording-notes';
 import { durationOf, type Sources } from '../core/source';
 import { overlaps } from '../core/span';
 import { formatSpan } from '../core/time';
@@ -81,7 +82,9 @@ export async function analyseMatch(project: Project, workspace: Workspace): Prom
 export async function loadEditList(path: string, sources: Sources): Promise<EditList> {
   try {
     checkDocumentSize(path, (await stat(path)).size);
-    return readEditList(path, await readFile(path), sources);
+    const list = readEditList(path, await readFile(path), sources);
+    list.notes.map(word).forEach(note);
+    return list;
   } catch (error) {
     throw fileError(error, 'read', path);
   }

@@ -1,7 +1,7 @@
 import type { Findings } from './detection/types';
+import type { Message } from './messages';
 import type { Area, Project } from './project';
 import { lengthOf, subtract, type Span } from './span';
-import { formatSpan } from './time';
 import { applyRallies } from './timeline/edits';
 import { playableSpans } from './timeline/range';
 
@@ -30,18 +30,10 @@ const cornersOf = (area: Area | null): string =>
 export const courtChangedSinceAnalysis = ({ analysed, court }: Project): boolean =>
   analysed !== null && cornersOf(analysed.court) !== cornersOf(court);
 
-const LISTED_SPANS = 3;
-
-/** Why the project should be analysed again, as a sentence; null if it need not, or never was. */
-export function wordUnanalysed(project: Project): string | null {
+/** Why the project should be analysed again; null if it need not, or never was. */
+export function whyAnalyseAgain(project: Project): Message | null {
   if (!project.analysed) return null;
   const spans = unanalysedSpans(project);
-  if (spans.length) {
-    const listed = spans.slice(0, LISTED_SPANS).map((span) => formatSpan(span));
-    const more = spans.length > LISTED_SPANS ? ` and ${spans.length - LISTED_SPANS} more` : '';
-    return `Not analysed yet: ${listed.join(', ')}${more}. Rallies there are missing.`;
-  }
-  return courtChangedSinceAnalysis(project)
-    ? 'Your court’s frame has changed since the rallies were found.'
-    : null;
+  if (spans.length) return { id: 'notAnalysedYet', spans };
+  return courtChangedSinceAnalysis(project) ? { id: 'courtChanged' } : null;
 }

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { sourceFile } from '../../test/support/projects';
 import { skippedAsProxy, skippedByName } from './companion-files';
+import { wordIfAny } from './messages';
 import type { SourceFile } from './source';
 
 const keptByName = (names: string) => {
@@ -23,7 +24,7 @@ const large = sourceFile({ name: 'C0001.MP4', width: 1920, height: 1080, recorde
 const verdict = (facts: Partial<SourceFile>) => {
   const small = { ...large, width: 640, height: 360, recordedAt: null, ...facts };
   expect(skippedAsProxy(large, [large, small])).toBeNull();
-  return skippedAsProxy(small, [large, small]);
+  return wordIfAny(skippedAsProxy(small, [large, small]));
 };
 
 it.each([

@@ -1,5 +1,6 @@
 // Beside each recording, cameras write files that are no part of the match: a small copy for their
 // phone app (a proxy), a thumbnail, flight data. Selecting a whole card selects those too.
+import type { Message } from './messages';
 import type { SourceFile } from './source';
 
 interface Named {
@@ -26,14 +27,17 @@ const takeOf = ({ name }: Named): string =>
     .replace(/^G[HXLS](?=\d{6}$)/i, 'G')
     .toLowerCase();
 
-const proxyNote = (proxy: Named, original: Named): string =>
-  `Skipped "${proxy.name}": it is a small copy of "${original.name}".`;
+const proxyNote = ({ name }: Named, original: Named): Message => ({
+  id: 'skippedProxy',
+  name,
+  original: original.name,
+});
 
 /** Says why a file is skipped, where its name is enough to tell. A file on its own never is. */
-export function skippedByName(file: Named, all: readonly Named[]): string | null {
+export function skippedByName(file: Named, all: readonly Named[]): Message | null {
   const videos = all.filter(({ name }) => !NOT_VIDEO.test(name));
   if (videos.length && NOT_VIDEO.test(file.name)) {
-    return `Skipped "${file.name}": it is not a video.`;
+    return { id: 'skippedNotVideo', name: file.name };
   }
   if (!PROXY_EXTENSION.test(file.name)) return null;
   const original = videos.find(
@@ -52,7 +56,7 @@ function isProxyOf(file: SourceFile, other: SourceFile): boolean {
 }
 
 /** Says why a file is skipped, where another shows the same minutes in a larger picture. */
-export function skippedAsProxy(file: SourceFile, all: readonly SourceFile[]): string | null {
+export function skippedAsProxy(file: SourceFile, all: readonly SourceFile[]): Message | null {
   const original = all.find((other) => isProxyOf(file, other));
   return original ? proxyNote(file, original) : null;
 }

@@ -8,3 +8,6 @@ export function formatBytes(bytes: number): string {
   if (bytes >= 1e6) return `${(bytes / 1e6).toFixed(bytes < 1e7 ? 1 : 0)} MB`;
   return `${Math.ceil(bytes / 1e3)} kB`;
 }
+
+/** "25–21". */
+export const formatPair = ([a, b]: readonly [number, number]): string => `${a}–${b}`;

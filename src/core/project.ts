@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
+import { saying } from './messages';
 import { qualitySchema } from './quality';
 import { NO_SCORE, scoreStateSchema } from './score/state';
 import { cutOptionsSchema, DEFAULT_SETTINGS, type Settings } from './settings';
@@ -40,11 +41,13 @@ export const clipSchema = z.object({
 });
 export type Clip = z.infer<typeof clipSchema>;
 
+const MAX_NAME_LENGTH = 60;
+
 export const projectNameSchema = z
   .string()
   .trim()
-  .min(1, 'Give the project a name.')
-  .max(60, 'A name can have at most 60 characters.');
+  .min(1, saying({ id: 'nameEmpty' }))
+  .max(MAX_NAME_LENGTH, saying({ id: 'nameTooLong', max: MAX_NAME_LENGTH }));
 
 /**
  * Everything the user has decided about one match. It is never changed in place: an edit is a

@@ -1,14 +1,14 @@
 import { z } from 'zod';
+import { saying, type Message } from './messages';
 
 export const MAX_PADDING_MS = 10_000;
 export const MAX_MERGE_GAP_MS = 15_000;
 
-const upTo = (maxMs: number, what: string): z.ZodInt => {
-  const message = `${what} must be between 0 and ${maxMs / 1000} seconds.`;
-  return z.int(message).min(0, message).max(maxMs, message);
-};
-const paddingMs = upTo(MAX_PADDING_MS, 'Padding');
-const mergeGapMs = upTo(MAX_MERGE_GAP_MS, 'The merge gap');
+export const BAD_PADDING: Message = { id: 'badPadding', maxMs: MAX_PADDING_MS };
+export const BAD_MERGE_GAP: Message = { id: 'badMergeGap', maxMs: MAX_MERGE_GAP_MS };
+
+const paddingMs = z.int(saying(BAD_PADDING)).min(0).max(MAX_PADDING_MS);
+const mergeGapMs = z.int(saying(BAD_MERGE_GAP)).min(0).max(MAX_MERGE_GAP_MS);
 
 export const cutOptionsSchema = z.object({
   paddingBeforeMs: paddingMs,

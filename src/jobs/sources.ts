@@ -1,6 +1,7 @@
 import { skippedAsProxy, skippedByName } from '../core/companion-files';
 import { ReelError } from '../core/errors';
 import { LIMITS } from '../core/limits';
+import { word, type Message } from '../core/messages';
 import { durationOf, isSameRecording, type SourceFile, type Sources } from '../core/source';
 import type { MediaEngine } from '../media/engine';
 
@@ -23,8 +24,8 @@ export async function openFiles(
   files: readonly NamedFile[],
 ): Promise<OpenedFiles> {
   const skipped: string[] = [];
-  const isKept = (skipNote: string | null): boolean => {
-    if (skipNote) skipped.push(skipNote);
+  const isKept = (skipNote: Message | null): boolean => {
+    if (skipNote) skipped.push(word(skipNote));
     return !skipNote;
   };
   const probed: SourceFile[] = [];

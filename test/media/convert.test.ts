@@ -1,6 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { beforeAll, expect, it } from 'vitest';
+import { word } from '../../src/core/messages';
 import { convertRecording } from '../../src/media/node/convert/convert';
 import { ffprobe, readFrameNumbers, readLuma, tempDir } from '../support/media';
 import { judge, PICTURE_CASES } from './export-pictures';
@@ -25,7 +26,8 @@ beforeAll(() => void makePlain(plain));
 
 async function convert(path: string) {
   const copy = `${path}.partial`;
-  return { copy, ...(await convertRecording(path, copy)) };
+  const converted = await convertRecording(path, copy);
+  return { ...converted, copy, notes: converted.notes.map(word) };
 }
 
 async function expectCopy(path: string, numbers: number[], notes: RegExp[] = []): Promise<string> {

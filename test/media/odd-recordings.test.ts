@@ -16,6 +16,7 @@ import {
   rewrite,
   spliceIndex,
   watch,
+  withEdits,
   withSilentFirstTrack,
 } from './odd-recordings';
 
@@ -64,6 +65,14 @@ it.each([
   const path = remux(plain, at(name), '-output_ts_offset', '500', ...args);
   expect((await open(path)).durationMs).toBe(6000);
   await expectMiddle(path, false);
+});
+
+it.each([2, 0.5])('says where an edit list changes the speed to %d', async (speed) => {
+  const path = withEdits(plain, at(`speed-${speed}.mov`), [
+    [0, 2],
+    [2, 4, speed],
+  ]);
+  expect((await open(path)).notes).toEqual([{ code: 'speedChanged', atMs: 2000 }]);
 });
 
 it('starts the clock at the first frame', async () => {

@@ -43,15 +43,19 @@ export function spliceIndex(
 }
 
 /** A MOV that shows only these seconds of another, in this order, as QuickTime Player saves one. */
-export const withEdits = (from: string, to: string, kept: [fromS: number, toS: number][]): string =>
+export const withEdits = (
+  from: string,
+  to: string,
+  kept: [fromS: number, toS: number, speed?: number][],
+): string =>
   rewrite(remux(from, to), to, (bytes) => {
     for (let at = bytes.indexOf('moov'); (at = bytes.indexOf('elst', at + 4)) > 0;) {
       const ticks = bytes.readUInt32BE(bytes.indexOf('mdhd', at) + 16);
       const delay = bytes.readUInt32BE(at + 16);
-      const words = kept.flatMap(([fromS, toS]) => [
-        1000 * (toS - fromS),
+      const words = kept.flatMap(([fromS, toS, speed = 1]) => [
+        (1000 * (toS - fromS)) / speed,
         delay + fromS * ticks,
-        0x10000,
+        0x10000 * speed,
       ]);
       const list = Buffer.alloc(4 + 4 * words.length);
       [kept.length, ...words].forEach((word, n) => list.writeUInt32BE(Math.round(word), 4 * n));

@@ -1,3 +1,4 @@
+import { wordIfAny } from '../../src/core/messages';
 import { attach, settled } from './platform';
 
 import { readFileSync } from 'node:fs';
@@ -23,7 +24,7 @@ import {
 } from '../../src/app/state/projects';
 import { library, retrySaving, useSaving } from '../../src/app/state/saving';
 import { relink } from '../../src/app/state/sources';
-import { applyFindings, wordUnanalysed } from '../../src/core/analysed';
+import { applyFindings, whyAnalyseAgain } from '../../src/core/analysed';
 import type { Project } from '../../src/core/project';
 import { changeScore } from '../../src/core/score/edits';
 import * as clips from '../../src/core/timeline/edits';
@@ -174,14 +175,14 @@ describe('a card', () => {
   });
 
   it('tells of a part that was never analysed, until it has been', async () => {
-    expect(wordUnanalysed(await stored('a'))).toBeNull();
+    expect(wordIfAny(whyAnalyseAgain(await stored('a')))).toBeNull();
     edit(range(0, 400));
     expect((await card()).status).toBe('partlyAnalysed');
-    expect(wordUnanalysed(currentProject())).toMatch('Not analysed yet: 5:00-6:40.');
+    expect(wordIfAny(whyAnalyseAgain(currentProject()))).toMatch('Not analysed yet: 5:00-6:40.');
     edit((project) => applyFindings(project, FINDINGS));
     expect((await card()).status).toBe('review');
     edit((project) => ({ ...project, court: { x: 0, y: 0, width: 0.5, height: 1 } }));
-    expect(wordUnanalysed(currentProject())).toMatch('frame has changed');
+    expect(wordIfAny(whyAnalyseAgain(currentProject()))).toMatch('frame has changed');
   });
 
   it('is there for a damaged project too', async () => {

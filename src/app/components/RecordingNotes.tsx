@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { wordRecordingNotes } from '../../core/recording-notes';
+import { wordRecordingNotes } from '../../core/messages/recording-notes';
 import type { Sources } from '../../core/source';
 import { Notice } from './Notice';
 

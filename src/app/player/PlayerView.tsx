@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState, type ReactElement, type ReactNode } f
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { Size } from '../../core/geometry';
-import { convertAdvice } from '../../core/recording-notes';
+import { convertAdvice } from '../../core/messages/recording-notes';
 import { VERTICAL_ASPECT } from '../../core/reel/size';
 import { piecesOf } from '../../core/source';
 import { Button } from '../components/Button';

@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { resolve } from 'node:path';
 import { ReelError } from '../../core/errors';
 import { formatBytes } from '../../core/format';
+import { word } from '../../core/messages';
 import { formatTime } from '../../core/time';
 import { FORCE_OPTION } from '../arguments';
 import { listInputs } from '../inputs';
@@ -35,7 +36,7 @@ async function run(args: string[], options: { output: string; force?: boolean })
       convertRecording(resolve(path), uri, { signal, onProgress }),
     ),
   );
-  notes.forEach(note);
+  notes.map(word).forEach(note);
   const facts = `${formatTime(durationMs)}, ${width}x${height}, ${formatBytes(bytes)}`;
   print(`Converted: ${output.path} (${facts})`);
 }

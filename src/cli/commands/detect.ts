@@ -4,6 +4,7 @@ import type { Rally } from '../../core/detection/types';
 import { countOf } from '../../core/format';
 import type { EditList } from '../../core/formats/edit-list';
 import { importEditList } from '../../core/formats/import-edit-list';
+import { explainFlag } from '../../core/messages/flags';
 import type { Clip, Project } from '../../core/project';
 import { rallyNumbers } from '../../core/reel/entries';
 import { DEFAULT_SETTINGS } from '../../core/settings';
@@ -11,7 +12,6 @@ import { overlapping, totalLength, type Span } from '../../core/span';
 import { formatSpan, formatTime } from '../../core/time';
 import {
   confidenceOf,
-  explainFlag,
   flagsOf,
   hasDisagreement,
   isPossible,

@@ -1,11 +1,10 @@
 import { Command } from 'commander';
 import { readFile, stat } from 'node:fs/promises';
-import { countOf } from '../../core/format';
+import { countOf, formatPair } from '../../core/format';
 import { checkDocumentSize } from '../../core/formats/document';
 import { readProjectFile } from '../../core/formats/project-file';
+import { describeProblem } from '../../core/messages/set-problems';
 import type { Project } from '../../core/project';
-import { describeProblem } from '../../core/score/problem-words';
-import { formatPair } from '../../core/score/standing';
 import { playedSets, statsOf, type MatchStats } from '../../core/score/stats';
 import { fileError } from '../file-errors';
 import { note, print } from '../terminal';

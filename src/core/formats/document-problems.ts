@@ -1,60 +1,80 @@
 import type { z } from 'zod';
 import { messageOf } from '../errors';
 
-const KINDS: Readonly<Record<string, string>> = {
-  int: 'a whole number',
-  number: 'a number, without quotation marks',
-  string: 'text in quotation marks',
-  boolean: 'true or false',
-  array: 'a list in [ ]',
-  tuple: 'a list in [ ]',
-  object: 'a group of fields in { }',
-};
+export type DocumentKind = 'editList' | 'projectFile';
 
-const UNITS: Readonly<Record<string, string>> = { array: 'entries', string: 'letters' };
+/** The rule that a field breaks. A `type` is as Zod names it. */
+export type Rule =
+  | { readonly code: 'missing' | 'reversed' | 'colour' | 'contradictory' | 'other' }
+  | { readonly code: 'type'; readonly type: string }
+  | {
+      readonly code: 'atLeast' | 'moreThan' | 'atMost';
+      readonly limit: number;
+      readonly type: string;
+    }
+  | { readonly code: 'tooMany' | 'tooManyClipIds'; readonly limit: number }
+  /** Each value is written as JSON. */
+  | { readonly code: 'oneOf'; readonly values: readonly string[] };
 
-const wordLimit = (limit: string, origin: string): string =>
-  origin in UNITS ? `it should have ${limit} ${UNITS[origin]}` : `it should be ${limit}`;
+export interface FieldProblem {
+  readonly code: 'field';
+  readonly path: readonly (string | number)[];
+  readonly rule: Rule;
+}
 
-/** Words a value's fault for the person who edited the file. Schemas' own messages come first. */
-export function wordIssue(issue: z.core.$ZodRawIssue): string {
-  if (issue.input === undefined) return 'it is missing';
+export type DocumentProblem =
+  | FieldProblem
+  | { readonly code: 'empty' | 'notUtf8' | 'unfinished' | 'otherData' }
+  /** It is the other kind of document. */
+  | { readonly code: DocumentKind }
+  | { readonly code: 'notJson'; readonly line?: number; readonly near?: string };
+
+/** The options of a schema's `refine`, which say what rule a value that fails it breaks. */
+export const breaks = (rule: Rule): { params: Rule } => ({ params: rule });
+
+function ruleOf(issue: z.core.$ZodIssue): Rule {
+  if (issue.input === undefined) return { code: 'missing' };
   switch (issue.code) {
+    case 'custom':
+      return (issue.params as Rule | undefined) ?? { code: 'other' };
     case 'invalid_type':
-      return `it should be ${KINDS[issue.expected] ?? 'something else'}`;
-    case 'too_small':
-      return wordLimit(
-        `${issue.inclusive ? 'at least' : 'more than'} ${issue.minimum}`,
-        issue.origin,
-      );
+      return { code: 'type', type: issue.expected };
+    case 'too_small': {
+      const code = issue.inclusive ? 'atLeast' : 'moreThan';
+      return { code, limit: Number(issue.minimum), type: issue.origin };
+    }
     case 'too_big':
-      return wordLimit(`at most ${issue.maximum}`, issue.origin);
+      return { code: 'atMost', limit: Number(issue.maximum), type: issue.origin };
     case 'invalid_value':
-      if (issue.values.includes(Number(issue.input))) return `it should be ${KINDS.number}`;
-      return `it should be ${issue.values.map((value) => JSON.stringify(value)).join(' or ')}`;
+      if (issue.values.includes(Number(issue.input))) return { code: 'type', type: 'number' };
+      return { code: 'oneOf', values: issue.values.map((value) => JSON.stringify(value)) };
     default:
-      return 'it has a value that cannot be used';
+      return { code: 'other' };
   }
 }
 
-/** `segments[2].startMs` reads `"startMs" of entry 3 of "segments"`. */
-export const wordPlace = (path: readonly PropertyKey[]): string =>
-  path
-    .map((step) => (typeof step === 'number' ? `entry ${step + 1}` : `"${String(step)}"`))
-    .reverse()
-    .join(' of ');
+/** Checks JSON that lies at `path` in a document, and names the first field that breaks a rule. */
+export function checkFields<T>(
+  schema: z.ZodType<T>,
+  json: unknown,
+  path: FieldProblem['path'] = [],
+): { data: T; problem?: undefined } | { data?: undefined; problem: FieldProblem } {
+  const { data, error } = schema.safeParse(json, { reportInput: true });
+  if (!error) return { data };
+  const [issue] = error.issues;
+  const steps = issue?.path.filter((step) => typeof step !== 'symbol') ?? [];
+  const rule = issue ? ruleOf(issue) : ({ code: 'other' } as const);
+  return { problem: { code: 'field', path: [...path, ...steps], rule } };
+}
 
-/** Where text stops being JSON, as far as the JavaScript engine tells. */
-export function wordSyntaxError(error: unknown, text: string): string {
+/** Where text stops being JSON, as far as the JavaScript engine's own error tells. */
+export function syntaxProblem(error: unknown, text: string): DocumentProblem {
   const message = messageOf(error);
   const position = Number(/position (\d+)/.exec(message)?.[1]);
   if (position >= text.trimEnd().length || /end of (JSON )?input/.test(message)) {
-    return 'it is not valid JSON, as it stops before its end';
+    return { code: 'unfinished' };
   }
+  if (position >= 0) return { code: 'notJson', line: text.slice(0, position).split('\n').length };
   const excerpt = /, (?:\.\.\.)?"(.*)"(?:\.\.\.)? is not valid/s.exec(message)?.[1];
-  const line = text.slice(0, position).split('\n').length;
-  if (position >= 0) return `it is not valid JSON. Look for a slip in or before line ${line}`;
-  if (excerpt)
-    return `it is not valid JSON. Look for a slip near ${excerpt.replace(/[\s\p{Cc}]+/gu, ' ').trim()}`;
-  return 'it is not valid JSON';
+  return { code: 'notJson', near: excerpt?.replace(/[\s\p{Cc}]+/gu, ' ').trim() };
 }

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { projectWith, written } from '../../../test/support/projects';
+import { word } from '../messages';
 import { playSpan } from '../timeline/clip';
 import { makeCut } from '../timeline/cut';
 import { leaveOutClip } from '../timeline/edits';
@@ -59,6 +60,28 @@ describe('an edit list', () => {
       [1000, 4000],
       [9000, 12_000],
       [599_000, 600_000],
+    ]);
+  });
+
+  it('says which optional part it passed over, and why', () => {
+    const list = JSON.parse(written(writeEditList, projectWith([10, 20])));
+    const notesOf = (change: object) =>
+      read(JSON.stringify({ ...list, ...change })).notes.map(word);
+    expect(notesOf({})).toEqual([]);
+    expect(notesOf({ review: null })).toEqual([]);
+    expect(notesOf({ review: { ...list.review, gameEndMs: 0 } })).toEqual([
+      expect.stringMatching(/not imported: at "review", its game range or clips contradict/),
+    ]);
+    expect(notesOf({ score: { ...list.score, tracking: { enabled: 'yes' } } })).toEqual([
+      expect.stringMatching(/at "enabled" of "tracking" of "score", it should be true or false/),
+    ]);
+
+    list.review.clips[0].kept = 1;
+    expect(notesOf({})).toEqual([
+      expect.stringMatching(/"kept" of entry 1 of "clips" of "review"/),
+    ]);
+    expect(times(importEditList(projectWith(), read(JSON.stringify(list))))).toEqual([
+      [8000, 23_000],
     ]);
   });
 

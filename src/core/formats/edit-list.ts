@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ReelError } from '../errors';
 import { LIMITS } from '../limits';
+import type { Message } from '../messages';
 import { isConsistent, projectSchema, type Project } from '../project';
 import type { ReelPlan } from '../reel/plan';
 import { listedScoreSchema, listScore } from '../score/edit-list';
@@ -9,6 +10,7 @@ import { byStart, intersect, union, type Span } from '../span';
 import { isInReel, playSpan } from '../timeline/clip';
 import { cutOf, type Cut } from '../timeline/cut';
 import { readDocument } from './document';
+import { breaks, checkFields } from './document-problems';
 import { checkMilliseconds } from './seconds-slip';
 
 const VERSION = 1;
@@ -20,8 +22,11 @@ const timeMs = z.number().nonnegative().transform(Math.floor);
 const id = z.union([z.string(), z.number().transform(String)]);
 const listOf = <T extends z.ZodType<Span>>(span: T): z.ZodArray<T> =>
   z
-    .array(span.refine(({ startMs, endMs }) => startMs <= endMs, 'it ends before it starts'))
-    .max(LIMITS.clips, `there are more than ${LIMITS.clips}`);
+    .array(span.refine(({ startMs, endMs }) => startMs <= endMs, breaks({ code: 'reversed' })))
+    .refine(
+      ({ length }) => length <= LIMITS.clips,
+      breaks({ code: 'tooMany', limit: LIMITS.clips }),
+    );
 
 /** The clips as Review has them, with their doubts, stars and removals, and what shapes their cut. */
 const reviewSchema = projectSchema.pick({
@@ -53,15 +58,14 @@ const editListSchema = z.object({
     z.object({ startMs: timeMs, endMs: timeMs, clipIds: z.array(id).default([]) }),
   ).refine(
     (segments) => segments.reduce((sum, { clipIds }) => sum + clipIds.length, 0) <= MAX_CLIP_IDS,
-    `there are more than ${MAX_CLIP_IDS} clip ids`,
+    breaks({ code: 'tooManyClipIds', limit: MAX_CLIP_IDS }),
   ),
   score: listedScoreSchema.nullish(),
   /** Each rally without its padding, which segments alone cannot give back. */
   rallies: listOf(
     z.object({ id, startMs: timeMs, endMs: timeMs, leftOut: z.boolean().optional() }),
   ).optional(),
-  /** The segments alone decide the reel, so where this has been spoilt it is passed over. */
-  review: reviewSchema.refine(isConsistent).optional().catch(undefined),
+  review: reviewSchema.refine(isConsistent, breaks({ code: 'contradictory' })).optional(),
 });
 export type EditList = z.infer<typeof editListSchema>;
 
@@ -90,24 +94,42 @@ export function writeEditList(project: Project, plan: ReelPlan): string {
   return `${JSON.stringify(list, null, 2)}\n`;
 }
 
+/** `notes` tell the user what was passed over. */
+export type ReadEditList = EditList & { readonly notes: readonly Message[] };
+
+/** The segments and events decide the reel, so a spoilt `review` or `tracking` is only passed over. */
+function parseEditList(name: string, bytes: Uint8Array): ReadEditList {
+  const unchecked = z.unknown().optional();
+  const schema = editListSchema.extend({
+    score: listedScoreSchema.extend({ tracking: unchecked }).nullish(),
+    review: unchecked,
+  });
+  const list = readDocument({ kind: 'editList', version: VERSION, schema }, name, bytes);
+  const review = checkFields(editListSchema.shape.review, list.review ?? undefined, ['review']);
+  const tracking = checkFields(
+    listedScoreSchema.shape.tracking,
+    list.score?.tracking ?? undefined,
+    ['score', 'tracking'],
+  );
+  const notes: Message[] = [];
+  if (review.problem) notes.push({ id: 'listReviewSkipped', name, problem: review.problem });
+  if (tracking.problem) notes.push({ id: 'listTrackingSkipped', name, problem: tracking.problem });
+  const score = list.score && { ...list.score, tracking: tracking.data };
+  return { ...list, score, review: review.data, notes };
+}
+
 /** Reads an edit list, and refuses one that belongs to another recording than `sources`. */
-export function readEditList(name: string, bytes: Uint8Array, sources: Sources): EditList {
-  const kind = { noun: 'edit list', version: VERSION, schema: editListSchema } as const;
-  const list = readDocument(kind, name, bytes);
+export function readEditList(name: string, bytes: Uint8Array, sources: Sources): ReadEditList {
+  const list = parseEditList(name, bytes);
   const durationMs = durationOf(sources);
   checkMilliseconds(name, list, durationMs);
   if (Math.abs(list.source.durationMs - durationMs) > DURATION_TOLERANCE_MS) {
-    throw new ReelError('invalid', {
-      id: 'editListOfOtherRecording',
-      name,
-      its: list.source,
-      ours: { name: sources[0].name, durationMs },
-    });
+    const open = { name: sources[0].name, durationMs };
+    throw new ReelError('invalid', { id: 'listOfOtherRecording', name, listed: list.source, open });
   }
-  const late = list.segments.find(({ endMs }) => endMs > durationMs + DURATION_TOLERANCE_MS);
-  if (late) {
-    throw new ReelError('invalid', { id: 'segmentAfterEnd', name, endMs: late.endMs, durationMs });
-  }
+  const endMs = list.segments.find((it) => it.endMs > durationMs + DURATION_TOLERANCE_MS)?.endMs;
+  if (endMs)
+    throw new ReelError('invalid', { id: 'listOutlastsRecording', name, endMs, durationMs });
   const whole = { startMs: 0, endMs: durationMs };
   const inside = <T extends Span>(spans: T[]): T[] =>
     spans.flatMap((span) => (intersect(span, whole) ? { ...span, ...intersect(span, whole) } : []));

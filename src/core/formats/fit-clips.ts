@@ -113,7 +113,7 @@ function recut(
     ...unknown,
   ];
   if (clips.length > LIMITS.clips) {
-    throw new ReelError('invalid', `A project can hold at most ${LIMITS.clips} clips.`);
+    throw new ReelError('invalid', { id: 'tooManyClips' });
   }
   return {
     ...project,

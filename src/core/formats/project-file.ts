@@ -3,6 +3,7 @@ import { isConsistent, projectSchema, type Project } from '../project';
 import { durationOf, type SourceFile } from '../source';
 import { union, type Span } from '../span';
 import { PROJECT_FORMAT, readDocument } from './document';
+import { breaks } from './document-problems';
 import { PROJECT_VERSION, upgradeProject } from './project-upgrades';
 
 const projectFileSchema = z.object({
@@ -10,7 +11,7 @@ const projectFileSchema = z.object({
   version: z.literal(PROJECT_VERSION),
   project: projectSchema.refine(
     (project) => isConsistent(project) && project.gameEndMs <= durationOf(project.sources),
-    'its game range or clips contradict each other',
+    breaks({ code: 'contradictory' }),
   ),
   curve: z.array(z.int().min(0).max(255)),
   damaged: projectSchema.shape.ignored,
@@ -47,13 +48,13 @@ export function writeProjectFile({ project, curve, damaged }: SavedProject): str
 
 /** The project comes back under the new `id`, with every source's `uri` empty until it is relinked. */
 export function readProjectFile(name: string, bytes: Uint8Array, id: string): SavedProject {
-  const kind = {
-    noun: 'project file',
+  const format = {
+    kind: 'projectFile',
     version: PROJECT_VERSION,
     upgrade,
     schema: projectFileSchema,
   } as const;
-  const { project, curve, damaged } = readDocument(kind, name, bytes);
+  const { project, curve, damaged } = readDocument(format, name, bytes);
   const [first, ...rest] = project.sources;
   const { analysed } = project;
   return {

@@ -15,9 +15,5 @@ export function checkMilliseconds(name: string, list: Times, recordingMs: number
     list.segments.some(({ startMs, endMs }) => startMs < endMs) &&
     list.segments.every(({ startMs, endMs }) => endMs <= recordingS + 1 && endMs - startMs < 1000);
   if (!hasLengthInSeconds && !hasSegmentsInSeconds) return;
-  throw new ReelError(
-    'invalid',
-    `The times in "${name}" look like seconds, but an edit list counts in milliseconds: ` +
-      'write 61200 for 61.2 seconds.',
-  );
+  throw new ReelError('invalid', { id: 'listInSeconds', name });
 }

@@ -3,16 +3,28 @@ import { DOCUMENTS } from './documents';
 import { EDITING } from './editing';
 import { JOBS } from './jobs';
 import { PHONE } from './phone';
-import { RECORDING } from './recording';
+import { CONVERSION, RECORDING } from './recording';
 import { REEL } from './reel';
 import { SCORE } from './score';
 import { STORE } from './store';
 
 /** The files of this folder import no logic, so that any logic may import them. */
-export const AREAS = [APP, DOCUMENTS, EDITING, JOBS, PHONE, RECORDING, REEL, SCORE, STORE] as const;
+export const AREAS = [
+  APP,
+  CONVERSION,
+  DOCUMENTS,
+  EDITING,
+  JOBS,
+  PHONE,
+  RECORDING,
+  REEL,
+  SCORE,
+  STORE,
+] as const;
 
 const SENTENCES = {
   ...APP,
+  ...CONVERSION,
   ...DOCUMENTS,
   ...EDITING,
   ...JOBS,
@@ -39,3 +51,20 @@ export function word(message: Message): string {
   const sentence = SENTENCES[message.id] as string | ((values: Message) => string);
   return typeof sentence === 'string' ? sentence : sentence(message);
 }
+
+/** A message that was stored as JSON, in words. Null if this release has no sentence for it. */
+export function wordStored(json: unknown): string | null {
+  try {
+    return word(json as Message);
+  } catch {
+    return null;
+  }
+}
+
+export const wordIfAny = (message: Message | null | undefined): string | null =>
+  message ? word(message) : null;
+
+/** The options that make a Zod schema fail with this message, worded at the time of the failure. */
+export const saying = (message: Message): { error: () => string } => ({
+  error: () => word(message),
+});

@@ -1,23 +1,12 @@
 import { formatTime } from '../time';
 import type { Wording } from './wording';
 
-interface Named {
-  name: string;
-  durationMs: number;
-}
-
 /** Planning, encoding and writing a reel, and its lists and timelines. */
 export const REEL = {
   noRallyFits: ({ targetMs }: { targetMs: number }) =>
     `No whole rally fits in ${formatTime(targetMs)}. Allow more time.`,
   tooShortForYouTube:
     'This reel is too short for YouTube chapters, which must be three of 10 seconds or more.',
-  editListOfOtherRecording: (list: { name: string; its: Named; ours: Named }) =>
-    `"${list.name}" is for another recording: "${list.its.name}", which is ` +
-    `${formatTime(list.its.durationMs, 1)} long. "${list.ours.name}" is ${formatTime(list.ours.durationMs, 1)} long.`,
-  segmentAfterEnd: ({ name, endMs, durationMs }: Named & { endMs: number }) =>
-    `"${name}" has a segment that ends at ${formatTime(endMs, 1)}, after the recording ` +
-    `does (${formatTime(durationMs, 1)}).`,
 
   missingLetters: ({ names }: { names: readonly string[] }) =>
     `No font on this device has all the letters of "${names.join('" and "')}", so the scoreboard would show boxes in their place.`,

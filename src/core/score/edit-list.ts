@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { breaks } from '../formats/document-problems';
 import type { Project } from '../project';
 import { ralliesOf } from '../reel/entries';
 import { firstIndex } from '../span';
@@ -36,7 +37,7 @@ export const listedScoreSchema = z.object({
         side: sideSchema.default('none'),
       }),
     )
-    .max(MAX_EVENTS, `there are more than ${MAX_EVENTS}`),
+    .refine(({ length }) => length <= MAX_EVENTS, breaks({ code: 'tooMany', limit: MAX_EVENTS })),
   colours: pairOf(colourSchema).optional(),
   start: z
     .object({
@@ -48,7 +49,7 @@ export const listedScoreSchema = z.object({
   /** One for each set. */
   firstServes: z.array(sideSchema).max(MAX_EVENTS).optional(),
   /** The set-up and corrections that `events` were derived from. Other tools may drop it. */
-  tracking: scoreStateSchema.optional().catch(undefined),
+  tracking: scoreStateSchema.optional(),
 });
 export type ListedScore = z.infer<typeof listedScoreSchema>;
 

@@ -21,7 +21,7 @@ export const changeScore = (project: Project, change: Partial<ScoreState>): Proj
 
 function findEvent(project: Project, id: string): ScoreEvent {
   const event = scoreOf(project).events.find((candidate) => candidate.id === id);
-  if (!event) throw new ReelError('invalid', 'That event is no longer in the score.');
+  if (!event) throw new ReelError('invalid', { id: 'eventGone' });
   return event;
 }
 
@@ -31,7 +31,7 @@ export const nextEventId = ({ score }: Project): string =>
 
 function add(project: Project, event: Omit<Added, 'id'>): Project {
   if (project.score.added.length >= MAX_EVENTS) {
-    throw new ReelError('invalid', `A score can hold at most ${MAX_EVENTS} events.`);
+    throw new ReelError('invalid', { id: 'tooManyEvents', max: MAX_EVENTS });
   }
   const added = [...project.score.added, { id: nextEventId(project), ...event }];
   return changeScore(project, { added });
@@ -118,8 +118,9 @@ export function addMark(project: Project, playheadMs: number, kind: MarkKind): P
   const { marks, turns } = turnsOf(project);
   const turn = lastTurnBegun(turns, playheadMs);
   if ((turn?.marks ?? marks).some((mark) => mark.kind === kind)) {
-    const already = kind === 'newSet' ? 'A new set already starts' : 'The teams already switch';
-    throw new ReelError('invalid', `${already} here.`);
+    throw new ReelError('invalid', {
+      id: kind === 'newSet' ? 'setAlreadyStarts' : 'sidesAlreadySwitch',
+    });
   }
   // Any sooner, and the board would change while the last rally's clip still runs.
   const earliestMs = turn
@@ -161,7 +162,7 @@ export function setResult(project: Project, setNumber: number, points: Pair | nu
   const played = pointsOf(sets[index]);
   // The middle of a set stays in it when its ends move.
   const middle = played[played.length >> 1];
-  if (!middle) throw new ReelError('invalid', 'This set has no rallies yet.');
+  if (!middle) throw new ReelError('invalid', { id: 'setEmpty' });
   const firstMs = (later: readonly SetScore[]): number =>
     later.flatMap(pointsOf)[0]?.timeMs ?? Infinity;
   const fromMs = index ? firstMs(sets.slice(index)) : 0;

@@ -61,5 +61,3 @@ export function advance(
       };
   }
 }
-
-export const formatPair = ([a, b]: Pair): string => `${a}–${b}`;

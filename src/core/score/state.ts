@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { breaks } from '../formats/document-problems';
 import { LIMITS } from '../limits';
+import { saying } from '../messages';
 
 export const MAX_POINTS = 99;
 export const MAX_SETS = 9;
@@ -23,14 +25,18 @@ export const withTeam = <T>(pair: Pair<T>, team: Team, value: T): Pair<T> =>
 export const pairOf = <T>(item: z.ZodType<T>): z.ZodType<Pair<T>, Pair<unknown>> =>
   z.tuple([item, item]).readonly();
 
-const between = (min: number, max: number): z.ZodInt => {
-  const message = `Write a whole number from ${min} to ${max}.`;
-  return z.int(message).min(min, message).max(max, message);
-};
+const between = (min: number, max: number): z.ZodInt =>
+  z
+    .int(saying({ id: 'notInRange', min, max }))
+    .min(min)
+    .max(max);
 export const pointsSchema = between(0, MAX_POINTS);
 export const setsSchema = between(0, MAX_SETS);
 export const targetSchema = between(5, MAX_POINTS);
-export const colourSchema = z.string().regex(/^#[\da-f]{6}$/i, 'a colour is written as #RRGGBB');
+export const bestOfSchema = between(1, MAX_SETS);
+export const colourSchema = z
+  .string()
+  .refine((text) => /^#[0-9a-f]{6}$/i.test(text), breaks({ code: 'colour' }));
 
 export const eventKindSchema = z.enum(['point', 'sideSwitch', 'newSet']);
 export type EventKind = z.infer<typeof eventKindSchema>;
@@ -40,7 +46,7 @@ const rulesSchema = z.object({
   setPoints: targetSchema,
   deciderPoints: targetSchema,
   /** The number of the deciding set. */
-  bestOf: between(1, MAX_SETS),
+  bestOf: bestOfSchema,
   sides: z.enum(['indoor', 'beach', 'never']),
 });
 export type Rules = z.infer<typeof rulesSchema>;

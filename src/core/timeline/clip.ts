@@ -6,7 +6,7 @@ const DISAGREEMENT_GAP = 0.4;
 /** Keeps 0.7 - 0.3 from counting as more than 0.4, or the mean of 0.5 and 0.7 as less than 0.6. */
 const ROUNDING = 1e-9;
 
-type Scores = Pick<Clip, 'audioScore' | 'videoScore'>;
+export type Scores = Pick<Clip, 'audioScore' | 'videoScore'>;
 
 export const rawSpan = (clip: Clip): Span => ({ startMs: clip.rawStartMs, endMs: clip.rawEndMs });
 
@@ -50,17 +50,3 @@ export function flagsOf(clip: Scores & Pick<Clip, 'kept' | 'reviewed'>, threshol
 /** Flagged, and not yet looked at by the user. */
 export const needsReview = (clip: Clip, threshold: number): boolean =>
   !clip.reviewed && flagsOf(clip, threshold).length > 0;
-
-/** A flag's reason in plain words. */
-export function explainFlag(flag: Flag, clip: Scores): string {
-  switch (flag) {
-    case 'possibleRally':
-      return 'Possible rally, not in the reel.';
-    case 'disagreement':
-      return clip.audioScore > clip.videoScore
-        ? 'Disagreement: it sounds like a rally but does not look like one.'
-        : 'Disagreement: it looks like a rally but does not sound like one.';
-    case 'lowConfidence':
-      return 'Low confidence: this may not be a rally, or its ends may be off.';
-  }
-}

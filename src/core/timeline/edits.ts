@@ -14,7 +14,7 @@ const MANUAL_REACH_MS = 5000;
 
 export function findClip(project: Project, id: string): Clip {
   const clip = project.clips.find((candidate) => candidate.id === id);
-  if (!clip) throw new ReelError('invalid', 'That clip is no longer in the project.');
+  if (!clip) throw new ReelError('invalid', { id: 'clipGone' });
   return clip;
 }
 
@@ -26,7 +26,7 @@ export const nextClipId = (project: Project): string => `c${lastNumber(project) 
 
 function withClips(project: Project, clips: Clip[]): Project {
   if (clips.length > LIMITS.clips) {
-    throw new ReelError('invalid', `A project can hold at most ${LIMITS.clips} clips.`);
+    throw new ReelError('invalid', { id: 'tooManyClips' });
   }
   return { ...project, clips: clips.sort((a, b) => a.rawStartMs - b.rawStartMs) };
 }
@@ -102,7 +102,7 @@ export function trimClip(
       ? [project.gameStartMs, (shown?.endMs ?? -Infinity) - MIN_CLIP_MS]
       : [(shown?.startMs ?? Infinity) + MIN_CLIP_MS, project.gameEndMs];
   if (!shown || low > high) {
-    throw new ReelError('invalid', 'This clip lies outside the game range.');
+    throw new ReelError('invalid', { id: 'clipOutsideGame' });
   }
   const allowed = frames.filter((time) => low <= time && time <= high);
   // No frame begins at the game's end, yet a clip that holds its last frame ends there.
@@ -123,7 +123,7 @@ export const canSplit = (clip: Clip, timeMs: number): boolean =>
 export function splitClip(project: Project, id: string, timeMs: number): Project {
   const at = Math.floor(timeMs);
   if (!canSplit(findClip(project, id), at)) {
-    throw new ReelError('invalid', 'A split must leave at least 1 second on each side.');
+    throw new ReelError('invalid', { id: 'splitTooNearEdge' });
   }
   const second = nextClipId(project);
   const split = edit(
@@ -158,7 +158,7 @@ export function addClip(project: Project, playheadMs: number): Project {
   const reach = { startMs: at - MANUAL_REACH_MS, endMs: at + MANUAL_REACH_MS };
   const span = intersect(reach, gameSpan(project));
   if (!span || lengthOf(span) < MIN_CLIP_MS) {
-    throw new ReelError('invalid', 'Move the playhead into the game range to add a rally.');
+    throw new ReelError('invalid', { id: 'playheadOutsideGame' });
   }
   const id = nextClipId(project);
   return choosing(id, withClips(project, [...project.clips, plainClip(id, span)]));

@@ -1,9 +1,9 @@
 import { ReelError } from '../errors';
+import type { Message } from '../messages';
 import type { Project } from '../project';
-import { cutOptionsSchema, type CutOptions } from '../settings';
+import { BAD_MERGE_GAP, BAD_PADDING, cutOptionsSchema, type CutOptions } from '../settings';
 import { durationOf } from '../source';
 import { intersect, lengthOf, subtract, union, type Span } from '../span';
-import { formatTime } from '../time';
 
 export const MIN_GAME_MS = 60_000;
 
@@ -17,16 +17,13 @@ export const playableSpans = (project: Project): Span[] =>
   subtract(gameSpan(project), project.ignored);
 
 /** Why `range` cannot be the game range of a recording this long, or null if it can. */
-export function gameRangeProblem(range: Span, durationMs: number): string | null {
-  const length = formatTime(durationMs);
-  if (durationMs < MIN_GAME_MS) {
-    return `The recording is only ${length} long. Finding rallies needs at least 60 seconds.`;
-  }
+export function gameRangeProblem(range: Span, durationMs: number): Message | null {
+  if (durationMs < MIN_GAME_MS) return { id: 'recordingTooShort', durationMs, minMs: MIN_GAME_MS };
   if (range.startMs < 0 || Math.max(range.startMs, range.endMs) > durationMs) {
-    return `The game range must lie inside the recording, which is ${length} long.`;
+    return { id: 'gameOutsideRecording', durationMs };
   }
-  if (range.startMs >= range.endMs) return 'The game must start before it ends.';
-  if (lengthOf(range) < MIN_GAME_MS) return 'The game range must be at least 60 seconds long.';
+  if (range.startMs >= range.endMs) return { id: 'gameReversed' };
+  if (lengthOf(range) < MIN_GAME_MS) return { id: 'gameTooShort', minMs: MIN_GAME_MS };
   return null;
 }
 
@@ -39,11 +36,9 @@ export function setGameRange(project: Project, range: Span): Project {
 
 /** Merges the range with those it meets. It may lie outside the game range, which can move. */
 export function addIgnored(project: Project, range: Span): Project {
-  if (range.startMs >= range.endMs) {
-    throw new ReelError('invalid', 'An ignored section must start before it ends.');
-  }
+  if (range.startMs >= range.endMs) throw new ReelError('invalid', { id: 'ignoredReversed' });
   const recorded = intersect(range, { startMs: 0, endMs: durationOf(project.sources) });
-  if (!recorded) throw new ReelError('invalid', 'An ignored section must lie in the recording.');
+  if (!recorded) throw new ReelError('invalid', { id: 'ignoredOutsideRecording' });
   return { ...project, ignored: union([...project.ignored, recorded]) };
 }
 
@@ -54,6 +49,9 @@ export const removeIgnored = (project: Project, range: Span): Project => ({
 
 export function setCutOptions(project: Project, change: Partial<CutOptions>): Project {
   const { data, error } = cutOptionsSchema.safeParse({ ...project, ...change });
-  if (error) throw new ReelError('invalid', error.issues[0]?.message ?? error.message);
-  return { ...project, ...data };
+  if (!error) return { ...project, ...data };
+  throw new ReelError(
+    'invalid',
+    error.issues[0]?.path[0] === 'mergeGapMs' ? BAD_MERGE_GAP : BAD_PADDING,
+  );
 }

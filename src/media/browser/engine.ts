@@ -45,7 +45,7 @@ export function createBrowserEngine({ resolveFile, resolveTarget }: BrowserFiles
     try {
       return await resolveFile(uri);
     } catch (error) {
-      throw error instanceof ReelError ? error : cannotOpen('The recording', error);
+      throw error instanceof ReelError ? error : cannotOpen(undefined, error);
     }
   }
 

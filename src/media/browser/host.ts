@@ -1,4 +1,3 @@
-import { convertAdvice } from '../../core/recording-notes';
 import { cannotOpen, vanished } from '../recording/failures';
 import type { Host, OpenFile } from '../recording/host';
 
@@ -59,9 +58,9 @@ export function createBrowserHost(resolveFile: (uri: string) => Promise<File>): 
     openFile: async (uri) => openFile(await resolveFile(uri)),
     canDecode: (track) => track.canDecode(),
     usesVideoElement: true,
-    lacksCodec: (fileName, format) =>
+    lacksCodec: (name, format) =>
       typeof VideoDecoder === 'undefined'
-        ? 'This browser cannot decode video. Use a current Chrome, Edge, Firefox or Safari.'
-        : `This browser cannot decode ${fileName}, which is ${format}. Try another browser. ${convertAdvice(fileName)}`,
+        ? { id: 'browserLacksDecoders' }
+        : { id: 'browserLacksCodec', name, format },
   };
 }

@@ -31,8 +31,7 @@ export async function loadGraphs(
       try {
         return (await session.run({ [input]: tensor }))[output]!.data as Uint8Array;
       } catch (cause) {
-        const message = 'The analysis failed on this device. Close other programs and try again.';
-        throw new ReelError('codec', message, { cause });
+        throw new ReelError('codec', { id: 'graphFailed' }, { cause });
       }
     };
   };

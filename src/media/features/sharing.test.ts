@@ -20,7 +20,7 @@ function fakeWorkers(failAt = NaN) {
         await Promise.resolve();
         throwIfCancelled(signal);
         if (firstStep + stepsDone[worker]! === failAt)
-          throw new ReelError('sourceMissing', 'Gone.');
+          throw new ReelError('sourceMissing', { id: 'fileNotFound' });
         onProgress?.(stepsDone[worker]! / stepCount);
       }
       const damaged = [{ startMs: firstStep * 100, endMs: (firstStep + stepCount) * 100 }];

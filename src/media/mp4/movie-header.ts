@@ -24,6 +24,8 @@ export interface TrackHeader {
   readonly zeroS: number;
   /** What players show of the track, in order. There is at least one. */
   readonly edits: readonly Edit[];
+  /** Where in the movie players first show it at another speed. `edits` are all at normal speed. */
+  readonly speedChangeS: number | undefined;
 }
 
 /** From `startS` to `endS` of the movie, players show the track from its own time `fromS`. */
@@ -54,19 +56,21 @@ async function readEdits(
   file: OpenFile,
   track: Box,
   ticks: { movie: number; track: number },
-): Promise<Pick<TrackHeader, 'zeroS' | 'edits'>> {
+): Promise<Pick<TrackHeader, 'zeroS' | 'edits' | 'speedChangeS'>> {
   const list = await findBox(file, track, 'edts/elst');
   const entries = list && (await fieldsOf(file, list, 8 + 20 * MAX_EDITS));
   const count = entries?.word() ?? 0;
-  if (count > MAX_EDITS) throw new BrokenIndex('lists more edits than any movie has');
+  if (count > MAX_EDITS) throw new BrokenIndex('tooManyEdits');
   const edits: Edit[] = [];
   let zeroS: number | undefined;
+  let speedChangeS: number | undefined;
   for (let entry = 0, startS = 0; entries && entry < count; entry++) {
     const [lengthS, from, rate] = [entries.time() / ticks.movie, entries.time(), entries.word()];
     const edit = { startS, endS: startS + lengthS, fromS: from / ticks.track };
     startS = edit.endS;
     if (from < 0) continue;
     zeroS ??= rate === NORMAL_RATE ? edit.fromS - edit.startS : 0;
+    if (rate !== NORMAL_RATE) speedChangeS ??= edit.startS;
     const last = edits.at(-1);
     const isSeamless =
       last?.endS === edit.startS &&
@@ -76,7 +80,7 @@ async function readEdits(
     // A recorder that does not yet know the length writes none.
     else if (!last && entry === count - 1) edits.push({ ...edit, endS: Infinity });
   }
-  return { zeroS: zeroS ?? 0, edits: edits.length > 0 ? edits : [UNEDITED] };
+  return { zeroS: zeroS ?? 0, edits: edits.length > 0 ? edits : [UNEDITED], speedChangeS };
 }
 
 async function readTrack(file: OpenFile, box: Box, movieTicks: number): Promise<TrackHeader> {

@@ -1,3 +1,4 @@
+import type { IndexFault } from '../../core/messages/recording';
 import type { OpenFile } from '../recording/host';
 import { boxesIn, findBox, viewOf, type Box } from './boxes';
 
@@ -25,8 +26,11 @@ export interface SampleTables {
   sampleSize(sample: number): number;
 }
 
-/** Its message says what is wrong with the index, as the end of a sentence about it. */
-export class BrokenIndex extends Error {}
+export class BrokenIndex extends Error {
+  constructor(readonly fault: IndexFault) {
+    super(fault);
+  }
+}
 
 /** Where the entries of a table begin, after its version and their number. */
 const ENTRIES_AT = 8;
@@ -34,14 +38,14 @@ const ENTRIES_AT = 8;
 const SPARE_DURATIONS = 2;
 
 async function contentOf(file: OpenFile, box: Box, entriesAt: number): Promise<DataView> {
-  if (box.isCut || box.end - box.start < entriesAt) throw new BrokenIndex('is cut off');
+  if (box.isCut || box.end - box.start < entriesAt) throw new BrokenIndex('cutOff');
   return viewOf(await file.read(box.start, box.end));
 }
 
 async function readTable(file: OpenFile, box: Box, fields: number): Promise<Table> {
   const view = await contentOf(file, box, ENTRIES_AT);
   const length = view.getUint32(4);
-  if (ENTRIES_AT + 4 * fields * length > view.byteLength) throw new BrokenIndex('is cut off');
+  if (ENTRIES_AT + 4 * fields * length > view.byteLength) throw new BrokenIndex('cutOff');
   return {
     box,
     length,
@@ -59,7 +63,7 @@ async function readSizes(
   if (box.type === 'stsz' && common > 0) return { sampleCount, sampleSize: () => common };
   const bits = box.type === 'stsz' ? 32 : common;
   if (![4, 8, 16, 32].includes(bits) || 12 + (sampleCount * bits) / 8 > view.byteLength) {
-    throw new BrokenIndex('is cut off');
+    throw new BrokenIndex('cutOff');
   }
   const sampleSize = (sample: number): number => {
     const at = 12 + Math.floor((sample * bits) / 8);
@@ -88,12 +92,12 @@ function checkAgreement(tables: SampleTables): void {
   for (let run = 0; run < chunks.length; run++) {
     const first = chunks.word(run, 0);
     const isInOrder = run === 0 ? first === 1 : first >= chunks.word(run - 1, 0);
-    if (!isInOrder || chunks.word(run, 1) < 0) throw new BrokenIndex('is out of order');
+    if (!isInOrder || chunks.word(run, 1) < 0) throw new BrokenIndex('outOfOrder');
     placed += chunksIn(tables, run) * chunks.word(run, 1);
   }
   const isTimed = Math.abs(samplesIn(tables.durations) - sampleCount) <= SPARE_DURATIONS;
   const isOverlong = tables.delays && samplesIn(tables.delays) > sampleCount + SPARE_DURATIONS;
-  if (placed !== sampleCount || !isTimed || isOverlong) throw new BrokenIndex('does not add up');
+  if (placed !== sampleCount || !isTimed || isOverlong) throw new BrokenIndex('inconsistent');
 }
 
 /** Throws `BrokenIndex` unless the tables are whole and agree with each other. */
@@ -104,7 +108,7 @@ export async function readSampleTables(file: OpenFile, track: Box): Promise<Samp
     boxes.find(({ type }) => types.includes(type));
   const required = (...types: string[]): Box => {
     const box = find(...types);
-    if (!box) throw new BrokenIndex('lacks a part');
+    if (!box) throw new BrokenIndex('incomplete');
     return box;
   };
   const [delays, keyFrames, offsetBox] = [find('ctts'), find('stss'), required('stco', 'co64')];

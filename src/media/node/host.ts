@@ -1,7 +1,6 @@
 import { closeSync, fstatSync, openSync, readSync, statSync, type Stats } from 'node:fs';
 import { basename } from 'node:path';
 import { ReelError } from '../../core/errors';
-import { convertAdvice } from '../../core/recording-notes';
 import { cannotOpen, vanished } from '../recording/failures';
 import type { Host, OpenFile } from '../recording/host';
 
@@ -14,7 +13,7 @@ function inspect(path: string, name: string): Stats {
   } catch (error) {
     const { code } = error as NodeJS.ErrnoException;
     if (code !== 'EACCES' && code !== 'EPERM') throw cannotOpen(name, error);
-    throw new ReelError('sourceMissing', `You do not have permission to read ${name}.`);
+    throw new ReelError('sourceMissing', { id: 'fileForbidden', name });
   }
 }
 
@@ -23,8 +22,10 @@ async function openFile(path: string): Promise<OpenFile> {
   const name = basename(path);
   const stats = inspect(path, name);
   if (!stats.isFile()) {
-    const kind = stats.isDirectory() ? 'a folder' : 'not an ordinary file';
-    throw new ReelError('badFile', `${name} is ${kind}. Choose a video file.`);
+    throw new ReelError('badFile', {
+      id: stats.isDirectory() ? 'fileIsFolder' : 'fileIsSpecial',
+      name,
+    });
   }
   let descriptor: number | null = null;
   return {
@@ -61,7 +62,6 @@ export const nodeHost: Host = {
   openFile,
   // FFmpeg has a decoder for every codec that Mediabunny can name.
   canDecode: async (track) => (await track.getCodec()) !== null,
-  lacksCodec: (fileName, format) => `${fileName} is ${format}. ${convertAdvice(fileName)}`,
   usesVideoElement: false,
   loadFfmpeg: async () => (await import('./sound-tracks')).loadFfmpeg(),
 };

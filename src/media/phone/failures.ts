@@ -1,5 +1,5 @@
 import { messageOf, ReelError, type ErrorCode } from '../../core/errors';
-import { convertAdvice } from '../../core/recording-notes';
+import { convertAdvice } from '../../core/messages/recording-notes';
 import { NativeFailure, type Reason } from './binding';
 
 const WORDS: Record<Reason, readonly [ErrorCode, string]> = {

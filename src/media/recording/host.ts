@@ -1,4 +1,5 @@
 import type { InputAudioTrack, InputVideoTrack } from 'mediabunny';
+import type { Message } from '../../core/messages';
 import type { SoundTrack } from './sound-track';
 
 /** What differs between Node and a browser worker when a recording is opened. */
@@ -7,7 +8,7 @@ export interface Host {
   openFile(uri: string): Promise<OpenFile>;
   canDecode(track: InputVideoTrack | InputAudioTrack): Promise<boolean>;
   /** The message for a picture in a well-known format, such as "HEVC", that this host lacks. */
-  lacksCodec(fileName: string, format: string): string;
+  lacksCodec?(name: string, format: string): Message;
   /** Whether recordings are watched in a video element, which plays fewer than we can cut. */
   readonly usesVideoElement: boolean;
   /**

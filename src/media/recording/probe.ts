@@ -1,11 +1,10 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { EncodedPacketSink } from 'mediabunny';
-import { ReelError } from '../../core/errors';
 import { LIMITS } from '../../core/limits';
 import type { MediaInfo } from '../../core/source';
 import type { Span } from '../../core/span';
-import { formatTime } from '../../core/time';
+import { badFile } from './failures';
 import { listPackets } from './frame-index';
 import { trackTime, type Recording } from './recording';
 
@@ -16,17 +15,11 @@ const RATE_SAMPLE_MS = 30_000;
 export const PROBED_SPAN: Span = { startMs: 0, endMs: RATE_SAMPLE_MS };
 
 function checkLimits({ name, durationMs, stretches }: Recording): void {
-  if (durationMs > LIMITS.durationMs) {
-    const most = `${LIMITS.durationMs / 3_600_000} hours`;
-    const message = `${name} lasts ${formatTime(durationMs)}, and the most is ${most}. Split it first.`;
-    throw new ReelError('badFile', message);
-  }
+  if (durationMs > LIMITS.durationMs) throw badFile({ id: 'fileTooLong', name, durationMs });
   for (const { width, height, config } of stretches) {
     const sides = [width, height, config.codedWidth ?? 0, config.codedHeight ?? 0];
     if (Math.max(...sides) <= LIMITS.pictureSide) continue;
-    const most = `${LIMITS.pictureSide} pixels a side`;
-    const message = `${name} is ${width}x${height}, and the most is ${most}. Scale it down first.`;
-    throw new ReelError('badFile', message);
+    throw badFile({ id: 'pictureTooLarge', name, width, height });
   }
 }
 

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { hasCode } from '../../../core/errors';
 import { countOf } from '../../../core/format';
-import { filmingAdvice } from '../../../core/quality';
+import { filmingAdvice } from '../../../core/messages/quality';
 import type { Span } from '../../../core/span';
 import { formatTime } from '../../../core/time';
 import { Button } from '../../components/Button';

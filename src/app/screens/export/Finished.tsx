@@ -1,7 +1,7 @@
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { formatBytes } from '../../../core/format';
-import { wordExportDamage } from '../../../core/recording-notes';
+import { wordExportDamage } from '../../../core/messages/recording-notes';
 import { formatTime } from '../../../core/time';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';

@@ -3,6 +3,7 @@ import { FORMATS, type FormatName } from '../../../core/formats';
 import { readEditList } from '../../../core/formats/edit-list';
 import { importEditList } from '../../../core/formats/import-edit-list';
 import { writeProjectFile } from '../../../core/formats/project-file';
+import { word } from '../../../core/messages';
 import { planOf } from '../../../core/reel/plan';
 import { overlapping } from '../../../core/span';
 import type { FileKind } from '../../platform/contract';
@@ -43,14 +44,15 @@ export async function openEditList(): Promise<void> {
   const file = await outputs.openDocument(FORMATS.editList);
   if (!file) return;
   const list = readEditList(file.name, file.bytes, currentProject().sources);
+  const withNotes = (outcome: string): string => [outcome, ...list.notes.map(word)].join(' ');
   const before = currentProject();
   const after = importEditList(before, list);
   if (JSON.stringify(after) === JSON.stringify(before)) {
-    return notify(`The project already matches “${file.name}”.`);
+    return notify(withNotes(`The project already matches “${file.name}”.`));
   }
   edit(() => after, `importing “${file.name}”`);
   const segments = countOf(cutFor(after).segments.length, 'segment');
   const isHidden = list.segments.some((segment) => overlapping(after.ignored, segment).length);
   const less = isHidden ? ', less the sections that you ignore' : '';
-  offerUndo(`The reel is now the ${segments} of “${file.name}”${less}.`);
+  offerUndo(withNotes(`The reel is now the ${segments} of “${file.name}”${less}.`));
 }

@@ -2,7 +2,8 @@ import FastForward from 'lucide-react-native/icons/fast-forward';
 import Rewind from 'lucide-react-native/icons/rewind';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { wordUnanalysed } from '../../../core/analysed';
+import { whyAnalyseAgain } from '../../../core/analysed';
+import { wordIfAny } from '../../../core/messages';
 import type { Area } from '../../../core/project';
 import { durationOf } from '../../../core/source';
 import { totalLength, type Span } from '../../../core/span';
@@ -46,7 +47,7 @@ export function GameRangeScreen(): ReactElement {
   const game = gameSpan(project);
   const durationMs = durationOf(project.sources);
   const toAnalyseMs = totalLength(playableSpans(project));
-  const unanalysed = wordUnanalysed(project);
+  const unanalysed = wordIfAny(whyAnalyseAgain(project));
   const ignoreFrom = (startMs: number): Span => ({
     startMs,
     endMs: Math.min(durationMs, startMs + TIME_OUT_MS),

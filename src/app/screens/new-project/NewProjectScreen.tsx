@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatBytes } from '../../../core/format';
+import { wordIfAny } from '../../../core/messages';
 import { projectNameSchema } from '../../../core/project';
 import { durationOf, type SourceFile, type Sources } from '../../../core/source';
 import { formatTime } from '../../../core/time';
@@ -43,7 +44,7 @@ const nameFor = ([{ name, recordedAt }]: Sources): string =>
 
 function lengthProblem(sources: Sources): string | null {
   const endMs = durationOf(sources);
-  return gameRangeProblem({ startMs: 0, endMs }, endMs);
+  return wordIfAny(gameRangeProblem({ startMs: 0, endMs }, endMs));
 }
 
 export function NewProjectScreen(): ReactElement {

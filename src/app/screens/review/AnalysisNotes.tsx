@@ -3,8 +3,9 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { wordUnanalysed } from '../../../core/analysed';
-import { filmingAdvice, POOR_QUALITY } from '../../../core/quality';
+import { whyAnalyseAgain } from '../../../core/analysed';
+import { wordIfAny } from '../../../core/messages';
+import { filmingAdvice, POOR_QUALITY } from '../../../core/messages/quality';
 import { Button } from '../../components/Button';
 import { Pressable } from '../../components/Pressable';
 import { Caption, Text } from '../../components/Text';
@@ -82,7 +83,7 @@ export function NotAnalysed(): ReactElement | null {
   const styles = useStyles();
   const { flagText } = useColours();
   const navigation = useRoutes();
-  const message = useProject(wordUnanalysed);
+  const message = useProject((project) => wordIfAny(whyAnalyseAgain(project)));
   if (!message) return null;
   return (
     <View role="status" style={styles.note}>

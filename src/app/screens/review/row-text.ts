@@ -1,9 +1,9 @@
+import { explainFlag } from '../../../core/messages/flags';
 import type { Clip, Project } from '../../../core/project';
 import { overlapping, subtract, totalLength } from '../../../core/span';
 import { formatTime } from '../../../core/time';
 import {
   confidenceOf,
-  explainFlag,
   flagsOf,
   isInReel,
   isPassedOver,

@@ -2,6 +2,7 @@ import ListRestart from 'lucide-react-native/icons/list-restart';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { explainProblem, PLACE_REASONS } from '../../../core/messages/set-problems';
 import { lastPointByResult } from '../../../core/score/edits';
 import type { Place } from '../../../core/score/places';
 import type { SetScore } from '../../../core/score/score';
@@ -11,7 +12,6 @@ import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { makeStyles, SPACE } from '../../theme';
 import { useScore, useScoreSession } from './session';
-import { explainProblem, PLACE_REASONS } from './words';
 
 /** What does not fit in a set, and the places that may put it right. */
 export function SetProblem({ set }: { readonly set: SetScore }): ReactElement | null {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { formatPair } from '../../../core/format';
 import type { SetScore } from '../../../core/score/score';
-import { formatPair } from '../../../core/score/standing';
 import { Button } from '../../components/Button';
 import { Heading } from '../../components/Text';
 import { LINE, makeStyles, SPACE } from '../../theme';

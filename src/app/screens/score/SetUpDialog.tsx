@@ -1,8 +1,8 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import {
   BEACH,
+  bestOfSchema,
   INDOOR,
-  MAX_SETS,
   ofTeam,
   pointsSchema,
   setsSchema,
@@ -34,7 +34,6 @@ const SIDES = [
 ] as const;
 /** Two chips of so many letters fit side by side. */
 const LONGEST_NAME = 14;
-const bestOfSchema = setsSchema.min(1, `Write a whole number from 1 to ${MAX_SETS}.`);
 
 const presetOf = (rules: Rules | null): Preset =>
   PRESET_OPTIONS.find(

@@ -1,10 +1,9 @@
 import { createContext, useContext } from 'react';
 import { createStore, useStore } from 'zustand';
-import { countOf } from '../../../core/format';
+import { countOf, formatPair } from '../../../core/format';
 import * as edits from '../../../core/score/edits';
 import type { Place } from '../../../core/score/places';
 import { scoreOf, type Score, type ScoreEvent } from '../../../core/score/score';
-import { formatPair } from '../../../core/score/standing';
 import type { EventKind, MarkKind, Pair, Team } from '../../../core/score/state';
 import { durationOf } from '../../../core/source';
 import { clamp } from '../../../core/maths';

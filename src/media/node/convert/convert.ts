@@ -4,7 +4,8 @@ import { Frame, Packet, type CodecContext, type FormatContext, type Stream } fro
 import type { Size } from '../../../core/geometry';
 import { messageOf, ReelError, throwIfCancelled } from '../../../core/errors';
 import { LIMITS } from '../../../core/limits';
-import { listDamage, wordRecordingNote } from '../../../core/recording-notes';
+import type { Message } from '../../../core/messages';
+import type { RecordingNote } from '../../../core/recording-notes';
 import type { Span } from '../../../core/span';
 import type { Control } from '../../engine';
 import { badFile } from '../../recording/failures';
@@ -19,8 +20,8 @@ import { keptTags, pictureStream, soundStream } from './tracks';
 export interface Converted extends Size {
   readonly durationMs: number;
   readonly bytes: number;
-  /** What was damaged, skipped or joined, as sentences. */
-  readonly notes: readonly string[];
+  /** What was damaged, skipped or joined. */
+  readonly notes: readonly Message[];
 }
 
 interface Track {
@@ -29,8 +30,8 @@ interface Track {
   readonly writer: TrackWriter;
 }
 
-/** What is found out about the file while it is read. */
-interface Reading {
+/** The file's clock, and the damage met so far. */
+interface ReadState {
   /** The file's timestamp of its first frame. */
   readonly zeroS: number;
   readonly clock: JoinedClock | null;
@@ -44,11 +45,11 @@ const MISSING_S = 1;
 async function decode(
   { stream, decoder, writer }: Track,
   packet: Packet | null,
-  reading: Reading,
+  state: ReadState,
 ): Promise<void> {
   const noteDamage = (): void => {
     const startMs = Math.round(writer.endS * 1000);
-    reading.damaged.push({ startMs, endMs: startMs + 100 });
+    state.damaged.push({ startMs, endMs: startMs + 100 });
   };
   if ((await decoder.sendPacket(packet)) < 0) noteDamage();
   for (;;) {
@@ -61,7 +62,7 @@ async function decode(
       return;
     }
     const statedS = secondsOf(stream, frame.bestEffortTimestamp);
-    const timeS = statedS === undefined ? writer.endS : statedS - reading.zeroS;
+    const timeS = statedS === undefined ? writer.endS : statedS - state.zeroS;
     const isWild = Math.abs(timeS) * 1000 > LIMITS.durationMs;
     if (frame.decodeErrorFlags !== 0 || isWild) noteDamage();
     await writer.add(frame, isWild ? writer.endS : timeS);
@@ -81,7 +82,7 @@ function moveOntoClock(packet: Packet, stream: Stream, clock: JoinedClock): void
 async function transcode(
   demuxer: FormatContext,
   tracks: readonly Track[],
-  reading: Reading,
+  state: ReadState,
   { signal, onPosition }: { signal: AbortSignal | undefined; onPosition: (byte: number) => void },
 ): Promise<boolean> {
   const packet = new Packet();
@@ -92,14 +93,14 @@ async function transcode(
       throwIfCancelled(signal);
       const track = tracks.find(({ stream }) => stream.index === packet.streamIndex);
       if (track && packet.size > 0) {
-        if (reading.clock) moveOntoClock(packet, track.stream, reading.clock);
-        await decode(track, packet, reading);
+        if (state.clock) moveOntoClock(packet, track.stream, state.clock);
+        await decode(track, packet, state);
       }
       onPosition(Number(packet.pos));
       packet.unref();
     }
     for (const track of tracks) {
-      await decode(track, null, reading);
+      await decode(track, null, state);
       await track.writer.finish();
     }
     return status === AVERROR_EOF;
@@ -126,10 +127,7 @@ export async function convertRecording(
 ): Promise<Converted> {
   const { name, size } = await nodeHost.openFile(path);
   const demuxer = await openDemuxer(path);
-  if (!demuxer)
-    throw badFile(
-      `${name} is not a video, or is too damaged to be read. Copy it from the camera again.`,
-    );
+  if (!demuxer) throw badFile({ id: 'notConvertible', name });
   const undo: (() => unknown)[] = [() => demuxer.closeInput()];
   try {
     await demuxer.findStreamInfo();
@@ -152,38 +150,29 @@ export async function convertRecording(
     await file.start();
 
     const clock = (demuxer.iformat?.flags ?? 0) & AVFMT_TS_DISCONT ? new JoinedClock() : null;
-    const reading: Reading = {
+    const state: ReadState = {
       zeroS: secondsOf(stream, stream.startTime) ?? 0,
       clock,
       damaged: [],
     };
     const onPosition = progressReporter(size, onProgress);
-    const isRead = await transcode(demuxer, tracks, reading, { signal, onPosition });
-    if (picture.endS === 0)
-      throw badFile(`The picture of ${name} is damaged and cannot be decoded.`);
+    const isRead = await transcode(demuxer, tracks, state, { signal, onPosition });
+    if (picture.endS === 0) throw badFile({ id: 'pictureDamaged', name });
     await file.finish();
     onProgress?.(1);
 
     const durationMs = Math.round(picture.endS * 1000);
     const notes = sound.note ? [sound.note] : [];
+    const addNote = (note: RecordingNote): number =>
+      notes.push({ id: 'recordingNote', name, note });
     // Some formats count their length from zero, and some from the first frame.
     const missingS =
-      statedS - Math.max(0, reading.zeroS) - Math.max(...tracks.map(({ writer }) => writer.endS));
+      statedS - Math.max(0, state.zeroS) - Math.max(...tracks.map(({ writer }) => writer.endS));
     if (!clock && missingS > MISSING_S) {
-      notes.push(
-        wordRecordingNote(
-          { code: 'cutShort', usableMs: durationMs, lostMs: Math.round(missingS * 1000) },
-          name,
-        ),
-      );
-    } else if (!isRead) reading.damaged.push({ startMs: durationMs, endMs: durationMs + 100 });
-    if (clock?.joins)
-      notes.push(wordRecordingNote({ code: 'joined', parts: clock.joins + 1 }, name));
-    if (reading.damaged.length > 0) {
-      notes.push(
-        `${name} is damaged at ${listDamage(reading.damaged)}. The copy freezes, smears or falls silent there.`,
-      );
-    }
+      addNote({ code: 'cutShort', usableMs: durationMs, lostMs: Math.round(missingS * 1000) });
+    } else if (!isRead) state.damaged.push({ startMs: durationMs, endMs: durationMs + 100 });
+    if (clock?.joins) addNote({ code: 'joined', parts: clock.joins + 1 });
+    if (state.damaged.length > 0) notes.push({ id: 'copyHasDamage', name, damaged: state.damaged });
     return {
       durationMs,
       width: picture.width,
@@ -193,8 +182,8 @@ export async function convertRecording(
     };
   } catch (error) {
     if (error instanceof ReelError) throw error;
-    const reason = messageOf(error).split('\n')[0];
-    throw new ReelError('codec', `${name} could not be converted (${reason}).`, { cause: error });
+    const [detail = ''] = messageOf(error).split('\n');
+    throw new ReelError('codec', { id: 'conversionFailed', name, detail }, { cause: error });
   } finally {
     for (const step of undo.reverse()) await step();
   }

@@ -24,16 +24,9 @@ function checkWritten(status: number): void {
   if (status >= 0) return;
   const { ENOSPC, EDQUOT, EFBIG } = constants.errno;
   if ([ENOSPC, EDQUOT, EFBIG].includes(-status)) {
-    throw new ReelError(
-      'noSpace',
-      'The disk has no room for the copy. Free some space, or save it somewhere else.',
-    );
+    throw new ReelError('noSpace', { id: 'noRoomForCopy' });
   }
-  const reason = FFmpegError.strerror(status);
-  throw new ReelError(
-    'invalid',
-    `The copy cannot be written there (${reason}). Save it somewhere else.`,
-  );
+  throw new ReelError('invalid', { id: 'copyUnwritable', detail: FFmpegError.strerror(status) });
 }
 
 /** An MP4 with its index first, and the encoders that fill it. */

@@ -84,12 +84,9 @@ export async function pictureWriter(
   name: string,
 ): Promise<TrackWriter & Size> {
   const shown = shownSize(stream, stream.codecpar);
-  if (Math.min(shown.width, shown.height) < 2)
-    throw badFile(`The picture of ${name} is damaged and cannot be decoded.`);
+  if (Math.min(shown.width, shown.height) < 2) throw badFile({ id: 'pictureDamaged', name });
   if (Math.max(shown.width, shown.height) > LIMITS.pictureSide) {
-    throw badFile(
-      `${name} is ${shown.width}x${shown.height}, and the most is ${LIMITS.pictureSide} pixels a side.`,
-    );
+    throw badFile({ id: 'tooLargeToConvert', name, ...shown });
   }
   const [size, framerate, orientation] = [
     reelSize(shown, 'source'),

@@ -8,7 +8,7 @@ import {
 } from 'node-av/constants';
 import { avGetCodecName, Codec, Packet, type FormatContext, type Stream } from 'node-av/lib';
 import { ReelError } from '../../../core/errors';
-import { wordRecordingNote } from '../../../core/recording-notes';
+import type { Message } from '../../../core/messages';
 import { badFile } from '../../recording/failures';
 import { openDemuxer } from '../demuxer';
 import { loadFfmpeg } from '../sound-tracks';
@@ -20,8 +20,8 @@ const COUNTED_PACKETS = 300;
 const streamsOf = ({ streams }: FormatContext, type: number): Stream[] =>
   streams.filter(({ codecpar }) => codecpar.codecType === type);
 
-const codecOf = ({ codecpar }: Stream): string =>
-  (codecpar.codecId > 0 && avGetCodecName(codecpar.codecId)) || 'an unknown format';
+const codecOf = ({ codecpar }: Stream): string | undefined =>
+  (codecpar.codecId > 0 && avGetCodecName(codecpar.codecId)) || undefined;
 
 async function movingStreams(path: string): Promise<Set<number>> {
   const [seen, moving] = [new Set<number>(), new Set<number>()];
@@ -49,12 +49,9 @@ export async function pictureStream(
     .sort((a, b) => isDefault(b) - isDefault(a));
   const moving = streams.length > 1 ? await movingStreams(path) : undefined;
   const stream = streams.find(({ index }) => moving?.has(index)) ?? streams[0];
-  if (!stream) throw badFile(`${name} holds no picture. Choose the video of the match.`);
+  if (!stream) throw badFile({ id: 'fileHasNoPicture', name });
   if (Codec.findDecoder(stream.codecpar.codecId)) return stream;
-  throw new ReelError(
-    'codec',
-    `The picture of ${name} is in ${codecOf(stream)}, which FFmpeg cannot decode. Save it as an MP4 with the camera maker's program.`,
-  );
+  throw new ReelError('codec', { id: 'ffmpegLacksPicture', name, format: codecOf(stream) });
 }
 
 /** The sound that a reel of the file would have, and what to say about that. */
@@ -62,13 +59,11 @@ export async function soundStream(
   demuxer: FormatContext,
   file: { path: string; name: string; size: number },
   durationS: number,
-): Promise<{ stream?: Stream; note?: string }> {
+): Promise<{ stream?: Stream; note?: Message }> {
   const streams = streamsOf(demuxer, AVMEDIA_TYPE_AUDIO);
   const decodable = streams.filter(({ codecpar }) => Codec.findDecoder(codecpar.codecId));
   if (streams[0] && !decodable[0]) {
-    return {
-      note: `The sound of ${file.name} is in ${codecOf(streams[0])}, which FFmpeg cannot decode, so the copy is silent.`,
-    };
+    return { note: { id: 'ffmpegLacksSound', name: file.name, format: codecOf(streams[0]) } };
   }
   if (decodable.length < 2) return { stream: decodable[0] };
 
@@ -78,8 +73,10 @@ export async function soundStream(
   try {
     const chosen = (await firstAudible(tracks, durationS)) ?? tracks[0];
     if (!chosen) return { stream: decodable[0] };
-    const note = wordRecordingNote({ code: 'otherSoundTrack', track: chosen.number }, file.name);
-    return { stream: streams[chosen.number - 1], note: chosen === tracks[0] ? undefined : note };
+    const stream = streams[chosen.number - 1];
+    if (chosen === tracks[0]) return { stream };
+    const note = { code: 'otherSoundTrack', track: chosen.number } as const;
+    return { stream, note: { id: 'recordingNote', name: file.name, note } };
   } finally {
     for (const track of tracks) track.close();
   }

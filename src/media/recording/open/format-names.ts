@@ -1,4 +1,5 @@
 import type { InputTrack } from 'mediabunny';
+import type { Container } from '../../../core/messages/recording';
 import type { OpenFile } from '../host';
 
 /** By Mediabunny's name for a codec, or else by the container's. */
@@ -30,15 +31,15 @@ export async function codecName(track: InputTrack): Promise<string> {
 }
 
 /** Containers that only `volleyreel convert` reads, by how their files begin. */
-const CONTAINERS: readonly (readonly [RegExp, string])[] = [
-  [/^RIFF.{4}AVI /s, 'an AVI file'],
-  [/^FLV\x01/, 'a Flash video'],
-  [/^\x30\x26\xb2\x75/, 'a Windows Media file'],
-  [/^\0\0\x01[\xba\xb3]/, 'an MPEG-1 or MPEG-2 file'],
-  [/^\x06\x0e\x2b\x34/, 'an MXF file'],
+const CONTAINERS: readonly (readonly [RegExp, Container])[] = [
+  [/^RIFF.{4}AVI /s, 'avi'],
+  [/^FLV\x01/, 'flv'],
+  [/^\x30\x26\xb2\x75/, 'asf'],
+  [/^\0\0\x01[\xba\xb3]/, 'mpeg'],
+  [/^\x06\x0e\x2b\x34/, 'mxf'],
 ];
 
-export async function containerName(file: OpenFile): Promise<string | undefined> {
+export async function unsupportedContainer(file: OpenFile): Promise<Container | undefined> {
   const start = String.fromCharCode(...(await file.read(0, Math.min(file.size, 12))));
   return CONTAINERS.find(([pattern]) => pattern.test(start))?.[1];
 }

@@ -1,6 +1,6 @@
 import type { InputTrack } from 'mediabunny';
 import type { Span } from '../../../core/span';
-import { brokenIndex } from '../failures';
+import { badFile } from '../failures';
 import type { OpenFile } from '../host';
 import { focusTrack, type Patch } from '../../mp4/focus';
 import type { MovieHeader, TrackHeader } from '../../mp4/movie-header';
@@ -20,7 +20,6 @@ export interface MovieIndex {
   of(track: InputTrack): IndexedTrack | undefined;
 }
 
-const KINDS: Record<string, string> = { vide: 'picture', soun: 'sound' };
 /** Finding the audible track listens all through each, and an edit may lead anywhere. */
 const mayFocus = ({ kind, edits }: TrackHeader, tracks: readonly TrackHeader[]): boolean =>
   edits.length === 1 &&
@@ -32,12 +31,12 @@ export async function readMovieIndex(
   movie: MovieHeader | null,
   focus: Span | undefined,
 ): Promise<MovieIndex> {
-  const tracks = movie?.tracks.filter(({ kind }) => kind in KINDS) ?? [];
+  const tracks = movie?.tracks.filter(({ kind }) => kind === 'vide' || kind === 'soun') ?? [];
   const indexed = new Map<number | undefined, IndexedTrack>();
   const patches: Patch[] = [];
   for (const header of tracks) {
     try {
-      if (header.ticksPerSecond === 0) throw new BrokenIndex('has no clock');
+      if (header.ticksPerSecond === 0) throw new BrokenIndex('noTimescale');
       const tables = await readSampleTables(file, header.box);
       indexed.set(header.id, { header, tables });
       if (!focus || !mayFocus(header, tracks)) continue;
@@ -48,7 +47,8 @@ export async function readMovieIndex(
       if (!(error instanceof BrokenIndex)) throw error;
       const isExtra =
         header.kind === 'vide' && tracks.find(({ kind }) => kind === 'vide') !== header;
-      if (!isExtra) throw brokenIndex(file.name, KINDS[header.kind]!, error.message);
+      const of = header.kind === 'vide' ? 'picture' : 'sound';
+      if (!isExtra) throw badFile({ id: 'indexDamaged', name: file.name, of, fault: error.fault });
       // A further picture is a preview or a depth map. Its box is renamed, so that it is passed over.
       patches.push({ start: header.box.headerStart + 4, bytes: new TextEncoder().encode('free') });
     }

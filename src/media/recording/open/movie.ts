@@ -88,6 +88,13 @@ export async function readMovie(
     notes.push({ code: 'cutShort', usableMs, lostMs: Math.round(lostS * 1000) });
   }
   if (rest.length > 0) notes.push({ code: 'edited', parts: 1 + rest.length });
+  const speedChangeS = indexed?.header.speedChangeS;
+  if (speedChangeS !== undefined) {
+    notes.push({
+      code: 'speedChanged',
+      atMs: Math.max(0, Math.round((speedChangeS - lateS) * 1000)),
+    });
+  }
   if (lateS > 0) notes.push({ code: 'lateClock', startS: lateS });
   // Where an edit list delays the start, Chromium will not seek into as much of the end.
   const isDelayed = lateS > 0 && indexed !== undefined;

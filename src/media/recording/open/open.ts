@@ -6,14 +6,13 @@ import {
   type Input,
   type InputFormat,
 } from 'mediabunny';
-import { convertAdvice, convertCommand } from '../../../core/recording-notes';
 import type { Span } from '../../../core/span';
 import { asReadError, badFile, cutShort } from '../failures';
 import type { Host, OpenFile } from '../host';
 import { readMovieHeader } from '../../mp4/movie-header';
 import { readTimecode } from '../../mp4/timecode';
 import type { Contents, Recording } from '../recording';
-import { containerName } from './format-names';
+import { unsupportedContainer } from './format-names';
 import { readMovie } from './movie';
 import { readMovieIndex } from './movie-index';
 import { openInput, type Opening } from './opening';
@@ -22,25 +21,19 @@ import { readTransportStream } from './transport-stream';
 async function formatOf(input: Input, file: OpenFile): Promise<InputFormat> {
   const { name } = file;
   // First, because the sound in one of these could be taken for a sound file.
-  const container = await containerName(file);
-  if (container) {
-    throw badFile(
-      `${name} is ${container}, which VolleyReel cannot cut as it is. ${convertAdvice(name)}`,
-    );
-  }
+  const container = await unsupportedContainer(file);
+  if (container) throw badFile({ id: 'unsupportedContainer', name, container });
   try {
     return await input.getFormat();
   } catch (error) {
     if (!(error instanceof UnsupportedInputFormatError)) throw error;
-    throw badFile(
-      `${name} is not a video that VolleyReel reads: MP4, MOV, MTS, MKV or WebM. If it is a video of another kind, try: ${convertCommand(name)}`,
-    );
+    throw badFile({ id: 'unknownContainer', name });
   }
 }
 
 async function readContents(opening: Opening, focus: Span | undefined): Promise<Contents> {
   const { file } = opening;
-  if (file.size === 0) throw badFile(`${file.name} is empty. Copy it from the camera again.`);
+  if (file.size === 0) throw badFile({ id: 'fileEmpty', name: file.name });
   const header = await readMovieHeader(file);
   const index = await readMovieIndex(file, header, focus);
   const input = openInput(opening, index);

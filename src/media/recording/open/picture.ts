@@ -3,7 +3,7 @@ import { ReelError } from '../../../core/errors';
 import { isSlice, recordedSets, splitByLengths } from '../../h264/avc';
 import { readSequence, readSliceHeader, type Sequence } from '../../h264/avc-headers';
 import { bytesOf } from '../../bytes';
-import { badFile, unknownPicture } from '../failures';
+import { badFile } from '../failures';
 import type { Host } from '../host';
 import type { Picture } from '../recording';
 import { codecName } from './format-names';
@@ -24,11 +24,8 @@ export async function mainVideo(input: Input, name: string): Promise<InputVideoT
   const tracks = [...marked, ...others];
   if (tracks.length > 1) for (const track of tracks) if (!(await isStill(track))) return track;
   if (tracks[0]) return tracks[0];
-  throw badFile(
-    (await input.getAudioTracks()).length > 0
-      ? `${name} has sound but no picture. Choose the video of the match.`
-      : `${name} holds no picture. Choose the video of the match.`,
-  );
+  const hasSound = (await input.getAudioTracks()).length > 0;
+  throw badFile({ id: hasSound ? 'fileHasOnlySound' : 'fileHasNoPicture', name });
 }
 
 /** A video element shows the first picture that it can decode, even a still. */
@@ -57,7 +54,7 @@ export async function checkWholeFrames(picture: Picture, name: string): Promise<
   const slices = splitByLengths(first?.data ?? new Uint8Array())?.filter(isSlice) ?? [];
   const fields = new Set(slices.map((slice) => readSliceHeader(slice, sequenceOf(picture))?.field));
   if (fields.has('top') !== fields.has('bottom'))
-    throw unknownPicture(name, 'stored as separate fields');
+    throw new ReelError('codec', { id: 'separateFields', name });
 }
 
 /** Rejects with `codec` if this host cannot decode the track. */
@@ -66,9 +63,10 @@ export async function describePicture(
   video: InputVideoTrack,
 ): Promise<Picture> {
   const [codec, config] = [await video.getCodec(), await video.getDecoderConfig()];
-  if (!codec || !config) throw unknownPicture(name, await codecName(video));
-  if (!(await host.canDecode(video))) {
-    throw new ReelError('codec', host.lacksCodec(name, await codecName(video)));
+  if (!codec || !config || !(await host.canDecode(video))) {
+    const format = await codecName(video);
+    const reason = codec && config && host.lacksCodec?.(name, format);
+    throw new ReelError('codec', reason || { id: 'unsupportedCodec', name, format });
   }
   const rotation = await video.getRotation();
   const stored = [await video.getSquarePixelWidth(), await video.getSquarePixelHeight()] as const;

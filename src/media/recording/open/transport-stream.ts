@@ -1,7 +1,7 @@
 import { ReelError } from '../../../core/errors';
 import { LIMITS } from '../../../core/limits';
-import { convertAdvice, type RecordingNote } from '../../../core/recording-notes';
-import { badFile, cutShort, unknownPicture } from '../failures';
+import type { RecordingNote } from '../../../core/recording-notes';
+import { badFile, cutShort } from '../failures';
 import type { ByteRange, OpenFile } from '../host';
 import type { Contents, SoundStretch, Stretch } from '../recording';
 import { findRecordings } from '../../transport-stream/joins';
@@ -38,7 +38,11 @@ async function openPart(opening: Opening, range: ByteRange, startMs: number) {
   const input = openInput({ ...opening, file }, { readsAhead: true });
   const unlisted = await unlistedFormats(stream);
   if (unlisted.picture && (await input.getVideoTracks()).length === 0) {
-    throw unknownPicture(file.name, unlisted.picture);
+    throw new ReelError('codec', {
+      id: 'unsupportedCodec',
+      name: file.name,
+      format: unlisted.picture,
+    });
   }
   const video = await fastPictureTrack(await mainVideo(input, file.name), stream);
   if (!video) throw cutShort(file.name);
@@ -67,9 +71,7 @@ export async function readTransportStream(opening: Opening): Promise<Contents> {
   const { host, file } = opening;
   const ranges = await recordingsIn(file);
   if (ranges.length > LIMITS.files) {
-    throw badFile(
-      `The clock of ${file.name} breaks ${ranges.length - 1} times. ${convertAdvice(file.name)}`,
-    );
+    throw badFile({ id: 'tooManyJoins', name: file.name, joins: ranges.length - 1 });
   }
   const [stretches, sounds] = [[] as Stretch[], [] as SoundStretch[]];
   const notes = new Map<string, RecordingNote>();
