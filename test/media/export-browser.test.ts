@@ -10,7 +10,7 @@ import { remux } from './odd-recordings';
 
 const engine = await openBrowserEngine();
 const bench = exportBench(engine);
-const { at, open, run, runExactly, runWhole } = bench;
+const { at, open, run, runExactly, runMixed, runWhole } = bench;
 afterEach(() => expect(engine.errors).toEqual([]));
 
 it.each([
@@ -48,6 +48,8 @@ it('cuts open groups of pictures and unlike files exactly', async () => {
   ]);
   expect(reel.soundChecks).toBe(10);
 });
+
+it('renders several projects out of order, with stills and overlays', runMixed);
 
 it('passes over a damaged stretch', async () => {
   const whole = makeVideo(at('whole.mp4'), { seconds: 9, videoArgs: ['-sc_threshold', '0'] });

@@ -4,7 +4,7 @@ import { judge, PICTURE_CASES } from './export-pictures';
 import { exportBench } from './export-support';
 import { colourError, coloursAt, makeChart, QUARTERS } from './export-witness';
 
-const { at, runWhole } = exportBench();
+const { at, runMixed, runWhole } = exportBench();
 
 it.each(PICTURE_CASES)('shows $name rightly', async (pictureCase) => {
   const reel = await runWhole(pictureCase.make(at('chart.mp4')), pictureCase.change);
@@ -13,6 +13,8 @@ it.each(PICTURE_CASES)('shows $name rightly', async (pictureCase) => {
   expect(stream.side_data_list).toBeUndefined();
   expect(error).toBeLessThanOrEqual(within);
 });
+
+it('renders several projects out of order, with stills and overlays', runMixed);
 
 it('leaves an untagged picture for players to judge as they did the source', async () => {
   const source = makeChart(at('untagged.mp4'), 'format=yuv420p,setparams=colorspace=unknown');

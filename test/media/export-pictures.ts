@@ -94,6 +94,16 @@ export const PICTURE_CASES: readonly PictureCase[] = [
     ],
   },
   {
+    name: 'an overlay on the black bars, which leaves no trace',
+    make: turnedChart(90),
+    change: {
+      ...{ width: 320, height: 180 },
+      overlays: [{ startMs: 0, endMs: 200, box: { x: 0, y: 0, width: 80, height: 96 }, png: halfImage('rgb(255,220,0)', 80, 96) }],
+    },
+    size: [320, 180],
+    looks: [YELLOW, YELLOW, BLACK].map((colour, frame) => ({ frame, points: [[0.05, 0.25]], colours: [colour] })),
+  },
+  {
     name: 'a window that pans',
     make: chart(PLAIN),
     change: { width: 102, height: 180, pan: (ms) => Math.min(0.8, 0.2 + (0.6 * ms) / 400) },

@@ -3,9 +3,13 @@ import { afterAll, expect } from 'vitest';
 import { word } from '../../src/core/messages';
 import type { Piece } from '../../src/core/source';
 import type { Control, MediaEngine } from '../../src/media/engine';
+import { exportRequestFor } from '../../src/media/export/request';
+import { loadNodePainter } from '../../src/media/graphics/node';
 import { createNodeEngine } from '../../src/media/node/engine';
+import { readLuma, readPackets, readSamples } from '../support/ffmpeg';
 import { tempDir } from '../support/media';
-import { requestFor, sourceFileAt, witness, type Change } from './export-witness';
+import { expectMixedReel, planMixedReel, SIZE } from './export-mixed-reel';
+import { lagMs, RATE, requestFor, sourceFileAt, witness, type Change } from './export-witness';
 
 /** A real engine and a folder to work in. Call it at the top of a test file. */
 export function exportBench(engine: MediaEngine & { close(): Promise<void> } = createNodeEngine()) {
@@ -13,6 +17,7 @@ export function exportBench(engine: MediaEngine & { close(): Promise<void> } = c
   afterAll(() => engine.close());
   let count = 0;
 
+  const at = (name: string): string => join(folder, name);
   const open = (path: string) => sourceFileAt(engine, path);
 
   async function run(pieces: readonly Piece[], change?: Change, control?: Control) {
@@ -41,5 +46,30 @@ export function exportBench(engine: MediaEngine & { close(): Promise<void> } = c
     return run([{ file, startMs: 0, endMs: file.durationMs, offsetMs: 0 }], change);
   }
 
-  return { at: (name: string) => join(folder, name), open, run, runExactly, runWhole };
+  /** Exports the mixed reel, and requires its pictures, and sound that is in time or silent. */
+  async function runMixed(): Promise<void> {
+    const path = at('mixed.mp4');
+    const request = await exportRequestFor(await planMixedReel(at, open), path, loadNodePainter);
+    const result = await engine.export(request);
+    expect(result).toMatchObject({ durationMs: 4400, notFastBecause: { id: 'notFastStill' } });
+    expect(result.damaged).toBeUndefined();
+    const times = readPackets(path).map(({ timeS }) => 1000 * timeS);
+    expectMixedReel(readLuma(path, SIZE).map((luma, n) => ({ luma, timeMs: times[n]! })), 0.1);
+
+    const soundOf = (name: string): Float32Array => readSamples(at(name), { sampleRate: RATE });
+    const [sound, home, away] = [soundOf('mixed.mp4'), soundOf('home.mp4'), soundOf('away.mp4')];
+    const lags = [
+      lagMs(sound, 700, home, 4200),
+      lagMs(sound, 1900, home, 4800),
+      lagMs(sound, 2500, away, 1400),
+      lagMs(sound, 4000, home, 1900),
+    ];
+    expect(Math.max(...lags.map(Math.abs))).toBeLessThan(2);
+    for (const [fromS, toS] of [[0, 0.45], [1.1, 1.58], [4.15, 4.4]] as const) {
+      const still = sound.subarray(fromS * RATE, toS * RATE);
+      expect(Math.max(...still.map(Math.abs))).toBeLessThan(0.002);
+    }
+  }
+
+  return { at, runMixed, open, run, runExactly, runWhole };
 }

@@ -98,7 +98,7 @@ export function readFrames(path: string): { number: number; timeMs: number }[] {
   return readFrameNumbers(path).map((number, n) => ({ number, timeMs: packets[n]!.timeMs }));
 }
 
-const RATE = 8000;
+export const RATE = 8000;
 const EXCERPT_MS = 60;
 const SEARCH_MS = 80;
 
@@ -109,7 +109,7 @@ function dot(a: Float32Array, b: Float32Array): number {
 }
 
 /** How late the reel's sound is at `reelMs`, which should be the source's at `sourceMs`. */
-function lagMs(reel: Float32Array, reelMs: number, source: Float32Array, sourceMs: number): number {
+export function lagMs(reel: Float32Array, reelMs: number, source: Float32Array, sourceMs: number): number {
   const at = (ms: number) => Math.round((ms * RATE) / 1000);
   const excerpt = reel.subarray(at(reelMs), at(reelMs + EXCERPT_MS));
   const ownEnergy = dot(excerpt, excerpt);

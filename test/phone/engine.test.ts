@@ -11,12 +11,16 @@ import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { GRAPHS } from '../../src/core/detection/features/graphs';
 import { piecesOf } from '../../src/core/source';
+import { exportRequestFor } from '../../src/media/export/request';
+import { loadNodePainter } from '../../src/media/graphics/node';
 import { bind } from '../../src/media/phone/binding';
 import { createPhoneEngine } from '../../src/media/phone/engine';
 import type { OpenFile } from '../../src/media/phone/host';
 import { ffmpeg, ffprobe, makeVideo, tempDir } from '../support/media';
+import { expectMixedReel, planMixedReel } from '../media/export-mixed-reel';
 import { requestFor } from '../media/export-witness';
 import { FILE } from './support/reels';
+import { frameTimesOf, renderFrames } from './support/render';
 import { failure, StandIn, type Film } from './support/stand-in';
 
 const folder = tempDir();
@@ -192,6 +196,25 @@ describe('export', () => {
       title: tags.title,
     }));
     expect(read).toEqual(chapters);
+  });
+
+  test('asks for several projects out of order, with stills and overlays', async () => {
+    const at = (name: string): string => join(folder, name);
+    const plan = await planMixedReel(at, async (path) => {
+      const { width, height } = ffprobe(path).streams[0]!;
+      const fps = frameTimesOf(path).length / 6;
+      return { ...FILE, uri: path, durationMs: 6000, fps, width: Number(width), height: Number(height) };
+    });
+    const { native, engine } = setUp(FILM, at('home.mp4'));
+    native.answers.frameTimes = (request) => JSON.stringify(frameTimesOf(request.uri));
+    const result = await engine.export(await exportRequestFor(plan, targetUri, loadNodePainter));
+
+    const request = native.requests('writeReel')[0]!;
+    expect(result.durationMs).toBe(4400);
+    // The native module counts in whole milliseconds.
+    expectMixedReel(await renderFrames(request), 1);
+    const ends = request.shots.map((shot) => shot.reelMs + shot.endMs - shot.startMs + shot.holdMs);
+    expect([0, ...ends]).toEqual([...request.shots.map(({ reelMs }) => reelMs), 4400]);
   });
 
   test.each(['noSpace', 'codec'] as const)('passes on %s', async (code) => {

@@ -1,3 +1,4 @@
+import { planItems } from '../../../src/core/reel/items';
 import type { SourceFile } from '../../../src/core/source';
 import type { ReelRequest } from '../../../src/media/phone/binding';
 import { nativeReel } from '../../../src/media/phone/shots';
@@ -18,6 +19,15 @@ export const FILE: SourceFile = {
 };
 
 export const TARGET = 'file:///reel.mp4';
+
+/** The native request for a second of `FILE`, a still of half a second, and another second. */
+export function planWithStill(): ReelRequest {
+  const [before, after] = [1000, 2000].map((startMs) => ({ startMs, endMs: startMs + 1000 }));
+  const spans = [before!, { startMs: 2000, endMs: 2001, holdMs: 500 }, after!];
+  const sources = spans.map((span) => ({ ...span, file: FILE, offsetMs: 0, projectId: 'p' }));
+  const located = planItems(sources, FILE).map((item) => ({ ...item, uri: FILE.uri, frameMs: item.startMs }));
+  return nativeReel(requestFor(sources, TARGET), located).request;
+}
 
 /** The native request for cuts of `FILE`. Each has a frame at its start, unless it says otherwise. */
 export function plan(
