@@ -98,10 +98,21 @@ export const PICTURE_CASES: readonly PictureCase[] = [
     make: turnedChart(90),
     change: {
       ...{ width: 320, height: 180 },
-      overlays: [{ startMs: 0, endMs: 200, box: { x: 0, y: 0, width: 80, height: 96 }, png: halfImage('rgb(255,220,0)', 80, 96) }],
+      overlays: [
+        {
+          startMs: 0,
+          endMs: 200,
+          box: { x: 0, y: 0, width: 80, height: 96 },
+          png: halfImage('rgb(255,220,0)', 80, 96),
+        },
+      ],
     },
     size: [320, 180],
-    looks: [YELLOW, YELLOW, BLACK].map((colour, frame) => ({ frame, points: [[0.05, 0.25]], colours: [colour] })),
+    looks: [YELLOW, YELLOW, BLACK].map((colour, frame) => ({
+      frame,
+      points: [[0.05, 0.25]],
+      colours: [colour],
+    })),
   },
   {
     name: 'a window that pans',

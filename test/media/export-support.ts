@@ -54,7 +54,10 @@ export function exportBench(engine: MediaEngine & { close(): Promise<void> } = c
     expect(result).toMatchObject({ durationMs: 4400, notFastBecause: { id: 'notFastStill' } });
     expect(result.damaged).toBeUndefined();
     const times = readPackets(path).map(({ timeS }) => 1000 * timeS);
-    expectMixedReel(readLuma(path, SIZE).map((luma, n) => ({ luma, timeMs: times[n]! })), 0.1);
+    expectMixedReel(
+      readLuma(path, SIZE).map((luma, n) => ({ luma, timeMs: times[n]! })),
+      0.1,
+    );
 
     const soundOf = (name: string): Float32Array => readSamples(at(name), { sampleRate: RATE });
     const [sound, home, away] = [soundOf('mixed.mp4'), soundOf('home.mp4'), soundOf('away.mp4')];
@@ -65,7 +68,11 @@ export function exportBench(engine: MediaEngine & { close(): Promise<void> } = c
       lagMs(sound, 4000, home, 1900),
     ];
     expect(Math.max(...lags.map(Math.abs))).toBeLessThan(2);
-    for (const [fromS, toS] of [[0, 0.45], [1.1, 1.58], [4.15, 4.4]] as const) {
+    for (const [fromS, toS] of [
+      [0, 0.45],
+      [1.1, 1.58],
+      [4.15, 4.4],
+    ] as const) {
       const still = sound.subarray(fromS * RATE, toS * RATE);
       expect(Math.max(...still.map(Math.abs))).toBeLessThan(0.002);
     }

@@ -109,7 +109,12 @@ function dot(a: Float32Array, b: Float32Array): number {
 }
 
 /** How late the reel's sound is at `reelMs`, which should be the source's at `sourceMs`. */
-export function lagMs(reel: Float32Array, reelMs: number, source: Float32Array, sourceMs: number): number {
+export function lagMs(
+  reel: Float32Array,
+  reelMs: number,
+  source: Float32Array,
+  sourceMs: number,
+): number {
   const at = (ms: number) => Math.round((ms * RATE) / 1000);
   const excerpt = reel.subarray(at(reelMs), at(reelMs + EXCERPT_MS));
   const ownEnergy = dot(excerpt, excerpt);

@@ -203,7 +203,14 @@ describe('export', () => {
     const plan = await planMixedReel(at, async (path) => {
       const { width, height } = ffprobe(path).streams[0]!;
       const fps = frameTimesOf(path).length / 6;
-      return { ...FILE, uri: path, durationMs: 6000, fps, width: Number(width), height: Number(height) };
+      return {
+        ...FILE,
+        uri: path,
+        durationMs: 6000,
+        fps,
+        width: Number(width),
+        height: Number(height),
+      };
     });
     const { native, engine } = setUp(FILM, at('home.mp4'));
     native.answers.frameTimes = (request) => JSON.stringify(frameTimesOf(request.uri));

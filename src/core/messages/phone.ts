@@ -1,4 +1,16 @@
+import { convertAdvice } from './recording-notes';
 import type { Wording } from './wording';
 
 /** What the phone's native module reports. */
-export const PHONE = {} satisfies Wording;
+export const PHONE = {
+  phoneCannotDecode: `This device cannot decode the recording. Use a computer. ${convertAdvice('')}`,
+  phoneCannotExport:
+    'This device could not make the reel. Keep VolleyReel open, or choose a lower resolution, and try again.',
+  phoneMetDamage: 'Part of the recording is damaged. Ignore that section, and try again.',
+  phoneEmptyFile: 'The file is empty. Copy it from the camera again.',
+  phoneNoPicture: 'The file has sound but no picture. Choose a video.',
+  phoneFull: 'This device is full. Free some space, and try again.',
+  phoneSourceMissing: 'The recording cannot be found. It may have been moved or deleted.',
+  phoneUnreadable:
+    'The file is not a video, or was cut short before the camera finished it. Choose another.',
+} satisfies Wording;

@@ -11,24 +11,37 @@ import { planOf, planReel } from './plan';
 import { specOf, type ReelSpec } from './spec';
 
 const home = projectWith([10, 20], [40, 50], [70, 80]);
-const portrait = sourceFile({ uri: '/videos/away.mp4', name: 'away.mp4', width: 1080, height: 1920 });
+const portrait = sourceFile({
+  uri: '/videos/away.mp4',
+  name: 'away.mp4',
+  width: 1080,
+  height: 1920,
+});
 const away: Project = { ...projectWith([10, 20], [23, 30]), id: 'away', sources: [portrait] };
 const rallies = (projectId: string, ...clipIds: string[]) =>
   ({ kind: 'rallies', projectId, clipIds }) as const;
-const planParts = (...parts: ReelSpec['parts']) => planReel([home, away], { ...specOf(home), parts });
+const planParts = (...parts: ReelSpec['parts']) =>
+  planReel([home, away], { ...specOf(home), parts });
 
 it("is a project's cut after any edits, as plain data whose items fill the reel", () => {
   holdsForEditedProjects((project) => {
     const plan = planOf(project, { shape: 'vertical' });
     expect(plan).toMatchObject(makeCut(project));
-    expect(plan.items.map(({ reel }) => reel.startMs)).toEqual(plan.segments.map(({ reelStartMs }) => reelStartMs));
+    expect(plan.items.map(({ reel }) => reel.startMs)).toEqual(
+      plan.segments.map(({ reelStartMs }) => reelStartMs),
+    );
     expect(totalLength(plan.items.map(({ reel }) => reel))).toBe(plan.durationMs);
     expect(structuredClone(plan)).toEqual(plan);
   });
 });
 
 describe('a reel of several projects', () => {
-  const plan = planParts(rallies('p', 'c3'), rallies('away', 'c1'), rallies('gone', 'c1'), rallies('p', 'c1'));
+  const plan = planParts(
+    rallies('p', 'c3'),
+    rallies('away', 'c1'),
+    rallies('gone', 'c1'),
+    rallies('p', 'c1'),
+  );
 
   it('has their rallies in the order given, each under its own number', () => {
     expect(plan.entries).toMatchObject([
@@ -111,7 +124,10 @@ it.each([
   ['notFastResized', planOf(home, { resolution: '720p' })],
   ['notFastCropped', planOf(home, { shape: 'vertical' })],
   ['notFastOverlay', planOf(matchOf('AAA'), { scoreboard: true })],
-  ['notFastStill', planParts({ ...rallies('p', 'c1'), freezes: [{ matchMs: 9000, durationMs: 1 }] })],
+  [
+    'notFastStill',
+    planParts({ ...rallies('p', 'c1'), freezes: [{ matchMs: 9000, durationMs: 1 }] }),
+  ],
 ])('tells from the plan alone why an export cannot be fast: %s', (id, plan) => {
   expect(whyNotFast(plan)?.id ?? null).toBe(id);
 });

@@ -42,7 +42,7 @@ export interface SoundRequest {
   readonly sampleCount: number;
 }
 
-/** A stretch of one file in the reel. It is never empty. */
+/** A span of one file in the reel. It is never empty. */
 export interface Shot {
   readonly uri: string;
   readonly startMs: number;
@@ -63,7 +63,7 @@ export interface Shot {
   readonly lefts: readonly number[];
 }
 
-/** An image laid over the reel at its own size, until the next one's time. */
+/** An overlay's image, laid over the reel at its own size until the next one's time. */
 export interface Board {
   readonly reelMs: number;
   readonly left: number;

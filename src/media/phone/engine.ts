@@ -1,9 +1,10 @@
 import { throwIfCancelled } from '../../core/errors';
+import type { Message } from '../../core/messages';
 import type { MediaInfo } from '../../core/source';
 import { contains } from '../../core/span';
 import type { MediaEngine } from '../engine';
 import { exportOnPhone } from './export';
-import { asReelError, EXPORT_FAILED } from './failures';
+import { asReelError } from './failures';
 import { extractFeatures } from './features';
 import { framesAround } from './frames';
 import type { PhoneHost } from './host';
@@ -17,7 +18,7 @@ export function createPhoneEngine(host: PhoneHost): MediaEngine {
    * To a demuxer, a file that vanishes midway merely ends or is damaged. Looking for the files again
    * afterwards keeps that from being reported as a codec's fault, or cached as the truth.
    */
-  async function reading<T>(uris: string[], work: () => Promise<T>, otherwise?: string) {
+  async function reading<T>(uris: string[], work: () => Promise<T>, otherwise?: Message) {
     try {
       return await work().finally(() => Promise.all(uris.map((uri) => host.locate(uri))));
     } catch (error) {
@@ -57,7 +58,9 @@ export function createPhoneEngine(host: PhoneHost): MediaEngine {
 
     export(request, control = {}) {
       const sources = new Set(request.items.map(({ file }) => file.uri));
-      return reading([...sources], () => exportOnPhone(host, request, control), EXPORT_FAILED);
+      return reading([...sources], () => exportOnPhone(host, request, control), {
+        id: 'phoneCannotExport',
+      });
     },
   };
 }

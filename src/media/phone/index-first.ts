@@ -1,53 +1,32 @@
 import { throwIfCancelled } from '../../core/errors';
 import type { Chapter } from '../../core/reel/chapters';
 import type { Control } from '../engine';
+import {
+  HEADER_BYTES,
+  LONG_HEADER_BYTES,
+  parseBox,
+  uint64At,
+  viewOf,
+  writeBox,
+  type Box,
+} from '../mp4/boxes';
 import { chapterBox } from '../mp4/chapters';
 import type { OpenFile } from './host';
 
-const HEADER_BYTES = 8;
 const BLOCK_BYTES = 4 * 2 ** 20;
 /** The boxes on the way to the tables of where the media lies in the file. */
 const CONTAINERS = ['moov', 'trak', 'mdia', 'minf', 'stbl'];
 /** Where a location or a device's name would be. */
 const METADATA = ['udta', 'meta'];
 
-interface Box {
-  readonly type: string;
-  readonly start: number;
-  readonly contentStart: number;
-  readonly end: number;
-}
-
-const viewOf = (bytes: Uint8Array): DataView =>
-  new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-
-const longAt = (view: DataView, at: number): number =>
-  view.getUint32(at) * 2 ** 32 + view.getUint32(at + 4);
-
-/** The box whose header is `bytes`, at `start` in something that ends at `limit`. */
-function boxAt(bytes: Uint8Array, start: number, limit: number): Box {
-  const short = viewOf(bytes).getUint32(0);
-  const long = bytes.length >= 2 * HEADER_BYTES ? longAt(viewOf(bytes), 8) : 0;
-  const end = start + (short === 1 ? long : short || limit - start);
-  const contentStart = start + (short === 1 ? 2 : 1) * HEADER_BYTES;
-  if (end < contentStart || end > limit) throw new Error(`The reel is broken at byte ${start}.`);
-  return { type: String.fromCharCode(...bytes.subarray(4, 8)), start, contentStart, end };
-}
-
-function box(type: string, parts: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(parts.reduce((sum, part) => sum + part.length, HEADER_BYTES));
-  viewOf(bytes).setUint32(0, bytes.length);
-  for (let n = 0; n < 4; n++) bytes[4 + n] = type.charCodeAt(n);
-  let at = HEADER_BYTES;
-  for (const part of parts) {
-    bytes.set(part, at);
-    at += part.length;
-  }
-  return bytes;
+function boxAt(bytes: Uint8Array, at: number, limit: number): Box {
+  const box = parseBox(bytes, at, limit);
+  if (!box || box.isCut) throw new Error(`The reel is broken at byte ${at}.`);
+  return box;
 }
 
 const filler = (length: number): Uint8Array =>
-  box('free', [new Uint8Array(Math.max(0, length - HEADER_BYTES))]);
+  writeBox('free', [new Uint8Array(Math.max(0, length - HEADER_BYTES))]);
 
 /** Always of 64 bits, so that the index has one size however far the media moves. */
 function movedOffsets(type: string, content: Uint8Array, shift: number): Uint8Array {
@@ -60,22 +39,23 @@ function movedOffsets(type: string, content: Uint8Array, shift: number): Uint8Ar
   const to = viewOf(table);
   to.setUint32(4, count);
   for (let n = 0; n < count; n++) {
-    const offset = shift + (type === 'stco' ? from.getUint32(8 + 4 * n) : longAt(from, 8 + 8 * n));
+    const offset =
+      shift + (type === 'stco' ? from.getUint32(8 + 4 * n) : uint64At(from, 8 + 8 * n));
     to.setUint32(8 + 8 * n, Math.floor(offset / 2 ** 32));
     to.setUint32(12 + 8 * n, offset % 2 ** 32);
   }
-  return box('co64', [table]);
+  return writeBox('co64', [table]);
 }
 
 /** The boxes in `bytes`, without metadata, for media that has moved on by `shift`. */
 function rebuilt(bytes: Uint8Array, shift: number): Uint8Array[] {
   const boxes: Uint8Array[] = [];
   for (let at = 0; at + HEADER_BYTES <= bytes.length;) {
-    const { type, start, contentStart, end } = boxAt(bytes.subarray(at), at, bytes.length);
-    const content = bytes.subarray(contentStart, end);
-    if (CONTAINERS.includes(type)) boxes.push(box(type, rebuilt(content, shift)));
+    const { type, headerStart, start, end } = boxAt(bytes.subarray(at), at, bytes.length);
+    const content = bytes.subarray(start, end);
+    if (CONTAINERS.includes(type)) boxes.push(writeBox(type, rebuilt(content, shift)));
     else if (type === 'stco' || type === 'co64') boxes.push(movedOffsets(type, content, shift));
-    else if (!METADATA.includes(type)) boxes.push(bytes.subarray(start, end));
+    else if (!METADATA.includes(type)) boxes.push(bytes.subarray(headerStart, end));
     at = end;
   }
   return boxes;
@@ -84,7 +64,7 @@ function rebuilt(bytes: Uint8Array, shift: number): Uint8Array[] {
 async function topBoxes(file: OpenFile): Promise<(type: string) => Box> {
   const boxes: Box[] = [];
   for (let at = 0; at + HEADER_BYTES <= file.size; at = boxes[boxes.length - 1]!.end) {
-    boxes.push(boxAt(await file.read(at, 2 * HEADER_BYTES), at, file.size));
+    boxes.push(boxAt(await file.read(at, LONG_HEADER_BYTES), at, file.size));
   }
   return (type) => {
     const [only, other] = boxes.filter((found) => found.type === type);
@@ -95,11 +75,11 @@ async function topBoxes(file: OpenFile): Promise<(type: string) => Box> {
 
 /** Works back from the end, so that nothing is overwritten before it has been read. */
 async function move(file: OpenFile, media: Box, shift: number, control: Control): Promise<void> {
-  for (let end = media.end; end > media.start; end -= BLOCK_BYTES) {
+  for (let end = media.end; end > media.headerStart; end -= BLOCK_BYTES) {
     throwIfCancelled(control.signal);
-    const start = Math.max(media.start, end - BLOCK_BYTES);
+    const start = Math.max(media.headerStart, end - BLOCK_BYTES);
     await file.write(start + shift, await file.read(start, end - start));
-    control.onProgress?.((media.end - start) / (media.end - media.start));
+    control.onProgress?.((media.end - start) / (media.end - media.headerStart));
   }
 }
 
@@ -115,17 +95,17 @@ export async function putIndexFirst(
   const oldSize = file.size;
   const named = await topBoxes(file);
   const [kind, oldIndex, media] = [named('ftyp'), named('moov'), named('mdat')];
-  const content = await file.read(oldIndex.contentStart, oldIndex.end - oldIndex.contentStart);
+  const content = await file.read(oldIndex.start, oldIndex.end - oldIndex.start);
   const starts = chapters.map(({ startMs, title }) => ({ startS: startMs / 1000, title }));
-  const added = starts.length ? [box('udta', [box('chpl', [chapterBox(starts)])])] : [];
+  const added = starts.length ? [writeBox('udta', [writeBox('chpl', [chapterBox(starts)])])] : [];
   const indexFor = (shift: number): Uint8Array =>
-    box('moov', [...rebuilt(content, shift), ...added]);
+    writeBox('moov', [...rebuilt(content, shift), ...added]);
 
   const indexEnd = kind.end + indexFor(0).length;
-  const shift = Math.max(0, indexEnd + HEADER_BYTES - media.start);
+  const shift = Math.max(0, indexEnd + HEADER_BYTES - media.headerStart);
   if (shift > 0) await move(file, media, shift, control);
   await file.write(kind.end, indexFor(shift));
-  await file.write(indexEnd, filler(media.start + shift - indexEnd));
+  await file.write(indexEnd, filler(media.headerStart + shift - indexEnd));
   const mediaEnd = media.end + shift;
   if (mediaEnd < oldSize) await file.write(mediaEnd, filler(oldSize - mediaEnd));
 }

@@ -25,7 +25,11 @@ export function planWithStill(): ReelRequest {
   const [before, after] = [1000, 2000].map((startMs) => ({ startMs, endMs: startMs + 1000 }));
   const spans = [before!, { startMs: 2000, endMs: 2001, holdMs: 500 }, after!];
   const sources = spans.map((span) => ({ ...span, file: FILE, offsetMs: 0, projectId: 'p' }));
-  const located = planItems(sources, FILE).map((item) => ({ ...item, uri: FILE.uri, frameMs: item.startMs }));
+  const located = planItems(sources, FILE).map((item) => ({
+    ...item,
+    uri: FILE.uri,
+    frameMs: item.startMs,
+  }));
   return nativeReel(requestFor(sources, TARGET), located).request;
 }
 
