@@ -10,6 +10,14 @@ const FOLDERS = ['assets', 'models', 'public', 'scripts', 'src'];
 const FILES = ['app.json', 'index.ts', 'metro.config.js', 'package.json', 'package-lock.json'];
 const STAMP = 'dist/.inputs';
 
+// npm would report success and leave a link to a deleted clone: https://github.com/npm/cli/issues/3692
+const gitUrl = process.env._PACOTE_NO_PREPARE_;
+if (gitUrl && process.env.npm_config_global === 'true') {
+  console.error('npm cannot build a global package straight from git. Pack it first:');
+  console.error(`  npm install -g "$(npm pack --silent ${gitUrl})"`);
+  process.exit(1);
+}
+
 /** @type {(folder: string) => string[]} */
 const pathsIn = (folder) =>
   readdirSync(folder, { recursive: true, encoding: 'utf8' }).map((path) => join(folder, path));
