@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
+import { writeFileSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { damageFrames } from '../test/support/damage';
 import { ffmpeg } from '../test/support/ffmpeg';
-import { expect, LONG, numbered, SAMPLE, scratch, test } from './support';
+import { expect, LONG, numbered, SAMPLE, scratch, stallingAt, test } from './support';
 
 /** When each whole chunk in the feature cache was written, by name. */
 const cachedChunks = (page: Page) =>
@@ -17,28 +19,58 @@ const cachedChunks = (page: Page) =>
     return chunks;
   });
 
-test('checks 2 and 9: a 20-minute match is analysed offline, and only once', async ({
+/**
+ * The sample played again and again for 21 minutes. Its sound runs throughout, but its picture
+ * moves only for the first rally of three plays: early, midway and last. Elsewhere one frame is
+ * held, which is analysed at a tenth of the cost.
+ */
+function longMatch(): string {
+  const playS = 115;
+  const stretches = [
+    { movesS: 2, lastsS: playS },
+    { movesS: 20, lastsS: 4 * playS },
+    { movesS: 20, lastsS: 5 * playS },
+    { movesS: 20, lastsS: 108 },
+    { movesS: 4, lastsS: 4 },
+  ].map(
+    ({ movesS, lastsS }) => `file '${resolve(SAMPLE)}'\noutpoint ${movesS}\nduration ${lastsS}`,
+  );
+  const [list, path] = [scratch('stretches.txt'), scratch('match.mp4')];
+  writeFileSync(list, stretches.join('\n'));
+  ffmpeg([
+    ...['-f', 'concat', '-safe', '0', '-i', list, '-stream_loop', '10', '-i', SAMPLE],
+    ...['-map', '0:v', '-map', '1:a', '-t', '1260', '-c', 'copy', path],
+  ]);
+  return path;
+}
+
+test('checks 2 and 9: all 20 minutes of a match are analysed offline, and only once', async ({
   app,
   page,
 }) => {
-  ffmpeg(['-stream_loop', '10', '-i', SAMPLE, '-t', '1200', '-c', 'copy', scratch('match.mp4')]);
-  await app.createProject('Final', scratch('match.mp4'));
+  await app.createProject('Final', longMatch());
 
-  await app.seek(120);
+  await app.seek(60);
   await app.button('Mark start').click();
-  await app.seek(170);
+  await app.seek(110);
   await app.button('Mark end').click();
   await expect(page.getByRole('alert')).toContainText('at least 60 seconds');
   await app.button('Ten seconds on').click();
   await page.keyboard.press('o');
-  await expect(app.button('Go to the end, 3:00')).toBeVisible();
+  await expect(app.button('Go to the end, 2:00')).toBeVisible();
+  await page.getByRole('slider', { name: 'Position in the recording' }).press('End');
+  await app.button('Mark end').click();
+  await expect(app.button('Go to the end, 21:00')).toBeVisible();
 
   await app.button('Analyse').click();
   await expect(page.getByRole('progressbar')).toHaveCount(3);
   await expect(app.heading('Review')).toBeVisible(LONG);
-  await expect(page.getByTestId('clip').first()).toContainText(/2:\d\d\.\d/);
+  for (const start of [/1:5\d\.\d ·/, /9:3\d\.\d ·/, /19:1\d\.\d ·/]) {
+    await expect(page.getByTestId('clip').filter({ hasText: start })).toHaveCount(1);
+  }
   const clips = (await page.getByTestId('clip').allTextContents()).sort();
   const chunks = await cachedChunks(page);
+  expect(Object.keys(chunks).length, 'a chunk for each half minute').toBeGreaterThanOrEqual(40);
 
   const tab = await app.restart();
   await tab.page.evaluate(() => {
@@ -74,7 +106,7 @@ test('checks 2 and 9: a 20-minute match is analysed offline, and only once', asy
 
   await tab.button('Back').click();
   await tab.page.getByRole('tab', { name: 'Settings' }).click();
-  await tab.button(/^Clear analysis cache \([1-9]\d* kB\)/).click();
+  await tab.button(/^Clear analysis cache \([1-9][\d.]* MB\)/).click();
   await expect(tab.button('Clear analysis cache (0 kB)')).toBeDisabled();
   expect(await cachedChunks(tab.page)).toEqual({});
 });
@@ -82,28 +114,28 @@ test('checks 2 and 9: a 20-minute match is analysed offline, and only once', asy
 test('analysis can be cancelled, resumes after a crash, and says what it could not find', async ({
   app,
   page,
-  context,
 }) => {
-  // With one core the chunks are made one after the other, so the crash falls between two.
-  await context.addInitScript(() =>
-    Object.defineProperty(navigator, 'hardwareConcurrency', { value: 1 }),
-  );
-  await page.reload();
-  const whole = numbered('whole.mp4', 60, { filter: 'lutyuv=y=128', videoArgs: ['-g', '5'] });
+  const stills = { fps: 1, filter: 'lutyuv=y=128', videoArgs: ['-g', '1'] };
+  const whole = numbered('whole.mp4', 60, stills);
   await app.createProject(
     'Empty hall',
     damageFrames(whole, scratch('hall.mp4'), { startMs: 42_000, endMs: 48_000 }, 'wiped'),
   );
 
+  // The second of the two chunks cannot be finished while it is held.
+  const secondChunk = await stallingAt(page, 35);
+  await secondChunk.hold();
   await app.button('Analyse').dblclick();
   await app.button('Cancel').dblclick();
+  await secondChunk.release();
   await app.button('Back').click();
   await expect(app.project('Empty hall')).toContainText('Draft');
 
+  await secondChunk.hold();
   await app.project('Empty hall').click();
   await app.button('Analyse').click();
   const firstChunk = async () => Object.keys(await cachedChunks(page)).length;
-  await expect.poll(firstChunk, { ...LONG, intervals: [50] }).toBe(1);
+  await expect.poll(firstChunk, LONG).toBe(1);
   const before = await cachedChunks(page);
   const tab = await app.restart();
 

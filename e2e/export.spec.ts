@@ -2,17 +2,7 @@ import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { NO_SCORE } from '../src/core/score/state';
 import { parseTime } from '../src/core/parse-time';
 import { ffprobe, readFrameNumbers } from '../test/support/ffmpeg';
-import {
-  detected,
-  expect,
-  framesIn,
-  LONG,
-  numbered,
-  SAMPLE,
-  scratch,
-  test,
-  type App,
-} from './support';
+import { detected, expect, framesIn, LONG, numbered, scratch, stallingAt, test } from './support';
 
 test('checks 6 and 11: the reel holds nothing of an ignored range, and is shared', async ({
   app,
@@ -118,11 +108,7 @@ test('the reel takes the resolution and shape that were chosen', async ({ app, p
 });
 
 test('a cancelled or interrupted export leaves a record, and no file', async ({ app }) => {
-  const startExport = async (tab: App) => {
-    await tab.button('Export MP4').click();
-    await expect(tab.text(/^[1-9]\d?%$/)).toBeVisible(LONG);
-  };
-  await app.seed(SAMPLE, { clips: [detected('c1', 2, 110)] });
+  await app.seed(numbered('match.mp4', 70, { sound: 'sine' }), { clips: [detected('c1', 2, 60)] });
   await app.button('Export').click();
   const fast = app.page.getByRole('switch', { name: 'Fast export' });
   await fast.click();
@@ -130,22 +116,29 @@ test('a cancelled or interrupted export leaves a record, and no file', async ({ 
   await app.button('More exports').click();
   await fast.click();
 
+  const secondHalf = await stallingAt(app.page, 30);
+  const startExport = async () => {
+    await secondHalf.hold();
+    await app.button('Export MP4').click();
+    await expect(app.text(/^[1-9]\d?%$/)).toBeVisible(LONG);
+  };
   await app.disk.saveNextAs('Test match reel.mp4');
-  await startExport(app);
+  await startExport();
   await app.button('Cancel').dblclick();
+  await secondHalf.release();
   await expect(app.text(/^Cancelled today/)).toBeVisible();
   await expect(app.text('A later export was saved over it')).toBeVisible();
   await expect(app.text(/^Exported/)).toHaveCount(0);
-  expect(await app.disk.list()).toEqual(['simulated-match.mp4']);
+  expect(await app.disk.list()).toEqual(['match.mp4']);
 
-  await startExport(app);
+  await startExport();
   await app.button('Back').click();
   await app.button('Keep exporting').click();
   const tab = await app.restart();
   await tab.project('Test match').click();
   await tab.button('Export').click();
   await expect(tab.text('The app was closed before the export finished.')).toBeVisible();
-  expect(await tab.disk.list()).toEqual(['simulated-match.mp4']);
+  expect(await tab.disk.list()).toEqual(['match.mp4']);
 });
 
 test.describe('in a browser without file handles', () => {

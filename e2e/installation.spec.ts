@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { App, detected, expect, numbered, scratch, test } from './support';
+import { App, detected, expect, numbered, scratch, test, testInNewProfile } from './support';
 
 /** Runs `visit` with the address of a server on this computer. */
 async function serving(listener: RequestListener, visit: (url: string) => Promise<void>) {
@@ -24,38 +24,41 @@ test('a second tab says so, and takes over when the first closes', async ({ app 
   await expect(second.project('Sample match')).toBeVisible();
 });
 
-test('it starts after a first start that was cut short, or with a damaged database', async ({
-  page,
-}) => {
-  /** From a page of the same site that does not hold the database open. */
-  const tamper = async (work: () => Promise<void>) => {
-    await page.goto('./manifest.json');
-    await expect(() => page.evaluate(work)).toPass();
-    await page.goto('./');
-  };
-  const app = new App(page, scratch('files'));
-  await tamper(async () => {
-    const root = await navigator.storage.getDirectory();
-    const pool = await root.getDirectoryHandle('expo-sqlite', { create: true });
-    await pool.getFileHandle('only', { create: true });
-  });
-  await expect(app.heading('No projects yet')).toBeVisible();
+testInNewProfile(
+  'it starts after a first start that was cut short, or with a damaged database',
+  async ({ page }) => {
+    /** From a page of the same site that does not hold the database open. */
+    const tamper = async (work: () => Promise<void>) => {
+      await page.goto('./manifest.json');
+      await expect(() => page.evaluate(work)).toPass();
+      await page.goto('./');
+    };
+    const app = new App(page, scratch('files'));
+    await tamper(async () => {
+      const root = await navigator.storage.getDirectory();
+      const pool = await root.getDirectoryHandle('expo-sqlite', { create: true });
+      await pool.getFileHandle('only', { create: true });
+    });
+    await expect(app.heading('No projects yet')).toBeVisible();
 
-  await tamper(async () => {
-    const root = await navigator.storage.getDirectory();
-    for await (const entry of (await root.getDirectoryHandle('expo-sqlite')).values()) {
-      const file = await (entry as FileSystemFileHandle).createWritable({ keepExistingData: true });
-      // The database begins after the pool's own header.
-      await file.write({ type: 'write', position: 4096, data: 'Not what SQLite wrote.' });
-      await file.close();
-    }
-  });
-  await expect(app.text('The file that holds your projects is damaged.')).toBeVisible();
-  await app.button('Try again').click();
-  await app.button('Start afresh').click();
-  await app.button('Erase and start').click();
-  await expect(app.heading('No projects yet')).toBeVisible();
-});
+    await tamper(async () => {
+      const root = await navigator.storage.getDirectory();
+      for await (const entry of (await root.getDirectoryHandle('expo-sqlite')).values()) {
+        const file = await (entry as FileSystemFileHandle).createWritable({
+          keepExistingData: true,
+        });
+        // The database begins after the pool's own header.
+        await file.write({ type: 'write', position: 4096, data: 'Not what SQLite wrote.' });
+        await file.close();
+      }
+    });
+    await expect(app.text('The file that holds your projects is damaged.')).toBeVisible();
+    await app.button('Try again').click();
+    await app.button('Start afresh').click();
+    await app.button('Erase and start').click();
+    await expect(app.heading('No projects yet')).toBeVisible();
+  },
+);
 
 test('an edit that was shown survives a crash before the database has it', async ({
   app,
@@ -73,73 +76,72 @@ test('an edit that was shown survives a crash before the database has it', async
   await expect(tab.project('Test match')).toContainText('1 clip ');
 });
 
-test('a save that fails is shown, and goes through once there is room', async ({
-  app,
-  page,
-  context,
-}) => {
-  const browser = await context.newCDPSession(page);
-  const { origin } = new URL(page.url());
-  const padding = page.getByRole('slider', { name: 'Padding before' });
-  await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
-  // An open file keeps the room that it was granted before.
-  await page.reload();
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await padding.press('End');
-  await expect(page.getByRole('alert')).toContainText(
-    /not saved.*Free some space, and try again\.Save again$/,
-  );
-  await app.checkAccessibility();
-
-  await browser.send('Storage.overrideQuotaForOrigin', { origin });
-  await app.button('Save again').click();
-  await expect(page.getByRole('alert')).toBeHidden();
-  await page.reload();
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await expect(padding).toHaveAttribute('aria-valuenow', '10000');
-});
-
-test('it runs from a folder of a plain host, can reach no other, and updates', async ({
-  page,
-  baseURL,
-}) => {
-  const FOLDER = '/club/reels/';
-  const strays: string[] = [];
-  let newer = false;
-  const host: RequestListener = async ({ url = '' }, response) => {
-    if (!url.startsWith(FOLDER)) return void (strays.push(url), response.writeHead(404).end());
-    const file = await fetch(baseURL + url.slice(FOLDER.length));
-    const body = Buffer.from(await file.arrayBuffer());
-    const isWorker = url.endsWith('service-worker.js');
-    response.writeHead(file.status, { 'content-type': file.headers.get('content-type') ?? '' });
-    response.end(
-      isWorker && newer ? String(body).replace('"version":"', '"version":"next-') : body,
+testInNewProfile(
+  'a save that fails is shown, and goes through once there is room',
+  async ({ app, page, context }) => {
+    const browser = await context.newCDPSession(page);
+    const { origin } = new URL(page.url());
+    const padding = page.getByRole('slider', { name: 'Padding before' });
+    await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
+    // An open file keeps the room that it was granted before.
+    await page.reload();
+    await page.getByRole('tab', { name: 'Settings' }).click();
+    await padding.press('End');
+    await expect(page.getByRole('alert')).toContainText(
+      /not saved.*Free some space, and try again\.Save again$/,
     );
-  };
+    await app.checkAccessibility();
 
-  await serving(host, async (origin) => {
-    const app = new App(page, scratch('files'));
-    await page.goto(origin + FOLDER);
-    await app.button('Try a sample match').click();
-    await expect(app.heading('Game range')).toBeVisible();
-    await page.waitForFunction(() => navigator.serviceWorker.controller);
-    const browser = await page.context().newCDPSession(page);
-    const { installabilityErrors } = await browser.send('Page.getInstallabilityErrors');
-    expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
+    await browser.send('Storage.overrideQuotaForOrigin', { origin });
+    await app.button('Save again').click();
+    await expect(page.getByRole('alert')).toBeHidden();
+    await page.reload();
+    await page.getByRole('tab', { name: 'Settings' }).click();
+    await expect(padding).toHaveAttribute('aria-valuenow', '10000');
+  },
+);
 
-    await serving(
-      ({ url }, response) => void (strays.push(`other host: ${url}`), response.end()),
-      (other) =>
-        expect(page.evaluate((url) => fetch(url, { mode: 'no-cors' }), other)).rejects.toThrow(),
-    );
+testInNewProfile(
+  'it runs from a folder of a plain host, can reach no other, and updates',
+  async ({ page, baseURL }) => {
+    const FOLDER = '/club/reels/';
+    const strays: string[] = [];
+    let newer = false;
+    const host: RequestListener = async ({ url = '' }, response) => {
+      if (!url.startsWith(FOLDER)) return void (strays.push(url), response.writeHead(404).end());
+      const file = await fetch(baseURL + url.slice(FOLDER.length));
+      const body = Buffer.from(await file.arrayBuffer());
+      const isWorker = url.endsWith('service-worker.js');
+      response.writeHead(file.status, { 'content-type': file.headers.get('content-type') ?? '' });
+      response.end(
+        isWorker && newer ? String(body).replace('"version":"', '"version":"next-') : body,
+      );
+    };
 
-    newer = true;
-    await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
-    await app.button('Restart').click();
-    await expect(app.project('Sample match')).toBeVisible();
-    await expect
-      .poll(() => page.evaluate(() => caches.keys()))
-      .toEqual([expect.stringContaining('next-')]);
-    expect(strays).toEqual([]);
-  });
-});
+    await serving(host, async (origin) => {
+      const app = new App(page, scratch('files'));
+      await page.goto(origin + FOLDER);
+      await app.button('Try a sample match').click();
+      await expect(app.heading('Game range')).toBeVisible();
+      await page.waitForFunction(() => navigator.serviceWorker.controller);
+      const browser = await page.context().newCDPSession(page);
+      const { installabilityErrors } = await browser.send('Page.getInstallabilityErrors');
+      expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
+
+      await serving(
+        ({ url }, response) => void (strays.push(`other host: ${url}`), response.end()),
+        (other) =>
+          expect(page.evaluate((url) => fetch(url, { mode: 'no-cors' }), other)).rejects.toThrow(),
+      );
+
+      newer = true;
+      await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+      await app.button('Restart').click();
+      await expect(app.project('Sample match')).toBeVisible();
+      await expect
+        .poll(() => page.evaluate(() => caches.keys()))
+        .toEqual([expect.stringContaining('next-')]);
+      expect(strays).toEqual([]);
+    });
+  },
+);

@@ -1,23 +1,23 @@
 import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 import { readFrameNumbers } from '../test/support/ffmpeg';
-import { detected, expect, framesIn, numbered, scratch, test } from './support';
+import { detected, expect, framesIn, numbered, scratch, test, testInNewProfile } from './support';
 
-test('check 1: a fresh install has no projects, and offers a new one or the sample', async ({
-  app,
-  page,
-}) => {
-  await expect(app.heading('No projects yet')).toBeVisible();
-  await expect(app.button('New project')).toBeVisible();
-  await app.checkAccessibility();
+testInNewProfile(
+  'check 1: a fresh install has no projects, and offers a new one or the sample',
+  async ({ app, page }) => {
+    await expect(app.heading('No projects yet')).toBeVisible();
+    await expect(app.button('New project')).toBeVisible();
+    await app.checkAccessibility();
 
-  await app.button('Try a sample match').click();
-  await expect(app.text('Simulated · Sample match')).toBeVisible();
-  await app.checkAccessibility();
-  await page.goBack();
-  await expect(app.project('Sample match')).toContainText(/Simulated recording.*Draft.*0 clips/);
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await app.checkAccessibility();
-});
+    await app.button('Try a sample match').click();
+    await expect(app.text('Simulated · Sample match')).toBeVisible();
+    await app.checkAccessibility();
+    await page.goBack();
+    await expect(app.project('Sample match')).toContainText(/Simulated recording.*Draft.*0 clips/);
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await app.checkAccessibility();
+  },
+);
 
 test('settings are kept, and a project can be renamed and deleted', async ({ app, page }) => {
   await page.getByRole('tab', { name: 'Settings' }).click();

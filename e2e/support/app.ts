@@ -48,6 +48,7 @@ export class App {
   /** Opens the app in another tab of the same browser. */
   async newTab(): Promise<App> {
     const tab = new App(await this.page.context().newPage(), this.folder);
+    await tab.page.setViewportSize(this.page.viewportSize()!);
     await tab.page.goto('./');
     return tab;
   }
