@@ -1,11 +1,12 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test, vi } from 'vitest';
 import { tempDir } from '../support/media';
 import { runTool } from './support/expo';
 import { missingOnHermes } from './support/hermes';
 
+const PLATFORMS = ['android', 'ios'];
 const output = tempDir();
 /** Hermes has no compiler for Arm Linux. */
 const COMPILER =
@@ -26,17 +27,20 @@ const sourcesOf = ({ sources, sections = [] }: SourceMap): string[] =>
   sources ?? sections.flatMap(({ map }) => sourcesOf(map));
 
 beforeAll(() => {
+  vi.stubEnv('EXPO_OVERRIDE_METRO_CONFIG', resolve('test/phone/support/metro.config.js'));
   // Optimising and minifying would check nothing more, and take as long again.
   const options = ['--no-bytecode', '--no-minify', '--source-maps', '--output-dir', output];
   runTool('expo', ['export', '-p', 'android', '-p', 'ios', '--max-workers', '1', ...options]);
 });
 
-describe.each(['android', 'ios'])('the %s bundle', (platform) => {
-  const read = (path: string): Buffer => readFileSync(join(output, path));
-  const exported = () =>
-    (JSON.parse(read('metadata.json').toString()) as Metadata).fileMetadata[platform]!;
-  const sources = (): string[] =>
-    sourcesOf(JSON.parse(read(`${exported().bundle}.map`).toString()));
+const read = (path: string): Buffer => readFileSync(join(output, path));
+const exportFor = (platform: string) =>
+  (JSON.parse(read('metadata.json').toString()) as Metadata).fileMetadata[platform]!;
+const sourcesFor = (platform: string): string[] =>
+  sourcesOf(JSON.parse(read(`${exportFor(platform).bundle}.map`).toString()));
+
+describe.each(PLATFORMS)('the %s bundle', (platform) => {
+  const exported = () => exportFor(platform);
 
   test.runIf(COMPILER)('compiles to Hermes bytecode', () => {
     const options = ['-O0', '-w', '-emit-binary', '-out', `${platform}.hbc`, exported().bundle];
@@ -46,8 +50,9 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
   });
 
   test("holds the phone's engine, and nothing for the web or Node", () => {
-    expect(sources()).toContainEqual(expect.stringContaining('src/media/phone/engine.ts'));
-    expect(sources().filter((path) => NOT_FOR_PHONES.test(path))).toEqual([]);
+    const sources = sourcesFor(platform);
+    expect(sources).toContainEqual(expect.stringContaining('src/media/phone/engine.ts'));
+    expect(sources.filter((path) => NOT_FOR_PHONES.test(path))).toEqual([]);
   });
 
   test('holds the graphs of models/, byte for byte', () => {
@@ -56,14 +61,14 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
       ['picture', 'sound'].map((name) => readFileSync(`models/${name}.onnx`, 'base64')).sort(),
     );
   });
+});
 
-  test('uses nothing in our own code that Hermes lacks', () => {
-    const own = sources()
-      .map((path) => path.replace(/^\//, ''))
-      .filter((path) => /^src\/.*\.tsx?$/.test(path) && existsSync(path));
-    expect(own.length).toBeGreaterThan(100);
-    expect(own.flatMap((path) => missingOnHermes(path, readFileSync(path, 'utf8')))).toEqual([]);
-  });
+test('neither bundle uses anything in our own code that Hermes lacks', () => {
+  const own = [...new Set(PLATFORMS.flatMap(sourcesFor))]
+    .map((path) => path.replace(/^\//, ''))
+    .filter((path) => /^src\/.*\.tsx?$/.test(path) && existsSync(path));
+  expect(own.length).toBeGreaterThan(100);
+  expect(own.flatMap((path) => missingOnHermes(path, readFileSync(path, 'utf8')))).toEqual([]);
 });
 
 test('what Hermes lacks would be found', () => {

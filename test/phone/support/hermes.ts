@@ -3,7 +3,8 @@ import typescript from 'typescript-eslint';
 
 /** What Hermes, React Native and Expo provide beyond ES2022, as far as the app has needed. */
 const GLOBALS = `AbortController AbortSignal TextDecoder TextEncoder atob btoa cancelAnimationFrame
-  clearInterval clearTimeout performance requestAnimationFrame setInterval setTimeout`.split(/\s+/);
+  clearInterval clearTimeout console performance requestAnimationFrame setInterval
+  setTimeout`.split(/\s+/);
 
 /** In ES2022, or in Node's and browsers' versions of the globals above, but not on a phone. */
 const MISSING_GLOBALS = ['Atomics', 'SharedArrayBuffer', 'FinalizationRegistry'];

@@ -1,0 +1,3 @@
+const config = require('../../../metro.config');
+
+module.exports = { ...config, transformerPath: require.resolve('./shared-metro-transformer') };
