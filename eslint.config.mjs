@@ -23,6 +23,10 @@ const zones = Object.entries(MAY_IMPORT).map(([layer, allowed]) => ({
   message: `src/${layer} may import only from: ${[layer, ...allowed].join(', ')}.`,
 }));
 
+const reactRules = expo
+  .flatMap(({ rules = {} }) => Object.keys(rules))
+  .filter((rule) => rule.startsWith('react'));
+
 export default defineConfig(
   globalIgnores(['dist', 'android', 'ios', '.cache', '.expo', '.venv', 'test-results']),
   expo,
@@ -41,6 +45,11 @@ export default defineConfig(
       'import/no-named-as-default-member': 'off',
       'import/no-unresolved': 'off',
     },
+  },
+  {
+    // React's rules are half of ESLint's time, and only the app has components and hooks.
+    ignores: ['src/app/**', '**/*.tsx'],
+    rules: Object.fromEntries(reactRules.map((rule) => [rule, 'off'])),
   },
   {
     files: ['src/**'],
@@ -73,7 +82,13 @@ export default defineConfig(
   },
   {
     // These index typed arrays in tight loops, within bounds that the loops themselves set.
-    files: ['src/core/detection/**', 'src/media/**', 'src/sim/**', 'eval/**', 'training/**'],
+    files: [
+      'src/core/{maths.ts,detection/**}',
+      'src/media/**',
+      'src/sim/**',
+      'eval/**',
+      'training/**',
+    ],
     rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
   },
   {
