@@ -1,11 +1,25 @@
 import { defineConfig } from 'vitest/config';
 
+/** These run the built command, ffmpeg, Chromium or Python. The rest need only Node. */
+const ON_VIDEO = [
+  'test/{cli,media}/**/*.test.ts',
+  'test/{install,timelines}.test.ts',
+  'test/phone/{device-check,engine,index-first}.test.ts',
+  'src/sim/recording.test.ts',
+];
+
 export default defineConfig({
   test: {
-    include: ['{src,test,eval}/**/*.test.ts'],
     maxWorkers: '100%',
     // Guards against hangs only: tests that encode real video take long on a small, busy machine.
     testTimeout: 300_000,
     hookTimeout: 300_000,
+    projects: [
+      {
+        extends: true,
+        test: { name: 'rules', include: ['{src,test,eval}/**/*.test.ts'], exclude: ON_VIDEO },
+      },
+      { extends: true, test: { name: 'video', include: ON_VIDEO } },
+    ],
   },
 });
