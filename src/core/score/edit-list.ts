@@ -16,11 +16,11 @@ import {
   setsSchema,
   sideSchema,
   teamSchema,
-  type Added,
-  type Call,
+  type AddedEvent,
+  type WinnerCall,
   type ScoreState,
 } from './state';
-import { rallyEndMs } from './turns';
+import { rallyEndMs } from './sequence';
 
 /** A listed point belongs to a rally if it comes at most this long after that rally's end. */
 const LATEST_POINT_MS = 10_000;
@@ -100,7 +100,7 @@ const inOrder = ({ events }: ListedScore): ListedScore['events'] =>
 function takeAsListed(project: Project, listed: ListedScore): Partial<ScoreState> {
   const events = inOrder(listed);
   const taken = new Set<number>();
-  const calls = ralliesOf(project).flatMap((clip, index, rallies): Call | [] => {
+  const calls = ralliesOf(project).flatMap((clip, index, rallies): WinnerCall | [] => {
     const endMs = rallyEndMs(project, clip);
     const following = rallies[index + 1];
     const latestMs = Math.min(
@@ -122,7 +122,7 @@ function takeAsListed(project: Project, listed: ListedScore): Partial<ScoreState
     const undecided = own !== undefined && side === 'none';
     return undecided ? [] : { clipId: clip.id, timeMs, side, keepsTime: timeMs !== endMs };
   });
-  const added = events.flatMap((event, at): Added | [] =>
+  const added = events.flatMap((event, at): AddedEvent | [] =>
     taken.has(at) ? [] : { id: `e${at + 1}`, ...event },
   );
   const { startsLeft: nearTeam = 'A', firstServes = [] } = listed;
@@ -130,7 +130,7 @@ function takeAsListed(project: Project, listed: ListedScore): Partial<ScoreState
 }
 
 /** What of a listed score does not come straight from the set-up. */
-const courseOf = (listed: ListedScore): unknown[] => [
+const derivedPartOf = (listed: ListedScore): unknown[] => [
   inOrder(listed).map(({ timeMs, kind, side }) => [timeMs, kind, side]),
   listed.startsLeft ?? 'A',
   listed.firstServes ?? [],
@@ -146,7 +146,8 @@ export function adoptScore(project: Project, listed: ListedScore): Project {
   const known = { ...(tracking ?? project.score), teams, colours, start };
   const restored = { ...project, score: known };
   const mayRestore = tracking !== undefined || listed.events.length > 0;
-  if (mayRestore && isSame(courseOf(listBoard(restored)), courseOf(listed))) return restored;
+  if (mayRestore && isSame(derivedPartOf(listBoard(restored)), derivedPartOf(listed)))
+    return restored;
 
   const blank = { ...NO_SCORE, teams, colours, start, overlayEnabled: known.overlayEnabled };
   if (!listed.events.length) return { ...project, score: blank };

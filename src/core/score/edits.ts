@@ -5,14 +5,14 @@ import { scoreOf, type Score, type ScoreEvent, type SetScore } from './score';
 import {
   MAX_EVENTS,
   opponentOf,
-  type Added,
+  type AddedEvent,
   type MarkKind,
   type Pair,
   type ScoreState,
   type Side,
   type Team,
 } from './state';
-import { callsByClip, midPauseMs, turnIndexAt, turnsOf, type Turn } from './turns';
+import { callsByClip, midPauseMs, rallyIndexAt, sequenceOf, type MatchRally } from './sequence';
 
 export const changeScore = (project: Project, change: Partial<ScoreState>): Project => ({
   ...project,
@@ -29,7 +29,7 @@ function findEvent(project: Project, id: string): ScoreEvent {
 export const nextEventId = ({ score }: Project): string =>
   `e${score.added.reduce((last, { id }) => Math.max(last, Number(id.slice(1)) || 0), 0) + 1}`;
 
-function add(project: Project, event: Omit<Added, 'id'>): Project {
+function add(project: Project, event: Omit<AddedEvent, 'id'>): Project {
   if (project.score.added.length >= MAX_EVENTS) {
     throw new ReelError('invalid', { id: 'tooManyEvents', max: MAX_EVENTS });
   }
@@ -98,14 +98,14 @@ export function flipPoint(project: Project, id: string): Project {
   return setWinner(project, id, side === 'none' ? 'A' : opponentOf(side));
 }
 
-const lastTurnBegun = (turns: readonly Turn[], timeMs: number): Turn | undefined =>
-  turns.filter(({ startMs }) => startMs <= timeMs).at(-1);
+const lastRallyBegun = (rallies: readonly MatchRally[], timeMs: number): MatchRally | undefined =>
+  rallies.filter(({ startMs }) => startMs <= timeMs).at(-1);
 
 /** A point that has no clip, at the playhead, or after the rally and the padding that it is in. */
 export function addPoint(project: Project, playheadMs: number, side: Team): Project {
-  const turn = lastTurnBegun(turnsOf(project).turns, playheadMs);
-  const roomMs = Math.floor((turn?.pauseMs ?? Infinity) / 2);
-  const earliestMs = turn?.clip ? turn.timeMs + Math.min(project.paddingAfterMs, roomMs) : 0;
+  const rally = lastRallyBegun(sequenceOf(project).rallies, playheadMs);
+  const roomMs = Math.floor((rally?.pauseMs ?? Infinity) / 2);
+  const earliestMs = rally?.clip ? rally.timeMs + Math.min(project.paddingAfterMs, roomMs) : 0;
   const timeMs = Math.max(earliestMs, Math.floor(playheadMs));
   return keepingSides(project, add(project, { timeMs, kind: 'point', side }));
 }
@@ -115,19 +115,19 @@ export function addPoint(project: Project, playheadMs: number, side: Team): Proj
  * It takes the place of the proposed one nearby.
  */
 export function addMark(project: Project, playheadMs: number, kind: MarkKind): Project {
-  const { marks, turns } = turnsOf(project);
-  const turn = lastTurnBegun(turns, playheadMs);
-  if ((turn?.marks ?? marks).some((mark) => mark.kind === kind)) {
+  const { marks, rallies } = sequenceOf(project);
+  const rally = lastRallyBegun(rallies, playheadMs);
+  if ((rally?.marks ?? marks).some((mark) => mark.kind === kind)) {
     throw new ReelError('invalid', {
       id: kind === 'newSet' ? 'setAlreadyStarts' : 'sidesAlreadySwitch',
     });
   }
   // Any sooner, and the board would change while the last rally's clip still runs.
-  const earliestMs = turn
-    ? midPauseMs(turn) + (turn.pauseMs === null ? project.paddingAfterMs : 0)
+  const earliestMs = rally
+    ? midPauseMs(rally) + (rally.pauseMs === null ? project.paddingAfterMs : 0)
     : 0;
-  const timeMs = turn?.pauseMs ? earliestMs : Math.max(earliestMs, Math.floor(playheadMs));
-  const pauseOf = (atMs: number): number => turnIndexAt(turns, atMs);
+  const timeMs = rally?.pauseMs ? earliestMs : Math.max(earliestMs, Math.floor(playheadMs));
+  const pauseOf = (atMs: number): number => rallyIndexAt(rallies, atMs);
   const vetoes = project.score.vetoes.filter(
     (veto) => veto.kind !== kind || pauseOf(veto.timeMs) !== pauseOf(timeMs),
   );

@@ -1,40 +1,40 @@
 import { clamp } from '../maths';
 import type { Rules } from './state';
 
-/** What a pause's length speaks for, each as log odds against an ordinary pause. */
-export interface PauseOdds {
+/** From a pause's length, the log likelihood ratio of each cause against an ordinary pause. */
+export interface PauseLogits {
   readonly setBreak: number;
-  readonly changeover: number;
+  readonly sideSwitch: number;
 }
 
 // Lengths in seconds. Most pauses are near the match's own median; the rest are these.
 const TIME_OUT_S = 55;
 const STOPPAGE_S = 150;
-const CHANGEOVER_S = { indoor: 50, beach: 25 };
+const SIDE_SWITCH_S = { indoor: 50, beach: 25 };
 const RALLY_S = 9;
 const LONGEST_S = 400;
-/** The share of each that looks like any pause, as when the camera was stopped. */
-const UNSEEN = { changeover: 0.25, rally: 0.1 };
+/** The share of side switches, and of missed rallies, that leave an ordinary pause, as when the camera was stopped. */
+const ORDINARY_SHARE = { sideSwitch: 0.25, rally: 0.1 };
 /** The share of rallies that the detector is taken to miss. */
 const MISSED = 0.03;
-/** The share of clips that it is taken to make up, and of true rallies that are as crowded as those. */
-const [MADE_UP, CROWDED] = [0.02, 0.02];
+/** The share of clips that are false, and of true rallies that lie as close to their neighbours. */
+const [SPURIOUS, CROWDED] = [0.02, 0.02];
 
 /** How a match's breaks between sets show in its recording. Those of one match are much alike. */
-export interface Breaks {
+export interface BreakModel {
   readonly medianS: number;
-  /** The share that look like any pause. */
-  readonly unseen: number;
-  /** The log odds of such a match, before its rallies are known. */
-  readonly odds: number;
+  /** The share that are no longer than an ordinary pause. */
+  readonly ordinaryShare: number;
+  /** The prior log odds of this model. */
+  readonly logit: number;
 }
 
 const BREAK_SPREAD = 0.36;
-/** The three minutes of the indoor rules; the minute or two of sand and of friendlies; none at all. */
-export const kindsOfBreaks = ({ sides }: Rules): Breaks[] => [
-  { medianS: 230, unseen: 0.001, odds: sides === 'beach' ? -1 : 0 },
-  { medianS: 100, unseen: 0.003, odds: sides === 'beach' ? 0 : -4 },
-  { medianS: 230, unseen: 0.97, odds: -4 },
+/** Three-minute breaks, as indoors; shorter ones, as on sand; breaks that were not recorded. */
+export const breakModels = ({ sides }: Rules): BreakModel[] => [
+  { medianS: 230, ordinaryShare: 0.001, logit: sides === 'beach' ? -1 : 0 },
+  { medianS: 100, ordinaryShare: 0.003, logit: sides === 'beach' ? 0 : -4 },
+  { medianS: 230, ordinaryShare: 0.97, logit: -4 },
 ];
 
 function logNormal(seconds: number, median: number, spread: number): number {
@@ -49,10 +49,10 @@ export function usualPauseS(pausesMs: readonly number[]): number {
 }
 
 /** How much likelier a pause is under some cause than as an ordinary one. */
-function ratioOf(
+function likelihoodRatio(
   pauseMs: number,
   usualS: number,
-  unseen: number,
+  ordinaryShare: number,
   median: number,
   spread: number,
 ): number {
@@ -61,32 +61,38 @@ function ratioOf(
     0.86 * logNormal(seconds, usualS, 0.35) +
     0.138 * logNormal(seconds, TIME_OUT_S, 0.5) +
     0.002 * logNormal(seconds, STOPPAGE_S, 0.9);
-  return unseen + ((1 - unseen) * logNormal(seconds, median, spread)) / ordinary;
+  return ordinaryShare + ((1 - ordinaryShare) * logNormal(seconds, median, spread)) / ordinary;
 }
 
-export function pauseJudge(
+export function pauseScorer(
   usualS: number,
   rules: Rules,
-  breaks: Breaks,
-): (pauseMs: number) => PauseOdds {
-  const typicalS = rules.sides === 'beach' ? CHANGEOVER_S.beach : CHANGEOVER_S.indoor;
-  const changeoverS = Math.max(typicalS, 1.4 * usualS);
+  breaks: BreakModel,
+): (pauseMs: number) => PauseLogits {
+  const typicalS = rules.sides === 'beach' ? SIDE_SWITCH_S.beach : SIDE_SWITCH_S.indoor;
+  const sideSwitchS = Math.max(typicalS, 1.4 * usualS);
   return (pauseMs) => ({
-    setBreak: Math.log(ratioOf(pauseMs, usualS, breaks.unseen, breaks.medianS, BREAK_SPREAD)),
-    changeover: Math.log(ratioOf(pauseMs, usualS, UNSEEN.changeover, changeoverS, 0.5)),
+    setBreak: Math.log(
+      likelihoodRatio(pauseMs, usualS, breaks.ordinaryShare, breaks.medianS, BREAK_SPREAD),
+    ),
+    sideSwitch: Math.log(
+      likelihoodRatio(pauseMs, usualS, ORDINARY_SHARE.sideSwitch, sideSwitchS, 0.5),
+    ),
   });
 }
 
 /** The chance that a pause holds a whole rally, and the two pauses around it. */
-export function hidingChance(pauseMs: number, usualS: number): number {
-  const odds = MISSED * ratioOf(pauseMs, usualS, UNSEEN.rally, 2 * usualS + RALLY_S, 0.3);
+export function missedRallyChance(pauseMs: number, usualS: number): number {
+  const odds =
+    MISSED * likelihoodRatio(pauseMs, usualS, ORDINARY_SHARE.rally, 2 * usualS + RALLY_S, 0.3);
   return odds / (1 + odds);
 }
 
 /** The chance that a clip is no rally, from the time between the clips on either side of it. */
-export function madeUpChance(gapMs: number, usualS: number): number {
+export function spuriousChance(gapMs: number, usualS: number): number {
   const cycleS = 2 * usualS + RALLY_S;
-  const odds = MADE_UP / ratioOf(Math.min(gapMs, 1000 * cycleS), usualS, CROWDED, cycleS, 0.3);
+  const odds =
+    SPURIOUS / likelihoodRatio(Math.min(gapMs, 1000 * cycleS), usualS, CROWDED, cycleS, 0.3);
   return odds / (1 + odds);
 }
 

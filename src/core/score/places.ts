@@ -5,7 +5,7 @@ import { clamp } from '../maths';
 import { byStart, contains, lengthOf, overlaps, type Span } from '../span';
 import { confidenceOf, isPossible, playSpan } from '../timeline/clip';
 import { roomForRallies } from './pauses';
-import { counts, type Turn } from './turns';
+import { counts, type MatchRally } from './sequence';
 
 /** Where to look for a rally that is missing or extra. */
 export interface Place extends Span {
@@ -25,7 +25,7 @@ export interface Place extends Span {
     | 'sameServer';
 }
 
-type Suspect = Place & { readonly odds: number };
+type Candidate = Place & { readonly logit: number };
 
 /** How many more places are named than there are rallies to find. */
 const SPARE_PLACES = 2;
@@ -38,21 +38,21 @@ const EDGE_MS = 40_000;
 const EDGE_CHANCE = 0.03;
 /** No team is ready to serve again sooner than this. */
 const LEAST_PAUSE_MS = 6000;
-/** A pause with lower odds than these is an ordinary one, and not worth a look. */
-const LEAST_ODDS = -2;
-/** What is added to a pause's odds by each thing that may lie in it. */
-const ODDS = { possibleRally: 20, outside: 10, removedClip: 1, noPoint: 1, ignored: 2 };
+/** A pause with a lower logit than this is an ordinary one, and not worth a look. */
+const LEAST_LOGIT = -2;
+/** What is added to a pause's logit by each thing that may lie in it. */
+const LOGITS = { possibleRally: 20, outside: 10, removedClip: 1, noPoint: 1, ignored: 2 };
 
 const placesFor = (rallies: number): number => Math.min(MOST_PLACES, rallies + SPARE_PLACES);
 
-const likeliest = (suspects: Suspect[], count: number): Place[] =>
-  suspects
-    .sort((a, b) => b.odds - a.odds)
+const likeliest = (candidates: Candidate[], count: number): Place[] =>
+  candidates
+    .sort((a, b) => b.logit - a.logit)
     .slice(0, count)
     .map(({ startMs, endMs, clipId, reason }) => ({ startMs, endMs, clipId, reason }));
 
-/** The stretches before a set's first rally and after its last. */
-function edgesOf(project: Project, first: Turn, last: Turn): [Span, Span] {
+/** The spans before a set's first rally and after its last. */
+function edgesOf(project: Project, first: MatchRally, last: MatchRally): [Span, Span] {
   const played = ralliesOf(project).map(playSpan);
   const earlier = played.filter(({ endMs }) => endMs <= first.startMs).at(-1);
   const later = played.find(({ startMs }) => startMs >= last.timeMs);
@@ -64,60 +64,71 @@ function edgesOf(project: Project, first: Turn, last: Turn): [Span, Span] {
   ];
 }
 
-function clipSuspect(
+function clipCandidate(
   clip: Clip,
-  reason: Place['reason'] & keyof typeof ODDS,
-  odds: number,
-): Suspect {
-  return { ...playSpan(clip), clipId: clip.id, reason, odds: odds + ODDS[reason] };
+  reason: Place['reason'] & keyof typeof LOGITS,
+  logit: number,
+): Candidate {
+  return { ...playSpan(clip), clipId: clip.id, reason, logit: logit + LOGITS[reason] };
 }
 
 /** Where in a set `count` rallies most likely hide: its possible rallies first, then in order. */
-export function placesOfMissing(project: Project, turns: readonly Turn[], count: number): Place[] {
+export function placesOfMissing(
+  project: Project,
+  rallies: readonly MatchRally[],
+  count: number,
+): Place[] {
   const dropped = project.clips.filter((clip) => !clip.kept);
-  function suspectsIn(pause: Span, reason: Place['reason'], odds: number): Suspect[] {
+  function candidatesIn(pause: Span, reason: Place['reason'], logit: number): Candidate[] {
     const clips = dropped.filter((clip) => contains(pause, (clip.rawStartMs + clip.rawEndMs) / 2));
     if (clips.length) {
       return clips.map((clip) =>
         isPossible(clip)
-          ? clipSuspect(clip, 'possibleRally', odds + 3 * confidenceOf(clip))
-          : clipSuspect(clip, 'removedClip', odds),
+          ? clipCandidate(clip, 'possibleRally', logit + 3 * confidenceOf(clip))
+          : clipCandidate(clip, 'removedClip', logit),
       );
     }
-    const suspect = project.ignored.some((span) => overlaps(span, pause))
-      ? { reason: 'ignored' as const, odds: Math.max(odds, ODDS.ignored) }
-      : { reason, odds };
-    const hasRoom = lengthOf(pause) >= LEAST_PAUSE_MS && suspect.odds > LEAST_ODDS;
-    return hasRoom ? [{ ...pause, clipId: null, ...suspect }] : [];
+    const candidate = project.ignored.some((span) => overlaps(span, pause))
+      ? { reason: 'ignored' as const, logit: Math.max(logit, LOGITS.ignored) }
+      : { reason, logit };
+    const hasRoom = lengthOf(pause) >= LEAST_PAUSE_MS && candidate.logit > LEAST_LOGIT;
+    return hasRoom ? [{ ...pause, clipId: null, ...candidate }] : [];
   }
 
-  const suspects = turns.slice(0, -1).flatMap(({ timeMs, pauseMs, hidesRally }) => {
+  const candidates = rallies.slice(0, -1).flatMap(({ timeMs, pauseMs, missedAfter }) => {
     const pause = { startMs: timeMs, endMs: timeMs + (pauseMs ?? 0) };
-    return suspectsIn(pause, 'longPause', Math.log(hidesRally / EDGE_CHANCE));
+    return candidatesIn(pause, 'longPause', Math.log(missedAfter / EDGE_CHANCE));
   });
-  for (const turn of turns) {
-    if (turn.clip && !counts(turn)) suspects.push(clipSuspect(turn.clip, 'noPoint', 0));
+  for (const rally of rallies) {
+    if (rally.clip && !counts(rally)) candidates.push(clipCandidate(rally.clip, 'noPoint', 0));
   }
-  const [first, last] = [turns[0], turns.at(-1)];
+  const [first, last] = [rallies[0], rallies.at(-1)];
   if (first && last) {
     const [before, after] = edgesOf(project, first, last);
-    const odds = count > MOST_SCATTERED ? ODDS.outside : 0;
-    suspects.push(...suspectsIn(before, 'beforeSet', odds), ...suspectsIn(after, 'afterSet', odds));
+    const logit = count > MOST_SCATTERED ? LOGITS.outside : 0;
+    candidates.push(
+      ...candidatesIn(before, 'beforeSet', logit),
+      ...candidatesIn(after, 'afterSet', logit),
+    );
   }
   const rank = ({ reason }: Place): number => Number(reason !== 'possibleRally');
-  return likeliest(suspects, placesFor(count)).sort((a, b) => rank(a) - rank(b) || byStart(a, b));
+  return likeliest(candidates, placesFor(count)).sort((a, b) => rank(a) - rank(b) || byStart(a, b));
 }
 
-/** How much speaks for the turn at `index` being no rally, and the strongest sign. */
-function extraSuspect(counted: readonly Turn[], index: number, usualPauseS: number): Suspect | [] {
-  const [earlier, turn, later] = [counted[index - 1], counted[index], counted[index + 1]];
-  if (!turn?.clip) return [];
-  const { clip, startMs, timeMs, given, servedNear, nextServedNear } = turn;
-  const roomFrom = (from: Turn, to: Turn): number =>
+/** The logit that the rally at `index` is a false detection, with its strongest sign as the reason. */
+function extraCandidate(
+  counted: readonly MatchRally[],
+  index: number,
+  usualPauseS: number,
+): Candidate | [] {
+  const [earlier, rally, later] = [counted[index - 1], counted[index], counted[index + 1]];
+  if (!rally?.clip) return [];
+  const { clip, startMs, timeMs, userWinner, servedNear, nextServedNear } = rally;
+  const roomFrom = (from: MatchRally, to: MatchRally): number =>
     clamp(roomForRallies(to.startMs - from.timeMs, usualPauseS), 0, 1);
   // Without a false clip its neighbours are one ordinary pause apart, or it stands alone in a break.
   const crowding = earlier && later ? 1 - roomFrom(earlier, later) : 0;
-  const isolation = earlier && later ? 0 : roomFrom(earlier ?? turn, later ?? turn);
+  const isolation = earlier && later ? 0 : roomFrom(earlier ?? rally, later ?? rally);
   const signs: [Place['reason'], number][] = [
     ['unsureRally', clip.reviewed ? 0 : 5 * (1 - confidenceOf(clip)) + (clip.serve ? 0 : 1)],
     ['closeRallies', 5 * crowding],
@@ -125,20 +136,24 @@ function extraSuspect(counted: readonly Turn[], index: number, usualPauseS: numb
     ['sameServer', (servedNear - 0.5) * (nextServedNear - 0.5) > 0 ? 0.5 : 0],
   ];
   const [reason] = signs.reduce((strongest, sign) => (sign[1] > strongest[1] ? sign : strongest));
-  const odds = signs.reduce((sum, [, sign]) => sum + sign, given ? -2 : 0);
-  return { startMs, endMs: timeMs, clipId: clip.id, reason, odds };
+  const logit = signs.reduce((sum, [, sign]) => sum + sign, userWinner ? -2 : 0);
+  return { startMs, endMs: timeMs, clipId: clip.id, reason, logit };
 }
 
 /**
- * The rallies of a set that most likely count for nobody, the likeliest first. Each is judged
+ * The rallies of a set that most likely count for nobody, the likeliest first. Each is scored
  * without those before it, since a false clip makes its true neighbours look crowded too.
  */
-export function placesOfExtra(turns: readonly Turn[], count: number, usualPauseS: number): Place[] {
+export function placesOfExtra(
+  rallies: readonly MatchRally[],
+  count: number,
+  usualPauseS: number,
+): Place[] {
   const places: Place[] = [];
-  let left = turns.filter(counts);
+  let left = rallies.filter(counts);
   while (places.length < placesFor(count)) {
-    const suspects = left.flatMap((_, index, all) => extraSuspect(all, index, usualPauseS));
-    const [place] = likeliest(suspects, 1);
+    const candidates = left.flatMap((_, index, all) => extraCandidate(all, index, usualPauseS));
+    const [place] = likeliest(candidates, 1);
     if (!place) break;
     places.push(place);
     left = left.filter(({ id }) => id !== place.clipId);

@@ -19,15 +19,15 @@ export const isFinal = ([a, b]: Pair, target: number): boolean =>
 export const isSetPoint = ([a, b]: Pair, target: number): boolean =>
   isFinal([a + 1, b], target) || isFinal([a, b + 1], target);
 
-/** When the teams change ends during a set. */
-export type Changeover =
+/** When the teams switch sides during a set. */
+export type SideSwitchRule =
   | { readonly when: 'never' }
   /** Once, when the leader reaches `points`. */
   | { readonly when: 'leaderReaches'; readonly points: number }
   /** Each time that `points` more have been played. */
   | { readonly when: 'every'; readonly points: number };
 
-export function changeoverOf(rules: Rules, setNumber: number): Changeover {
+export function sideSwitchRuleOf(rules: Rules, setNumber: number): SideSwitchRule {
   const target = targetOf(rules, setNumber);
   if (rules.sides === 'beach') return { when: 'every', points: Math.round(target / 3) };
   return rules.sides === 'indoor' && isDecider(rules, setNumber)

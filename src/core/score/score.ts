@@ -1,21 +1,28 @@
 import type { Project } from '../project';
-import type { Proposal } from './reading';
+import type { Proposal } from './hypothesis';
 import { isFinal, isSetPoint, isWon, leaderOf, targetOf } from './rules';
 import {
   endsOddly,
-  judgeSet,
+  decideWinners,
   type Certainty,
-  type JudgedSet,
-  type Misfit,
+  type DecidedSet,
+  type ResultMismatch,
   type PlayedSet,
-} from './set-points';
+} from './winners';
 import { advance, withSetWon, type Standing } from './standing';
-import { INDOOR, opponentOf, type Added, type Pair, type ScoreState, type Side } from './state';
+import {
+  INDOOR,
+  opponentOf,
+  type AddedEvent,
+  type Pair,
+  type ScoreState,
+  type Side,
+} from './state';
 import { openingFor, structureOf } from './structure';
-import { counts, turnsOf, type Turn, type Turns } from './turns';
+import { counts, sequenceOf, type MatchRally, type RallySequence } from './sequence';
 
-export interface ScoreEvent extends Added {
-  /** False once the user has said so. */
+export interface ScoreEvent extends AddedEvent {
+  /** Derived from the recording; false once the user has set or confirmed it. */
   readonly inferred: boolean;
   readonly certainty: Certainty;
   /** Who served the rally. */
@@ -42,7 +49,7 @@ export interface SetScore {
   readonly finished: boolean;
   /** As the user typed it. */
   readonly result: Pair | null;
-  readonly problem: Misfit | { readonly kind: 'oddEnd' } | null;
+  readonly problem: ResultMismatch | { readonly kind: 'oddEnd' } | null;
 }
 
 export interface Score {
@@ -52,32 +59,36 @@ export interface Score {
   readonly sets: readonly SetScore[];
 }
 
-type Mark = Added & Pick<ScoreEvent, 'inferred' | 'certainty'>;
-type Entry = Turn | Mark;
-const isTurn = (entry: Entry): entry is Turn => 'clip' in entry;
+type Mark = AddedEvent & Pick<ScoreEvent, 'inferred' | 'certainty'>;
+type Entry = MatchRally | Mark;
+const isRally = (entry: Entry): entry is MatchRally => 'clip' in entry;
 
 /** A serve that is less certain than this puts no marker on the board. */
 const KNOWN_SERVE = 0.7;
 
-function proposed({ turn, kind, timeMs, doubtful }: Proposal): Mark {
+function proposed({ rally, kind, timeMs, doubtful }: Proposal): Mark {
   const certainty = doubtful ? 'doubtful' : 'sure';
-  return { id: `${kind} ${turn.id}`, timeMs, kind, side: 'none', inferred: true, certainty };
+  return { id: `${kind} ${rally.id}`, timeMs, kind, side: 'none', inferred: true, certainty };
 }
 
-/** Turns and marks in order, cut after each mark that begins a set. */
-function entriesBySet({ marks, turns }: Turns, proposals: readonly Proposal[]): Entry[][] {
-  const own = (mark: Added): Mark => ({ ...mark, inferred: false, certainty: 'sure' });
+/** Rallies and marks in order, cut after each mark that begins a set. */
+function entriesBySet(
+  { marks, rallies }: RallySequence,
+  proposals: readonly Proposal[],
+): Entry[][] {
+  const own = (mark: AddedEvent): Mark => ({ ...mark, inferred: false, certainty: 'sure' });
   const sets: Entry[][] = [[]];
   const add = (entry: Entry): void => {
     sets.at(-1)?.push(entry);
-    if (!isTurn(entry) && entry.kind === 'newSet') sets.push([]);
+    if (!isRally(entry) && entry.kind === 'newSet') sets.push([]);
   };
   marks.map(own).forEach(add);
   let next = 0;
-  for (const turn of turns) {
-    add(turn);
-    turn.marks.map(own).forEach(add);
-    for (let due = proposals[next]; due?.turn === turn; due = proposals[++next]) add(proposed(due));
+  for (const rally of rallies) {
+    add(rally);
+    rally.marks.map(own).forEach(add);
+    for (let due = proposals[next]; due?.rally === rally; due = proposals[++next])
+      add(proposed(due));
   }
   return sets;
 }
@@ -89,22 +100,23 @@ function playedSet(
   isOver: boolean,
 ): PlayedSet {
   let near = from.left;
-  const turns = entries.flatMap((entry) => {
-    if (isTurn(entry)) return { turn: entry, near };
+  const rallies = entries.flatMap((entry) => {
+    if (isRally(entry)) return { rally: entry, near };
     if (entry.kind === 'sideSwitch') near = opponentOf(near);
     return [];
   });
   // Two sets that have become one may each have had a result. The one typed last holds.
-  const result = results[Math.max(...turns.flatMap(({ turn }) => turn.results))]?.points ?? null;
+  const result =
+    results[Math.max(...rallies.flatMap(({ rally }) => rally.results))]?.points ?? null;
   const target = rules && targetOf(rules, from.setNumber);
-  const finished = turns.length > 0 && (isOver || result !== null);
-  return { turns, from: from.points, target, finished, result };
+  const finished = rallies.length > 0 && (isOver || result !== null);
+  return { rallies, from: from.points, target, finished, result };
 }
 
-function firstServerOf({ turns }: PlayedSet): Side {
-  const first = turns.find(({ turn }) => counts(turn));
+function firstServerOf({ rallies }: PlayedSet): Side {
+  const first = rallies.find(({ rally }) => counts(rally));
   if (!first) return 'none';
-  const { servedNear } = first.turn;
+  const { servedNear } = first.rally;
   if (Math.max(servedNear, 1 - servedNear) < KNOWN_SERVE) return 'none';
   return servedNear > 0.5 ? first.near : opponentOf(first.near);
 }
@@ -132,20 +144,20 @@ function winsSet(
 function scoreSet(
   entries: readonly Entry[],
   set: PlayedSet,
-  { verdicts, misfit, points, trustedResult }: JudgedSet,
+  { decisions, mismatch, points, trustedResult }: DecidedSet,
   from: Standing,
   earlier: readonly SetScore[],
 ): SetScore {
   const outcome = trustedResult ?? points;
   const isDecided = trustedResult !== null || winsSet(points, set, from, earlier);
   const winner = isDecided ? leaderOf(outcome) : 'none';
-  const lastPoint = set.turns.filter(({ turn }) => counts(turn)).at(-1)?.turn;
+  const lastPoint = set.rallies.filter(({ rally }) => counts(rally)).at(-1)?.rally;
   let standing = from;
   let next = 0;
   const events = entries.map((entry): ScoreEvent => {
     const before = standing;
     const { id, timeMs } = entry;
-    if (!isTurn(entry)) {
+    if (!isRally(entry)) {
       standing = advance(before, entry);
       return {
         ...entry,
@@ -156,7 +168,7 @@ function scoreSet(
         after: standing,
       };
     }
-    const { side = 'none', certainty = 'undecided' } = verdicts[next++] ?? {};
+    const { side = 'none', certainty = 'undecided' } = decisions[next++] ?? {};
     if (counts(entry)) standing = advance(before, { kind: 'point', side });
     if (entry === lastPoint && winner !== 'none') standing = withSetWon(standing, winner);
     return {
@@ -164,7 +176,7 @@ function scoreSet(
       timeMs,
       kind: 'point',
       side,
-      inferred: entry.given === null,
+      inferred: entry.userWinner === null,
       certainty,
       serveSide: before.serving,
       clipId: entry.clip?.id ?? null,
@@ -182,21 +194,21 @@ function scoreSet(
     firstServer: from.serving,
     finished: set.finished,
     result: set.result,
-    problem: misfit ?? (endsOddly(set, points) ? { kind: 'oddEnd' } : null),
+    problem: mismatch ?? (endsOddly(set, points) ? { kind: 'oddEnd' } : null),
   };
 }
 
 function derive(project: Project): Score {
   const { score } = project;
-  const turns = turnsOf(project);
-  const structure = score.rules && structureOf(project, turns, score.rules);
+  const rallies = sequenceOf(project);
+  const structure = score.rules && structureOf(project, rallies, score.rules);
   const sets: SetScore[] = [];
-  entriesBySet(turns, structure?.proposals ?? []).forEach((entries, index, all) => {
+  entriesBySet(rallies, structure?.proposals ?? []).forEach((entries, index, all) => {
     const from = sets.at(-1)?.events.at(-1)?.after ?? openingFor(project);
     const set = playedSet(entries, from, score, index < all.length - 1 || !!structure?.finished);
     const serving = score.firstServes[index] ?? firstServerOf(set);
-    const judged = judgeSet(project, set, turns.usualPauseS);
-    sets.push(scoreSet(entries, set, judged, { ...from, serving }, sets));
+    const decided = decideWinners(project, set, rallies.usualPauseS);
+    sets.push(scoreSet(entries, set, decided, { ...from, serving }, sets));
   });
   const opening = { ...openingFor(project), serving: sets[0]?.firstServer ?? 'none' };
   return { opening, events: sets.flatMap((set) => set.events), sets };

@@ -1,32 +1,32 @@
-import { pauseJudge, type Breaks, type PauseOdds } from './pauses';
+import { pauseScorer, type BreakModel, type PauseLogits } from './pauses';
 import {
-  changeEnds,
+  proposeSideSwitch,
   endChance,
   openSet,
   playOn,
   proposedTimeMs,
-  settleEnds,
-  straySwitchChance,
+  settleSideSwitch,
+  uncalledSwitchChance,
   type Proposal,
-  type Reading,
-} from './reading';
+  type Hypothesis,
+} from './hypothesis';
 import type { Standing } from './standing';
 import { opponentOf, type MarkKind, type Rules, type Team } from './state';
-import { counts, type Turn, type Turns } from './turns';
+import { counts, type MatchRally, type RallySequence } from './sequence';
 
-/** Where the sets end and the teams change ends, beyond what the user has marked. */
+/** Where the sets end and the teams switch sides, beyond what the user has marked. */
 export interface Structure {
   /** In order. */
   readonly proposals: readonly Proposal[];
-  /** The last turn ends a set. */
+  /** The last rally ends a set. */
   readonly finished: boolean;
   /** The number of the set that it is in. */
   readonly lastSet: number;
   /** How well the rules explain the match, in log odds. */
-  readonly odds: number;
+  readonly logit: number;
 }
 
-/** How many readings are kept, and how far behind the best one they may be, in log odds. */
+/** How many hypotheses are kept, and how far behind the best one they may be, in log odds. */
 const BEAM = { width: 8, margin: 11 };
 /** The log odds that a recording stops at the end of a set, and not after some other rally. */
 const STOPS_AT_SET_END = 4;
@@ -38,88 +38,95 @@ const NEW_FILE = 3;
 /** A set end that the search has to keep. */
 export type FixedEnd = Pick<Proposal, 'timeMs' | 'doubtful'>;
 
-/** Where sets end, beyond the user's marks. Both go by the index of the turn before the end. */
-export interface Ends {
+/** Where sets end, beyond the user's marks. Both are keyed by the index of the rally before the end. */
+export interface SetEnds {
   readonly fixed: ReadonlyMap<number, FixedEnd>;
   isOpen(index: number): boolean;
 }
 
 interface Step {
-  readonly turn: Turn;
+  readonly rally: MatchRally;
   readonly index: number;
-  readonly pause: PauseOdds;
+  readonly pause: PauseLogits;
   readonly rules: Rules;
   readonly mayEnd: boolean;
   readonly fixed: FixedEnd | undefined;
-  /** The pause looks like a changeover, and those on either side of it do not. */
+  /** The pause looks like a side switch, and those on either side of it do not. */
   readonly standsOut: boolean;
 }
 
-export const marked = (turn: Turn, kind: MarkKind): number =>
-  turn.marks.length && turn.marks.filter((mark) => mark.kind === kind).length;
+/** How many marks of a kind the user has put in the pause after a rally. */
+export const marked = (rally: MatchRally, kind: MarkKind): number =>
+  rally.marks.length && rally.marks.filter((mark) => mark.kind === kind).length;
 
-const hasSettledEnds = (turn: Turn): boolean =>
-  marked(turn, 'sideSwitch') > 0 || turn.vetoes.includes('sideSwitch');
+const hasSettledSides = (rally: MatchRally): boolean =>
+  marked(rally, 'sideSwitch') > 0 || rally.vetoes.includes('sideSwitch');
 
-const nearAfterMarks = (turn: Turn, near: Team): Team =>
-  marked(turn, 'sideSwitch') % 2 ? opponentOf(near) : near;
+const nearAfterMarks = (rally: MatchRally, near: Team): Team =>
+  marked(rally, 'sideSwitch') % 2 ? opponentOf(near) : near;
 
-const mustEnd = ({ turn, fixed }: Step): boolean => !!fixed || marked(turn, 'newSet') > 0;
+const mustEnd = ({ rally, fixed }: Step): boolean => !!fixed || marked(rally, 'newSet') > 0;
 
-function endSet(reading: Reading, step: Step, least: number): Reading | null {
-  const { turn, index, pause, rules, fixed } = step;
+function endSet(hypothesis: Hypothesis, step: Step, least: number): Hypothesis | null {
+  const { rally, index, pause, rules, fixed } = step;
   // A side switch that the user puts in must not pass for a sign that the set is over.
-  const stray = hasSettledEnds(turn) && !mustEnd(step) ? straySwitchChance(reading) : 1;
-  const odds = reading.odds + pause.setBreak + Math.log(stray * endChance(reading, turn));
-  if (odds < least) return null;
-  let { proposals } = reading;
-  let left = nearAfterMarks(turn, reading.near);
-  const given = marked(turn, 'newSet');
-  const timeMs = proposedTimeMs(turn, fixed?.timeMs);
-  if (!given) {
+  const stray = hasSettledSides(rally) && !mustEnd(step) ? uncalledSwitchChance(hypothesis) : 1;
+  const logit = hypothesis.logit + pause.setBreak + Math.log(stray * endChance(hypothesis, rally));
+  if (logit < least) return null;
+  let { proposals } = hypothesis;
+  let left = nearAfterMarks(rally, hypothesis.near);
+  const markedSets = marked(rally, 'newSet');
+  const timeMs = proposedTimeMs(rally, fixed?.timeMs);
+  if (!markedSets) {
     const doubtful = fixed?.doubtful ?? pause.setBreak < 0;
-    proposals = { turn, kind: 'newSet', timeMs, doubtful, previous: proposals };
+    proposals = { rally, kind: 'newSet', timeMs, doubtful, previous: proposals };
   }
-  if (rules.sides !== 'never' && !hasSettledEnds(turn)) {
-    proposals = { turn, kind: 'sideSwitch', timeMs, doubtful: false, previous: proposals };
+  if (rules.sides !== 'never' && !hasSettledSides(rally)) {
+    proposals = { rally, kind: 'sideSwitch', timeMs, doubtful: false, previous: proposals };
     left = opponentOf(left);
   }
-  const setNumber = reading.set.number + Math.max(1, given);
-  return openSet({ points: [0, 0], setNumber, left }, index + 1, rules, { odds, proposals });
+  const setNumber = hypothesis.set.number + Math.max(1, markedSets);
+  return openSet({ points: [0, 0], setNumber, left }, index + 1, rules, { logit, proposals });
 }
 
-const sameFuture = (one: Reading, other: Reading): boolean =>
+/** Two hypotheses in one state score every later rally alike, so only the likelier is kept. */
+const sameState = (one: Hypothesis, other: Hypothesis): boolean =>
   one.set.first === other.set.first &&
   one.set.number === other.set.number &&
   one.near === other.near &&
-  one.changedAt === other.changedAt &&
-  (one.set.changeover.when !== 'leaderReaches' || one.tally.a === other.tally.a);
+  one.switchedAt === other.switchedAt &&
+  (one.set.sideSwitch.when !== 'leaderReaches' || one.expected.a === other.expected.a);
 
-function likeliest(readings: Reading[]): Reading[] {
-  const kept: Reading[] = [];
-  for (const reading of readings.sort((a, b) => b.odds - a.odds)) {
-    if (kept.length === BEAM.width || reading.odds < (kept[0]?.odds ?? -Infinity) - BEAM.margin)
+function likeliest(hypotheses: Hypothesis[]): Hypothesis[] {
+  const kept: Hypothesis[] = [];
+  for (const hypothesis of hypotheses.sort((a, b) => b.logit - a.logit)) {
+    if (
+      kept.length === BEAM.width ||
+      hypothesis.logit < (kept[0]?.logit ?? -Infinity) - BEAM.margin
+    )
       break;
-    if (!kept.some((better) => sameFuture(better, reading))) kept.push(reading);
+    if (!kept.some((better) => sameState(better, hypothesis))) kept.push(hypothesis);
   }
   return kept;
 }
 
-function afterTurn(readings: readonly Reading[], step: Step): Reading[] {
-  const { turn, pause, mayEnd } = step;
+function extendBeam(hypotheses: readonly Hypothesis[], step: Step): Hypothesis[] {
+  const { rally, pause, mayEnd } = step;
   if (mustEnd(step)) {
-    // One reading goes on, so that nothing in a later set can change how this one is read.
-    const ended = readings.flatMap((reading) => endSet(reading, step, -Infinity) ?? []);
+    // One hypothesis goes on, so that nothing in a later set can change this one.
+    const ended = hypotheses.flatMap((hypothesis) => endSet(hypothesis, step, -Infinity) ?? []);
     return likeliest(ended).slice(0, 1);
   }
-  const settled = hasSettledEnds(turn);
-  const next = readings.map((reading) =>
-    settled ? settleEnds(reading, turn, nearAfterMarks(turn, reading.near)) : playOn(reading, turn),
+  const settled = hasSettledSides(rally);
+  const next = hypotheses.map((hypothesis) =>
+    settled
+      ? settleSideSwitch(hypothesis, rally, nearAfterMarks(rally, hypothesis.near))
+      : playOn(hypothesis, rally),
   );
-  const least = (next[0]?.odds ?? -Infinity) - BEAM.margin;
-  for (const reading of readings) {
-    const ended = mayEnd && endSet(reading, step, least);
-    const changed = !settled && changeEnds(reading, turn, pause, step.standsOut, least);
+  const least = (next[0]?.logit ?? -Infinity) - BEAM.margin;
+  for (const hypothesis of hypotheses) {
+    const ended = mayEnd && endSet(hypothesis, step, least);
+    const changed = !settled && proposeSideSwitch(hypothesis, rally, pause, step.standsOut, least);
     if (ended) next.push(ended);
     if (changed) next.push(changed);
   }
@@ -132,13 +139,20 @@ function inOrder(last: Proposal | null): Proposal[] {
   return proposals.reverse();
 }
 
-/** What each turn's pause speaks for. A break may take in the next turn or this one, as a stray ball. */
-function judgePauses({ turns, usualPauseS }: Turns, rules: Rules, breaks: Breaks): PauseOdds[] {
-  const judge = pauseJudge(usualPauseS, rules, breaks);
-  return turns.map(({ pauseMs, changesFile }, index) => {
+/**
+ * The logits of the pause after each rally. A false clip may have cut a set break in two, so a pause
+ * is also tried together with its longer neighbour, if that is shorter than itself.
+ */
+function scorePauses(
+  { rallies, usualPauseS }: RallySequence,
+  rules: Rules,
+  breaks: BreakModel,
+): PauseLogits[] {
+  const judge = pauseScorer(usualPauseS, rules, breaks);
+  return rallies.map(({ pauseMs, changesFile }, index) => {
     const own = judge(pauseMs ?? 0);
     if (changesFile) return { ...own, setBreak: Math.max(own.setBreak, NEW_FILE) };
-    const beside = Math.max(turns[index - 1]?.pauseMs ?? 0, turns[index + 1]?.pauseMs ?? 0);
+    const beside = Math.max(rallies[index - 1]?.pauseMs ?? 0, rallies[index + 1]?.pauseMs ?? 0);
     if (beside > (pauseMs ?? 0)) return own;
     const joined = judge((pauseMs ?? 0) + beside).setBreak + STRAY_IN_BREAK;
     return { ...own, setBreak: Math.max(own.setBreak, joined) };
@@ -146,11 +160,11 @@ function judgePauses({ turns, usualPauseS }: Turns, rules: Rules, breaks: Breaks
 }
 
 /** Clips at the very end that count for nobody do not keep the last set open. */
-function lastIndexOf(turns: readonly Turn[], { fixed }: Ends): number {
+function lastIndexOf(rallies: readonly MatchRally[], { fixed }: SetEnds): number {
   const beginsSomething = (index: number): boolean =>
-    fixed.has(index - 1) || !!turns[index - 1]?.marks.length;
-  return turns.reduce(
-    (last, turn, index) => (counts(turn) || beginsSomething(index) ? index : last),
+    fixed.has(index - 1) || !!rallies[index - 1]?.marks.length;
+  return rallies.reduce(
+    (last, rally, index) => (counts(rally) || beginsSomething(index) ? index : last),
     -1,
   );
 }
@@ -161,38 +175,38 @@ function lastIndexOf(turns: readonly Turn[], { fixed }: Ends): number {
  * neither a set's end nor the sides of all that follows.
  */
 export function searchStructure(
-  match: Turns,
+  match: RallySequence,
   opening: Standing,
   rules: Rules,
-  breaks: Breaks,
-  ends: Ends,
+  breaks: BreakModel,
+  ends: SetEnds,
 ): Structure {
-  const { turns } = match;
-  const pauses = judgePauses(match, rules, breaks);
-  const isLong = (index: number): boolean => (pauses[index]?.changeover ?? 0) > 0;
-  const last = lastIndexOf(turns, ends);
-  let readings = [openSet(opening, 0, rules, { odds: 0, proposals: null })];
+  const { rallies } = match;
+  const pauses = scorePauses(match, rules, breaks);
+  const isLong = (index: number): boolean => (pauses[index]?.sideSwitch ?? 0) > 0;
+  const last = lastIndexOf(rallies, ends);
+  let hypotheses = [openSet(opening, 0, rules, { logit: 0, proposals: null })];
   for (let index = 0; index < last; index++) {
-    const [turn, pause] = [turns[index], pauses[index]];
-    if (!turn || !pause) break;
-    if (turn.vetoes.includes('newSet')) {
-      readings = readings.map((reading) => ({
-        ...reading,
-        set: { ...reading.set, endless: true },
+    const [rally, pause] = [rallies[index], pauses[index]];
+    if (!rally || !pause) break;
+    if (rally.vetoes.includes('newSet')) {
+      hypotheses = hypotheses.map((hypothesis) => ({
+        ...hypothesis,
+        set: { ...hypothesis.set, endless: true },
       }));
     }
     const standsOut = isLong(index) && !isLong(index - 1) && !isLong(index + 1);
     const [mayEnd, fixed] = [ends.isOpen(index), ends.fixed.get(index)];
-    readings = afterTurn(readings, { turn, index, pause, rules, mayEnd, fixed, standsOut });
+    hypotheses = extendBeam(hypotheses, { rally, index, pause, rules, mayEnd, fixed, standsOut });
   }
 
-  const turn = turns[last];
-  if (!turn) return { proposals: [], finished: false, lastSet: opening.setNumber, odds: 0 };
-  const outcomes = readings.map((reading): Structure => {
-    const ended = reading.odds + STOPS_AT_SET_END + Math.log(endChance(reading, turn));
-    const odds = Math.max(ended, playOn(reading, turn).odds);
-    const proposals = inOrder(reading.proposals);
-    return { odds, finished: odds === ended, lastSet: reading.set.number, proposals };
+  const rally = rallies[last];
+  if (!rally) return { proposals: [], finished: false, lastSet: opening.setNumber, logit: 0 };
+  const outcomes = hypotheses.map((hypothesis): Structure => {
+    const ended = hypothesis.logit + STOPS_AT_SET_END + Math.log(endChance(hypothesis, rally));
+    const logit = Math.max(ended, playOn(hypothesis, rally).logit);
+    const proposals = inOrder(hypothesis.proposals);
+    return { logit, finished: logit === ended, lastSet: hypothesis.set.number, proposals };
   });
-  return outcomes.reduce((best, outcome) => (outcome.odds > best.odds ? outcome : best));
+  return outcomes.reduce((best, outcome) => (outcome.logit > best.logit ? outcome : best));
 }

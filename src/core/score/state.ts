@@ -64,10 +64,10 @@ const callSchema = z.object({
   /** The point is shown at `timeMs`, whatever the clip's bounds are. Edit lists give such times. */
   keepsTime: z.boolean(),
 });
-export type Call = z.infer<typeof callSchema>;
+export type WinnerCall = z.infer<typeof callSchema>;
 
 const addedSchema = z.object({ id: z.string(), timeMs, kind: eventKindSchema, side: sideSchema });
-export type Added = z.infer<typeof addedSchema>;
+export type AddedEvent = z.infer<typeof addedSchema>;
 
 /**
  * What a project stores of its score: the set-up, and what the user has said. The score itself is

@@ -1,4 +1,4 @@
-import { changeoverOf } from '../../../core/score/rules';
+import { sideSwitchRuleOf } from '../../../core/score/rules';
 import type { ScoreEvent } from '../../../core/score/score';
 import { ofTeam, type Pair, type Rules } from '../../../core/score/state';
 
@@ -20,7 +20,7 @@ export function originOf({ kind, clipId, side, inferred, certainty }: ScoreEvent
 
 export function describeRules(rules: Rules | null): string {
   if (!rules) return 'Nothing is proposed. You add each new set and side switch.';
-  const [ordinary, decider] = [changeoverOf(rules, 0), changeoverOf(rules, rules.bestOf)];
+  const [ordinary, decider] = [sideSwitchRuleOf(rules, 0), sideSwitchRuleOf(rules, rules.bestOf)];
   const sides =
     decider.when === 'never'
       ? 'The teams never change sides.'

@@ -1,0 +1,195 @@
+import type { Clip, Project } from '../project';
+import { ralliesOf } from '../reel/entries';
+import { contains, firstIndex } from '../span';
+import { playSpan, rawSpan } from '../timeline/clip';
+import { missedRallyChance, spuriousChance, usualPauseS } from './pauses';
+import type { AddedEvent, WinnerCall, MarkKind, Side } from './state';
+
+/** No sighting of a serve is beyond doubt. */
+const SUREST = 0.99;
+/** Of the clips that are given no point, the share that are replayed rallies and not stray balls. */
+const REPLAYS = 0.5;
+
+/** A rally, or a point that the user has added, and the pause that follows it. */
+export interface MatchRally {
+  readonly id: string;
+  readonly clip: Clip | null;
+  readonly startMs: number;
+  /** When its point is scored. */
+  readonly timeMs: number;
+  /** Who the user says won it. */
+  readonly userWinner: Side | null;
+  /** The chance that it was served from the near or left end; a half when nothing is known. */
+  readonly servedNear: number;
+  /** The same for the serve that its winner made next. */
+  nextServedNear: number;
+  /** Null after the last rally. */
+  pauseMs: number | null;
+  /** The chance that a rally which was not found lies in the pause. */
+  missedAfter: number;
+  /** The chance that its clip is a false detection. */
+  spurious: number;
+  /** One of the recording's files ends in the pause. */
+  changesFile: boolean;
+  /** The user's side switches and new sets in the pause. */
+  readonly marks: AddedEvent[];
+  readonly vetoes: MarkKind[];
+  /** The results that were typed for the set that it is in, as indices of `ScoreState.results`. */
+  readonly results: number[];
+}
+
+export interface RallySequence {
+  /** The user's side switches and new sets before the first rally. */
+  readonly marks: readonly AddedEvent[];
+  readonly rallies: readonly MatchRally[];
+  /** From the rallies alone, so that no correction changes it. */
+  readonly usualPauseS: number;
+}
+
+/** A clip that was lengthened by hand had lost the end of its rally, so the point waits for that. */
+export function rallyEndMs(project: Project, clip: Clip): number {
+  const { endMs } = playSpan(clip);
+  return clip.manualTrim ? Math.max(endMs, clip.rawEndMs - project.paddingAfterMs) : endMs;
+}
+
+/** The user's calls by the id of the clip that each now belongs to. */
+export function callsByClip({ clips, score }: Project): Map<string, WinnerCall> {
+  const halves = clips.filter((clip) => clip.origin === 'split');
+  const wasSplit = new Set(halves.map((clip) => clip.id));
+  const ownerOf = ({ clipId, timeMs }: WinnerCall): Clip | undefined => {
+    const holds = (clip: Clip): boolean =>
+      contains(rawSpan(clip), timeMs - 1) ||
+      (clip.rawStartMs < timeMs && clip.play?.endMs === timeMs);
+    const named = halves.find((clip) => clip.id === clipId);
+    return named && contains(rawSpan(named), timeMs - 1) ? named : halves.filter(holds).at(-1);
+  };
+  return new Map(
+    score.calls.map((call) => [
+      (wasSplit.has(call.clipId) && ownerOf(call)?.id) || call.clipId,
+      call,
+    ]),
+  );
+}
+
+function servedNear({ serve }: Clip): number {
+  if (!serve) return 0.5;
+  const chance = Math.min(SUREST, Math.max(0.5, serve.confidence));
+  return serve.side === 'near' || serve.side === 'left' ? chance : 1 - chance;
+}
+
+type Facts = Pick<MatchRally, 'id' | 'clip' | 'startMs' | 'timeMs' | 'userWinner' | 'servedNear'>;
+
+const unlinkedRally = ({
+  id,
+  clip,
+  startMs,
+  timeMs,
+  userWinner,
+  servedNear,
+}: Facts): MatchRally => ({
+  id,
+  clip,
+  startMs,
+  timeMs,
+  userWinner,
+  servedNear,
+  nextServedNear: 0.5,
+  pauseMs: null,
+  missedAfter: 0,
+  spurious: 0,
+  changesFile: false,
+  marks: [],
+  vetoes: [],
+  results: [],
+});
+
+function filmedRallies(project: Project): MatchRally[] {
+  const calls = callsByClip(project);
+  return ralliesOf(project).map((clip) => {
+    const call = calls.get(clip.id);
+    return unlinkedRally({
+      id: clip.id,
+      clip,
+      startMs: playSpan(clip).startMs,
+      timeMs: call?.keepsTime ? call.timeMs : rallyEndMs(project, clip),
+      userWinner: call?.side ?? null,
+      // Until the user has said who plays where, a serve names no team.
+      servedNear: project.score.nearTeam ? servedNear(clip) : 0.5,
+    });
+  });
+}
+
+function addedRally({ id, timeMs, side }: AddedEvent): MatchRally {
+  const userWinner = side === 'none' ? null : side;
+  return unlinkedRally({ id, clip: null, startMs: timeMs, timeMs, userWinner, servedNear: 0.5 });
+}
+
+/** False for a clip that the user has given no point. */
+export const counts = ({ userWinner }: MatchRally): boolean => userWinner !== 'none';
+
+/** The index of the rally whose pause holds a moment; -1 before the first point. */
+export const rallyIndexAt = (rallies: readonly MatchRally[], timeMs: number): number =>
+  firstIndex(rallies, (rally) => rally.timeMs > timeMs) - 1;
+
+const pauseBetween = (rally: MatchRally, next: MatchRally): number =>
+  Math.max(0, next.startMs - rally.timeMs);
+
+/** Two sightings of one serve, each as its chance of being near, made into one. */
+const combined = (one: number, other: number): number =>
+  (one * other) / (one * other + (1 - one) * (1 - other));
+
+/**
+ * Sets each rally's `nextServedNear`. An added point has no serve, so the winner of the rally before
+ * it stays unknown. A clip with no point is passed over, and its serve is weak extra evidence: it is
+ * the winner's if the clip is a replayed rally, and noise if it is a stray ball.
+ */
+function linkServes(rallies: readonly MatchRally[]): void {
+  let [counted, voided] = [0.5, 0.5];
+  for (const rally of [...rallies].reverse()) {
+    rally.nextServedNear = combined(counted, voided);
+    if (counts(rally)) [counted, voided] = [rally.servedNear, 0.5];
+    else voided = 0.5 + REPLAYS * (rally.servedNear - 0.5);
+  }
+}
+
+/** Puts the clips and all that the user has said in one order. */
+export function sequenceOf(project: Project): RallySequence {
+  const { added, vetoes, results } = project.score;
+  const filmed = filmedRallies(project);
+  const marks: AddedEvent[] = [];
+  const rallies: MatchRally[] = [];
+  for (const entry of [...filmed, ...added].sort((a, b) => a.timeMs - b.timeMs)) {
+    if (!('kind' in entry)) rallies.push(entry);
+    else if (entry.kind === 'point') rallies.push(addedRally(entry));
+    else (rallies.at(-1)?.marks ?? marks).push(entry);
+  }
+  linkServes(rallies);
+
+  const usualS = usualPauseS(
+    filmed.slice(1).map((next, index) => pauseBetween(filmed[index] ?? next, next)),
+  );
+  rallies.forEach((rally, index) => {
+    const next = rallies[index + 1];
+    if (next) rally.pauseMs = pauseBetween(rally, next);
+    rally.missedAfter = missedRallyChance(rally.pauseMs ?? 0, usualS);
+    const earlier = rallies[index - 1];
+    const gapMs = earlier?.clip && next?.clip ? pauseBetween(earlier, next) : Infinity;
+    if (!rally.userWinner) rally.spurious = spuriousChance(gapMs, usualS);
+  });
+
+  let fileEndMs = 0;
+  for (const { durationMs } of project.sources.slice(0, -1)) {
+    fileEndMs += durationMs;
+    const rally = rallies[rallyIndexAt(rallies, fileEndMs)];
+    if (rally) rally.changesFile = fileEndMs <= rally.timeMs + (rally.pauseMs ?? 0);
+  }
+  for (const { timeMs, kind } of vetoes) rallies[rallyIndexAt(rallies, timeMs)]?.vetoes.push(kind);
+  results.forEach(({ timeMs }, index) =>
+    rallies[Math.max(0, rallyIndexAt(rallies, timeMs))]?.results.push(index),
+  );
+  return { marks, rallies, usualPauseS: usualS };
+}
+
+/** The middle of the pause, where a clip's padding on either side is least likely to reach. */
+export const midPauseMs = ({ timeMs, pauseMs }: MatchRally): number =>
+  timeMs + Math.floor((pauseMs ?? 0) / 2);
