@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { projectWith, written } from '../../../test/support/projects';
+import { projectWith, sourceFile, written } from '../../../test/support/projects';
 import { word } from '../messages';
 import { playSpan } from '../timeline/clip';
 import { makeCut } from '../timeline/cut';
 import { leaveOutClip } from '../timeline/edits';
-import { readEditList, writeEditList } from './edit-list';
+import { checkFileOrder, readEditList, writeEditList } from './edit-list';
 import { importEditList } from './import-edit-list';
 import { writeProjectFile } from './project-file';
 
@@ -61,6 +61,21 @@ describe('an edit list', () => {
       [9000, 12_000],
       [599_000, 600_000],
     ]);
+  });
+
+  it('is refused by a project that has its files in another order', () => {
+    const parts = [sourceFile({ name: 'a.mp4' }), sourceFile({ name: 'b.mp4' })] as const;
+    const check =
+      (...files: string[]) =>
+      () =>
+        checkFileOrder(
+          'list.json',
+          read(changed({ source: { ...VERSION_1.source, files } })),
+          parts,
+        );
+    expect(check('b.mp4', 'a.mp4')).toThrow('another order: b.mp4, a.mp4');
+    expect(check('a.mp4', 'b.mp4')).not.toThrow();
+    expect(check('renamed.mp4', 'a.mp4')).not.toThrow();
   });
 
   it('says which optional part it passed over, and why', () => {

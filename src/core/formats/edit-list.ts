@@ -141,6 +141,19 @@ export function readEditList(name: string, bytes: Uint8Array, sources: Sources):
   return { ...list, segments: inside(list.segments), rallies: inside(list.rallies ?? []), review };
 }
 
+/** Refuses a list of the same files in another order: its times would point at other footage. */
+export function checkFileOrder(
+  name: string,
+  { source: { files = [] } }: EditList,
+  sources: Sources,
+): void {
+  const names = sources.map((file) => file.name);
+  const isSameFiles = [...files].sort().join('/') === [...names].sort().join('/');
+  if (isSameFiles && files.some((file, index) => file !== names[index])) {
+    throw new ReelError('invalid', { id: 'listInOtherOrder', name, files });
+  }
+}
+
 /** An edit list's segments in match order. Those that overlap become one, so no frame shows twice. */
 export function cutOfEditList(list: EditList): Cut {
   const segments: EditList['segments'] = [];

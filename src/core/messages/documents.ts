@@ -104,6 +104,8 @@ export const DOCUMENTS = {
     `The times in "${name}" look like seconds, but an edit list counts in milliseconds: write 61200 for 61.2 seconds.`,
   listOfOtherRecording: ({ name, listed, open }: Named & { listed: Recording; open: Recording }) =>
     `"${name}" is for another recording: "${listed.name}", which is ${formatTime(listed.durationMs, 1)} long. "${open.name}" is ${formatTime(open.durationMs, 1)} long.`,
+  listInOtherOrder: ({ name, files }: Named & { files: readonly string[] }) =>
+    `"${name}" has the files in another order: ${files.join(', ')}. Start a project with them in that order, and import it there.`,
   listOutlastsRecording: ({ name, endMs, durationMs }: Recording & { endMs: number }) =>
     `"${name}" has a segment that ends at ${formatTime(endMs, 1)}, after the recording does (${formatTime(durationMs, 1)}).`,
   listReviewSkipped: ({ name, problem }: Named & { problem: FieldProblem }) =>

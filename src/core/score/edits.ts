@@ -1,6 +1,8 @@
 import { ReelError } from '../errors';
 import type { Project } from '../project';
 import { findClip, markReviewed, restoreClip } from '../timeline/edits';
+import { playableSpans } from '../timeline/range';
+import { inScope, intoScope, rallyOfResult } from './scope';
 import { scoreOf, type Score, type ScoreEvent, type SetScore } from './score';
 import {
   MAX_EVENTS,
@@ -106,8 +108,17 @@ export function addPoint(project: Project, playheadMs: number, side: Team): Proj
   const rally = lastRallyBegun(sequenceOf(project).rallies, playheadMs);
   const roomMs = Math.floor((rally?.pauseMs ?? Infinity) / 2);
   const earliestMs = rally?.clip ? rally.timeMs + Math.min(project.paddingAfterMs, roomMs) : 0;
-  const timeMs = Math.max(earliestMs, Math.floor(playheadMs));
-  return keepingSides(project, add(project, { timeMs, kind: 'point', side }));
+  const point = {
+    timeMs: Math.max(earliestMs, Math.floor(playheadMs)),
+    kind: 'point',
+    side,
+  } as const;
+  // Far from the game's footage it would not count, so there it goes next to the nearest rally.
+  const besideMs = earliestMs || (rally?.timeMs ?? playableSpans(project)[0]?.startMs ?? 0);
+  return keepingSides(
+    project,
+    add(project, inScope(project)(point) ? point : { ...point, timeMs: besideMs }),
+  );
 }
 
 /**
@@ -126,7 +137,10 @@ export function addMark(project: Project, playheadMs: number, kind: MarkKind): P
   const earliestMs = rally
     ? midPauseMs(rally) + (rally.pauseMs === null ? project.paddingAfterMs : 0)
     : 0;
-  const timeMs = rally?.pauseMs ? earliestMs : Math.max(earliestMs, Math.floor(playheadMs));
+  const timeMs = intoScope(
+    project,
+    rally?.pauseMs ? earliestMs : Math.max(earliestMs, Math.floor(playheadMs)),
+  );
   const pauseOf = (atMs: number): number => rallyIndexAt(rallies, atMs);
   const vetoes = project.score.vetoes.filter(
     (veto) => veto.kind !== kind || pauseOf(veto.timeMs) !== pauseOf(timeMs),
@@ -158,16 +172,13 @@ export function deleteEvent(project: Project, id: string): Project {
 /** "The set ended 25-21". Null forgets the result. */
 export function setResult(project: Project, setNumber: number, points: Pair | null): Project {
   const { sets } = scoreOf(project);
-  const index = sets.findIndex(({ number }) => number === setNumber);
-  const played = pointsOf(sets[index]);
+  const played = pointsOf(sets.find(({ number }) => number === setNumber));
   // The middle of a set stays in it when its ends move.
   const middle = played[played.length >> 1];
   if (!middle) throw new ReelError('invalid', { id: 'setEmpty' });
-  const firstMs = (later: readonly SetScore[]): number =>
-    later.flatMap(pointsOf)[0]?.timeMs ?? Infinity;
-  const fromMs = index ? firstMs(sets.slice(index)) : 0;
-  const toMs = firstMs(sets.slice(index + 1));
-  const others = project.score.results.filter(({ timeMs }) => timeMs < fromMs || timeMs >= toMs);
+  const all = sets.flatMap(pointsOf);
+  const own = new Set<ScoreEvent | undefined>(played);
+  const others = project.score.results.filter((result) => !own.has(rallyOfResult(all, result)));
   return changeScore(project, {
     results: points ? [...others, { timeMs: middle.timeMs, points }] : others,
   });

@@ -217,6 +217,7 @@ function derive(project: Project): Score {
 const inputsOf = (project: Project): unknown[] => [
   project.clips,
   project.ignored,
+  project.analysed,
   project.sources,
   project.gameStartMs,
   project.gameEndMs,

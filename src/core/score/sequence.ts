@@ -1,14 +1,20 @@
+import { clamp } from '../maths';
 import type { Clip, Project } from '../project';
 import { ralliesOf } from '../reel/entries';
-import { contains, firstIndex } from '../span';
+import { contains, firstIndex, subtract, totalLength } from '../span';
 import { playSpan, rawSpan } from '../timeline/clip';
 import { missedRallyChance, spuriousChance, usualPauseS } from './pauses';
+import { inScope, rallyOfResult } from './scope';
 import type { AddedEvent, WinnerCall, MarkKind, Side } from './state';
 
 /** No sighting of a serve is beyond doubt. */
 const SUREST = 0.99;
 /** Of the clips that are given no point, the share that are replayed rallies and not stray balls. */
 const REPLAYS = 0.5;
+/** The most confidence in a serve that may not be the next one. It makes the point doubtful. */
+const UNSURE_SERVE = 0.75;
+/** Less footage than this that was never analysed hides no rally. */
+const SHORTEST_HIDDEN_MS = 5000;
 
 /** A rally, or a point that the user has added, and the pause that follows it. */
 export interface MatchRally {
@@ -152,9 +158,34 @@ function linkServes(rallies: readonly MatchRally[]): void {
   }
 }
 
+/**
+ * An ignored section may hide a rally, and then the next serve in view was not the winner's. The
+ * function returned gives a rally's `nextServedNear`, allowing for that. A hidden clip's serve is
+ * taken, but doubted, since people also ignore a section to be rid of a false clip in it.
+ */
+function hiddenPlayCorrection(
+  project: Project,
+  filmed: readonly MatchRally[],
+): (rally: MatchRally, next: MatchRally) => number {
+  const shown = new Set(filmed.map(({ clip }) => clip));
+  const hidden = project.clips.filter((clip) => clip.kept && !shown.has(clip));
+  return ({ timeMs, nextServedNear }, next) => {
+    const pause = { startMs: timeMs, endMs: next.startMs };
+    const clip = hidden.find((each) => contains(pause, playSpan(each).startMs));
+    const unanalysed = project.analysed ? subtract(pause, project.analysed.spans) : [];
+    if (!clip && totalLength(unanalysed) < SHORTEST_HIDDEN_MS) return nextServedNear;
+    const chance = clip?.serve && project.score.nearTeam ? servedNear(clip) : nextServedNear;
+    return clamp(chance, 1 - UNSURE_SERVE, UNSURE_SERVE);
+  };
+}
+
 /** Puts the clips and all that the user has said in one order. */
 export function sequenceOf(project: Project): RallySequence {
-  const { added, vetoes, results } = project.score;
+  const applies = inScope(project);
+  const [added, vetoes] = [
+    project.score.added.filter(applies),
+    project.score.vetoes.filter(applies),
+  ];
   const filmed = filmedRallies(project);
   const marks: AddedEvent[] = [];
   const rallies: MatchRally[] = [];
@@ -168,9 +199,11 @@ export function sequenceOf(project: Project): RallySequence {
   const usualS = usualPauseS(
     filmed.slice(1).map((next, index) => pauseBetween(filmed[index] ?? next, next)),
   );
+  const allowForHidden = hiddenPlayCorrection(project, filmed);
   rallies.forEach((rally, index) => {
     const next = rallies[index + 1];
     if (next) rally.pauseMs = pauseBetween(rally, next);
+    if (next?.clip) rally.nextServedNear = allowForHidden(rally, next);
     rally.missedAfter = missedRallyChance(rally.pauseMs ?? 0, usualS);
     const earlier = rallies[index - 1];
     const gapMs = earlier?.clip && next?.clip ? pauseBetween(earlier, next) : Infinity;
@@ -184,8 +217,8 @@ export function sequenceOf(project: Project): RallySequence {
     if (rally) rally.changesFile = fileEndMs <= rally.timeMs + (rally.pauseMs ?? 0);
   }
   for (const { timeMs, kind } of vetoes) rallies[rallyIndexAt(rallies, timeMs)]?.vetoes.push(kind);
-  results.forEach(({ timeMs }, index) =>
-    rallies[Math.max(0, rallyIndexAt(rallies, timeMs))]?.results.push(index),
+  project.score.results.forEach((result, index) =>
+    rallyOfResult(rallies, result)?.results.push(index),
   );
   return { marks, rallies, usualPauseS: usualS };
 }

@@ -50,6 +50,7 @@ function searchOnce(
     rally.startMs,
     rally.timeMs,
     rally.servedNear,
+    rally.nextServedNear,
     rally.changesFile,
   ]);
   const key = JSON.stringify([facts, opening, rules]);

@@ -1,6 +1,6 @@
 import { countOf } from '../../../core/format';
 import { FORMATS, type FormatName } from '../../../core/formats';
-import { readEditList } from '../../../core/formats/edit-list';
+import { checkFileOrder, readEditList } from '../../../core/formats/edit-list';
 import { importEditList } from '../../../core/formats/import-edit-list';
 import { writeProjectFile } from '../../../core/formats/project-file';
 import { word } from '../../../core/messages';
@@ -44,6 +44,7 @@ export async function openEditList(): Promise<void> {
   const file = await outputs.openDocument(FORMATS.editList);
   if (!file) return;
   const list = readEditList(file.name, file.bytes, currentProject().sources);
+  checkFileOrder(file.name, list, currentProject().sources);
   const withNotes = (outcome: string): string => [outcome, ...list.notes.map(word)].join(' ');
   const before = currentProject();
   const after = importEditList(before, list);
