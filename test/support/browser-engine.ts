@@ -111,7 +111,12 @@ export async function openBrowserEngine(): Promise<DrivenBrowserEngine> {
 
   const exportInPage: MediaEngine['export'] = async (request, control) => {
     for (const { file } of request.items) await pick(file.uri);
-    return call('export', [request], control);
+    // Playwright carries a plain Uint8Array into the page, but not a Buffer.
+    const overlays = request.overlays.map((image) => ({
+      ...image,
+      png: new Uint8Array(image.png),
+    }));
+    return call('export', [{ ...request, overlays }], control);
   };
   async function saveReel(path: string): Promise<void> {
     const [download] = await Promise.all([page.waitForEvent('download'), call('downloadReel')]);
