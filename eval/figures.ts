@@ -50,9 +50,11 @@ export function calibrationOf({ matches, wrong }: Comparison<Rally>): object {
 /** Over the matched rallies whose serve is known. */
 export function serveSideShare<T extends Span>(
   { matches }: Comparison<Rally, T>,
-  sideOf: (truth: T) => CourtSide | undefined,
+  namesOf: (truth: T) => readonly (CourtSide | null | undefined)[],
 ): number | null {
-  const known = matches.filter(({ truth }) => sideOf(truth));
-  const right = known.filter(({ found, truth }) => found.serve?.side === sideOf(truth));
+  const known = matches.filter(({ truth }) => namesOf(truth)[0]);
+  const right = known.filter(
+    ({ found, truth }) => found.serve && namesOf(truth).includes(found.serve.side),
+  );
   return shareOf(right.length, known.length);
 }

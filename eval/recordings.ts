@@ -30,7 +30,7 @@ export async function measureRecordings(
   }
   const [all, ...each] = [poolComparisons(results), ...results].map((result) => ({
     ...figuresOf(result),
-    serveSideShare: serveSideShare(result, ({ serve }) => serve),
+    serveSideShare: serveSideShare(result, ({ serve }) => [serve]),
   }));
   return {
     ...all,

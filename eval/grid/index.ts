@@ -71,7 +71,7 @@ function summarise(cells: readonly Cell[]): Record<string, unknown> {
     ),
     worstEventF1: shareOf(Math.min(...scores), 1),
     ...figuresOf(pooled),
-    serveSideShare: serveSideShare(pooled, ({ serve }) => serve ?? undefined),
+    serveSideShare: serveSideShare(pooled, ({ serve }) => [serve]),
     poorShare: shareOf(cells.filter(({ isPoor }) => isPoor).length, cells.length),
     badButNotPoor: names(cells.filter((it) => it.comparison.eventF1 < POOR_F1 && !it.isPoor)),
     keptWithoutPlay: names(cells.filter(({ keptWithoutPlay }) => keptWithoutPlay > 0)),

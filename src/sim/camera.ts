@@ -18,6 +18,10 @@ export const ASPECT = 16 / 9;
 export const SHAKE_REACH = 0.03;
 const NEAREST_M = 0.3;
 
+/** From the simulator's corner, the near half is also the left one, and either name will do. */
+export const namesOfSide = (view: Scenario['view'], side: CourtSide): CourtSide[] =>
+  view === 'corner' ? [side, side === 'near' ? 'left' : 'right'] : [side];
+
 export class Camera {
   readonly eye: Vector;
   private readonly forward: Vector;

@@ -1,3 +1,4 @@
+export { namesOfSide } from './camera';
 export { simulateMatch, type SimulatedMatch, type TrueRally, type Truth } from './match';
 export { createScenario, SAMPLE_SCENARIO, type Scenario } from './scenario';
 export { ballsInPicture, peopleInPicture } from './scene';

@@ -38,6 +38,8 @@ export interface Scenario {
   readonly scrappiness: number;
   /** From 0 when a dead ball goes straight to the server, to 1 when people often toy with it. */
   readonly playfulness: number;
+  /** How well a dead ball bounces, against the usual for its floor. */
+  readonly bounciness: number;
   /** The share of gaps that hold a time-out. */
   readonly timeOutShare: number;
   /** The teams change ends after this many rallies; null for never. */
@@ -75,6 +77,7 @@ export function createScenario(seed: number, overrides: Partial<Scenario> = {}):
     shortRallyShare: 0.18,
     scrappiness: 0,
     playfulness: 0,
+    bounciness: 1,
     timeOutShare: 0.05,
     switchEvery: null,
     crossingsPerMinute: either(0.5, dice.between(0.2, 1), 0),

@@ -8,6 +8,7 @@ import { STEP_MS, type MatchFeatures } from '../../src/core/detection/types';
 import { seededRandom } from '../../src/core/random';
 import { contains, union } from '../../src/core/span';
 import { hasDisagreement } from '../../src/core/timeline/clip';
+import { namesOfSide } from '../../src/sim';
 import { scriptedFeatures, whistleRows } from './scripted-features';
 
 const find = (features: MatchFeatures) => findRallies(features, everywhere(features));
@@ -27,19 +28,25 @@ describe.each(['end', 'corner', 'side'] as const)('seen from the %s', (view) => 
   });
 
   it('tells which side serves', () => {
-    const right = result.matches.filter(
-      ({ found, truth }) => found.serve?.side === truth.serveSide,
+    const right = result.matches.filter(({ found, truth }) =>
+      namesOfSide(view, truth.serveSide).includes(found.serve!.side),
     );
     expect(right.length / result.matches.length).toBeGreaterThanOrEqual(0.95);
   });
 });
 
 it('finds aces and service faults among balls that are thrown back', () => {
-  const { features, truth } = scriptedFeatures(15, { durationMs: 900_000, shortRallyShare: 0.5 });
-  const { matches, precision } = compareRallies(find(features).rallies, truth.rallies);
-  const short = truth.rallies.filter(({ kind }) => kind !== 'played');
-  const found = matches.filter((match) => short.includes(match.truth));
-  expect(found.length / short.length).toBeGreaterThanOrEqual(0.9);
+  const { matches, missed, lost, precision } = poolComparisons(
+    [15, 31, 32].map((seed) => {
+      const scenario = { durationMs: 900_000, shortRallyShare: 0.5 };
+      const { features, truth } = scriptedFeatures(seed, scenario);
+      return compareRallies(find(features).rallies, truth.rallies);
+    }),
+  );
+  const found = matches.filter(({ truth }) => truth.kind !== 'played').length;
+  const notKept = missed.filter(({ kind }) => kind !== 'played').length;
+  expect(found / (found + notKept)).toBeGreaterThanOrEqual(0.9);
+  expect(lost).toEqual([]);
   expect(precision).toBeGreaterThanOrEqual(0.95);
 });
 

@@ -186,16 +186,16 @@ export function fitServe(simulated: readonly Recording[], effort: number): Netwo
   const examples = simulated.flatMap((recording) => {
     const { stretch, ball } = measure(recording);
     const serves = recording.rallies.filter(({ startMs }) => startMs > 0);
-    return serves.map(({ startMs, serveSide }): Example => {
+    return serves.map(({ startMs, isNear, isLeft }): Example => {
       // A found start is a little off, and more when the toss was out of sight.
       const slipMs = 300 * dice.normal() + (dice.chance(0.3) ? dice.between(-2500, 1500) : 0);
       const input = serveWindow(ball, frameAt(stretch, startMs + slipMs));
       const targets = new Float32Array(3 * input.length);
       const weights = targets.slice();
-      const sideView = Number(serveSide === 'left' || serveSide === 'right');
-      const answer = [sideView, Number(serveSide === 'near'), Number(serveSide === 'left')];
-      targets.set(answer, 3 * SERVE_ANSWER_FRAME);
-      weights.set([0.5 + sideView, 1 - sideView, sideView], 3 * SERVE_ANSWER_FRAME);
+      const [hasNear, hasLeft] = [isNear !== undefined, isLeft !== undefined];
+      targets.set([!hasNear, !!isNear, !!isLeft].map(Number), 3 * SERVE_ANSWER_FRAME);
+      // From a corner either pair of names will do.
+      weights.set([hasNear !== hasLeft, hasNear, hasLeft].map(Number), 3 * SERVE_ANSWER_FRAME);
       // Short recordings are the hard ones, and hold few of the serves.
       return { input, targets, weights, share: stretch.frameCount < CROP_FRAMES ? 2 : 1 };
     });
@@ -207,9 +207,9 @@ export function fitServe(simulated: readonly Recording[], effort: number): Netwo
       outputs: 3,
       offsets: [[0], around(1), around(2), around(4), [-10, -5, 0, 6, 12]],
       jitter: { ...COURT_JITTER, [columnOf('courtSlant')]: 0.3 },
-      dropout: FEATURE_DROPOUT,
+      dropout: 0,
       cropLength: examples[0]!.input.length,
-      updates: Math.ceil(5000 * effort),
+      updates: Math.ceil(6000 * effort),
       batchSize: 64,
       learningRate: 0.006,
       weightDecay: 0.2,

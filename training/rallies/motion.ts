@@ -1,6 +1,7 @@
 import {
   FRAME_MS,
   FRAME_STEPS,
+  framesIn,
   MOTION_CELLS,
   MOTION_COLUMNS,
 } from '../../src/core/detection/footage';
@@ -75,11 +76,19 @@ export function motionIn(
     }
   };
 
+  // Between points real players also jog, jump and hug, for a few seconds at a time.
+  const [burstsPerFrame, burstShare] = [dice.between(0.005, 0.03), dice.between(0.05, 0.4)];
+  let burst = { untilFrame: 0, share: 0 };
   let unrest = 0;
   for (let frame = 0; frame < motion.length; frame++) {
     const step = frame * FRAME_STEPS;
     const shake = panSpeed(framing, step);
     unrest = 0.93 * unrest + 0.37 * dice.normal();
+    if (frame >= burst.untilFrame) {
+      const isBursting = dice.chance(burstsPerFrame);
+      const untilFrame = frame + (isBursting ? framesIn(dice.between(1, 5)) : 1);
+      burst = { untilFrame, share: isBursting ? burstShare * dice.between(0.3, 1.5) : 0 };
+    }
     shares.fill(grain * Math.exp(0.5 * unrest) + (shake / 40) ** 2);
     scenes[step]!.people.forEach((box, index) => {
       const was = scenes[step - FRAME_STEPS]?.people[index] ?? box;
@@ -89,7 +98,7 @@ export function motionIn(
       const height = (box.height * framing.scale * framing.aspect) / ASPECT;
       stir(
         { x: middle.x - width / 2, y: middle.y - height / 2, width, height },
-        Math.min(0.5, moved + fidget * dice.next() * Math.exp(0.5 * unrest)),
+        Math.min(0.5, moved + dice.next() * (2 * burst.share + fidget * Math.exp(0.5 * unrest))),
       );
     });
     for (const { area, shareAt } of disturbances) stir(area, shareAt(frame * FRAME_MS));

@@ -2,7 +2,13 @@ import { footageFrom, type DetectedSet } from '../../eval/data';
 import { FRAME_STEPS, type Footage } from '../../src/core/detection/footage';
 import { STEP_MS } from '../../src/core/detection/types';
 import type { Area } from '../../src/core/project';
-import { ballsInPicture, createScenario, peopleInPicture, simulateMatch } from '../../src/sim';
+import {
+  ballsInPicture,
+  createScenario,
+  namesOfSide,
+  peopleInPicture,
+  simulateMatch,
+} from '../../src/sim';
 import { Dice } from '../../src/sim/dice';
 import { detect } from './detector';
 import { withDistractors } from './distractors';
@@ -21,11 +27,10 @@ export interface Recording {
 /** The evaluation's simulated matches have small seeds, so none is ever trained on. */
 const FIRST_SEED = 100_000;
 /** The script ends a rally as the ball lands. People mark the end a moment later, at the whistle. */
-const DEAD_BALL_LAG_MS = { played: 300, ace: 800, fault: 800 };
+const DEAD_BALL_LAG_MS = { played: 300, ace: 700, fault: 700 };
 const NO_PLAY_SHARE = 0.2;
 /** Without motion, people only hide the ball and lend it their heads, and may move in jumps. */
 const STEPS_A_POSE = { withMotion: FRAME_STEPS, without: 8 };
-const MIRRORED = { near: 'near', far: 'far', left: 'right', right: 'left' } as const;
 
 /** A third of the recordings are filmed with care, and in the rest much may go wrong. */
 const drawHardness = (dice: Dice): number => dice.pick([0, 1, 1]);
@@ -49,10 +54,9 @@ function film(
       detect(cluttered, rallies, framing, hardness, dice),
       hasMotion ? motionIn(scenes, rallies, framing, dice) : null,
     ),
-    rallies: rallies.map(({ serveSide, ...span }) => ({
-      ...span,
-      ...(serveSide && { serveSide: framing.mirrored ? MIRRORED[serveSide] : serveSide }),
-    })),
+    rallies: rallies.map((rally) =>
+      rally.isLeft === undefined ? rally : { ...rally, isLeft: rally.isLeft !== framing.mirrored },
+    ),
   };
 }
 
@@ -80,15 +84,18 @@ export function simulatedRecording(index: number, lengthMs: number, hasMotion: b
       shortRallyShare: dice.between(0.02, 0.28),
       scrappiness: dice.next(),
       playfulness: dice.next() ** 2,
+      bounciness: dice.between(0.8, 1.35),
       gapMedianMs: dice.between(9000, 19_000),
     }),
   );
+  const { view } = match.scenario;
   const performance: Performance = {
     durationMs: match.truth.durationMs,
     rallies: match.truth.rallies.map(({ startMs, endMs, kind, serveSide }) => ({
       startMs,
       endMs: endMs + DEAD_BALL_LAG_MS[kind],
-      serveSide,
+      ...(view !== 'side' && { isNear: serveSide === 'near' }),
+      ...(view !== 'end' && { isLeft: namesOfSide(view, serveSide).includes('left') }),
     })),
     ballsAt: (timeMs) => ballsInPicture(match, timeMs),
     peopleAt: (timeMs) => peopleInPicture(match, timeMs),

@@ -1,4 +1,4 @@
-import type { Area, CourtSide } from '../../src/core/project';
+import type { Area } from '../../src/core/project';
 import type { Span } from '../../src/core/span';
 
 /** In shares of a steady 16:9 picture. `radius` is a share of its width. */
@@ -16,7 +16,8 @@ export interface Scene {
   readonly people: readonly Area[];
 }
 
-export type LabelledRally = Span & { readonly serveSide?: CourtSide };
+/** Who serves can be told as near or far from an end, left or right from a side, and both from a corner. */
+export type LabelledRally = Span & { readonly isNear?: boolean; readonly isLeft?: boolean };
 
 /** A simulated or a real match, to be filmed in many ways. */
 export interface Performance {

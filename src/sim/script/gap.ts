@@ -120,7 +120,7 @@ function huddle(stage: Stage, { players }: Side, centre: Vector, startS: number)
 /** The dead ball bounces lower each time and rolls to a stop in the free zone. */
 function bounceAway(stage: Stage): void {
   const { ball, court, scenario } = stage;
-  const keeps = BOUNCINESS[scenario.venue];
+  const keeps = BOUNCINESS[scenario.venue] * scenario.bounciness;
   const ahead = (seconds: number): Vector => {
     const { x, y } = plus(ball.place, ball.velocity, seconds);
     const [length, width] = [court.halfLength + 2.5, court.halfWidth + 2];

@@ -79,7 +79,7 @@ export type BallFeature = (typeof BALL_FEATURES)[number];
 export const PLAY_FEATURES = BALL_FEATURES.indexOf('placeRight');
 
 /** The unit of the sideways features, for places and for speeds a second. */
-export const METRES_A_UNIT = 6;
+const METRES_A_UNIT = 6;
 
 /** The share of the picture, from an edge, where a lost ball has probably flown out of it. */
 const EDGE = 0.1;

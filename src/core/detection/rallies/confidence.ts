@@ -3,7 +3,7 @@ import { framesIn } from '../footage';
 import { clamp, maxOver, meanOver, sigmoid, sumOver } from '../../maths';
 import { runNetwork, seriesOf, type Network, type Series } from '../network';
 import type { ScoredStretch } from './logits';
-import { featureOf } from './measure';
+import { featureOf, flyingOf } from './measure';
 import type { Proposal } from './proposals';
 
 /** Chances from 0 to 1, fitted to the outcomes of recordings that the networks never saw. */
@@ -42,6 +42,17 @@ function recordingFeatures(
   ];
 }
 
+/** How long the ball is not seen flying: at the start, at the end, and at most in between. */
+function unseenFrames(flying: Float32Array): number[] {
+  const seen = [...flying.keys()].filter((frame) => flying[frame]! > 0.5);
+  if (seen.length === 0) return [flying.length, flying.length, flying.length];
+  const longestPause = seen.reduce(
+    (most, frame, at) => Math.max(most, frame - (seen[at - 1] ?? frame)),
+    0,
+  );
+  return [seen[0]!, flying.length - 1 - seen[seen.length - 1]!, longestPause];
+}
+
 /** What tells a right rally from a false, halved or doubled one. */
 function featuresIn(part: ScoredStretch): (proposal: Proposal) => number[] {
   // Motion is fitted to the ball's own verdicts, so its agreement with a bound would prove little.
@@ -49,6 +60,7 @@ function featuresIn(part: ScoredStretch): (proposal: Proposal) => number[] {
   const chances = play.map(sigmoid);
   const doubts = chances.map((chance) => 1 - chance);
   const inAir = featureOf(part, 'inAir');
+  const flying = flyingOf(part);
   const rise = featureOf(part, 'rise');
   const riseInRadii = featureOf(part, 'riseInRadii');
   const rebound = featureOf(part, 'rebound');
@@ -81,6 +93,7 @@ function featuresIn(part: ScoredStretch): (proposal: Proposal) => number[] {
     3 * meanOver(doubts, to - NEAR_BOUND - AT_BOUND, to - AT_BOUND),
     seconds(sumOver(inAir, from, to)),
     2 * meanOver(inAir, from, to),
+    ...unseenFrames(flying.subarray(from, to)).map(seconds),
     maxOver(rise, from, to),
     maxOver(riseInRadii, from, to),
     Math.log1p(sumOver(rebound, from, to)),

@@ -2,7 +2,7 @@ import type { Quality, QualityCause } from '../../quality';
 import { FRAME_STEPS } from '../footage';
 import { meanOver, quantile } from '../../maths';
 import { brightness, contrast, isAnalysed, shake } from '../features/rows';
-import type { JudgedProposal } from './assemble';
+import type { JudgedProposal } from './judge-proposals';
 import type { ScoredStretch } from './logits';
 
 /** A recording is poor when its own chances promise a lower event F1 than this. */
@@ -10,7 +10,7 @@ const LEAST_EXPECTED_F1 = 0.7;
 /** In pixels a step, a quarter of the time. A tripod stays under 0.5. */
 const MOVING_CAMERA = 1.5;
 /** A picture is dark when its mean luma is under the first, or its contrast under the second. */
-const DARK = { brightness: 60, contrast: 14 };
+const DARK = { brightness: 80, contrast: 15 };
 /** The share of the kept rallies' time in which the ball is seen in flight, on usual footage. */
 const LEAST_BALL_SHARE = 0.5;
 

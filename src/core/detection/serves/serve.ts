@@ -1,7 +1,7 @@
 import { framesIn } from '../footage';
-import { meanOver, sigmoid } from '../../maths';
+import { sigmoid } from '../../maths';
 import { column, excerpt, runNetwork, type Network, type Series } from '../network';
-import { columnOf, METRES_A_UNIT, PLAY_FEATURES } from '../rallies/ball-features';
+import { columnOf, PLAY_FEATURES } from '../rallies/ball-features';
 import type { Rally } from '../types';
 
 /** From before the first flight to the attack: the serve, and whose half the next touches are in. */
@@ -10,18 +10,6 @@ const WINDOW = framesIn(7.6);
 const LATEST_FIRST_FLIGHT = framesIn(5);
 /** The frame of the window at which the network gives its answer. */
 export const SERVE_ANSWER_FRAME = framesIn(3.6);
-
-/**
- * A serve that crosses the picture is seen from a side or a corner, which the network can confuse.
- * Left and right serve for both, and near and far only for a corner, so doubt goes to the side.
- */
-const CROSSING = { seconds: 2.4, metres: 10, logit: 3 };
-
-function crossesPicture(window: Series): boolean {
-  const speeds = column(window, columnOf('speedRight'));
-  const speed = METRES_A_UNIT * meanOver(speeds, BEFORE, BEFORE + framesIn(CROSSING.seconds));
-  return Math.abs(speed) * CROSSING.seconds >= CROSSING.metres;
-}
 
 export interface ServeLogits {
   readonly sideView: number;
@@ -56,7 +44,7 @@ export function serveLogitsAt(
     (input) => excerpt(runNetwork(network, input), SERVE_ANSWER_FRAME, 1).values,
   ) as [Float32Array, Float32Array];
   return {
-    sideView: (plain[0]! + mirrored[0]!) / 2 + (crossesPicture(window) ? CROSSING.logit : 0),
+    sideView: (plain[0]! + mirrored[0]!) / 2,
     near: (plain[1]! + mirrored[1]!) / 2,
     left: (plain[2]! - mirrored[2]!) / 2,
   };
