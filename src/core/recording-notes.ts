@@ -16,7 +16,9 @@ export const recordingNoteSchema = z.discriminatedUnion('code', [
   z.object({ code: z.literal('speedChanged'), atMs: timeMs }),
   /** The file's clock starts again midway, as where recordings were joined end to end. */
   z.object({ code: z.literal('joined'), parts: z.int().positive() }),
-  /** Some of those recordings hold no frame that decoding could start from. */
+  /** Further Matroska files are joined to its end. Only converting reads them. */
+  z.object({ code: z.literal('onlyFirstPart'), parts: z.int().positive() }),
+  /** Some of the joined recordings hold no frame that decoding could start from. */
   z.object({ code: z.literal('partsSkipped'), parts: z.int().positive() }),
   /** The file's own clock reads this at its first frame, which is time zero in VolleyReel. */
   z.object({ code: z.literal('lateClock'), startS: z.number().positive() }),

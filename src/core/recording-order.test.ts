@@ -1,12 +1,17 @@
 import { describe, expect, it } from 'vitest';
 import { sourceFile } from '../../test/support/projects';
-import { inRecordingOrder, inToldOrder } from './recording-order';
+import { inRecordingOrder, inToldOrder, tellsOrder } from './recording-order';
 import type { SourceFile } from './source';
 
 const file = (path: string, facts: Partial<SourceFile> = {}) =>
   sourceFile({ uri: `/${path}.MP4`, name: `${path.replace(/.*\//, '')}.MP4`, ...facts });
 const files = (paths: string) => paths.split(' ').map((path) => file(path));
 const paths = (sorted: SourceFile[]) => sorted.map(({ uri }) => uri.slice(1, -4)).join(' ');
+
+it('tells an order that the files give from one that is only alphabetical', () => {
+  expect(tellsOrder(files('GX010001 GX020001'))).toBe(true);
+  expect(tellsOrder(files('first fourth second'))).toBe(false);
+});
 
 describe('files are put in recording order', () => {
   it.each([

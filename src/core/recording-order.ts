@@ -70,12 +70,26 @@ function byTimecode(files: readonly SourceFile[]): SortKeys {
   return seconds.map((time) => (latest - time > HALF_A_DAY_S ? time + 2 * HALF_A_DAY_S : time));
 }
 
+const evidenceOf = (files: readonly SourceFile[]): SortKeys[] => [
+  byDate(files),
+  byNumberInName(files),
+  byTimecode(files),
+];
+
+/** Whether these files, already in order, tell that order themselves, and not just by the alphabet. */
+export function tellsOrder(files: readonly SourceFile[]): boolean {
+  const evidence = evidenceOf(files);
+  return files
+    .slice(1)
+    .every((_, index) => evidence.some((keys) => keys?.[index] !== keys?.[index + 1]));
+}
+
 /**
  * Puts files in recording order as far as they tell it: by the camera's clock, then by the numbers
  * in their names, then by timecode. Where they do not, the given order stays.
  */
 export function inToldOrder(files: readonly SourceFile[]): SourceFile[] {
-  const evidence = [byDate(files), byNumberInName(files), byTimecode(files)];
+  const evidence = evidenceOf(files);
   const order = (a: number, b: number): number =>
     evidence.reduce((found, keys) => found || compare(keys?.[a] ?? 0, keys?.[b] ?? 0), 0) || a - b;
   return files

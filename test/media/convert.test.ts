@@ -13,6 +13,7 @@ import {
   makePlain,
   numbersFrom,
   remux,
+  rewrite,
   watch,
   withEdits,
   withSilentFirstTrack,
@@ -70,6 +71,28 @@ it('holds what a player shows of joined streams, an edit list and a silent first
   await expectCopy(withSilentFirstTrack(plain, at('two.mp4')), numbersFrom(0, 180), [
     /track 2 is used/,
   ]);
+});
+
+it.each([
+  ['numbers its streams otherwise', 'ts', ['-mpegts_start_pid', '0x300']],
+  ['has sound in another format', 'ts', ['-c:a', 'ac3', '-ac', '1']],
+  ['is Matroska too', 'mkv', []],
+])('holds both of two joined recordings, where the second %s', async (name, extension, args) => {
+  const second = remux(plain, at(`${name} 2.${extension}`), '-frames:v', '30', ...args);
+  const first = remux(plain, at(`${name} 1.${extension}`), '-frames:v', '60');
+  const joined = concatenate(at(`${name}.${extension}`), first, second);
+  const copy = await expectCopy(
+    joined,
+    [...numbersFrom(0, 60), ...numbersFrom(0, 30)],
+    [/2 recordings joined/],
+  );
+  expect(Number(ffprobe(copy).streams[1]!.duration)).toBeGreaterThan(2.8);
+});
+
+it('says how much is missing from an AVI file that stops early', async () => {
+  const whole = remux(plain, at('whole.avi'), '-c:v', 'mpeg4', '-c:a', 'pcm_s16le');
+  const cut = rewrite(whole, at('cut.avi'), (bytes) => bytes.subarray(0, bytes.length / 2));
+  expect((await convert(cut)).notes).toContainEqual(expect.stringMatching(/its last [23]\.\d s/));
 });
 
 it.each(PICTURE_CASES.filter(({ name, change }) => !change && /HLG|90|mirror/i.test(name)))(

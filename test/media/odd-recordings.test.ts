@@ -75,6 +75,13 @@ it.each([2, 0.5])('says where an edit list changes the speed to %d', async (spee
   expect((await open(path)).notes).toEqual([{ code: 'speedChanged', atMs: 2000 }]);
 });
 
+it('says that only the first of two joined Matroska files is used', async () => {
+  const part = remux(plain, at('part.mkv'));
+  expect((await open(part)).notes).toBeUndefined();
+  const { notes } = await open(concatenate(at('joined.mkv'), part, part));
+  expect(notes).toEqual([{ code: 'onlyFirstPart', parts: 2 }]);
+});
+
 it('starts the clock at the first frame', async () => {
   const path = remux(plain, at('late.mkv'), '-output_ts_offset', '50000');
   expect(await open(path)).toMatchObject({

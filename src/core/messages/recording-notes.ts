@@ -33,6 +33,8 @@ export function wordRecordingNote(note: RecordingNote, fileName: string): string
       return `${fileName} was edited to change speed at ${formatTime(note.atMs)}. VolleyReel uses normal speed throughout, so it may skip or repeat some of that part. To keep all of it, use the unedited recording.`;
     case 'joined':
       return `${fileName} holds ${note.parts} recordings joined end to end. All of them are used, one after another.`;
+    case 'onlyFirstPart':
+      return `${fileName} holds ${note.parts} recordings joined end to end, and only the first is used. ${convertAdvice(fileName)}`;
     case 'partsSkipped':
       return `${fileName} is damaged: ${note.parts === 1 ? 'one stretch' : `${note.parts} stretches`} of it cannot be decoded, and will be left out.`;
     case 'lateClock':

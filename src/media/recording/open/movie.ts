@@ -4,6 +4,7 @@ import { cutShort } from '../failures';
 import { withDeclaredFormats } from '../../mp4/formats';
 import { findLostEnd } from '../../mp4/lost-end';
 import type { TrackHeader } from '../../mp4/movie-header';
+import { findMatroskaFiles } from '../matroska';
 import { mapPackets } from '../packet-source';
 import type { Contents, SoundStretch, Stretch } from '../recording';
 import type { MovieIndex } from './movie-index';
@@ -88,6 +89,8 @@ export async function readMovie(
     notes.push({ code: 'cutShort', usableMs, lostMs: Math.round(lostS * 1000) });
   }
   if (rest.length > 0) notes.push({ code: 'edited', parts: 1 + rest.length });
+  const parts = (await findMatroskaFiles(file)).length;
+  if (parts > 1) notes.push({ code: 'onlyFirstPart', parts });
   const speedChangeS = indexed?.header.speedChangeS;
   if (speedChangeS !== undefined) {
     notes.push({
