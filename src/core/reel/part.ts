@@ -9,7 +9,7 @@ import { scoreboardsOf, type Overlay } from './graphics/graphic';
 import type { ItemSource } from './items';
 import { followPlay } from './pan';
 import { isCropped } from './size';
-import { needsFeatures, type RalliesPart, type ReelOptions } from './spec';
+import { needsFeatures, type CardPart, type RalliesPart, type ReelOptions } from './spec';
 
 export interface ReelSegment extends Segment {
   readonly projectId: string;
@@ -24,13 +24,19 @@ export interface PlannedPart {
   readonly endMs: number;
 }
 
-function cutFor(project: Project, clipIds: readonly string[] | undefined): Cut {
-  if (!clipIds) return makeCut(project);
-  const clips = project.clips.map((clip) => ({ ...clip, leftOut: false }));
-  return makeCut({ ...project, clips, highlights: clipIds });
+/** A part of a spec with its project, and the cut of just its rallies. */
+export interface CutPart extends RalliesPart {
+  readonly project: Project;
+  readonly cut: Cut;
 }
 
-/** A segment as footage, with a still of one millisecond's span before each freeze in it goes on. */
+export function cutPart(part: RalliesPart, project: Project): CutPart {
+  if (!part.clipIds) return { ...part, project, cut: makeCut(project) };
+  const clips = project.clips.map((clip) => ({ ...clip, leftOut: false }));
+  return { ...part, project, cut: makeCut({ ...project, clips, highlights: part.clipIds }) };
+}
+
+/** A segment as footage and, at each freeze in it, a still. */
 function splitAtFreezes(
   segment: Span,
   freezes: NonNullable<RalliesPart['freezes']>,
@@ -48,14 +54,12 @@ function splitAtFreezes(
 
 /** Plans the rallies of one project, from `startMs` on the reel's clock. */
 export function planRallies(
-  part: RalliesPart,
-  project: Project,
+  part: CutPart,
   startMs: number,
   options: ReelOptions,
   features: MatchFeatures | undefined,
 ): PlannedPart {
-  const { projectId, captions = [] } = part;
-  const cut = cutFor(project, part.clipIds);
+  const { projectId, project, cut, captions = [] } = part;
   const freezes = (part.freezes ?? [])
     .filter(({ matchMs }) => cut.segments.some((segment) => contains(segment, matchMs)))
     .filter(({ durationMs }) => durationMs > 0)
@@ -101,4 +105,22 @@ export function planRallies(
     .filter((overlay) => overlay.startMs < overlay.endMs);
   const entries = reelEntries(project, cut, toReel);
   return { sources, segments, entries, overlays, endMs: reelStartMs };
+}
+
+/** A card is an opaque overlay on a still of any frame, so engines need nothing new to show it. */
+export function planCard(
+  { lines, durationMs }: CardPart,
+  startMs: number,
+  under: CutPart,
+): PlannedPart {
+  const { projectId, project, cut } = under;
+  const [piece] = piecesOf(project.sources, cut.segments[0]!);
+  const endMs = startMs + durationMs;
+  return {
+    sources: [{ ...piece!, endMs: piece!.startMs + 1, projectId, holdMs: durationMs }],
+    overlays: [{ startMs, endMs, graphic: { kind: 'card', lines } }],
+    segments: [],
+    entries: [],
+    endMs,
+  };
 }

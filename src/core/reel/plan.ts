@@ -5,8 +5,15 @@ import type { Cut } from '../timeline/cut';
 import { chaptersOf, type Chapter } from './chapters';
 import type { ReelEntry } from './entries';
 import type { Overlay } from './graphics/graphic';
-import { planItems, type ItemSource, type ReelItem } from './items';
-import { planRallies, type PlannedPart, type ReelSegment } from './part';
+import { planItems, type ReelItem } from './items';
+import {
+  cutPart,
+  planCard,
+  planRallies,
+  type CutPart,
+  type PlannedPart,
+  type ReelSegment,
+} from './part';
 import { bitrateFor, reelSize } from './size';
 import { specOf, type CardPart, type ReelOptions, type ReelSpec } from './spec';
 
@@ -29,22 +36,6 @@ export interface ReelPlan extends Cut, Size {
   readonly chapters: readonly Chapter[];
 }
 
-/** A card is an opaque overlay on a still of any frame, so engines need nothing new to show it. */
-function planCard(
-  { lines, durationMs }: CardPart,
-  startMs: number,
-  under: ItemSource,
-): PlannedPart {
-  const endMs = startMs + durationMs;
-  return {
-    sources: [{ ...under, endMs: under.startMs + 1, holdMs: durationMs }],
-    overlays: [{ startMs, endMs, graphic: { kind: 'card', lines } }],
-    segments: [],
-    entries: [],
-    endMs,
-  };
-}
-
 /**
  * Plans a reel. Its size and rate are those of its first project's first file. A part whose project
  * is not among `projects` is passed over. `features`, by project id, let a crop follow the play;
@@ -55,25 +46,21 @@ export function planReel(
   spec: ReelSpec,
   features?: ReadonlyMap<string, MatchFeatures>,
 ): ReelPlan {
-  const projectOf = (id: string): Project | undefined => projects.find((it) => it.id === id);
-  function planParts(underCards: ItemSource | undefined): PlannedPart[] {
-    const parts: PlannedPart[] = [];
-    for (const part of spec.parts) {
-      const startMs = parts.at(-1)?.endMs ?? 0;
-      if (part.kind === 'card') {
-        if (underCards && part.durationMs > 0) parts.push(planCard(part, startMs, underCards));
-        continue;
-      }
-      const project = projectOf(part.projectId);
-      if (project) parts.push(planRallies(part, project, startMs, spec, features?.get(project.id)));
-    }
-    return parts;
+  const shown = spec.parts.flatMap((part): (CutPart | CardPart)[] => {
+    if (part.kind === 'card') return part.durationMs > 0 ? [part] : [];
+    const project = projects.find(({ id }) => id === part.projectId);
+    return project ? [cutPart(part, project)].filter(({ cut }) => cut.durationMs > 0) : [];
+  });
+  const first = shown.find((part) => part.kind === 'rallies');
+  const parts: PlannedPart[] = [];
+  for (const part of shown) {
+    const startMs = parts.at(-1)?.endMs ?? 0;
+    if (part.kind === 'rallies')
+      parts.push(planRallies(part, startMs, spec, features?.get(part.projectId)));
+    else if (first) parts.push(planCard(part, startMs, first));
   }
-  const rallies = planParts(undefined);
-  const [first] = rallies.flatMap(({ sources }) => sources);
-  const parts = spec.parts.some(({ kind }) => kind === 'card') ? planParts(first) : rallies;
 
-  const [source] = ((first && projectOf(first.projectId)) ?? projects[0]).sources;
+  const [source] = (first?.project ?? projects[0]).sources;
   const size = reelSize(source, spec.resolution, spec.shape);
   const entries = parts.flatMap((part) => part.entries);
   const durationMs = parts.at(-1)?.endMs ?? 0;
