@@ -133,7 +133,11 @@ test('a cancelled or interrupted export leaves a record, and no file', async ({ 
 
   await startExport();
   await app.button('Back').click();
-  await app.button('Keep exporting').click();
+  await expect(app.heading('Review')).toBeVisible();
+  await app.button('Back').click();
+  await expect(app.project('Test match')).toContainText(/Exporting \d+%/);
+  await app.project('Test match').click();
+  await expect(app.heading('Making your reel')).toBeVisible();
   const tab = await app.restart();
   await tab.project('Test match').click();
   await tab.button('Export').click();

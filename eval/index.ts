@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { Command, InvalidArgumentError, Option } from 'commander';
-import { diskCache } from '../src/cli/disk-cache';
+import { diskCache } from '../src/store/disk-cache';
 import { messageOf } from '../src/core/errors';
 import { createNodeEngine } from '../src/media/node/engine';
 import { measureBall } from './ball';

@@ -1,16 +1,25 @@
-import type { Project } from '../core/project';
-import { navigationRef, startAt, type Routes } from './routes';
-import { isDraft } from './state/cards';
-import { currentProject, useOpenProject } from './state/project';
+import { JOB_SCREENS, navigationRef, startAt } from './routes';
+import { startAnalysis } from './state/analysis-job';
+import { foremostJobOf, jobOf } from './state/jobs';
+import { currentProject, isDraft, useOpenProject } from './state/project';
 import { accessToAll, unlockAll, verify } from './state/sources';
 
-function screensFor(project: Project): (keyof Routes)[] {
-  if (project.analysing) return ['GameRange', 'Analysis'];
-  return isDraft(project) ? ['GameRange'] : ['Review'];
+/** Shows the open project where the user left it, or else its job. */
+export function resumeProject(): void {
+  const project = currentProject();
+  // The app was closed in the middle of its analysis.
+  if (project.analysing && !jobOf(project.id, 'analysis')) startAnalysis();
+  const home = isDraft(project) ? 'GameRange' : 'Review';
+  const job = foremostJobOf(project.id);
+  if (job) startAt(home, JOB_SCREENS[job.kind]);
+  else startAt(home);
 }
 
-/** Shows the open project where the user left it. */
-export const resumeProject = (): void => startAt(...screensFor(currentProject()));
+/** Analyses the open project, and shows how that goes. */
+export function analyseProject(): void {
+  startAnalysis();
+  navigationRef.navigate('Analysis');
+}
 
 /** Resumes the open project, or asks for its recording. Call it in answer to a tap. */
 export async function enterProject(): Promise<void> {

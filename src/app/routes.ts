@@ -22,6 +22,8 @@ export type Routes = {
   DeviceCheck: undefined;
 };
 
+export const JOB_SCREENS = { analysis: 'Analysis', export: 'Export' } as const;
+
 export type Navigation = NativeStackNavigationProp<Routes>;
 
 export const navigationRef = createNavigationContainerRef<Routes>();

@@ -4,10 +4,12 @@ import { ZillaSlab_700Bold } from '@expo-google-fonts/zilla-slab/700Bold';
 import { loadAsync } from 'expo-font';
 import { throwWorded } from '../store/failures';
 import { Library } from '../store/library';
+import { announceJobs } from './announce-jobs';
 import { installation } from './platform/installation';
 import { outputs } from './platform/outputs';
 import { recordings } from './platform/recordings';
 import { saveExportRecord } from './state/exports';
+import { superviseJobs } from './state/jobs';
 import { startJournal } from './state/journal';
 import { notify } from './state/notices';
 import { attachLibrary, useSaving } from './state/saving';
@@ -25,8 +27,7 @@ export const loadFonts = (): Promise<void> =>
 async function failInterruptedExports(library: Library): Promise<void> {
   for (const record of await library.runningExports()) {
     if (record.targetUri) await outputs.discard({ uri: record.targetUri, name: record.targetName });
-    const error = 'The app was closed before the export finished.';
-    await saveExportRecord({ ...record, status: 'failed', error });
+    await saveExportRecord({ ...record, status: 'failed', error: { id: 'closedDuringExport' } });
   }
 }
 
@@ -50,6 +51,8 @@ export async function startUp(onWait: () => void): Promise<void> {
   const library = await Library.open(await installation.openDatabase(onWait).catch(throwWorded));
   attachLibrary(library);
   warnWhileUnsaved();
+  superviseJobs();
+  announceJobs();
   await startJournal(installation);
   useSettings.setState(await library.loadSettings());
   await failInterruptedExports(library);

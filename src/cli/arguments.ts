@@ -46,9 +46,9 @@ export interface MatchOptions {
   readonly keepOrder?: boolean;
 }
 
-export const withRecording = (command: Command): Command =>
+export const withRecording = (command: Command, files = '<FILE...>'): Command =>
   command
-    .argument('<FILE...>', 'the recording; several files are the parts of one match')
+    .argument(files, 'the recording; several files are the parts of one match')
     .option('--keep-order', 'use the files in the order given, not in recording order');
 
 export const FORCE_OPTION = [
@@ -62,6 +62,9 @@ export interface AnalysisOptions extends MatchOptions {
   readonly ignore?: Span[];
   readonly court?: Area;
   readonly cache: boolean;
+  readonly saveProject?: string;
+  readonly each?: boolean;
+  readonly force?: boolean;
 }
 
 export const withAnalysisOptions = (command: Command): Command =>
@@ -71,7 +74,8 @@ export const withAnalysisOptions = (command: Command): Command =>
     .option('--to <T>', 'where the game ends', time)
     .option('--ignore <T-T>', 'a section to pass over; may be repeated', addRange)
     .option('--court <X,Y,W,H>', 'your court among several, in shares of the picture', area)
-    .option('--no-cache', 'neither read nor keep analysed features');
+    .option('--no-cache', 'neither read nor keep analysed features')
+    .option('--save-project <FILE>', 'write a project file, to review in the app');
 
 export type ReelOptions = Partial<Record<FormatName, string>> & {
   readonly output: string;

@@ -5,85 +5,80 @@ import { FORMATS, type FormatName } from '../core/formats';
 import { word } from '../core/messages';
 import { wordExportDamage } from '../core/messages/recording-notes';
 import type { Project } from '../core/project';
-import { planOf } from '../core/reel/plan';
-import { needsFeatures } from '../core/reel/spec';
+import { planReel } from '../core/reel/plan';
+import { specOf } from '../core/reel/spec';
 import { durationOf } from '../core/source';
 import { formatTime } from '../core/time';
-import { makeCut, type Cut } from '../core/timeline/cut';
 import { exportReel } from '../jobs/export';
-import { gatherFeatures } from '../jobs/features';
-import { loadNodePainter } from '../media/graphics/node';
 import type { ReelOptions } from './arguments';
 import { planOutputs, type Output, type OutputRules } from './output/plan';
 import { openTarget, writeText } from './output/target';
 import { note, print, withProgress } from './terminal';
 import type { Workspace } from './workspace';
 
-/** Where a reel and the files for other tools go. */
-export interface ReelOutputs {
-  readonly reel: Output;
-  readonly texts: readonly (Output & { readonly kind: FormatName })[];
+/** Where a reel, the files for other tools and the project file go. */
+export interface Outputs {
+  readonly reel?: Output;
+  readonly texts?: readonly (Output & { readonly kind: FormatName })[];
+  readonly project?: Output;
 }
 
-export async function planReelOutputs(
-  options: ReelOptions,
+/** Plans every output that the options name. */
+export async function planNamedOutputs(
+  options: Partial<ReelOptions> & { readonly saveProject?: string },
   inputs: Omit<OutputRules, 'force'>,
-): Promise<ReelOutputs> {
-  const asked = (Object.keys(FORMATS) as FormatName[]).flatMap((kind) => {
-    const path = options[kind];
+): Promise<Outputs> {
+  const paths = { ...options, reel: options.output, project: options.saveProject };
+  const kinds = ['reel', ...(Object.keys(FORMATS) as FormatName[]), 'project'] as const;
+  const wanted = kinds.flatMap((kind) => {
+    const path = paths[kind];
     return path === undefined ? [] : { kind, path };
   });
-  const [reel, ...texts] = await planOutputs([{ path: options.output, kind: 'reel' }, ...asked], {
-    ...inputs,
-    force: options.force,
-  });
-  return { reel, texts };
+  const outputs = await planOutputs(wanted, { ...inputs, force: options.force });
+  return {
+    reel: outputs.find(({ kind }) => kind === 'reel'),
+    texts: outputs.filter(
+      (output): output is Output & { kind: FormatName } => output.kind in FORMATS,
+    ),
+    project: outputs.find(({ kind }) => kind === 'project'),
+  };
 }
 
-async function featuresOf(project: Project, cut: Cut, space: Workspace): Promise<MatchFeatures> {
-  const { features } = await withProgress('Following the play', (onProgress) =>
-    gatherFeatures(project.sources, cut.segments, space, { signal: space.signal, onProgress }),
-  );
-  return features;
-}
-
-/** Writes a project's reel and the other files asked for, and sums up what was written. */
+/** Writes a project's reel, if one is asked for, and the files that go with it, and sums them up. */
 export async function deliver(
   project: Project,
-  options: ReelOptions,
-  outputs: ReelOutputs,
+  { resolution, fast, vertical, overlay = false }: ReelOptions,
+  { reel, texts = [] }: Outputs,
   workspace: Workspace,
   features?: MatchFeatures,
 ): Promise<void> {
-  const { sources } = project;
-  const cut = makeCut(project);
+  if (!reel) return;
+  const shape = vertical ? 'vertical' : 'wide';
+  const spec = specOf(project, { resolution, fast, shape, scoreboard: overlay });
   // A format may refuse this project, which should be known before the long part, not after it.
-  const texts = outputs.texts.map((output) => ({
+  const plan = planReel([project], spec);
+  const written = texts.map((output) => ({
     output,
-    text: FORMATS[output.kind].write(
-      project,
-      planOf(project),
-      (file) => pathToFileURL(file.uri).href,
-    ),
+    text: FORMATS[output.kind].write(project, plan, (file) => pathToFileURL(file.uri).href),
   }));
-  const { resolution, fast, overlay: scoreboard = false } = options;
-  const shape = options.vertical ? 'vertical' : 'wide';
-  if (needsFeatures(project, { shape })) features ??= await featuresOf(project, cut, workspace);
-  const plan = planOf(project, { resolution, shape, fast, scoreboard }, features);
-  const reel = { plan, loadPainter: loadNodePainter };
-  const target = openTarget(outputs.reel);
+
+  const order = {
+    projects: [project],
+    spec,
+    features: features && new Map([[project.id, features]]),
+    target: openTarget(reel),
+  } as const;
   const { bytes, durationMs, width, height, notFastBecause, damaged } = await withProgress(
-    'Exporting',
-    (onProgress) =>
-      exportReel(reel, workspace.engine, target, { signal: workspace.signal, onProgress }),
+    workspace.signal,
+    (control) => exportReel(order, workspace, control),
   );
   if (notFastBecause) note(`Exported the ordinary way. ${word(notFastBecause)}`);
   const damage = wordExportDamage(damaged);
   if (damage) note(damage);
-  const shortened = `${formatTime(durationOf(sources))} to ${formatTime(durationMs)}`;
-  print(`Reel: ${outputs.reel.path} (${shortened}, ${width}x${height}, ${formatBytes(bytes)})`);
+  const shortened = `${formatTime(durationOf(project.sources))} to ${formatTime(durationMs)}`;
+  print(`Reel: ${reel.path} (${shortened}, ${width}x${height}, ${formatBytes(bytes)})`);
 
-  for (const { output, text } of texts) {
+  for (const { output, text } of written) {
     await writeText(output, text);
     print(`${FORMATS[output.kind].label}: ${output.path}`);
   }

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { isAbsolute } from 'node:path';
-import { ReelError } from '../core/errors';
+import { CommandError } from './errors';
 import { digestOfRecordings, isUnchanged, readReceipt } from './output/receipts';
 import { note } from './terminal';
 
@@ -18,7 +18,7 @@ async function expand(argument: string): Promise<string[]> {
       if (found.length) return found.sort();
     }
   }
-  throw new ReelError('sourceMissing', `No file matches "${argument}". Check the folder and name.`);
+  throw new CommandError(`No file matches "${argument}". Check the folder and name.`);
 }
 
 /** The second time, `cut *.mp4 -o reel.mp4` lists the first time's reel among the recordings. */

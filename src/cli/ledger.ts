@@ -2,8 +2,8 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { z } from 'zod';
-import { fileError } from './file-errors';
-import { freePath } from './output/paths';
+import { fileError } from './errors';
+import { destinationOf, freePath } from './output/paths';
 import { partialPathIn } from './output/target';
 import { note } from './terminal';
 
@@ -11,6 +11,7 @@ const FILE_NAME = '.volleyreel.json';
 
 const entrySchema = z.object({
   recording: z.string(),
+  /** The name of the reel, or of the project file. */
   reel: z.string().refine((name) => name === basename(name)),
   /** What follows the recording's name in the reel's, such as "reel" or "best-180s". */
   variant: z.string().default('reel'),
@@ -20,10 +21,12 @@ const entrySchema = z.object({
 export type LedgerEntry = z.infer<typeof entrySchema>;
 
 /**
- * Records which recording each reel in a folder came from. Names alone cannot tell what is done:
+ * Records which recording each output in a folder came from. Names alone cannot tell what is done:
  * every camera card has a GX010001.MP4.
  */
 export interface Ledger {
+  /** With links followed, so that two names for one folder give the same. */
+  readonly path: string;
   readonly entries: LedgerEntry[];
   save(): Promise<void>;
 }
@@ -51,6 +54,7 @@ export async function openLedger(folder: string): Promise<Ledger> {
     throw fileError(error, 'read', path);
   });
   return {
+    path: await destinationOf(path),
     entries,
     async save() {
       const partial = partialPathIn(folder);

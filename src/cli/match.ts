@@ -1,10 +1,6 @@
-import { readFile, stat } from 'node:fs/promises';
 import { basename, parse, resolve } from 'node:path';
 import { skippedByName } from '../core/companion-files';
-import { ReelError } from '../core/errors';
-import { checkDocumentSize } from '../core/formats/document';
-import { readEditList, type EditList } from '../core/formats/edit-list';
-import { word } from '../core/messages';
+import type { EditList } from '../core/formats/edit-list';
 import { wordRecordingNotes } from '../core/messages/recording-notes';
 import { createProject, type Project } from '../core/project';
 import { durationOf, type Sources } from '../core/source';
@@ -14,7 +10,7 @@ import { addIgnored, gameSpan, setGameRange } from '../core/timeline/range';
 import { analyse, type Analysis } from '../jobs/analysis';
 import { asMatch, checkFileCount, openFiles, type NamedFile } from '../jobs/sources';
 import type { AnalysisOptions, MatchOptions } from './arguments';
-import { fileError } from './file-errors';
+import { CommandError } from './errors';
 import { describeQuality } from './findings';
 import { withoutConvertedOriginals } from './inputs';
 import { orderParts } from './order';
@@ -57,18 +53,15 @@ export function withRanges(whole: Project, options: AnalysisOptions): Project {
     project = addIgnored(project, range);
     // A slip such as 5:00:00 for 5:00 would otherwise leave in what was meant to stay out.
     if (!overlaps(range, gameSpan(whole))) {
-      throw new ReelError(
-        'invalid',
-        `--ignore ${formatSpan(range)} lies after the recording's end.`,
-      );
+      throw new CommandError(`--ignore ${formatSpan(range)} lies after the recording's end.`);
     }
   }
   return { ...project, court };
 }
 
 export async function analyseMatch(project: Project, workspace: Workspace): Promise<Analysis> {
-  const analysis = await withProgress('Finding rallies', (onProgress) =>
-    analyse(project, workspace, { signal: workspace.signal, onProgress }),
+  const analysis = await withProgress(workspace.signal, (control) =>
+    analyse(project, workspace, control),
   );
   for (const span of analysis.damaged) {
     note(`The video is damaged at ${formatSpan(span)}. That stretch was passed over.`);
@@ -77,15 +70,4 @@ export async function analyseMatch(project: Project, workspace: Workspace): Prom
     note(`The analysis was not kept for next time. ${analysis.cacheProblem}`);
   describeQuality(analysis.quality).forEach(note);
   return analysis;
-}
-
-export async function loadEditList(path: string, sources: Sources): Promise<EditList> {
-  try {
-    checkDocumentSize(path, (await stat(path)).size);
-    const list = readEditList(path, await readFile(path), sources);
-    list.notes.map(word).forEach(note);
-    return list;
-  } catch (error) {
-    throw fileError(error, 'read', path);
-  }
 }

@@ -1,9 +1,8 @@
-import { messageOf, ReelError } from '../core/errors';
+import { messageOf } from '../core/errors';
 import { formatTime } from '../core/time';
-import { timeLeftEstimator } from '../jobs/time-left';
+import type { JobControl, Progress, Stage } from '../jobs/progress';
+import { isWorded } from './errors';
 import { display } from './process/supervised';
-
-const REDRAW_MS = 100;
 
 /** A line of the result, on standard output. */
 export const print = (line: string): void => display({ type: 'print', line });
@@ -14,7 +13,7 @@ export const say = (line: string): void => display({ type: 'say', line });
 export const note = (line: string): void => say(`note: ${line}`);
 
 export function sayError(error: unknown): void {
-  if (error instanceof ReelError) return say(`error: ${error.message}`);
+  if (isWorded(error)) return say(`error: ${error.message}`);
   if (process.env.VOLLEYREEL_DEBUG) console.error(error);
   say(
     'error: Something went wrong inside VolleyReel. Your recording is unchanged. ' +
@@ -22,24 +21,27 @@ export function sayError(error: unknown): void {
   );
 }
 
-/** Shows how far `work` has come, and the time left. */
-export async function withProgress<T>(
-  label: string,
-  work: (onProgress: (share: number) => void) => Promise<T>,
-): Promise<T> {
-  const estimate = timeLeftEstimator();
-  let shown = { atMs: 0, tenth: 0 };
+const LABELS = {
+  analysing: 'Finding rallies',
+  following: 'Following the play',
+  writing: 'Exporting',
+  converting: 'Converting',
+} satisfies Record<Stage, string>;
 
-  const onProgress = (share: number): void => {
-    const leftMs = estimate(share);
-    const now = { atMs: Date.now(), tenth: Math.floor(share * 10) };
-    if (now.atMs - shown.atMs < REDRAW_MS && now.tenth === shown.tenth) return;
-    shown = now;
+/** Shows how far a job has come, and the time left. */
+export async function withProgress<T>(
+  signal: AbortSignal,
+  job: (control: JobControl) => Promise<T>,
+): Promise<T> {
+  let shownStage: Stage | undefined;
+  const onProgress = ({ stage, share, leftMs }: Progress): void => {
+    if (stage !== shownStage) display({ type: 'progressEnd' });
+    shownStage = stage;
     const timeLeft = leftMs === null || share >= 1 ? '' : `${formatTime(leftMs + 999)} left`;
-    display({ type: 'progress', label, share, timeLeft });
+    display({ type: 'progress', label: LABELS[stage], share, timeLeft });
   };
   try {
-    return await work(onProgress);
+    return await job({ signal, onProgress });
   } finally {
     display({ type: 'progressEnd' });
   }

@@ -1,12 +1,12 @@
 import type { Command } from 'commander';
 import { say } from './terminal';
 
+export const NO_RECORDING =
+  'No recording was given. Each of -o, --csv and the like takes the name that follows it.';
+
 /** Commander's wording, and ours. */
 const REWORDINGS: [RegExp, string][] = [
-  [
-    /missing required argument 'FILE'/,
-    'No recording was given. Each of -o, --csv and the like takes the name that follows it.',
-  ],
+  [/missing required argument 'FILE'/, NO_RECORDING],
   [/required option '([^',]+?)(?:, [^' ]+)?( <\w+>)' not specified/, 'Add $1$2 to the command.'],
   [/option '([^',]+?)(?:, [^' ]+)? <[^']+>' argument missing/, '$1 needs a value after it.'],
   [/option '([^',]+?)(?:, [^' ]+)? <[^']+>' argument '(.*)' is invalid\./s, '$1 cannot be "$2".'],

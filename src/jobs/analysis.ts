@@ -4,8 +4,8 @@ import { ReelError, throwIfCancelled } from '../core/errors';
 import type { Project } from '../core/project';
 import { durationOf } from '../core/source';
 import { gameRangeProblem, gameSpan, playableSpans } from '../core/timeline/range';
-import type { Control } from '../media/engine';
 import { gatherFeatures, type FeatureTools, type Gathered } from './features';
+import { beginStage, type JobControl } from './progress';
 
 export interface AnalysisTools extends FeatureTools {
   /** Runs the rally finder somewhere other than the calling thread. */
@@ -26,15 +26,16 @@ export const finderOptions = (project: Project): FinderOptions => ({
 export async function analyse(
   project: Project,
   tools: AnalysisTools,
-  control: Control = {},
+  control: JobControl = {},
 ): Promise<Analysis> {
   const problem = gameRangeProblem(gameSpan(project), durationOf(project.sources));
   if (problem) throw new ReelError('invalid', problem);
   const options = finderOptions(project);
   if (!options.spans.length) {
-    throw new ReelError('invalid', 'The ignored sections cover the whole game range.');
+    throw new ReelError('invalid', { id: 'wholeRangeIgnored' });
   }
-  const gathered = await gatherFeatures(project.sources, options.spans, tools, control);
+  const stage = beginStage('analysing', control);
+  const gathered = await gatherFeatures(project.sources, options.spans, tools, stage);
   const findings = await (tools.find ?? findRallies)(gathered.features, options);
   throwIfCancelled(control.signal);
   return { ...findings, ...gathered };

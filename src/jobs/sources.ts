@@ -43,26 +43,22 @@ export async function openFiles(
 
 export function checkFileCount(count: number): void {
   if (count <= LIMITS.files) return;
-  throw new ReelError('invalid', `A match can have at most ${LIMITS.files} files, not ${count}.`);
+  throw new ReelError('invalid', { id: 'tooManyFiles', count });
 }
 
 /** Refuses videos that cannot be the parts of one match. */
 export function asMatch(videos: readonly SourceFile[]): Sources {
   const [first, ...rest] = videos;
-  if (!first) throw new ReelError('invalid', 'Choose at least one video.');
+  if (!first) throw new ReelError('invalid', { id: 'noVideoChosen' });
   checkFileCount(videos.length);
   for (const [index, file] of videos.entries()) {
     const twin = videos.slice(0, index).find((other) => isSameRecording(other, file));
     if (twin) {
-      throw new ReelError(
-        'invalid',
-        `"${twin.name}" and "${file.name}" are the same video. Leave one out.`,
-      );
+      throw new ReelError('invalid', { id: 'sameVideoTwice', first: twin.name, second: file.name });
     }
   }
   if (durationOf([first, ...rest]) > LIMITS.durationMs) {
-    const hours = LIMITS.durationMs / 3_600_000;
-    throw new ReelError('invalid', `A match can be at most ${hours} hours long.`);
+    throw new ReelError('invalid', { id: 'matchTooLong' });
   }
   return [first, ...rest];
 }

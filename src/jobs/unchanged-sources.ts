@@ -8,10 +8,7 @@ export const isSwapped = async (engine: MediaEngine, file: SourceFile): Promise<
   !isSameRecording(await engine.probe(file.uri), file);
 
 const missing = ({ name }: SourceFile): ReelError =>
-  new ReelError(
-    'sourceMissing',
-    `"${name}" has been moved, changed or deleted. Your edits are safe. Relink it to carry on.`,
-  );
+  new ReelError('sourceMissing', { id: 'sourceChanged', name });
 
 export async function checkUnchanged(engine: MediaEngine, sources: Sources): Promise<void> {
   for (const file of sources) {

@@ -10,14 +10,10 @@ export function throwWorded(cause: unknown): never {
   if (cause instanceof ReelError) throw cause;
   const message = messageOf(cause);
   if (NO_ROOM.test(message)) {
-    throw new ReelError(
-      'noSpace',
-      'VolleyReel cannot write to its storage, which is probably full. Free some space, and try again.',
-      { cause },
-    );
+    throw new ReelError('noSpace', { id: 'databaseFull' }, { cause });
   }
   if (DAMAGED.test(message)) {
-    throw new ReelError('badFile', 'The file that holds your projects is damaged.', { cause });
+    throw new ReelError('badFile', { id: 'databaseDamaged' }, { cause });
   }
   throw cause;
 }

@@ -1,4 +1,5 @@
 import { ReelError } from '../core/errors';
+import type { Message } from '../core/messages';
 import type { Project } from '../core/project';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '../core/settings';
 import type { Sources } from '../core/source';
@@ -6,7 +7,8 @@ import type { Span } from '../core/span';
 import { throwWorded } from './failures';
 import { changesOf, projectOf, type Row } from './project-rows';
 import { migrate } from './schema';
-import { literal, transact, upsert, type Sql } from './sql';
+import { runAll, upsert, type Sql, type Statement } from './sql';
+import { takingTurns } from './turns';
 
 export type ProjectSummary = Pick<Project, 'id' | 'name' | 'sources' | 'simulated' | 'updatedAt'>;
 
@@ -34,12 +36,12 @@ export interface ExportRecord {
    * chosen for a later export, and so is gone.
    */
   readonly status: 'running' | 'done' | 'failed' | 'cancelled' | 'unsaved' | 'replaced';
-  readonly error: string | null;
+  readonly error: Message | null;
 }
 
 /** Everything the app stores but the feature cache. Calls take effect in the order they are made. */
 export class Library {
-  private turn: Promise<unknown> = Promise.resolve();
+  private readonly nextTurn = takingTurns();
   /** The project last read or written, as it is in the database. */
   private stored: Project | undefined;
 
@@ -65,13 +67,12 @@ export class Library {
   loadProject(id: string): Promise<Project> {
     return this.inTurn(async () => {
       const [[row], clips] = await Promise.all([
-        this.sql.getAllAsync<Row>('SELECT * FROM projects WHERE id = ?', [id]),
-        this.sql.getAllAsync<Row>(
-          'SELECT * FROM clips WHERE projectId = ? ORDER BY rawStartMs, rowid',
-          [id],
-        ),
+        this.sql.run<Row>('SELECT * FROM projects WHERE id = ?', [id]),
+        this.sql.run<Row>('SELECT * FROM clips WHERE projectId = ? ORDER BY rawStartMs, rowid', [
+          id,
+        ]),
       ]);
-      if (!row) throw new ReelError('invalid', 'That project has been deleted.');
+      if (!row) throw new ReelError('invalid', { id: 'projectDeleted' });
       this.stored = projectOf(row, clips);
       return this.stored;
     });
@@ -81,14 +82,14 @@ export class Library {
   saveProject(project: Project): Promise<void> {
     return this.inTurn(async () => {
       const stored = this.stored?.id === project.id ? this.stored : undefined;
-      await transact(this.sql, changesOf(stored, project));
+      await runAll(this.sql, changesOf(stored, project));
       this.stored = project;
     });
   }
 
   deleteProject(id: string): Promise<void> {
     return this.inTurn(async () => {
-      await transact(this.sql, [`DELETE FROM projects WHERE id = ${literal(id)}`]);
+      await this.sql.run('DELETE FROM projects WHERE id = ?', [id]);
       this.stored = undefined;
     });
   }
@@ -107,24 +108,23 @@ export class Library {
 
   /** Newest first. */
   listExports(projectId: string): Promise<ExportRecord[]> {
-    return this.read(
-      'SELECT * FROM exports WHERE projectId = ? ORDER BY createdAt DESC',
-      projectId,
-    );
+    return this.readExports('projectId = ? ORDER BY createdAt DESC', projectId);
   }
 
   /** Of every project. */
   finishedReels(): Promise<ExportRecord[]> {
-    return this.read("SELECT * FROM exports WHERE kind = 'mp4' AND status = 'done'");
+    return this.readExports("kind = 'mp4' AND status = 'done'");
   }
 
   /** At start-up, these are the exports that a crash or a closed tab cut short. */
   runningExports(): Promise<ExportRecord[]> {
-    return this.read("SELECT * FROM exports WHERE status = 'running'");
+    return this.readExports("status = 'running'");
   }
 
   saveExport(record: ExportRecord): Promise<void> {
-    return this.write(upsert('exports', [{ ...record }]));
+    return this.write(
+      upsert('exports', [{ ...record, error: record.error && JSON.stringify(record.error) }]),
+    );
   }
 
   async loadSettings(): Promise<Settings> {
@@ -141,17 +141,24 @@ export class Library {
     return this.write(upsert('settings', [{ id: 1, json: JSON.stringify(settings) }]));
   }
 
-  private read<T>(query: string, ...params: string[]): Promise<T[]> {
-    return this.inTurn(() => this.sql.getAllAsync<T>(query, params));
+  private async readExports(condition: string, ...params: string[]): Promise<ExportRecord[]> {
+    type Stored = Omit<ExportRecord, 'error'> & { error: string | null };
+    const rows = await this.read<Stored>(`SELECT * FROM exports WHERE ${condition}`, ...params);
+    return rows.map((row) => ({
+      ...row,
+      error: JSON.parse(row.error ?? 'null') as Message | null,
+    }));
   }
 
-  private write(statements: readonly string[]): Promise<void> {
-    return this.inTurn(() => transact(this.sql, statements));
+  private read<T>(query: string, ...params: string[]): Promise<T[]> {
+    return this.inTurn(() => this.sql.run<T>(query, params));
+  }
+
+  private write(statements: readonly Statement[]): Promise<void> {
+    return this.inTurn(() => runAll(this.sql, statements));
   }
 
   private inTurn<T>(work: () => Promise<T>): Promise<T> {
-    const result = this.turn.then(work).catch(throwWorded);
-    this.turn = result.catch(() => undefined);
-    return result;
+    return this.nextTurn(work).catch(throwWorded);
   }
 }

@@ -1,6 +1,6 @@
 import { ReelError } from '../core/errors';
 import { projectSchema, type Clip, type Project } from '../core/project';
-import { literal, upsert, type Value } from './sql';
+import { upsert, type Statement, type Value } from './sql';
 
 export type Row = Record<string, Value>;
 
@@ -51,9 +51,7 @@ export function projectOf(row: Row, clipRows: readonly Row[]): Project {
     const clips = clipRows.map((clip) => decode(clip, CLIP));
     return projectSchema.parse({ ...decode(row, PROJECT), clips });
   } catch (cause) {
-    throw new ReelError('badFile', `"${String(row.name)}" is damaged and cannot be opened.`, {
-      cause,
-    });
+    throw new ReelError('badFile', { id: 'projectDamaged', name: String(row.name) }, { cause });
   }
 }
 
@@ -61,7 +59,7 @@ export function projectOf(row: Row, clipRows: readonly Row[]): Project {
  * The statements that turn the stored version of a project into the next one. Edits keep the
  * objects of the clips that they leave alone, so comparing by identity finds what changed.
  */
-export function changesOf(stored: Project | undefined, next: Project): string[] {
+export function changesOf(stored: Project | undefined, next: Project): Statement[] {
   const { clips, ...fields } = next;
   // Clips that start together are read in the order of their rows, so those are always written anew.
   const tied = new Set(
@@ -71,11 +69,16 @@ export function changesOf(stored: Project | undefined, next: Project): string[] 
   );
   const before = new Set(stored?.clips.filter((clip) => !tied.has(clip)));
   const ids = new Set(clips.filter((clip) => !tied.has(clip)).map((clip) => clip.id));
-  const gone = stored?.clips.filter((clip) => !ids.has(clip.id)).map((clip) => literal(clip.id));
-  const only = gone ? `AND id IN (${gone})` : '';
+  const gone = stored?.clips.filter((clip) => !ids.has(clip.id)).map((clip) => clip.id);
+  const deleteAll = 'DELETE FROM clips WHERE projectId = ?';
   return [
     ...upsert('projects', [encode(fields, PROJECT)]),
-    `DELETE FROM clips WHERE projectId = ${literal(next.id)} ${only}`,
+    gone
+      ? {
+          text: `${deleteAll} AND id IN (SELECT value FROM json_each(?))`,
+          values: [next.id, JSON.stringify(gone)],
+        }
+      : { text: deleteAll, values: [next.id] },
     ...upsert(
       'clips',
       clips

@@ -1,5 +1,5 @@
 import { ReelError } from '../core/errors';
-import { transact, type Sql } from './sql';
+import { inTransaction, type Sql } from './sql';
 
 /** Entry `n` takes the database from version `n` to `n + 1`. Add to the end; never edit one. */
 export const MIGRATIONS: readonly string[] = [
@@ -56,7 +56,7 @@ export const MIGRATIONS: readonly string[] = [
   CREATE TABLE settings (id INTEGER PRIMARY KEY CHECK (id = 1), json TEXT NOT NULL) STRICT`,
 
   // The stored status gives way to the facts that it is derived from. Version 1 did not note where
-  // an analysis had looked, so that is taken to be the game range.
+  // an analysis had looked, so that is taken to be the game range. Errors become messages.
   `ALTER TABLE projects ADD COLUMN analysing INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE projects ADD COLUMN analysed TEXT NOT NULL DEFAULT 'null';
   ALTER TABLE projects ADD COLUMN quality TEXT NOT NULL DEFAULT 'null';
@@ -71,21 +71,21 @@ export const MIGRATIONS: readonly string[] = [
     OR id IN (SELECT projectId FROM analyses UNION SELECT projectId FROM clips));
   UPDATE exports SET revision = ''
     WHERE projectId IN (SELECT id FROM projects WHERE status = 'exported');
+  UPDATE exports SET error = json_object('id', 'storedSentence', 'text', error)
+    WHERE error IS NOT NULL;
   ALTER TABLE projects DROP COLUMN status`,
 ];
 
 /** Brings a database up to date. A step that fails leaves it at the version before. */
 export async function migrate(sql: Sql, migrations = MIGRATIONS): Promise<void> {
-  const [row] = await sql.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
+  const [row] = await sql.run<{ user_version: number }>('PRAGMA user_version', []);
   const version = row?.user_version ?? 0;
   if (version > migrations.length) {
-    throw new ReelError(
-      'invalid',
-      'Your projects were saved by a newer VolleyReel. Update the app to open them.',
-    );
+    throw new ReelError('invalid', { id: 'databaseNewer' });
   }
   for (const [index, step] of migrations.entries()) {
-    if (index >= version) await transact(sql, [step, `PRAGMA user_version = ${index + 1}`]);
+    if (index < version) continue;
+    await inTransaction(sql, () => sql.exec(`${step}; PRAGMA user_version = ${index + 1}`));
   }
-  await sql.execAsync('PRAGMA foreign_keys = ON');
+  await sql.exec('PRAGMA foreign_keys = ON');
 }

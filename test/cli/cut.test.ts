@@ -120,6 +120,14 @@ describe('volleyreel cut', () => {
     const second = await each('card/copy.mp4', 'club/match-best-15s.mp4');
     expect(second.stdout).toContain('0 reels made, 1 already done, 0 failed.');
     expect(second.code).toBe(0);
+
+    const third = await each('match.mp4', '--save-project', './club/');
+    expect(third.stdout).toContain('0 reels and 1 project file made');
+    const { project } = JSON.parse(readFileSync(at('club/match.volleyreel.json'), 'utf8'));
+    expect(project.clips.length).toBeGreaterThan(1);
+    expect(JSON.parse(readFileSync(at('club/.volleyreel.json'), 'utf8'))).toEqual(
+      expect.arrayContaining([expect.objectContaining({ reel: 'match-best-15s.mp4' })]),
+    );
     expect(statSync(at('club/match-best-15s.mp4')).mtimeMs).toBe(made);
   });
 });

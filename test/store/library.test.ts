@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
+import { word } from '../../src/core/messages';
 import type { Project } from '../../src/core/project';
 import { DEFAULT_SETTINGS } from '../../src/core/settings';
 import { makeCut } from '../../src/core/timeline/cut';
@@ -60,12 +61,17 @@ describe('projects', () => {
     expect(await reopened()).toEqual({ ...MATCH, name });
   });
 
-  it('writes an edit as one script that holds only the clips it changed', async () => {
+  it('writes only the clips that an edit changed', async () => {
     const { sql, library } = await libraryWith(MATCH);
-    sql.scripts.length = 0;
+    sql.bound.length = 0;
     await library.saveProject(removeClip(MATCH, 'c2'));
-    expect(sql.scripts).toHaveLength(1);
-    expect(sql.scripts[0]!.match(/'c\d+'/g)).toEqual(["'c2'"]);
+    expect(sql.bound.filter((value) => /^c\d+$/.test(String(value)))).toEqual(['c2']);
+  });
+
+  it('stores more clips than one statement can take', async () => {
+    const clips = Array.from({ length: 2500 }, (_, n): [number, number] => [n * 3, n * 3 + 2]);
+    const { reopened } = await libraryWith(projectWith(...clips));
+    expect((await reopened()).clips).toHaveLength(2500);
   });
 
   it('keeps the old version whole when the disk is full, and catches up afterwards', async () => {
@@ -131,7 +137,11 @@ it('finds an export that never finished, until it has an outcome', async () => {
   await library.saveExport(RECORD);
   expect(await library.runningExports()).toEqual([RECORD]);
 
-  const failed = { ...RECORD, status: 'failed', error: 'The disk is full.' } as const;
+  const failed = {
+    ...RECORD,
+    status: 'failed',
+    error: { id: 'reelNeedsSpace', needed: 2, free: 1 },
+  } as const;
   await library.saveExport(failed);
   expect(await library.runningExports()).toEqual([]);
   expect(await library.listExports(MATCH.id)).toEqual([failed]);
@@ -178,6 +188,15 @@ describe('migrations', () => {
     const edited = splitClip(project, 'c3', 75_000);
     await library.saveProject(edited);
     expect(await library.loadProject('p')).toEqual(edited);
+  });
+
+  it('still tells why an export of version 1 failed', async () => {
+    const sql = openSql();
+    sql.database.exec(readFileSync('test/store/version-1.sql', 'utf8'));
+    const text = '"Zoë\\1.mp4" has been moved.';
+    sql.database.run("UPDATE exports SET status = 'failed', error = ?", [text]);
+    const [record] = await (await Library.open(sql)).listExports('p');
+    expect(word(record!.error!)).toBe(text);
   });
 
   it('runs only the steps that a database lacks, and keeps its rows', async () => {

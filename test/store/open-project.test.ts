@@ -33,7 +33,6 @@ beforeEach(async () => {
   attachLibrary(library);
   await library.saveProject(MATCH);
   showProject(MATCH, null);
-  sql.scripts.length = 0;
 });
 
 async function stored(): Promise<Project> {

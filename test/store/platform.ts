@@ -7,17 +7,54 @@ import { openSql, type TestSql } from './sqlite';
 
 /* Import this first. It stands in for the platform's services, so that the app's state runs in Node. */
 
-vi.mock('../../src/app/platform/engine', () => ({ engine: { probe: async () => sourceFile() } }));
+const stand = vi.hoisted(() => ({
+  /** How many hold the screen awake. */
+  holds: 0,
+  setForeground: (_foreground: boolean): void => undefined,
+  find: vi.fn(),
+  export: vi.fn(),
+  chooseTarget: vi.fn(async (name: string) => ({ uri: `target:${name}`, name })),
+  discard: vi.fn(),
+  openDocument: vi.fn(),
+  saveDocument: vi.fn(),
+}));
+export const platform = stand;
+
+vi.mock('../../src/app/platform/engine', () => ({
+  engine: {
+    lanes: 1,
+    probe: async () => sourceFile(),
+    extractFrames: async () => ({ picture: new Uint8Array(), sound: null, damaged: [] }),
+    export: stand.export,
+  },
+}));
+vi.mock('../../src/app/platform/finder', () => ({ find: stand.find }));
+vi.mock('../../src/app/platform/painter', () => ({ loadPainter: vi.fn() }));
+vi.mock('../../src/app/platform/feature-store', () => ({
+  featureStore: { read: async () => null, write: async () => undefined },
+}));
+vi.mock('../../src/app/platform/device', () => ({
+  device: {
+    onForegroundChange: (listener: () => void) => (stand.setForeground = listener),
+    keepAwake() {
+      stand.holds++;
+      return () => stand.holds--;
+    },
+  },
+}));
 vi.mock('../../src/app/platform/installation', () => ({
-  installation: { keepData: () => undefined },
+  installation: { keepData: () => undefined, warnOnClose: () => () => undefined },
 }));
 vi.mock('../../src/app/platform/recordings', () => ({
   recordings: { access: async () => 'ready', release: async () => undefined },
 }));
 vi.mock('../../src/app/platform/outputs', () => ({
   outputs: {
+    ...stand,
     hasReplaced: async (target: Target, earlier: Target) => target.name === earlier.name,
     forget: async () => undefined,
+    freeBytes: async () => null,
+    finish: async ({ name }: Target) => name,
   },
 }));
 

@@ -10,18 +10,14 @@ import {
   closeProject,
   currentProject,
   edit,
+  openProject,
   record,
   redo,
   undo,
   useOpenProject,
   type Edit,
 } from '../../src/app/state/project';
-import {
-  deleteProject,
-  listProjects,
-  openProject,
-  renameProject,
-} from '../../src/app/state/projects';
+import { deleteProject, listProjects, renameProject } from '../../src/app/state/projects';
 import { library, retrySaving, useSaving } from '../../src/app/state/saving';
 import { relink } from '../../src/app/state/sources';
 import { applyFindings, whyAnalyseAgain } from '../../src/core/analysed';
@@ -138,7 +134,12 @@ it('closes a project that is deleted, and no other', async () => {
 describe('a card', () => {
   const exportAs = (targetName: string) =>
     saveExportRecord(
-      newExportRecord({ kind: 'mp4', targetName, targetUri: 'target:1', status: 'done' }),
+      newExportRecord(currentProject(), {
+        kind: 'mp4',
+        targetName,
+        targetUri: 'target:1',
+        status: 'done',
+      }),
     );
 
   it('counts the clips that the reel holds', async () => {
@@ -233,6 +234,6 @@ describe('a start', () => {
     ['Error code 26: file is not a database', 'holds your projects is damaged'],
   ])('puts "%s" in plain words', async (message, words) => {
     const fail = () => Promise.reject(new Error(message));
-    await expect(Library.open({ execAsync: fail, getAllAsync: fail })).rejects.toThrow(words);
+    await expect(Library.open({ exec: fail, run: fail })).rejects.toThrow(words);
   });
 });

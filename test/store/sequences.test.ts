@@ -2,8 +2,14 @@ import { attach, settled } from './platform';
 
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { closeProject, currentProject, edit, redo, undo } from '../../src/app/state/project';
-import { openProject } from '../../src/app/state/projects';
+import {
+  closeProject,
+  currentProject,
+  edit,
+  openProject,
+  redo,
+  undo,
+} from '../../src/app/state/project';
 import { library } from '../../src/app/state/saving';
 import { applyFindings, unanalysedSpans } from '../../src/core/analysed';
 import { readEditList, writeEditList, type EditList } from '../../src/core/formats/edit-list';

@@ -1,25 +1,24 @@
 import { Database } from 'node-sqlite3-wasm';
-import type { Sql } from '../../src/store/sql';
+import type { Sql, Value } from '../../src/store/sql';
 
 export interface TestSql extends Sql {
   readonly database: Database;
-  /** Every script that was run, in order. */
-  readonly scripts: string[];
+  /** Every value that was bound, in order. */
+  readonly bound: Value[];
 }
 
 /** Real SQLite, in memory, behind the interface that the app gives expo-sqlite. */
 export function openSql(): TestSql {
   const database = new Database();
-  const scripts: string[] = [];
+  const bound: Value[] = [];
   return {
     database,
-    scripts,
-    async execAsync(script) {
-      scripts.push(script);
-      database.exec(script);
+    bound,
+    exec: async (script) => database.exec(script),
+    async run<Row>(text: string, values: Value[]) {
+      bound.push(...values);
+      return database.all(text, values) as Row[];
     },
-    getAllAsync: async <Row>(query: string, params: string[]) =>
-      database.all(query, params) as Row[],
   };
 }
 

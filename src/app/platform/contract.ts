@@ -69,8 +69,11 @@ export interface Target {
 
 /** `outputs.ts` */
 export interface Outputs {
-  /** Shows the save dialog, where the platform has one that can come before the file exists. */
-  chooseTarget(suggestedName: string): Promise<Target | null>;
+  /**
+   * Shows the save dialog, where the platform has one that can come before the file exists. Deletes
+   * the app's own copies of earlier reels, but for those `inUse`.
+   */
+  chooseTarget(suggestedName: string, inUse?: readonly Target[]): Promise<Target | null>;
   /**
    * Whether choosing `target` has emptied the file of an earlier reel, as a browser's save dialog
    * does at once. Never rejects.

@@ -1,5 +1,5 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-import type { Sql } from '../../store/sql';
+import type { Sql, Value } from '../../store/sql';
 
 const NAME = 'volleyreel.db';
 
@@ -8,14 +8,15 @@ let opened: SQLiteDatabase | undefined;
 export async function openDatabase(): Promise<Sql> {
   const database = (opened ??= await openDatabaseAsync(NAME));
   return {
-    execAsync: (script) => database.execAsync(script),
-    async getAllAsync<Row>(query: string, params: string[]) {
+    exec: (script) => database.execAsync(script),
+    async run<Row>(text: string, values: Value[]) {
+      const statement = await database.prepareAsync(text);
       try {
-        return await database.getAllAsync<Row>(query, params);
-      } catch (error) {
-        // expo-sqlite hides why a read failed behind its failure to tidy up. A script tells why.
-        await database.execAsync(query);
-        throw error;
+        return await (await statement.executeAsync<Row>(values)).getAllAsync();
+      } finally {
+        // SQLite repeats a statement's failure here (https://github.com/expo/expo/pull/36843). In
+        // expo-sqlite's `getAllAsync`, that second error hides the cause. No bug is filed for it.
+        await statement.finalizeAsync().catch(() => undefined);
       }
     },
   };

@@ -35,18 +35,12 @@ async function open(triesLeft: number): Promise<Sql> {
 
 async function checkBrowser(): Promise<void> {
   if (!isSecureContext) {
-    throw new ReelError(
-      'invalid',
-      'VolleyReel needs an https:// address, or one on this computer.',
-    );
+    throw new ReelError('invalid', { id: 'needsHttps' });
   }
   try {
     await navigator.storage.getDirectory();
   } catch (cause) {
-    const advice = 'Leave private browsing, or use a current Chrome, Edge, Firefox or Safari.';
-    throw new ReelError('invalid', `This browser gives VolleyReel no storage. ${advice}`, {
-      cause,
-    });
+    throw new ReelError('invalid', { id: 'noBrowserStorage' }, { cause });
   }
 }
 

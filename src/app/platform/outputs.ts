@@ -10,7 +10,7 @@ const MP4 = { mimeType: 'video/mp4', UTI: 'public.mpeg-4' };
 
 /** The encoders need a file of the app's own, so a reel is written to the cache and then copied. */
 export const outputs: Outputs = {
-  chooseTarget: async (name) => ({ uri: scratchFile('reels', name).uri, name }),
+  chooseTarget: async (name, inUse) => ({ uri: scratchFile('reels', name, inUse).uri, name }),
 
   /** The dialog comes only once the new reel is whole. */
   hasReplaced: async () => false,
@@ -40,7 +40,7 @@ export const outputs: Outputs = {
 
   async openDocument() {
     // Any type is offered, because providers disagree on the type of a file with our extension.
-    const picked = await unlessDismissed(pick(), 'The file could not be opened.');
+    const picked = await unlessDismissed(pick(), { id: 'pickedFileNotOpened' });
     if (!picked) return null;
     const file = new File(picked[0].uri);
     const name = picked[0].name ?? 'File';

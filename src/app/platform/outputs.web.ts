@@ -31,10 +31,11 @@ async function remove(uri: string): Promise<void> {
 }
 
 export const outputs: Outputs = {
-  async chooseTarget(suggestedName) {
+  async chooseTarget(suggestedName, inUse = []) {
     if (!pickers.showSaveFilePicker) {
       // A reel that is still being downloaded cannot be removed, and goes next time.
-      await emptyFolder(await stagingFolder()).catch(() => undefined);
+      const spared = inUse.flatMap(({ uri }) => stagedName(uri) ?? []);
+      await emptyFolder(await stagingFolder(), spared).catch(() => undefined);
       return { uri: newStagedUri(), name: suggestedName };
     }
     const dialog = pickers.showSaveFilePicker({ suggestedName, types: typesOf(MP4) });
@@ -80,10 +81,7 @@ export const outputs: Outputs = {
       await unlessDismissed(navigator.share({ files: [await reelOf(target)] }));
     } catch (cause) {
       if (!isNamed(cause, 'NotAllowedError')) throw cause;
-      const advice = `Attach "${target.name}" from the other app instead.`;
-      throw new ReelError('invalid', `This browser will not share so large a file. ${advice}`, {
-        cause,
-      });
+      throw new ReelError('invalid', { id: 'tooLargeToShare', name: target.name }, { cause });
     }
   },
 

@@ -9,7 +9,7 @@ export async function loadPainter(): Promise<Painter> {
   return canvasPainter(FONT.semibold, ({ width, height }) => {
     const canvas = new OffscreenCanvas(width, height);
     const context = canvas.getContext('2d', { willReadFrequently: true });
-    if (!context) throw new ReelError('codec', 'This browser could not draw the scoreboard.');
+    if (!context) throw new ReelError('codec', { id: 'browserCannotPaint' });
     const toPng = async (): Promise<Uint8Array> =>
       new Uint8Array(await (await canvas.convertToBlob()).arrayBuffer());
     return { context, toPng };

@@ -10,8 +10,6 @@ import type { Access, PickedRecording, Recordings } from './contract';
 import { deleteQuietly, uniqueName, unlessDismissed } from './phone/files';
 import { copiesFolder, copyAt, host, SAMPLE_URI, uriOfCopy } from './phone/host';
 
-const NOT_OPENED = 'The recording could not be opened. If it is in the cloud, download it first.';
-
 async function pickFiles(multiple: boolean): Promise<PickedRecording[]> {
   const files = await pick({
     mode: 'open',
@@ -58,7 +56,7 @@ export const recordings: Recordings = {
 
   async pick(place, { multiple }) {
     const picking = place === 'photos' ? pickPhotos(multiple) : pickFiles(multiple);
-    return (await unlessDismissed(picking, NOT_OPENED)) ?? [];
+    return (await unlessDismissed(picking, { id: 'pickedRecordingNotOpened' })) ?? [];
   },
 
   sample: async () => ({ uri: SAMPLE_URI, name: 'simulated-match.mp4', copied: false }),

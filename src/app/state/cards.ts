@@ -2,7 +2,7 @@ import { unanalysedSpans } from '../../core/analysed';
 import { hasCode } from '../../core/errors';
 import type { Project } from '../../core/project';
 import type { ExportRecord, ProjectSummary } from '../../store/library';
-import { clipCountOf, cutFor } from './project';
+import { clipCountOf, cutFor, isDraft } from './project';
 import { library } from './saving';
 import { readProject } from './stored-projects';
 
@@ -16,8 +16,6 @@ export interface Card extends ProjectSummary {
   /** A moment of the first of them, for a cover picture. */
   readonly coverMs: number | null;
 }
-
-export const isDraft = ({ analysed, clips }: Project): boolean => !analysed && !clips.length;
 
 function statusOf(project: Project, reels: readonly ExportRecord[]): Status {
   const { id, revision, analysing } = project;

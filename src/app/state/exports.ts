@@ -1,19 +1,19 @@
 import { create } from 'zustand';
+import type { Project } from '../../core/project';
 import type { ExportRecord } from '../../store/library';
 import type { Target } from '../platform/contract';
 import { outputs } from '../platform/outputs';
 import { newId } from './ids';
-import { currentProject, cutFor } from './project';
+import { cutFor } from './project';
 import { library, save } from './saving';
 
 /** Counts the changes to the stored records, so that a list of them knows when to read again. */
 export const useExportChanges = create<number>(() => 0);
 
-/** A record of the open project's cut as it is now. */
 export function newExportRecord(
+  project: Project,
   facts: Pick<ExportRecord, 'kind' | 'targetName' | 'targetUri' | 'status'>,
 ): ExportRecord {
-  const project = currentProject();
   const { durationMs } = cutFor(project);
   return {
     id: newId(),

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { hasCode, ReelError } from '../../core/errors';
+import { word, type Message } from '../../core/messages';
 
 export interface Toast {
   readonly message: string;
@@ -17,23 +18,28 @@ export function notify(message: string, action?: Toast['action']): void {
 }
 
 /** What browsers' file and storage calls fail with, by the error's name. */
-const BROWSER_FAILURES: Readonly<Record<string, string>> = {
-  QuotaExceededError: 'There is not enough free space. Free some, and try again.',
-  NotAllowedError: 'The browser did not allow that. Try again, and agree if it asks.',
-  SecurityError: 'The browser did not allow that. Try again, and agree if it asks.',
-  NotFoundError: 'The file is no longer there. It may have been moved or deleted.',
-  NotReadableError: 'The file cannot be read. It may have changed, or its disk been unplugged.',
-  NoModificationAllowedError: 'The file is in use or read-only. Close it elsewhere, and try again.',
+const BROWSER_FAILURES: Readonly<Record<string, Message>> = {
+  QuotaExceededError: { id: 'browserStorageFull' },
+  NotAllowedError: { id: 'browserRefused' },
+  SecurityError: { id: 'browserRefused' },
+  NotFoundError: { id: 'browserFileGone' },
+  NotReadableError: { id: 'browserFileUnreadable' },
+  NoModificationAllowedError: { id: 'browserFileInUse' },
 };
 
-/** The one place where a failure becomes words for the user. */
-export function explain(error: unknown): string {
-  if (error instanceof ReelError) return error.message;
+/** What to tell the user of any failure. */
+export function reasonFor(error: unknown): Message {
+  if (error instanceof ReelError)
+    return typeof error.reason === 'string'
+      ? { id: 'storedSentence', text: error.reason }
+      : error.reason;
   // Its own words are a programmer's, so they go to the log.
   console.warn(error);
   const known = error instanceof Error ? BROWSER_FAILURES[error.name] : undefined;
-  return known ?? 'Something unexpected went wrong. Try again, or close and reopen VolleyReel.';
+  return known ?? { id: 'unexpectedFailure' };
 }
+
+export const explain = (error: unknown): string => word(reasonFor(error));
 
 /** Cancelling is the user's own doing, so it shows nothing. */
 export function notifyError(error: unknown): void {

@@ -7,7 +7,7 @@ import { describeEdit } from './describe-edit';
 import { newId } from './ids';
 import { dismissToast, notify, notifyError, useToast } from './notices';
 import { setReelShape } from './reel';
-import { storeAnalysis, storeProject } from './stored-projects';
+import { inTurn, readAnalysis, readProject, storeAnalysis, storeProject } from './stored-projects';
 
 export type Edit = (project: Project) => Project;
 
@@ -69,6 +69,14 @@ export function showProject(project: Project, analysis: StoredAnalysis | null): 
   setReelShape('wide');
   setState({ ...CLOSED, project, analysis });
 }
+
+export const isOpen = (id: string): boolean => getState().project?.id === id;
+
+/** The one that is open already stays as it is, with its undo steps. */
+export const openProject = (id: string): Promise<void> =>
+  inTurn(async () => {
+    if (!isOpen(id)) showProject(await readProject(id), await readAnalysis(id));
+  });
 
 export function closeProject(): void {
   withdrawUndo();
@@ -188,6 +196,12 @@ export function record(facts: Partial<Facts>): void {
   commit(facts.clips ? revised(before, after) : after, {});
 }
 
+/** As `record`, for a project that need not be the open one. */
+export const recordFor = (id: string, facts: Partial<Omit<Facts, 'clips'>>): Promise<void> =>
+  inTurn(async () =>
+    isOpen(id) ? record(facts) : storeProject({ ...(await readProject(id)), ...facts }),
+  );
+
 function travel(to: Project, history: Pick<OpenProject, 'past' | 'future'>): void {
   const { name, analysing, sources } = currentProject();
   commit({ ...to, name, analysing, sources, updatedAt: Date.now() }, history);
@@ -215,10 +229,18 @@ export function redo(): void {
   noteTravel(`Redid ${step.name}.`);
 }
 
-export const forgetHistory = (): void => setState({ past: [], future: [] });
+export const isDraft = ({ analysed, clips }: Project): boolean => !analysed && !clips.length;
 
-export function recordAnalysis(analysis: StoredAnalysis): void {
-  const { id } = currentProject();
-  setState({ analysis });
-  void storeAnalysis(id, analysis);
-}
+/** Stores an analysis, and applies `change` to the latest version of its project, open or not. */
+export const takeAnalysis = (id: string, analysis: StoredAnalysis, change: Edit): Promise<void> =>
+  inTurn(async () => {
+    if (isOpen(id)) endDrag();
+    const before = isOpen(id) ? currentProject() : await readProject(id);
+    const after = change(before);
+    void storeAnalysis(id, analysis);
+    if (!isOpen(id)) return storeProject({ ...revised(before, after), updatedAt: Date.now() });
+    setState({ analysis });
+    commitStep(before, after, 'the last analysis');
+    // Undoing the first analysis would only empty Review.
+    if (isDraft(before)) setState({ past: [] });
+  });

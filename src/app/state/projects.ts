@@ -10,11 +10,12 @@ import { outputs } from '../platform/outputs';
 import { recordings } from '../platform/recordings';
 import { listCards, type Card } from './cards';
 import { newId } from './ids';
-import { closeProject, currentProject, record, showProject, useOpenProject } from './project';
+import { queue } from './jobs';
+import { closeProject, currentProject, isOpen, recordFor, showProject } from './project';
 import { library } from './saving';
 import { useSettings } from './settings';
 import { accessToAll, releaseUnused, relink } from './sources';
-import { eraseProject, readAnalysis, readProject, storeProject } from './stored-projects';
+import { eraseProject } from './stored-projects';
 
 export const PROJECT_FILE: FileKind = {
   label: 'VolleyReel project',
@@ -29,13 +30,6 @@ export async function listProjects(): Promise<ListedProject[]> {
   return Promise.all(
     cards.map(async (card) => ({ ...card, access: await accessToAll(card.sources) })),
   );
-}
-
-const isOpen = (id: string): boolean => useOpenProject.getState().project?.id === id;
-
-/** The one that is open already stays as it is, with its undo steps. */
-export async function openProject(id: string): Promise<void> {
-  if (!isOpen(id)) showProject(await readProject(id), await readAnalysis(id));
 }
 
 async function add(project: Project, analysis: StoredAnalysis | null): Promise<void> {
@@ -69,14 +63,12 @@ export async function importProject(): Promise<boolean> {
   return true;
 }
 
-export async function renameProject(id: string, name: string): Promise<void> {
-  const change = { name, updatedAt: Date.now() };
-  if (isOpen(id)) record(change);
-  else await storeProject({ ...(await readProject(id)), ...change });
-}
+export const renameProject = (id: string, name: string): Promise<void> =>
+  recordFor(id, { name, updatedAt: Date.now() });
 
 /** Removes the app's own data. The recording is the user's, and stays. */
 export async function deleteProject({ id, sources }: ProjectSummary): Promise<void> {
+  await queue.removeAll(id);
   const exports = await library().listExports(id);
   await eraseProject(id);
   if (isOpen(id)) closeProject();

@@ -49,10 +49,7 @@ async function relinkOne({ uri, name, copied }: PickedRecording): Promise<void> 
   const found = await engine.probe(uri);
   const { sources } = currentProject();
   if (!sources.some((file) => isSameRecording(file, found))) {
-    throw new ReelError(
-      'invalid',
-      `"${name}" is not this project's recording. Choose the original file, or an exact copy.`,
-    );
+    throw new ReelError('invalid', { id: 'notProjectsRecording', name });
   }
   // The stored modified time stays: it is part of the key to the cached analysis.
   // What can be decoded depends on the device, so that is taken anew.

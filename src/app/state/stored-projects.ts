@@ -1,5 +1,6 @@
 import type { Project } from '../../core/project';
 import type { StoredAnalysis } from '../../store/library';
+import { takingTurns } from '../../store/turns';
 import { forgetFailures, library, save } from './saving';
 
 /*
@@ -9,6 +10,9 @@ import { forgetFailures, library, save } from './saving';
 
 const projects = new Map<string, Project>();
 const analyses = new Map<string, StoredAnalysis>();
+
+/** For work that reads a project and then acts on it, so that no other such work comes between. */
+export const inTurn = takingTurns();
 
 /** The latest version of each project that the database does not have yet. */
 export const unsavedProjects = (): Project[] => [...projects.values()];

@@ -5,8 +5,8 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { ReelError } from '../../core/errors';
 import { wholeNumber } from '../arguments';
+import { CommandError } from '../errors';
 import { note, print } from '../terminal';
 
 /** Browsers keep projects by address, so another port is never picked silently: they would look lost. */
@@ -17,7 +17,7 @@ const WEB_FOLDER = fileURLToPath(new URL('web', import.meta.url));
 
 async function run(options: { port: number; open: boolean }): Promise<void> {
   if (!existsSync(join(WEB_FOLDER, 'index.html'))) {
-    throw new ReelError('invalid', 'The web app has not been built. Run "npm run build" first.');
+    throw new CommandError('The web app has not been built. Run "npm run build" first.');
   }
   const [{ default: sirv }, { default: open }] = await Promise.all([
     import('sirv'),
@@ -31,7 +31,7 @@ async function run(options: { port: number; open: boolean }): Promise<void> {
         `Port ${options.port} is in use. If VolleyReel is already running, open ` +
         `http://${HOST}:${options.port}/; if not, choose another with --port.`;
       const barred = `This computer does not let VolleyReel use port ${options.port}. Choose another with --port.`;
-      throw new ReelError('invalid', code === 'EADDRINUSE' ? busy : barred);
+      throw new CommandError(code === 'EADDRINUSE' ? busy : barred);
     },
   );
 

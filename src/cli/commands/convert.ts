@@ -1,10 +1,11 @@
 import { Command } from 'commander';
 import { resolve } from 'node:path';
-import { ReelError } from '../../core/errors';
 import { formatBytes } from '../../core/format';
 import { word } from '../../core/messages';
 import { formatTime } from '../../core/time';
+import { beginStage } from '../../jobs/progress';
 import { FORCE_OPTION } from '../arguments';
+import { CommandError } from '../errors';
 import { listInputs } from '../inputs';
 import { planOutputs } from '../output/plan';
 import { readReceipt } from '../output/receipts';
@@ -18,7 +19,7 @@ async function run(args: string[], options: { output: string; force?: boolean })
   const [path] = recordings;
   if (path === undefined || recordings.length > 1) {
     const message = `${recordings.length} files were given. Convert one at a time, each with its own -o.`;
-    throw new ReelError('invalid', message);
+    throw new CommandError(message);
   }
   const wanted = { path: options.output, kind: 'conversion' } as const;
   const [output] = await planOutputs([wanted], { recordings, force: options.force });
@@ -32,8 +33,8 @@ async function run(args: string[], options: { output: string; force?: boolean })
   report({ type: 'reading', paths: recordings });
   const { convertRecording } = await import('../../media/node/convert/convert');
   const { durationMs, width, height, bytes, notes } = await writeOutput(output, (uri) =>
-    withProgress('Converting', (onProgress) =>
-      convertRecording(resolve(path), uri, { signal, onProgress }),
+    withProgress(signal, (control) =>
+      convertRecording(resolve(path), uri, beginStage('converting', control)),
     ),
   );
   notes.map(word).forEach(note);

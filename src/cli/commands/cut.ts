@@ -1,6 +1,5 @@
 import { Command, Option } from 'commander';
 import { applyFindings } from '../../core/analysed';
-import { ReelError } from '../../core/errors';
 import { countOf } from '../../core/format';
 import { FORMATS } from '../../core/formats';
 import { chooseHighlights } from '../../core/highlights/choose';
@@ -22,8 +21,10 @@ import {
   type AnalysisOptions,
   type ReelOptions,
 } from '../arguments';
-import { deliver, planReelOutputs, type ReelOutputs } from '../deliver';
-import { cutEach, type Batch } from '../each';
+import { deliver, planNamedOutputs, type Outputs } from '../deliver';
+import { saveProject } from '../documents';
+import { eachRecording, runBatch, type Batch } from '../each';
+import { CommandError } from '../errors';
 import { describePossible, NO_RALLIES } from '../findings';
 import { listInputs } from '../inputs';
 import { analyseMatch, matchOf, openParts, withRanges } from '../match';
@@ -36,7 +37,6 @@ interface CutOptions extends AnalysisOptions, ReelOptions {
   readonly mergeGap: number;
   readonly best?: number;
   readonly withPossible?: boolean;
-  readonly each?: boolean;
 }
 
 /** Where the detector saw what may be a rally, and the reel does not show all of it. */
@@ -49,7 +49,7 @@ function possibleLeftOut(project: Project): Span[] {
 async function cutMatch(
   whole: Project,
   options: CutOptions,
-  outputs: ReelOutputs,
+  outputs: Outputs,
   workspace: Workspace,
 ): Promise<void> {
   let project = setCutOptions(withRanges(whole, options), {
@@ -57,15 +57,18 @@ async function cutMatch(
     paddingAfterMs: options.after,
     mergeGapMs: options.mergeGap,
   });
-  const { rallies, quality, features } = await analyseMatch(project, workspace);
+  const analysis = await analyseMatch(project, workspace);
+  const { rallies, quality, features } = analysis;
   const taken = options.withPossible ? rallies.map((rally) => ({ ...rally, kept: true })) : rallies;
   project = applyFindings(project, { rallies: taken, quality });
 
   const kept = project.clips.filter((clip) => clip.kept);
   const possible = possibleLeftOut(project);
   if (!kept.length) {
+    // Rallies can still be accepted or added in the app.
+    if (outputs.project) await saveProject(outputs.project, project, analysis);
     const unsure = `No rally was certain enough to keep. ${describePossible(possible)}`;
-    throw new ReelError('invalid', possible.length ? unsure : NO_RALLIES);
+    throw new CommandError(possible.length ? unsure : NO_RALLIES);
   }
   const doubtful = kept.filter((clip) => needsReview(clip, DEFAULT_SETTINGS.confidenceThreshold));
   const doubts = doubtful.length ? `, ${doubtful.length} of them doubtful` : '';
@@ -78,27 +81,31 @@ async function cutMatch(
     print(`Chose ${best.chosen.length}:`);
     for (const rally of best.chosen) print(`  ${formatSpan(rally)}  ${rally.reasons.join(', ')}`);
   }
+  if (outputs.project) await saveProject(outputs.project, project, analysis);
   await deliver(project, options, outputs, workspace, features);
 }
 
 function batchOf(options: CutOptions, workspace: Workspace): Batch {
-  const { output: folder, force, cache: _cache, keepOrder: _keepOrder, ...shaping } = options;
+  const { output, saveProject, force, cache: _cache, keepOrder: _keepOrder, ...settings } = options;
   const selection =
     options.best === undefined ? 'reel' : `best-${Math.round(options.best / 1000)}s`;
   return {
-    folder,
+    folders: { reel: output, project: saveProject },
     force,
     variant: options.vertical ? `${selection}-vertical` : selection,
-    settings: JSON.stringify(Object.entries(shaping).sort()),
-    cut: (project, reel) => cutMatch(project, options, { reel, texts: [] }, workspace),
+    settings,
+    make: (project, outputs) => cutMatch(project, options, outputs, workspace),
   };
 }
 
 async function run(args: string[], options: CutOptions): Promise<void> {
   await inWorkspace(options, async (workspace) => {
     const recordings = await listInputs(args);
-    if (options.each) return cutEach(recordings, batchOf(options, workspace), workspace);
-    const outputs = await planReelOutputs(options, { recordings });
+    if (options.each) {
+      const batch = batchOf(options, workspace);
+      return runBatch(recordings, batch, (paths) => eachRecording(paths, workspace));
+    }
+    const outputs = await planNamedOutputs(options, { recordings });
     const project = matchOf(await openParts(recordings, workspace), options);
     await cutMatch(project, options, outputs, workspace);
   });
@@ -119,9 +126,10 @@ export function cutCommand(): Command {
     .option('--with-possible', 'also the possible rallies, which were too doubtful to keep')
     .option('--best <T>', 'only the best rallies that fit this time, such as 3:00', time)
     .addOption(
-      new Option('--each', 'each file is a match of its own, and -o names a folder').conflicts(
-        Object.keys(FORMATS),
-      ),
+      new Option(
+        '--each',
+        'each file is a match of its own, and the outputs name folders',
+      ).conflicts(Object.keys(FORMATS)),
     );
   return withFormatOptions(withAnalysisOptions(command))
     .option('--edit-list <FILE>', 'Edit list, as JSON; "volleyreel export" reads one')

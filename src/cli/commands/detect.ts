@@ -1,4 +1,5 @@
-import { Command } from 'commander';
+import { Command, Option } from 'commander';
+import { applyFindings } from '../../core/analysed';
 import { compareRallies } from '../../core/detection/compare';
 import type { Rally } from '../../core/detection/types';
 import { countOf } from '../../core/format';
@@ -18,14 +19,23 @@ import {
   playSpan,
   rawSpan,
 } from '../../core/timeline/clip';
-import { applyRallies } from '../../core/timeline/edits';
 import { playableSpans } from '../../core/timeline/range';
-import { TIME_HELP, withAnalysisOptions, withRecording, type AnalysisOptions } from '../arguments';
+import {
+  FORCE_OPTION,
+  TIME_HELP,
+  withAnalysisOptions,
+  withRecording,
+  type AnalysisOptions,
+} from '../arguments';
+import { planNamedOutputs, type Outputs } from '../deliver';
+import { loadEditList, saveProject } from '../documents';
+import { eachRecording, runBatch, type Batch } from '../each';
+import { CommandError } from '../errors';
 import { countPossible, NO_RALLIES } from '../findings';
 import { listInputs } from '../inputs';
-import { analyseMatch, loadEditList, matchOf, openParts, withRanges } from '../match';
-import { note, print } from '../terminal';
-import { inWorkspace } from '../workspace';
+import { analyseMatch, matchOf, openParts, withRanges } from '../match';
+import { note, print, say } from '../terminal';
+import { inWorkspace, type Workspace } from '../workspace';
 
 interface DetectOptions extends AnalysisOptions {
   readonly json?: boolean;
@@ -92,29 +102,69 @@ function printComparison(result: Comparison): void {
   list('Wrong', result.wrong);
 }
 
-async function run(args: string[], options: DetectOptions): Promise<void> {
-  await inWorkspace(options, async (workspace) => {
-    const parts = await openParts(await listInputs(args), workspace);
-    const corrected = options.compare ? await loadEditList(options.compare, parts) : undefined;
-    const project = withRanges(matchOf(parts, options, corrected), options);
-    const { rallies, quality } = await analyseMatch(project, workspace);
-    const found = applyRallies(project, rallies);
-    const comparison = corrected && compare(project, rallies, corrected);
+async function detectMatch(
+  whole: Project,
+  options: DetectOptions,
+  outputs: Outputs,
+  workspace: Workspace,
+  corrected?: EditList,
+): Promise<void> {
+  const project = withRanges(whole, options);
+  const analysis = await analyseMatch(project, workspace);
+  const { rallies, quality } = analysis;
+  const found = applyFindings(project, analysis);
+  const comparison = corrected && compare(project, rallies, corrected);
 
-    if (!found.clips.length) note(NO_RALLIES);
-    if (options.json) {
-      const grade = { quality: quality.grade, qualityCauses: quality.causes };
-      return print(JSON.stringify({ rallies: found.clips.map(toJson), ...grade, comparison }));
-    }
+  if (!found.clips.length) note(NO_RALLIES);
+  if (options.json) {
+    const grade = { quality: quality.grade, qualityCauses: quality.causes };
+    print(JSON.stringify({ rallies: found.clips.map(toJson), ...grade, comparison }));
+  } else {
     printRallies(found);
     if (comparison) printComparison(comparison);
+  }
+  // With --json, standard output holds nothing else.
+  if (outputs.project)
+    await saveProject(outputs.project, found, analysis, options.json ? say : print);
+}
+
+function detectEach(
+  recordings: string[],
+  options: DetectOptions,
+  workspace: Workspace,
+): Promise<void> {
+  const { saveProject: folder, force, cache: _cache, keepOrder: _keepOrder, ...settings } = options;
+  if (folder === undefined) {
+    throw new CommandError('With --each, add --save-project and a folder for the project files.');
+  }
+  const make: Batch['make'] = (project, outputs) =>
+    detectMatch(project, options, outputs, workspace);
+  const batch = { folders: { project: folder }, settings, force, make };
+  return runBatch(recordings, batch, (paths) => eachRecording(paths, workspace));
+}
+
+async function run(args: string[], options: DetectOptions): Promise<void> {
+  await inWorkspace(options, async (workspace) => {
+    const recordings = await listInputs(args);
+    if (options.each) return detectEach(recordings, options, workspace);
+    const { compare: list } = options;
+    const outputs = await planNamedOutputs(options, {
+      recordings,
+      otherInputs: list ? [list] : [],
+    });
+    const parts = await openParts(recordings, workspace);
+    const corrected = list ? await loadEditList(list, parts) : undefined;
+    await detectMatch(matchOf(parts, options, corrected), options, outputs, workspace, corrected);
   });
 }
 
 export function detectCommand(): Command {
+  const each = new Option('--each', 'each file is a match of its own, and --save-project a folder');
   const command = withRecording(new Command('detect'))
     .description('list the rallies, without padding, and export nothing')
     .option('--json', 'print JSON')
-    .option('--compare <FILE>', 'score the result against an edit list that you have corrected');
+    .option('--compare <FILE>', 'score the result against an edit list that you have corrected')
+    .addOption(each.conflicts(['json', 'compare']))
+    .option(...FORCE_OPTION);
   return withAnalysisOptions(command).addHelpText('after', TIME_HELP).action(run);
 }

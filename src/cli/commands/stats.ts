@@ -1,22 +1,9 @@
 import { Command } from 'commander';
-import { readFile, stat } from 'node:fs/promises';
 import { countOf, formatPair } from '../../core/format';
-import { checkDocumentSize } from '../../core/formats/document';
-import { readProjectFile } from '../../core/formats/project-file';
 import { describeProblem } from '../../core/messages/set-problems';
-import type { Project } from '../../core/project';
 import { playedSets, statsOf, type MatchStats } from '../../core/score/stats';
-import { fileError } from '../file-errors';
+import { loadProject } from '../documents';
 import { note, print } from '../terminal';
-
-async function loadProject(path: string): Promise<Project> {
-  try {
-    checkDocumentSize(path, (await stat(path)).size);
-    return readProjectFile(path, await readFile(path), path).project;
-  } catch (error) {
-    throw fileError(error, 'read', path);
-  }
-}
 
 function printStats({ sets, teams }: MatchStats): void {
   print(teams.map(({ name }) => name).join(' – '));
@@ -47,6 +34,6 @@ async function run(path: string, { json }: { json?: boolean }): Promise<void> {
 export const statsCommand = (): Command =>
   new Command('stats')
     .description("print a saved project's set scores and side-out shares; needs no recording")
-    .argument('<PROJECT>', 'a project file, from "Save project" in the app')
+    .argument('<PROJECT>', 'a project file, from the app or from --save-project')
     .option('--json', 'print JSON')
     .action(run);

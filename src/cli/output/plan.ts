@@ -1,15 +1,23 @@
 import { constants } from 'node:fs';
 import { access, stat } from 'node:fs/promises';
 import { dirname, extname } from 'node:path';
-import { ReelError } from '../../core/errors';
 import type { FormatName } from '../../core/formats';
-import { fileError } from '../file-errors';
+import { CommandError, fileError } from '../errors';
 import { destinationOf, identify } from './paths';
 import { digestOfRecordings, isUnchanged, readReceipt } from './receipts';
 
 const VIDEO_KINDS = ['reel', 'sample', 'conversion'] as const;
 /** An output replaces only one of its own kind: a reel never takes a converted recording's place. */
-export type OutputKind = (typeof VIDEO_KINDS)[number] | FormatName;
+export type OutputKind = (typeof VIDEO_KINDS)[number] | FormatName | 'project';
+
+/** The option that names an output, where that is not `--` and its kind. */
+export const OPTION_OF: Partial<Record<OutputKind, string>> = {
+  reel: '-o',
+  sample: '-o',
+  conversion: '-o',
+  editList: '--edit-list',
+  project: '--save-project',
+};
 
 export interface WantedOutput {
   /** As the user typed it. */
@@ -45,7 +53,7 @@ export async function whyProtected({ path, kind }: WantedOutput): Promise<string
 
 /** Names the slip that most often points an output at an existing file. */
 function likelySlip({ path, kind }: WantedOutput): string {
-  const option = isVideo(kind) ? '-o' : `--${kind.replace('editList', 'edit-list')}`;
+  const option = OPTION_OF[kind] ?? `--${kind}`;
   if (VIDEO_NAME.test(path) && kind !== 'sample') {
     return `If it is a recording to read, give ${option} a name of its own before it. `;
   }
@@ -97,8 +105,8 @@ export async function planOutputs<const T extends readonly WantedOutput[]>(
   }
 
   async function plan(output: WantedOutput): Promise<Output> {
-    const refuse = (why: string): ReelError =>
-      new ReelError('invalid', `Cannot write "${output.path}": ${why}.`);
+    const refuse = (why: string): Error =>
+      new CommandError(`Cannot write "${output.path}": ${why}.`);
     const revision = await revisionOf(output.path);
     const problem = (await occupantProblem(output)) ?? nameProblem(output);
     if (problem) throw refuse(problem);

@@ -7,7 +7,7 @@ import { mkdir, readFile, realpath, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { z } from 'zod';
-import { fileError } from '../file-errors';
+import { fileError } from '../errors';
 
 const receiptSchema = z.object({
   /** An `OutputKind`. */
@@ -19,7 +19,7 @@ const receiptSchema = z.object({
 });
 export type Receipt = z.infer<typeof receiptSchema>;
 
-const digestOf = (text: string): string => createHash('sha256').update(text).digest('hex');
+export const digestOf = (text: string): string => createHash('sha256').update(text).digest('hex');
 
 const receiptsFolder = (): string =>
   join(process.env.VOLLEYREEL_DATA || envPaths('volleyreel', { suffix: '' }).data, 'receipts');

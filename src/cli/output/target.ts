@@ -2,9 +2,9 @@ import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { chmod, open, rename, rm, stat, statfs, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { messageOf, ReelError } from '../../core/errors';
+import { messageOf } from '../../core/errors';
 import type { ExportTarget } from '../../jobs/export';
-import { fileError } from '../file-errors';
+import { CommandError, fileError } from '../errors';
 import { report } from '../process/supervised';
 import { note } from '../terminal';
 import { freePath } from './paths';
@@ -48,8 +48,7 @@ async function moveIntoPlace(partial: string, output: Output): Promise<void> {
     note(`Replacing "${path}" next time will need --force. ${messageOf(error)}`),
   );
   if (place === destination) return;
-  throw new ReelError(
-    'invalid',
+  throw new CommandError(
     `Something else wrote "${path}" meanwhile, so it was left as it is. The new file is "${place}".`,
   );
 }

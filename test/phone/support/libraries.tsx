@@ -19,7 +19,13 @@ jest.mock('expo', () => {
 jest.mock('expo-sqlite', () => ({
   openDatabaseAsync: async () => ({
     execAsync: async (script: string) => mockDatabase.exec(script),
-    getAllAsync: async (query: string, values: string[]) => mockDatabase.all(query, values),
+    prepareAsync: async (query: string) => ({
+      async executeAsync(values: string[]) {
+        const rows = mockDatabase.all(query, values);
+        return { getAllAsync: async () => rows };
+      },
+      finalizeAsync: async () => undefined,
+    }),
   }),
 }));
 

@@ -61,9 +61,12 @@ export async function privateFolder(name: string): Promise<FileSystemDirectoryHa
   return (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true });
 }
 
-export async function emptyFolder(folder: FileSystemDirectoryHandle): Promise<void> {
+export async function emptyFolder(
+  folder: FileSystemDirectoryHandle,
+  spared: readonly string[] = [],
+): Promise<void> {
   const names: string[] = [];
-  for await (const name of folder.keys()) names.push(name);
+  for await (const name of folder.keys()) if (!spared.includes(name)) names.push(name);
   await Promise.all(names.map((name) => folder.removeEntry(name)));
 }
 

@@ -26,8 +26,6 @@ export async function openSource(uri: string): Promise<File> {
     if (!file) throw new Error('This tab has no access to the file.');
     return await file;
   } catch (cause) {
-    throw new ReelError('sourceMissing', 'The recording cannot be opened. It may have moved.', {
-      cause,
-    });
+    throw new ReelError('sourceMissing', { id: 'pickedRecordingMoved' }, { cause });
   }
 }

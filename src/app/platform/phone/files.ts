@@ -1,10 +1,14 @@
 import { errorCodes, isErrorWithCode } from '@react-native-documents/picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ReelError } from '../../../core/errors';
+import type { Message } from '../../../core/messages';
 import { asReelError } from '../../../media/phone/failures';
 
 /** Null if the user closed the dialog. Any other failure is worded as `otherwise`, or a full disk. */
-export async function unlessDismissed<T>(dialog: Promise<T>, otherwise: string): Promise<T | null> {
+export async function unlessDismissed<T>(
+  dialog: Promise<T>,
+  otherwise: Message,
+): Promise<T | null> {
   try {
     return await dialog;
   } catch (cause) {
@@ -26,11 +30,19 @@ export function deleteQuietly(entry: File | Directory): void {
 export const uniqueName = (): string =>
   `${Date.now().toString(36)}-${Math.random().toString(36).slice(2, 10)}`;
 
-/** A file that does not exist yet, alone in a cache folder that is emptied for it. */
-export function scratchFile(folderName: string, name: string): File {
-  deleteQuietly(new Directory(Paths.cache, folderName));
+/** A file that does not exist yet, alone in a cache folder that is emptied of all but `inUse`. */
+export function scratchFile(
+  folderName: string,
+  name: string,
+  inUse: readonly { uri: string }[] = [],
+): File {
+  const all = new Directory(Paths.cache, folderName);
+  const spared = inUse.map(({ uri }) => new File(uri).parentDirectory.name);
+  for (const entry of all.exists ? all.list() : []) {
+    if (!spared.includes(entry.name)) deleteQuietly(entry);
+  }
   // Its own folder lets it keep the name that the dialog and the share sheet show.
-  const folder = new Directory(Paths.cache, folderName, uniqueName());
+  const folder = new Directory(all, uniqueName());
   folder.create({ intermediates: true });
   return new File(folder, name.replace(/\//g, '-'));
 }

@@ -3,8 +3,6 @@ import { File } from 'expo-file-system';
 import { Platform, TurboModuleRegistry, type TurboModule } from 'react-native';
 import { deleteQuietly, unlessDismissed } from './files';
 
-const NOT_SAVED = 'The file could not be saved there. Choose another place.';
-
 interface Saved {
   readonly name: string | null;
   readonly error?: string | null;
@@ -45,6 +43,6 @@ export async function saveCopy(
   const options = { sourceUris: [uri], fileName: name, mimeType };
   const saving: Promise<readonly [Saved, ...Saved[]]> =
     Platform.OS === 'android' ? saveOnAndroid(options) : saveDocuments({ ...options, copy: true });
-  const saved = await unlessDismissed(saving, NOT_SAVED);
+  const saved = await unlessDismissed(saving, { id: 'notSavedThere' });
   return saved && (saved[0].name ?? name);
 }

@@ -1,9 +1,10 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { hasCode } from '../../../core/errors';
 import { countOf } from '../../../core/format';
 import { filmingAdvice } from '../../../core/messages/quality';
 import type { Span } from '../../../core/span';
 import { formatTime } from '../../../core/time';
+import type { Analysis } from '../../../jobs/analysis';
 import { Button } from '../../components/Button';
 import { CameraSpot } from '../../components/Court';
 import { Failure } from '../../components/Failure';
@@ -11,9 +12,10 @@ import { Notice } from '../../components/Notice';
 import { Poster } from '../../components/Poster';
 import { ProjectScreen } from '../../components/Screen';
 import { startAt, useRoutes } from '../../routes';
+import { cancelAnalysis, startAnalysis } from '../../state/analysis-job';
 import { useProject } from '../../state/project';
+import { useShownJob } from '../../use-shown-job';
 import { Stages } from './Stages';
-import { useAnalysisJob } from './use-analysis-job';
 
 const LISTED_STRETCHES = 5;
 
@@ -26,25 +28,23 @@ function describeDamage(damaged: readonly Span[]): string {
   return `The picture is damaged from ${where}. That was passed over, so a rally there may be missing.`;
 }
 
-export function AnalysisScreen(): ReactElement {
+export function AnalysisScreen(): ReactNode {
   const navigation = useRoutes();
-  const hasCourt = useProject((project) => project.court !== null);
-  const { job, paused, retry } = useAnalysisJob();
+  const job = useShownJob('analysis');
 
-  const nothingToTell =
-    job.phase === 'done' && job.found > 0 && !job.damaged.length && job.cacheProblem === null;
+  // It was cancelled, or a browser's Forward button has led here.
+  const isGone = !job;
   useEffect(() => {
-    if (nothingToTell) startAt('Review');
-  }, [nothingToTell]);
-
-  const back = (): void => navigation.goBack();
-  const review = (): void => startAt('Review');
+    if (isGone && navigation.isFocused()) navigation.goBack();
+  }, [isGone, navigation]);
+  if (!job) return null;
+  if (job.phase === 'done') return <Found {...job.result} />;
 
   if (job.phase === 'failed') {
     return (
       <ProjectScreen
         title="Analysis"
-        footer={<Button kind="primary" label="Try again" onPress={retry} />}
+        footer={<Button kind="primary" label="Try again" onPress={startAnalysis} />}
       >
         <Poster
           drawing={null}
@@ -57,19 +57,36 @@ export function AnalysisScreen(): ReactElement {
     );
   }
 
-  if (job.phase === 'running' || nothingToTell) {
-    const { share, leftMs } = job.phase === 'running' ? job : { share: 1, leftMs: null };
-    return (
-      <ProjectScreen title="Analysis" footer={<Button label="Cancel" onPress={back} />}>
-        <Stages share={share} leftMs={leftMs} paused={paused} scored={nothingToTell} />
-      </ProjectScreen>
-    );
-  }
+  return (
+    <ProjectScreen title="Analysis" footer={<Button label="Cancel" onPress={cancelAnalysis} />}>
+      <Stages job={job} />
+    </ProjectScreen>
+  );
+}
+
+const review = (): void => startAt('Review');
+
+/** Goes straight on to Review, unless there is something to tell first. */
+function Found({
+  rallies,
+  quality,
+  damaged,
+  cacheProblem,
+}: Omit<Analysis, 'features'>): ReactElement {
+  const navigation = useRoutes();
+  const hasCourt = useProject((project) => project.court !== null);
+  const found = rallies.filter((rally) => rally.kept).length;
+  const possible = rallies.length - found;
+
+  const nothingToTell = found > 0 && !damaged.length && cacheProblem === null;
+  useEffect(() => {
+    if (nothingToTell) review();
+  }, [nothingToTell]);
 
   const warnings = (
     <>
-      {job.damaged.length > 0 && <Notice tone="warning" message={describeDamage(job.damaged)} />}
-      {job.cacheProblem !== null && (
+      {damaged.length > 0 && <Notice tone="warning" message={describeDamage(damaged)} />}
+      {cacheProblem !== null && (
         <Notice
           tone="warning"
           message="The clips are here, but the analysis could not be kept, so the next one will take as long. Free some space."
@@ -78,14 +95,14 @@ export function AnalysisScreen(): ReactElement {
     </>
   );
 
-  if (job.found > 0) {
+  if (found > 0) {
     return (
       <ProjectScreen
         title="Analysis"
         footer={<Button kind="primary" label="Review" onPress={review} />}
       >
         <Poster
-          title={`${countOf(job.found, 'rally', 'rallies')} found`}
+          title={`${countOf(found, 'rally', 'rallies')} found`}
           message="They are ready for you to check."
         >
           {warnings}
@@ -94,8 +111,8 @@ export function AnalysisScreen(): ReactElement {
     );
   }
 
-  const reviewLabel = job.possible
-    ? `Check ${countOf(job.possible, 'possible rally', 'possible rallies')}`
+  const reviewLabel = possible
+    ? `Check ${countOf(possible, 'possible rally', 'possible rallies')}`
     : 'Add rallies by hand';
   return (
     <ProjectScreen
@@ -116,7 +133,7 @@ export function AnalysisScreen(): ReactElement {
         title="No rallies found"
         message={`Check that the game range holds play${hasCourt ? ', and that your court’s frame takes in both teams and the ball' : ''}. The ball must be in view: next time, set the camera high and steady behind an end line.`}
       >
-        {filmingAdvice(job.quality).map(({ why, nextTime }) => (
+        {filmingAdvice(quality).map(({ why, nextTime }) => (
           <Notice key={why} tone="warning" message={`${why} ${nextTime}`} />
         ))}
         {warnings}

@@ -1,6 +1,7 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatTime } from '../../../core/time';
+import type { UnfinishedJob } from '../../../jobs/queue';
 import { Serve } from '../../components/Court';
 import { Poster } from '../../components/Poster';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -9,32 +10,12 @@ import { formatTimeLeft } from '../../dates';
 import { useProject } from '../../state/project';
 import { SPACE } from '../../theme';
 
-interface Props {
-  /** Sound and picture are read together, so they share it. */
-  readonly share: number;
-  readonly leftMs: number | null;
-  readonly scored: boolean;
-  readonly paused: boolean;
-}
+const TITLES = { waiting: 'Waiting its turn', running: 'Finding the rallies', paused: 'Paused' };
 
-/** Counts the time spent working, not that spent paused. */
-function useElapsed(paused: boolean): number {
-  const [elapsedMs, setElapsedMs] = useState(0);
-  useEffect(() => {
-    if (paused) return;
-    let countedTo = Date.now();
-    const timer = setInterval(() => {
-      const stepMs = Date.now() - countedTo;
-      countedTo += stepMs;
-      setElapsedMs((before) => before + stepMs);
-    }, 500);
-    return () => clearInterval(timer);
-  }, [paused]);
-  return elapsedMs;
-}
-
-export function Stages({ share, leftMs, scored, paused }: Props): ReactElement {
-  const elapsedMs = useElapsed(paused);
+export function Stages({ job }: { readonly job: UnfinishedJob }): ReactElement {
+  const { phase, progress, elapsedMs } = job;
+  // Sound and picture are read together, so they have one share.
+  const { share = 0, leftMs = null } = progress ?? {};
   const hasSound = useProject(({ sources }) => sources.some((file) => file.hasSound));
   const read = share >= 1;
   const reading = read ? 'Done' : `${Math.floor(share * 100)}%`;
@@ -47,15 +28,15 @@ export function Stages({ share, leftMs, scored, paused }: Props): ReactElement {
     { label: 'Video features', share, state: reading },
     {
       label: 'Rally scoring',
-      share: Number(scored),
-      state: scored ? 'Done' : read ? 'Scoring' : 'Waiting',
+      share: 0,
+      state: read ? 'Scoring' : 'Waiting',
     },
   ];
   return (
     <Poster
       drawing={<Serve share={share} />}
-      title={paused ? 'Paused' : 'Finding the rallies'}
-      message="Keep the app open. If you have to stop, it carries on later from where it got to."
+      title={TITLES[phase]}
+      message="It goes on while you work on other things. If the app is closed, it carries on later from where it got to."
     >
       <View style={styles.stages}>
         {stages.map((stage) => (
@@ -69,7 +50,7 @@ export function Stages({ share, leftMs, scored, paused }: Props): ReactElement {
         ))}
         <View style={styles.line}>
           <Caption>{formatTime(elapsedMs)} elapsed</Caption>
-          {!read && !paused && <Caption>{formatTimeLeft(leftMs)}</Caption>}
+          {!read && phase === 'running' && <Caption>{formatTimeLeft(leftMs)}</Caption>}
         </View>
       </View>
     </Poster>

@@ -1,16 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { countOf, formatBytes } from '../../../core/format';
+import { word } from '../../../core/messages';
+import { whyNotFast } from '../../../core/reel/fast';
 import { planOf } from '../../../core/reel/plan';
-import { estimateBytes, isCropped, reelSize } from '../../../core/reel/size';
+import { estimateBytes, isCropped } from '../../../core/reel/size';
+import { specOf } from '../../../core/reel/spec';
 import { hasScore, showsScoreboard } from '../../../core/score/board';
 import { changeScore } from '../../../core/score/edits';
 import { formatTime } from '../../../core/time';
+import { isUnfinished, type UnfinishedJob } from '../../../jobs/queue';
+import { explainMissingLetters } from '../../../media/graphics/missing-letters';
 import { Button } from '../../components/Button';
 import { Choice } from '../../components/Chip';
 import { Serve } from '../../components/Court';
 import { Failure } from '../../components/Failure';
-import { LeaveGuard } from '../../components/LeaveGuard';
 import { Notice } from '../../components/Notice';
 import { Poster } from '../../components/Poster';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -20,17 +24,19 @@ import { ShapeChoice } from '../../components/ShapeChoice';
 import { Caption, Text } from '../../components/Text';
 import { Toggle } from '../../components/Toggle';
 import { formatTimeLeft } from '../../dates';
-import { missingLettersOf } from '../../scoreboard/overlay';
-import { clipCountOf, edit, useCut, useProject } from '../../state/project';
+import { loadPainter } from '../../platform/painter';
+import { startExport } from '../../state/export-job';
+import { queue } from '../../state/jobs';
+import { clipCountOf, currentProject, edit, useProject } from '../../state/project';
 import { useReelShape } from '../../state/reel';
 import { changeSettings, useSettings } from '../../state/settings';
 import { SPACE } from '../../theme';
 import { useAction } from '../../use-action';
+import { useShownJob } from '../../use-shown-job';
 import { Finished } from './Finished';
 import { MissingLetters } from './MissingLetters';
 import { OtherTools } from './OtherTools';
 import { Records } from './Records';
-import { useExportJob, type ExportJob } from './use-export-job';
 
 const RESOLUTIONS = [
   { value: 'source', label: 'Source' },
@@ -43,41 +49,38 @@ const setOverlay = (overlayEnabled: boolean): boolean =>
 
 export function ExportScreen(): ReactElement {
   const project = useProject();
-  const cut = useCut();
   const resolution = useSettings((settings) => settings.exportResolution);
   const chosenShape = useReelShape((state) => state.shape);
   const [wantsFast, setWantsFast] = useState(false);
   const [missingLetters, setMissingLetters] = useState<string | null>(null);
-  const checking = useAction();
-  const { job, start, cancel, save, reset } = useExportJob();
+  const { run } = useAction();
+  const job = useShownJob('export');
 
-  if (job.phase === 'running') return <Running job={job} onCancel={cancel} />;
-  if (job.phase === 'done') {
-    return <Finished reel={job.reel} onSave={() => save(job.reel)} onAgain={reset} />;
+  const removeJob = (): void => queue.remove(project.id, 'export');
+  if (isUnfinished(job)) return <Running job={job} onCancel={removeJob} />;
+  if (job?.phase === 'done') {
+    return <Finished project={job.project} written={job.result} onAgain={removeJob} />;
   }
 
   const [source] = project.sources;
   const canCrop = isCropped(source, 'vertical');
   const shape = canCrop ? chosenShape : 'wide';
-  const size = reelSize(source, resolution, shape);
-  const resized = size.height < reelSize(source, 'source').height;
-  const notFastWith =
-    (showsScoreboard(project) && 'the score overlay') ||
-    (shape === 'vertical' && 'a vertical reel') ||
-    (resized && 'a smaller picture');
-  const fast = wantsFast && !notFastWith;
-  const empty = cut.segments.length === 0;
-  const bytes = estimateBytes(planOf(project, { resolution, shape, fast }));
+  const plan = planOf(project, { resolution, shape });
+  const notFast = whyNotFast(plan);
+  const fast = wantsFast && !notFast;
+  const empty = plan.items.length === 0;
+  const bytes = estimateBytes({ ...plan, fast });
 
-  const exportNow = (withScoreboard = true): void => {
+  const exportNow = (withScoreboard = true): Promise<void> => {
     setMissingLetters(null);
     if (!withScoreboard) setOverlay(false);
-    start({ resolution, shape, fast });
+    return startExport(currentProject(), specOf(currentProject(), { resolution, shape, fast }));
   };
   const checkAndExport = async (): Promise<void> => {
-    const question = await missingLettersOf(project);
+    const question =
+      showsScoreboard(project) && explainMissingLetters(project.score, await loadPainter());
     if (question) setMissingLetters(question);
-    else exportNow();
+    else await exportNow();
   };
 
   return (
@@ -85,12 +88,12 @@ export function ExportScreen(): ReactElement {
       title="Export"
       footer={
         <>
-          {job.phase === 'failed' && <Failure error={job.error} />}
+          {job?.phase === 'failed' && <Failure error={job.error} />}
           <Button
             kind="primary"
             label="Export MP4"
             disabled={empty}
-            onPress={() => checking.run(checkAndExport)}
+            onPress={() => run(checkAndExport)}
           />
         </>
       }
@@ -102,9 +105,9 @@ export function ExportScreen(): ReactElement {
         />
       ) : (
         <View>
-          <Text variant="bigFigure">{formatTime(cut.durationMs)}</Text>
+          <Text variant="bigFigure">{formatTime(plan.durationMs)}</Text>
           <Text colour="inkMuted">
-            {countOf(clipCountOf(cut), 'clip')} · {size.width} × {size.height} · up to about{' '}
+            {countOf(clipCountOf(plan), 'clip')} · {plan.width} × {plan.height} · up to about{' '}
             {formatBytes(bytes)}
           </Text>
         </View>
@@ -140,12 +143,12 @@ export function ExportScreen(): ReactElement {
         <Toggle
           label="Fast export"
           hint={
-            notFastWith
-              ? `Not with ${notFastWith}, which needs every frame drawn anew.`
+            notFast
+              ? `Not with these choices. ${word(notFast)}`
               : 'Copies the original picture. The file may be larger, and some players refuse it.'
           }
           value={fast}
-          disabled={!!notFastWith}
+          disabled={!!notFast}
           onChange={setWantsFast}
         />
       </View>
@@ -155,7 +158,7 @@ export function ExportScreen(): ReactElement {
       {missingLetters && (
         <MissingLetters
           message={missingLetters}
-          onExport={exportNow}
+          onExport={(withScoreboard) => run(() => exportNow(withScoreboard))}
           onClose={() => setMissingLetters(null)}
         />
       )}
@@ -163,31 +166,23 @@ export function ExportScreen(): ReactElement {
   );
 }
 
-function Running(props: {
-  job: ExportJob & { phase: 'running' };
-  onCancel: () => void;
-}): ReactElement {
-  const { stage, share, leftMs } = props.job;
+function Running(props: { job: UnfinishedJob; onCancel: () => void }): ReactElement {
+  const { phase, progress } = props.job;
+  const { stage, share = 0, leftMs = null } = progress ?? {};
+  const doing = stage === 'following' ? 'Following the play' : 'Making your reel';
   return (
     <ProjectScreen title="Export" footer={<Button label="Cancel" onPress={props.onCancel} />}>
       <Poster
         drawing={<Serve share={share} />}
-        title={stage === 'following' ? 'Following the play' : 'Making your reel'}
-        message="Keep the app open until it is done."
+        title={phase === 'running' ? doing : 'Waiting its turn'}
+        message="It goes on while you work on other things. Keep the app open until it is done."
       >
         <View style={styles.group}>
           <Text variant="bigFigure">{Math.floor(share * 100)}%</Text>
           <ProgressBar label="Export" share={share} />
-          <Caption>{formatTimeLeft(leftMs)}</Caption>
+          {phase === 'running' && <Caption>{formatTimeLeft(leftMs)}</Caption>}
         </View>
       </Poster>
-      <LeaveGuard
-        active
-        title="Stop the export?"
-        message="The unfinished reel will be deleted."
-        leave="Stop and leave"
-        stay="Keep exporting"
-      />
     </ProjectScreen>
   );
 }

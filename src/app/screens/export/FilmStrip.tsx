@@ -1,24 +1,24 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { Project } from '../../../core/project';
 import { toMatchTime } from '../../../core/timeline/cut';
 import { Still } from '../../components/Still';
-import { useCut, useProject } from '../../state/project';
+import { cutFor } from '../../state/project';
 import { LINE, makeStyles, useLayout } from '../../theme';
 
 const MOMENTS = [1 / 6, 1 / 2, 5 / 6];
 
 /** Three pictures from along the reel. */
-export function FilmStrip(): ReactElement {
+export function FilmStrip({ project }: { readonly project: Project }): ReactElement {
   const styles = useStyles();
   const { wide } = useLayout();
-  const sources = useProject((project) => project.sources);
-  const cut = useCut();
+  const cut = cutFor(project);
   return (
     <View style={styles.strip}>
       {MOMENTS.map((share) => (
         <Still
           key={share}
-          sources={sources}
+          sources={project.sources}
           timeMs={Math.floor(toMatchTime(cut, share * cut.durationMs))}
           height={wide ? 160 : 120}
           style={styles.frame}

@@ -1,7 +1,9 @@
 import Share from 'lucide-react-native/icons/share-2';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { formatBytes } from '../../../core/format';
+import { word } from '../../../core/messages';
 import { wordExportDamage } from '../../../core/messages/recording-notes';
+import type { Project } from '../../../core/project';
 import { formatTime } from '../../../core/time';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -9,20 +11,22 @@ import { Poster } from '../../components/Poster';
 import { ProjectScreen } from '../../components/Screen';
 import { outputs } from '../../platform/outputs';
 import { startAt } from '../../routes';
+import { saveReel, type WrittenReel } from '../../state/export-job';
 import { useAction } from '../../use-action';
 import { useLoaded } from '../../use-loaded';
 import { FilmStrip } from './FilmStrip';
-import type { WrittenReel } from './write-reel';
 
 interface Props {
-  readonly reel: WrittenReel;
-  readonly onSave: () => Promise<void>;
+  /** As it was exported. */
+  readonly project: Project;
+  readonly written: WrittenReel;
   readonly onAgain: () => void;
 }
 
 const canShare = (): Promise<boolean> => outputs.canShare();
 
-export function Finished({ reel, onSave, onAgain }: Props): ReactElement {
+export function Finished({ project, written, onAgain }: Props): ReactElement {
+  const [reel, setReel] = useState(written);
   const { target, savedAs, durationMs, bytes, notFastBecause } = reel;
   const shareable = useLoaded(canShare);
   const { busy, run } = useAction();
@@ -34,7 +38,11 @@ export function Finished({ reel, onSave, onAgain }: Props): ReactElement {
       footer={
         <>
           {savedAs === null && (
-            <Button label="Save it" disabled={busy} onPress={() => run(onSave)} />
+            <Button
+              label="Save it"
+              disabled={busy}
+              onPress={() => run(() => saveReel(reel).then(setReel))}
+            />
           )}
           <Button label="More exports" onPress={onAgain} />
           {shareable === false && <Button kind="primary" label="Done" onPress={() => startAt()} />}
@@ -51,7 +59,7 @@ export function Finished({ reel, onSave, onAgain }: Props): ReactElement {
       }
     >
       <Poster
-        picture={<FilmStrip />}
+        picture={<FilmStrip project={project} />}
         title="Your reel is ready"
         message={
           savedAs === null ? `${facts} It is not saved yet.` : `${facts} Saved as “${savedAs}”.`
@@ -59,7 +67,7 @@ export function Finished({ reel, onSave, onAgain }: Props): ReactElement {
       >
         {damage && <Notice tone="warning" message={damage} />}
         {notFastBecause !== null && (
-          <Notice message={`It was exported the ordinary way. ${notFastBecause}`} />
+          <Notice message={`It was exported the ordinary way. ${word(notFastBecause)}`} />
         )}
         {shareable === false && (
           <Notice message="There is no share sheet here. To send the reel, attach the file to a chat or an email." />

@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { wordStored } from '../../../core/messages';
 import { formatTime } from '../../../core/time';
 import type { ExportRecord } from '../../../store/library';
 import { Row, Section } from '../../components/Row';
@@ -48,7 +49,7 @@ function RecordRow({ targetName, status, durationMs, createdAt, error }: ExportR
           icon={CircleAlert}
           colour="paintText"
           label={targetName}
-          hint={`Failed ${when}. ${error}`}
+          hint={`Failed ${when}. ${wordStored(error) ?? ''}`}
         />
       );
   }

@@ -9,10 +9,10 @@ import { overlapping } from '../../../core/span';
 import type { FileKind } from '../../platform/contract';
 import { outputs } from '../../platform/outputs';
 import { newExportRecord, saveExportRecord } from '../../state/exports';
+import { fileNameFor } from '../../state/file-names';
 import { notify } from '../../state/notices';
 import { currentProject, cutFor, edit, offerUndo, useOpenProject } from '../../state/project';
 import { PROJECT_FILE } from '../../state/projects';
-import { fileNameFor } from './file-names';
 
 async function saveText(kind: FileKind, suffix: string, text: string): Promise<string | null> {
   const suggested = fileNameFor(currentProject().name, `${suffix}.${kind.extension}`);
@@ -30,7 +30,12 @@ export async function saveFormat(name: FormatName): Promise<void> {
   );
   if (!targetName || name !== 'editList') return;
   await saveExportRecord(
-    newExportRecord({ kind: 'json', targetName, targetUri: null, status: 'done' }),
+    newExportRecord(currentProject(), {
+      kind: 'json',
+      targetName,
+      targetUri: null,
+      status: 'done',
+    }),
   );
 }
 

@@ -16,9 +16,9 @@ import { Section } from '../../components/Row';
 import { ProjectScreen } from '../../components/Screen';
 import { Caption, Heading, Text } from '../../components/Text';
 import { UndoRedo } from '../../components/UndoRedo';
+import { analyseProject } from '../../enter-project';
 import { Keys } from '../../keys';
 import { playerKeys, PlayerView, Scrubber, Transport, usePlayer } from '../../player';
-import { useRoutes } from '../../routes';
 import { edit, redo, undo, useProject } from '../../state/project';
 import { LINE, makeStyles, SPACE, useLayout } from '../../theme';
 import { CourtFrame } from './CourtFrame';
@@ -38,7 +38,6 @@ const LEAP_MS = 10_000;
 
 export function GameRangeScreen(): ReactElement {
   const styles = useStyles();
-  const navigation = useRoutes();
   const { wide, margin } = useLayout();
   const project = useProject();
   const player = usePlayer(project.sources);
@@ -169,7 +168,7 @@ export function GameRangeScreen(): ReactElement {
                 label="Analyse"
                 disabled={toAnalyseMs === 0}
                 style={styles.fill}
-                onPress={() => navigation.navigate('Analysis')}
+                onPress={analyseProject}
               />
             </>
           ) : (

@@ -26,7 +26,7 @@ import { explain } from '../../state/notices';
 import { startProject } from '../../state/projects';
 import { describeCopy } from '../../state/sources';
 import { useAction } from '../../use-action';
-import { defaultName } from './names';
+import { defaultName } from '../../../core/project-name';
 import { useParts } from './use-parts';
 
 const describe = ({ durationMs, width, height, fps, size, hasSound }: SourceFile): string =>

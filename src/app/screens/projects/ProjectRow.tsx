@@ -10,11 +10,13 @@ import { View } from 'react-native';
 import { countOf } from '../../../core/format';
 import { durationOf } from '../../../core/source';
 import { formatTime } from '../../../core/time';
+import type { Job } from '../../../jobs/queue';
 import { IconButton } from '../../components/Button';
 import { Pressable } from '../../components/Pressable';
 import { Still } from '../../components/Still';
 import { Caption, Text } from '../../components/Text';
 import { formatMoment } from '../../dates';
+import { foremostJobOf, useJobs } from '../../state/jobs';
 import type { ListedProject } from '../../state/projects';
 import { LINE, makeStyles, SPACE, useColours } from '../../theme';
 
@@ -34,12 +36,40 @@ const BADGES = {
   sourceMissing: { label: 'Source missing', Icon: Unlink, colour: 'paintText' },
 } as const;
 
+const JOB_WORDS = {
+  analysis: {
+    running: 'Analysing',
+    waiting: 'Waiting to analyse',
+    paused: 'Analysis paused',
+    failed: 'Analysis failed',
+  },
+  export: {
+    running: 'Exporting',
+    waiting: 'Waiting to export',
+    paused: 'Waiting to export',
+    failed: 'Export failed',
+  },
+};
+
+type Badge = Omit<(typeof BADGES)[keyof typeof BADGES], 'label'> & { readonly label: string };
+
+function badgeOf({ status, access }: ListedProject, job: Job | undefined): Badge {
+  if (access === 'missing') return BADGES.sourceMissing;
+  if (!job || job.phase === 'done') return BADGES[status];
+  const label = JOB_WORDS[job.kind][job.phase];
+  if (job.phase === 'failed') return { ...BADGES.damaged, label };
+  const percent =
+    job.phase === 'running' ? ` ${Math.floor((job.progress?.share ?? 0) * 100)}%` : '';
+  return { ...BADGES.analysing, label: label + percent };
+}
+
 const COVER = { width: 96, height: 64 };
 
 export function ProjectRow({ project, onOpen, onMenu }: Props): ReactElement {
   const styles = useStyles();
-  const { name, sources, simulated, status, access, clipCount, updatedAt } = project;
-  const { label, Icon, colour } = BADGES[access === 'missing' ? 'sourceMissing' : status];
+  const { name, sources, simulated, access, clipCount, updatedAt } = project;
+  const job = useJobs(() => foremostJobOf(project.id));
+  const { label, Icon, colour } = badgeOf(project, job);
   const color = useColours()[colour];
   const others = sources.length > 1 ? ` + ${sources.length - 1} more` : '';
   return (

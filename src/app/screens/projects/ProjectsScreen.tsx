@@ -9,14 +9,10 @@ import { Screen } from '../../components/Screen';
 import { enterProject } from '../../enter-project';
 import { device } from '../../platform/device';
 import { useRoutes } from '../../routes';
+import { useJobs } from '../../state/jobs';
 import { notifyError } from '../../state/notices';
-import {
-  importProject,
-  listProjects,
-  openProject,
-  startSample,
-  type ListedProject,
-} from '../../state/projects';
+import { openProject } from '../../state/project';
+import { importProject, listProjects, startSample, type ListedProject } from '../../state/projects';
 import { LINE, makeStyles, SPACE } from '../../theme';
 import { useAction } from '../../use-action';
 import { ProjectMenu } from './ProjectMenu';
@@ -29,6 +25,7 @@ export function ProjectsScreen(): ReactElement {
   const [projects, setProjects] = useState<readonly ListedProject[] | null>(null);
   const [menuFor, setMenuFor] = useState<ListedProject | null>(null);
   const [opening, sampling] = [useAction(), useAction()];
+  const jobPhases = useJobs(({ jobs }) => jobs.map(({ phase }) => phase).join());
 
   useEffect(() => {
     if (!focused || menuFor) return;
@@ -36,7 +33,7 @@ export function ProjectsScreen(): ReactElement {
     refresh();
     // A recording may have been moved or deleted while the app was away.
     return device.onForegroundChange((foreground) => foreground && refresh());
-  }, [focused, menuFor]);
+  }, [focused, menuFor, jobPhases]);
 
   const open = ({ id }: ListedProject): void =>
     opening.run(() => openProject(id).then(enterProject));

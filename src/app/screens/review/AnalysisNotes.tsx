@@ -9,7 +9,7 @@ import { filmingAdvice, POOR_QUALITY } from '../../../core/messages/quality';
 import { Button } from '../../components/Button';
 import { Pressable } from '../../components/Pressable';
 import { Caption, Text } from '../../components/Text';
-import { useRoutes } from '../../routes';
+import { analyseProject } from '../../enter-project';
 import { useProject } from '../../state/project';
 import { LINE, makeStyles, SPACE, TARGET, useColours } from '../../theme';
 
@@ -82,7 +82,6 @@ export function FilmingAdvice({ intro }: { readonly intro?: string }): ReactElem
 export function NotAnalysed(): ReactElement | null {
   const styles = useStyles();
   const { flagText } = useColours();
-  const navigation = useRoutes();
   const message = useProject((project) => wordIfAny(whyAnalyseAgain(project)));
   if (!message) return null;
   return (
@@ -91,7 +90,7 @@ export function NotAnalysed(): ReactElement | null {
       <Text variant="tag" style={styles.fill}>
         {message}
       </Text>
-      <Button kind="quiet" label="Analyse" onPress={() => navigation.navigate('Analysis')} />
+      <Button kind="quiet" label="Analyse" onPress={analyseProject} />
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { IconButton } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Row } from '../../components/Row';
 import { UndoRedo } from '../../components/UndoRedo';
+import { analyseProject } from '../../enter-project';
 import { useRoutes } from '../../routes';
 import { BestMinutes } from './BestMinutes';
 import { redoEdit, undoEdit } from './edits';
@@ -19,9 +20,9 @@ export function HeaderActions(): ReactElement {
   const navigation = useRoutes();
   const [dialog, setDialog] = useState<'more' | 'highlights' | null>(null);
   const close = (): void => setDialog(null);
-  const go = (screen: 'GameRange' | 'Analysis') => (): void => {
+  const go = (onward: () => void) => (): void => {
     close();
-    navigation.navigate(screen);
+    onward();
   };
   const more = (): void => {
     session.player.pause();
@@ -47,13 +48,13 @@ export function HeaderActions(): ReactElement {
                 icon={MoveHorizontal}
                 label="Change the game range"
                 hint="Also ignored sections, and which court is yours."
-                onPress={go('GameRange')}
+                onPress={go(() => navigation.navigate('GameRange'))}
               />
               <Row
                 icon={RefreshCw}
                 label="Analyse again"
                 hint="Keeps the clips that you checked or edited."
-                onPress={go('Analysis')}
+                onPress={go(analyseProject)}
               />
             </View>
           )}

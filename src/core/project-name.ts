@@ -1,4 +1,4 @@
-import { projectNameSchema } from '../../../core/project';
+import { projectNameSchema } from './project';
 
 /** The file's name without its extension, then the day, shortened to fit a project's name. */
 export function defaultName(fileName: string, day: string): string {

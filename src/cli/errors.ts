@@ -1,6 +1,12 @@
 import { getSystemErrorMap } from 'node:util';
 import { messageOf, ReelError } from '../core/errors';
 
+/** A failure in the command's own words, which are always English: one line that names the cause. */
+export class CommandError extends Error {}
+
+export const isWorded = (error: unknown): error is ReelError | CommandError =>
+  error instanceof ReelError || error instanceof CommandError;
+
 const NO_SPACE = 'the drive is full. Free some space, or choose another drive';
 const NO_PERMISSION = 'you do not have permission';
 
@@ -22,11 +28,10 @@ const CAUSES: Record<string, string> = {
 const MISSING = { read: 'there is no such file', write: 'its folder does not exist' };
 
 /** A failed file operation, as one line for the user. */
-export function fileError(error: unknown, verb: 'read' | 'write', path: string): ReelError {
-  if (error instanceof ReelError) return error;
+export function fileError(error: unknown, verb: 'read' | 'write', path: string): Error {
+  if (isWorded(error)) return error;
   const { code = '', errno = 0 } = error as NodeJS.ErrnoException;
   const known = code === 'ENOENT' ? MISSING[verb] : CAUSES[code];
   const why = known ?? getSystemErrorMap().get(errno)?.[1] ?? messageOf(error);
-  const kind = why === NO_SPACE ? 'noSpace' : 'invalid';
-  return new ReelError(kind, `Cannot ${verb} "${path}": ${why}.`, { cause: error });
+  return new CommandError(`Cannot ${verb} "${path}": ${why}.`, { cause: error });
 }

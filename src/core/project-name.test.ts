@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { defaultName } from './names';
+import { defaultName } from './project-name';
 
 it('names a project after its file and its day', () => {
   expect(defaultName('semi.final.MOV', '14 Mar 2026')).toBe('semi.final, 14 Mar 2026');
