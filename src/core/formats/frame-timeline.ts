@@ -44,9 +44,9 @@ export const byName: Locate = (file) => encodeURIComponent(file.name);
 
 /** After the rallies of the item's whole segment. */
 function nameOf({ segments, entries }: ReelPlan, { reel, projectId }: ReelItem): string {
-  const { clipIds } = segments[firstIndex(segments, (it) => it.reelStartMs > reel.startMs) - 1]!;
+  const segment = segments[firstIndex(segments, (it) => it.reelStartMs > reel.startMs) - 1];
   const numbers = entries
-    .filter((entry) => entry.projectId === projectId && clipIds.includes(entry.clipId))
+    .filter((entry) => entry.projectId === projectId && segment?.clipIds.includes(entry.clipId))
     .map(({ number }) => number);
   return numbers.length ? ralliesTitle(Math.min(...numbers), Math.max(...numbers)) : 'Clip';
 }

@@ -5,7 +5,7 @@ import { holdsForEditedProjects, projectWith } from '../../../test/support/proje
 import { GRAPHS } from '../detection/features/graphs';
 import { STEP_MS, type MatchFeatures } from '../detection/types';
 import { VERTICAL_ASPECT } from '../reel/size';
-import { centreAt, itemAt } from '../reel/items';
+import { reelCentreAt } from '../reel/items';
 import { planOf } from '../reel/plan';
 import { makeCut, toReelTime } from '../timeline/cut';
 import { addClip, leaveOutClip, restoreClip, splitClip, starClip } from '../timeline/edits';
@@ -103,7 +103,7 @@ describe.each([1, 2, 3])('on simulated match %i', (seed) => {
   it('the vertical crop stays in the picture, and holds the ball', () => {
     const plan = planOf(projectWith(...spans), { shape: 'vertical' }, features);
     const centres = plan.items.flatMap((item) => item.centres);
-    const centreOf = (reelMs: number) => centreAt(itemAt(plan.items, reelMs), reelMs);
+    const centreOf = (reelMs: number) => reelCentreAt(plan.items, reelMs);
     const half = VERTICAL_ASPECT / features.aspect / 2;
     expect(Math.min(...centres)).toBeGreaterThanOrEqual(half - 1e-9);
     expect(Math.max(...centres)).toBeLessThanOrEqual(1 - half + 1e-9);

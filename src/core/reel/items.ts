@@ -72,10 +72,12 @@ export function planItems(sources: readonly ItemSource[], size: Size): ReelItem[
   });
 }
 
-/** The item that shows at a moment of the reel. There must be at least one. */
-export const itemAt = (items: readonly ReelItem[], reelMs: number): ReelItem =>
-  items[Math.max(0, firstIndex(items, ({ reel }) => reel.startMs > reelMs) - 1)]!;
-
 /** The centre of an item's window at a moment of the reel. */
 export const centreAt = ({ reel, centres }: ReelItem, reelMs: number): number =>
   interpolate(centres, ((reelMs - reel.startMs) / lengthOf(reel)) * (centres.length - 1));
+
+/** The same, of whichever item shows at that moment. */
+export function reelCentreAt(items: readonly ReelItem[], reelMs: number): number {
+  const item = items[firstIndex(items, ({ reel }) => reel.startMs > reelMs) - 1];
+  return item ? centreAt(item, reelMs) : 0.5;
+}

@@ -114,10 +114,11 @@ export function planCard(
   under: CutPart,
 ): PlannedPart {
   const { projectId, project, cut } = under;
-  const [piece] = piecesOf(project.sources, cut.segments[0]!);
+  const frameMs = cut.segments[0]?.startMs ?? 0;
+  const frame = piecesOf(project.sources, { startMs: frameMs, endMs: frameMs + 1 });
   const endMs = startMs + durationMs;
   return {
-    sources: [{ ...piece!, endMs: piece!.startMs + 1, projectId, holdMs: durationMs }],
+    sources: frame.map((piece) => ({ ...piece, projectId, holdMs: durationMs })),
     overlays: [{ startMs, endMs, graphic: { kind: 'card', lines } }],
     segments: [],
     entries: [],

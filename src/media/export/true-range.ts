@@ -10,7 +10,10 @@ import {
 } from 'mediabunny';
 import type { Picture } from '../recording/recording';
 
-/** Mediabunny reads the colours of H.264 and HEVC headers only in a file that has no other word on them. */
+/**
+ * Mediabunny reads the colours in H.264 and HEVC headers only where the file has no `colr` box
+ * (https://github.com/Vanilagy/mediabunny/issues/474). So the headers go into a tiny MP4 without one.
+ */
 async function streamIsFullRange({ codec, config }: Picture): Promise<boolean> {
   const [source, target] = [new EncodedVideoPacketSource(codec), new BufferTarget()];
   const output = new Output({ format: new Mp4OutputFormat(), target });

@@ -3,7 +3,6 @@ import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { matchOf } from '../../../test/support/matches';
 import { layOutBoard } from '../../core/reel/graphics/scoreboard';
 import type { Shape } from '../../core/reel/graphics/shapes';
 import type { Standing } from '../../core/score/standing';

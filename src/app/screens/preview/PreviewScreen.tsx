@@ -2,7 +2,7 @@ import { useCallback, useEffect, useMemo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { countOf } from '../../../core/format';
 import { entryIndexAt } from '../../../core/reel/entries';
-import { centreAt, itemAt } from '../../../core/reel/items';
+import { reelCentreAt } from '../../../core/reel/items';
 import { planOf } from '../../../core/reel/plan';
 import { isCropped, VERTICAL_ASPECT } from '../../../core/reel/size';
 import { formatTime } from '../../../core/time';
@@ -70,10 +70,7 @@ function Reel(): ReactElement {
   const clock = useMemo(() => reelClock(plan), [plan]);
   useEffect(() => player.play(), [player]);
   const centreOfMatch = useCallback(
-    (matchMs: number) => {
-      const reelMs = clock.fromMatch(matchMs);
-      return centreAt(itemAt(plan.items, reelMs), reelMs);
-    },
+    (matchMs: number) => reelCentreAt(plan.items, clock.fromMatch(matchMs)),
     [plan, clock],
   );
   const centre = features && centreOfMatch;

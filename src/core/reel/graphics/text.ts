@@ -24,9 +24,9 @@ export function layOutCard(lines: readonly string[], picture: Size, measure: Mea
     LEADING * sizes.slice(0, count).reduce((sum, size) => sum + size, 0);
   const top = (height - above(lines.length)) / 2;
   const box = { x: 0, y: 0, width, height };
-  const shapes = lines.map((line, n) => {
-    const row = { ...box, y: top + above(n), height: LEADING * sizes[n]! };
-    return words(row, line, sizes[n]!, n ? COLOURS.muted : COLOURS.light);
+  const shapes = sizes.map((size, n) => {
+    const row = { ...box, y: top + above(n), height: LEADING * size };
+    return words(row, lines[n] ?? '', size, n ? COLOURS.muted : COLOURS.light);
   });
   return { box, shapes: [block(box, COLOURS.dark), ...shapes] };
 }
