@@ -31,11 +31,13 @@ it('expands patterns in either case, and takes brackets as a name or a range', a
   expect(await listInputs([two])).toEqual([two]);
 });
 
-it('skips a reel of the other files, but not one of another match', async () => {
+it('skips its own reels among recordings, even once another part has been added', async () => {
   const [match, other] = [recording('match.mp4'), recording('other.mp4')];
   const reel = await madeFrom(match, 'reel.mp4', 'reel');
   expect(await listInputs([match, reel])).toEqual([match]);
-  expect(await listInputs([other, reel])).toEqual([other, reel]);
+  expect(await listInputs([match, other, reel])).toEqual([match, other]);
+  const second = await madeFrom(other, 'second.mp4', 'reel');
+  expect(await listInputs([reel, second])).toEqual([reel, second]);
 });
 
 it("uses a converted copy in its original's place, until another recording has that name", async () => {

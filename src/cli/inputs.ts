@@ -26,12 +26,13 @@ async function withoutTheirOutputs(paths: readonly string[]): Promise<string[]> 
   const receipts = await Promise.all(paths.map(readReceipt));
   const isRecording = (_path: string, index: number): boolean =>
     ['sample', 'conversion', undefined].includes(receipts[index]?.kind);
-  const madeFrom = await digestOfRecordings(paths.filter(isRecording));
+  // Reels alone may be joined.
+  if (!paths.some(isRecording)) return [...paths];
   const kept: string[] = [];
   for (const [index, path] of paths.entries()) {
     const receipt = isRecording(path, index) ? null : receipts[index];
-    if (receipt?.madeFrom === madeFrom && (await isUnchanged(path, receipt))) {
-      note(`Skipped "${path}": VolleyReel made it from the other files.`);
+    if (receipt && (await isUnchanged(path, receipt))) {
+      note(`Skipped "${path}": VolleyReel made it. To use it as a recording, give a copy of it.`);
     } else {
       kept.push(path);
     }
