@@ -85,6 +85,7 @@ it('damage is named before the export starts', async () => {
 
 it.each([
   ['cut a.MP4 -o r.gif', /writes MP4 video, not \.gif/],
+  ['cut --youtube b.MP4 a.MP4 -o r.mp4 --force', /a video's name, and this output is text/],
   ['cut a.MP4 -o r.mp4 --csv --fast', /looks like an option/],
   ['cut *.mkv -o r.mp4', /No file matches "\*\.mkv"/],
   ['cut -o a.MP4', /No recording was given.*"volleyreel cut --help"/],

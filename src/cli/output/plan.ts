@@ -67,6 +67,9 @@ const isVideo = (kind: OutputKind): boolean => VIDEO_KINDS.some((video) => video
 function nameProblem({ path, kind }: WantedOutput): string | null {
   if (path.startsWith('--')) return 'that looks like an option. Put a file name before it';
   const extension = extname(path);
+  if (!isVideo(kind) && VIDEO_NAME.test(path)) {
+    return `that is a video's name, and this output is text. Give it a name that does not end in ${extension}`;
+  }
   const namesOtherFormat = /^\.(?!mp4$|m4v$)([a-z][a-z\d]{1,5}|3gp)$/i.test(extension);
   if (!isVideo(kind) || !namesOtherFormat) return null;
   return `VolleyReel writes MP4 video, not ${extension}. End the name in .mp4`;
