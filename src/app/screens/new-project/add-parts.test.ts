@@ -22,9 +22,9 @@ it('keeps the good files of those picked, and names each that it cannot use', as
     names: ['a.mp4', 'b.mp4'],
     problems: [
       '"notes.mp4": It is not a video.',
-      '"a.mp4" and "copy of a.mp4" are the same video.',
+      '"a.mp4" and "copy of a.mp4" are the same video. Leave one out.',
     ],
-    notes: [],
+    notes: ['These files do not tell their order. Check it.'],
   });
 });
 
@@ -34,4 +34,8 @@ it("puts a camera's chapters in order without its proxies, and says both", async
     problems: [],
     notes: [expect.stringContaining('GL010001.LRV'), 'The parts were put in recording order.'],
   });
+});
+
+it('says nothing of the order of one file', async () => {
+  expect((await add('a.mp4')).notes).toEqual([]);
 });

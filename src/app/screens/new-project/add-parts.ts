@@ -1,4 +1,4 @@
-import { inRecordingOrder } from '../../../core/recording-order';
+import { inRecordingOrder, tellsOrder } from '../../../core/recording-order';
 import type { SourceFile } from '../../../core/source';
 import { asMatch, openFiles, type NamedFile } from '../../../jobs/sources';
 import type { MediaEngine } from '../../../media/engine';
@@ -37,7 +37,11 @@ export async function addParts(
     }
   }
   const files = keepOrder ? usable : inRecordingOrder(usable);
-  const reordered = files.some((file, index) => file !== usable[index]);
-  const notes = skipped.concat(reordered ? 'The parts were put in recording order.' : []);
+  const notes = [...skipped];
+  if (!keepOrder && !tellsOrder(files))
+    notes.push('These files do not tell their order. Check it.');
+  else if (files.some((file, index) => file !== usable[index])) {
+    notes.push('The parts were put in recording order.');
+  }
   return { files, problems, notes };
 }
