@@ -60,6 +60,7 @@ export function Screen(props: Props): ReactElement {
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {layout === 'column' ? (
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             scrollEventThrottle={100}
             onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
