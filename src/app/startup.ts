@@ -53,8 +53,8 @@ export async function startUp(onWait: () => void): Promise<void> {
   warnWhileUnsaved();
   superviseJobs();
   announceJobs();
-  await startJournal(installation);
   useSettings.setState(await library.loadSettings());
+  await startJournal(installation);
   await failInterruptedExports(library);
   recordings.deleteCopiesBut?.(await sourceUris(library));
 }

@@ -19,6 +19,7 @@ import {
 } from '../../src/app/state/project';
 import { deleteProject, listProjects, renameProject } from '../../src/app/state/projects';
 import { library, retrySaving, useSaving } from '../../src/app/state/saving';
+import { changeSettings, useSettings } from '../../src/app/state/settings';
 import { relink } from '../../src/app/state/sources';
 import { applyFindings, whyAnalyseAgain } from '../../src/core/analysed';
 import type { Project } from '../../src/core/project';
@@ -114,6 +115,20 @@ describe('with storage full', () => {
     await startJournal({ journal: journalHolding(atCrash) });
     for (const id of ['a', 'b']) expect((await stored(id)).clips).toHaveLength(203);
   });
+});
+
+it('keeps a setting that was changed just before the app was closed', async () => {
+  const journal = journalHolding(null);
+  await startJournal({ journal });
+  changeSettings({ confidenceThreshold: 0.8 });
+  const atCrash = journal.read();
+  await settled();
+  expect(journal.read()).toBeNull();
+
+  await attach();
+  useSettings.setState({ confidenceThreshold: 0.6 });
+  await startJournal({ journal: journalHolding(atCrash) });
+  expect((await library().loadSettings()).confidenceThreshold).toBe(0.8);
 });
 
 it('stores what the first release left in its journal', async () => {

@@ -4,8 +4,16 @@ import { save } from './saving';
 
 export const useSettings = create<Settings>(() => DEFAULT_SETTINGS);
 
+let unsaved: Settings | undefined;
+
+/** The latest settings, while the database does not have them yet. */
+export const unsavedSettings = (): Settings | undefined => unsaved;
+
 export function changeSettings(change: Partial<Settings>): void {
   useSettings.setState(change);
-  const settings = useSettings.getState();
-  void save('settings', (library) => library.saveSettings(settings));
+  const settings = (unsaved = useSettings.getState());
+  void save('settings', async (library) => {
+    await library.saveSettings(settings);
+    if (unsaved === settings) unsaved = undefined;
+  });
 }
