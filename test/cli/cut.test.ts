@@ -106,7 +106,7 @@ describe('volleyreel cut', () => {
   it('with --each carries on past bad files, and skips what is done', async () => {
     mkdirSync(at('card'));
     writeFileSync(at('card/match.mp4'), '');
-    makeVideo(at('card/wall.mp4'), { seconds: 61, fps: 5, filter: 'lutyuv=y=120' });
+    makeVideo(at('card/wall.mp4'), { seconds: 65, fps: '1/5', filter: 'lutyuv=y=120' });
     cpSync(at('match.mp4'), at('card/copy.mp4'));
     const each = (...files: string[]) =>
       start('cut', '--each', ...files, '-o', 'club', '--best', '15').finished;

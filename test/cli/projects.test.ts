@@ -30,10 +30,10 @@ async function openInApp(name: string): Promise<Project> {
   return currentProject();
 }
 
-/** Opens a project file in the app, makes one second its only rally, and saves it again. */
-async function reviewInApp(name: string, second: number, saveAs = name): Promise<void> {
+/** Opens a project file in the app, makes two frames its only rally, and saves it again. */
+async function reviewInApp(name: string, frame: number, saveAs = name): Promise<void> {
   await openInApp(name);
-  const clip = plainClip('c1', { startMs: second * 1000, endMs: second * 1000 + 1000 });
+  const clip = plainClip('c1', { startMs: frame * 5000, endMs: frame * 5000 + 10_000 });
   edit((project) => ({ ...project, clips: [{ ...clip, manualTrim: true }] }));
   platform.saveDocument.mockImplementation(async (_name, _kind, text) => {
     writeFileSync(at(saveAs), text);
@@ -49,8 +49,8 @@ const TWO = `projects/${LONG_NAME}.volleyreel.json`;
 beforeAll(async () => {
   await attach();
   mkdirSync(at('card'));
-  makeVideo(at('card/one.mp4'), { seconds: 60, fps: 2 });
-  makeVideo(at(BLANK), { seconds: 60, fps: 2, filter: 'lutyuv=y=120' });
+  makeVideo(at('card/one.mp4'), { seconds: 60, fps: '1/5' });
+  makeVideo(at(BLANK), { seconds: 60, fps: '1/5', filter: 'lutyuv=y=120' });
   expect((await succeed(...DETECT_CARD)).stdout).toContain('2 project files made, 0 already done');
 });
 
@@ -76,18 +76,18 @@ describe('project files', () => {
 
     copyFileSync(at('card/one.mp4'), at('club/renamed.mp4'));
     await succeed(...command, 'reel.mp4');
-    expect(readFrameNumbers(at('reel.mp4'))).toEqual([4, 5]);
+    expect(readFrameNumbers(at('reel.mp4'))).toEqual([2, 3]);
     expect(await refuse(...command, 'club/renamed.mp4', '--force')).toContain('one of the input');
   });
 
   it('of version 1 are exported', async () => {
     const file = JSON.parse(readFileSync('test/store/project-file-version-1.json', 'utf8'));
     const { sources } = JSON.parse(readFileSync(at(ONE), 'utf8')).project;
-    const clips = [{ ...file.project.clips[0], rawStartMs: 1000, rawEndMs: 2000 }];
+    const clips = [{ ...file.project.clips[0], rawStartMs: 0, rawEndMs: 10_000 }];
     Object.assign(file.project, { sources, clips, gameStartMs: 0, gameEndMs: 60_000, ignored: [] });
     writeFileSync(at('old.json'), JSON.stringify(file));
     await succeed('export', 'card/one.mp4', '--project', 'old.json', '-o', 'old.mp4');
-    expect(readFrameNumbers(at('old.mp4'))).toEqual([2, 3]);
+    expect(readFrameNumbers(at('old.mp4'))).toEqual([0, 1]);
   });
 
   it('are saved by a cut that keeps no rally, and by detect beside its JSON', async () => {
@@ -112,6 +112,6 @@ describe('project files', () => {
     renameSync(at('card/one.mp4'), at('projects/one.mp4'));
     expect((await succeed(...command)).stdout).toContain('1 reel made, 1 already done');
     expect(readdirSync(at('reels'))).toHaveLength(3);
-    expect(readFrameNumbers(at('reels/one-reel.mp4'))).toEqual([6, 7]);
+    expect(readFrameNumbers(at('reels/one-reel.mp4'))).toEqual([3, 4]);
   });
 });
