@@ -71,8 +71,8 @@ it('a recording that cannot be read names convert, whose copy can', async () => 
   const exporting = ['--edit-list', 'corrected.json', '-o', 'old-reel.mp4'];
   const advice = /volleyreel (convert .*)/.exec(await refuse('export', 'old.avi', ...exporting));
   const { stdout } = await succeed(...advice![1]!.split(' '));
-  expect(stdout).toMatch(/^Converted: converted.mp4 \(0:04, 160x90, \d+ kB\)\n$/);
-  await succeed('export', 'old.avi', 'converted.mp4', ...exporting);
+  expect(stdout).toMatch(/^Converted: old-converted.mp4 \(0:04, 160x90, \d+ kB\)\n$/);
+  await succeed('export', 'old.avi', 'old-converted.mp4', ...exporting);
   expect(readFrameNumbers(at('old-reel.mp4'))).toEqual([10, 11, 12, 13, 14, 15, 16, 17, 18, 19]);
 });
 
