@@ -81,8 +81,8 @@ export async function measureBall(dataDir: string): Promise<BallFigures | null> 
   const engine = createNodeEngine();
   const compared: { file: string; train: boolean; positions: Position[] }[] = [];
   try {
-    for (let first = 0; first < clips.length; first += engine.lanes) {
-      const running = clips.slice(first, first + engine.lanes).map(async (clip) => ({
+    for (let first = 0; first < clips.length; first += engine.concurrency) {
+      const running = clips.slice(first, first + engine.concurrency).map(async (clip) => ({
         ...clip,
         positions: await compare(engine, join(folder, clip.file), clip.peer),
       }));

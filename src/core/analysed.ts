@@ -27,7 +27,7 @@ const cornersOf = (area: Area | null): string =>
   area ? [area.x, area.y, area.width, area.height].join() : '';
 
 /** Whether the clips were found inside another court frame than the present one. */
-export const courtChangedSinceAnalysis = ({ analysed, court }: Project): boolean =>
+const courtChangedSinceAnalysis = ({ analysed, court }: Project): boolean =>
   analysed !== null && cornersOf(analysed.court) !== cornersOf(court);
 
 /** Why the project should be analysed again; null if it need not, or never was. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const qualityCauseSchema = z.enum(['cameraMoving', 'ballRarelySeen', 'tooDark']);
+const qualityCauseSchema = z.enum(['cameraMoving', 'ballRarelySeen', 'tooDark']);
 export type QualityCause = z.infer<typeof qualityCauseSchema>;
 
 /** How far the rallies found in a recording can be trusted. */

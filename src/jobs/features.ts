@@ -118,7 +118,7 @@ export async function gatherFeatures(
   }
   onProgress?.(allSteps ? doneSteps / allSteps : 1);
 
-  await inLanes(missing, engine.lanes, signal, async (chunk, laneSignal) => {
+  await inLanes(missing, engine.concurrency, signal, async (chunk, laneSignal) => {
     const { file, index, firstStep, stepCount } = chunk;
     let reported = 0;
     const report = (share: number): void => {

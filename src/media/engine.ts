@@ -13,7 +13,7 @@ import type { Span } from '../core/span';
  */
 export interface MediaEngine {
   /** How many `extractFrames` calls to keep in flight to use the device fully. */
-  readonly lanes: number;
+  readonly concurrency: number;
 
   /** Rejects with `codec` at once if this device cannot decode the picture. */
   probe(uri: string): Promise<MediaInfo>;

@@ -115,7 +115,7 @@ it('goes on in software, with other parameter sets, when hardware gives up midwa
     const encoder = await real.openPictureEncoder(unlike, choice);
     return fails ? { ...encoder, finish: () => Promise.reject(new Error('No session.')) } : encoder;
   };
-  await makeReel(request, { ...real, lanes: 1, openPictureEncoder });
+  await makeReel(request, { ...real, concurrency: 1, openPictureEncoder });
 
   expect(choices).toEqual(['fastest', 'fastest', 'software', 'fastest']);
   const { shown, wanted } = witness(request.targetUri, pieces);

@@ -142,7 +142,7 @@ test('a source that vanishes within a batch is not taken for damage', async () =
 
 test('closing the engine cancels its calls, running and waiting', async () => {
   const engine = createNodeEngine();
-  const calls = Array.from({ length: engine.lanes + 2 }, () =>
+  const calls = Array.from({ length: engine.concurrency + 2 }, () =>
     engine.extractFrames(match, range(0, 60)).catch(({ code }) => code),
   );
   await engine.close();

@@ -53,7 +53,7 @@ test.each(['long.mp4', 'delayed.mp4', 'trimmed.mp4', 'pcm.mov'])(
         withRecording(
           nodeHost,
           at(name),
-          async ({ stretches: [{ video }], durationMs }) => ({
+          async ({ periods: [{ video }], durationMs }) => ({
             durationMs,
             video: await packetsOf(video, span),
             audio: await packetsOf((await video.input.getAudioTracks())[0]!, span),

@@ -34,7 +34,7 @@ const software: LumaDecoder = (job) => decodeLuma(job, 1);
 function picturesOf(path: string, atSteps: number[], decode = software) {
   return withRecording(nodeHost, path, async (recording) => {
     const size = analysisSize(recording);
-    const tools = { decode, scaler: createScaler(size, recording.stretches[0]), signal: undefined };
+    const tools = { decode, scaler: createScaler(size, recording.periods[0]), signal: undefined };
     const pictures = [];
     const timesMs = atSteps.map((step) => step * 100);
     for await (const picture of picturesAt(recording, timesMs, tools)) pictures.push(picture);
@@ -120,13 +120,13 @@ test('frames that nothing needs are not decoded', async () => {
     fps: 60,
     videoArgs: ['-x264-params', 'b-adapt=0:b-pyramid=none:scenecut=0'],
   });
-  const decoded = await withRecording(nodeHost, path, async ({ stretches: [stretch] }) => {
+  const decoded = await withRecording(nodeHost, path, async ({ periods: [period] }) => {
     const { groups, frames } = await planDecoding(
-      stretch,
+      period,
       steps(0, 40).map((step) => step * 100),
     );
     let count = 0;
-    for await (const packet of neededPackets(stretch, groups, new Set(frames)))
+    for await (const packet of neededPackets(period, groups, new Set(frames)))
       count += Number(!!packet);
     return count;
   });

@@ -14,7 +14,7 @@ test.each([
   [2, 2, 384, 384],
 ])('a white %ix%i picture stays white at %ix%i', (width, height, toWidth, toHeight) => {
   const scaler = createScaler({ width: toWidth, height: toHeight }, { rotation: 0, flip: false });
-  scaler.inbox(width * height).fill(255);
+  scaler.inputBuffer(width * height).fill(255);
   const scaled = scaler.scale({ width, height, stride: width, bits: 8, fullRange: true });
   expect(new Set(scaled)).toEqual(new Set([235]));
 });

@@ -59,7 +59,7 @@ async function cut(bytes: Uint8Array, random: Random): Promise<string> {
     const span = { startMs: 0, endMs: Math.min(file.durationMs, 2000) };
     await engine.frameTimes(path, span);
     await withRecording(nodeHost, path, async (recording) => {
-      const scaler = createScaler(analysisSize(recording), recording.stretches[0]);
+      const scaler = createScaler(analysisSize(recording), recording.periods[0]);
       for await (const luma of picturesAt(recording, [0, 500, 900], {
         decode,
         scaler,

@@ -127,7 +127,7 @@ export async function openBrowserEngine(): Promise<DrivenBrowserEngine> {
     errors,
     exportInPage,
     saveReel,
-    lanes: await call('lanes'),
+    concurrency: await call('concurrency'),
     probe: (path) => callAbout('probe', path, []),
     frameTimes: (path, span) => callAbout('frameTimes', path, [span]),
     thumbnails: async (path, timesMs, height) =>

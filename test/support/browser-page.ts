@@ -38,7 +38,7 @@ async function poll(isDone: () => boolean, tries: number): Promise<void> {
 }
 
 const methods = {
-  lanes: async () => engine.lanes,
+  concurrency: async () => engine.concurrency,
   async takePicked(_: Control, uri: string) {
     files.set(uri, document.querySelector('input')!.files![0]!);
   },

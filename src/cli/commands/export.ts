@@ -3,7 +3,7 @@ import { basename } from 'node:path';
 import { FORMATS } from '../../core/formats';
 import { importEditList } from '../../core/formats/import-edit-list';
 import type { Project } from '../../core/project';
-import { hasScore } from '../../core/score/board';
+import { hasScore } from '../../core/score/score';
 import { loadNodePainter } from '../../media/graphics/node';
 import { explainMissingLetters } from '../../media/graphics/missing-letters';
 import {

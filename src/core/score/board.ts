@@ -2,8 +2,6 @@ import type { Project } from '../project';
 import { hasScore, scoreOf } from './score';
 import type { Standing } from './standing';
 
-export { hasScore };
-
 export interface TimedStanding {
   readonly fromMs: number;
   readonly standing: Standing;

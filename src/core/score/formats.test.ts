@@ -3,9 +3,10 @@ import { matchOf, scriptOf, setOf } from '../../../test/support/matches';
 import { projectWith, written } from '../../../test/support/projects';
 import { writeYouTubeChapters } from '../formats/chapters';
 import { writeRallyCsv } from '../formats/csv';
-import { hasScore, showsScoreboard, standingsOf } from './board';
+import { showsScoreboard, standingsOf } from './board';
 import { adoptScore, listedScoreSchema, listScore } from './edit-list';
 import { changeScore, setResult, setWinner } from './edits';
+import { hasScore } from './score';
 import { INDOOR, NO_SCORE } from './state';
 import { planOf } from '../reel/plan';
 

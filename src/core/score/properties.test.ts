@@ -10,11 +10,11 @@ import { projectSchema, type Project } from '../project';
 import { seededRandom } from '../random';
 import { ralliesOf } from '../reel/entries';
 import { leaveOutClip } from '../timeline/edits';
-import { hasScore, standingsOf } from './board';
+import { standingsOf } from './board';
 import * as edits from './edits';
 import { fitResult } from './fit';
 import { isWon } from './rules';
-import { scoreOf } from './score';
+import { hasScore, scoreOf } from './score';
 import { BEACH, INDOOR, type Team } from './state';
 
 type Edit = (project: Project) => Project;

@@ -2,7 +2,7 @@ import type { Pair, Rules, Side } from './state';
 
 const WINNING_LEAD = 2;
 
-export const isDecider = (rules: Rules, setNumber: number): boolean => setNumber === rules.bestOf;
+const isDecider = (rules: Rules, setNumber: number): boolean => setNumber === rules.bestOf;
 
 export const targetOf = (rules: Rules, setNumber: number): number =>
   isDecider(rules, setNumber) ? rules.deciderPoints : rules.setPoints;

@@ -3,8 +3,8 @@ import { breaks } from '../formats/document-problems';
 import { LIMITS } from '../limits';
 import { saying } from '../messages';
 
-export const MAX_POINTS = 99;
-export const MAX_SETS = 9;
+const MAX_POINTS = 99;
+const MAX_SETS = 9;
 export const MAX_NAME_LENGTH = 60;
 export const MAX_EVENTS = 2 * LIMITS.clips;
 
@@ -115,7 +115,7 @@ export const NO_SCORE: ScoreState = {
 };
 
 /** A name fit to show: on one line, of bounded length, and never empty. */
-export function tidyName(name: string, team: Team): string {
+function tidyName(name: string, team: Team): string {
   const line = name.replace(/[\s\p{Cc}]+/gu, ' ').trim();
   return Array.from(line).slice(0, MAX_NAME_LENGTH).join('') || ofTeam(NO_SCORE.teams, team);
 }

@@ -116,7 +116,7 @@ export function trimClip(
   });
 }
 
-export const canSplit = (clip: Clip, timeMs: number): boolean =>
+const canSplit = (clip: Clip, timeMs: number): boolean =>
   timeMs - clip.rawStartMs >= MIN_CLIP_MS && clip.rawEndMs - timeMs >= MIN_CLIP_MS;
 
 /** The first half keeps the clip's id and its serve. */

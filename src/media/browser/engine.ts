@@ -3,7 +3,7 @@ import type { Control, MediaEngine } from '../engine';
 import { cannotOpen } from '../recording/failures';
 import { pooledExtractor } from '../features/pool-side';
 import { createWorkerPool, type StartThread } from '../workers/pool';
-import { MAX_LANES } from './lanes';
+import { MAX_WORKERS } from './limits';
 import type { BrowserWorkerApi } from './worker';
 
 export interface BrowserFiles {
@@ -34,8 +34,8 @@ const startThread: StartThread = (onCrash) => {
 
 /** The engine of the web app. The page's own thread only hands out files and gathers results. */
 export function createBrowserEngine({ resolveFile, resolveTarget }: BrowserFiles): BrowserEngine {
-  const lanes = Math.min(MAX_LANES, navigator.hardwareConcurrency || 2);
-  const jobs = createWorkerPool<BrowserWorkerApi>(lanes, startThread);
+  const concurrency = Math.min(MAX_WORKERS, navigator.hardwareConcurrency || 2);
+  const jobs = createWorkerPool<BrowserWorkerApi>(concurrency, startThread);
   // These have their own workers, so that a frame step never waits behind a job or a film strip.
   const lookups = createWorkerPool<BrowserWorkerApi>(1, startThread);
   const stills = createWorkerPool<BrowserWorkerApi>(1, startThread);
@@ -50,7 +50,7 @@ export function createBrowserEngine({ resolveFile, resolveTarget }: BrowserFiles
   }
 
   return {
-    lanes,
+    concurrency,
     async probe(uri) {
       const file = await open(uri);
       return lookups.run((api) => api.probe(file));

@@ -1,7 +1,7 @@
 import { VideoSampleSink, type EncodedPacket, type VideoSample } from 'mediabunny';
 import type { DecodedLuma, DecodingJob } from '../features/pictures';
 import type { Scaler } from '../features/scale';
-import { MAX_LANES } from './lanes';
+import { MAX_WORKERS } from './limits';
 
 /**
  * Mediabunny's wrapper of WebCodecs, which knows each browser's faults. Its public sinks decode
@@ -27,9 +27,9 @@ const FRAMES_AHEAD = 2;
 
 /**
  * Asked for low latency, Chromium's software decoder takes one thread and holds fewer frames. That
- * saves memory and costs no time where every core has a lane already.
+ * saves memory and costs no time where every core has a worker already.
  */
-const SPARE_THREADS = 'userAgentData' in navigator && navigator.hardwareConcurrency <= MAX_LANES;
+const SPARE_THREADS = 'userAgentData' in navigator && navigator.hardwareConcurrency <= MAX_WORKERS;
 
 /** The depth of a pixel format whose first plane is luma alone, or null for any other. */
 function lumaBits(format: string | null): number | null {
@@ -45,7 +45,7 @@ function lumaByCanvas(frame: VideoFrame, scaler: Scaler): Uint8Array {
   context.imageSmoothingQuality = 'high';
   context.drawImage(frame, 0, 0, width, height);
   const { data } = context.getImageData(0, 0, width, height);
-  const luma = scaler.inbox(width * height);
+  const luma = scaler.inputBuffer(width * height);
   for (let n = 0; n < luma.length; n++) {
     luma[n] = (54 * data[4 * n]! + 183 * data[4 * n + 1]! + 19 * data[4 * n + 2]! + 128) >> 8;
   }
@@ -58,7 +58,7 @@ async function scaledLuma(sample: VideoSample, scaler: Scaler): Promise<Uint8Arr
   try {
     const bits = lumaBits(frame.format);
     if (bits === null) return lumaByCanvas(frame, scaler);
-    const [plane] = await frame.copyTo(scaler.inbox(frame.allocationSize()));
+    const [plane] = await frame.copyTo(scaler.inputBuffer(frame.allocationSize()));
     const { width, height } = frame.visibleRect!;
     const fullRange = frame.colorSpace.fullRange === true;
     return scaler.scale({ width, height, stride: plane!.stride, bits, fullRange });
@@ -68,7 +68,7 @@ async function scaledLuma(sample: VideoSample, scaler: Scaler): Promise<Uint8Arr
 }
 
 export async function* decodeLuma({
-  stretch,
+  period,
   packets,
   wanted,
   scaler,
@@ -82,7 +82,7 @@ export async function* decodeLuma({
     wake();
   };
 
-  const maker = new VideoSampleSink(stretch.video, {
+  const maker = new VideoSampleSink(period.video, {
     hardwareAcceleration: softwareOnly ? 'prefer-software' : 'no-preference',
     optimizeForLatency: SPARE_THREADS,
   }) as unknown as DecoderMaker;

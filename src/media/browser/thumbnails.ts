@@ -1,6 +1,6 @@
 import { CanvasSink, EncodedPacketSink } from 'mediabunny';
 import { throwIfCancelled } from '../../core/errors';
-import { stretchAt, trackTime, type Recording, type Stretch } from '../recording/recording';
+import { periodAt, trackTime, type Recording, type Period } from '../recording/recording';
 
 const JPEG = { type: 'image/jpeg', quality: 0.75 };
 
@@ -16,7 +16,7 @@ export async function thumbnails(
     height: Math.round(height),
   };
 
-  const draw = async ({ video }: Stretch, timestamp: number): Promise<Blob> => {
+  const draw = async ({ video }: Period, timestamp: number): Promise<Blob> => {
     const pictures = new CanvasSink(video, { ...size, fit: 'fill' });
     const drawn = await pictures.getCanvas(timestamp).catch(() => null);
     const canvas =
@@ -29,15 +29,15 @@ export async function thumbnails(
   const images: Blob[] = [];
   for (const timeMs of timesMs) {
     throwIfCancelled(signal);
-    const stretch = stretchAt(recording, timeMs);
-    const packets = new EncodedPacketSink(stretch.video);
+    const period = periodAt(recording, timeMs);
+    const packets = new EncodedPacketSink(period.video);
     const key =
-      (await packets.getKeyPacket(trackTime(stretch, timeMs), { metadataOnly: true })) ??
+      (await packets.getKeyPacket(trackTime(period, timeMs), { metadataOnly: true })) ??
       (await packets.getFirstKeyPacket({ metadataOnly: true }));
-    // A key frame before the stretch is footage that an edit has cut out.
-    const timestamp = Math.max(key?.timestamp ?? 0, trackTime(stretch, stretch.startMs));
-    const id = `${stretch.startMs} ${timestamp}`;
-    if (!byKeyFrame.has(id)) byKeyFrame.set(id, await draw(stretch, timestamp));
+    // A key frame before the period is footage that an edit has cut out.
+    const timestamp = Math.max(key?.timestamp ?? 0, trackTime(period, period.startMs));
+    const id = `${period.startMs} ${timestamp}`;
+    if (!byKeyFrame.has(id)) byKeyFrame.set(id, await draw(period, timestamp));
     images.push(byKeyFrame.get(id)!);
   }
   return images;

@@ -5,13 +5,13 @@ import { featureCalls } from '../features/worker-side';
 import { frameTimes } from '../recording/frame-index';
 import { probe, PROBED_SPAN } from '../recording/probe';
 import type { Recording } from '../recording/recording';
-import { recordingKeeper } from '../recording/recording-keeper';
+import { recordingCache } from '../recording/recording-cache';
 import { answer, cancel, type ProgressListener } from '../workers/calls';
 import { createBrowserHost } from './host';
 import { decodeLuma } from './luma-decoder';
 import { thumbnails } from './thumbnails';
 
-const withKept = recordingKeeper();
+const withCached = recordingCache();
 
 function withFile<T>(
   file: File,
@@ -19,7 +19,7 @@ function withFile<T>(
   focus?: Span,
 ): Promise<T> {
   const host = createBrowserHost(async () => file);
-  return withKept(host, file.name, work, focus);
+  return withCached(host, file.name, work, focus);
 }
 
 const api = {

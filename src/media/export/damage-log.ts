@@ -22,8 +22,8 @@ export class DamageLog {
       const reelS = shownAt(run, timeS);
       while (intact[next]! < reelS - SLACK_S) next++;
       if (intact[next]! <= reelS + SLACK_S) return;
-      const startMs = fileTimeMs(part.stretch, timeS);
-      const endMs = fileTimeMs(part.stretch, times[n + 1] ?? 2 * timeS - (times[n - 1] ?? timeS));
+      const startMs = fileTimeMs(part.period, timeS);
+      const endMs = fileTimeMs(part.period, times[n + 1] ?? 2 * timeS - (times[n - 1] ?? timeS));
       this.add(part, { startMs, endMs: Math.max(startMs + 1, endMs) });
     });
   }

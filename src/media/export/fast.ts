@@ -43,9 +43,9 @@ export function whyNotCopiable(pictures: readonly Picture[], reel: Size): NotFas
 }
 
 /** Whether any key frame that a part depends on announces another kind of picture than its file does. */
-export async function changesSize({ stretch, startS, endS }: Part): Promise<boolean> {
-  const declared = readSequence(copiableSets(stretch)!.sps[0]!);
-  const sink = new EncodedPacketSink(stretch.video);
+export async function changesSize({ period, startS, endS }: Part): Promise<boolean> {
+  const declared = readSequence(copiableSets(period)!.sps[0]!);
+  const sink = new EncodedPacketSink(period.video);
   let key = (await sink.getKeyPacket(startS)) ?? (await sink.getFirstKeyPacket());
   for (; key && key.timestamp < endS; key = await sink.getNextKeyPacket(key)) {
     for (const sps of parameterSetsIn(splitByLengths(key.data) ?? []).sps) {

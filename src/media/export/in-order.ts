@@ -5,17 +5,17 @@ export interface InOrder<T> {
   stop(): Promise<void>;
 }
 
-/** Runs tasks `lanes` at a time. At most `ahead` results wait to be taken, which bounds memory. */
+/** Runs tasks `concurrency` at a time. At most `ahead` results wait to be taken, which bounds memory. */
 export function inOrder<T>(
   tasks: readonly (() => Promise<T>)[],
-  { lanes, ahead }: { lanes: number; ahead: number },
+  { concurrency, ahead }: { concurrency: number; ahead: number },
 ): InOrder<T> {
   const waiting: Promise<T>[] = [];
   const running = new Set<Promise<void>>();
   let started = 0;
 
   const startMore = (): void => {
-    while (started < tasks.length && running.size < lanes && waiting.length < ahead) {
+    while (started < tasks.length && running.size < concurrency && waiting.length < ahead) {
       const result = tasks[started++]!();
       const settle = (): void => {
         running.delete(settled);

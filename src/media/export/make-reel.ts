@@ -24,7 +24,7 @@ async function scheduleOf(
   const recordingOf = ({ file }: ReelItem): Recording => recordings.get(file.uri)!;
   const schedule = await scheduleItems(request.items, recordingOf, {
     copies,
-    lanes: platform.lanes,
+    concurrency: platform.concurrency,
     signal,
   });
   if (schedule.runs.length > 0) return schedule;
@@ -37,7 +37,7 @@ async function ordinaryRecipe(setting: Setting): Promise<Recipe> {
   const { width, height, bitrate } = setting.request;
   const schedule = await scheduleOf(setting, false);
   // Players guess at an untagged picture, and should guess the same for its reel.
-  const isTagged = schedule.parts.some(({ stretch }) => stretch.config.colorSpace?.matrix);
+  const isTagged = schedule.parts.some(({ period }) => period.config.colorSpace?.matrix);
   const colour = isTagged ? BT709 : {};
   const format = { width, height, bitrate, colour, fps: rateOf(schedule), besideCopies: false };
   return { schedule, format, copying: null };
@@ -57,7 +57,7 @@ async function fastRecipe(setting: Setting): Promise<Recipe | NotFastReason> {
   const obstacle =
     whyNotFast(request) ??
     whyNotCopiable(
-      recordings.flatMap(({ stretches }) => stretches),
+      recordings.flatMap(({ periods }) => periods),
       request,
     );
   if (obstacle) return obstacle;
@@ -68,7 +68,7 @@ async function fastRecipe(setting: Setting): Promise<Recipe | NotFastReason> {
   }
 
   const {
-    stretches: [source],
+    periods: [source],
     file,
     durationMs,
   } = recordings[0]!;
@@ -107,8 +107,8 @@ export async function makeReel(
       if (!recordings.has(file.uri))
         recordings.set(file.uri, await openRecording(platform.host, file.uri));
     }
-    for (const { stretches } of recordings.values()) {
-      for (const stretch of stretches) await correctRange(stretch);
+    for (const { periods } of recordings.values()) {
+      for (const period of periods) await correctRange(period);
     }
     const setting = { request, platform, signal, recordings };
     const fast = request.fast && recordings.size > 0 ? await fastRecipe(setting) : null;

@@ -9,7 +9,7 @@ import {
   renumbered,
   splitAtStartCodes,
   splitByLengths,
-  startsAfresh,
+  isIdr,
   unitsOf,
   type ParameterSets,
 } from '../h264/avc';
@@ -42,7 +42,7 @@ export interface Job {
 
 /** A run's frames. After damage they go on from the next key frame. */
 async function* decode({ part, times }: Run): AsyncGenerator<VideoSample> {
-  const { video } = part.stretch;
+  const { video } = part.period;
   const [firstS, lastS] = [times[0]!, times.at(-1)!];
   for (let fromS = firstS; fromS <= lastS;) {
     let reachedS = fromS;
@@ -81,13 +81,13 @@ async function encodeWith(
   { request, platform, format, signal }: Job,
   onFrame?: () => void,
 ): Promise<EncodedRun> {
-  const { stretch, item } = run.part;
+  const { period, item } = run.part;
   const framings = new Map<number, Framing>();
   const framingFor = (sample: VideoSample): Framing => {
-    const size = shownSize(stretch, sample);
+    const size = shownSize(period, sample);
     const shape = size.width / size.height;
     if (!framings.has(shape))
-      framings.set(shape, framingOf(stretch, placementFor(item, size, request)));
+      framings.set(shape, framingOf(period, placementFor(item, size, request)));
     return framings.get(shape)!;
   };
   const spriteAt = spriteReader(request.overlays, platform);
@@ -113,7 +113,7 @@ async function encodeWith(
       format.besideCopies ? units.map(renumbered) : units;
     const pictures = coded.map(({ index, data }) => {
       const units = adapt(splitAtStartCodes(data).filter(isSlice));
-      return { units, isKey: startsAfresh(units), ...frames[index]! };
+      return { units, isKey: isIdr(units), ...frames[index]! };
     });
     const own = parameterSetsIn(coded[0] ? splitAtStartCodes(coded[0].data) : []);
     return { sets: parameterSetsIn(adapt(unitsOf(own))), pictures };
@@ -134,7 +134,7 @@ export async function encodeRun(run: Run, job: Job, onFrame?: () => void): Promi
 
 /** A run's frames as the camera wrote them. After damage they go on from the next key frame. */
 export async function* copyRun(run: Run): AsyncGenerator<Picture> {
-  const sink = new EncodedPacketSink(run.part.stretch.video);
+  const sink = new EncodedPacketSink(run.part.period.video);
   let intactFromS = run.times[0]!;
   let packet = await sink.getKeyPacket(intactFromS);
   for (let left = run.times.length; packet && left > 0; left--) {

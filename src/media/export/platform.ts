@@ -8,7 +8,7 @@ import type { Sprite } from './sprite';
 export interface Platform {
   readonly host: Host;
   /** How many picture encoders to run at once. */
-  readonly lanes: number;
+  readonly concurrency: number;
   openFile(): Promise<ReelFile>;
   openPictureEncoder(format: PictureFormat, choice: EncoderChoice): Promise<PictureEncoder>;
   openSoundEncoder(format: SoundFormat): Promise<SoundEncoder>;

@@ -6,18 +6,18 @@ import { contains, firstIndex, intersect, lengthOf, type Span } from '../../core
 import { packetsAround } from '../recording/frame-index';
 import {
   fileTimeMs,
-  stretchesIn,
+  periodsIn,
   trackTime,
   type Recording,
-  type Stretch,
+  type Period,
 } from '../recording/recording';
-import { splitByLengths, startsAfresh } from '../h264/avc';
+import { splitByLengths, isIdr } from '../h264/avc';
 
-/** What an item has of one stretch, moved onto its frames. `startS` and `endS` are on its track's clock. */
+/** What an item has of one period, moved onto its frames. `startS` and `endS` are on its track's clock. */
 export interface Part {
   readonly item: ReelItem;
   readonly recording: Recording;
-  readonly stretch: Stretch;
+  readonly period: Period;
   /** Where it starts on the plan's clock, on which no cut has moved. */
   readonly plannedMs: number;
   readonly startS: number;
@@ -32,7 +32,7 @@ export interface Run {
   readonly times: readonly number[];
   /** Whether its frames go into the reel as they are. The first is then a key frame. */
   readonly isCopied: boolean;
-  /** When it shows. It lasts until the next run, through any stretch that has no frames. */
+  /** When it shows. It lasts until the next run, through any gap that has no frames. */
   readonly reelStartS: number;
 }
 
@@ -61,14 +61,14 @@ interface Packets {
   readonly untilS: number;
 }
 
-async function packetsOf(stretch: Stretch, span: Span): Promise<Packets> {
+async function packetsOf(period: Period, span: Span): Promise<Packets> {
   const [packets, places] = [[] as EncodedPacket[], [] as number[]];
-  const shown = intersect(stretch, span);
+  const shown = intersect(period, span);
   let [nextS, ownEndS] = [Infinity, Infinity];
   let latestS = -Infinity;
-  for (const [place, packet] of (shown ? await packetsAround(stretch, shown) : []).entries()) {
+  for (const [place, packet] of (shown ? await packetsAround(period, shown) : []).entries()) {
     const { timestamp, duration } = packet;
-    const timeMs = fileTimeMs(stretch, timestamp);
+    const timeMs = fileTimeMs(period, timestamp);
     if (timeMs >= shown!.endMs) nextS = Math.min(nextS, timestamp);
     if (!contains(shown!, timeMs)) continue;
     packets.push(packet);
@@ -83,15 +83,15 @@ async function packetsOf(stretch: Stretch, span: Span): Promise<Packets> {
  * to the last place where what has been decoded is just what has been shown.
  */
 async function copiable(
-  stretch: Stretch,
+  period: Period,
   { packets, places }: Packets,
   times: readonly number[],
 ): Promise<{ from: number; count: number } | null> {
-  const sink = new EncodedPacketSink(stretch.video);
+  const sink = new EncodedPacketSink(period.video);
   for (const [start, key] of packets.entries()) {
     if (key.type !== 'key') continue;
     const { data } = (await sink.getKeyPacket(key.timestamp)) ?? key;
-    if (!startsAfresh(splitByLengths(data) ?? [])) continue;
+    if (!isIdr(splitByLengths(data) ?? [])) continue;
     const from = times.indexOf(key.timestamp);
     let [count, latestS] = [0, -Infinity];
     for (let n = start; n < packets.length; n++) {
@@ -111,15 +111,19 @@ interface Frames {
   readonly keys: ReadonlySet<number>;
   /** How much of the reel comes after the part, and how many encoders share the work. */
   readonly afterS: number;
-  readonly lanes: number;
+  readonly concurrency: number;
 }
 
 /** Where to start the runs that encode `times[from..to)`: at key frames, so none is decoded twice. */
-function runStarts({ times, keys, afterS, lanes }: Frames, from: number, to: number): number[] {
+function runStarts(
+  { times, keys, afterS, concurrency }: Frames,
+  from: number,
+  to: number,
+): number[] {
   const starts = from < to ? [from] : [];
   for (let n = from + 1; n < to; n++) {
     const [doneS, leftS] = [times[n]! - times[starts.at(-1)!]!, times[to - 1]! - times[n]!];
-    const wantedS = clamp((doneS + leftS + afterS) / lanes, RUN_S.least, RUN_S.most);
+    const wantedS = clamp((doneS + leftS + afterS) / concurrency, RUN_S.least, RUN_S.most);
     if (leftS >= wantedS / 2 && doneS >= (keys.has(times[n]!) ? wantedS : MAX_RUN_S))
       starts.push(n);
   }
@@ -140,13 +144,13 @@ async function runsOf(
   part: Part,
   found: Packets,
   times: readonly number[],
-  { copies, ...sharing }: { copies: boolean; afterS: number; lanes: number },
+  { copies, ...sharing }: { copies: boolean; afterS: number; concurrency: number },
 ): Promise<Run[]> {
   const keys = new Set(
     found.packets.filter(({ type }) => type === 'key').map((key) => key.timestamp),
   );
   const frames = { times, keys, ...sharing };
-  const copy = copies ? await copiable(part.stretch, found, times) : null;
+  const copy = copies ? await copiable(part.period, found, times) : null;
   const starts = copy
     ? [
         ...runStarts(frames, 0, copy.from),
@@ -172,17 +176,17 @@ const median = (values: number[]): number | undefined =>
 async function stillRun(
   item: ReelItem,
   recording: Recording,
-  stretch: Stretch,
+  period: Period,
   reelStartS: number,
 ): Promise<Run> {
-  const [sink, options] = [new EncodedPacketSink(stretch.video), { metadataOnly: true }];
+  const [sink, options] = [new EncodedPacketSink(period.video), { metadataOnly: true }];
   const frame =
-    (await sink.getPacket(trackTime(stretch, item.endMs) - 1e-6, options)) ??
+    (await sink.getPacket(trackTime(period, item.endMs) - 1e-6, options)) ??
     (await sink.getFirstPacket(options));
   const [startS, { fps }] = [frame?.timestamp ?? 0, item.file];
   const length = Math.max(1, Math.round((lengthOf(item.reel) * fps) / 1000));
   const [plannedMs, endS] = [item.reel.startMs, startS + length / fps];
-  const part = { item, recording, stretch, plannedMs, startS, endS, reelStartS };
+  const part = { item, recording, period, plannedMs, startS, endS, reelStartS };
   const times = Array.from({ length }, (_, n) => startS + n / fps);
   return { part, times, isCopied: false, reelStartS };
 }
@@ -194,41 +198,42 @@ async function stillRun(
 export async function scheduleItems(
   items: readonly ReelItem[],
   recordingOf: (item: ReelItem) => Recording,
-  { copies, lanes, signal }: { copies: boolean; lanes: number; signal: AbortSignal },
+  { copies, concurrency, signal }: { copies: boolean; concurrency: number; signal: AbortSignal },
 ): Promise<Schedule> {
   const [parts, runs, frameLengths] = [[] as Part[], [] as Run[], [] as number[]];
   const totalMs = items.at(-1)?.reel.endMs ?? 0;
   let durationS = 0;
   const spans = items.flatMap((item) =>
-    stretchesIn(recordingOf(item), item).map((each) => ({ ...each, item })),
+    periodsIn(recordingOf(item), item).map((each) => ({ ...each, item })),
   );
-  for (const { item, stretch, span } of spans) {
+  for (const { item, period, span } of spans) {
     throwIfCancelled(signal);
     const recording = recordingOf(item);
     if (item.kind === 'still') {
-      const run = await stillRun(item, recording, stretch, durationS);
+      const run = await stillRun(item, recording, period, durationS);
       parts.push(run.part);
       runs.push(run);
       durationS += run.part.endS - run.part.startS;
       continue;
     }
     const plannedMs = item.reel.startMs + span.startMs - item.startMs;
-    const found = await packetsOf(stretch, span);
+    const found = await packetsOf(period, span);
     const times = found.packets.map(({ timestamp }) => timestamp).sort((a, b) => a - b);
     if (!times.length && lengthOf(span) <= MAX_SNAP_S * 1000) continue;
 
     const snap = (timeMs: number, frameS = Infinity): number => {
-      const cutS = trackTime(stretch, timeMs);
+      const cutS = trackTime(period, timeMs);
       return Math.abs(frameS - cutS) <= MAX_SNAP_S ? frameS : cutS;
     };
     const startS = snap(span.startMs, times[0]);
-    // An edit list may end a stretch within its last frame.
-    const isTrimmed = fileTimeMs(stretch, found.untilS) > stretch.endMs;
+    // An edit list may end a period within its last frame.
+    const isTrimmed = fileTimeMs(period, found.untilS) > period.endMs;
     const endS = snap(span.endMs, isTrimmed ? Infinity : found.untilS);
-    const part = { item, recording, stretch, plannedMs, startS, endS, reelStartS: durationS };
+    const part = { item, recording, period, plannedMs, startS, endS, reelStartS: durationS };
     parts.push(part);
     const afterS = (totalMs - plannedMs - lengthOf(span)) / 1000;
-    for (const run of await runsOf(part, found, times, { copies, afterS, lanes })) runs.push(run);
+    for (const run of await runsOf(part, found, times, { copies, afterS, concurrency }))
+      runs.push(run);
     frameLengths.push(median(times.slice(1).map((time, n) => time - times[n]!)) ?? endS - startS);
     durationS += endS - startS;
   }
@@ -236,11 +241,11 @@ export async function scheduleItems(
 }
 
 /** Where a part's frame lies on the plan's clock, by which its crop and overlays are timed. */
-export const plannedTime = ({ item, stretch, startS }: Part, timestampS: number): number =>
+export const plannedTime = ({ item, period, startS }: Part, timestampS: number): number =>
   item.reel.startMs +
   (item.kind === 'still'
     ? fileTimeMs({ zeroS: startS }, timestampS)
-    : fileTimeMs(stretch, timestampS) - item.startMs);
+    : fileTimeMs(period, timestampS) - item.startMs);
 
 /** Where a moment of the plan lies in the reel, once the cuts have moved onto frames. */
 export function scheduledTime({ parts }: Schedule, plannedMs: number): number {

@@ -63,13 +63,13 @@ export function soundTasks(
   }
 
   return parts.flatMap((part) => {
-    const { item, recording, stretch, startS, endS, reelStartS } = part;
+    const { item, recording, period, startS, endS, reelStartS } = part;
     const reelStart = samplesIn(reelStartS);
     const length = samplesIn(reelStartS + (endS - startS)) - reelStart;
     return Array.from({ length: Math.ceil(length / blockLength) }, (_, block) => async () => {
       const done = block * blockLength;
       const count = Math.min(blockLength, length - done);
-      const firstSample = samplesIn(startS - stretch.zeroS) + done;
+      const firstSample = samplesIn(startS - period.zeroS) + done;
       const sampleCount = count + fadeLengthOf(item.fadeOutMs);
       const onDamaged = (span: Span): void => onDamage(part, span);
       const wanted = { firstSample, sampleCount, sampleRate, channels, onDamage: onDamaged };

@@ -1,6 +1,6 @@
 import { ReelError, throwIfCancelled } from '../../core/errors';
 import type { Span } from '../../core/span';
-import type { Stretch } from '../recording/recording';
+import type { Period } from '../recording/recording';
 import type { ParameterSets } from '../h264/avc';
 import { DamageLog } from './damage-log';
 import { inOrder, type InOrder } from './in-order';
@@ -15,7 +15,7 @@ export interface Recipe {
   readonly format: PictureFormat;
   /** For a fast export; otherwise null. */
   readonly copying: {
-    readonly source: Stretch;
+    readonly source: Period;
     readonly copiedSets: ParameterSets;
     readonly ownSets: ParameterSets;
   } | null;
@@ -132,12 +132,12 @@ export async function writeMp4(
     const blocks = encoder
       ? soundTasks(schedule.parts, soundFormat, encoder, (part, span) => damage.add(part, span))
       : [];
-    const sound = inOrder(blocks, { lanes: 2, ahead: SOUND_BLOCKS_AHEAD });
+    const sound = inOrder(blocks, { concurrency: 2, ahead: SOUND_BLOCKS_AHEAD });
     const pictures = inOrder(
       schedule.runs
         .filter((run) => !run.isCopied)
         .map((run) => () => encodeRun(run, job, () => count(run))),
-      { lanes: platform.lanes, ahead: 2 * platform.lanes + 2 },
+      { concurrency: platform.concurrency, ahead: 2 * platform.concurrency + 2 },
     );
     undo.push(() => Promise.all([sound.stop(), pictures.stop()]));
 

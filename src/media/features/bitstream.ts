@@ -1,23 +1,23 @@
 import { bytesOf } from '../bytes';
-import type { Stretch } from '../recording/recording';
+import type { Period } from '../recording/recording';
 
 /** What a packet means to the frames around it. */
 export type PacketRole =
-  /** Nothing from here on refers to anything earlier. */
-  | 'restart'
+  /** An IDR frame: nothing from here on refers to anything earlier. */
+  | 'idr'
   /** No other frame refers to it. */
   | 'disposable'
-  /** Its parts do not add up to its length. */
+  /** Its NAL units do not add up to its length. */
   | 'broken'
   | 'ordinary';
 
-/** Judges a unit by its first two bytes; null for one that holds no picture. */
+/** Judges a NAL unit by its first two bytes; null for one that holds no picture. */
 type UnitReader = (first: number, second: number) => PacketRole | null;
 
 /** ITU-T H.264, table 7-1. */
 const readAvcUnit: UnitReader = (first) => {
   const type = first & 0x1f;
-  if (type === 5) return 'restart';
+  if (type === 5) return 'idr';
   if (type >= 1 && type <= 4) return (first & 0x60) === 0 ? 'disposable' : 'ordinary';
   // Later frames may depend on a parameter set, whichever frame brings it.
   return type === 7 || type === 8 ? 'ordinary' : null;
@@ -28,7 +28,7 @@ const hevcUnitReader =
   (temporalLayers: number): UnitReader =>
   (first, second) => {
     const type = (first >> 1) & 0x3f;
-    if (type === 19 || type === 20) return 'restart';
+    if (type === 19 || type === 20) return 'idr';
     if (type <= 14 && type % 2 === 0 && (second & 7) === temporalLayers) return 'disposable';
     return type <= 34 ? 'ordinary' : null;
   };
@@ -43,7 +43,7 @@ function roleOf(data: Uint8Array, lengthBytes: number, readUnit: UnitReader): Pa
     at += length;
   }
   if (at > data.length || roles.size === 0) return 'broken';
-  if (roles.has('restart')) return 'restart';
+  if (roles.has('idr')) return 'idr';
   return roles.has('disposable') && !roles.has('ordinary') ? 'disposable' : 'ordinary';
 }
 
@@ -51,7 +51,7 @@ function roleOf(data: Uint8Array, lengthBytes: number, readUnit: UnitReader): Pa
 export function roleReader({
   codec,
   config,
-}: Pick<Stretch, 'codec' | 'config'>): (data: Uint8Array) => PacketRole {
+}: Pick<Period, 'codec' | 'config'>): (data: Uint8Array) => PacketRole {
   const record = config.description && bytesOf(config.description);
   if (record && codec === 'avc') return (data) => roleOf(data, (record[4]! & 3) + 1, readAvcUnit);
   if (record && codec === 'hevc') {

@@ -20,8 +20,8 @@ export interface BatchControl extends Control {
 }
 
 /**
- * Sound is read in blocks that lie where they lie whatever the batch. An AAC decoder makes up some
- * noise of its own, which depends on where it started, and the rows must not.
+ * Sound is read in blocks at fixed positions, whatever the batch. An AAC decoder substitutes random
+ * noise for some bands, which depends on where it started, and the features must not.
  */
 const BLOCK_STEPS = 100;
 const PROGRESS_STEPS = 10;
@@ -75,7 +75,7 @@ async function pictureRows(
   const size = analysisSize(recording);
   const area = size.width * size.height;
   const timesMs = Array.from({ length: stepCount + 2 }, (_, n) => (firstStep + n - 1) * STEP_MS);
-  const tools = { decode, signal, scaler: createScaler(size, recording.stretches[0]) };
+  const tools = { decode, signal, scaler: createScaler(size, recording.periods[0]) };
 
   const picture = new Uint8Array(stepCount * rowBytes);
   const damaged: Span[] = [];

@@ -1,6 +1,6 @@
 import type { EncodedPacket } from 'mediabunny';
 import { ReelError, throwIfCancelled } from '../../core/errors';
-import { stretchAt, type Recording, type Stretch } from '../recording/recording';
+import { periodAt, type Recording, type Period } from '../recording/recording';
 import { neededPackets, planDecoding, type DecodingPlan } from './plan';
 import type { Scaler } from './scale';
 
@@ -11,7 +11,7 @@ export interface DecodedLuma {
 }
 
 export interface DecodingJob {
-  readonly stretch: Stretch;
+  readonly period: Period;
   /** From a key frame, in decoding order. */
   readonly packets: AsyncIterable<EncodedPacket>;
   /** Timestamps in microseconds. The pixels of other frames are never touched. */
@@ -42,7 +42,7 @@ async function* untilCancelled<T>(
 
 /** The plan's frames in order. After damage, decoding starts afresh at the next key frame. */
 async function* survivingFrames(
-  stretch: Stretch,
+  period: Period,
   plan: DecodingPlan,
   { decode, scaler, signal }: PictureTools,
 ): AsyncGenerator<DecodedLuma> {
@@ -55,9 +55,9 @@ async function* survivingFrames(
     groups.length > 0 && reachedUs < lastUs;
     softwareOnly = !softwareOnly
   ) {
-    const packets = untilCancelled(neededPackets(stretch, groups, wanted), signal);
+    const packets = untilCancelled(neededPackets(period, groups, wanted), signal);
     try {
-      for await (const frame of decode({ stretch, packets, wanted, scaler, softwareOnly })) {
+      for await (const frame of decode({ period, packets, wanted, scaler, softwareOnly })) {
         if (frame.timeUs <= reachedUs) continue;
         reachedUs = frame.timeUs;
         yield frame;
@@ -82,11 +82,11 @@ export async function* picturesAt(
   timesMs: readonly number[],
   tools: PictureTools,
 ): AsyncGenerator<Uint8Array | null> {
-  for (const stretch of new Set(timesMs.map((timeMs) => stretchAt(recording, timeMs)))) {
-    const own = timesMs.filter((timeMs) => stretchAt(recording, timeMs) === stretch);
-    const plan = await planDecoding(stretch, own);
+  for (const period of new Set(timesMs.map((timeMs) => periodAt(recording, timeMs)))) {
+    const own = timesMs.filter((timeMs) => periodAt(recording, timeMs) === period);
+    const plan = await planDecoding(period, own);
     let next = 0;
-    for await (const { timeUs, luma } of survivingFrames(stretch, plan, tools)) {
+    for await (const { timeUs, luma } of survivingFrames(period, plan, tools)) {
       for (; plan.frames[next]! <= timeUs; next++) yield plan.frames[next] === timeUs ? luma : null;
     }
     for (; next < own.length; next++) yield null;

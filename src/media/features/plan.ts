@@ -2,7 +2,7 @@ import { EncodedPacketSink, type EncodedPacket } from 'mediabunny';
 import { clamp } from '../../core/maths';
 import { contains, firstIndex } from '../../core/span';
 import { listPackets } from '../recording/frame-index';
-import { fileTimeMs, trackTime, type Stretch } from '../recording/recording';
+import { fileTimeMs, trackTime, type Period } from '../recording/recording';
 import { roleReader } from './bitstream';
 
 /** The least that must be decoded to see the frames nearest to some moments. */
@@ -34,17 +34,17 @@ function nearest(ascending: readonly number[], time: number): number {
 
 /** `timesMs` is ascending. */
 export async function planDecoding(
-  stretch: Stretch,
+  period: Period,
   timesMs: readonly number[],
 ): Promise<DecodingPlan> {
-  const sink = new EncodedPacketSink(stretch.video);
+  const sink = new EncodedPacketSink(period.video);
   const timesS = timesMs.map((time) =>
-    trackTime(stretch, clamp(time, stretch.startMs, stretch.endMs - 1)),
+    trackTime(period, clamp(time, period.startMs, period.endMs - 1)),
   );
   const first =
     (await sink.getKeyPacket(timesS[0]!, { verifyKeyPackets: true })) ??
     (await sink.getFirstPacket());
-  const listed = await listPackets(stretch, first, timesS[timesS.length - 1]!);
+  const listed = await listPackets(period, first, timesS[timesS.length - 1]!);
 
   const groups: { startUs: number; packets: PlannedPacket[] }[] = [];
   listed.forEach(({ type, microsecondTimestamp: timeUs }, n) => {
@@ -58,7 +58,7 @@ export async function planDecoding(
     .filter((timeUs) => timeUs >= groups[0]!.startUs)
     .sort((a, b) => a - b);
   const shown = decodable.filter((timeUs) =>
-    contains(stretch, fileTimeMs(stretch, (timeUs + 1) / 1e6)),
+    contains(period, fileTimeMs(period, (timeUs + 1) / 1e6)),
   );
   const candidates = shown.length > 0 ? shown : decodable;
   return { frames: timesS.map((time) => nearest(candidates, time * 1e6)), groups };
@@ -70,17 +70,17 @@ export async function planDecoding(
  * packet that is plainly damaged.
  */
 export async function* neededPackets(
-  stretch: Stretch,
+  period: Period,
   groups: readonly Group[],
   wanted: ReadonlySet<number>,
 ): AsyncGenerator<EncodedPacket> {
-  const roleOf = roleReader(stretch);
+  const roleOf = roleReader(period);
   const isWanted = ({ timeUs }: PlannedPacket): boolean => wanted.has(timeUs);
   const lastGroup = groups.findLastIndex(({ packets }) => packets.some(isWanted));
 
   for (const [index, { packets }] of groups.slice(0, lastGroup + 1).entries()) {
     const nextKey = index < lastGroup && (await groups[index + 1]!.packets[0]!.load());
-    const servesNext = nextKey && roleOf(nextKey.data) !== 'restart';
+    const servesNext = nextKey && roleOf(nextKey.data) !== 'idr';
     const needed = servesNext ? packets : packets.slice(0, packets.findLastIndex(isWanted) + 1);
     for (const planned of needed) {
       // Frames shown before the first key frame refer to a group that the decoder has not seen.

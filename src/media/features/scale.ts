@@ -1,6 +1,6 @@
 import type { Size } from '../../core/geometry';
 import { clamp } from '../../core/maths';
-import type { Stretch } from '../recording/recording';
+import type { Period } from '../recording/recording';
 import assembled from './scale-kernel.json';
 
 /** How a frame's luma lies in memory. */
@@ -12,14 +12,14 @@ export interface LumaLayout extends Size {
   readonly fullRange: boolean;
 }
 
-export type Orientation = Pick<Stretch, 'rotation' | 'flip'>;
+export type Orientation = Pick<Period, 'rotation' | 'flip'>;
 
 export interface Scaler {
   /** The size of the result before it is turned upright. */
   readonly storedSize: Size;
   /** Where to put the next frame's luma, which saves copying it twice. */
-  inbox(bytes: number): Uint8Array;
-  /** The inbox's picture: upright, averaged to the analysis size, and in video range. */
+  inputBuffer(bytes: number): Uint8Array;
+  /** The picture in `inputBuffer`: upright, averaged to the analysis size, and in video range. */
   scale(layout: LumaLayout): Uint8Array;
 }
 
@@ -137,7 +137,7 @@ export function createScaler(
 
   return {
     storedSize,
-    inbox(bytes) {
+    inputBuffer(bytes) {
       const lacking = INBOX_AT + bytes + SLACK_BYTES - memory.buffer.byteLength;
       if (lacking > 0) memory.grow(Math.ceil(lacking / PAGE_BYTES));
       return new Uint8Array(memory.buffer, INBOX_AT, bytes);

@@ -46,7 +46,7 @@ function join(steps: StepRange, parts: ReadonlyMap<Part, FeatureBatch>): Feature
 }
 
 /**
- * Keeps every worker busy to the end of a job. While one has nothing to do, the batch with the most
+ * Work stealing, to keep every worker busy to the end of a job. While one has nothing to do, the batch with the most
  * steps left hands it half of them. Otherwise the last batches would run on one core each.
  */
 export function batchSharer(

@@ -16,7 +16,7 @@ export interface SliceHeader {
 
 const PROFILES_WITH_CHROMA_FORMAT = [100, 110, 122, 244, 44, 83, 86, 118, 128, 138, 139, 134, 135];
 
-/** Reads a unit's content, skipping its escapes. Reading past the end throws a `RangeError`. */
+/** Reads a NAL unit's bits, without emulation-prevention bytes. Reading past the end throws a `RangeError`. */
 class BitReader {
   private at = 8;
 

@@ -1,4 +1,7 @@
-/** Just enough H.264 to move pictures between containers, and to join those of different encoders. */
+/**
+ * Just enough H.264 to move pictures between containers, and to join those of different encoders.
+ * A "unit" is a NAL unit, a "set" a parameter set (SPS or PPS), and a "record" an `avcC` box's content.
+ */
 
 const [SLICE, KEY_SLICE, SEI, SPS, PPS] = [1, 5, 6, 7, 8];
 const UNREGISTERED_DATA = 5;
@@ -14,11 +17,11 @@ const typeOf = (unit: Uint8Array): number => unit[0]! & 0x1f;
 export const isSlice = (unit: Uint8Array): boolean =>
   typeOf(unit) === SLICE || typeOf(unit) === KEY_SLICE;
 
-/** Whether a picture refers to nothing before it, and nothing after it refers past it (IDR). */
-export const startsAfresh = (units: readonly Uint8Array[]): boolean =>
+/** Whether a picture refers to nothing before it, and nothing after it refers past it. */
+export const isIdr = (units: readonly Uint8Array[]): boolean =>
   units.some((unit) => typeOf(unit) === KEY_SLICE);
 
-/** A maker's own notes. Some cameras write their location there. */
+/** An SEI message of the maker's own. Some cameras write their location there. */
 export const isPrivateData = (unit: Uint8Array): boolean =>
   typeOf(unit) === SEI && unit[1] === UNREGISTERED_DATA;
 
@@ -112,7 +115,7 @@ function idsIn(unit: Uint8Array): { skip: number; isId: readonly boolean[] } {
 /** Every id lies within this many bytes of a unit's start. */
 const HEAD_BYTES = 16;
 
-/** A unit's first bytes without their escapes, as a string of bits, and the rest as it is. */
+/** A unit's first bytes without emulation-prevention bytes (escapes), as a string of bits, and the rest as it is. */
 function splitHead(unit: Uint8Array): { bits: string; rest: Uint8Array } {
   let [bits, at] = ['', 0];
   // Ending on a byte that is not zero leaves the escapes of the rest valid.

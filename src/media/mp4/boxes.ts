@@ -84,7 +84,7 @@ export async function findBox(
 }
 
 export interface Fields {
-  word(): number;
+  uint32(): number;
   /** Four bytes or eight, as the box's version says. Only all ones, for "none", is negative. */
   time(): number;
 }
@@ -93,11 +93,11 @@ export interface Fields {
 export async function fieldsOf(file: OpenFile, box: Box, bytes: number): Promise<Fields> {
   const view = viewOf(await file.read(box.start, Math.min(box.end, box.start + bytes)));
   let at = 4;
-  const word = (): number => view.getUint32((at += 4) - 4);
+  const uint32 = (): number => view.getUint32((at += 4) - 4);
   const time = (): number => {
-    const words = view.getUint8(0) === 1 ? [word(), word()] : [word()];
+    const words = view.getUint8(0) === 1 ? [uint32(), uint32()] : [uint32()];
     if (words.every((each) => each === 0xffffffff)) return -1;
     return words.reduce((sum, each) => sum * 2 ** 32 + each);
   };
-  return { word, time };
+  return { uint32, time };
 }

@@ -9,7 +9,7 @@ export interface Patch {
   readonly bytes: Uint8Array;
 }
 
-/** A table of an index as runs: so many things in a row that share a value. */
+/** A run-length encoded sample table: each run is a count of entries that share a value. */
 interface Runs {
   readonly length: number;
   count(run: number): number;
@@ -75,22 +75,22 @@ function rewritten({ box }: Table, entries: readonly (readonly number[])[]): Pat
   return { start: box.start + 4, bytes };
 }
 
-const runsOf = ({ length, word }: Table): Runs => ({
+const runsOf = ({ length, int32 }: Table): Runs => ({
   length,
-  count: (run) => word(run, 0) >>> 0,
-  value: (run) => word(run, 1),
+  count: (run) => int32(run, 0) >>> 0,
+  value: (run) => int32(run, 1),
 });
 
 /** This table gives each run's first chunk in place of its length, and frames a chunk as its value. */
 function focusChunks(table: Table, frames: Range): Patch {
-  const { length, word } = table;
+  const { length, int32 } = table;
   const runs: Runs = {
     length,
-    count: (run) => (run + 1 < length ? word(run + 1, 0) - word(run, 0) : 1),
-    value: (run) => word(run, 1),
+    count: (run) => (run + 1 < length ? int32(run + 1, 0) - int32(run, 0) : 1),
+    value: (run) => int32(run, 1),
   };
   const kept = runsAt(runs, frames, (run) => runs.count(run) * runs.value(run));
-  let nextChunk = word(0, 0);
+  let nextChunk = int32(0, 0);
   const entries = merged(runs, kept).map(([count, value]) => [
     (nextChunk += count) - count,
     value,
@@ -103,19 +103,19 @@ function focusChunks(table: Table, frames: Range): Patch {
 function startOfDecoding(keyFrames: Table | null, frame: number): number {
   if (!keyFrames) return frame;
   let passed = 0;
-  while (passed < keyFrames.length && keyFrames.word(passed, 0) - 1 <= frame) passed++;
-  return passed < 2 ? 0 : keyFrames.word(passed - 2, 0) - 1;
+  while (passed < keyFrames.length && keyFrames.int32(passed, 0) - 1 <= frame) passed++;
+  return passed < 2 ? 0 : keyFrames.int32(passed - 2, 0) - 1;
 }
 
 /**
  * Patches that make a track's index exact only around `focus`, and short and rough elsewhere.
  *
- * Mediabunny makes an object of every entry. For a match that is up to 100 MB, and each lane of an
- * analysis would hold it all, though it reads a few minutes.
+ * Mediabunny makes an object of every entry. For a match that is up to 100 MB, and each worker of an
+ * analysis would hold it all, though it reads a few minutes. We found no report of it.
  */
 export function focusTrack(
   track: TrackHeader,
-  { durations, delays, keyFrames, chunks }: SampleTables,
+  { durations, compositionOffsets, keyFrames, chunks }: SampleTables,
   focus: Span,
 ): Patch[] {
   const [first, last] = [focus.startMs, focus.endMs].map((timeMs) =>
@@ -124,13 +124,13 @@ export function focusTrack(
   const frames: Range = [startOfDecoding(keyFrames, first! - SPARE), last! + SPARE];
 
   const patches: Patch[] = [];
-  for (const timing of [durations, delays]) {
+  for (const timing of [durations, compositionOffsets]) {
     if (!timing) continue;
     const runs = runsOf(timing);
     patches.push(rewritten(timing, merged(runs, runsAt(runs, frames, runs.count))));
   }
   // A track that changes its format midway tells so in this table, which must then stay as it is.
-  const hasOneFormat = Array.from({ length: chunks.length }, (_, n) => chunks.word(n, 2)).every(
+  const hasOneFormat = Array.from({ length: chunks.length }, (_, n) => chunks.int32(n, 2)).every(
     (id) => id === 1,
   );
   return hasOneFormat && chunks.length > 0 ? [...patches, focusChunks(chunks, frames)] : patches;

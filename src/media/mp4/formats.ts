@@ -34,8 +34,8 @@ async function declaredSets(file: OpenFile, { start, end }: Box): Promise<Uint8A
 }
 
 /**
- * A movie put together from several recordings declares a format for each, and Mediabunny heeds only
- * the last. This puts the right one's parameter sets before each key frame, where decoders heed them.
+ * A movie put together from several recordings declares a format for each, and Mediabunny reads only
+ * the last (we found no report of it). This puts the right parameter sets before each key frame.
  */
 export async function withDeclaredFormats(
   file: OpenFile,

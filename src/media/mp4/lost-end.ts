@@ -58,7 +58,8 @@ export async function findLostEnd(
     sampleTicks(tables, low + n),
   );
   const fromS = Math.min(...following) / track.ticksPerSecond;
-  const endS = sampleTicks({ ...tables, delays: null }, sampleCount) / track.ticksPerSecond;
+  const endS =
+    sampleTicks({ ...tables, compositionOffsets: null }, sampleCount) / track.ticksPerSecond;
   return {
     firstSample: low,
     fromS,

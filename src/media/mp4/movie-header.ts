@@ -20,16 +20,19 @@ export interface TrackHeader {
   /** The type of the first of those, such as `avc1`. */
   readonly format: string;
   readonly ticksPerSecond: number;
-  /** The track's own time where Mediabunny's timestamps are zero. It heeds only the first edit. */
+  /**
+   * The track's own time where Mediabunny's timestamps are zero. It applies only the first edit, and
+   * none at another speed: https://github.com/Vanilagy/mediabunny/issues/494
+   */
   readonly zeroS: number;
   /** What players show of the track, in order. There is at least one. */
-  readonly edits: readonly Edit[];
+  readonly edits: readonly MovieEdit[];
   /** Where in the movie players first show it at another speed. `edits` are all at normal speed. */
   readonly speedChangeS: number | undefined;
 }
 
 /** From `startS` to `endS` of the movie, players show the track from its own time `fromS`. */
-export interface Edit {
+export interface MovieEdit {
   readonly startS: number;
   readonly endS: number;
   readonly fromS: number;
@@ -40,7 +43,7 @@ const MAX_EDITS = 10_000;
 const NORMAL_RATE = 0x10000;
 /** An edit that takes up where the one before stopped, to within this, is no cut. */
 const SEAMLESS_S = 0.002;
-const UNEDITED: Edit = { startS: 0, endS: Infinity, fromS: 0 };
+const UNEDITED: MovieEdit = { startS: 0, endS: Infinity, fromS: 0 };
 
 /** Movie, track and media headers all begin with two dates and a number. */
 async function readDated(file: OpenFile, parent: Box, path: string) {
@@ -49,7 +52,7 @@ async function readDated(file: OpenFile, parent: Box, path: string) {
   const fields = await fieldsOf(file, box, 32);
   const created = fields.time();
   fields.time();
-  return { created, value: fields.word() };
+  return { created, value: fields.uint32() };
 }
 
 async function readEdits(
@@ -59,13 +62,13 @@ async function readEdits(
 ): Promise<Pick<TrackHeader, 'zeroS' | 'edits' | 'speedChangeS'>> {
   const list = await findBox(file, track, 'edts/elst');
   const entries = list && (await fieldsOf(file, list, 8 + 20 * MAX_EDITS));
-  const count = entries?.word() ?? 0;
+  const count = entries?.uint32() ?? 0;
   if (count > MAX_EDITS) throw new BrokenIndex('tooManyEdits');
-  const edits: Edit[] = [];
+  const edits: MovieEdit[] = [];
   let zeroS: number | undefined;
   let speedChangeS: number | undefined;
   for (let entry = 0, startS = 0; entries && entry < count; entry++) {
-    const [lengthS, from, rate] = [entries.time() / ticks.movie, entries.time(), entries.word()];
+    const [lengthS, from, rate] = [entries.time() / ticks.movie, entries.time(), entries.uint32()];
     const edit = { startS, endS: startS + lengthS, fromS: from / ticks.track };
     startS = edit.endS;
     if (from < 0) continue;

@@ -6,8 +6,7 @@ import { boxesIn, findBox, viewOf, type Box } from './boxes';
 export interface Table {
   readonly box: Box;
   readonly length: number;
-  /** Signed. */
-  word(entry: number, field: number): number;
+  int32(entry: number, field: number): number;
 }
 
 /** A track's index (ISO 14496-12, 8.6 and 8.7). A sample is a frame, or a packet of sound. */
@@ -15,7 +14,7 @@ export interface SampleTables {
   /** `stts`: runs of a count and a duration. */
   readonly durations: Table;
   /** `ctts`: runs of a count, and how long after its decoding a sample is shown. */
-  readonly delays: Table | null;
+  readonly compositionOffsets: Table | null;
   /** `stss`: the key frames, counted from 1. Null where every sample is one. */
   readonly keyFrames: Table | null;
   /** `stsc`: runs of a first chunk, the samples in each chunk, and their format. */
@@ -49,7 +48,7 @@ async function readTable(file: OpenFile, box: Box, fields: number): Promise<Tabl
   return {
     box,
     length,
-    word: (entry, field) => view.getInt32(ENTRIES_AT + 4 * (entry * fields + field)),
+    int32: (entry, field) => view.getInt32(ENTRIES_AT + 4 * (entry * fields + field)),
   };
 }
 
@@ -75,13 +74,13 @@ async function readSizes(
 
 /** How many chunks a run of the `chunks` table has. */
 function chunksIn({ chunks, chunkCount }: SampleTables, run: number): number {
-  const next = run + 1 < chunks.length ? chunks.word(run + 1, 0) : Infinity;
-  return Math.min(next, chunkCount + 1) - Math.min(chunks.word(run, 0), chunkCount + 1);
+  const next = run + 1 < chunks.length ? chunks.int32(run + 1, 0) : Infinity;
+  return Math.min(next, chunkCount + 1) - Math.min(chunks.int32(run, 0), chunkCount + 1);
 }
 
 function samplesIn(runs: Table): number {
   let total = 0;
-  for (let run = 0; run < runs.length; run++) total += runs.word(run, 0) >>> 0;
+  for (let run = 0; run < runs.length; run++) total += runs.int32(run, 0) >>> 0;
   return total;
 }
 
@@ -90,13 +89,15 @@ function checkAgreement(tables: SampleTables): void {
   const { chunks, sampleCount } = tables;
   let placed = 0;
   for (let run = 0; run < chunks.length; run++) {
-    const first = chunks.word(run, 0);
-    const isInOrder = run === 0 ? first === 1 : first >= chunks.word(run - 1, 0);
-    if (!isInOrder || chunks.word(run, 1) < 0) throw new BrokenIndex('outOfOrder');
-    placed += chunksIn(tables, run) * chunks.word(run, 1);
+    const first = chunks.int32(run, 0);
+    const isInOrder = run === 0 ? first === 1 : first >= chunks.int32(run - 1, 0);
+    if (!isInOrder || chunks.int32(run, 1) < 0) throw new BrokenIndex('outOfOrder');
+    placed += chunksIn(tables, run) * chunks.int32(run, 1);
   }
   const isTimed = Math.abs(samplesIn(tables.durations) - sampleCount) <= SPARE_DURATIONS;
-  const isOverlong = tables.delays && samplesIn(tables.delays) > sampleCount + SPARE_DURATIONS;
+  const isOverlong =
+    tables.compositionOffsets &&
+    samplesIn(tables.compositionOffsets) > sampleCount + SPARE_DURATIONS;
   if (placed !== sampleCount || !isTimed || isOverlong) throw new BrokenIndex('inconsistent');
 }
 
@@ -111,18 +112,22 @@ export async function readSampleTables(file: OpenFile, track: Box): Promise<Samp
     if (!box) throw new BrokenIndex('incomplete');
     return box;
   };
-  const [delays, keyFrames, offsetBox] = [find('ctts'), find('stss'), required('stco', 'co64')];
+  const [compositionOffsets, keyFrames, offsetBox] = [
+    find('ctts'),
+    find('stss'),
+    required('stco', 'co64'),
+  ];
   const isLong = offsetBox.type === 'co64';
   const offsets = await readTable(file, offsetBox, isLong ? 2 : 1);
   const tables: SampleTables = {
     durations: await readTable(file, required('stts'), 2),
-    delays: delays ? await readTable(file, delays, 2) : null,
+    compositionOffsets: compositionOffsets ? await readTable(file, compositionOffsets, 2) : null,
     keyFrames: keyFrames ? await readTable(file, keyFrames, 1) : null,
     chunks: await readTable(file, required('stsc'), 3),
     chunkCount: offsets.length,
     chunkOffset: (chunk) =>
-      (offsets.word(chunk, 0) >>> 0) * (isLong ? 2 ** 32 : 1) +
-      (isLong ? offsets.word(chunk, 1) >>> 0 : 0),
+      (offsets.int32(chunk, 0) >>> 0) * (isLong ? 2 ** 32 : 1) +
+      (isLong ? offsets.int32(chunk, 1) >>> 0 : 0),
     ...(await readSizes(file, required('stsz', 'stz2'))),
   };
   checkAgreement(tables);
@@ -136,11 +141,11 @@ export function chunkOf(
 ): { chunk: number; firstSample: number; format: number } {
   const { chunks } = tables;
   for (let run = 0, passed = 0; run < chunks.length; run++) {
-    const perChunk = chunks.word(run, 1);
+    const perChunk = chunks.int32(run, 1);
     const count = chunksIn(tables, run) * perChunk;
     if (sample < passed + count) {
       const into = Math.floor((sample - passed) / perChunk);
-      const [chunk, format] = [chunks.word(run, 0) - 1 + into, chunks.word(run, 2)];
+      const [chunk, format] = [chunks.int32(run, 0) - 1 + into, chunks.int32(run, 2)];
       return { chunk, firstSample: passed + into * perChunk, format };
     }
     passed += count;
@@ -151,16 +156,20 @@ export function chunkOf(
 /** Calls `visit` with the part of each run that lies before a sample. */
 function runsBefore(runs: Table, sample: number, visit: (count: number, value: number) => void) {
   for (let run = 0, left = sample; run < runs.length && left > 0; run++) {
-    const count = Math.min(left, runs.word(run, 0) >>> 0);
-    visit(count, runs.word(run, 1));
+    const count = Math.min(left, runs.int32(run, 0) >>> 0);
+    visit(count, runs.int32(run, 1));
     left -= count;
   }
 }
 
 /** When a sample is shown, in the track's own ticks. One past the last gives the track's length. */
-export function sampleTicks({ durations, delays }: SampleTables, sample: number): number {
-  let [decodedAt, delay] = [0, 0];
+export function sampleTicks(
+  { durations, compositionOffsets }: SampleTables,
+  sample: number,
+): number {
+  let [decodedAt, offset] = [0, 0];
   runsBefore(durations, sample, (count, duration) => (decodedAt += count * duration));
-  if (delays) runsBefore(delays, sample + 1, (_, value) => (delay = value));
-  return decodedAt + delay;
+  if (compositionOffsets)
+    runsBefore(compositionOffsets, sample + 1, (_, value) => (offset = value));
+  return decodedAt + offset;
 }

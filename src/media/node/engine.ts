@@ -16,8 +16,8 @@ import { endpointOf } from './endpoint';
 import { nodeHost } from './host';
 import type { NodeWorkerApi, WorkerSettings } from './worker';
 
-/** Each lane costs memory. Beyond these, further cores go to the lanes' decoders. */
-const MAX_LANES = 6;
+/** Each worker costs memory. Beyond these, further cores go to the workers' decoders. */
+const MAX_WORKERS = 6;
 /** A worker makes little garbage, so V8's usual 48 MB for it would only be memory held. */
 const resourceLimits = { maxYoungGenerationSizeMb: 6 };
 
@@ -73,11 +73,11 @@ export interface NodeEngine extends MediaEngine {
 /** The engine of the command line. Its uris are paths. */
 export function createNodeEngine(): NodeEngine {
   const cores = availableParallelism();
-  const lanes = Math.min(MAX_LANES, cores);
-  const decoderThreads = Math.ceil(cores / lanes);
-  const pool = createWorkerPool<NodeWorkerApi>(lanes, threadStarter({ decoderThreads }));
+  const concurrency = Math.min(MAX_WORKERS, cores);
+  const decoderThreads = Math.ceil(cores / concurrency);
+  const pool = createWorkerPool<NodeWorkerApi>(concurrency, threadStarter({ decoderThreads }));
   return {
-    lanes,
+    concurrency,
     probe: (path) => inspect(path, PROBED_SPAN, probe),
     frameTimes: (path, span) => inspect(path, span, (recording) => frameTimes(recording, span)),
     extractFrames: pooledExtractor<string>(pool),

@@ -4,7 +4,7 @@ import {
   AV_HWDEVICE_TYPE_VIDEOTOOLBOX,
 } from 'node-av/constants';
 import { HardwareDeviceContext } from 'node-av/lib';
-import type { Stretch } from '../recording/recording';
+import type { Period } from '../recording/recording';
 import { silenceLibav } from './libav';
 
 const DEVICE_TYPE =
@@ -24,10 +24,10 @@ function openDevice(): HardwareDeviceContext | null {
 }
 
 /**
- * The machine's video decoder, if it has one and the picture is costly enough. All lanes share
- * that one decoder, which for H.264 up to 1080p is no match for a core each.
+ * The machine's video decoder, if it has one and the picture is costly enough. All workers share
+ * that one decoder, which for H.264 up to 1080p is slower than decoding on every core.
  */
-export function hardwareFor({ codec, width, height }: Stretch): HardwareDeviceContext | null {
+export function hardwareFor({ codec, width, height }: Period): HardwareDeviceContext | null {
   const isCostly = codec === 'hevc' || (codec === 'avc' && width * height > 1920 * 1088);
   if (!isCostly) return null;
   return device === undefined ? (device = openDevice()) : device;

@@ -27,7 +27,7 @@ export function openDecoder(
   context.allocContext3(codec);
   if (description) context.extraData = Buffer.from(bytesOf(description));
   configure(context);
-  // One by one, because node-av's `open2Sync` crashes when it is given a dictionary.
+  // One by one: node-av's `open2Sync` crashes when given a dictionary. We found no report of it.
   for (const [name, value] of Object.entries(options)) context.setOption(name, String(value));
   const status = context.open2Sync(codec, null);
   if (status < 0) context.freeContext();
@@ -37,7 +37,7 @@ export function openDecoder(
 
 /** `tag` comes back as the `pts` of the packet's frame. */
 export function fillPacket(target: Packet, { data, type }: EncodedPacket, tag: number): void {
-  // node-av crashes on an empty buffer.
+  // node-av crashes on an empty buffer. We found no report of it.
   if (data.length === 0) throw new Error('The packet is empty.');
   target.unref();
   target.data = Buffer.from(data.buffer, data.byteOffset, data.byteLength);

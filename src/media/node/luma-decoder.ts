@@ -7,14 +7,15 @@ import { decodeSync, fillPacket } from './libav';
 import { LumaReader } from './luma-reader';
 import { openVideoDecoder } from './video-decoder';
 
-/** Decoder and graph push each other out of the processor's cache, so they take long turns. */
-const FRAMES_A_TURN = 16;
+/** Frames are decoded in batches, as the decoder and the graph evict each other from the CPU's cache. */
+const BATCH_FRAMES = 16;
 
 /**
- * Says which frames to use, and throws where the rest of a group is not to be trusted. One patched
- * frame leaves only a smear, so it costs a single step, which gets it reported, and not a rally.
+ * Says which decoded frames to use. The first frame of a group of pictures that the decoder had to
+ * conceal errors in only smears those after it, so just the next wanted frame is dropped, which gets
+ * the damage reported. A second such frame, or a damaged key frame, throws: the group is lost.
  */
-function damageJudge(): (frame: Frame, isWanted: boolean) => boolean {
+function damageFilter(): (frame: Frame, isWanted: boolean) => boolean {
   let [isSmeared, isUnreported] = [false, false];
   return (frame, isWanted) => {
     if (frame.keyFrame) isSmeared = false;
@@ -23,9 +24,9 @@ function damageJudge(): (frame: Frame, isWanted: boolean) => boolean {
       isSmeared = isUnreported = true;
     }
     if (!isWanted) return false;
-    const isUsable = !isUnreported;
+    const isDropped = isUnreported;
     isUnreported = false;
-    return isUsable;
+    return !isDropped;
   };
 }
 
@@ -34,22 +35,22 @@ function damageJudge(): (frame: Frame, isWanted: boolean) => boolean {
  * another thread and wrap every frame, though most are never looked at.
  */
 export async function* decodeLuma(
-  { stretch, packets, wanted, scaler, softwareOnly }: DecodingJob,
+  { period, packets, wanted, scaler, softwareOnly }: DecodingJob,
   threads: number,
 ): AsyncGenerator<DecodedLuma> {
-  const hardware = softwareOnly ? null : hardwareFor(stretch);
-  const context = openVideoDecoder(stretch.codec, stretch.config, { threads }, hardware);
+  const hardware = softwareOnly ? null : hardwareFor(period);
+  const context = openVideoDecoder(period.codec, period.config, { threads }, hardware);
   const [packet, frame] = [new Packet(), new Frame()];
   const reader = new LumaReader(scaler);
   packet.alloc();
   frame.alloc();
 
   const ready: DecodedLuma[] = [];
-  const judge = damageJudge();
+  const isUsable = damageFilter();
   function send(next: Packet | null): void {
     for (const decoded of decodeSync(context, next, frame)) {
       const timeUs = Number(decoded.pts);
-      if (judge(decoded, wanted.has(timeUs))) ready.push({ timeUs, luma: reader.read(decoded) });
+      if (isUsable(decoded, wanted.has(timeUs))) ready.push({ timeUs, luma: reader.read(decoded) });
     }
   }
 
@@ -57,7 +58,7 @@ export async function* decodeLuma(
     for await (const encoded of packets) {
       fillPacket(packet, encoded, encoded.microsecondTimestamp);
       send(packet);
-      if (ready.length >= FRAMES_A_TURN) yield* ready.splice(0);
+      if (ready.length >= BATCH_FRAMES) yield* ready.splice(0);
       // Nothing else here waits, and a request to cancel must get its turn.
       await setImmediate();
     }

@@ -34,7 +34,7 @@ export class LumaReader {
     const bits = lumaBits(copy.format as AVPixelFormat);
     if (bits === null) return this.readAsGrey();
     const plane = copy.data![0]!;
-    scaler.inbox(plane.length).set(plane);
+    scaler.inputBuffer(plane.length).set(plane);
     const fullRange = frame.colorRange === AVCOL_RANGE_JPEG;
     return scaler.scale({ width, height, stride: copy.linesize[0]!, bits, fullRange });
   }
@@ -63,8 +63,8 @@ export class LumaReader {
   private readAsGrey(): Uint8Array {
     const { width, height, data, linesize } = this.copy;
     const format = this.copy.format as AVPixelFormat;
-    const inbox = this.scaler.inbox(width * height);
-    const grey = Buffer.from(inbox.buffer, inbox.byteOffset, inbox.length);
+    const inputBuffer = this.scaler.inputBuffer(width * height);
+    const grey = Buffer.from(inputBuffer.buffer, inputBuffer.byteOffset, inputBuffer.length);
     const converter = new SoftwareScaleContext();
     converter.getContext(width, height, format, width, height, AV_PIX_FMT_GRAY8, SWS_POINT);
     converter.scaleSync(data!, linesize, 0, height, [grey], [width]);

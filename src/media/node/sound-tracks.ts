@@ -26,7 +26,7 @@ import { decodeSync } from './libav';
 
 /** Most decoders need a few packets to settle. */
 const RUN_UP_S = 0.25;
-/** These need one, and get just that, as from Mediabunny: the noise they make up depends on it. */
+/** These need one, and get only one, as in Mediabunny: the noise that they substitute depends on it. */
 const NEEDS_ONE_PACKET = [AV_CODEC_ID_AAC, AV_CODEC_ID_AC3, AV_CODEC_ID_EAC3];
 /** A seek may land a little late. */
 const SEEK_MARGIN_S = 0.5;
@@ -86,7 +86,7 @@ class StreamReader {
     if (demuxer.seekFrameSync(stream.index, target, AVSEEK_FLAG_BACKWARD) < 0) {
       demuxer.seekFrameSync(stream.index, target);
     }
-    // A fresh one, so that what it makes up does not depend on earlier reads.
+    // A fresh one, so that its substituted noise does not depend on earlier reads.
     this.decoder?.freeContext();
     const decoder = (this.decoder = openStreamDecoder(stream));
     let reachedS = -Infinity;

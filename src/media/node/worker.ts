@@ -2,7 +2,7 @@ import { parentPort, workerData } from 'node:worker_threads';
 import { expose } from 'comlink';
 import type { LumaDecoder } from '../features/pictures';
 import { featureCalls } from '../features/worker-side';
-import { recordingKeeper } from '../recording/recording-keeper';
+import { recordingCache } from '../recording/recording-cache';
 import { cancel } from '../workers/calls';
 import { endpointOf } from './endpoint';
 import { loadNodeGraphs } from './graphs';
@@ -18,12 +18,12 @@ const { decoderThreads } = workerData as WorkerSettings;
 const decode: LumaDecoder = (job) => decodeLuma(job, decoderThreads);
 const ffmpeg = loadFfmpeg();
 const host = { ...nodeHost, loadFfmpeg: async () => ffmpeg };
-const withKept = recordingKeeper();
+const withCached = recordingCache();
 
 const api = {
   cancel,
   ...featureCalls<string>(
-    (path, work, focus) => withKept(host, path, work, focus),
+    (path, work, focus) => withCached(host, path, work, focus),
     async () => ({ graphs: await loadNodeGraphs(), decode }),
   ),
 };

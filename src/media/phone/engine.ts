@@ -28,7 +28,7 @@ export function createPhoneEngine(host: PhoneHost): MediaEngine {
 
   return {
     // One batch decodes while the other waits on its graph. Many phones run no third 4K decoder.
-    lanes: 2,
+    concurrency: 2,
 
     probe: (source) =>
       reading([source], async () => {

@@ -1,13 +1,13 @@
 import { EncodedPacketSink, type EncodedPacket } from 'mediabunny';
 import { contains, intersect, type Span } from '../../core/span';
-import { fileTimeMs, stretchesIn, trackTime, type Recording, type Stretch } from './recording';
+import { fileTimeMs, periodsIn, trackTime, type Recording, type Period } from './recording';
 
 /** No decoder holds back more than 16 frames, so none comes later than that after its successors. */
 export const MAX_REORDERED = 16;
 
 /** The packets, without their data, in decoding order from `first` until all up to `untilS` are in. */
 export async function listPackets(
-  { video }: Stretch,
+  { video }: Period,
   first: EncodedPacket | null,
   untilS: number,
 ): Promise<EncodedPacket[]> {
@@ -21,23 +21,23 @@ export async function listPackets(
   return packets;
 }
 
-/** Every packet, without its data, that has to be decoded to see a span of a stretch. */
-export async function packetsAround(stretch: Stretch, span: Span): Promise<EncodedPacket[]> {
-  const [sink, options] = [new EncodedPacketSink(stretch.video), { metadataOnly: true }];
+/** Every packet, without its data, that has to be decoded to see a span of a period. */
+export async function packetsAround(period: Period, span: Span): Promise<EncodedPacket[]> {
+  const [sink, options] = [new EncodedPacketSink(period.video), { metadataOnly: true }];
   const first =
-    (await sink.getKeyPacket(trackTime(stretch, span.startMs), options)) ??
+    (await sink.getKeyPacket(trackTime(period, span.startMs), options)) ??
     (await sink.getFirstPacket(options));
-  return listPackets(stretch, first, trackTime(stretch, span.endMs));
+  return listPackets(period, first, trackTime(period, span.endMs));
 }
 
 /** The timestamps of the frames in a span, ascending, each rounded down. */
 export async function frameTimes(recording: Recording, span: Span): Promise<number[]> {
   const times = new Set<number>();
-  for (const { stretch } of stretchesIn(recording, span)) {
-    const shown = intersect(stretch, span);
+  for (const { period } of periodsIn(recording, span)) {
+    const shown = intersect(period, span);
     if (!shown) continue;
-    for (const { timestamp } of await packetsAround(stretch, shown)) {
-      const timeMs = fileTimeMs(stretch, timestamp);
+    for (const { timestamp } of await packetsAround(period, shown)) {
+      const timeMs = fileTimeMs(period, timestamp);
       if (contains(shown, timeMs)) times.add(timeMs);
     }
   }

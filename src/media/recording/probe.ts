@@ -14,19 +14,19 @@ const RATE_SAMPLE_MS = 30_000;
 /** Probing needs no more of the index than this, and its two ends. */
 export const PROBED_SPAN: Span = { startMs: 0, endMs: RATE_SAMPLE_MS };
 
-function checkLimits({ name, durationMs, stretches }: Recording): void {
+function checkLimits({ name, durationMs, periods }: Recording): void {
   if (durationMs > LIMITS.durationMs) throw badFile({ id: 'fileTooLong', name, durationMs });
-  for (const { width, height, config } of stretches) {
+  for (const { width, height, config } of periods) {
     const sides = [width, height, config.codedWidth ?? 0, config.codedHeight ?? 0];
     if (Math.max(...sides) <= LIMITS.pictureSide) continue;
     throw badFile({ id: 'pictureTooLarge', name, width, height });
   }
 }
 
-async function frameRate({ stretches: [stretch], durationMs }: Recording): Promise<number> {
-  const first = await new EncodedPacketSink(stretch.video).getFirstPacket({ metadataOnly: true });
-  const untilS = Math.max(first?.timestamp ?? 0, trackTime(stretch, 0)) + RATE_SAMPLE_MS / 1000;
-  const times = (await listPackets(stretch, first, untilS))
+async function frameRate({ periods: [period], durationMs }: Recording): Promise<number> {
+  const first = await new EncodedPacketSink(period.video).getFirstPacket({ metadataOnly: true });
+  const untilS = Math.max(first?.timestamp ?? 0, trackTime(period, 0)) + RATE_SAMPLE_MS / 1000;
+  const times = (await listPackets(period, first, untilS))
     .map(({ timestamp }) => timestamp)
     .filter((time) => time <= untilS)
     .sort((a, b) => a - b);

@@ -22,16 +22,17 @@ export interface Picture extends Size {
 }
 
 /**
- * A span of the file's clock over which one track plays without a jump. An ordinary file is one
- * stretch. An edit list makes several, and so do recordings that were joined end to end.
+ * A span of the file's clock over which one track plays without a jump, as in MPEG-DASH.
+ * An ordinary file is one period. An edit list makes several, and so do recordings that were
+ * joined end to end.
  */
-export interface Stretch extends Picture, Span {
+export interface Period extends Picture, Span {
   /** The track's timestamp, in seconds, that would fall on the file's time zero. */
   readonly zeroS: number;
 }
 
 /** The same for sound, which is edited on its own, and finer than a millisecond. */
-export interface SoundStretch {
+export interface SoundPeriod {
   readonly track: SoundTrack;
   readonly zeroS: number;
   readonly startS: number;
@@ -41,9 +42,9 @@ export interface SoundStretch {
 /** What a file shows, on the clock of its players. */
 export interface Contents {
   /** In order. Where one ends before the next begins, its last frame stays up. */
-  readonly stretches: readonly [Stretch, ...Stretch[]];
+  readonly periods: readonly [Period, ...Period[]];
   /** Empty when there is no sound, or none that can be decoded. */
-  readonly sounds: readonly SoundStretch[];
+  readonly sounds: readonly SoundPeriod[];
   readonly notes: readonly RecordingNote[];
   readonly recordedAt: number | null;
   readonly timecode?: Timecode;
@@ -58,24 +59,21 @@ export interface Recording extends Contents, Size {
 }
 
 /** A frame's timestamp on the file's clock, rounded down: what cuts are compared with. */
-export const fileTimeMs = ({ zeroS }: Pick<Stretch, 'zeroS'>, timestampS: number): number =>
+export const fileTimeMs = ({ zeroS }: Pick<Period, 'zeroS'>, timestampS: number): number =>
   // The nudge keeps 0.29 s, which floating point makes 289.99999 ms, at 290.
   Math.floor((timestampS - zeroS) * 1000 + 1e-4);
 
-export const trackTime = ({ zeroS }: Pick<Stretch, 'zeroS'>, timeMs: number): number =>
+export const trackTime = ({ zeroS }: Pick<Period, 'zeroS'>, timeMs: number): number =>
   zeroS + timeMs / 1000;
 
-export const stretchAt = ({ stretches }: Recording, timeMs: number): Stretch =>
-  stretches[Math.max(0, firstIndex(stretches, ({ startMs }) => startMs > timeMs) - 1)]!;
+export const periodAt = ({ periods }: Recording, timeMs: number): Period =>
+  periods[Math.max(0, firstIndex(periods, ({ startMs }) => startMs > timeMs) - 1)]!;
 
-/** Splits a span where each stretch begins. */
-export function stretchesIn(
-  { stretches }: Recording,
-  whole: Span,
-): { stretch: Stretch; span: Span }[] {
-  return stretches.flatMap((stretch, n) => {
-    const startMs = n === 0 ? -Infinity : stretch.startMs;
-    const span = intersect(whole, { startMs, endMs: stretches[n + 1]?.startMs ?? Infinity });
-    return span ? { stretch, span } : [];
+/** Splits a span where each period begins. */
+export function periodsIn({ periods }: Recording, whole: Span): { period: Period; span: Span }[] {
+  return periods.flatMap((period, n) => {
+    const startMs = n === 0 ? -Infinity : period.startMs;
+    const span = intersect(whole, { startMs, endMs: periods[n + 1]?.startMs ?? Infinity });
+    return span ? { period, span } : [];
   });
 }

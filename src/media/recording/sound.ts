@@ -1,6 +1,6 @@
 import type { AudioSample } from 'mediabunny';
 import type { Span } from '../../core/span';
-import type { Recording, SoundStretch } from './recording';
+import type { Recording, SoundPeriod } from './recording';
 import { resampling, type SampleRange } from './resample';
 
 export interface SoundRequest extends SampleRange {
@@ -44,9 +44,9 @@ function mixInto(planes: readonly Float32Array[], at: number, block: AudioSample
 const silence = (channels: number, length: number): Float32Array[] =>
   Array.from({ length: channels }, () => new Float32Array(length));
 
-/** One stretch's share of the samples asked for, with silence around it. */
-async function readStretch(
-  { track, zeroS, startS, endS }: SoundStretch,
+/** One period's share of the samples asked for, with silence around it. */
+async function readPeriod(
+  { track, zeroS, startS, endS }: SoundPeriod,
   request: SoundRequest,
 ): Promise<Float32Array[]> {
   const rate = await track.decodedRate();
@@ -75,8 +75,8 @@ export async function readSound(
   const { firstSample, sampleCount, sampleRate, channels } = request;
   const [fromS, toS] = [firstSample / sampleRate, (firstSample + sampleCount) / sampleRate];
   let sum: Float32Array[] | undefined;
-  for (const stretch of sounds.filter(({ startS, endS }) => startS < toS && endS > fromS)) {
-    const planes = await readStretch(stretch, request);
+  for (const period of sounds.filter(({ startS, endS }) => startS < toS && endS > fromS)) {
+    const planes = await readPeriod(period, request);
     sum?.forEach((plane, n) => planes[n]!.forEach((sample, at) => (plane[at]! += sample)));
     sum ??= planes;
   }

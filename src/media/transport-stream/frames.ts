@@ -1,6 +1,6 @@
-import { isSlice, parameterSetsIn, splitAtStartCodes, startsAfresh } from '../h264/avc';
+import { isSlice, parameterSetsIn, splitAtStartCodes, isIdr } from '../h264/avc';
 import { readSliceHeader, type Sequence, type SliceHeader } from '../h264/avc-headers';
-import { ticksBetween, unitsIn, type TransportStream, type Unit } from './packets';
+import { ticksBetween, unitsIn, type TransportStream, type PayloadUnit } from './packets';
 
 /** Its times are in ticks, and do not start again where the stream's clock does. */
 export interface IndexedFrame {
@@ -38,7 +38,7 @@ export function frameStartIn(payload: Uint8Array, codec: PictureStream['codec'])
   return first ? first.byteOffset - payload.byteOffset - START_CODE_BYTES : payload.length;
 }
 
-function judge({ codec, sequence }: PictureStream, unit: Unit) {
+function judge({ codec, sequence }: PictureStream, unit: PayloadUnit) {
   const head = unit.head(HEAD_PACKETS);
   const start = frameStartIn(head, codec);
   const isAligned = head.subarray(0, start).every((byte) => byte === 0);
@@ -53,9 +53,9 @@ function judge({ codec, sequence }: PictureStream, unit: Unit) {
   const slice = parts.find(isSlice);
   const own = slice ? parts.slice(0, parts.indexOf(slice) + 1) : parts;
   const header = slice && readSliceHeader(slice, sequence);
-  // Camcorders seldom start afresh, and muxers seldom mark a key frame: two signs of three will do.
+  // Camcorders seldom write IDR frames, and muxers seldom mark key frames, so two signs of three will do.
   const signs = [unit.isRandomAccess, parameterSetsIn(own).sps.length > 0, header?.isIntra ?? true];
-  const isKey = startsAfresh(own) || signs.filter(Boolean).length >= 2;
+  const isKey = isIdr(own) || signs.filter(Boolean).length >= 2;
   return { isKey, isAligned, field: header?.field ?? null };
 }
 

@@ -4,10 +4,10 @@ import {
   TICKS_PER_SECOND,
   unitsIn,
   type TransportStream,
-  type Unit,
+  type PayloadUnit,
 } from './packets';
 
-type Stamp = Pick<Unit, 'position' | 'pid' | 'dts'>;
+type Stamp = Pick<PayloadUnit, 'position' | 'pid' | 'dts'>;
 
 const BLOCK_BYTES = 2 * 2 ** 20;
 const GLANCE_BYTES = 64 * 1024;
@@ -22,7 +22,7 @@ const follows = (before: number, after: number): boolean => {
 const isNear = (a: number, b: number): boolean => Math.abs(ticksBetween(a, b)) <= LEAP_TICKS;
 
 /** The first frame of a stream within one block from `start`. */
-async function glance(stream: TransportStream, start: number, pid: number) {
+async function peekFrame(stream: TransportStream, start: number, pid: number) {
   for (let at = start; at < start + BLOCK_BYTES; at += GLANCE_BYTES) {
     const units = await unitsIn(stream, at, at + GLANCE_BYTES);
     const frame = units.find((unit) => unit.kind === 'picture' && unit.pid === pid);
@@ -41,7 +41,7 @@ class JoinFinder {
   private soundDts: number | undefined;
   private soundLeapt = false;
 
-  take(units: readonly Unit[]): void {
+  take(units: readonly PayloadUnit[]): void {
     const frames = units.filter(({ kind }) => kind === 'picture');
     for (const unit of units) {
       if (unit.position <= (this.frame?.position ?? -1)) continue;
@@ -70,14 +70,14 @@ class JoinFinder {
     [this.soundDts, this.soundLeapt] = [undefined, false];
   }
 
-  /** Whether the sound ran on through a stretch with no frames. */
+  /** Whether the sound ran on through a gap between frames. */
   private isPause(before: Stamp, dts: number): boolean {
     const { soundDts, soundLeapt } = this;
     const isLater = ticksBetween(before.dts, dts) > 0;
     return isLater && soundDts !== undefined && !soundLeapt && isNear(soundDts, dts);
   }
 
-  private replacesStream(unit: Unit, frames: readonly Unit[]): boolean {
+  private replacesStream(unit: PayloadUnit, frames: readonly PayloadUnit[]): boolean {
     const { pid, position } = this.frame!;
     const isListedAnew = this.tablePosition > position;
     const isRepeated = frames.some((other) => other.pid === pid && other.position > unit.position);
@@ -88,7 +88,7 @@ class JoinFinder {
 
 /**
  * The recordings in a transport stream, each with a clock of its own: one, unless files were joined
- * end to end. Where the clock runs steadily, a glance at each block is enough to tell.
+ * end to end. Where the clock runs steadily, the first frame of each block is enough to tell.
  */
 export async function findRecordings(stream: TransportStream): Promise<ByteRange[]> {
   const { size } = stream.file;
@@ -97,9 +97,9 @@ export async function findRecordings(stream: TransportStream): Promise<ByteRange
   for (let start = 0; start < size; start += BLOCK_BYTES) {
     const [end, { frame, steadyTicks }] = [start + BLOCK_BYTES, finder];
     // Soon after a join, or in a block that lasts long, a clock that started again could catch up.
-    const mayGlance = steadyTicks > 2 * LEAP_TICKS && blockTicks <= LEAP_TICKS;
+    const maySkip = steadyTicks > 2 * LEAP_TICKS && blockTicks <= LEAP_TICKS;
     const next =
-      frame && mayGlance && end + BLOCK_BYTES < size && (await glance(stream, end, frame.pid));
+      frame && maySkip && end + BLOCK_BYTES < size && (await peekFrame(stream, end, frame.pid));
     if (next && follows(frame.dts, next.dts)) finder.takeFrame(next);
     else finder.take(await unitsIn(stream, start, end));
     blockTicks = finder.steadyTicks - steadyTicks;

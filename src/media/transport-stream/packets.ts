@@ -1,7 +1,7 @@
 /** The packets of an MPEG transport stream (ISO 13818-1, 2.4.3), read a block of bytes at a time. */
 import type { OpenFile } from '../recording/host';
 
-export const PACKET_BYTES = 188;
+const PACKET_BYTES = 188;
 export const TICKS_PER_SECOND = 90_000;
 /** Timestamps have 33 bits, and start again from zero every 26.5 hours. */
 export const CLOCK_TICKS = 2 ** 33;
@@ -21,7 +21,7 @@ export interface TransportStream {
 }
 
 /** The start of a table, or of a PES packet: a frame, or some sound. */
-export interface Unit {
+export interface PayloadUnit {
   readonly position: number;
   readonly pid: number;
   readonly kind: 'table' | 'picture' | 'sound';
@@ -55,7 +55,7 @@ function nextPacket(bytes: Uint8Array, from: number, stride: number): number {
   return bytes.length;
 }
 
-/** Visits each whole packet until `visit` returns false, finding its step again after damage. */
+/** Visits each whole packet until `visit` returns false, resynchronising after damage. */
 function eachPacket(
   bytes: Uint8Array,
   { from, stride }: { from: number; stride: number },
@@ -101,7 +101,7 @@ export function gatherPayload(bytes: Uint8Array, stride: number, pid: number): U
 }
 
 /** Null for a PES packet with no time of its own, which continues the one before. */
-function unitAt(bytes: Uint8Array, at: number, stride: number, offset: number): Unit | null {
+function unitAt(bytes: Uint8Array, at: number, stride: number, offset: number): PayloadUnit | null {
   const [pid, from] = [pidAt(bytes, at), payloadAt(bytes, at)];
   const common = {
     position: offset + at,
@@ -122,11 +122,11 @@ export async function unitsIn(
   { file, stride }: TransportStream,
   start: number,
   end: number,
-): Promise<Unit[]> {
+): Promise<PayloadUnit[]> {
   // Starting a little early keeps a packet at the block's edge from being taken for its neighbour.
   const offset = Math.max(0, start - stride);
   const bytes = await file.read(offset, Math.min(file.size, end + OVERLAP_BYTES));
-  const units: Unit[] = [];
+  const units: PayloadUnit[] = [];
   eachPacket(bytes, { from: nextPacket(bytes, 0, stride), stride }, (at) => {
     if (offset + at >= end) return false;
     const unit = offset + at >= start && startsUnit(bytes, at) && unitAt(bytes, at, stride, offset);

@@ -18,7 +18,7 @@ import { idInFile, withPackets } from '../recording/packet-source';
 import { FrameIndex, frameStartIn, type IndexedFrame } from './frames';
 import { gatherPayload, TICKS_PER_SECOND, type TransportStream } from './packets';
 
-/** No frame is larger. A longer stretch between two is damage, or sound alone. */
+/** No frame is larger. A longer gap between two is damage, or sound alone. */
 const MAX_FRAME_BYTES = 32 * 2 ** 20;
 const NO_DATA = new Uint8Array(0);
 

@@ -26,7 +26,7 @@ export interface WorkerPool<Api> {
   close(): Promise<void>;
 }
 
-interface Lane<Api> {
+interface PoolWorker<Api> {
   readonly thread: Thread;
   readonly api: Remote<Api>;
   /** Set while a call is in hand. */
@@ -42,26 +42,26 @@ export function createWorkerPool<Api extends Cancellable>(
   size: number,
   start: StartThread,
 ): WorkerPool<Api> {
-  const lanes = new Set<Lane<Api>>();
+  const workers = new Set<PoolWorker<Api>>();
   const waiting = new Set<() => void>();
   const calls = new Set<Promise<unknown>>();
   const closing = new AbortController();
 
-  async function stop(lane: Lane<Api>): Promise<void> {
-    clearTimeout(lane.idleTimer);
-    if (lanes.delete(lane)) await lane.thread.stop();
+  async function stop(worker: PoolWorker<Api>): Promise<void> {
+    clearTimeout(worker.idleTimer);
+    if (workers.delete(worker)) await worker.thread.stop();
   }
 
-  function freeLane(): Lane<Api> | undefined {
-    const idle = [...lanes].find(({ fail }) => !fail);
-    if (idle || lanes.size >= size) return idle;
+  function freeWorker(): PoolWorker<Api> | undefined {
+    const idle = [...workers].find(({ fail }) => !fail);
+    if (idle || workers.size >= size) return idle;
     const thread = start((error) => {
-      void stop(lane);
-      lane.fail?.(error);
+      void stop(worker);
+      worker.fail?.(error);
     });
-    const lane: Lane<Api> = { thread, api: wrap<Api>(thread.endpoint) };
-    lanes.add(lane);
-    return lane;
+    const worker: PoolWorker<Api> = { thread, api: wrap<Api>(thread.endpoint) };
+    workers.add(worker);
+    return worker;
   }
 
   function wakeWaiting(): void {
@@ -69,41 +69,44 @@ export function createWorkerPool<Api extends Cancellable>(
     waiting.clear();
   }
 
-  async function runOn<T>(lane: Lane<Api>, call: () => Promise<Outcome<T>>): Promise<Outcome<T>> {
-    clearTimeout(lane.idleTimer);
-    lane.thread.setBusy?.(true);
+  async function runOn<T>(
+    worker: PoolWorker<Api>,
+    call: () => Promise<Outcome<T>>,
+  ): Promise<Outcome<T>> {
+    clearTimeout(worker.idleTimer);
+    worker.thread.setBusy?.(true);
     try {
       return await new Promise((resolve, reject) => {
-        lane.fail = reject;
+        worker.fail = reject;
         call().then(resolve, reject);
       });
     } catch (error) {
       // After a failure that the worker could not name, its state is not to be trusted.
-      void stop(lane);
+      void stop(worker);
       throw error;
     } finally {
-      lane.fail = undefined;
-      lane.thread.setBusy?.(false);
-      lane.idleTimer = setTimeout(() => void stop(lane), IDLE_MS);
-      (lane.idleTimer as { unref?(): void }).unref?.();
+      worker.fail = undefined;
+      worker.thread.setBusy?.(false);
+      worker.idleTimer = setTimeout(() => void stop(worker), IDLE_MS);
+      (worker.idleTimer as { unref?(): void }).unref?.();
       wakeWaiting();
     }
   }
 
   const run: WorkerPool<Api>['run'] = async (call, { signal, onProgress } = {}) => {
     const signals = signal ? [signal, closing.signal] : [closing.signal];
-    let lane: Lane<Api> | undefined;
+    let worker: PoolWorker<Api> | undefined;
     const onAbort = (): void =>
-      lane ? void (lane.api as Remote<Cancellable>).cancel() : wakeWaiting();
+      worker ? void (worker.api as Remote<Cancellable>).cancel() : wakeWaiting();
     for (const each of signals) each.addEventListener('abort', onAbort);
     try {
       for (;;) {
         signals.forEach(throwIfCancelled);
-        if ((lane = freeLane())) break;
+        if ((worker = freeWorker())) break;
         await new Promise<void>((wake) => waiting.add(wake));
       }
-      const { api } = lane;
-      const taken = lane;
+      const { api } = worker;
+      const taken = worker;
       // Progress has a channel of its own, on which it could arrive after the result.
       let isOver = false;
       const listener = proxy((share: number) => void (isOver || onProgress?.(share)));
@@ -116,7 +119,7 @@ export function createWorkerPool<Api extends Cancellable>(
   };
 
   const stopIdle = async (): Promise<void> =>
-    void (await Promise.all([...lanes].filter(({ fail }) => !fail).map(stop)));
+    void (await Promise.all([...workers].filter(({ fail }) => !fail).map(stop)));
 
   return {
     size,

@@ -38,7 +38,7 @@ function routeOf(format: string | null, colour: Colour): Route {
  */
 export class BrowserPainter {
   private result: Picture420 | undefined;
-  private inbox = new ArrayBuffer(0);
+  private inputBuffer = new ArrayBuffer(0);
   private canvas: { context: OffscreenCanvasRenderingContext2D; picture: Picture420 } | undefined;
   private deep: DeepPicture | undefined;
   private deinterlacers = [0, 1, 2].map(planeDeinterlacer);
@@ -123,10 +123,15 @@ export class BrowserPainter {
   }
 
   private async planesOf(frame: VideoFrame, route: Route): Promise<Views> {
-    if (this.inbox.byteLength !== frame.allocationSize())
-      this.inbox = new ArrayBuffer(frame.allocationSize());
-    const [y, u, v] = (await frame.copyTo(this.inbox)) as [PlaneLayout, PlaneLayout, PlaneLayout?];
-    const data = route === 'toneMap' ? new Uint16Array(this.inbox) : new Uint8Array(this.inbox);
+    if (this.inputBuffer.byteLength !== frame.allocationSize())
+      this.inputBuffer = new ArrayBuffer(frame.allocationSize());
+    const [y, u, v] = (await frame.copyTo(this.inputBuffer)) as [
+      PlaneLayout,
+      PlaneLayout,
+      PlaneLayout?,
+    ];
+    const data =
+      route === 'toneMap' ? new Uint16Array(this.inputBuffer) : new Uint8Array(this.inputBuffer);
     const start = ({ offset, stride }: PlaneLayout): Pick<View, 'data' | 'origin' | 'down'> => ({
       data,
       origin: offset / data.BYTES_PER_ELEMENT,

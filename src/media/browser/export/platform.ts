@@ -9,7 +9,7 @@ import type { ReelFile, SoundEncoder, SoundFormat } from '../../export/platform'
 import { writing } from '../../export/write-failure';
 
 /** Software codecs have threads of their own, hardware allows few sessions, and each holds frames. */
-const MAX_LANES = 3;
+const MAX_WORKERS = 3;
 /** The WebAssembly encoder moves all that is waiting each time it takes 1,024 samples. */
 const SLICE_SAMPLES = 16 * 1024;
 
@@ -69,7 +69,7 @@ export function exportInBrowser(
   request: ExportRequest,
   control?: Control,
 ): Promise<ExportResult> {
-  const lanes = Math.min(MAX_LANES, navigator.hardwareConcurrency);
-  const platform = { host, lanes, openPictureEncoder, openSoundEncoder, decodePng };
+  const concurrency = Math.min(MAX_WORKERS, navigator.hardwareConcurrency);
+  const platform = { host, concurrency, openPictureEncoder, openSoundEncoder, decodePng };
   return makeReel(request, { ...platform, openFile: () => openFile(target) }, control);
 }

@@ -51,11 +51,11 @@ export function nodePlatform(request: ExportRequest): Platform {
   const cores = availableParallelism();
   // Each encoder spreads over the cores by itself. A second fills the time while one starts or ends,
   // unless the picture is so large that memory matters more.
-  const lanes = cores > 1 && request.width * request.height <= MAX_PIXELS_FOR_TWO ? 2 : 1;
-  const threads = Math.ceil(Math.min(MAX_THREADS, 1.5 * cores) / lanes);
+  const concurrency = cores > 1 && request.width * request.height <= MAX_PIXELS_FOR_TWO ? 2 : 1;
+  const threads = Math.ceil(Math.min(MAX_THREADS, 1.5 * cores) / concurrency);
   return {
     host: nodeHost,
-    lanes,
+    concurrency,
     openFile: () => openFile(request.targetUri),
     openPictureEncoder: pictureEncoderOpener(threads),
     openSoundEncoder,

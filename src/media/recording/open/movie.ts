@@ -6,19 +6,19 @@ import { findLostEnd } from '../../mp4/lost-end';
 import type { TrackHeader } from '../../mp4/movie-header';
 import { findMatroskaFiles } from '../matroska';
 import { mapPackets } from '../packet-source';
-import type { Contents, SoundStretch, Stretch } from '../recording';
+import type { Contents, SoundPeriod, Period } from '../recording';
 import type { MovieIndex } from './movie-index';
 import type { Opening } from './opening';
 import { checkWholeFrames, describePicture, followsPlayableStill, mainVideo } from './picture';
 import { mainSound } from './sound';
 
-type Placing = Omit<SoundStretch, 'track'>;
+type PeriodTiming = Omit<SoundPeriod, 'track'>;
 
 /** An encoder's delay puts the first frame a little after zero, and players keep that. */
 const LATE_START_S = 0.5;
 
 /** Where a track plays on the file's clock, whose zero is `lateS` on the container's. */
-function placings(header: TrackHeader | undefined, lateS: number): Placing[] {
+function timingsOf(header: TrackHeader | undefined, lateS: number): PeriodTiming[] {
   if (!header) return [{ zeroS: lateS, startS: 0, endS: Infinity }];
   return header.edits.map(({ startS, endS, fromS }, n) => ({
     // The first edit is already in Mediabunny's timestamps.
@@ -42,7 +42,7 @@ export async function readMovie(
   opening: Opening,
   input: Input,
   index: MovieIndex,
-): Promise<Pick<Contents, 'stretches' | 'sounds' | 'notes'>> {
+): Promise<Pick<Contents, 'periods' | 'sounds' | 'notes'>> {
   const { host, file } = opening;
   let video = await mainVideo(input, file.name);
   const indexed = index.of(video);
@@ -61,23 +61,23 @@ export async function readMovie(
 
   const lateS = Math.min(frameS, sound.track?.firstS ?? frameS) > LATE_START_S ? frameS : 0;
   const usableS = lost ? lost.fromS - indexed.header.zeroS : endS;
-  const [first, ...rest] = placings(indexed?.header, lateS).flatMap(
-    ({ zeroS, ...placing }): Stretch[] => {
-      const startMs = Math.round(placing.startS * 1000);
-      const endMs = Math.round(Math.min(placing.endS, usableS - zeroS) * 1000);
+  const [first, ...rest] = timingsOf(indexed?.header, lateS).flatMap(
+    ({ zeroS, ...timing }): Period[] => {
+      const startMs = Math.round(timing.startS * 1000);
+      const endMs = Math.round(Math.min(timing.endS, usableS - zeroS) * 1000);
       return endMs > startMs ? [{ ...picture, zeroS, startMs, endMs }] : [];
     },
   );
   if (!first) throw cutShort(file.name);
 
   const { track } = sound;
-  const soundPlacings = placings(soundIndex?.header, lateS);
+  const soundTimings = timingsOf(soundIndex?.header, lateS);
   // Sound that outlasts the picture is never asked for, except to end a reel's last sample softly.
   const sounds = track
-    ? soundPlacings.map((placing) => ({
-        ...placing,
+    ? soundTimings.map((timing) => ({
+        ...timing,
         track,
-        ...(soundPlacings.length === 1 && { endS: Infinity }),
+        ...(soundTimings.length === 1 && { endS: Infinity }),
       }))
     : [];
 
@@ -104,5 +104,5 @@ export async function readMovie(
   if (host.usesVideoElement && (isDelayed || (await followsPlayableStill(host, input, video)))) {
     notes.push({ code: 'unplayable' });
   }
-  return { stretches: [first, ...rest], sounds, notes };
+  return { periods: [first, ...rest], sounds, notes };
 }

@@ -57,10 +57,10 @@ export async function readRecording(host: Host, file: OpenFile, focus?: Span): P
       .forEach((step) => step());
   try {
     const contents = await readContents({ host, file, onClose: (step) => steps.push(step) }, focus);
-    const { stretches } = contents;
+    const { periods } = contents;
     const notes = [...contents.notes];
-    if (stretches.some(({ isInterlaced }) => isInterlaced)) notes.push({ code: 'interlaced' });
-    const [{ width, height }, durationMs] = [stretches[0], stretches.at(-1)!.endMs];
+    if (periods.some(({ isInterlaced }) => isInterlaced)) notes.push({ code: 'interlaced' });
+    const [{ width, height }, durationMs] = [periods[0], periods.at(-1)!.endMs];
     return { ...contents, notes, name: file.name, file, width, height, durationMs, close };
   } catch (error) {
     close();

@@ -3,7 +3,7 @@ import { LIMITS } from '../../../core/limits';
 import type { RecordingNote } from '../../../core/recording-notes';
 import { badFile, cutShort } from '../failures';
 import type { ByteRange, OpenFile } from '../host';
-import type { Contents, SoundStretch, Stretch } from '../recording';
+import type { Contents, SoundPeriod, Period } from '../recording';
 import { findRecordings } from '../../transport-stream/joins';
 import { CLOCK_TICKS, openTransportStream, TICKS_PER_SECOND } from '../../transport-stream/packets';
 import { fastPictureTrack } from '../../transport-stream/picture-track';
@@ -20,7 +20,7 @@ const sliceOf = (file: OpenFile, { start, end }: ByteRange): OpenFile => ({
   read: (from, to) => file.read(start + from, start + to),
 });
 
-/** Each lane of an analysis opens its file again every few minutes of the match. */
+/** Each worker of an analysis opens its file again every few minutes of the match. */
 let lastFound: { identity: string; ranges: readonly ByteRange[] } | undefined;
 
 async function recordingsIn(file: OpenFile): Promise<readonly ByteRange[]> {
@@ -57,13 +57,13 @@ async function openPart(opening: Opening, range: ByteRange, startMs: number) {
   const zeroS = firstS - startMs / 1000;
   const endMs = Math.round((endS - zeroS) * 1000);
   if (!(endMs > startMs)) throw cutShort(file.name);
-  const stretch: Stretch = { ...picture, zeroS, startMs, endMs };
+  const period: Period = { ...picture, zeroS, startMs, endMs };
   const sound = track && {
     track,
     zeroS: zeroS + turnS,
     startS: startMs / 1000,
   };
-  return { stretch, sound, notes };
+  return { period, sound, notes };
 }
 
 /** A transport stream's clock starts anywhere, and again wherever files were joined end to end. */
@@ -73,15 +73,15 @@ export async function readTransportStream(opening: Opening): Promise<Contents> {
   if (ranges.length > LIMITS.files) {
     throw badFile({ id: 'tooManyJoins', name: file.name, joins: ranges.length - 1 });
   }
-  const [stretches, sounds] = [[] as Stretch[], [] as SoundStretch[]];
+  const [periods, sounds] = [[] as Period[], [] as SoundPeriod[]];
   const notes = new Map<string, RecordingNote>();
   const failures: unknown[] = [];
   for (const range of ranges) {
     try {
-      const part = await openPart(opening, range, stretches.at(-1)?.endMs ?? 0);
-      stretches.push(part.stretch);
+      const part = await openPart(opening, range, periods.at(-1)?.endMs ?? 0);
+      periods.push(part.period);
       // Only a join cuts sound that outlasts its picture.
-      const endS = range === ranges.at(-1) ? Infinity : part.stretch.endMs / 1000;
+      const endS = range === ranges.at(-1) ? Infinity : part.period.endMs / 1000;
       if (part.sound) sounds.push({ ...part.sound, endS });
       for (const note of part.notes) notes.set(note.code, note);
     } catch (error) {
@@ -89,12 +89,12 @@ export async function readTransportStream(opening: Opening): Promise<Contents> {
       failures.push(error);
     }
   }
-  const [first, ...rest] = stretches;
+  const [first, ...rest] = periods;
   if (!first) throw failures[0];
 
   const all = [...notes.values()];
-  if (rest.length > 0) all.push({ code: 'joined', parts: stretches.length });
+  if (rest.length > 0) all.push({ code: 'joined', parts: periods.length });
   if (failures.length > 0) all.push({ code: 'partsSkipped', parts: failures.length });
   if (host.usesVideoElement) all.push({ code: 'unplayable' });
-  return { stretches: [first, ...rest], sounds, notes: all, recordedAt: null };
+  return { periods: [first, ...rest], sounds, notes: all, recordedAt: null };
 }

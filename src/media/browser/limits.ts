@@ -1,2 +1,2 @@
 /** The browser's decoders have threads of their own, or one piece of hardware to share. */
-export const MAX_LANES = 4;
+export const MAX_WORKERS = 4;

@@ -15,7 +15,7 @@ export type WithRecording = <T>(
  * Like `withRecording`, for a worker's calls, which come one at a time. It keeps the last file's
  * parsed index, which is megabytes for a match, but finds the file anew on every call.
  */
-export function recordingKeeper(): WithRecording {
+export function recordingCache(): WithRecording {
   let file: OpenFile;
   let kept: { readonly identity: string; readonly recording: Recording } | undefined;
 
