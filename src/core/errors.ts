@@ -20,10 +20,10 @@ export class ReelError extends Error {
 
   constructor(
     readonly code: ErrorCode,
-    readonly reason: Message | string,
+    readonly reason: Message,
     options?: ErrorOptions,
   ) {
-    super(typeof reason === 'string' ? reason : word(reason), options);
+    super(word(reason), options);
   }
 }
 

@@ -1,4 +1,4 @@
-/** The stretch of time `[startMs, endMs)`. */
+/** The interval of time `[startMs, endMs)`. */
 export interface Span {
   readonly startMs: number;
   readonly endMs: number;

@@ -58,7 +58,7 @@ test('sound one step late is caught, and a failed step does not stop the rest', 
   late.copyWithin(GRAPHS.sound.rowBytes, 0);
   const failures = await failuresWith({
     extractFrames: async () => ({ picture: REFERENCE.picture, sound: late, damaged: [] }),
-    export: () => Promise.reject(new ReelError('codec', 'No encoder.')),
+    export: () => Promise.reject(new ReelError('codec', { id: 'phoneCannotExport' })),
   });
   expect(failures).toEqual(['Analyse it', 'Export a reel', 'Read the reel back']);
 });

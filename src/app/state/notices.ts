@@ -29,10 +29,7 @@ const BROWSER_FAILURES: Readonly<Record<string, Message>> = {
 
 /** What to tell the user of any failure. */
 export function reasonFor(error: unknown): Message {
-  if (error instanceof ReelError)
-    return typeof error.reason === 'string'
-      ? { id: 'storedSentence', text: error.reason }
-      : error.reason;
+  if (error instanceof ReelError) return error.reason;
   // Its own words are a programmer's, so they go to the log.
   console.warn(error);
   const known = error instanceof Error ? BROWSER_FAILURES[error.name] : undefined;

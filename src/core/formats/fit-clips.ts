@@ -19,24 +19,24 @@ export interface WantedReel {
 }
 
 /** A part of a segment that becomes one clip. */
-type Share = Span & { readonly play: Span | null };
+type Slice = Span & { readonly play: Span | null };
 
 const timesOf = (span: Span): string => `${span.startMs}-${span.endMs}`;
 
 /** Shares a segment among the rallies in it, cutting midway between them. */
-function divide({ startMs: firstMs, endMs: lastMs }: Span, rallies: readonly Span[]): Share[] {
+function divide({ startMs: firstMs, endMs: lastMs }: Span, rallies: readonly Span[]): Slice[] {
   const segment = { startMs: firstMs, endMs: lastMs };
   const plays = rallies.flatMap((rally) => intersect(rally, segment) ?? []).sort(byStart);
-  const shares: Share[] = [];
+  const slices: Slice[] = [];
   let startMs = firstMs;
   for (const [index, play] of plays.entries()) {
     const next = plays[index + 1];
     const endMs = next ? Math.floor((play.endMs + next.startMs) / 2) : lastMs;
     if (endMs <= startMs) continue;
-    shares.push({ startMs, endMs, play });
+    slices.push({ startMs, endMs, play });
     startMs = endMs;
   }
-  return shares.length ? shares : [{ ...segment, play: null }];
+  return slices.length ? slices : [{ ...segment, play: null }];
 }
 
 /** Takes out of `clips` the one that has most of its play inside `span`, if any has some. */

@@ -1,10 +1,11 @@
 import { releaseProxy, type Remote } from 'comlink';
 import { ReelError, type ErrorCode } from '../../core/errors';
+import type { Message } from '../../core/messages';
 import type { Control } from '../engine';
 
 /** A call's result on its way out of a worker. A thrown error would lose its code. */
 export type Outcome<T> =
-  { readonly value: T } | { readonly code: ErrorCode; readonly reason: ReelError['reason'] };
+  { readonly value: T } | { readonly code: ErrorCode; readonly reason: Message };
 
 export type ProgressListener = (share: number) => void;
 

@@ -6,7 +6,7 @@ import { addParts } from './add-parts';
 
 const engine = {
   async probe(uri: string) {
-    if (uri === 'notes.mp4') throw new ReelError('badFile', 'It is not a video.');
+    if (uri === 'notes.mp4') throw new ReelError('badFile', { id: 'phoneEmptyFile' });
     return sourceFile({ headHash: uri.replace('copy of ', '') });
   },
 } as unknown as MediaEngine;
@@ -21,7 +21,7 @@ it('keeps the good files of those picked, and names each that it cannot use', as
   expect(await add('a.mp4', 'notes.mp4', 'copy of a.mp4', 'b.mp4')).toEqual({
     names: ['a.mp4', 'b.mp4'],
     problems: [
-      '"notes.mp4": It is not a video.',
+      '"notes.mp4": The file is empty. Copy it from the camera again.',
       '"a.mp4" and "copy of a.mp4" are the same video. Leave one out.',
     ],
     notes: ['These files do not tell their order. Check it.'],

@@ -71,7 +71,7 @@ function Verdicts({ clip }: { readonly clip: Clip }): ReactElement {
   );
 }
 
-/** All that a row draws again while a slider or a handle is dragged. */
+/** The only part of a row that re-renders while a slider or a handle is dragged. */
 function Times({ clip }: { readonly clip: Clip }): ReactElement {
   const times = useProject((project) => timesOf(project, clip));
   return <Text variant="figure">{times}</Text>;

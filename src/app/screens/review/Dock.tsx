@@ -44,7 +44,7 @@ function finishedLabel(clips: readonly Clip[]): string {
   return unchecked ? `See the reel (${unchecked} unchecked)` : 'All checked. See the reel';
 }
 
-/** The verdicts on the selected clip, under the thumb. */
+/** The buttons that confirm or remove the selected clip, within the thumb's reach. */
 export function ClipDock({ withEdit }: { readonly withEdit: boolean }): ReactElement {
   const styles = useStyles();
   const session = useSession();
@@ -88,7 +88,7 @@ export function ClipDock({ withEdit }: { readonly withEdit: boolean }): ReactEle
   );
 }
 
-/** Takes the verdicts' place while the sliders hide the list. */
+/** Replaces those buttons while the sliders hide the list. */
 export function DoneDock(): ReactElement {
   const styles = useStyles();
   const session = useSession();
@@ -104,7 +104,7 @@ export function DoneDock(): ReactElement {
   );
 }
 
-/** The running total, and the ways on. */
+/** The reel's length, and the buttons that lead to the next screens. */
 export function ReelBar(): ReactElement {
   const styles = useStyles();
   const session = useSession();

@@ -41,7 +41,7 @@ function judge(clip: Clip, verdict: Verdict): boolean {
   return edit((project) => change(project, clip.id), name);
 }
 
-/** The verdict on a possible rally from its own row, which leaves the playhead where it is. */
+/** Accepts or dismisses a possible rally from its own row, and leaves the playhead where it is. */
 export function judgeInList(clip: Clip, verdict: Verdict): void {
   if (!judge(clip, verdict)) return;
   const number = rallyNumbers(currentProject()).get(clip.id);

@@ -17,7 +17,7 @@ export interface SessionState {
   readonly filter: Filter;
   /** On a phone, the two sets of tools take the list's place. */
   readonly panel: 'list' | 'edit' | 'length';
-  /** The stretch of the match that the timeline shows. */
+  /** The span of the match that the timeline shows. */
   readonly window: Span;
 }
 
@@ -80,7 +80,7 @@ export class Session {
     this.player.seek(span.startMs);
   }
 
-  /** Plays the next clip that waits for a verdict, under a filter that shows it. */
+  /** Plays the next clip that needs checking, under a filter that shows it. */
   openNextToCheck(): void {
     const { selectedId, filter } = this.store.getState();
     const next = nextToCheck(currentProject().clips, selectedId, filter, currentThreshold());

@@ -57,7 +57,7 @@ export function EventList(): ReactElement {
   );
 }
 
-/** The names, cut to their columns so that they still differ. The board's typeface is the heads' own. */
+/** The names, cut to fit their columns and still differ, as measured in the headings' typeface. */
 function useColumnNames(): Pair<string> {
   const names = useNames();
   const painter = useLoaded(loadPainter);

@@ -13,7 +13,7 @@ import { useShortNames } from './set-up';
 /** A longer name would push the button onto more lines. */
 const LONGEST_NAME = 14;
 
-/** The verdicts on the selected event, under the thumb. */
+/** The buttons that confirm or correct the selected event, within the thumb's reach. */
 export function ScoreDock(): ReactElement {
   const styles = useStyles();
   const session = useScoreSession();

@@ -39,7 +39,7 @@ export function ScoreOff(): ReactElement {
   );
 }
 
-/** The one thing that the picture cannot tell: which team is which. */
+/** Asks which team starts where, which the picture cannot tell. */
 export function StartingSides({
   halves,
 }: {

@@ -102,7 +102,7 @@ export class ScoreSession {
     this.store.setState({ selectedId: event.id });
   }
 
-  /** Plays a stretch where a rally may be missing or extra, and leaves its set's heading in view. */
+  /** Plays a span where a rally may be missing or extra, and leaves its set's heading in view. */
   look(place: Place, setNumber: number): void {
     this.setEndsOnly(false);
     this.held = place;

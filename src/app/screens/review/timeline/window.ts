@@ -1,7 +1,7 @@
 import { clamp } from '../../../../core/maths';
 import { lengthOf, type Span } from '../../../../core/span';
 
-// The window is the stretch of the match that the timeline shows.
+// The window is the span of the match that the timeline shows.
 
 export const MIN_WINDOW_MS = 2000;
 /** Around a framed clip: enough to see whether play goes on past either end. */
