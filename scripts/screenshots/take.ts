@@ -1,7 +1,7 @@
 // Takes the pictures in docs/images, by cutting the simulated sample in the built web app.
 import { createCanvas, loadImage } from '@napi-rs/canvas';
 import { mkdirSync, writeFileSync } from 'node:fs';
-import { expect, LAPTOP, LONG, test } from '../../e2e/support';
+import { expect, LAPTOP, LONG, testInNewProfile } from '../../e2e/support';
 
 const FOLDER = 'docs/images';
 const [GAP, EDGE] = [24, 3];
@@ -24,7 +24,7 @@ async function writeRow(name: string, shots: readonly Buffer[]): Promise<void> {
   writeFileSync(`${FOLDER}/${name}.webp`, await canvas.encode('webp', 80));
 }
 
-test('screenshots', async ({ app, page }) => {
+testInNewProfile('screenshots', async ({ app, page }) => {
   const shoot = async (): Promise<Buffer> => {
     await page.waitForTimeout(SETTLE_MS);
     return page.screenshot();
