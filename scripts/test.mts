@@ -40,6 +40,8 @@ const QUICK: readonly Step[] = [
   { command: 'vitest run --project rules', closing: VITEST_CLOSING },
 ];
 
+const isQuick = process.argv.includes('--quick');
+const steps = isQuick ? QUICK : ALL;
 const outcomes = new Map<Step, 'passed' | 'FAILED' | 'not run'>();
 const closingLines: string[] = [];
 
@@ -49,7 +51,7 @@ async function run(step: Step): Promise<void> {
   const began = Date.now();
   const child = spawn(step.command, { shell: true, stdio: ['ignore', 'pipe', 'pipe'] });
   // The browser's tests watch real playback, so the rest get the time that they leave over.
-  if (child.pid && step !== browser && !browser.needs?.includes(step)) {
+  if (child.pid && !isQuick && step !== browser && !browser.needs?.includes(step)) {
     setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
   }
   const parts: Buffer[] = [];
@@ -65,7 +67,6 @@ async function run(step: Step): Promise<void> {
   console.log(`${outcomes.get(step)}: ${step.command} (${seconds} s)`);
 }
 
-const steps = process.argv.includes('--quick') ? QUICK : ALL;
 const waiting = new Set(steps);
 const running = new Set<Promise<unknown>>();
 /** One more than the cores, since steps also wait: for the network, or for video to play. */
