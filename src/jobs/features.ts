@@ -11,7 +11,7 @@ import {
   type BlobStore,
   type FeatureChunk,
 } from '../store/feature-cache';
-import { inLanes } from './lanes';
+import { concurrently } from './concurrently';
 
 export interface FeatureTools {
   readonly engine: MediaEngine;
@@ -118,7 +118,7 @@ export async function gatherFeatures(
   }
   onProgress?.(allSteps ? doneSteps / allSteps : 1);
 
-  await inLanes(missing, engine.concurrency, signal, async (chunk, laneSignal) => {
+  await concurrently(missing, engine.concurrency, signal, async (chunk, chunkSignal) => {
     const { file, index, firstStep, stepCount } = chunk;
     let reported = 0;
     const report = (share: number): void => {
@@ -127,7 +127,7 @@ export async function gatherFeatures(
       reported = steps;
       onProgress?.(doneSteps / allSteps);
     };
-    const control = { signal: laneSignal, onProgress: report };
+    const control = { signal: chunkSignal, onProgress: report };
     const batch = await engine.extractFrames(file.uri, { firstStep, stepCount }, control);
     assembly.add(chunk, batch);
     try {

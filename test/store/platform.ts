@@ -22,7 +22,7 @@ export const platform = stand;
 
 vi.mock('../../src/app/platform/engine', () => ({
   engine: {
-    lanes: 1,
+    concurrency: 1,
     probe: async () => sourceFile(),
     extractFrames: async () => ({ picture: new Uint8Array(), sound: null, damaged: [] }),
     export: stand.export,

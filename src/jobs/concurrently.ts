@@ -1,12 +1,12 @@
 import { throwIfCancelled } from '../core/errors';
 
 /**
- * Works through `items` in order, `lanes` at a time. The first failure cancels the rest, and is
+ * Works through `items` in order, `concurrency` at a time. The first failure cancels the rest, and is
  * thrown once they have all stopped, so that nothing is still running when the caller cleans up.
  */
-export async function inLanes<T>(
+export async function concurrently<T>(
   items: readonly T[],
-  lanes: number,
+  concurrency: number,
   signal: AbortSignal | undefined,
   work: (item: T, signal: AbortSignal) => Promise<void>,
 ): Promise<void> {
@@ -17,7 +17,7 @@ export async function inLanes<T>(
   const queue = items.values();
   const failures: unknown[] = [];
 
-  const lane = async (): Promise<void> => {
+  const workThrough = async (): Promise<void> => {
     try {
       for (const item of queue) {
         throwIfCancelled(all.signal);
@@ -28,7 +28,7 @@ export async function inLanes<T>(
       stop();
     }
   };
-  await Promise.all(Array.from({ length: lanes }, lane));
+  await Promise.all(Array.from({ length: concurrency }, workThrough));
   signal?.removeEventListener('abort', stop);
   if (failures.length) throw failures[0];
 }
