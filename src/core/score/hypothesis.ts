@@ -178,22 +178,9 @@ export function playOn(hypothesis: Hypothesis, rally: MatchRally): Hypothesis {
     hypothesis.sideSwitchCost,
     sideSwitchCostOf(expected, set, switchedAt),
   );
-  const logit =
-    hypothesis.logit +
-    hypothesis.setEndCost -
-    setEndCost +
-    hypothesis.sideSwitchCost -
-    sideSwitchCost;
-  return {
-    logit,
-    proposals: hypothesis.proposals,
-    near,
-    expected,
-    set,
-    switchedAt,
-    setEndCost,
-    sideSwitchCost,
-  };
+  const added = setEndCost - hypothesis.setEndCost + sideSwitchCost - hypothesis.sideSwitchCost;
+  const [logit, proposals] = [hypothesis.logit - added, hypothesis.proposals];
+  return { logit, proposals, near, expected, set, switchedAt, setEndCost, sideSwitchCost };
 }
 
 /** Scores a rally that is followed by the set's due side switch. `near` is the near team after it. */

@@ -85,20 +85,8 @@ function servedNear({ serve }: Clip): number {
 
 type Facts = Pick<MatchRally, 'id' | 'clip' | 'startMs' | 'timeMs' | 'userWinner' | 'servedNear'>;
 
-const unlinkedRally = ({
-  id,
-  clip,
-  startMs,
-  timeMs,
-  userWinner,
-  servedNear,
-}: Facts): MatchRally => ({
-  id,
-  clip,
-  startMs,
-  timeMs,
-  userWinner,
-  servedNear,
+const unlinkedRally = (facts: Facts): MatchRally => ({
+  ...facts,
   nextServedNear: 0.5,
   pauseMs: null,
   missedAfter: 0,
