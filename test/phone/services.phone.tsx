@@ -3,6 +3,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Linking, Platform } from 'react-native';
 import { device } from '../../src/app/platform/device';
 import { featureStore } from '../../src/app/platform/feature-store';
+import type { Target } from '../../src/app/platform/contract';
 import { outputs } from '../../src/app/platform/outputs';
 import { recordings } from '../../src/app/platform/recordings';
 import { picker } from './support/phone';
@@ -87,3 +88,15 @@ if (isAndroid) {
     expect(copy.exists).toBe(false);
   });
 }
+
+test("a new export clears away earlier reels, but not another project's that is in use", async () => {
+  const written = async (name: string, inUse: Target[]): Promise<Target> => {
+    const target = (await outputs.chooseTarget(name, inUse))!;
+    new File(target.uri).writeSync('a reel');
+    return target;
+  };
+  const old = await written('Old.mp4', []);
+  const running = await written('Running.mp4', [old]);
+  await written('New.mp4', [running]);
+  expect([old, running].map(({ uri }) => new File(uri).exists)).toEqual([false, true]);
+});
