@@ -1,11 +1,12 @@
 import { defineConfig } from 'vitest/config';
 
-/** These run the built command, ffmpeg, Chromium or Python. The rest need only Node. */
+/** These work on video, or run the built command, ffmpeg, Chromium or Python. */
 const ON_VIDEO = [
   'test/{cli,media}/**/*.test.ts',
-  'test/{install,timelines}.test.ts',
+  'test/{graphs,install,timelines}.test.ts',
   'test/phone/{device-check,engine,index-first}.test.ts',
   'src/sim/recording.test.ts',
+  'eval/index.test.ts',
 ];
 
 export default defineConfig({
