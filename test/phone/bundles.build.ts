@@ -12,7 +12,7 @@ const output = tempDir();
 const COMPILER =
   process.platform === 'darwin' ? 'osx-bin' : process.arch === 'x64' && 'linux64-bin';
 const NOT_FOR_PHONES =
-  /\.web\.|\/(browser|cli|sim|media\/(node|export|features|recording|workers))\/|node_modules\/(@?mediabunny|onnxruntime|comlink|idb-keyval|react-dom|react-native-web|canvaskit|@napi-rs|node-av|commander)/;
+  /\.web\.|\/(browser|cli|sim|media\/(node|export(?!\/request)|features|recording|workers))\/|node_modules\/(@?mediabunny|onnxruntime|comlink|idb-keyval|react-dom|react-native-web|canvaskit|@napi-rs|node-av|commander)/;
 
 interface Metadata {
   fileMetadata: Record<string, { bundle: string; assets: { path: string; ext: string }[] }>;
