@@ -1,7 +1,7 @@
 import type { Quality, QualityCause } from '../../quality';
 import { FRAME_STEPS } from '../footage';
 import { meanOver, quantile } from '../../maths';
-import { brightness, contrast, isAnalysed, shake } from '../features/rows';
+import { brightness, isAnalysed, shake } from '../features/rows';
 import type { JudgedProposal } from './judge-proposals';
 import type { ScoredStretch } from './logits';
 
@@ -9,15 +9,15 @@ import type { ScoredStretch } from './logits';
 const LEAST_EXPECTED_F1 = 0.7;
 /** In pixels a step, a quarter of the time. A tripod stays under 0.5. */
 const MOVING_CAMERA = 1.5;
-/** A picture is dark when its mean luma is under the first, or its contrast under the second. */
-const DARK = { brightness: 80, contrast: 15 };
+/** A picture is dark when its mean luma, which runs from 16 to 235, is usually under this. */
+const DARK = 80;
 /** The share of the kept rallies' time in which the ball is seen in flight, on usual footage. */
 const LEAST_BALL_SHARE = 0.5;
 
 const total = (values: readonly number[]): number => values.reduce((sum, value) => sum + value, 0);
 
 /** The event F1 that the chances add up to, counting what was not kept as missed. */
-export function expectedF1(proposals: readonly JudgedProposal[]): number {
+function expectedF1(proposals: readonly JudgedProposal[]): number {
   const kept = proposals.filter((proposal) => proposal.kept);
   const right = total(kept.map(({ isRight }) => isRight));
   const rallies = total(
@@ -38,16 +38,15 @@ export function judgeQuality(
       Array.from({ length: frameCount }, (_, frame) => firstStep + frame * FRAME_STEPS),
     )
     .filter((step) => isAnalysed(picture, step));
-  const [shakes, lumas, contrasts] = [shake, brightness, contrast].map((field) =>
-    steps.map((step) => field(picture, step)),
-  ) as [number[], number[], number[]];
+  const shakes = steps.map((step) => shake(picture, step));
+  const lumas = steps.map((step) => brightness(picture, step));
   const kept = proposals.filter((proposal) => proposal.kept);
   const ballShares = kept.map(({ airtime, from, to }) => airtime / (to - from));
 
   const applies: Record<QualityCause, boolean> = {
     cameraMoving: quantile(shakes, 0.75) > MOVING_CAMERA,
     ballRarelySeen: meanOver(ballShares, 0, kept.length) < LEAST_BALL_SHARE,
-    tooDark: quantile(lumas, 0.5) < DARK.brightness || quantile(contrasts, 0.5) < DARK.contrast,
+    tooDark: lumas.length > 0 && quantile(lumas, 0.5) < DARK,
   };
   const causes = (Object.keys(applies) as QualityCause[]).filter((cause) => applies[cause]);
   return { grade: 'poor', causes };
