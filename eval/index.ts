@@ -92,7 +92,7 @@ new Command('npm run eval --')
     'simulated four-minute matches; each takes about a minute',
     parseCount,
   )
-  .option('--minutes <length>', "the length of each of the grid's recordings", parseMinutes, 2)
+  .option('--minutes <length>', "the length of each of the grid's recordings", parseMinutes, 1)
   .option('--venues <name...>', "only these of the grid's venues")
   .addOption(new Option('--forms <name...>', "only these of the grid's forms").choices(FORM_NAMES))
   .option('--videos <dir>', "where the grid's videos are kept", join(__dirname, '../.cache/grid'))

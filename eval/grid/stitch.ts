@@ -38,7 +38,7 @@ const ENCODING = [
 /** A file that is there already is whole, and keeps its cached features. */
 function makeVideo(path: string, options: readonly (string | number)[]): void {
   if (existsSync(path)) return;
-  const partial = `${path}.partial`;
+  const partial = `${path}.${process.pid}.partial`;
   execFileSync('ffmpeg', ['-v', 'error', '-y', ...options.map(String), '-f', 'mp4', partial]);
   renameSync(partial, path);
 }
