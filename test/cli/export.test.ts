@@ -126,7 +126,7 @@ describe('bad input gets one line, and writes nothing', () => {
     ['cut long.mp4 -o out.mp4 --ignore 0-70', /cover the whole game range/],
     ['cut long.mp4 -o out.mp4 --before 11', /between 0 and 10 seconds/],
     ['cut long.mp4 -o out.mp4 --court 0.8,0,0.5,1', /shares of the picture/],
-    ['cut long.mp4 -o out.mp4 --csv out.mp4', /named for two outputs/],
+    ['cut long.mp4 -o out.mp4 --csv out.txt --otio out.txt', /named for two outputs/],
     ['cut long.mp4 -o absent/out.mp4', /Cannot write "absent\/out.mp4": its folder does not exist/],
     ['cut long.mp4 -o .', /not the name of an ordinary file/],
     ['export long.mp4 --edit-list short.json -o out.mp4', /for another recording: "renamed.mp4"/],
