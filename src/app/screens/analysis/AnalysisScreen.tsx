@@ -111,15 +111,35 @@ function Found({
     );
   }
 
-  const reviewLabel = possible
-    ? `Check ${countOf(possible, 'possible rally', 'possible rallies')}`
-    : 'Add rallies by hand';
+  const advice = filmingAdvice(quality).map(({ why, nextTime }) => (
+    <Notice key={why} tone="warning" message={`${why} ${nextTime}`} />
+  ));
+
+  if (possible > 0) {
+    const label = `Check ${countOf(possible, 'possible rally', 'possible rallies')}`;
+    return (
+      <ProjectScreen
+        title="Analysis"
+        footer={<Button kind="primary" label={label} onPress={review} />}
+      >
+        <Poster
+          drawing={<CameraSpot />}
+          title="No rally is certain"
+          message="This recording was hard to read. Accept or dismiss each possible rally with one tap."
+        >
+          {advice}
+          {warnings}
+        </Poster>
+      </ProjectScreen>
+    );
+  }
+
   return (
     <ProjectScreen
       title="Analysis"
       footer={
         <>
-          <Button label={reviewLabel} onPress={review} />
+          <Button label="Add rallies by hand" onPress={review} />
           <Button
             kind="primary"
             label="Change the game range"
@@ -133,9 +153,7 @@ function Found({
         title="No rallies found"
         message={`Check that the game range holds play${hasCourt ? ', and that your court’s frame takes in both teams and the ball' : ''}. The ball must be in view: next time, set the camera high and steady behind an end line.`}
       >
-        {filmingAdvice(quality).map(({ why, nextTime }) => (
-          <Notice key={why} tone="warning" message={`${why} ${nextTime}`} />
-        ))}
+        {advice}
         {warnings}
       </Poster>
     </ProjectScreen>
