@@ -1,6 +1,6 @@
 import type { Quality, QualityCause } from '../../quality';
 import { FRAME_STEPS } from '../footage';
-import { meanOver, quantile } from '../../maths';
+import { meanOver, quantile, sumOver } from '../../maths';
 import { brightness, isAnalysed, shake } from '../features/rows';
 import type { JudgedProposal } from './judge-proposals';
 import type { ScoredStretch } from './logits';
@@ -14,13 +14,11 @@ const DARK = 80;
 /** The share of the kept rallies' time in which the ball is seen in flight, on usual footage. */
 const LEAST_BALL_SHARE = 0.5;
 
-const total = (values: readonly number[]): number => values.reduce((sum, value) => sum + value, 0);
-
 /** The event F1 that the chances add up to, counting what was not kept as missed. */
 function expectedF1(proposals: readonly JudgedProposal[]): number {
   const kept = proposals.filter((proposal) => proposal.kept);
-  const right = total(kept.map(({ isRight }) => isRight));
-  const rallies = total(
+  const right = sumOver(kept.map(({ isRight }) => isRight));
+  const rallies = sumOver(
     proposals.filter(({ origin }) => origin !== 'remainder').map(({ isRally }) => isRally),
   );
   return kept.length ? (2 * right) / (kept.length + rallies) : 0;

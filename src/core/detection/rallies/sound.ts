@@ -1,6 +1,6 @@
 import type { Evidence, Run } from './decoder';
 import { FRAME_STEPS, frameAt, framesIn, type Stretch } from '../footage';
-import { logitOf, maxOver, meanOver, quantile, sigmoid } from '../../maths';
+import { logitOf, maxOver, meanOver, quantile, sigmoid, sumOver } from '../../maths';
 import { crowdBandDb, impactLevelDb, impactRiseDb } from '../features/rows';
 import { findWhistles } from '../features/whistle';
 
@@ -106,11 +106,9 @@ export function judgeSound(
     const atRallies = runs.flatMap((found, index) =>
       found.map((run) => marks[index]![bound === 'start' ? run.from : run.to]!),
     );
-    const total = (values: ArrayLike<number>): number =>
-      meanOver(values, 0, Infinity) * values.length;
-    const [hits, count] = [total(atRallies), atRallies.length];
+    const [hits, count] = [sumOver(atRallies), atRallies.length];
     const byChance =
-      (marks.reduce((sum, mark) => sum + total(mark), 0) + 1) /
+      (marks.reduce((sum, mark) => sum + sumOver(mark), 0) + 1) /
       (marks.reduce((sum, mark) => sum + mark.length, 0) + 2);
     const spread = Math.sqrt(count * byChance * (1 - byChance));
     if (hits < 3 || hits - count * byChance < SIGNIFICANCE * spread) continue;
