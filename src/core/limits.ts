@@ -5,6 +5,9 @@ export const LIMITS = {
   pictureSide: 8192,
   files: 100,
   clips: 10_000,
+  tagsPerClip: 40,
+  /** In characters. */
+  noteLength: 500,
   /** An edit list or a project file. */
   documentBytes: 10_000_000,
 } as const;

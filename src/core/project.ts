@@ -2,9 +2,10 @@ import { z } from 'zod';
 import { LIMITS } from './limits';
 import { saying } from './messages';
 import { qualitySchema } from './quality';
-import { NO_SCORE, scoreStateSchema } from './score/state';
+import { NO_SCORE, scoreStateSchema, teamSchema } from './score/state';
 import { cutOptionsSchema, DEFAULT_SETTINGS, type Settings } from './settings';
 import { durationOf, sourceFileSchema, type Sources } from './source';
+import { playerSchema, tagSchema } from './tags';
 
 const timeMs = z.int().nonnegative();
 const share = z.number().min(0).max(1);
@@ -17,6 +18,18 @@ export type CourtSide = z.infer<typeof courtSideSchema>;
 /** A part of the upright picture, in shares of its width and height from the top left. */
 export const areaSchema = z.object({ x: share, y: share, width: share, height: share });
 export type Area = z.infer<typeof areaSchema>;
+
+/** A place in the upright picture, in the same shares. */
+export const pointSchema = z.object({ x: share, y: share });
+export type Point = z.infer<typeof pointSchema>;
+
+/** Where and when the user tapped a player. The reel stands still there, and draws a ring. */
+export const spotlightSchema = pointSchema.extend({
+  matchMs: timeMs,
+  /** Whom it rings, so that one player's reel does not ring another. Null if the user has not said. */
+  player: playerSchema.nullable(),
+});
+export type Spotlight = z.infer<typeof spotlightSchema>;
 
 export const clipSchema = z.object({
   id: z.string(),
@@ -38,6 +51,12 @@ export const clipSchema = z.object({
   /** Toss to dead ball, remembered once a trim has made the padding part of the raw bounds. */
   play: spanSchema.nullable(),
   serve: z.object({ side: courtSideSchema, confidence: share }).nullable(),
+  // An edit list of version 1 may lack the rest.
+  tags: z.array(tagSchema).max(LIMITS.tagsPerClip).readonly().default([]),
+  note: z.string().max(LIMITS.noteLength).default(''),
+  spotlights: z.array(spotlightSchema).max(LIMITS.tagsPerClip).readonly().default([]),
+  /** The centre of a cropped reel's window, where the user has set it. Null follows the play. */
+  aim: pointSchema.nullable().default(null),
 });
 export type Clip = z.infer<typeof clipSchema>;
 
@@ -80,6 +99,8 @@ export const projectSchema = cutOptionsSchema.extend({
   /** The ids of the clips chosen as the best minutes; null while the reel holds every rally. */
   highlights: z.array(z.string()).max(LIMITS.clips).readonly().nullable(),
   score: scoreStateSchema,
+  /** Whose side "won", "lost", "serving" and "receiving" are told from. */
+  ourTeam: teamSchema,
   createdAt: z.int(),
   updatedAt: z.int(),
 });
@@ -119,6 +140,7 @@ export function createProject(
     paddingAfterMs: settings.defaultPaddingAfterMs,
     mergeGapMs: settings.defaultMergeGapMs,
     score: NO_SCORE,
+    ourTeam: 'A',
     createdAt: start.now,
     updatedAt: start.now,
   };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { saying, type Message } from './messages';
+import { tagSchema } from './tags';
 
 export const MAX_PADDING_MS = 10_000;
 export const MAX_MERGE_GAP_MS = 15_000;
@@ -26,6 +27,8 @@ export const settingsSchema = z.object({
   defaultMergeGapMs: mergeGapMs.default(4000),
   confidenceThreshold: z.number().min(0).max(1).default(0.6),
   exportResolution: resolutionSchema.default('source'),
+  /** The players and the user's own plays, which every project offers. */
+  tags: z.array(tagSchema).readonly().default([]),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -27,6 +27,9 @@ const CLIP: Encodings<Clip> = {
   manualTrim: 'boolean',
   play: 'json',
   serve: 'json',
+  tags: 'json',
+  spotlights: 'json',
+  aim: 'json',
 };
 
 function encode(fields: object, encodings: Encodings<Record<string, unknown>>): Row {

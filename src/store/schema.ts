@@ -74,6 +74,15 @@ export const MIGRATIONS: readonly string[] = [
   UPDATE exports SET error = json_object('id', 'storedSentence', 'text', error)
     WHERE error IS NOT NULL;
   ALTER TABLE projects DROP COLUMN status`,
+
+  // Tags and notes, saved reels, and the queue of jobs. A saved reel outlives its projects.
+  `ALTER TABLE projects ADD COLUMN ourTeam TEXT NOT NULL DEFAULT 'A';
+  ALTER TABLE clips ADD COLUMN tags TEXT NOT NULL DEFAULT '[]';
+  ALTER TABLE clips ADD COLUMN note TEXT NOT NULL DEFAULT '';
+  ALTER TABLE clips ADD COLUMN spotlights TEXT NOT NULL DEFAULT '[]';
+  ALTER TABLE clips ADD COLUMN aim TEXT NOT NULL DEFAULT 'null';
+  CREATE TABLE reels (id TEXT PRIMARY KEY, json TEXT NOT NULL, updatedAt INTEGER NOT NULL) STRICT;
+  CREATE TABLE jobs (id TEXT PRIMARY KEY, position INTEGER NOT NULL, json TEXT NOT NULL) STRICT`,
 ];
 
 /** Brings a database up to date. A step that fails leaves it at the version before. */

@@ -32,7 +32,7 @@ describe('a project file', () => {
 
   const saved = write(projectWith([10, 20], [30, 40]));
   it.each([
-    [saved.replace('"version":2', '"version":3'), 'is a version 3 project file'],
+    [saved.replace('"version":3', '"version":4'), 'is a version 4 project file'],
     [saved.replace('"id":"c2"', '"id":"c1"'), 'contradict each other'],
     [saved.slice(0, 200), 'not valid JSON'],
     ['{"version":1,"segments":[]}', 'it is an edit list'],

@@ -18,8 +18,11 @@ function toVersion2({ status, ...project }: Fields): Fields {
   };
 }
 
+/** Clips gain tags, a note, spotlights and an aim, which their schema fills in where they are absent. */
+const toVersion3 = (project: Fields): Fields => ({ ...project, ourTeam: 'A' });
+
 /** Entry `n` takes a project from version `n + 1` to the next. Add to the end; never edit one. */
-const UPGRADES: readonly ((project: Fields) => Fields)[] = [toVersion2];
+const UPGRADES: readonly ((project: Fields) => Fields)[] = [toVersion2, toVersion3];
 
 export const PROJECT_VERSION = UPGRADES.length + 1;
 

@@ -34,6 +34,13 @@ export const EDITING = {
   splitTooNearEdge: 'A split must leave at least 1 second on each side.',
   playheadOutsideGame: 'Move the playhead into the game range to add a rally.',
 
+  playerEmpty: 'Give the player a name or a number.',
+  playEmpty: 'Give the play a name.',
+  shirtNumberTooLong: ({ max }: { max: number }) =>
+    `A shirt number can have at most ${max} characters.`,
+  tooManyTags: `A rally can have at most ${LIMITS.tagsPerClip} tags, and as many spotlights.`,
+  noteTooLong: `A note can have at most ${LIMITS.noteLength} characters.`,
+
   notAnalysedYet: ({ spans }: { spans: readonly Span[] }) => {
     const listed = spans.slice(0, LISTED_SPANS).map((span) => formatSpan(span));
     const more = spans.length > LISTED_SPANS ? ` and ${spans.length - LISTED_SPANS} more` : '';

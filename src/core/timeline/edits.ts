@@ -32,7 +32,7 @@ function withClips(project: Project, clips: Clip[]): Project {
 }
 
 /** Every edit marks its clip reviewed, so that re-analysis never undoes it. */
-const edit = (project: Project, id: string, ...changes: Partial<Clip>[]): Project => {
+export const editClip = (project: Project, id: string, ...changes: Partial<Clip>[]): Project => {
   const clip = findClip(project, id);
   return withClips(project, [
     ...project.clips.filter((other) => other !== clip),
@@ -48,25 +48,25 @@ function choosing(id: string, project: Project): Project {
     : { ...project, highlights: [...highlights, id] };
 }
 
-export const markReviewed = (project: Project, id: string): Project => edit(project, id, {});
+export const markReviewed = (project: Project, id: string): Project => editClip(project, id, {});
 
 /** "Not a rally": out of the reel and out of the score. It also dismisses a possible rally. */
 export const removeClip = (project: Project, id: string): Project =>
-  edit(project, id, { kept: false, leftOut: false, starred: false });
+  editClip(project, id, { kept: false, leftOut: false, starred: false });
 
 /** Brings back a clip that is out of the reel, or accepts a possible rally. */
 export const restoreClip = (project: Project, id: string): Project =>
-  choosing(id, edit(project, id, { kept: true, leftOut: false }));
+  choosing(id, editClip(project, id, { kept: true, leftOut: false }));
 
 /** Out of the reel, while its point still counts. */
 export const leaveOutClip = (project: Project, id: string): Project =>
-  edit(project, id, { kept: true, leftOut: true, starred: false });
+  editClip(project, id, { kept: true, leftOut: true, starred: false });
 
 export const starClip = (project: Project, id: string, starred: boolean): Project =>
-  edit(starred ? restoreClip(project, id) : project, id, { starred });
+  editClip(starred ? restoreClip(project, id) : project, id, { starred });
 
-/** Who trims or splits a possible rally takes it for a rally. Marking it reviewed alone would dismiss it. */
-const accepting = (project: Project, id: string): Project =>
+/** Who trims, splits or tags a possible rally takes it for a rally. Marking it reviewed alone would dismiss it. */
+export const accepting = (project: Project, id: string): Project =>
   isPossible(findClip(project, id)) ? restoreClip(project, id) : project;
 
 /**
@@ -108,7 +108,7 @@ export function trimClip(
   // No frame begins at the game's end, yet a clip that holds its last frame ends there.
   const at =
     edge === 'end' && timeMs >= high ? high : snapToFrame(allowed, clamp(timeMs, low, high));
-  return edit(accepting(project, id), id, {
+  return editClip(accepting(project, id), id, {
     rawStartMs: edge === 'start' ? at : shown.startMs,
     rawEndMs: edge === 'end' ? at : shown.endMs,
     manualTrim: true,
@@ -119,18 +119,21 @@ export function trimClip(
 const canSplit = (clip: Clip, timeMs: number): boolean =>
   timeMs - clip.rawStartMs >= MIN_CLIP_MS && clip.rawEndMs - timeMs >= MIN_CLIP_MS;
 
-/** The first half keeps the clip's id and its serve. */
+/** The first half keeps the clip's id and its serve. Both keep its tags and its note. */
 export function splitClip(project: Project, id: string, timeMs: number): Project {
   const at = Math.floor(timeMs);
-  if (!canSplit(findClip(project, id), at)) {
+  const clip = findClip(project, id);
+  if (!canSplit(clip, at)) {
     throw new ReelError('invalid', { id: 'splitTooNearEdge' });
   }
   const second = nextClipId(project);
-  const split = edit(
+  const early = clip.spotlights.filter(({ matchMs }) => matchMs < at);
+  const late = clip.spotlights.filter(({ matchMs }) => matchMs >= at);
+  const split = editClip(
     accepting(project, id),
     id,
-    { origin: 'split', rawEndMs: at },
-    { origin: 'split', rawStartMs: at, id: second, serve: null },
+    { origin: 'split', rawEndMs: at, spotlights: early },
+    { origin: 'split', rawStartMs: at, id: second, serve: null, spotlights: late },
   );
   return isPassedOver(split, findClip(split, id)) ? split : choosing(second, split);
 }
@@ -150,6 +153,10 @@ export const plainClip = (id: string, span: Span): Clip => ({
   manualTrim: false,
   play: null,
   serve: null,
+  tags: [],
+  note: '',
+  spotlights: [],
+  aim: null,
 });
 
 /** Adds a missed rally: five seconds either side of the playhead. */

@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import { saying } from './messages';
+
+export const MAX_TAG_LENGTH = 30;
+export const MAX_NUMBER_LENGTH = 3;
+
+/** Typed text on one line, with each letter in one spelling however the keyboard composed it. */
+const tidy = (text: string): string =>
+  text
+    .normalize('NFC')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+
+const nameSchema = z
+  .string()
+  .overwrite(tidy)
+  .max(MAX_TAG_LENGTH, saying({ id: 'nameTooLong', max: MAX_TAG_LENGTH }));
+
+/** A name, a shirt number, or both. The number is text, since "0" and "00" are different shirts. */
+export const playerSchema = z
+  .object({
+    kind: z.literal('player'),
+    name: nameSchema,
+    number: z
+      .string()
+      .overwrite(tidy)
+      .max(MAX_NUMBER_LENGTH, saying({ id: 'shirtNumberTooLong', max: MAX_NUMBER_LENGTH })),
+  })
+  .refine(({ name, number }) => !!(name || number), saying({ id: 'playerEmpty' }));
+export type Player = z.infer<typeof playerSchema>;
+
+export const playSchema = z.object({
+  kind: z.literal('play'),
+  name: nameSchema.min(1, saying({ id: 'playEmpty' })),
+});
+export type Play = z.infer<typeof playSchema>;
+
+/** A tag holds its own words, so a project file needs nothing from the device that made it. */
+export const tagSchema = z.discriminatedUnion('kind', [playerSchema, playSchema]);
+export type Tag = Player | Play;
+
+export const STANDARD_PLAYS: readonly Play[] = ['Kill', 'Ace', 'Block', 'Dig'].map((name) => ({
+  kind: 'play',
+  name,
+}));
+
+export const isPlayer = (tag: Tag): tag is Player => tag.kind === 'player';
+
+/** "Maya, 12", "Maya", "12" or "Ace". */
+export const labelOf = (tag: Tag): string =>
+  isPlayer(tag) ? [tag.name, tag.number].filter(Boolean).join(', ') : tag.name;
+
+/** Equal for two tags that are the same but for capitals. */
+export const tagKey = (tag: Tag): string => `${tag.kind}:${labelOf(tag).toLowerCase()}`;
+
+export const isSameTag = (a: Tag, b: Tag): boolean => tagKey(a) === tagKey(b);
+
+export const hasTag = ({ tags }: { readonly tags: readonly Tag[] }, tag: Tag): boolean =>
+  tags.some((own) => isSameTag(own, tag));
+
+/** Each tag once, in the order and spelling of its first appearance. */
+export function distinctTags<T extends Tag>(tags: Iterable<T>): T[] {
+  const byKey = new Map<string, T>();
+  for (const tag of tags) if (!byKey.has(tagKey(tag))) byKey.set(tagKey(tag), tag);
+  return [...byKey.values()];
+}
+
+/** Reads a player as people type one: "Maya, 12", "Maya 12", "#12 Maya", "Maya" or "12". */
+export function playerFromText(text: string): Player {
+  const line = tidy(text.normalize('NFKC'));
+  const [, before, name = '', after] =
+    /^(?:#?(\d+)(?:[\s,]+|$))?(.*?)(?:(?:[\s,]+#?|#)(\d+))?$/.exec(line) ?? [];
+  if (before && after) return { kind: 'player', name: line, number: '' };
+  return { kind: 'player', name: name.replace(/[\s,]+$/, ''), number: before ?? after ?? '' };
+}
+
+/** Whether typed text means this tag: its label, or a player's name or number alone. */
+export function answersTo(tag: Tag, text: string): boolean {
+  const typed = tidy(text).toLowerCase();
+  if (!isPlayer(tag)) return tag.name.toLowerCase() === typed;
+  const { name, number } = playerFromText(typed);
+  const isSameName = tag.name.normalize('NFKC').toLowerCase() === name;
+  return !!(name || number) && (!name || isSameName) && (!number || tag.number === number);
+}
