@@ -92,5 +92,5 @@ class CrashGuard extends Component<{ children: ReactNode }, { message: string | 
 }
 
 const useStyles = makeStyles((colours) => ({
-  app: { flex: 1, backgroundColor: colours.floor },
+  app: { flex: 1, backgroundColor: colours.background },
 }));

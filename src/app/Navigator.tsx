@@ -17,15 +17,21 @@ import { AnalysisScreen } from './screens/analysis/AnalysisScreen';
 import { DeviceCheckScreen } from './screens/device-check/DeviceCheckScreen';
 import { ExportScreen } from './screens/export/ExportScreen';
 import { GameRangeScreen } from './screens/game-range/GameRangeScreen';
+import { HelpScreen } from './screens/help/HelpScreen';
 import { NewProjectScreen } from './screens/new-project/NewProjectScreen';
 import { PreviewScreen } from './screens/preview/PreviewScreen';
 import { ProjectsScreen } from './screens/projects/ProjectsScreen';
+import { QueueScreen } from './screens/queue/QueueScreen';
+import { ReelScreen } from './screens/reels/ReelScreen';
+import { ReelsScreen } from './screens/reels/ReelsScreen';
 import { RelinkScreen } from './screens/relink/RelinkScreen';
 import { ReviewScreen } from './screens/review/ReviewScreen';
 import { ScoreScreen } from './screens/score/ScoreScreen';
 import { SettingsScreen } from './screens/settings/SettingsScreen';
+import { StatsScreen } from './screens/stats/StatsScreen';
+import { WatchScreen } from './screens/watch/WatchScreen';
 import { useOpenProject } from './state/project';
-import { useColours, useScheme } from './theme';
+import { SchemeOverride, useColours, useScheme } from './theme';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<Routes>();
@@ -45,6 +51,7 @@ function Tabs(): ReactElement {
       screenLayout={({ children }) => <TabPage>{children}</TabPage>}
     >
       <Tab.Screen name="Projects" component={ProjectsScreen} />
+      <Tab.Screen name="Reels" component={ReelsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
@@ -59,18 +66,23 @@ function NeedsProject({ children }: { readonly children: ReactNode }): ReactNode
   return isOpen ? children : null;
 }
 
+/** Screens that play video are dark whatever the system's scheme. */
+const dark = (screen: ReactNode): ReactElement => (
+  <SchemeOverride value="dark">{screen}</SchemeOverride>
+);
+
 export function Navigator(): ReactElement {
-  const { floor, ink, paintText, seam } = useColours();
+  const { background, text, accentText, line } = useColours();
   const theme: Theme = {
     ...DefaultTheme,
     dark: useScheme() === 'dark',
     colors: {
-      background: floor,
-      card: floor,
-      text: ink,
-      border: seam,
-      primary: paintText,
-      notification: paintText,
+      background: background,
+      card: background,
+      text: text,
+      border: line,
+      primary: accentText,
+      notification: accentText,
     },
   };
   const animation = useReducedMotion() ? 'none' : 'default';
@@ -88,14 +100,25 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="NewProject" component={NewProjectScreen} />
         <Stack.Screen name="DeviceCheck" component={DeviceCheckScreen} />
+        <Stack.Screen name="Queue" component={QueueScreen} />
+        <Stack.Screen name="Help" component={HelpScreen} />
+        <Stack.Screen
+          name="Reel"
+          component={ReelScreen}
+          layout={({ children }) => dark(children)}
+        />
         <Stack.Group screenLayout={({ children }) => <NeedsProject>{children}</NeedsProject>}>
-          <Stack.Screen name="GameRange" component={GameRangeScreen} />
           <Stack.Screen name="Analysis" component={AnalysisScreen} />
+          <Stack.Screen name="Stats" component={StatsScreen} />
+          <Stack.Screen name="Relink" component={RelinkScreen} />
+        </Stack.Group>
+        <Stack.Group screenLayout={({ children }) => dark(<NeedsProject>{children}</NeedsProject>)}>
+          <Stack.Screen name="GameRange" component={GameRangeScreen} />
           <Stack.Screen name="Review" component={ReviewScreen} />
+          <Stack.Screen name="Watch" component={WatchScreen} />
           <Stack.Screen name="Score" component={ScoreScreen} />
           <Stack.Screen name="Preview" component={PreviewScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
-          <Stack.Screen name="Relink" component={RelinkScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -6,7 +6,7 @@ import {
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { newId } from './state/ids';
 
-export type TabRoutes = { Projects: undefined; Settings: undefined };
+export type TabRoutes = { Projects: undefined; Reels: undefined; Settings: undefined };
 
 /** The screens of a project take no id: they all show the open one. */
 export type Routes = {
@@ -15,11 +15,18 @@ export type Routes = {
   GameRange: undefined;
   Analysis: undefined;
   Review: undefined;
+  /** Plays the rallies of the current filter, from this one or else the first. */
+  Watch: { clipId?: string } | undefined;
   Score: undefined;
+  Stats: undefined;
   Preview: undefined;
   Export: undefined;
   Relink: undefined;
   DeviceCheck: undefined;
+  /** A saved reel. It needs no open project. */
+  Reel: { reelId: string };
+  Queue: undefined;
+  Help: undefined;
 };
 
 export const JOB_SCREENS = { analysis: 'Analysis', export: 'Export' } as const;

@@ -1,18 +1,21 @@
+import { createContext, useContext } from 'react';
 import { Appearance, StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
 import { create } from 'zustand';
 
 // The values here are those of LOOK.md.
 
 const LIGHT = {
-  floor: '#F1DDB8',
-  plank: '#E6CC9E',
-  board: '#FBF2DF',
-  ink: '#24170D',
-  inkMuted: '#5E4730',
-  seam: '#C4A571',
-  paint: '#9B1B1E',
-  onPaint: '#FFF8EA',
-  paintText: '#8E1518',
+  background: '#F1DDB8',
+  fill: '#E6CC9E',
+  surface: '#FBF2DF',
+  text: '#24170D',
+  textMuted: '#5E4730',
+  line: '#C4A571',
+  accent: '#9B1B1E',
+  onAccent: '#FFF8EA',
+  accentText: '#8E1518',
+  danger: '#B3261E',
+  star: '#8A6100',
   kept: '#1D6238',
   flagged: '#F0A30A',
   flagText: '#6E4200',
@@ -26,14 +29,16 @@ export type ColourName = keyof Colours;
 
 const DARK: Colours = {
   ...LIGHT,
-  floor: '#1C140E',
-  plank: '#2B1F15',
-  board: '#33261A',
-  ink: '#F7EAD2',
-  inkMuted: '#C4AD8C',
-  seam: '#54412D',
-  paint: '#C0302F',
-  paintText: '#FF9A8C',
+  background: '#1C140E',
+  fill: '#2B1F15',
+  surface: '#33261A',
+  text: '#F7EAD2',
+  textMuted: '#C4AD8C',
+  line: '#54412D',
+  accent: '#C0302F',
+  accentText: '#FF9A8C',
+  danger: '#FF9A8C',
+  star: '#FFD23F',
   kept: '#6CC790',
   flagged: '#F5B638',
   flagText: '#F5B638',
@@ -43,8 +48,8 @@ const DARK: Colours = {
 export const PALETTES = { light: LIGHT, dark: DARK } as const;
 
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 40 } as const;
-/** The width of a painted line, and of the seam between two rows. */
-export const LINE = { painted: 2, seam: 1 } as const;
+/** The width of an outline, and of the line between two rows. */
+export const LINE = { thick: 2, thin: 1 } as const;
 /** The smallest side of anything that can be tapped. */
 export const TARGET = 44;
 export const READING_WIDTH = 640;
@@ -74,11 +79,23 @@ export const TYPE = {
   tag: { fontFamily: FONT.semibold, fontSize: 13, lineHeight: 18 },
 } satisfies Record<string, TextStyle>;
 
-const schemeOf = (system: unknown): keyof typeof PALETTES => (system === 'dark' ? 'dark' : 'light');
+export type Scheme = keyof typeof PALETTES;
+
+const schemeOf = (system: unknown): Scheme => (system === 'dark' ? 'dark' : 'light');
 
 /** One listener serves every component: on the web, `useColorScheme` adds its own on each render. */
-export const useScheme = create(() => schemeOf(Appearance.getColorScheme()));
-Appearance.addChangeListener(({ colorScheme }) => useScheme.setState(schemeOf(colorScheme), true));
+const useSystemScheme = create(() => schemeOf(Appearance.getColorScheme()));
+Appearance.addChangeListener(({ colorScheme }) =>
+  useSystemScheme.setState(schemeOf(colorScheme), true),
+);
+
+/** Overrides the system's scheme. Screens that play video are always dark. */
+export const SchemeOverride = createContext<Scheme | null>(null);
+
+export function useScheme(): Scheme {
+  const system = useSystemScheme();
+  return useContext(SchemeOverride) ?? system;
+}
 
 export const useColours = (): Colours => PALETTES[useScheme()];
 

@@ -23,12 +23,12 @@ export function Beside({ player, children }: Props): ReactElement {
 
 const useStyles = makeStyles((colours) => ({
   fill: { flex: 1 },
-  row: { flexDirection: 'row', borderTopWidth: LINE.painted, borderColor: colours.ink },
+  row: { flexDirection: 'row', borderTopWidth: LINE.thick, borderColor: colours.text },
   side: {
     width: '44%',
     minWidth: 340,
     maxWidth: 420,
-    borderLeftWidth: LINE.painted,
-    borderColor: colours.ink,
+    borderLeftWidth: LINE.thick,
+    borderColor: colours.text,
   },
 }));

@@ -19,10 +19,10 @@ interface Props extends Omit<PressableProps, 'style' | 'children'> {
 }
 
 const CONTENT: Record<Kind, ColourName> = {
-  primary: 'onPaint',
-  outline: 'ink',
-  quiet: 'paintText',
-  danger: 'paintText',
+  primary: 'onAccent',
+  outline: 'text',
+  quiet: 'accentText',
+  danger: 'accentText',
 };
 
 export function Button(props: Props): ReactElement {
@@ -74,7 +74,7 @@ interface IconProps extends Omit<Props, 'icon' | 'busy'> {
 export function IconButton(props: IconProps): ReactElement {
   const { label, icon: Icon, kind = 'quiet', colour, filled, style, ...rest } = props;
   const styles = useStyles();
-  const color = useColours()[colour ?? (kind === 'quiet' ? 'ink' : CONTENT[kind])];
+  const color = useColours()[colour ?? (kind === 'quiet' ? 'text' : CONTENT[kind])];
   return (
     <Pressable
       role="button"
@@ -105,11 +105,11 @@ const useStyles = makeStyles((colours) => ({
     paddingVertical: SPACE.xs,
   },
   square: { minHeight: TARGET, minWidth: TARGET, alignItems: 'center', justifyContent: 'center' },
-  primary: { backgroundColor: colours.paint, minHeight: 52 },
-  outline: { borderWidth: LINE.painted, borderColor: colours.ink },
-  danger: { borderWidth: LINE.painted, borderColor: colours.paintText },
+  primary: { backgroundColor: colours.accent, minHeight: 52 },
+  outline: { borderWidth: LINE.thick, borderColor: colours.text },
+  danger: { borderWidth: LINE.thick, borderColor: colours.accentText },
   quiet: {},
-  pressed: { backgroundColor: colours.plank, opacity: 0.8 },
+  pressed: { backgroundColor: colours.fill, opacity: 0.8 },
   pressedPaint: { opacity: 0.8 },
   disabled: { opacity: 0.4 },
   label: { flexShrink: 1, textAlign: 'center' },

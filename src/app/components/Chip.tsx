@@ -26,7 +26,7 @@ export function Chip({
   style,
 }: Props): ReactElement {
   const styles = useStyles();
-  const colour = selected ? 'floor' : 'ink';
+  const colour = selected ? 'background' : 'text';
   const color = useColours()[colour];
   return (
     <Pressable
@@ -95,17 +95,17 @@ const useStyles = makeStyles((colours) => ({
     justifyContent: 'center',
     gap: SPACE.xs,
     paddingHorizontal: SPACE.s,
-    borderWidth: LINE.painted,
-    borderColor: colours.ink,
+    borderWidth: LINE.thick,
+    borderColor: colours.text,
   },
   compact: { paddingHorizontal: SPACE.xs },
-  pressed: { backgroundColor: colours.plank },
-  selected: { backgroundColor: colours.ink },
+  pressed: { backgroundColor: colours.fill },
+  selected: { backgroundColor: colours.text },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    paddingLeft: LINE.painted,
-    paddingTop: LINE.painted,
+    paddingLeft: LINE.thick,
+    paddingTop: LINE.thick,
   },
-  joined: { flexGrow: 1, marginLeft: -LINE.painted, marginTop: -LINE.painted },
+  joined: { flexGrow: 1, marginLeft: -LINE.thick, marginTop: -LINE.thick },
 }));

@@ -17,20 +17,20 @@ const PLANKS = Array.from({ length: HEIGHT / PLANK }, (_, row) => {
   return `M${-WIDTH} ${y}h${3 * WIDTH}${joints.join('')}`;
 }).join('');
 
-/** A court from above, painted on the floor. Children are drawn over it, in its units. */
+/** A court from above, painted on the background. Children are drawn over it, in its units. */
 export function Court({ children }: { readonly children?: ReactNode }): ReactElement {
-  const { ink, paint, plank, board } = useColours();
+  const { text, accent, fill, surface } = useColours();
   const window = useWindowDimensions();
-  const lines = { stroke: ink, strokeWidth: LINE.painted };
+  const lines = { stroke: text, strokeWidth: LINE.thick };
   return (
     <View aria-hidden style={{ height: Math.min(window.height * 0.3, window.width / 2) }}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-        <Path d={PLANKS} stroke={plank} strokeWidth={1.5} />
-        <Rect {...COURT} fill={board} {...lines} />
-        <Rect {...COURT} x={NET_X - ATTACK_LINE} width={2 * ATTACK_LINE} fill={paint} {...lines} />
+        <Path d={PLANKS} stroke={fill} strokeWidth={1.5} />
+        <Rect {...COURT} fill={surface} {...lines} />
+        <Rect {...COURT} x={NET_X - ATTACK_LINE} width={2 * ATTACK_LINE} fill={accent} {...lines} />
         <Path d={`M${NET_X} ${COURT.y - 12}v${COURT.height + 24}`} {...lines} strokeWidth={4} />
-        <Circle cx={NET_X} cy={COURT.y - 12} r={4} fill={ink} />
-        <Circle cx={NET_X} cy={COURT.y + COURT.height + 12} r={4} fill={ink} />
+        <Circle cx={NET_X} cy={COURT.y - 12} r={4} fill={text} />
+        <Circle cx={NET_X} cy={COURT.y + COURT.height + 12} r={4} fill={text} />
         {children}
       </Svg>
     </View>
@@ -38,10 +38,10 @@ export function Court({ children }: { readonly children?: ReactNode }): ReactEle
 }
 
 function Ball({ x, y }: { readonly x: number; readonly y: number }): ReactElement {
-  const { ink, floor } = useColours();
+  const { text, background } = useColours();
   return (
-    <G transform={`translate(${x} ${y})`} stroke={ink} strokeWidth={1.5} fill="none">
-      <Circle r={12} fill={floor} strokeWidth={LINE.painted} />
+    <G transform={`translate(${x} ${y})`} stroke={text} strokeWidth={1.5} fill="none">
+      <Circle r={12} fill={background} strokeWidth={LINE.thick} />
       {[0, 120, 240].map((turn) => (
         <Path
           key={turn}
@@ -63,15 +63,15 @@ function alongServe(share: number, axis: 0 | 1): [control: number, end: number] 
 
 /** A ball that has flown `share` of the way across the court. */
 export function Serve({ share = 1 }: { readonly share?: number }): ReactElement {
-  const { ink } = useColours();
+  const { text } = useColours();
   const [[overX, x], [overY, y]] = [alongServe(share, 0), alongServe(share, 1)];
   return (
     <>
       <Path
         d={`M${SERVE.from.join(' ')}Q${overX} ${overY} ${x} ${y}`}
         fill="none"
-        stroke={ink}
-        strokeWidth={LINE.painted}
+        stroke={text}
+        strokeWidth={LINE.thick}
         strokeDasharray="6 6"
       />
       <Ball x={x} y={y} />
@@ -81,17 +81,17 @@ export function Serve({ share = 1 }: { readonly share?: number }): ReactElement 
 
 /** A camera behind the end line, and what it sees. */
 export function CameraSpot(): ReactElement {
-  const { ink } = useColours();
+  const { text } = useColours();
   return (
     <>
       <Path
         d="M92 2L27 100L92 198"
         fill="none"
-        stroke={ink}
-        strokeWidth={LINE.painted}
+        stroke={text}
+        strokeWidth={LINE.thick}
         strokeDasharray="6 6"
       />
-      <Path d="M1 91h17v6l9 -5v16l-9 -5v6h-17z" fill={ink} />
+      <Path d="M1 91h17v6l9 -5v16l-9 -5v6h-17z" fill={text} />
       <Ball x={270} y={76} />
     </>
   );

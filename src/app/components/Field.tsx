@@ -16,13 +16,13 @@ export function Field({ label, error, ...rest }: Props): ReactElement {
       <Text variant="label">{label}</Text>
       <TextInput
         aria-label={label}
-        placeholderTextColor={colours.inkMuted}
+        placeholderTextColor={colours.textMuted}
         returnKeyType="done"
         {...rest}
         style={[styles.input, !!error && styles.wrong]}
       />
       {error ? (
-        <Caption role="alert" colour="paintText">
+        <Caption role="alert" colour="accentText">
           {error}
         </Caption>
       ) : null}
@@ -37,10 +37,10 @@ const useStyles = makeStyles((colours) => ({
     fontSize: TYPE.body.fontSize,
     minHeight: 48,
     paddingHorizontal: SPACE.m,
-    color: colours.ink,
-    backgroundColor: colours.board,
-    borderWidth: LINE.painted,
-    borderColor: colours.ink,
+    color: colours.text,
+    backgroundColor: colours.surface,
+    borderWidth: LINE.thick,
+    borderColor: colours.text,
   },
-  wrong: { borderColor: colours.paintText },
+  wrong: { borderColor: colours.accentText },
 }));

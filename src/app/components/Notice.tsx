@@ -8,10 +8,10 @@ import { LINE, makeStyles, SPACE, useColours } from '../theme';
 import { Text } from './Text';
 
 const TONES = {
-  info: { Icon: Info, colour: 'ink' },
+  info: { Icon: Info, colour: 'text' },
   done: { Icon: CircleCheck, colour: 'kept' },
   warning: { Icon: TriangleAlert, colour: 'flagText' },
-  error: { Icon: CircleAlert, colour: 'paintText' },
+  error: { Icon: CircleAlert, colour: 'accentText' },
 } as const;
 
 interface Props {
@@ -46,8 +46,8 @@ const useStyles = makeStyles((colours) => ({
     flexDirection: 'row',
     gap: SPACE.m,
     padding: SPACE.m,
-    backgroundColor: colours.board,
-    borderWidth: LINE.painted,
+    backgroundColor: colours.surface,
+    borderWidth: LINE.thick,
   },
   words: { flex: 1, gap: SPACE.s },
 }));

@@ -83,11 +83,11 @@ export const useRowStyles = makeStyles((colours) => ({
     flexDirection: 'row',
     borderLeftWidth: SPACE.xs,
     borderLeftColor: 'transparent',
-    borderBottomWidth: LINE.seam,
-    borderBottomColor: colours.seam,
+    borderBottomWidth: LINE.thin,
+    borderBottomColor: colours.line,
   },
-  current: { backgroundColor: colours.board, borderLeftColor: colours.ink },
-  pressed: { backgroundColor: colours.plank },
+  current: { backgroundColor: colours.surface, borderLeftColor: colours.text },
+  pressed: { backgroundColor: colours.fill },
 }));
 
 const styles = StyleSheet.create({

@@ -29,7 +29,7 @@ export function Poster(props: Props): ReactElement {
         <Heading level={level} variant="title">
           {title}
         </Heading>
-        <Text colour="inkMuted">{message}</Text>
+        <Text colour="textMuted">{message}</Text>
       </View>
       {children}
     </View>

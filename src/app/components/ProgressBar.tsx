@@ -31,9 +31,9 @@ export function ProgressBar({ label, share }: Props): ReactElement {
 const useStyles = makeStyles((colours) => ({
   track: {
     height: 16,
-    backgroundColor: colours.plank,
-    borderWidth: LINE.painted,
-    borderColor: colours.ink,
+    backgroundColor: colours.fill,
+    borderWidth: LINE.thick,
+    borderColor: colours.text,
   },
-  done: { flex: 1, backgroundColor: colours.ink },
+  done: { flex: 1, backgroundColor: colours.text },
 }));

@@ -21,7 +21,7 @@ interface Props {
 
 /** A line of a list or a menu. */
 export function Row(props: Props): ReactElement {
-  const { label, hint, icon: Icon, colour = 'ink', disabled, expanded, onPress, children } = props;
+  const { label, hint, icon: Icon, colour = 'text', disabled, expanded, onPress, children } = props;
   const styles = useStyles();
   const color = useColours()[colour];
   const content = (
@@ -67,16 +67,16 @@ const useStyles = makeStyles((colours) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.m,
-    borderBottomWidth: LINE.seam,
-    borderColor: colours.seam,
+    borderBottomWidth: LINE.thin,
+    borderColor: colours.line,
   },
   words: { flex: 1, paddingVertical: SPACE.s },
-  pressed: { backgroundColor: colours.plank },
+  pressed: { backgroundColor: colours.fill },
   disabled: { opacity: 0.4 },
   section: {
     gap: SPACE.m,
     paddingTop: SPACE.m,
-    borderTopWidth: LINE.painted,
-    borderColor: colours.ink,
+    borderTopWidth: LINE.thick,
+    borderColor: colours.text,
   },
 }));

@@ -89,7 +89,7 @@ export function ProjectScreen(props: Omit<Props, 'subtitle' | 'tab'>): ReactElem
 }
 
 const useStyles = makeStyles((colours) => ({
-  screen: { flex: 1, backgroundColor: colours.floor },
+  screen: { flex: 1, backgroundColor: colours.background },
   fill: { flex: 1 },
   column: { width: '100%', alignSelf: 'center' },
   header: {
@@ -101,7 +101,7 @@ const useStyles = makeStyles((colours) => ({
   },
   tabHeader: { paddingTop: SPACE.xl, paddingBottom: SPACE.s },
   content: { flexGrow: 1, gap: SPACE.xl, paddingTop: SPACE.s, paddingBottom: SPACE.xl },
-  edge: { borderTopWidth: LINE.seam, borderColor: 'transparent' },
-  line: { borderColor: colours.seam },
+  edge: { borderTopWidth: LINE.thin, borderColor: 'transparent' },
+  line: { borderColor: colours.line },
   footer: { gap: SPACE.s, paddingVertical: SPACE.m },
 }));

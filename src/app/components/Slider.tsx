@@ -70,13 +70,13 @@ const useStyles = makeStyles((colours) => ({
   words: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.s },
   label: { flex: 1 },
   track: { flexDirection: 'row', alignItems: 'center' },
-  filled: { height: 6, backgroundColor: colours.ink },
-  rest: { height: 6, backgroundColor: colours.seam },
+  filled: { height: 6, backgroundColor: colours.text },
+  rest: { height: 6, backgroundColor: colours.line },
   knob: {
     width: KNOB,
     height: 28,
-    backgroundColor: colours.board,
-    borderWidth: LINE.painted,
-    borderColor: colours.ink,
+    backgroundColor: colours.surface,
+    borderWidth: LINE.thick,
+    borderColor: colours.text,
   },
 }));

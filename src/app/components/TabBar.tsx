@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Volleyball from 'lucide-react-native/icons/volleyball';
 import type { ReactElement } from 'react';
@@ -10,6 +11,7 @@ import { Text } from './Text';
 
 const TABS = [
   { name: 'Projects', Icon: Volleyball },
+  { name: 'Reels', Icon: Clapperboard },
   { name: 'Settings', Icon: SlidersHorizontal },
 ] as const;
 
@@ -22,7 +24,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ name, Icon }) => {
           const active = state.routes[state.index]?.name === name;
-          const colour = active ? 'paintText' : 'inkMuted';
+          const colour = active ? 'accentText' : 'textMuted';
           const show = (): void => navigation.navigate(name);
           return (
             <Pressable
@@ -51,7 +53,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const useStyles = makeStyles((colours) => ({
-  bar: { backgroundColor: colours.floor, borderTopWidth: LINE.painted, borderColor: colours.ink },
+  bar: {
+    backgroundColor: colours.background,
+    borderTopWidth: LINE.thick,
+    borderColor: colours.text,
+  },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
   tab: {
     flex: 1,
@@ -63,6 +69,6 @@ const useStyles = makeStyles((colours) => ({
     borderColor: 'transparent',
   },
   inline: { flexDirection: 'row', gap: SPACE.s },
-  active: { borderColor: colours.paint },
-  pressed: { backgroundColor: colours.plank },
+  active: { borderColor: colours.accent },
+  pressed: { backgroundColor: colours.fill },
 }));

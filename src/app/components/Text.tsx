@@ -9,14 +9,14 @@ interface Props extends TextProps {
 
 const variants = StyleSheet.create(TYPE);
 
-export function Text({ variant = 'body', colour = 'ink', style, ...rest }: Props): ReactElement {
+export function Text({ variant = 'body', colour = 'text', style, ...rest }: Props): ReactElement {
   const color = useColours()[colour];
   return <PlainText {...rest} style={[variants[variant], { color }, style]} />;
 }
 
 /** Small second-rank text. */
 export const Caption = (props: Props): ReactElement => (
-  <Text variant="caption" colour="inkMuted" {...props} />
+  <Text variant="caption" colour="textMuted" {...props} />
 );
 
 export function Heading({ level = 2, ...rest }: Props & { readonly level?: 1 | 2 }): ReactElement {

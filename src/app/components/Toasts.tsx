@@ -17,7 +17,7 @@ export function Toasts(): ReactElement {
   const { top } = useSafeAreaInsets();
   const toast = useToast((state) => state.toast);
 
-  const colour = toast?.tone === 'error' ? 'onPaint' : 'floor';
+  const colour = toast?.tone === 'error' ? 'onAccent' : 'background';
 
   useEffect(() => {
     if (!toast) return;
@@ -77,12 +77,12 @@ const useStyles = makeStyles((colours) => ({
     maxWidth: READING_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
-    backgroundColor: colours.ink,
+    backgroundColor: colours.text,
     // It often lies over the video, which is as dark.
-    borderWidth: LINE.seam,
-    borderColor: colours.floor,
+    borderWidth: LINE.thin,
+    borderColor: colours.background,
   },
-  error: { backgroundColor: colours.paint },
+  error: { backgroundColor: colours.accent },
   clear: { backgroundColor: 'transparent' },
   message: { flex: 1, paddingLeft: SPACE.m, paddingVertical: SPACE.s },
 }));

@@ -30,14 +30,14 @@ export function Toggle({ label, hint, value, onChange, disabled }: Props): React
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <View style={styles.words}>
-        <Text variant="label" colour={disabled ? 'inkMuted' : 'ink'}>
+        <Text variant="label" colour={disabled ? 'textMuted' : 'text'}>
           {label}
         </Text>
         {hint ? <Caption>{hint}</Caption> : null}
       </View>
       <View style={[styles.track, value && styles.trackOn, disabled && styles.disabled]}>
         <View style={[styles.knob, value && styles.knobOn]}>
-          {value && <Check size={16} color={colours.ink} aria-hidden />}
+          {value && <Check size={16} color={colours.text} aria-hidden />}
         </View>
       </View>
     </Pressable>
@@ -46,17 +46,17 @@ export function Toggle({ label, hint, value, onChange, disabled }: Props): React
 
 const useStyles = makeStyles((colours) => ({
   row: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACE.l },
-  pressed: { backgroundColor: colours.plank },
+  pressed: { backgroundColor: colours.fill },
   disabled: { opacity: 0.4 },
   words: { flex: 1, paddingVertical: SPACE.xs },
-  track: { width: 52, padding: 3, borderWidth: LINE.painted, borderColor: colours.ink },
-  trackOn: { backgroundColor: colours.ink, alignItems: 'flex-end' },
+  track: { width: 52, padding: 3, borderWidth: LINE.thick, borderColor: colours.text },
+  trackOn: { backgroundColor: colours.text, alignItems: 'flex-end' },
   knob: {
     width: 20,
     height: 20,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colours.inkMuted,
+    backgroundColor: colours.textMuted,
   },
-  knobOn: { backgroundColor: colours.floor },
+  knobOn: { backgroundColor: colours.background },
 }));

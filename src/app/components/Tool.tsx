@@ -20,7 +20,7 @@ interface Props {
 export const Tool = memo(function Tool(props: Props): ReactElement {
   const { icon: Icon, label, open, filled, disabled, onPress, style } = props;
   const styles = useStyles();
-  const colour = open ? 'floor' : 'ink';
+  const colour = open ? 'background' : 'text';
   const color = useColours()[colour];
   return (
     <Pressable
@@ -55,7 +55,7 @@ const useStyles = makeStyles((colours) => ({
     paddingTop: 2,
   },
   label: { textAlign: 'center' },
-  pressed: { backgroundColor: colours.plank },
-  open: { backgroundColor: colours.ink },
+  pressed: { backgroundColor: colours.fill },
+  open: { backgroundColor: colours.text },
   disabled: { opacity: 0.4 },
 }));

@@ -15,7 +15,7 @@ export function Unsaved(): ReactNode {
   return (
     <View role="alert" aria-live="assertive" style={[styles.banner, { marginTop: top }]}>
       <View style={styles.words}>
-        <Text variant="label" colour="paintText">
+        <Text variant="label" colour="accentText">
           Your latest changes are not saved
         </Text>
         <Caption>Keep the app open. {problem}</Caption>
@@ -32,9 +32,9 @@ const useStyles = makeStyles((colours) => ({
     gap: SPACE.m,
     paddingHorizontal: SPACE.l,
     paddingVertical: SPACE.s,
-    backgroundColor: colours.board,
+    backgroundColor: colours.surface,
     borderBottomWidth: SPACE.xs,
-    borderColor: colours.paint,
+    borderColor: colours.accent,
   },
   words: { flex: 1 },
 }));

@@ -41,8 +41,8 @@ const useStyles = makeStyles((colours) => ({
   group: {
     gap: SPACE.xs,
     paddingTop: SPACE.m,
-    borderTopWidth: LINE.seam,
-    borderColor: colours.seam,
+    borderTopWidth: LINE.thin,
+    borderColor: colours.line,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   label: { flex: 1 },
@@ -50,7 +50,7 @@ const useStyles = makeStyles((colours) => ({
     minWidth: 28,
     paddingHorizontal: SPACE.s,
     textAlign: 'center',
-    borderWidth: LINE.seam,
-    borderColor: colours.ink,
+    borderWidth: LINE.thin,
+    borderColor: colours.text,
   },
 }));

@@ -121,5 +121,5 @@ const useStyles = makeStyles((colours) => ({
   failure: { alignItems: 'center', gap: SPACE.s, padding: SPACE.s },
   centred: { textAlign: 'center' },
   remedies: { flexDirection: 'row', gap: SPACE.s },
-  remedy: { backgroundColor: colours.board },
+  remedy: { backgroundColor: colours.surface },
 }));

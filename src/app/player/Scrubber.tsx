@@ -60,12 +60,12 @@ export function Scrubber({ player, label, children, ...props }: Props): ReactEle
 
 const useStyles = makeStyles((colours) => ({
   target: { justifyContent: 'center' },
-  track: { height: 16, backgroundColor: colours.plank, pointerEvents: 'none' },
+  track: { height: 16, backgroundColor: colours.fill, pointerEvents: 'none' },
   knob: {
     position: 'absolute',
     width: KNOB,
     height: 28,
-    backgroundColor: colours.paint,
+    backgroundColor: colours.accent,
     pointerEvents: 'none',
   },
 }));

@@ -126,5 +126,5 @@ const useStyles = makeStyles((colours) => ({
   },
   time: { flexGrow: 1, paddingLeft: SPACE.xs },
   speed: { minWidth: TARGET, minHeight: TARGET, alignItems: 'center', justifyContent: 'center' },
-  pressed: { backgroundColor: colours.plank },
+  pressed: { backgroundColor: colours.fill },
 }));

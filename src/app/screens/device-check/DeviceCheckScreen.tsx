@@ -75,7 +75,7 @@ export function DeviceCheckScreen(): ReactElement {
           <Row
             key={step.title}
             icon={step.passed ? Check : X}
-            colour={step.passed ? 'kept' : 'paintText'}
+            colour={step.passed ? 'kept' : 'accentText'}
             label={`${step.title}: ${step.passed ? 'passed' : 'failed'}`}
             hint={`${step.detail}\n${timingOf(step)}`}
           />

@@ -107,7 +107,7 @@ export function ExportScreen(): ReactElement {
       ) : (
         <View>
           <Text variant="bigFigure">{formatTime(plan.durationMs)}</Text>
-          <Text colour="inkMuted">
+          <Text colour="textMuted">
             {countOf(clipCountOf(plan), 'clip')} · {plan.width} × {plan.height} · up to about{' '}
             {formatBytes(bytes)}
           </Text>

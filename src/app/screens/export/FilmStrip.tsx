@@ -31,8 +31,8 @@ export function FilmStrip({ project }: { readonly project: Project }): ReactElem
 const useStyles = makeStyles((colours) => ({
   strip: {
     flexDirection: 'row',
-    gap: LINE.painted,
-    padding: LINE.painted,
+    gap: LINE.thick,
+    padding: LINE.thick,
     backgroundColor: colours.video,
   },
   frame: { flex: 1 },

@@ -20,7 +20,7 @@ const FORMAT_HINTS = [
 
 /** The edit list, and folded away behind it, all that only a coach or an editor wants. */
 export function OtherTools({ empty }: { readonly empty: boolean }): ReactElement {
-  const { inkMuted } = useColours();
+  const { textMuted } = useColours();
   const [open, setOpen] = useState(false);
   const { run } = useAction();
   const Chevron = open ? ChevronUp : ChevronDown;
@@ -34,7 +34,7 @@ export function OtherTools({ empty }: { readonly empty: boolean }): ReactElement
         onPress={() => run(() => saveFormat('editList'))}
       />
       <Row label="For other tools" expanded={open} onPress={() => setOpen(!open)}>
-        <Chevron color={inkMuted} aria-hidden />
+        <Chevron color={textMuted} aria-hidden />
       </Row>
       {open && (
         <>

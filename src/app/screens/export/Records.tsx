@@ -29,16 +29,21 @@ function RecordRow({ targetName, status, durationMs, createdAt, error }: ExportR
         />
       );
     case 'cancelled':
-      return <Row icon={Ban} colour="inkMuted" label={targetName} hint={`Cancelled ${when}`} />;
+      return <Row icon={Ban} colour="textMuted" label={targetName} hint={`Cancelled ${when}`} />;
     case 'unsaved':
       return (
-        <Row icon={Ban} colour="inkMuted" label={targetName} hint={`Made ${when}, but not saved`} />
+        <Row
+          icon={Ban}
+          colour="textMuted"
+          label={targetName}
+          hint={`Made ${when}, but not saved`}
+        />
       );
     case 'replaced':
       return (
         <Row
           icon={Ban}
-          colour="inkMuted"
+          colour="textMuted"
           label={targetName}
           hint={`Made ${when}. A later export was saved over it, so it is gone.`}
         />
@@ -47,7 +52,7 @@ function RecordRow({ targetName, status, durationMs, createdAt, error }: ExportR
       return (
         <Row
           icon={CircleAlert}
-          colour="paintText"
+          colour="accentText"
           label={targetName}
           hint={`Failed ${when}. ${wordStored(error) ?? ''}`}
         />

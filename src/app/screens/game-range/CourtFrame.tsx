@@ -80,5 +80,5 @@ const useStyles = makeStyles((colours) => ({
   canvas: { position: 'absolute', inset: 0 },
   untouchable: { pointerEvents: 'none' },
   dim: { position: 'absolute', backgroundColor: colours.scrim },
-  frame: { position: 'absolute', borderWidth: LINE.painted, borderColor: colours.onVideo },
+  frame: { position: 'absolute', borderWidth: LINE.thick, borderColor: colours.onVideo },
 }));

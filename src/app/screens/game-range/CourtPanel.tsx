@@ -24,7 +24,7 @@ export function CourtPanel({ area, onChange }: Props): ReactElement {
   return (
     <View style={styles.panel}>
       <Heading>Draw my court</Heading>
-      <Text colour="inkMuted">
+      <Text colour="textMuted">
         Drag across the picture, from one corner to the opposite one. Take in both teams, and the
         air above them where the ball flies.
       </Text>

@@ -114,7 +114,7 @@ export function GameRangeScreen(): ReactElement {
           {task.kind === 'range' && (
             <>
               <View style={styles.group}>
-                <Text colour="inkMuted">
+                <Text colour="textMuted">
                   Skip the warm-up: go to the first serve and mark the start. Or leave it as it is.
                 </Text>
                 <Marks span={game} onMark={mark} onSeek={(timeMs) => player.seek(timeMs)} />
@@ -147,7 +147,7 @@ export function GameRangeScreen(): ReactElement {
             <View style={styles.group}>
               <Heading>Ignore a section</Heading>
               <Marks span={task.span} onMark={mark} onSeek={(timeMs) => player.seek(timeMs)} />
-              <Text colour="inkMuted">
+              <Text colour="textMuted">
                 Move the playhead, and mark each end. Nothing between them reaches the reel.
               </Text>
             </View>
@@ -199,7 +199,7 @@ export function GameRangeScreen(): ReactElement {
 
 const useStyles = makeStyles((colours) => ({
   fill: { flex: 1 },
-  underPlayer: { borderTopWidth: LINE.painted, borderColor: colours.ink },
+  underPlayer: { borderTopWidth: LINE.thick, borderColor: colours.text },
   panel: { gap: SPACE.xl, paddingVertical: SPACE.l },
   group: { gap: SPACE.m },
   footer: {
@@ -207,8 +207,8 @@ const useStyles = makeStyles((colours) => ({
     alignItems: 'center',
     gap: SPACE.l,
     paddingVertical: SPACE.m,
-    borderTopWidth: LINE.seam,
-    borderColor: colours.seam,
+    borderTopWidth: LINE.thin,
+    borderColor: colours.line,
   },
   cancel: { alignSelf: 'stretch' },
 }));

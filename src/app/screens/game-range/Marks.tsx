@@ -70,8 +70,8 @@ const useStyles = makeStyles((colours) => ({
   ends: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.m },
   end: { flexGrow: 1, flexBasis: 130 },
   time: { minHeight: TARGET, alignItems: 'center', justifyContent: 'center' },
-  pressed: { backgroundColor: colours.plank },
+  pressed: { backgroundColor: colours.fill },
   mark: { position: 'absolute', top: 0, bottom: 0 },
   playable: { backgroundColor: colours.kept },
-  draft: { backgroundColor: colours.board, borderWidth: LINE.painted, borderColor: colours.ink },
+  draft: { backgroundColor: colours.surface, borderWidth: LINE.thick, borderColor: colours.text },
 }));

@@ -136,7 +136,7 @@ function Reel(): ReactElement {
 const useStyles = makeStyles((colours) => ({
   fill: { flex: 1 },
   margins: { paddingHorizontal: SPACE.l },
-  cut: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colours.inkMuted },
+  cut: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colours.textMuted },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -144,10 +144,10 @@ const useStyles = makeStyles((colours) => ({
     gap: SPACE.s,
     paddingHorizontal: SPACE.l,
     paddingVertical: SPACE.s,
-    borderBottomWidth: LINE.seam,
-    borderBottomColor: colours.seam,
+    borderBottomWidth: LINE.thin,
+    borderBottomColor: colours.line,
   },
   total: { flexGrow: 1 },
-  lined: { borderTopWidth: LINE.painted, borderTopColor: colours.ink },
+  lined: { borderTopWidth: LINE.thick, borderTopColor: colours.text },
   footer: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
 }));

@@ -27,13 +27,13 @@ interface Props {
 }
 
 const BADGES = {
-  draft: { label: 'Draft', Icon: PencilLine, colour: 'inkMuted' },
+  draft: { label: 'Draft', Icon: PencilLine, colour: 'textMuted' },
   analysing: { label: 'Analysis paused', Icon: Hourglass, colour: 'flagText' },
   partlyAnalysed: { label: 'Partly analysed', Icon: Hourglass, colour: 'flagText' },
-  review: { label: 'In review', Icon: ListChecks, colour: 'ink' },
+  review: { label: 'In review', Icon: ListChecks, colour: 'text' },
   exported: { label: 'Exported', Icon: Check, colour: 'kept' },
-  damaged: { label: 'Damaged', Icon: CircleAlert, colour: 'paintText' },
-  sourceMissing: { label: 'Source missing', Icon: Unlink, colour: 'paintText' },
+  damaged: { label: 'Damaged', Icon: CircleAlert, colour: 'accentText' },
+  sourceMissing: { label: 'Source missing', Icon: Unlink, colour: 'accentText' },
 } as const;
 
 const JOB_WORDS = {
@@ -117,12 +117,12 @@ const useStyles = makeStyles((colours) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    borderBottomWidth: LINE.seam,
-    borderColor: colours.seam,
+    borderBottomWidth: LINE.thin,
+    borderColor: colours.line,
   },
   // Reversed, so that a screen reader begins with the name.
   card: { flex: 1, flexDirection: 'row-reverse', gap: SPACE.m, paddingVertical: SPACE.m },
-  pressed: { backgroundColor: colours.plank },
+  pressed: { backgroundColor: colours.fill },
   words: { flex: 1, gap: 2 },
   facts: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   cover: { width: COVER.width, alignSelf: 'flex-start', backgroundColor: colours.video },

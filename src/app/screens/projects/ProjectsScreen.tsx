@@ -97,5 +97,5 @@ export function ProjectsScreen(): ReactElement {
 
 const useStyles = makeStyles((colours) => ({
   open: { marginRight: -SPACE.m },
-  list: { borderTopWidth: LINE.painted, borderColor: colours.ink },
+  list: { borderTopWidth: LINE.thick, borderColor: colours.text },
 }));

@@ -22,8 +22,8 @@ import { useAction } from '../../use-action';
 
 const STATES = {
   ready: { icon: CircleCheck, colour: 'kept', words: 'Found' },
-  locked: { icon: Lock, colour: 'ink', words: 'To choose' },
-  missing: { icon: Unlink, colour: 'paintText', words: 'Missing' },
+  locked: { icon: Lock, colour: 'text', words: 'To choose' },
+  missing: { icon: Unlink, colour: 'accentText', words: 'Missing' },
 } as const;
 
 const MISSING = {
@@ -41,7 +41,7 @@ const LOCKED = {
 const verifyAll = (): Promise<Access[]> => Promise.all(currentProject().sources.map(verify));
 
 export function RelinkScreen(): ReactElement {
-  const { ink } = useColours();
+  const { text } = useColours();
   const sources = useProject((project) => project.sources);
   const [found, setFound] = useState<readonly Access[] | null>(null);
   const [failure, setFailure] = useState<string | null>(null);
@@ -64,7 +64,7 @@ export function RelinkScreen(): ReactElement {
   if (!found || complete) {
     return (
       <ProjectScreen title="Recording">
-        <ActivityIndicator color={ink} aria-label="Looking for the recording" />
+        <ActivityIndicator color={text} aria-label="Looking for the recording" />
       </ProjectScreen>
     );
   }

@@ -23,7 +23,7 @@ interface Props {
 /** What the list of clips cannot show: that a part was not analysed, or that all of it was hard to read. */
 export function AnalysisNotes({ roomy, children }: Props): ReactElement {
   const styles = useStyles();
-  const { flagText, ink } = useColours();
+  const { flagText, text } = useColours();
   const quality = useProject((project) => project.quality);
   const [hidden, setHidden] = useState(false);
   const advice = quality && !hidden ? filmingAdvice(quality) : [];
@@ -45,7 +45,7 @@ export function AnalysisNotes({ roomy, children }: Props): ReactElement {
             <Text variant="tag">Hard to read: rallies may be missing</Text>
             {!open && <Caption numberOfLines={1}>{advice.map(({ why }) => why).join(' ')}</Caption>}
           </View>
-          <Chevron size={22} color={ink} aria-hidden />
+          <Chevron size={22} color={text} aria-hidden />
         </Pressable>
       )}
       {open && (
@@ -68,9 +68,9 @@ export function FilmingAdvice({ intro }: { readonly intro?: string }): ReactElem
   if (quality?.grade !== 'poor') return null;
   return (
     <View style={styles.advice}>
-      <Caption colour="ink">{intro ?? 'This recording was hard to read.'}</Caption>
+      <Caption colour="text">{intro ?? 'This recording was hard to read.'}</Caption>
       {filmingAdvice(quality).map(({ why, nextTime }) => (
-        <Caption key={why} colour="ink">
+        <Caption key={why} colour="text">
           <Text variant="tag">{why}</Text> {nextTime}
         </Caption>
       ))}
@@ -103,12 +103,12 @@ const useStyles = makeStyles((colours) => ({
     alignItems: 'center',
     gap: SPACE.s,
     paddingHorizontal: SPACE.l,
-    backgroundColor: colours.board,
-    borderTopWidth: LINE.seam,
-    borderColor: colours.seam,
+    backgroundColor: colours.surface,
+    borderTopWidth: LINE.thin,
+    borderColor: colours.line,
   },
-  pressed: { backgroundColor: colours.plank },
-  unfolded: { backgroundColor: colours.board },
+  pressed: { backgroundColor: colours.fill },
+  unfolded: { backgroundColor: colours.surface },
   capped: { flexGrow: 0, maxHeight: '30%' },
   margins: { paddingHorizontal: SPACE.l },
   advice: { gap: SPACE.s },

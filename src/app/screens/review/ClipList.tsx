@@ -73,7 +73,7 @@ export function ClipList(): ReactElement {
         )}
       </View>
       {filter !== 'all' && !entries.length ? (
-        <Text colour="inkMuted" style={styles.nothing}>
+        <Text colour="textMuted" style={styles.nothing}>
           {NOTHING[filter]}
         </Text>
       ) : (
@@ -95,8 +95,8 @@ const useStyles = makeStyles((colours) => ({
     gap: SPACE.xs,
     paddingHorizontal: SPACE.l,
     paddingVertical: SPACE.s,
-    borderBottomWidth: LINE.seam,
-    borderColor: colours.seam,
+    borderBottomWidth: LINE.thin,
+    borderColor: colours.line,
   },
   nothing: { padding: SPACE.l },
 }));

@@ -14,14 +14,14 @@ const ICONS = { kept: Check, flagged: Flag, possible: QuestionMark, removed: X, 
 /** A clip's state as a small square, the same in the list and on the timeline. */
 export const ClipMark = memo(function ClipMark({ state }: { state: ClipState }): ReactElement {
   const styles = useStyles();
-  const { floor, kept, flagText } = useColours();
+  const { background, kept, flagText } = useColours();
   const Icon = ICONS[state];
   // Amber is light in both schemes, so what stands on it is dark in both.
   const color = {
-    kept: floor,
-    flagged: PALETTES.light.ink,
+    kept: background,
+    flagged: PALETTES.light.text,
     possible: flagText,
-    removed: floor,
+    removed: background,
     leftOut: kept,
   }[state];
   return (
@@ -36,11 +36,15 @@ const useStyles = makeStyles((colours) => ({
   kept: { backgroundColor: colours.kept },
   flagged: { backgroundColor: colours.flagged },
   possible: {
-    backgroundColor: colours.floor,
-    borderWidth: LINE.painted,
+    backgroundColor: colours.background,
+    borderWidth: LINE.thick,
     borderStyle: 'dashed',
     borderColor: colours.flagText,
   },
   removed: { backgroundColor: colours.removed },
-  leftOut: { backgroundColor: colours.floor, borderWidth: LINE.painted, borderColor: colours.kept },
+  leftOut: {
+    backgroundColor: colours.background,
+    borderWidth: LINE.thick,
+    borderColor: colours.kept,
+  },
 }));

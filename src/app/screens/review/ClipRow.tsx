@@ -22,7 +22,7 @@ interface Props {
 }
 
 export const ClipRow = memo(function ClipRow({ clip, number }: Props): ReactElement {
-  const { ink } = useColours();
+  const { text } = useColours();
   const session = useSession();
   const threshold = useThreshold();
   const selected = useSessionState((state) => state.selectedId === clip.id);
@@ -31,7 +31,7 @@ export const ClipRow = memo(function ClipRow({ clip, number }: Props): ReactElem
   const possible = isPossible(clip);
   const marks = (
     <>
-      {clip.starred && <Star size={18} color={ink} fill={ink} aria-hidden />}
+      {clip.starred && <Star size={18} color={text} fill={text} aria-hidden />}
       <ClipMark state={state} />
     </>
   );
@@ -45,7 +45,9 @@ export const ClipRow = memo(function ClipRow({ clip, number }: Props): ReactElem
       onPress={() => session.open(clip)}
     >
       <Times clip={clip} />
-      <Caption colour={possible || state === 'flagged' ? 'flagText' : 'inkMuted'}>{status}</Caption>
+      <Caption colour={possible || state === 'flagged' ? 'flagText' : 'textMuted'}>
+        {status}
+      </Caption>
     </NumberedRow>
   );
 });

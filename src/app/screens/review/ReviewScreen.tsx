@@ -100,7 +100,7 @@ function Side({ roomy }: { readonly roomy: boolean }): ReactElement {
         </AnalysisNotes>
       )}
       {!roomy && panel !== 'list' && (
-        <ScrollView style={[styles.fill, !wide && styles.seam]}>
+        <ScrollView style={[styles.fill, !wide && styles.divided]}>
           {panel === 'edit' ? <EditPanel /> : <LengthPanel />}
           {panel === 'edit' && (
             <Caption style={styles.hint}>
@@ -111,7 +111,7 @@ function Side({ roomy }: { readonly roomy: boolean }): ReactElement {
       )}
       {!roomy && panel === 'length' ? <DoneDock /> : <ClipDock withEdit={!roomy} />}
       {roomy && panel === 'length' && (
-        <View style={styles.seam}>
+        <View style={styles.divided}>
           <LengthPanel />
         </View>
       )}
@@ -142,5 +142,5 @@ const keysOf = (session: Session, preview: () => void): KeyActions => ({
 const useStyles = makeStyles((colours) => ({
   fill: { flex: 1 },
   hint: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.s, textAlign: 'center' },
-  seam: { borderTopWidth: LINE.seam, borderColor: colours.seam },
+  divided: { borderTopWidth: LINE.thin, borderColor: colours.line },
 }));

@@ -34,7 +34,7 @@ export function EventList(): ReactElement {
   );
   if (!events.length) {
     return (
-      <Text colour="inkMuted" style={styles.empty}>
+      <Text colour="textMuted" style={styles.empty}>
         There are no rallies to score. Restore or add one in Review, or add a point at the playhead.
       </Text>
     );
@@ -110,8 +110,8 @@ const useStyles = makeStyles((colours) => ({
     flexDirection: 'row',
     paddingLeft: SPACE.xs,
     paddingRight: SPACE.m,
-    borderBottomWidth: LINE.painted,
-    borderColor: colours.ink,
+    borderBottomWidth: LINE.thick,
+    borderColor: colours.text,
   },
   status: { flex: 1, alignItems: 'flex-start', justifyContent: 'center' },
   hint: { paddingLeft: SPACE.m },

@@ -41,7 +41,7 @@ export function EventRow({ event }: { readonly event: ScoreEvent }): ReactElemen
           <Text variant="label" numberOfLines={1}>
             {titleOf(event, names)}
           </Text>
-          <Caption colour={needsCheck(event) ? 'flagText' : 'inkMuted'}>
+          <Caption colour={needsCheck(event) ? 'flagText' : 'textMuted'}>
             {formatTime(event.timeMs)}
             {origin && ` · ${origin}`}
           </Caption>
@@ -51,7 +51,7 @@ export function EventRow({ event }: { readonly event: ScoreEvent }): ReactElemen
         )}
         {event.kind !== 'point' && (
           <View style={styles.mark}>
-            <Mark size={22} color={colours.ink} aria-hidden />
+            <Mark size={22} color={colours.text} aria-hidden />
           </View>
         )}
       </Pressable>
@@ -83,7 +83,11 @@ function Points({
       style={({ pressed }) => [styles.column, pressed && rows.pressed]}
     >
       <View style={[styles.points, won && styles.won]}>
-        <Text variant="heading" colour={won ? 'floor' : 'inkMuted'} maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="heading"
+          colour={won ? 'background' : 'textMuted'}
+          maxFontSizeMultiplier={1.4}
+        >
           {points}
         </Text>
       </View>
@@ -109,8 +113,8 @@ const useStyles = makeStyles((colours) => ({
     minHeight: TARGET - SPACE.xs,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: LINE.seam,
-    borderColor: colours.seam,
+    borderWidth: LINE.thin,
+    borderColor: colours.line,
   },
-  won: { backgroundColor: colours.ink, borderColor: colours.ink },
+  won: { backgroundColor: colours.text, borderColor: colours.text },
 }));

@@ -106,7 +106,7 @@ function Bench(): ReactElement {
         </View>
         <Tool icon={Plus} label="Add" onPress={() => session.show('add')} />
       </View>
-      <View style={!wide && styles.seam}>
+      <View style={!wide && styles.divided}>
         <Transport player={player}>
           <Tool
             icon={FastForward}
@@ -141,13 +141,13 @@ const keysOf = (session: ScoreSession): KeyActions => ({
 const useStyles = makeStyles((colours) => ({
   fill: { flex: 1 },
   position: { flexDirection: 'row', gap: SPACE.s, paddingLeft: SPACE.l, paddingRight: SPACE.s },
-  seam: { borderBottomWidth: LINE.seam, borderColor: colours.seam },
+  divided: { borderBottomWidth: LINE.thin, borderColor: colours.line },
   mark: {
     position: 'absolute',
     top: SPACE.xs,
     bottom: SPACE.xs,
-    width: LINE.painted,
+    width: LINE.thick,
     backgroundColor: colours.flagText,
   },
-  setMark: { top: 0, bottom: 0, backgroundColor: colours.ink },
+  setMark: { top: 0, bottom: 0, backgroundColor: colours.text },
 }));

@@ -32,7 +32,7 @@ export function SetRow({ set }: { readonly set: SetScore }): ReactElement {
 }
 
 const useStyles = makeStyles((colours) => ({
-  set: { backgroundColor: colours.plank, borderBottomWidth: LINE.seam, borderColor: colours.seam },
+  set: { backgroundColor: colours.fill, borderBottomWidth: LINE.thin, borderColor: colours.line },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

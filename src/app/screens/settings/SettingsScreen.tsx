@@ -22,7 +22,7 @@ import { useAction } from '../../use-action';
 
 export function SettingsScreen(): ReactElement {
   const navigation = useRoutes();
-  const { inkMuted } = useColours();
+  const { textMuted } = useColours();
   const settings = useSettings();
   const { openStorePage } = device;
 
@@ -84,16 +84,16 @@ export function SettingsScreen(): ReactElement {
             hint="Tries reading, analysing and exporting on a short clip."
             onPress={() => navigation.navigate('DeviceCheck')}
           >
-            <ChevronRight color={inkMuted} aria-hidden />
+            <ChevronRight color={textMuted} aria-hidden />
           </Row>
           {openStorePage ? (
             <Row label="Rate the app" onPress={() => void openStorePage().catch(notifyError)}>
-              <ExternalLink color={inkMuted} aria-hidden />
+              <ExternalLink color={textMuted} aria-hidden />
             </Row>
           ) : (
             <Row
               label="Rate the app"
-              colour="inkMuted"
+              colour="textMuted"
               hint="This copy did not come from a store."
             />
           )}

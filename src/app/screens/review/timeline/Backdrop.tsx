@@ -40,8 +40,8 @@ export const Curve = memo(function Curve({ scale, lanes }: Props): ReactElement 
         {curve && (
           <Path
             d={curvePath(scale, curve, lanes.curve)}
-            fill={colours.seam}
-            stroke={colours.inkMuted}
+            fill={colours.line}
+            stroke={colours.textMuted}
             strokeOpacity={0.45}
           />
         )}
@@ -87,8 +87,8 @@ export const Unused = memo(function Unused({ scale, lanes }: Props): ReactElemen
     <>
       <Svg width={scale.width} height={lanes.height} style={styles.layer}>
         <Path d={blocksPath(scale, [...outside, ...ignored], everything)} fill={colours.scrim} />
-        <Path d={hatchPath(scale, ignored, everything)} stroke={colours.seam} />
-        <Path d={hatchPath(scale, damaged, lanes.film)} stroke={colours.paint} strokeWidth={2} />
+        <Path d={hatchPath(scale, ignored, everything)} stroke={colours.line} />
+        <Path d={hatchPath(scale, damaged, lanes.film)} stroke={colours.accent} strokeWidth={2} />
         <Path d={hatchPath(scale, unanalysed, lanes.curve)} stroke={colours.flagText} />
       </Svg>
       {labels('Not analysed', unanalysed)}
@@ -107,8 +107,8 @@ const useStyles = makeStyles((colours) => ({
     width: LABEL_WIDTH,
     paddingLeft: SPACE.xs,
     borderLeftWidth: 1,
-    borderColor: colours.inkMuted,
+    borderColor: colours.textMuted,
   },
   place: { position: 'absolute', top: SPACE.m, alignItems: 'center' },
-  label: { paddingHorizontal: SPACE.xs, backgroundColor: colours.floor },
+  label: { paddingHorizontal: SPACE.xs, backgroundColor: colours.background },
 }));

@@ -88,7 +88,7 @@ export const Blocks = memo(function Blocks(props: { scale: Scale; lanes: Lanes }
         <Path
           testID="splits"
           d={splits.join('')}
-          stroke={colours.floor}
+          stroke={colours.background}
           strokeWidth={SPLIT_WIDTH}
         />
       </Svg>

@@ -42,7 +42,7 @@ export function Handles({ scale, height }: { scale: Scale; height: number }): Re
       <View
         style={[
           styles.frame,
-          { left: left - LINE.painted, width: right - left + 2 * LINE.painted, height },
+          { left: left - LINE.thick, width: right - left + 2 * LINE.thick, height },
         ]}
       />
       {gripped && <Handle edge="start" x={left} travel={starts} {...{ scale, height }} />}
@@ -123,8 +123,8 @@ function Handle({ edge, x, travel, scale, height }: HandleProps): ReactElement {
 const useStyles = makeStyles((colours) => ({
   frame: {
     position: 'absolute',
-    borderWidth: LINE.painted,
-    borderColor: colours.ink,
+    borderWidth: LINE.thick,
+    borderColor: colours.text,
     pointerEvents: 'none',
   },
   target: { position: 'absolute', width: TARGET, cursor: 'pointer' },
@@ -134,9 +134,9 @@ const useStyles = makeStyles((colours) => ({
     width: GRIP,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colours.ink,
-    borderWidth: LINE.seam,
-    borderColor: colours.floor,
+    backgroundColor: colours.text,
+    borderWidth: LINE.thin,
+    borderColor: colours.background,
   },
-  notch: { width: LINE.painted, height: 18, backgroundColor: colours.floor },
+  notch: { width: LINE.thick, height: 18, backgroundColor: colours.background },
 }));

@@ -79,7 +79,7 @@ const useStyles = makeStyles((colours) => ({
     position: 'absolute',
     top: -SPACE.xs,
     bottom: -SPACE.xs,
-    borderWidth: LINE.painted,
-    borderColor: colours.ink,
+    borderWidth: LINE.thick,
+    borderColor: colours.text,
   },
 }));

@@ -17,7 +17,7 @@ import { xOf, type Scale } from './window';
 const lanesOf = (film: number, curve: number): Lanes => ({
   film: { top: 0, height: film },
   clips: { top: film, height: MARK_SIZE },
-  curve: { top: film + MARK_SIZE + LINE.painted, height: curve - LINE.painted },
+  curve: { top: film + MARK_SIZE + LINE.thick, height: curve - LINE.thick },
   height: film + MARK_SIZE + curve,
 });
 const LANES = { compact: lanesOf(36, 24), roomy: lanesOf(56, 40) };
@@ -53,7 +53,7 @@ export function Strip({ roomy }: { readonly roomy: boolean }): ReactElement {
           <GestureDetector gesture={gestures}>
             <View collapsable={false} style={styles.surface} />
           </GestureDetector>
-          <Handles scale={scale} height={lanes.curve.top - LINE.painted} />
+          <Handles scale={scale} height={lanes.curve.top - LINE.thick} />
           <Playhead scale={scale} />
         </>
       )}
@@ -71,7 +71,7 @@ function Playhead({ scale }: { readonly scale: Scale }): ReactElement {
 }
 
 const useStyles = makeStyles((colours) => ({
-  strip: { overflow: 'hidden', backgroundColor: colours.plank, userSelect: 'none' },
+  strip: { overflow: 'hidden', backgroundColor: colours.fill, userSelect: 'none' },
   film: { backgroundColor: colours.video },
   surface: { position: 'absolute', inset: 0, cursor: 'pointer' },
   playhead: {
@@ -80,10 +80,10 @@ const useStyles = makeStyles((colours) => ({
     bottom: 0,
     left: -2,
     width: 4,
-    backgroundColor: colours.paint,
-    borderLeftWidth: LINE.seam,
-    borderRightWidth: LINE.seam,
-    borderColor: colours.onPaint,
+    backgroundColor: colours.accent,
+    borderLeftWidth: LINE.thin,
+    borderRightWidth: LINE.thin,
+    borderColor: colours.onAccent,
     pointerEvents: 'none',
   },
 }));
