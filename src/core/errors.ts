@@ -7,6 +7,8 @@ export type ErrorCode =
   /** The picture or sound cannot be decoded or encoded on this device. */
   | 'codec'
   | 'cancelled'
+  /** The system took a codec away, for a locked screen or another app. The same work may be tried again. */
+  | 'interrupted'
   /** The recording cannot be opened: moved, deleted, or access was withdrawn. */
   | 'sourceMissing'
   /** The file opens but is no usable video: empty, cut short, sound only, something else. */

@@ -6,6 +6,8 @@ export const PHONE = {
   phoneCannotDecode: `This device cannot decode the recording. Use a computer. ${convertAdvice('')}`,
   phoneCannotExport:
     'This device could not make the reel. Keep VolleyReel open, or choose a lower resolution, and try again.',
+  phoneInterrupted:
+    'The phone kept taking its video hardware away. Close other video or camera apps, and try again.',
   phoneMetDamage: 'Part of the recording is damaged. Ignore that section, and try again.',
   phoneEmptyFile: 'The file is empty. Copy it from the camera again.',
   phoneNoPicture: 'The file has sound but no picture. Choose a video.',

@@ -123,6 +123,8 @@ export const reasonSchema = z.enum([
   /** The decoder started, and then failed. */
   'damaged',
   'emptyFile',
+  /** The system took the codec away. It says nothing about the file. */
+  'interrupted',
   'noPicture',
   'noSpace',
   'sourceMissing',

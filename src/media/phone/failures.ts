@@ -7,6 +7,7 @@ const FAILURES: Record<Reason, readonly [ErrorCode, Message]> = {
   codec: ['codec', { id: 'phoneCannotDecode' }],
   damaged: ['badFile', { id: 'phoneMetDamage' }],
   emptyFile: ['badFile', { id: 'phoneEmptyFile' }],
+  interrupted: ['interrupted', { id: 'phoneInterrupted' }],
   noPicture: ['badFile', { id: 'phoneNoPicture' }],
   noSpace: ['noSpace', { id: 'phoneFull' }],
   sourceMissing: ['sourceMissing', { id: 'phoneSourceMissing' }],
