@@ -17,6 +17,7 @@ const ACTIONS = {
   slower: { keys: ['['], label: 'Slower', group: 'Play' },
   faster: { keys: [']'], label: 'Faster', group: 'Play' },
   endsOnly: { keys: ['E'], label: 'Play only the ends of rallies', group: 'Play' },
+  watch: { keys: ['W'], label: 'Watch in full screen', group: 'Play' },
 
   frameBack: { keys: [','], label: 'One frame back', group: 'Move', repeats: true },
   frameOn: { keys: ['.'], label: 'One frame on', group: 'Move', repeats: true },
@@ -39,6 +40,7 @@ const ACTIONS = {
   remove: { keys: ['Delete', 'Backspace'], label: 'Remove, restore or dismiss', group: 'Edit' },
   leaveOut: { keys: ['X'], label: 'Leave out or put back', group: 'Edit' },
   star: { keys: ['F'], label: 'Star', group: 'Edit' },
+  note: { keys: ['N'], label: 'Write a note', group: 'Edit' },
   flip: { keys: ['F'], label: 'Flip the point', group: 'Edit' },
   pointToA: { keys: ['1'], label: 'Point to team A', group: 'Edit' },
   pointToB: { keys: ['2'], label: 'Point to team B', group: 'Edit' },

@@ -1,4 +1,4 @@
-import { useVideoPlayer, VideoView } from 'expo-video';
+import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { clockStartS } from '../../core/recording-notes';
@@ -11,6 +11,7 @@ interface Props {
   readonly player: Player;
   readonly side: Side;
   readonly file: SourceFile;
+  readonly muted?: boolean;
 }
 
 /** One of the player's two decks. It holds one file for life, so key it by the file. */
@@ -23,8 +24,12 @@ export function DeckView(props: Props): ReactElement | null {
   return url ? <LoadedDeck {...props} url={url} /> : null;
 }
 
-function LoadedDeck({ player, side, file, url }: Props & { readonly url: string }): ReactElement {
+const mute = (video: VideoPlayer, muted: boolean): void => void (video.muted = muted);
+
+function LoadedDeck(props: Props & { readonly url: string }): ReactElement {
+  const { player, side, file, url, muted = false } = props;
   const video = useVideoPlayer(url);
+  useEffect(() => mute(video, muted), [video, muted]);
   const view = useRef<VideoView>(null);
   useEffect(() => {
     const { current } = view;

@@ -22,51 +22,50 @@ interface Props {
   readonly clock?: Clock;
   /** Puts Previous and Next around the play button, in place of the frame steps. */
   readonly onJump?: (by: 1 | -1) => void;
+  /** Leaves out the buttons around Play, for a narrow place. */
+  readonly compact?: boolean;
   /** More buttons, at the end. */
   readonly children?: ReactNode;
 }
 
-export function Transport({ player, clock, onJump, children }: Props): ReactElement {
+const JUMPS = {
+  [-1]: { icon: SkipBack, label: 'Previous clip' },
+  1: { icon: SkipForward, label: 'Next clip' },
+};
+const FRAME_STEPS = {
+  [-1]: { icon: StepBack, label: 'One frame back' },
+  1: { icon: StepForward, label: 'One frame on' },
+};
+
+export function Transport({ player, clock, onJump, compact, children }: Props): ReactElement {
   const styles = useStyles();
-  const playing = usePlayerState(player, (state) => state.playing);
+  const step = (by: 1 | -1): ReactNode => {
+    if (compact) return null;
+    const button = (onJump ? JUMPS : FRAME_STEPS)[by];
+    const onPress = (): unknown => (onJump ? onJump(by) : player.stepFrames(by));
+    return <IconButton repeats filled={!!onJump} {...button} onPress={onPress} />;
+  };
   return (
     <View style={styles.bar}>
-      {onJump ? (
-        <IconButton
-          repeats
-          filled
-          icon={SkipBack}
-          label="Previous clip"
-          onPress={() => onJump(-1)}
-        />
-      ) : (
-        <IconButton
-          repeats
-          icon={StepBack}
-          label="One frame back"
-          onPress={() => player.stepFrames(-1)}
-        />
-      )}
-      <IconButton
-        filled
-        icon={playing ? Pause : Play}
-        label={playing ? 'Pause' : 'Play'}
-        onPress={() => player.toggle()}
-      />
-      {onJump ? (
-        <IconButton repeats filled icon={SkipForward} label="Next clip" onPress={() => onJump(1)} />
-      ) : (
-        <IconButton
-          repeats
-          icon={StepForward}
-          label="One frame on"
-          onPress={() => player.stepFrames(1)}
-        />
-      )}
+      {step(-1)}
+      <PlayButton player={player} />
+      {step(1)}
       <Time player={player} clock={clock} />
       <Speed player={player} />
       {children}
     </View>
+  );
+}
+
+export function PlayButton({ player }: Pick<Props, 'player'>): ReactElement {
+  const playing = usePlayerState(player, (state) => state.playing);
+  return (
+    <IconButton
+      filled
+      icon={playing ? Pause : Play}
+      label={playing ? 'Pause' : 'Play'}
+      onPress={() => player.toggle()}
+    />
   );
 }
 

@@ -59,6 +59,8 @@ export class FrameIndex {
   }
 }
 
+export type FrameLookup = Pick<FrameIndex, 'around' | 'peek' | 'known'>;
+
 const chunksAround = (timeMs: number): number[] => [
   ...new Set([-REACH_MS, REACH_MS].map((by) => Math.floor(Math.max(0, timeMs + by) / CHUNK_MS))),
 ];

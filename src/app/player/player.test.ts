@@ -123,6 +123,42 @@ describe('the player', () => {
     expect(player.timeMs).toBeGreaterThan(11_000);
   });
 
+  it('plays on from one span of its playlist to the next, and can still be sent between them', async () => {
+    const list = [
+      { startMs: 1001, endMs: 2000 },
+      { startMs: 9509, endMs: 10_700 },
+      { startMs: 25_025, endMs: 25_600 },
+    ];
+    const { player, seen, frames } = rig(three);
+    player.setPlaylist(list);
+    player.seek(1001);
+    player.play();
+    await wait(5000);
+    expect(frames()).toEqual(all.filter((time) => list.some((span) => contains(span, time))));
+    const waits = seen.slice(2).map(({ at }, n) => at - seen[n + 1]!.at);
+    expect(Math.max(...waits)).toBeLessThan(2 * 33);
+    expect(player.store.getState()).toMatchObject({ playing: false, ended: true });
+
+    player.play();
+    await wait(1000);
+    expect(player.timeMs).toBeGreaterThan(26_000);
+    player.seek(5000);
+    await wait(1000);
+    expect(contains({ startMs: 5500, endMs: 6000 }, player.timeMs)).toBe(true);
+  });
+
+  it('plays on unbroken while spans are added, and then plays those too', async () => {
+    const spans = [1001, 4004, 7007].map((startMs) => ({ startMs, endMs: startMs + 1000 }));
+    const { player, seen, frames } = rig([fileOf('a')], [spans[0]!, spans[2]!]);
+    player.play();
+    await wait(500);
+    player.setSpans(spans);
+    await wait(4000);
+    expect(frames()).toEqual(NTSC.filter((time) => spans.some((span) => contains(span, time))));
+    const waits = seen.slice(2).map(({ at }, n) => at - seen[n + 1]!.at);
+    expect(Math.max(...waits)).toBeLessThan(2 * 33);
+  });
+
   it('steps through uneven frames and over a seam, counting presses that come at once', async () => {
     const uneven = [0, 20, 90, 100, 9900, 9990];
     const { player, frames } = rig(three, undefined, uneven);

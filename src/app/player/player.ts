@@ -1,11 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 import { durationOf, piecesOf, type SourceFile, type Sources } from '../../core/source';
 import { clamp } from '../../core/maths';
-import { firstIndex, type Span } from '../../core/span';
+import { firstIndex, union, type Span } from '../../core/span';
 import { cutOf, toMatchTime, toReelTime } from '../../core/timeline/cut';
 import { stepFrames } from '../../core/timeline/frames';
 import type { Deck, DeckEvents } from './deck';
-import type { FrameIndex } from './frame-index';
+import type { FrameLookup } from './frame-index';
 import { frameMsOf, Slot, type Leg } from './slot';
 
 export const RATES = [0.25, 0.5, 1, 1.5, 2, 4] as const;
@@ -21,6 +21,8 @@ export interface PlayerState {
   readonly files: readonly [SourceFile | null, SourceFile | null];
   /** The deck to show; null until one has the right frame. */
   readonly shown: Side | null;
+  /** It has stopped by itself, with nothing more to play. */
+  readonly ended: boolean;
   readonly failed: boolean;
 }
 
@@ -30,6 +32,22 @@ const APPROACH_MS = 600;
 const HIDING_MS = 250;
 /** The most that the next deck sets off before its turn, so that a bad measurement costs little. */
 const MAX_HEAD_START_MS = 100;
+
+interface Place {
+  readonly leg: Leg;
+  readonly timeMs: number;
+}
+
+/** Where the deck that plays must stop, and where the other one takes over. */
+interface Join {
+  readonly endMs: number;
+  readonly next: Place | undefined;
+  /** False at the very end, and at the end of the one span that was asked for. */
+  readonly goesOn: boolean;
+}
+
+const isSameLeg = (a: Leg, b: Leg): boolean =>
+  a.file === b.file && a.startMs === b.startMs && a.endMs === b.endMs;
 
 type Timer = ReturnType<typeof setTimeout> | undefined;
 
@@ -44,12 +62,14 @@ export class Player {
     rate: 1,
     files: [null, null],
     shown: null,
+    ended: false,
     failed: false,
   }));
 
   private readonly slots: readonly [Slot, Slot];
   private legs: readonly Leg[] = [];
   private leg: Leg | undefined;
+  private playlist: readonly Span[] = [];
   private side: Side = 0;
   private stopAtMs = Infinity;
   private scrubbing = false;
@@ -58,7 +78,7 @@ export class Player {
 
   constructor(
     readonly sources: Sources,
-    readonly frames: FrameIndex,
+    readonly frames: FrameLookup,
     spans: readonly Span[] = [{ startMs: 0, endMs: durationOf(sources) }],
   ) {
     this.slots = [new Slot(frames), new Slot(frames)];
@@ -69,23 +89,40 @@ export class Player {
     return this.store.getState().timeMs;
   }
 
-  /** In order and disjoint. Nothing outside them is ever shown. */
+  /** In order and disjoint. Nothing outside them is ever shown. A span that stays plays on unbroken. */
   setSpans(spans: readonly Span[]): void {
-    this.legs = spans
+    const known = new Map(this.legs.map((leg) => [leg.startMs, leg]));
+    const legs = spans
       .flatMap((span) => piecesOf(this.sources, span))
-      .map((piece) => ({
-        ...piece,
-        startMs: piece.startMs + piece.offsetMs,
-        endMs: piece.endMs + piece.offsetMs,
-      }));
-    this.seek(this.timeMs);
+      .map((piece) => {
+        const { startMs, endMs, offsetMs } = piece;
+        const leg = { ...piece, startMs: startMs + offsetMs, endMs: endMs + offsetMs };
+        const old = known.get(leg.startMs);
+        return old && isSameLeg(old, leg) ? old : leg;
+      });
+    this.setLegs(legs);
+  }
+
+  protected setLegs(legs: readonly Leg[]): void {
+    this.legs = legs;
+    if (this.leg && this.legs.includes(this.leg)) this.rejoin();
+    else this.seek(this.timeMs);
+  }
+
+  /**
+   * Playing jumps from the end of each of these to the start of the next, and stops after the last.
+   * Unlike with `setSpans`, what lies between them can still be sought, and played from.
+   */
+  setPlaylist(spans: readonly Span[]): void {
+    this.playlist = union(spans);
+    this.rejoin();
   }
 
   /** A moment between two spans leads to the start of the later one. */
   seek(toMs: number): void {
-    const leg = this.legs[firstIndex(this.legs, ({ endMs }) => endMs > toMs)] ?? this.legs.at(-1);
-    if (!leg) return;
-    const timeMs = clamp(Math.floor(toMs), leg.startMs, leg.endMs - 1);
+    const place = this.placeOf(toMs);
+    if (!place) return;
+    const { leg, timeMs } = place;
     const otherFile = this.active.file !== null && this.active.file !== leg.file;
     if (otherFile || this.spare.isCuedAt(leg, timeMs)) this.side = this.side === 0 ? 1 : 0;
     this.spare.pause();
@@ -93,7 +130,11 @@ export class Player {
     this.leg = leg;
     this.stopAtMs = Infinity;
     // A damaged stretch fails its deck, and anywhere else may well play.
-    this.store.setState(({ failed }) => ({ timeMs, failed: failed && timeMs === this.timeMs }));
+    this.store.setState(({ failed }) => ({
+      timeMs,
+      ended: false,
+      failed: failed && timeMs === this.timeMs,
+    }));
     this.cue(this.active, leg, timeMs);
     this.proceed();
   }
@@ -116,9 +157,13 @@ export class Player {
     const last = this.legs.at(-1);
     if (!last) return;
     if (this.timeMs >= last.endMs - frameMsOf(last)) this.seek(0);
+    // On the last frame of its playlist it would stop again at once.
+    const listEndMs = this.playlist.at(-1)?.endMs ?? Infinity;
+    const leftMs = listEndMs - this.timeMs;
+    if (leftMs > 0 && leftMs <= frameMsOf(last)) this.seek(listEndMs);
     // A phone does not play while it is set to scrub.
     if (this.scrubbing) this.setScrubbing(false);
-    this.store.setState({ playing: true });
+    this.store.setState({ playing: true, ended: false });
     this.proceed();
   }
 
@@ -201,8 +246,30 @@ export class Player {
     return this.slots[this.side === 0 ? 1 : 0];
   }
 
-  private get nextLeg(): Leg | undefined {
-    return this.leg && this.legs[this.legs.indexOf(this.leg) + 1];
+  private placeOf(toMs: number): Place | undefined {
+    const leg = this.legs[firstIndex(this.legs, ({ endMs }) => endMs > toMs)] ?? this.legs.at(-1);
+    return leg && { leg, timeMs: clamp(Math.floor(toMs), leg.startMs, leg.endMs - 1) };
+  }
+
+  private joinOf(leg: Leg): Join {
+    const { playlist, stopAtMs, timeMs } = this;
+    const at = firstIndex(playlist, ({ endMs }) => endMs > timeMs);
+    const listEndMs = playlist[at]?.endMs ?? Infinity;
+    const onwardMs = listEndMs <= leg.endMs ? (playlist[at + 1]?.startMs ?? Infinity) : leg.endMs;
+    const place = this.placeOf(onwardMs);
+    const next = place && place.timeMs >= onwardMs ? place : undefined;
+    return {
+      endMs: Math.min(leg.endMs, listEndMs, stopAtMs),
+      next,
+      goesOn: !!next && next.timeMs < stopAtMs,
+    };
+  }
+
+  /** What comes next may have changed, while what is showing has not. */
+  private rejoin(): void {
+    this.callOffApproach();
+    this.spare.pause();
+    this.readySpare();
   }
 
   private halt(): void {
@@ -233,18 +300,22 @@ export class Player {
     const { playing, rate } = this.store.getState();
     if (playing) this.active.play(rate);
     this.store.setState({ shown: this.side });
+    this.readySpare();
+  }
+
+  private readySpare(): void {
     clearTimeout(this.readying);
     this.readying = setTimeout(() => {
-      const next = this.nextLeg;
+      const next = this.leg && this.joinOf(this.leg).next;
       const hidden = this.store.getState().shown === this.side;
-      if (next && hidden && !this.scrubbing) this.cue(this.spare, next, next.startMs);
+      if (next && hidden && !this.scrubbing) this.cue(this.spare, next.leg, next.timeMs);
     }, HIDING_MS);
   }
 
   private advance(fileMs: number): void {
-    const { leg, nextLeg: next } = this;
+    const { leg } = this;
     if (!leg) return;
-    const endMs = Math.min(leg.endMs, this.stopAtMs);
+    const { endMs, next, goesOn } = this.joinOf(leg);
     const timeMs = Math.min(fileMs + leg.offsetMs, endMs - 1);
     this.store.setState({ timeMs });
     this.callOffApproach();
@@ -261,21 +332,24 @@ export class Player {
 
     // So does starting, chiefly for the sound, and the first frame would be seen to hang.
     const { spare } = this;
-    if (!next || next.startMs >= this.stopAtMs) return;
+    if (!next || !goesOn) return;
     const headStartMs = Math.min(this.active.startupMs, spare.startupMs, MAX_HEAD_START_MS);
     const roll = (): unknown =>
-      spare.is('ready') && spare.isCuedAt(next, next.startMs) && spare.roll(rate);
+      spare.is('ready') && spare.isCuedAt(next.leg, next.timeMs) && spare.roll(rate);
     this.approach.push(setTimeout(roll, joinInMs - headStartMs));
   }
 
   private finishLeg(): void {
-    const { leg, nextLeg: next, stopAtMs } = this;
-    if (next && next.startMs < stopAtMs) {
-      this.seek(next.startMs);
+    const { leg, stopAtMs } = this;
+    if (!leg) return;
+    const { endMs, next, goesOn } = this.joinOf(leg);
+    if (next && goesOn) {
+      this.seek(next.timeMs);
       this.stopAtMs = stopAtMs;
-    } else if (leg) {
+    } else {
       this.halt();
-      this.seek(Math.min(leg.endMs, stopAtMs) - 1);
+      this.seek(endMs - 1);
+      this.store.setState({ ended: true });
     }
   }
 }

@@ -3,7 +3,7 @@ import { clamp } from '../../core/maths';
 import { contains, type Span } from '../../core/span';
 import { stepFrames } from '../../core/timeline/frames';
 import type { Deck, DeckEvents } from './deck';
-import type { FrameIndex } from './frame-index';
+import type { FrameLookup } from './frame-index';
 
 /** A stretch that one deck plays without a break, on the match's clock. */
 export interface Leg extends Span {
@@ -34,7 +34,7 @@ export class Slot {
   private running = false;
   private started: { readonly at: number; readonly fileMs: number; rate: number } | null = null;
 
-  constructor(private readonly frames: FrameIndex) {}
+  constructor(private readonly frames: FrameLookup) {}
 
   private get deck(): Deck | null {
     return this.connected?.file === this.file ? this.connected.deck : null;

@@ -1,0 +1,53 @@
+import { useState, type ReactElement } from 'react';
+import { LIMITS } from '../../core/limits';
+import { rallyNumbers } from '../../core/reel/entries';
+import { setNote } from '../../core/timeline/annotations';
+import { Button } from '../components/Button';
+import { Dialog } from '../components/Dialog';
+import { Field } from '../components/Field';
+import { Caption } from '../components/Text';
+import { currentProject, editText, useProject } from '../state/project';
+
+interface Props {
+  /** Read when the dialog opens, so the note stays with its rally whatever plays behind. */
+  readonly clipId: string;
+  readonly onClose: () => void;
+}
+
+/** Each key is stored as it is typed, so no way of leaving loses the note. */
+export function NoteDialog({ onClose, ...props }: Props): ReactElement {
+  const [clipId] = useState(props.clipId);
+  const [number] = useState(() => rallyNumbers(currentProject()).get(clipId));
+  const note = useProject(({ clips }) => clips.find(({ id }) => id === clipId)?.note ?? '');
+  const write = (text: string): void =>
+    editText(`note on ${clipId}`, (project) => setNote(project, clipId, text));
+  const close = (): void => {
+    if (note !== note.trim()) write(note.trim());
+    onClose();
+  };
+  return (
+    <Dialog title={number ? `Note on rally ${number}` : 'Note on this clip'} onClose={close}>
+      <Field
+        autoFocus
+        multiline
+        numberOfLines={3}
+        textAlignVertical="top"
+        label="Note"
+        placeholder="Call the ball earlier"
+        maxLength={LIMITS.noteLength}
+        value={note}
+        // Enter finishes the note. The web's text field still knows that only by its older name.
+        submitBehavior="blurAndSubmit"
+        blurOnSubmit
+        onChangeText={write}
+        onSubmitEditing={close}
+      />
+      <Caption>
+        {note.length < LIMITS.noteLength
+          ? 'It is saved as you type. A reel can show it as a caption.'
+          : `A note can have at most ${LIMITS.noteLength} characters.`}
+      </Caption>
+      <Button kind="primary" label="Done" onPress={close} />
+    </Dialog>
+  );
+}
