@@ -1,4 +1,4 @@
-import { isUnfinished } from '../jobs/queue';
+import { isUnfinished } from '../jobs/job';
 import { JOB_SCREENS, navigationRef } from './routes';
 import { useJobs } from './state/jobs';
 import { notify } from './state/notices';
@@ -9,10 +9,9 @@ export function announceJobs(): void {
   useJobs.subscribe(({ jobs }, before) => {
     for (const job of jobs) {
       if (isUnfinished(job) || before.jobs.includes(job)) continue;
-      const { kind, phase, project } = job;
-      if (isOpen(project.id) && navigationRef.getCurrentRoute()?.name === JOB_SCREENS[kind])
-        continue;
-      notify(`The ${kind} of “${project.name}” ${phase === 'done' ? 'is done' : 'has failed'}.`);
+      const { kind, phase, owner, name } = job;
+      if (isOpen(owner.id) && navigationRef.getCurrentRoute()?.name === JOB_SCREENS[kind]) continue;
+      notify(`The ${kind} of “${name}” ${phase === 'done' ? 'is done' : 'has failed'}.`);
     }
   });
 }

@@ -1,11 +1,23 @@
-import { useEffect } from 'react';
-import type { JobKind } from '../jobs/queue';
-import { dismissJob, jobOf, useJobs, type JobOf } from './state/jobs';
-import { useProject } from './state/project';
+import { useEffect, useMemo } from 'react';
+import type { Project } from '../core/project';
+import type { JobKind } from '../jobs/job';
+import { dismissJobs, jobOf, useJobs, type JobOf } from './state/jobs';
+import { currentProject, useProject } from './state/project';
 
-/** The open project's job, for its screen. Leaving the screen dismisses a job that has ended. */
-export function useShownJob<Kind extends JobKind>(kind: Kind): JobOf<Kind> | undefined {
+/** A project's or a saved reel's job, for its screen. Leaving that dismisses those that have ended. */
+export function useJobShownFor<Kind extends JobKind>(
+  ownerId: string,
+  kind: Kind,
+): JobOf<Kind> | undefined {
+  useEffect(() => () => dismissJobs(ownerId, kind), [ownerId, kind]);
+  return useJobs(() => jobOf(ownerId, kind));
+}
+
+/** The same for the open project. */
+export function useShownJob<Kind extends JobKind>(
+  kind: Kind,
+): (JobOf<Kind> & { readonly project: Project }) | undefined {
   const id = useProject((project) => project.id);
-  useEffect(() => () => dismissJob(id, kind), [id, kind]);
-  return useJobs(() => jobOf(id, kind));
+  const job = useJobShownFor(id, kind);
+  return useMemo(() => job && { ...job, project: currentProject() }, [job]);
 }

@@ -1,9 +1,13 @@
 import { create } from 'zustand';
+import type { Project } from '../../core/project';
 import type { Analysis } from '../../jobs/analysis';
-import { isUnfinished, JobQueue, type AnyJob, type Job, type JobKind } from '../../jobs/queue';
+import { isUnfinished, type AnyJob, type Job, type JobKind } from '../../jobs/job';
+import type { JobOrder, Work } from '../../jobs/job';
+import { JobQueue } from '../../jobs/queue';
 import { device } from '../platform/device';
 import { installation } from '../platform/installation';
 import type { WrittenReel } from './export-job';
+import { newId } from './ids';
 
 interface Results {
   /** Features take tens of megabytes, and are in the cache. */
@@ -12,26 +16,69 @@ interface Results {
 }
 
 export type JobOf<Kind extends JobKind> = Extract<AnyJob<Results>, { kind: Kind }>;
+export type WorkOf<Kind extends JobKind> = Work<Results[Kind]>;
 
+/** In the order in which they run. */
 export const useJobs = create<{ jobs: readonly JobOf<JobKind>[] }>(() => ({ jobs: [] }));
 
-export const queue = new JobQueue<Results>((jobs) => useJobs.setState({ jobs }));
+export const jobQueue = new JobQueue<Results>((jobs) => useJobs.setState({ jobs }));
 
-export const jobOf = <Kind extends JobKind>(id: string, kind: Kind): JobOf<Kind> | undefined =>
+/** Adds a job to the queue, and gives its id. */
+export function enqueue<Kind extends JobKind>(
+  order: Omit<JobOrder, 'id'> & { readonly kind: Kind },
+  work: WorkOf<Kind>,
+): string {
+  const id = newId();
+  jobQueue.add({ ...order, id }, work);
+  return id;
+}
+
+/** For a few seconds' work that the user is waiting for, such as one clip to share. */
+export const aheadOfQueue = <T>(work: () => Promise<T>): Promise<T> => jobQueue.runAhead(work);
+
+/** The jobs of one kind that a project or a saved reel has. */
+export const jobsOf = <Kind extends JobKind>(ownerId: string, kind: Kind): JobOf<Kind>[] =>
   useJobs
     .getState()
-    .jobs.find((job): job is JobOf<Kind> => job.project.id === id && job.kind === kind);
+    .jobs.filter((job): job is JobOf<Kind> => job.owner.id === ownerId && job.kind === kind);
+
+const foremost = <T extends Job>(jobs: readonly T[]): T | undefined =>
+  jobs.find((job): boolean => isUnfinished(job)) ?? jobs.at(-1);
+
+/** The first unfinished one of them, or else the last. */
+export const jobOf = <Kind extends JobKind>(ownerId: string, kind: Kind): JobOf<Kind> | undefined =>
+  foremost(jobsOf(ownerId, kind));
 
 /** The job that a project's card shows, and that opening the project leads to. */
-export function foremostJobOf(projectId: string): Job | undefined {
-  const own = useJobs.getState().jobs.filter(({ project }) => project.id === projectId);
-  return own.find(isUnfinished) ?? own.at(-1);
+export const foremostJobOf = (projectId: string): Job | undefined =>
+  foremost(useJobs.getState().jobs.filter(({ owner }) => owner.id === projectId));
+
+/** Follows one job. It is undefined once that has been removed. */
+export const useJob = <Kind extends JobKind>(
+  kind: Kind,
+  id: string | null,
+): JobOf<Kind> | undefined =>
+  useJobs(({ jobs }) => jobs.find((job): job is JobOf<Kind> => job.id === id && job.kind === kind));
+
+/** Forgets how jobs ended, once the user has seen it. Unfinished ones go on. */
+export function dismissJobs(ownerId: string, kind: JobKind): void {
+  for (const job of jobsOf(ownerId, kind) as Job[]) {
+    if (job.phase === 'done' || job.phase === 'failed') jobQueue.remove(job.id);
+  }
 }
 
-/** Forgets how a job ended, once the user has seen it. An unfinished one goes on. */
-export function dismissJob(projectId: string, kind: JobKind): void {
-  if (!isUnfinished(jobOf(projectId, kind))) queue.remove(projectId, kind);
-}
+/** For the export of a project, until that stores its order. */
+export const queue = {
+  add(kind: 'export', project: Project, work: WorkOf<'export'>): void {
+    const { id, name } = project;
+    queue.remove(id, kind);
+    const owner = { kind: 'project', id } as const;
+    enqueue({ kind, owner, name, projectIds: [id], details: null }, work);
+  },
+  remove(projectId: string, kind: JobKind): void {
+    for (const { id } of jobsOf(projectId, kind)) jobQueue.remove(id);
+  },
+};
 
 function holdWhile(hold: () => () => void, needs: (job: Job) => boolean): void {
   let release: (() => void) | undefined;
@@ -42,9 +89,9 @@ function holdWhile(hold: () => () => void, needs: (job: Job) => boolean): void {
   });
 }
 
-/** Ties the queue to the device. An analysis resumes after a restart, but an export is lost. */
+/** Ties the queue to the device. An analysis resumes after a restart, but an export starts over. */
 export function superviseJobs(): void {
-  device.onForegroundChange((foreground) => queue.setPaused(!foreground));
+  device.onForegroundChange((foreground) => jobQueue.setInBackground(!foreground));
   holdWhile(device.keepAwake, (job) => job.phase === 'running');
   holdWhile(installation.warnOnClose, (job) => job.kind === 'export' && isUnfinished(job));
 }

@@ -131,8 +131,15 @@ const boardOf = (project: Project): string | null =>
     ? JSON.stringify([project.score.teams, project.score.colours, standingsOf(project)])
     : null;
 
+const framingOf = ({ clips }: Project): string =>
+  JSON.stringify(
+    clips
+      .filter(({ aim, spotlights }) => aim || spotlights.length)
+      .map(({ id, aim, spotlights }) => [id, aim, spotlights]),
+  );
+
 const makeSameReel = (a: Project, b: Project): boolean =>
-  timesOf(a) === timesOf(b) && boardOf(a) === boardOf(b);
+  timesOf(a) === timesOf(b) && boardOf(a) === boardOf(b) && framingOf(a) === framingOf(b);
 
 const revised = (before: Project, after: Project): Project =>
   makeSameReel(before, after) ? after : { ...after, revision: newId() };
@@ -164,6 +171,18 @@ export function edit(change: Edit, name?: string): boolean {
   if (after && after !== before) commitStep(before, after, name);
   return after !== null;
 }
+
+/** As `edit`, for a project that need not be the open one. Only in the open one can it be undone. */
+export const editProject = (id: string, change: Edit): Promise<boolean> =>
+  inTurn(async () => {
+    if (isOpen(id)) return edit(change);
+    const before = await readProject(id);
+    const after = attempt(change, before);
+    if (after && after !== before) {
+      await storeProject({ ...revised(before, after), updatedAt: Date.now() });
+    }
+    return after !== null;
+  });
 
 /** Stores each key as it is typed, while a run of them in one field stays one undo step. */
 export function editText(field: string, change: Edit): void {

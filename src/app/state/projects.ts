@@ -10,12 +10,12 @@ import { outputs } from '../platform/outputs';
 import { recordings } from '../platform/recordings';
 import { listCards, type Card } from './cards';
 import { newId } from './ids';
-import { queue } from './jobs';
-import { closeProject, currentProject, isOpen, recordFor, showProject } from './project';
+import { jobQueue } from './jobs';
+import { closeProject, currentProject, isOpen, recordFor, showProject, type Edit } from './project';
 import { library } from './saving';
 import { useSettings } from './settings';
 import { accessToAll, releaseUnused, relink } from './sources';
-import { eraseProject } from './stored-projects';
+import { eraseProject, readAnalysis, readProject } from './stored-projects';
 
 export const PROJECT_FILE: FileKind = {
   label: 'VolleyReel project',
@@ -32,11 +32,27 @@ export async function listProjects(): Promise<ListedProject[]> {
   );
 }
 
-async function add(project: Project, analysis: StoredAnalysis | null): Promise<void> {
+async function store(project: Project, analysis: StoredAnalysis | null): Promise<void> {
   await library().saveProject(project);
   if (analysis) await library().saveAnalysis(project.id, analysis);
   installation.keepData();
+}
+
+async function add(project: Project, analysis: StoredAnalysis | null): Promise<void> {
+  await store(project, analysis);
   showProject(project, analysis);
+}
+
+/**
+ * Stores a new project made from another, with that one's rally curve, and does not open it. The two
+ * share the recording and its cached features. `change` may set anything but the id and the dates.
+ */
+export async function copyProject(id: string, change: Edit): Promise<Project> {
+  const now = Date.now();
+  const changed = change(await readProject(id));
+  const copy = { ...changed, id: newId(), analysing: false, createdAt: now, updatedAt: now };
+  await store(copy, await readAnalysis(id));
+  return copy;
 }
 
 /** Stores a new project, and opens it. */
@@ -68,7 +84,7 @@ export const renameProject = (id: string, name: string): Promise<void> =>
 
 /** Removes the app's own data. The recording is the user's, and stays. */
 export async function deleteProject({ id, sources }: ProjectSummary): Promise<void> {
-  await queue.removeAll(id);
+  await jobQueue.removeAll(id);
   const exports = await library().listExports(id);
   await eraseProject(id);
   if (isOpen(id)) closeProject();

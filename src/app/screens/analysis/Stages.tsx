@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatTime } from '../../../core/time';
-import type { UnfinishedJob } from '../../../jobs/queue';
+import type { UnfinishedJob } from '../../../jobs/job';
 import { Serve } from '../../components/Court';
 import { Poster } from '../../components/Poster';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -10,7 +10,12 @@ import { formatTimeLeft } from '../../dates';
 import { useProject } from '../../state/project';
 import { SPACE } from '../../theme';
 
-const TITLES = { waiting: 'Waiting its turn', running: 'Finding the rallies', paused: 'Paused' };
+const TITLES = {
+  waiting: 'Waiting its turn',
+  running: 'Finding the rallies',
+  paused: 'Paused',
+  locked: 'Paused',
+};
 
 export function Stages({ job }: { readonly job: UnfinishedJob }): ReactElement {
   const { phase, progress, elapsedMs } = job;

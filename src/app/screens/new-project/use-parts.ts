@@ -3,6 +3,7 @@ import type { SourceFile, Sources } from '../../../core/source';
 import type { PickedRecording, RecordingPlace } from '../../platform/contract';
 import { engine } from '../../platform/engine';
 import { recordings } from '../../platform/recordings';
+import { useIncomingFiles } from '../../state/incoming-files';
 import { notifyError } from '../../state/notices';
 import { releaseUnused } from '../../state/sources';
 import { addParts, type AddedParts } from './add-parts';
@@ -34,19 +35,27 @@ export function useParts(): Parts {
     return () => void releaseUnused(picked).catch(notifyError);
   }, []);
 
+  async function take(picked: readonly PickedRecording[]): Promise<void> {
+    if (!picked.length) return;
+    everPicked.current.push(...picked);
+    setCopies(everPicked.current.filter((file) => file.copied).map((file) => file.uri));
+    setParts(await addParts(engine, files, picked, { keepOrder: orderedByHand.current }));
+  }
+
+  const incoming = useIncomingFiles((state) => state.files);
+  useEffect(() => {
+    if (!incoming.length) return;
+    useIncomingFiles.setState({ files: [] });
+    take(incoming).catch(notifyError);
+  });
+
   return {
     sources: asSources(files),
     problems,
     notes,
     copiedBytes: files.reduce((sum, { uri, size }) => sum + (copies.includes(uri) ? size : 0), 0),
 
-    async add(place) {
-      const picked = await recordings.pick(place, { multiple: true });
-      if (!picked.length) return;
-      everPicked.current.push(...picked);
-      setCopies(everPicked.current.filter((file) => file.copied).map((file) => file.uri));
-      setParts(await addParts(engine, files, picked, { keepOrder: orderedByHand.current }));
-    },
+    add: async (place) => take(await recordings.pick(place, { multiple: true })),
 
     moveUp(index) {
       orderedByHand.current = true;

@@ -10,7 +10,7 @@ import { View } from 'react-native';
 import { countOf } from '../../../core/format';
 import { durationOf } from '../../../core/source';
 import { formatTime } from '../../../core/time';
-import type { Job } from '../../../jobs/queue';
+import type { Job } from '../../../jobs/job';
 import { IconButton } from '../../components/Button';
 import { Pressable } from '../../components/Pressable';
 import { Still } from '../../components/Still';
@@ -41,12 +41,14 @@ const JOB_WORDS = {
     running: 'Analysing',
     waiting: 'Waiting to analyse',
     paused: 'Analysis paused',
+    locked: 'Analysis paused',
     failed: 'Analysis failed',
   },
   export: {
     running: 'Exporting',
     waiting: 'Waiting to export',
     paused: 'Waiting to export',
+    locked: 'Waiting to export',
     failed: 'Export failed',
   },
 };
