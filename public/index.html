@@ -12,31 +12,35 @@
     />
     <meta name="description" content="Cuts a volleyball match into one reel, on your own device." />
     <meta name="color-scheme" content="light dark" />
-    <meta name="theme-color" content="#F1DDB8" media="(prefers-color-scheme: light)" />
-    <meta name="theme-color" content="#1C140E" media="(prefers-color-scheme: dark)" />
+    <meta name="theme-color" content="#F0F5F4" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#071214" media="(prefers-color-scheme: dark)" />
     <title>VolleyReel</title>
     <link rel="manifest" href="manifest.json" />
     <link rel="icon" href="icon-192.png" />
     <link rel="apple-touch-icon" href="icon-192.png" />
     <style>
       :root {
-        --floor: #f1ddb8;
-        --seam: #c4a571;
-        --focus: #8e1518;
+        --background: #f0f5f4;
+        --line: #6a8381;
+        --focus: #05665a;
+      }
+      :root:has(#dark-screen) {
+        color-scheme: dark;
+        --background: #071214;
+        --focus: #6bf0c4;
       }
       @media (prefers-color-scheme: dark) {
         :root {
-          --floor: #1c140e;
-          --seam: #54412d;
-          --focus: #ff9a8c;
+          --background: #071214;
+          --focus: #6bf0c4;
         }
       }
       html,
       body,
       #root {
         height: 100%;
-        background: var(--floor);
-        scrollbar-color: var(--seam) transparent;
+        background: var(--background);
+        scrollbar-color: var(--line) transparent;
       }
       body {
         overflow: hidden;

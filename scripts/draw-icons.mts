@@ -1,30 +1,32 @@
-// Draws the app icon: a volleyball on the gym floor, whose seams run out from a play button.
+// Draws the app icon: a volleyball on the dark court, whose seams run out from a play button.
 import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
+import { PALETTES } from '../src/app/palettes';
 
-const [FLOOR, PLANK, BOARD, INK, PAINT] = ['#F1DDB8', '#E6CC9E', '#FBF2DF', '#24170D', '#9B1B1E'];
+const { background, accent, accentFill } = PALETTES.dark;
 const THIRD = (2 * Math.PI) / 3;
 
 /** On a square from -1 to 1. */
 function drawFloor(pen: SKRSContext2D): void {
-  pen.fillStyle = FLOOR;
+  const light = pen.createLinearGradient(0, -1, 0, 1);
+  light.addColorStop(0, accentFill);
+  light.addColorStop(1, background);
+  pen.fillStyle = light;
   pen.fillRect(-1, -1, 2, 2);
-  pen.fillStyle = PLANK;
-  for (let y = -0.75; y < 1; y += 0.25) pen.fillRect(-1, y - 0.008, 2, 0.016);
-  pen.fillStyle = PAINT;
-  pen.fillRect(-1, 0.25, 2, 0.75);
-  pen.fillStyle = INK;
-  pen.fillRect(-1, 0.225, 2, 0.05);
 }
 
 /** With a radius of 1. */
 function drawBall(pen: SKRSContext2D): void {
-  Object.assign(pen, { fillStyle: BOARD, strokeStyle: INK, lineWidth: 0.075, lineJoin: 'round' });
+  Object.assign(pen, {
+    fillStyle: accent,
+    strokeStyle: background,
+    lineWidth: 0.06,
+    lineJoin: 'round',
+  });
   pen.beginPath();
   pen.arc(0, 0, 1, 0, 2 * Math.PI);
   pen.fill();
-  pen.stroke();
   pen.clip();
   for (let panel = 0; panel < 3; panel++) {
     pen.rotate(THIRD);
@@ -40,9 +42,9 @@ function drawBall(pen: SKRSContext2D): void {
     }
     pen.restore();
   }
-  pen.fillStyle = PAINT;
+  Object.assign(pen, { fillStyle: '#FFFFFF', lineWidth: 0.1 });
   pen.beginPath();
-  for (const turn of [0, THIRD, -THIRD]) pen.lineTo(0.44 * Math.cos(turn), 0.44 * Math.sin(turn));
+  for (const turn of [0, THIRD, -THIRD]) pen.lineTo(0.48 * Math.cos(turn), 0.48 * Math.sin(turn));
   pen.closePath();
   pen.fill();
   pen.stroke();

@@ -1,80 +1,45 @@
 import { createContext, useContext } from 'react';
 import { Appearance, StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
 import { create } from 'zustand';
+import { PALETTES, type Colours } from './palettes';
 
 // The values here are those of LOOK.md.
 
-const LIGHT = {
-  background: '#F1DDB8',
-  fill: '#E6CC9E',
-  surface: '#FBF2DF',
-  text: '#24170D',
-  textMuted: '#5E4730',
-  line: '#C4A571',
-  accent: '#9B1B1E',
-  onAccent: '#FFF8EA',
-  accentText: '#8E1518',
-  danger: '#B3261E',
-  star: '#8A6100',
-  kept: '#1D6238',
-  flagged: '#F0A30A',
-  flagText: '#6E4200',
-  removed: '#655D54',
-  video: '#000000',
-  onVideo: '#FFF8EA',
-  scrim: 'rgba(18, 11, 6, 0.62)',
-};
-export type Colours = typeof LIGHT;
-export type ColourName = keyof Colours;
-
-const DARK: Colours = {
-  ...LIGHT,
-  background: '#1C140E',
-  fill: '#2B1F15',
-  surface: '#33261A',
-  text: '#F7EAD2',
-  textMuted: '#C4AD8C',
-  line: '#54412D',
-  accent: '#C0302F',
-  accentText: '#FF9A8C',
-  danger: '#FF9A8C',
-  star: '#FFD23F',
-  kept: '#6CC790',
-  flagged: '#F5B638',
-  flagText: '#F5B638',
-  removed: '#A39A8F',
-};
-
-export const PALETTES = { light: LIGHT, dark: DARK } as const;
+export { PALETTES, type ColourName, type Colours } from './palettes';
 
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 40 } as const;
-/** The width of an outline, and of the line between two rows. */
+/** `s` is for thumbnails, `m` for fields and rows, `l` for cards and sheets, `pill` for controls. */
+export const RADIUS = { s: 6, m: 12, l: 20, pill: 999 } as const;
+/** The width of a stroke in a drawing, and of the line between two rows. */
 export const LINE = { thick: 2, thin: 1 } as const;
 /** The smallest side of anything that can be tapped. */
 export const TARGET = 44;
 export const READING_WIDTH = 640;
+/** How far a page of columns or cards spreads on a laptop. */
+export const PAGE_WIDTH = 1200;
 const WIDE_FROM = 720;
 
 export const FONT = {
   slab: 'ZillaSlab_700Bold',
   regular: 'LibreFranklin_400Regular',
   semibold: 'LibreFranklin_600SemiBold',
+  heavy: 'LibreFranklin_800ExtraBold',
 } as const;
 
-const slab = (fontSize: number, lineHeight: number): TextStyle => ({
-  fontFamily: FONT.slab,
+const display = (fontSize: number, lineHeight: number): TextStyle => ({
+  fontFamily: FONT.semibold,
   fontSize,
   lineHeight,
-  fontVariant: ['lining-nums', 'tabular-nums'],
+  letterSpacing: -0.02 * fontSize,
 });
 
 export const TYPE = {
-  title: slab(30, 36),
-  heading: slab(22, 28),
-  figure: slab(18, 24),
-  bigFigure: slab(40, 44),
+  title: display(28, 34),
+  heading: display(19, 25),
+  figure: { fontFamily: FONT.semibold, fontSize: 17, lineHeight: 24 },
+  bigFigure: display(36, 42),
   body: { fontFamily: FONT.regular, fontSize: 16, lineHeight: 23 },
-  label: { fontFamily: FONT.semibold, fontSize: 16, lineHeight: 21 },
+  label: { fontFamily: FONT.semibold, fontSize: 15, lineHeight: 20 },
   caption: { fontFamily: FONT.regular, fontSize: 13, lineHeight: 18 },
   tag: { fontFamily: FONT.semibold, fontSize: 13, lineHeight: 18 },
 } satisfies Record<string, TextStyle>;
@@ -103,7 +68,10 @@ export const useColours = (): Colours => PALETTES[useScheme()];
 export function makeStyles<T extends Parameters<typeof StyleSheet.create>[0]>(
   build: (colours: Colours) => T,
 ): () => T {
-  const sheets = { light: StyleSheet.create(build(LIGHT)), dark: StyleSheet.create(build(DARK)) };
+  const sheets = {
+    light: StyleSheet.create(build(PALETTES.light)),
+    dark: StyleSheet.create(build(PALETTES.dark)),
+  };
   return function useStyles() {
     return sheets[useScheme()];
   };

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { LINE, makeStyles, useLayout } from '../theme';
+import { ToastArea } from './Toasts';
 
 interface Props {
   /** On a phone it takes the height it needs; on a wide screen, all of it. */
@@ -16,19 +17,22 @@ export function Beside({ player, children }: Props): ReactElement {
   return (
     <View style={[styles.fill, wide && styles.row]}>
       <View style={wide && styles.fill}>{player}</View>
-      <View style={wide ? styles.side : styles.fill}>{children}</View>
+      <View style={wide ? styles.side : styles.fill}>
+        {children}
+        <ToastArea edge="top" rank="layout" />
+      </View>
     </View>
   );
 }
 
 const useStyles = makeStyles((colours) => ({
   fill: { flex: 1 },
-  row: { flexDirection: 'row', borderTopWidth: LINE.thick, borderColor: colours.text },
+  row: { flexDirection: 'row' },
   side: {
-    width: '44%',
-    minWidth: 340,
-    maxWidth: 420,
-    borderLeftWidth: LINE.thick,
-    borderColor: colours.text,
+    width: '27%',
+    minWidth: 310,
+    maxWidth: 440,
+    borderLeftWidth: LINE.thin,
+    borderColor: colours.line,
   },
 }));

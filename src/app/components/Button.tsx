@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
-import { LINE, makeStyles, SPACE, TARGET, useColours, type ColourName } from '../theme';
+import { makeStyles, RADIUS, SPACE, TARGET, useColours, type ColourName } from '../theme';
 import { Pressable, type PressableProps } from './Pressable';
 import { Text } from './Text';
 
-/** `primary` is the one red button of a screen; `quiet` has no outline; `danger` destroys. */
+/** `primary` is a screen's main action; `outline` is second-rank; `quiet` has no ground; `danger` destroys. */
 type Kind = 'primary' | 'outline' | 'quiet' | 'danger';
 
 interface Props extends Omit<PressableProps, 'style' | 'children'> {
@@ -22,7 +22,7 @@ const CONTENT: Record<Kind, ColourName> = {
   primary: 'onAccent',
   outline: 'text',
   quiet: 'accentText',
-  danger: 'accentText',
+  danger: 'danger',
 };
 
 export function Button(props: Props): ReactElement {
@@ -47,7 +47,7 @@ export function Button(props: Props): ReactElement {
       style={({ pressed }) => [
         styles.button,
         styles[kind],
-        pressed && (kind === 'primary' ? styles.pressedPaint : styles.pressed),
+        pressed && (kind === 'primary' ? styles.pressedPrimary : styles.pressed),
         disabled && styles.disabled,
         style,
       ]}
@@ -83,7 +83,7 @@ export function IconButton(props: IconProps): ReactElement {
       style={({ pressed }) => [
         styles[kind],
         styles.square,
-        pressed && (kind === 'primary' ? styles.pressedPaint : styles.pressed),
+        pressed && (kind === 'primary' ? styles.pressedPrimary : styles.pressed),
         rest.disabled && styles.disabled,
         style,
       ]}
@@ -101,16 +101,24 @@ const useStyles = makeStyles((colours) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.s,
-    paddingHorizontal: SPACE.m,
+    paddingHorizontal: SPACE.l,
     paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.pill,
   },
-  square: { minHeight: TARGET, minWidth: TARGET, alignItems: 'center', justifyContent: 'center' },
-  primary: { backgroundColor: colours.accent, minHeight: 52 },
-  outline: { borderWidth: LINE.thick, borderColor: colours.text },
-  danger: { borderWidth: LINE.thick, borderColor: colours.accentText },
-  quiet: {},
-  pressed: { backgroundColor: colours.fill, opacity: 0.8 },
-  pressedPaint: { opacity: 0.8 },
+  square: {
+    minHeight: TARGET,
+    minWidth: TARGET,
+    paddingHorizontal: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
+  primary: { backgroundColor: colours.accent, minHeight: 48 },
+  outline: { backgroundColor: colours.fill },
+  danger: { backgroundColor: colours.dangerFill },
+  quiet: { paddingHorizontal: SPACE.m },
+  pressed: { backgroundColor: colours.line, opacity: 0.8 },
+  pressedPrimary: { opacity: 0.75 },
   disabled: { opacity: 0.4 },
   label: { flexShrink: 1, textAlign: 'center' },
 }));

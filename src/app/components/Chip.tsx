@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { LINE, makeStyles, SPACE, TARGET, useColours } from '../theme';
+import { makeStyles, RADIUS, SPACE, TARGET, useColours } from '../theme';
 import { onKeys } from './keyboard';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
@@ -12,6 +12,9 @@ interface Props {
   readonly selected: boolean;
   /** Smaller words, for a row of many. */
   readonly compact?: boolean;
+  /** It is switched on and off by itself, like a tag or a filter, and is not one of a group. */
+  readonly multiple?: boolean;
+  readonly disabled?: boolean;
   readonly onPress: () => void;
   readonly style?: StyleProp<ViewStyle>;
 }
@@ -22,6 +25,8 @@ export function Chip({
   icon: Icon,
   selected,
   compact,
+  multiple,
+  disabled,
   onPress,
   style,
 }: Props): ReactElement {
@@ -30,21 +35,23 @@ export function Chip({
   const color = useColours()[colour];
   return (
     <Pressable
-      role="radio"
+      role={multiple ? 'checkbox' : 'radio'}
       aria-checked={selected}
       aria-label={label}
+      disabled={disabled}
       onPress={onPress}
-      {...onKeys({ ' ': onPress })}
+      {...onKeys(disabled ? {} : { ' ': onPress })}
       style={({ pressed }) => [
         styles.chip,
         compact && styles.compact,
         pressed && styles.pressed,
         selected && styles.selected,
+        disabled && styles.disabled,
         style,
       ]}
     >
       {Icon && <Icon size={18} color={color} aria-hidden />}
-      <Text variant={compact ? 'tag' : 'label'} colour={colour}>
+      <Text variant={compact ? 'tag' : 'label'} colour={colour} style={styles.label}>
         {label}
       </Text>
     </Pressable>
@@ -60,7 +67,7 @@ interface ChoiceProps<T> {
   readonly onChange: (value: T) => void;
 }
 
-/** A row of chips that share their lines, like the zones of a court. */
+/** A segmented control: a few alternatives side by side, of which one is chosen. */
 export function Choice<T>({
   label,
   options,
@@ -79,7 +86,7 @@ export function Choice<T>({
           compact={compact}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={styles.joined}
+          style={styles.segment}
         />
       ))}
     </View>
@@ -94,18 +101,20 @@ const useStyles = makeStyles((colours) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.xs,
-    paddingHorizontal: SPACE.s,
-    borderWidth: LINE.thick,
-    borderColor: colours.text,
+    paddingHorizontal: SPACE.l,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colours.fill,
   },
-  compact: { paddingHorizontal: SPACE.xs },
-  pressed: { backgroundColor: colours.fill },
+  compact: { paddingHorizontal: SPACE.m },
+  label: { flexShrink: 1, textAlign: 'center' },
+  disabled: { opacity: 0.4 },
+  pressed: { backgroundColor: colours.line },
   selected: { backgroundColor: colours.text },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    paddingLeft: LINE.thick,
-    paddingTop: LINE.thick,
+    borderRadius: TARGET / 2,
+    backgroundColor: colours.fill,
   },
-  joined: { flexGrow: 1, marginLeft: -LINE.thick, marginTop: -LINE.thick },
+  segment: { flexGrow: 1, paddingHorizontal: SPACE.s },
 }));

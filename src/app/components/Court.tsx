@@ -1,47 +1,43 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
-import { LINE, useColours } from '../theme';
+import { LINE, RADIUS, useColours } from '../theme';
 
 /** The drawing's size, and the court inside it: 18 by 9 metres, at 16 units a metre. */
 const [WIDTH, HEIGHT] = [360, 200];
 const COURT = { x: 36, y: 28, width: 288, height: 144 } as const;
 const NET_X = WIDTH / 2;
 const ATTACK_LINE = COURT.width / 6;
-const PLANK = 20;
 
-/** They run on past the drawing's sides, to fill a box that is wider. */
-const PLANKS = Array.from({ length: HEIGHT / PLANK }, (_, row) => {
-  const [y, joint] = [row * PLANK + PLANK / 2, ((row * 137 + 50) % WIDTH) - WIDTH / 2];
-  const joints = [joint, joint + WIDTH].map((x) => `M${x} ${y}v${PLANK}`);
-  return `M${-WIDTH} ${y}h${3 * WIDTH}${joints.join('')}`;
-}).join('');
-
-/** A court from above, painted on the background. Children are drawn over it, in its units. */
+/** A court from above, in its free zone. Children are drawn over it, in its units. */
 export function Court({ children }: { readonly children?: ReactNode }): ReactElement {
-  const { text, accent, fill, surface } = useColours();
+  const { accentText, accentFill, fill, surface, text } = useColours();
   const window = useWindowDimensions();
-  const lines = { stroke: text, strokeWidth: LINE.thick };
   return (
     <View aria-hidden style={{ height: Math.min(window.height * 0.3, window.width / 2) }}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-        <Path d={PLANKS} stroke={fill} strokeWidth={1.5} />
-        <Rect {...COURT} fill={surface} {...lines} />
-        <Rect {...COURT} x={NET_X - ATTACK_LINE} width={2 * ATTACK_LINE} fill={accent} {...lines} />
-        <Path d={`M${NET_X} ${COURT.y - 12}v${COURT.height + 24}`} {...lines} strokeWidth={4} />
-        <Circle cx={NET_X} cy={COURT.y - 12} r={4} fill={text} />
-        <Circle cx={NET_X} cy={COURT.y + COURT.height + 12} r={4} fill={text} />
+        <Rect width={WIDTH} height={HEIGHT} rx={RADIUS.l} fill={surface} />
+        <G stroke={accentText} strokeWidth={1.5}>
+          <Rect {...COURT} fill={fill} />
+          <Rect {...COURT} x={NET_X - ATTACK_LINE} width={2 * ATTACK_LINE} fill={accentFill} />
+        </G>
+        <Path
+          d={`M${NET_X} ${COURT.y - 12}v${COURT.height + 24}`}
+          stroke={text}
+          strokeWidth={3}
+          strokeLinecap="round"
+        />
         {children}
       </Svg>
     </View>
   );
 }
 
-function Ball({ x, y }: { readonly x: number; readonly y: number }): ReactElement {
-  const { text, background } = useColours();
+export function Ball({ x, y }: { readonly x: number; readonly y: number }): ReactElement {
+  const { accent, onAccent } = useColours();
   return (
-    <G transform={`translate(${x} ${y})`} stroke={text} strokeWidth={1.5} fill="none">
-      <Circle r={12} fill={background} strokeWidth={LINE.thick} />
+    <G transform={`translate(${x} ${y})`} stroke={onAccent} strokeWidth={1.2} fill="none">
+      <Circle r={12} fill={accent} stroke="none" />
       {[0, 120, 240].map((turn) => (
         <Path
           key={turn}
@@ -72,7 +68,8 @@ export function Serve({ share = 1 }: { readonly share?: number }): ReactElement 
         fill="none"
         stroke={text}
         strokeWidth={LINE.thick}
-        strokeDasharray="6 6"
+        strokeDasharray="1 7"
+        strokeLinecap="round"
       />
       <Ball x={x} y={y} />
     </>
@@ -89,7 +86,8 @@ export function CameraSpot(): ReactElement {
         fill="none"
         stroke={text}
         strokeWidth={LINE.thick}
-        strokeDasharray="6 6"
+        strokeDasharray="1 7"
+        strokeLinecap="round"
       />
       <Path d="M1 91h17v6l9 -5v16l-9 -5v6h-17z" fill={text} />
       <Ball x={270} y={76} />

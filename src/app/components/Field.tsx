@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { LINE, makeStyles, SPACE, TYPE, useColours } from '../theme';
+import { LINE, makeStyles, RADIUS, SPACE, TYPE, useColours } from '../theme';
 import { Caption, Text } from './Text';
 
 interface Props extends Omit<TextInputProps, 'style'> {
@@ -22,7 +22,7 @@ export function Field({ label, error, ...rest }: Props): ReactElement {
         style={[styles.input, !!error && styles.wrong]}
       />
       {error ? (
-        <Caption role="alert" colour="accentText">
+        <Caption role="alert" colour="danger">
           {error}
         </Caption>
       ) : null}
@@ -39,8 +39,9 @@ const useStyles = makeStyles((colours) => ({
     paddingHorizontal: SPACE.m,
     color: colours.text,
     backgroundColor: colours.surface,
-    borderWidth: LINE.thick,
-    borderColor: colours.text,
+    borderRadius: RADIUS.m,
+    borderWidth: LINE.thin,
+    borderColor: colours.outline,
   },
-  wrong: { borderColor: colours.accentText },
+  wrong: { borderColor: colours.danger },
 }));

@@ -4,14 +4,14 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { LINE, makeStyles, SPACE, useColours } from '../theme';
+import { LINE, makeStyles, RADIUS, SPACE, useColours } from '../theme';
 import { Text } from './Text';
 
 const TONES = {
-  info: { Icon: Info, colour: 'text' },
+  info: { Icon: Info, colour: 'textMuted' },
   done: { Icon: CircleCheck, colour: 'kept' },
   warning: { Icon: TriangleAlert, colour: 'flagText' },
-  error: { Icon: CircleAlert, colour: 'accentText' },
+  error: { Icon: CircleAlert, colour: 'danger' },
 } as const;
 
 interface Props {
@@ -30,7 +30,7 @@ export function Notice({ tone = 'info', message, children }: Props): ReactElemen
     <View
       role={tone === 'error' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.notice, { borderColor: color }]}
+      style={[styles.notice, tone === 'error' && styles.error]}
     >
       <Icon size={22} color={color} aria-hidden />
       <View style={styles.words}>
@@ -47,7 +47,10 @@ const useStyles = makeStyles((colours) => ({
     gap: SPACE.m,
     padding: SPACE.m,
     backgroundColor: colours.surface,
-    borderWidth: LINE.thick,
+    borderRadius: RADIUS.m,
+    borderWidth: LINE.thin,
+    borderColor: colours.line,
   },
+  error: { borderColor: colours.danger },
   words: { flex: 1, gap: SPACE.s },
 }));

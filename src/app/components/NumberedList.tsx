@@ -65,7 +65,7 @@ export function NumberedRow(props: RowProps): ReactElement {
         onPress={onPress}
         style={({ pressed }) => [styles.row, pressed && rows.pressed]}
       >
-        <Text variant="heading" style={styles.number}>
+        <Text variant="figure" style={styles.number}>
           {number}
         </Text>
         <View style={styles.fill}>{children}</View>
@@ -86,8 +86,8 @@ export const useRowStyles = makeStyles((colours) => ({
     borderBottomWidth: LINE.thin,
     borderBottomColor: colours.line,
   },
-  current: { backgroundColor: colours.surface, borderLeftColor: colours.text },
-  pressed: { backgroundColor: colours.fill },
+  current: { backgroundColor: colours.fill, borderLeftColor: colours.accent },
+  pressed: { backgroundColor: colours.line },
 }));
 
 const styles = StyleSheet.create({
@@ -102,5 +102,5 @@ const styles = StyleSheet.create({
     paddingLeft: SPACE.m,
     paddingRight: SPACE.l,
   },
-  number: { minWidth: 40 },
+  number: { minWidth: 32 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { clamp } from '../../core/maths';
-import { LINE, makeStyles } from '../theme';
+import { makeStyles, RADIUS } from '../theme';
 
 interface Props {
   /** Read out, not shown. */
@@ -30,10 +30,10 @@ export function ProgressBar({ label, share }: Props): ReactElement {
 
 const useStyles = makeStyles((colours) => ({
   track: {
-    height: 16,
-    backgroundColor: colours.fill,
-    borderWidth: LINE.thick,
-    borderColor: colours.text,
+    height: 8,
+    overflow: 'hidden',
+    borderRadius: RADIUS.pill,
+    backgroundColor: colours.line,
   },
-  done: { flex: 1, backgroundColor: colours.text },
+  done: { flex: 1, borderRadius: RADIUS.pill, backgroundColor: colours.accent },
 }));

@@ -13,6 +13,8 @@ interface Props {
   readonly disabled?: boolean;
   /** For a row that folds others away. */
   readonly expanded?: boolean;
+  /** It ends its list, so no line follows it. */
+  readonly last?: boolean;
   /** Makes the whole row a button. Then `children` must hold no button of their own. */
   readonly onPress?: () => void;
   /** Shown at the row's end. */
@@ -24,6 +26,7 @@ export function Row(props: Props): ReactElement {
   const { label, hint, icon: Icon, colour = 'text', disabled, expanded, onPress, children } = props;
   const styles = useStyles();
   const color = useColours()[colour];
+  const row = [styles.row, !props.last && styles.divided];
   const content = (
     <>
       {Icon && <Icon size={22} color={color} aria-hidden />}
@@ -36,21 +39,21 @@ export function Row(props: Props): ReactElement {
       {children}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={row}>{content}</View>;
   return (
     <Pressable
       role="button"
       aria-expanded={expanded}
       disabled={disabled}
       onPress={onPress}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [row, pressed && styles.pressed, disabled && styles.disabled]}
     >
       {content}
     </Pressable>
   );
 }
 
-/** A painted line, a heading and what belongs under it. */
+/** A heading and what belongs under it. */
 export function Section(props: { title: string; children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
@@ -67,16 +70,10 @@ const useStyles = makeStyles((colours) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.m,
-    borderBottomWidth: LINE.thin,
-    borderColor: colours.line,
   },
+  divided: { borderBottomWidth: LINE.thin, borderColor: colours.line },
   words: { flex: 1, paddingVertical: SPACE.s },
   pressed: { backgroundColor: colours.fill },
   disabled: { opacity: 0.4 },
-  section: {
-    gap: SPACE.m,
-    paddingTop: SPACE.m,
-    borderTopWidth: LINE.thick,
-    borderColor: colours.text,
-  },
+  section: { gap: SPACE.m },
 }));

@@ -4,21 +4,25 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRoutes } from '../routes';
 import { useProject } from '../state/project';
-import { LINE, makeStyles, READING_WIDTH, SPACE, useLayout } from '../theme';
+import { LINE, makeStyles, PAGE_WIDTH, READING_WIDTH, SPACE, TARGET, useLayout } from '../theme';
 import { IconButton } from './Button';
 import { Caption, Heading } from './Text';
+import { ToastArea } from './Toasts';
 
 interface Props {
   readonly title: string;
   readonly subtitle?: string;
-  /** One of the two tabs: a large title, no way back, and the tab bar beneath. */
+  /** One of the tabs: a large title, no way back, and the tab bar beneath or beside it. */
   readonly tab?: boolean;
   /** At the end of the header. */
   readonly actions?: ReactNode;
   /** Pinned at the bottom, within reach of the thumb. */
   readonly footer?: ReactNode;
-  /** `column` scrolls, with margins, at reading width. `fill` leaves all that to the children. */
-  readonly layout?: 'column' | 'fill';
+  /**
+   * `column` scrolls, with margins, at reading width, and `wide` at a laptop's. `fill` leaves all
+   * that to the children.
+   */
+  readonly layout?: 'column' | 'wide' | 'fill';
   readonly children: ReactNode;
 }
 
@@ -26,55 +30,65 @@ export function Screen(props: Props): ReactElement {
   const { title, subtitle, tab, actions, footer, layout = 'column', children } = props;
   const styles = useStyles();
   const navigation = useRoutes();
-  const { margin, short } = useLayout();
+  const { margin, short, wide } = useLayout();
   const [scrolled, setScrolled] = useState(false);
   const insets = useSafeAreaInsets();
-  const column = [
-    styles.column,
-    { maxWidth: READING_WIDTH + 2 * margin, paddingHorizontal: margin },
-  ];
+  const width = layout === 'column' ? READING_WIDTH : PAGE_WIDTH;
+  const column = [styles.column, { maxWidth: width + 2 * margin, paddingHorizontal: margin }];
   const safe = {
     paddingTop: insets.top,
-    paddingLeft: insets.left,
+    paddingLeft: tab && wide ? 0 : insets.left,
     paddingRight: insets.right,
-    paddingBottom: tab ? 0 : insets.bottom,
+    paddingBottom: tab && !wide ? 0 : insets.bottom,
   };
   return (
     <View role="main" style={[styles.screen, safe]}>
       <View
         style={[
           styles.header,
-          (tab || layout === 'column') && column,
+          short && styles.shortHeader,
+          (tab || layout !== 'fill') && column,
           tab ? !short && styles.tabHeader : { paddingHorizontal: margin - SPACE.m },
         ]}
       >
         {!tab && <IconButton icon={ArrowLeft} label="Back" onPress={() => navigation.goBack()} />}
-        <View style={styles.fill}>
-          <Heading level={1} variant={tab ? 'title' : 'heading'} numberOfLines={1}>
+        <View style={[styles.fill, short && styles.inline]}>
+          <Heading level={1} variant={tab && !short ? 'title' : 'heading'} numberOfLines={1}>
             {title}
           </Heading>
-          {subtitle ? <Caption numberOfLines={1}>{subtitle}</Caption> : null}
+          {subtitle ? (
+            <Caption numberOfLines={1} style={short && styles.fill}>
+              {subtitle}
+            </Caption>
+          ) : null}
         </View>
         {actions}
       </View>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {layout === 'column' ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            scrollEventThrottle={100}
-            onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
-            style={[styles.edge, scrolled && styles.line]}
-            contentContainerStyle={[column, styles.content]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
+        <View style={styles.fill}>
+          {layout === 'fill' ? (
+            children
+          ) : (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              scrollEventThrottle={100}
+              onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+              style={[styles.edge, scrolled && styles.line]}
+              contentContainerStyle={[column, styles.content]}
+            >
+              {children}
+            </ScrollView>
+          )}
+          <ToastArea rank="page" />
+        </View>
         {footer ? (
           <View style={[styles.edge, (!tab || scrolled) && styles.line]}>
-            <View style={[column, styles.footer]}>{footer}</View>
+            <View style={[column, styles.footer, short && styles.shortFooter]}>
+              <View style={[styles.buttons, wide && layout !== 'column' && styles.atEnd]}>
+                {footer}
+              </View>
+            </View>
           </View>
         ) : null}
       </KeyboardAvoidingView>
@@ -99,9 +113,14 @@ const useStyles = makeStyles((colours) => ({
     gap: SPACE.xs,
     paddingVertical: SPACE.xs,
   },
+  shortHeader: { minHeight: TARGET, paddingVertical: 0 },
+  inline: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.m },
   tabHeader: { paddingTop: SPACE.xl, paddingBottom: SPACE.s },
   content: { flexGrow: 1, gap: SPACE.xl, paddingTop: SPACE.s, paddingBottom: SPACE.xl },
   edge: { borderTopWidth: LINE.thin, borderColor: 'transparent' },
   line: { borderColor: colours.line },
-  footer: { gap: SPACE.s, paddingVertical: SPACE.m },
+  footer: { paddingVertical: SPACE.m },
+  shortFooter: { paddingVertical: SPACE.xs },
+  buttons: { gap: SPACE.s },
+  atEnd: { width: 400, alignSelf: 'flex-end' },
 }));

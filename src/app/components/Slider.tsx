@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { clamp } from '../../core/maths';
-import { LINE, makeStyles, SPACE } from '../theme';
+import { makeStyles, RADIUS, SPACE } from '../theme';
 import { Caption, Text } from './Text';
 import { Track } from './Track';
 
@@ -21,7 +21,7 @@ interface Props {
   readonly onCommit?: () => void;
 }
 
-const KNOB = 20;
+const KNOB = 22;
 
 export function Slider(props: Props): ReactElement {
   const { label, hint, value, min = 0, max, step, format, onChange, onCommit } = props;
@@ -70,13 +70,7 @@ const useStyles = makeStyles((colours) => ({
   words: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.s },
   label: { flex: 1 },
   track: { flexDirection: 'row', alignItems: 'center' },
-  filled: { height: 6, backgroundColor: colours.text },
-  rest: { height: 6, backgroundColor: colours.line },
-  knob: {
-    width: KNOB,
-    height: 28,
-    backgroundColor: colours.surface,
-    borderWidth: LINE.thick,
-    borderColor: colours.text,
-  },
+  filled: { height: 4, borderRadius: RADIUS.pill, backgroundColor: colours.accent },
+  rest: { height: 4, borderRadius: RADIUS.pill, backgroundColor: colours.line },
+  knob: { width: KNOB, height: KNOB, borderRadius: RADIUS.pill, backgroundColor: colours.accent },
 }));

@@ -4,7 +4,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Volleyball from 'lucide-react-native/icons/volleyball';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { LINE, makeStyles, READING_WIDTH, SPACE, TARGET, useColours, useLayout } from '../theme';
+import { LINE, makeStyles, RADIUS, READING_WIDTH, SPACE, TARGET, useColours } from '../theme';
 import { onKeys } from './keyboard';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
@@ -15,16 +15,25 @@ const TABS = [
   { name: 'Settings', Icon: SlidersHorizontal },
 ] as const;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+/** Along the bottom, or a rail down the side where the navigator's `tabBarPosition` is `left`. */
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const colours = useColours();
-  const { wide } = useLayout();
+  const current = state.routes[state.index];
+  const isRail = !!current && descriptors[current.key]?.options.tabBarPosition === 'left';
+  const safe = isRail
+    ? { paddingLeft: insets.left, paddingTop: insets.top }
+    : { paddingBottom: insets.bottom };
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+    <View role="navigation" style={[isRail ? styles.rail : styles.bar, safe]}>
+      <View role="tablist" style={isRail ? styles.column : styles.row}>
         {TABS.map(({ name, Icon }) => {
-          const active = state.routes[state.index]?.name === name;
-          const colour = active ? 'accentText' : 'textMuted';
+          const active = current?.name === name;
           const show = (): void => navigation.navigate(name);
           return (
             <Pressable
@@ -35,13 +44,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               {...onKeys({ ' ': show })}
               style={({ pressed }) => [
                 styles.tab,
-                wide && styles.inline,
-                active && styles.active,
+                !isRail && styles.fill,
                 pressed && styles.pressed,
               ]}
             >
-              <Icon size={22} color={colours[colour]} aria-hidden />
-              <Text variant={wide ? 'label' : 'tag'} colour={colour}>
+              <View style={[styles.icon, active && styles.active]}>
+                <Icon size={22} color={colours[active ? 'accentText' : 'textMuted']} aria-hidden />
+              </View>
+              <Text
+                variant="tag"
+                colour={active ? 'text' : 'textMuted'}
+                maxFontSizeMultiplier={1.3}
+              >
                 {name}
               </Text>
             </Pressable>
@@ -53,22 +67,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const useStyles = makeStyles((colours) => ({
-  bar: {
-    backgroundColor: colours.background,
-    borderTopWidth: LINE.thick,
-    borderColor: colours.text,
+  bar: { backgroundColor: colours.surface, borderTopWidth: LINE.thin, borderColor: colours.line },
+  rail: {
+    backgroundColor: colours.surface,
+    borderRightWidth: LINE.thin,
+    borderColor: colours.line,
   },
-  tabs: { flexDirection: 'row', width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
-  tab: {
-    flex: 1,
-    minHeight: TARGET + SPACE.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingVertical: SPACE.xs,
-    borderTopWidth: SPACE.xs,
-    borderColor: 'transparent',
-  },
-  inline: { flexDirection: 'row', gap: SPACE.s },
-  active: { borderColor: colours.accent },
-  pressed: { backgroundColor: colours.fill },
+  row: { flexDirection: 'row', width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
+  column: { width: 92, gap: SPACE.m, paddingTop: SPACE.l },
+  fill: { flex: 1 },
+  tab: { minHeight: TARGET, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  icon: { paddingVertical: SPACE.xs, paddingHorizontal: SPACE.l, borderRadius: RADIUS.pill },
+  active: { backgroundColor: colours.accentFill },
+  pressed: { opacity: 0.6 },
 }));

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { LINE, makeStyles, SPACE, TARGET, useColours } from '../theme';
+import { makeStyles, RADIUS, SPACE, TARGET, useColours } from '../theme';
 import { onKeys } from './keyboard';
 import { Pressable } from './Pressable';
 import { Caption, Text } from './Text';
@@ -37,7 +37,7 @@ export function Toggle({ label, hint, value, onChange, disabled }: Props): React
       </View>
       <View style={[styles.track, value && styles.trackOn, disabled && styles.disabled]}>
         <View style={[styles.knob, value && styles.knobOn]}>
-          {value && <Check size={16} color={colours.text} aria-hidden />}
+          {value && <Check size={14} color={colours.accent} aria-hidden />}
         </View>
       </View>
     </Pressable>
@@ -46,17 +46,18 @@ export function Toggle({ label, hint, value, onChange, disabled }: Props): React
 
 const useStyles = makeStyles((colours) => ({
   row: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACE.l },
-  pressed: { backgroundColor: colours.fill },
+  pressed: { opacity: 0.7 },
   disabled: { opacity: 0.4 },
   words: { flex: 1, paddingVertical: SPACE.xs },
-  track: { width: 52, padding: 3, borderWidth: LINE.thick, borderColor: colours.text },
-  trackOn: { backgroundColor: colours.text, alignItems: 'flex-end' },
+  track: { width: 50, padding: 3, borderRadius: RADIUS.pill, backgroundColor: colours.outline },
+  trackOn: { backgroundColor: colours.accent, alignItems: 'flex-end' },
   knob: {
-    width: 20,
-    height: 20,
+    width: 24,
+    height: 24,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colours.textMuted,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colours.surface,
   },
-  knobOn: { backgroundColor: colours.background },
+  knobOn: { backgroundColor: colours.onAccent },
 }));

@@ -1,16 +1,20 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement } from 'react';
 import { type StyleProp, type ViewStyle } from 'react-native';
-import { makeStyles, SPACE, TARGET, useColours } from '../theme';
+import { makeStyles, RADIUS, TARGET, useColours, type ColourName } from '../theme';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 interface Props {
   readonly icon: LucideIcon;
   readonly label: string;
+  /** Read out in place of the label. */
+  readonly 'aria-label'?: string;
   /** For a tool that opens a panel: whether that is open. */
   readonly open?: boolean;
   readonly filled?: boolean;
+  /** Of the icon, as for a star that is on. */
+  readonly colour?: ColourName;
   readonly disabled?: boolean;
   readonly onPress: () => void;
   readonly style?: StyleProp<ViewStyle>;
@@ -20,12 +24,12 @@ interface Props {
 export const Tool = memo(function Tool(props: Props): ReactElement {
   const { icon: Icon, label, open, filled, disabled, onPress, style } = props;
   const styles = useStyles();
-  const colour = open ? 'background' : 'text';
-  const color = useColours()[colour];
+  const colour = open ? 'accentText' : 'text';
+  const color = useColours()[props.colour ?? colour];
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={props['aria-label'] ?? label}
       aria-expanded={open}
       disabled={disabled}
       onPress={onPress}
@@ -51,11 +55,12 @@ const useStyles = makeStyles((colours) => ({
     minHeight: TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACE.xs,
+    paddingHorizontal: 2,
     paddingTop: 2,
+    borderRadius: RADIUS.m,
   },
-  label: { textAlign: 'center' },
+  label: { fontSize: 12, lineHeight: 16, textAlign: 'center' },
   pressed: { backgroundColor: colours.fill },
-  open: { backgroundColor: colours.text },
+  open: { backgroundColor: colours.accentFill },
   disabled: { opacity: 0.4 },
 }));

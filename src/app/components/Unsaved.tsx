@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { retrySaving, useSaving } from '../state/saving';
-import { makeStyles, SPACE } from '../theme';
+import { LINE, makeStyles, SPACE } from '../theme';
 import { Button } from './Button';
 import { Caption, Text } from './Text';
 
@@ -15,7 +15,7 @@ export function Unsaved(): ReactNode {
   return (
     <View role="alert" aria-live="assertive" style={[styles.banner, { marginTop: top }]}>
       <View style={styles.words}>
-        <Text variant="label" colour="accentText">
+        <Text variant="label" colour="danger">
           Your latest changes are not saved
         </Text>
         <Caption>Keep the app open. {problem}</Caption>
@@ -33,8 +33,8 @@ const useStyles = makeStyles((colours) => ({
     paddingHorizontal: SPACE.l,
     paddingVertical: SPACE.s,
     backgroundColor: colours.surface,
-    borderBottomWidth: SPACE.xs,
-    borderColor: colours.accent,
+    borderBottomWidth: LINE.thick,
+    borderColor: colours.danger,
   },
   words: { flex: 1 },
 }));
