@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { Candidate, Sightings } from '../src/core/detection/tracking/ball-candidates';
 import { FRAME_STEPS, stretchOf, type Footage, type Stretch } from '../src/core/detection/footage';
 import { STEP_MS } from '../src/core/detection/types';
+import { atOnce } from '../src/core/slices';
 import type { Span } from '../src/core/span';
 
 /** The picture that the boxes in `ball-detections` are measured in. */
@@ -88,6 +89,6 @@ export function readDetectedSets(dataDir: string): DetectedSet[] {
 export function footageFrom(sightings: Sightings, motion: Stretch['motion'] = null): Footage {
   const stepCount = sightings.stepCount - (sightings.stepCount % FRAME_STEPS);
   const candidates = sightings.candidates.filter(({ step }) => step < stepCount);
-  const stretch = stretchOf({ ...sightings, stepCount, candidates }, 0, motion);
+  const stretch = atOnce(stretchOf({ ...sightings, stepCount, candidates }, 0, motion));
   return { aspect: sightings.aspect, stretches: [stretch] };
 }

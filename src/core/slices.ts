@@ -67,3 +67,9 @@ export function* inBatches(
     yield;
   }
 }
+
+/** Calls a quick `visit` for each of the indices `[0, count)` in order, with a pause now and then. */
+export const forEachIndex = (count: number, visit: (index: number) => unknown): Sliced<void> =>
+  inBatches(count, 256, (from, to) => {
+    for (let index = from; index < to; index++) visit(index);
+  });

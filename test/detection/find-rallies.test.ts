@@ -2,7 +2,9 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { everywhere } from '../../eval/features';
 import { compareRallies, poolComparisons } from '../../src/core/detection/compare';
-import { findRallies, serveFinder } from '../../src/core/detection/find-rallies';
+import { findingRallies, findRallies } from '../../src/core/detection/find-rallies';
+import { findingServes } from '../../src/core/detection/serves/find-serves';
+import { atOnce, inSlices } from '../../src/core/slices';
 import { GRAPHS } from '../../src/core/detection/features/graphs';
 import { STEP_MS, type MatchFeatures } from '../../src/core/detection/types';
 import { seededRandom } from '../../src/core/random';
@@ -118,12 +120,24 @@ describe('sound', () => {
 
 it('tells the serve of a span drawn roughly around a rally', () => {
   const { features, truth } = scriptedFeatures(19, { view: 'side' });
-  const serveOf = serveFinder(features, everywhere(features));
-  const sides = truth.rallies.map(
-    ({ startMs, endMs }) => serveOf({ startMs: startMs - 3000, endMs })?.side,
+  const rallies = truth.rallies.map(({ startMs, endMs }) => ({ startMs: startMs - 3000, endMs }));
+  rallies.push({ startMs: 400_000, endMs: 410_000 });
+  const serves = atOnce(findingServes(features, { ...everywhere(features), rallies, known: null }));
+  expect(serves.pop()).toBeNull();
+  expect(serves.map((serve) => serve?.side)).toEqual(
+    truth.rallies.map(({ serveSide }) => serveSide),
   );
-  expect(sides).toEqual(truth.rallies.map(({ serveSide }) => serveSide));
-  expect(serveOf({ startMs: 400_000, endMs: 410_000 })).toBeNull();
+});
+
+it('finds the same in slices, and stops between two when it is cancelled', async () => {
+  const { features } = scriptedFeatures(19, { view: 'side' });
+  const finding = () => findingRallies(features, everywhere(features));
+  expect(await inSlices(finding())).toEqual(findRallies(features, everywhere(features)));
+
+  const stop = new AbortController();
+  const cancelled = inSlices(finding(), stop.signal);
+  stop.abort();
+  await expect(cancelled).rejects.toMatchObject({ code: 'cancelled' });
 });
 
 it('keeps to its spans, and reads no row outside them', () => {

@@ -26,6 +26,7 @@ import { proposeRallies } from '../../src/core/detection/rallies/proposals';
 import { SERVE_ANSWER_FRAME, serveWindow } from '../../src/core/detection/serves/serve';
 import { intersect, lengthOf, totalLength, type Span } from '../../src/core/span';
 import { Dice } from '../../src/sim/dice';
+import { atOnce } from '../../src/core/slices';
 import { fitNetwork, type Example } from './fit-network';
 import type { Recording } from './recordings';
 
@@ -64,7 +65,7 @@ export function fitLengths(lengthsMs: readonly number[]): Lengths {
 }
 
 /** A training recording is always one stretch. */
-const measure = ({ footage }: Recording): MeasuredStretch => measureBall(footage, null)[0]!;
+const measure = ({ footage }: Recording): MeasuredStretch => atOnce(measureBall(footage, null))[0]!;
 
 /** Play, toss and dead ball for each frame. A bound that the recording's own ends made is none. */
 function frameLabels({
@@ -155,8 +156,8 @@ export function fitFusion(
 ): Network {
   const examples = recordings.flatMap((recording): Example[] => {
     const part = measure(recording);
-    const byBall = ballLogits(play, part);
-    const motion = motionEvidence([part.stretch], [byBall], null)?.[0];
+    const byBall = atOnce(ballLogits(play, part));
+    const motion = atOnce(motionEvidence([part.stretch], [byBall], null))?.[0];
     if (!motion) return [];
     const labels = frameLabels(recording);
     const base = fusionBase(byBall);
@@ -239,9 +240,9 @@ export function fitConfidence(
   effort: number,
 ): Network {
   const examples = recordings.flatMap((recording) => {
-    const part = scoreFrames([measure(recording)], null, model)[0]!;
-    const proposals = proposeRallies(part, evidenceOf(part.logits), priorsOf(model));
-    const features = proposalFeatures([part], [proposals])[0]!;
+    const part = atOnce(scoreFrames([measure(recording)], null, model))[0]!;
+    const proposals = atOnce(proposeRallies(part, evidenceOf(part.logits), priorsOf(model)));
+    const features = atOnce(proposalFeatures([part], [proposals]))[0]!;
     return proposals.flatMap(({ from, to }, row): Example[] => {
       const span = { startMs: from * FRAME_MS, endMs: to * FRAME_MS };
       if (span.startMs < recording.warmUpMs) return [];

@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { appendFileSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { atOnce } from '../../src/core/slices';
 import { runNetwork, type Network, type Series } from '../../src/core/detection/network';
 
 /** An input over time, with a value for each output in each of the other series. */
@@ -69,7 +70,7 @@ export function fitNetwork(recipe: Recipe, examples: readonly Example[]): Networ
       network: Network;
       firstOutputs: number[];
     };
-    const { values } = runNetwork(network, examples[0]!.input);
+    const { values } = atOnce(runNetwork(network, examples[0]!.input));
     if (!values.every((value, at) => Math.abs(value - firstOutputs[at]!) < MOST_DISAGREEMENT)) {
       throw new Error('The fitted network gives other outputs in TypeScript than in PyTorch.');
     }

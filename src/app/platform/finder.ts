@@ -1,16 +1,14 @@
-import { findRallies } from '../../core/detection/find-rallies';
-import { servesIn } from '../../core/score/serves';
+import { findingRallies } from '../../core/detection/find-rallies';
+import { findingServes, type ServeSearch } from '../../core/detection/serves/find-serves';
+import type { FinderOptions, Findings, MatchFeatures, Rally } from '../../core/detection/types';
+import { inSlices } from '../../core/slices';
 
-/** Long enough for the screen to show that scoring has begun. */
-const PAINT_MS = 50;
+// A phone has no workers, so the finder shares the screens' thread.
 
-/** A phone's scrolling and animations have their own thread, and go on meanwhile. */
-const afterPaint =
-  <Given extends unknown[], Found>(work: (...given: Given) => Found) =>
-  async (...given: Given): Promise<Found> => {
-    await new Promise((resolve) => setTimeout(resolve, PAINT_MS));
-    return work(...given);
-  };
+export const find = (features: MatchFeatures, options: FinderOptions): Promise<Findings> =>
+  inSlices(findingRallies(features, options));
 
-export const find = afterPaint(findRallies);
-export const findServes = afterPaint(servesIn);
+export const findServes = (
+  features: MatchFeatures,
+  search: ServeSearch,
+): Promise<Rally['serve'][]> => inSlices(findingServes(features, search));

@@ -21,5 +21,5 @@ type Call<Name extends keyof Finder> = (
 export const find: Call<'findRallies'> = (...given) =>
   inWorker((finder) => finder.findRallies(...given));
 
-export const findServes: Call<'servesIn'> = (...given) =>
-  inWorker((finder) => finder.servesIn(...given));
+export const findServes: Call<'findServes'> = (...given) =>
+  inWorker((finder) => finder.findServes(...given));

@@ -1,18 +1,22 @@
 import type { Area } from '../project';
-import type { Span } from '../span';
-import { footageOf, FRAME_STEPS, frameAt, type Footage } from './footage';
+import { footageOf, FRAME_STEPS, type Footage } from './footage';
 import { sigmoid } from '../maths';
+import { atOnce, type Sliced } from '../slices';
 import { SHIPPED_MODEL, type RallyModel } from './model';
 import { judgeProposals } from './rallies/judge-proposals';
 import { listRallies } from './rallies/list-rallies';
 import { judgeQuality } from './rallies/judge-quality';
 import { scoreFrames, type ScoredStretch } from './rallies/logits';
 import { measureBall } from './rallies/measure';
-import { isSideView, likeliestToss, serveFrom, serveLogitsAt } from './serves/serve';
 import type { FinderOptions, Findings, MatchFeatures, Rally } from './types';
 
-const score = (footage: Footage, court: Area | null, model: RallyModel): ScoredStretch[] =>
-  scoreFrames(measureBall(footage, court), court, model);
+export function* scoreFootage(
+  footage: Footage,
+  court: Area | null,
+  model: RallyModel,
+): Sliced<ScoredStretch[]> {
+  return yield* scoreFrames(yield* measureBall(footage, court), court, model);
+}
 
 function curveOf(stepCount: number, parts: readonly ScoredStretch[]): Uint8Array {
   const curve = new Uint8Array(stepCount);
@@ -25,41 +29,22 @@ function curveOf(stepCount: number, parts: readonly ScoredStretch[]): Uint8Array
   return curve;
 }
 
-export function findRallies(features: MatchFeatures, options: FinderOptions): Findings {
-  const parts = score(footageOf(features, options.spans), options.court, SHIPPED_MODEL);
-  const proposals = judgeProposals(parts, features.sound, SHIPPED_MODEL);
+export function* findingRallies(features: MatchFeatures, options: FinderOptions): Sliced<Findings> {
+  const footage = yield* footageOf(features, options.spans);
+  const parts = yield* scoreFootage(footage, options.court, SHIPPED_MODEL);
+  const proposals = yield* judgeProposals(parts, features.sound, SHIPPED_MODEL);
   return {
-    rallies: listRallies(proposals, SHIPPED_MODEL),
+    rallies: yield* listRallies(proposals, SHIPPED_MODEL),
     curve: curveOf(features.stepCount, parts),
-    quality: judgeQuality(features.picture, parts, proposals),
+    quality: yield* judgeQuality(features.picture, parts, proposals),
   };
 }
+
+export const findRallies = (features: MatchFeatures, options: FinderOptions): Findings =>
+  atOnce(findingRallies(features, options));
 
 /** The same finder for footage that another ball detector saw. */
 export function ralliesIn(footage: Footage, model: RallyModel = SHIPPED_MODEL): Rally[] {
-  return listRallies(judgeProposals(score(footage, null, model), null, model), model);
-}
-
-/**
- * Tells who serves in any span, such as a clip that the user has added or split. Making the
- * function reads the whole match, as `findRallies` does; each call of it is then instant.
- */
-export function serveFinder(
-  features: MatchFeatures,
-  options: FinderOptions,
-): (span: Span) => Rally['serve'] {
-  const parts = score(footageOf(features, options.spans), options.court, SHIPPED_MODEL);
-  const rallies = listRallies(judgeProposals(parts, null, SHIPPED_MODEL), SHIPPED_MODEL);
-  const known = rallies.find(({ serve }) => serve)?.serve?.side;
-  return (span) => {
-    const part = parts.find(({ stretch }) => frameAt(stretch, span.startMs) < stretch.frameCount);
-    if (!part) return null;
-    const toss = likeliestToss(
-      part.logits.toss,
-      frameAt(part.stretch, span.startMs),
-      frameAt(part.stretch, span.endMs),
-    );
-    const logits = toss === null ? null : serveLogitsAt(SHIPPED_MODEL.serve, part.ball, toss);
-    return serveFrom(logits, known ? known === 'left' || known === 'right' : isSideView([logits]));
-  };
+  const parts = atOnce(scoreFootage(footage, null, model));
+  return atOnce(listRallies(atOnce(judgeProposals(parts, null, model)), model));
 }

@@ -1,8 +1,9 @@
 import type { Span } from '../span';
-import { ballSightings, type Sightings } from './tracking/ball-candidates';
+import { forEachIndex, type Sliced } from '../slices';
+import { readingSightings, type Sightings } from './tracking/ball-candidates';
 import { emptySeries, type Series } from './network';
 import { GRID_CELLS, GRID_COLUMNS, motion } from './features/rows';
-import { trackBall, type Flight } from './tracking/tracker';
+import { trackingBall, type Flight } from './tracking/tracker';
 import { STEP_MS, type MatchFeatures } from './types';
 
 /** The rally finder's frame lasts two steps, which is as finely as a rally's ends can be told. */
@@ -34,19 +35,23 @@ export interface Footage {
   readonly stretches: readonly Stretch[];
 }
 
-function motionOf(picture: Uint8Array, firstStep: number, frameCount: number): Series {
+function* motionOf(picture: Uint8Array, firstStep: number, frameCount: number): Sliced<Series> {
   const series = emptySeries(frameCount, MOTION_CELLS);
-  for (let frame = 0, at = 0; frame < frameCount; frame++) {
+  yield* forEachIndex(frameCount, (frame) => {
     const step = firstStep + frame * FRAME_STEPS;
-    for (let cell = 0; cell < GRID_CELLS; cell += 2) {
+    for (let cell = 0, at = frame * MOTION_CELLS; cell < GRID_CELLS; cell += 2) {
       series.values[at++] = (motion(picture, step, cell) + motion(picture, step, cell + 1)) / 2;
     }
-  }
+  });
   return series;
 }
 
 /** Any detector's sightings as a stretch. They must last a whole number of frames. */
-export function stretchOf(sightings: Sightings, firstStep: number, motion: Series | null): Stretch {
+export function* stretchOf(
+  sightings: Sightings,
+  firstStep: number,
+  motion: Series | null,
+): Sliced<Stretch> {
   const { camera, stepCount } = sightings;
   const frameCount = stepCount / FRAME_STEPS;
   const panning = new Float32Array(frameCount).map((_, frame) => {
@@ -54,19 +59,26 @@ export function stretchOf(sightings: Sightings, firstStep: number, motion: Serie
     const moved = (along?: Float64Array): number => (along ? along[step + 1]! - along[step]! : 0);
     return Math.min(1, Math.hypot(moved(camera?.x), moved(camera?.y)) / FASTEST_PAN);
   });
-  return { firstStep, frameCount, flights: trackBall(sightings).flights, panning, motion };
+  const { flights } = yield* trackingBall(sightings);
+  return { firstStep, frameCount, flights, panning, motion };
 }
 
 /** Tracks the ball in each span apart, so that nothing outside the spans is read. */
-export function footageOf(features: MatchFeatures, spans: readonly Span[]): Footage {
-  const stretches = spans.flatMap((span): Stretch[] => {
+export function* footageOf(features: MatchFeatures, spans: readonly Span[]): Sliced<Footage> {
+  const stretches: Stretch[] = [];
+  for (const span of spans) {
     const firstStep = Math.ceil(span.startMs / STEP_MS);
     const endStep = Math.min(features.stepCount, Math.floor(span.endMs / STEP_MS));
     const frameCount = Math.floor((endStep - firstStep) / FRAME_STEPS);
-    if (frameCount <= 0) return [];
-    const sightings = ballSightings(features, firstStep, firstStep + frameCount * FRAME_STEPS);
-    return [stretchOf(sightings, firstStep, motionOf(features.picture, firstStep, frameCount))];
-  });
+    if (frameCount <= 0) continue;
+    const sightings = yield* readingSightings(
+      features,
+      firstStep,
+      firstStep + frameCount * FRAME_STEPS,
+    );
+    const moved = yield* motionOf(features.picture, firstStep, frameCount);
+    stretches.push(yield* stretchOf(sightings, firstStep, moved));
+  }
   return { aspect: features.aspect, stretches };
 }
 

@@ -1,3 +1,5 @@
+import { type Sliced } from '../slices';
+
 /** Several numbers for each frame in a row, frame after frame. */
 export interface Series {
   readonly length: number;
@@ -67,8 +69,17 @@ function weightsOf(layer: Layer): Float64Array {
   return weights;
 }
 
-/** Adds the layer's result to `target`. Zeros are skipped, which halves the work. */
-function convolve(layer: Layer, input: Series, positiveOnly: boolean, target: Series): void {
+/** The frames that a layer is run on between two pauses. */
+const BATCH_FRAMES = 256;
+
+/** Adds the layer's result to a batch of `target`'s frames. Zeros are skipped, which halves the work. */
+function convolve(
+  layer: Layer,
+  input: Series,
+  positiveOnly: boolean,
+  target: Series,
+  firstFrame: number,
+): void {
   const { offsets } = layer;
   const { length, width, values: from } = input;
   const { width: outputs, values: to } = target;
@@ -79,7 +90,8 @@ function convolve(layer: Layer, input: Series, positiveOnly: boolean, target: Se
   const values = new Float64Array(offsets.length * inputs);
   const rows = new Int32Array(values.length);
 
-  for (let at = 0; at < length; at++) {
+  const endFrame = Math.min(length, firstFrame + BATCH_FRAMES);
+  for (let at = firstFrame; at < endFrame; at++) {
     let count = 0;
     for (let tap = 0; tap < offsets.length; tap++) {
       const source = at + offsets[tap]!;
@@ -120,13 +132,19 @@ function convolve(layer: Layer, input: Series, positiveOnly: boolean, target: Se
 }
 
 /** A network that was trained on fewer columns than `input` has reads the first ones. */
-export const runNetwork = (network: Network, input: Series): Series =>
-  network.reduce((state, layer, depth) => {
+export function* runNetwork(network: Network, input: Series): Sliced<Series> {
+  let state = input;
+  for (const [depth, layer] of network.entries()) {
     const next = emptySeries(input.length, layer.biases.length);
     if (depth > 0 && depth < network.length - 1) next.values.set(state.values);
-    convolve(layer, state, depth > 0, next);
-    return next;
-  }, input);
+    for (let frame = 0; frame < input.length; frame += BATCH_FRAMES) {
+      convolve(layer, state, depth > 0, next, frame);
+      yield;
+    }
+    state = next;
+  }
+  return state;
+}
 
 /** The frames `[from, from + length)`, with zeros where the series has none. */
 export function excerpt(series: Series, from: number, length: number): Series {

@@ -1,8 +1,13 @@
 import { expose } from 'comlink';
 import { findRallies } from '../../../core/detection/find-rallies';
-import { servesIn } from '../../../core/score/serves';
+import { findingServes } from '../../../core/detection/serves/find-serves';
+import type { Rally } from '../../../core/detection/types';
+import { atOnce } from '../../../core/slices';
 
-const finder = { findRallies, servesIn };
+const findServes = (...given: Parameters<typeof findingServes>): Rally['serve'][] =>
+  atOnce(findingServes(...given));
+
+const finder = { findRallies, findServes };
 export type Finder = typeof finder;
 
 expose(finder);

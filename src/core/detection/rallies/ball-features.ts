@@ -1,4 +1,5 @@
 import { clamp } from '../../maths';
+import { mapPausing, type Sliced } from '../../slices';
 import { pixelSize } from '../tracking/ball-candidates';
 import { FRAME_STEPS } from '../footage';
 import { emptySeries, type Series } from '../network';
@@ -105,8 +106,12 @@ interface CourtFlight {
   readonly priority: number;
 }
 
-function courtFlights(tracks: readonly Track[], court: MainCourt, aspect: number): CourtFlight[] {
-  return tracks.flatMap((track) => {
+function* courtFlights(
+  tracks: readonly Track[],
+  court: MainCourt,
+  aspect: number,
+): Sliced<CourtFlight[]> {
+  const byTrack = yield* mapPausing(tracks, (track) => {
     const fit = fitOf(track, court, court.breadth, aspect);
     const belongs = fit.aside * fit.depth;
     return track.flights.map((flight, index) => {
@@ -117,19 +122,20 @@ function courtFlights(tracks: readonly Track[], court: MainCourt, aspect: number
       return { flight, previous: track.flights[index - 1], track, fit, weight, priority };
     });
   });
+  return byTrack.flat();
 }
 
 const spread = (values: readonly number[]): number => Math.max(...values) - Math.min(...values);
 
 /** Follows, at each step, the flight most likely to be this court's ball in play. */
-export function ballFeatures(
+export function* ballFeatures(
   tracks: readonly Track[],
   frameCount: number,
   court: MainCourt,
   aspect: number,
-): Series {
+): Sliced<Series> {
   const stepCount = frameCount * FRAME_STEPS;
-  const flights = courtFlights(tracks, court, aspect);
+  const flights = yield* courtFlights(tracks, court, aspect);
   const followed = new Array<CourtFlight | undefined>(stepCount);
   const ballsInAir = new Float32Array(stepCount);
   for (const candidate of flights) {
@@ -137,6 +143,7 @@ export function ballFeatures(
       ballsInAir[step]! += candidate.weight;
       if (candidate.priority > (followed[step]?.priority ?? 0)) followed[step] = candidate;
     }
+    yield;
   }
 
   const features = emptySeries(frameCount, BALL_FEATURES.length);
@@ -150,7 +157,7 @@ export function ballFeatures(
   const pixels = pixelSize(aspect);
   const constants = new Float64Array(features.width);
 
-  for (const candidate of flights) {
+  const addFlight = (candidate: CourtFlight): void => {
     const { flight, previous, track, fit, weight } = candidate;
     const { firstStep, lastStep, x, y, vx, vy } = flight;
     const seconds = secondsOf(flight);
@@ -186,7 +193,7 @@ export function ballFeatures(
       const placeRight = clamp(across(x[at]! - court.x), -2, 2);
       const speedRight = clamp(across(vx[at]!), -2.5, 2.5);
       for (let column = 0; column < constants.length; column++)
-        add(step, column, constants[column]!);
+        if (constants[column]) add(step, column, constants[column]!);
       add(step, COLUMN.height, clamp(((court.peakY - y[at]!) * metres) / 2.5 + 1, -1.5, 1.5));
       add(step, COLUMN.speedAcross, Math.abs(speedRight));
       add(step, COLUMN.speedUp, upward(vy[at]!));
@@ -220,6 +227,7 @@ export function ballFeatures(
     };
     if (endsRising(flight)) markAloft(lastStep, 1, -vy[vy.length - 1]!);
     if (startsFalling(flight)) markAloft(firstStep, -1, vy[0]!);
-  }
+  };
+  yield* mapPausing(flights, addFlight);
   return features;
 }

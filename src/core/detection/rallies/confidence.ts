@@ -1,6 +1,7 @@
 import { firstIndex } from '../../span';
 import { framesIn } from '../footage';
 import { clamp, maxOver, meanOver, sigmoid, sumOver } from '../../maths';
+import { mapPausing, mapSliced, type Sliced } from '../../slices';
 import { runNetwork, seriesOf, type Network, type Series } from '../network';
 import type { ScoredStretch } from './logits';
 import { featureOf, flyingOf } from './measure';
@@ -119,15 +120,17 @@ function neighbourFeatures({ byBall }: ScoredStretch, proposals: readonly Propos
 }
 
 /** The confidence network's input: for each stretch, a row for each of its proposals. */
-export function proposalFeatures(
+export function* proposalFeatures(
   parts: readonly ScoredStretch[],
   proposals: readonly (readonly Proposal[])[],
-): Series[] {
+): Sliced<Series[]> {
   const ofRecording = recordingFeatures(parts, proposals);
-  return parts.map((part, index) => {
+  return yield* mapSliced(parts, function* (part, index) {
     const neighbours = neighbourFeatures(part, proposals[index]!);
-    const rows = proposals[index]!.map(featuresIn(part)).map((row, at) => [
-      ...row,
+    yield;
+    const featuresOf = featuresIn(part);
+    const rows = yield* mapPausing(proposals[index]!, (proposal, at) => [
+      ...featuresOf(proposal),
       ...neighbours[at]!,
       ...ofRecording,
     ]);
@@ -135,8 +138,8 @@ export function proposalFeatures(
   });
 }
 
-export function chancesOf(network: Network, features: Series): Chances[] {
-  const { length, width, values } = runNetwork(network, features);
+export function* chancesOf(network: Network, features: Series): Sliced<Chances[]> {
+  const { length, width, values } = yield* runNetwork(network, features);
   return Array.from({ length }, (_, row) => {
     const isRally = sigmoid(values[row * width]!);
     return { isRally, isRight: isRally * sigmoid(values[row * width + 1]!) };

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { atOnce } from '../../slices';
 import { decode, type Evidence, type Priors, type Run } from './decoder';
 
 const MOMENTS = 9;
@@ -39,7 +40,7 @@ it('finds the best of all ways to cut the time, for lengths beyond the priors to
       const all = Array.from({ length: 2 ** MOMENTS }, (_, bits) =>
         scoreOf(runsOf(bits), evidence, priors),
       );
-      expect(scoreOf(decode(evidence, priors), evidence, priors)).toBe(Math.max(...all));
+      expect(scoreOf(atOnce(decode(evidence, priors)), evidence, priors)).toBe(Math.max(...all));
     },
   );
   fc.assert(property, { seed: 1, numRuns: 200 });

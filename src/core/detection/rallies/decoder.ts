@@ -1,3 +1,5 @@
+import { forEachIndex, type Sliced } from '../../slices';
+
 /** What each frame adds to the score of a rally that holds it, starts at it or ends at it. */
 export interface Evidence {
   readonly play: Float32Array;
@@ -66,17 +68,17 @@ class Segments {
  * The best way to cut a stretch of time into rallies and gaps (a semi-Markov Viterbi pass). Having
  * no rally scores zero, so each one has to earn its place.
  */
-export function decode({ play, start, end }: Evidence, priors: Priors): Run[] {
+export function* decode({ play, start, end }: Evidence, priors: Priors): Sliced<Run[]> {
   const bounds = play.length + 1;
   const [rallies, gaps] = [new Segments(bounds, priors.rally), new Segments(bounds, priors.gap)];
   let [played, best, last] = [0, 0, -1];
-  for (let bound = 0; bound < bounds; bound++) {
+  yield* forEachIndex(bounds, (bound) => {
     const ended = rallies.close(bound, -Infinity) + played + end[bound]!;
     gaps.opening[bound] = ended;
     if (ended > best) [best, last] = [ended, bound];
     rallies.opening[bound] = gaps.close(bound, 0) + start[bound]! - played;
     played += play[bound] ?? 0;
-  }
+  });
   const runs: Run[] = [];
   for (let to = last; to > 0; to = gaps.began[rallies.began[to]!]!) {
     runs.push({ from: rallies.began[to]!, to });

@@ -1,5 +1,6 @@
 import { framesIn } from '../footage';
 import { meanOver, sigmoid, sumOver } from '../../maths';
+import { mapPausing, mapSliced, type Sliced } from '../../slices';
 import type { RallyModel } from '../model';
 import { chancesOf, proposalFeatures, type Chances } from './confidence';
 import { decode } from './decoder';
@@ -31,26 +32,23 @@ export interface JudgedProposal extends Proposal, Chances {
 }
 
 /** Decodes by the picture, learns from that what the sound is worth, and decodes again with it. */
-export function judgeProposals(
+export function* judgeProposals(
   parts: readonly ScoredStretch[],
   sound: Uint8Array | null,
   model: RallyModel,
-): JudgedProposal[] {
+): Sliced<JudgedProposal[]> {
   const priors = priorsOf(model);
-  const seen = parts.map(({ logits }) => evidenceOf(logits));
-  const heard =
-    sound &&
-    judgeSound(
-      sound,
-      parts.map(({ stretch }) => stretch),
-      seen.map((evidence) => decode(evidence, priors)),
-    );
-  const proposals = parts.map((part, index) =>
-    proposeRallies(part, heard ? withSound(seen[index]!, heard[index]!) : seen[index]!, priors),
+  const stretches = parts.map(({ stretch }) => stretch);
+  const seen = yield* mapPausing(parts, ({ logits }) => evidenceOf(logits));
+  const runs = yield* mapSliced(seen, (evidence) => decode(evidence, priors));
+  const heard = sound && (yield* judgeSound(sound, stretches, runs));
+  const proposals = yield* mapSliced(parts, (part, index) =>
+    heard
+      ? proposeRallies(part, withSound(seen[index]!, heard[index]!), priors)
+      : proposeRallies(part, seen[index]!, priors, runs[index]),
   );
-  const chances = proposalFeatures(parts, proposals).map((features) =>
-    chancesOf(model.confidence, features),
-  );
+  const features = yield* proposalFeatures(parts, proposals);
+  const chances = yield* mapSliced(features, (rows) => chancesOf(model.confidence, rows));
   // A throw can pass for an ace, but in every match the ball alone shows some rally beyond doubt.
   const hasPlay = parts.some(({ byBall }, index) =>
     proposals[index]!.some(

@@ -1,6 +1,7 @@
 import type { Quality, QualityCause } from '../../quality';
 import { FRAME_STEPS } from '../footage';
 import { meanOver, quantile, sumOver } from '../../maths';
+import { mapPausing, type Sliced } from '../../slices';
 import { brightness, isAnalysed, shake } from '../features/rows';
 import type { JudgedProposal } from './judge-proposals';
 import type { ScoredStretch } from './logits';
@@ -24,11 +25,11 @@ function expectedF1(proposals: readonly JudgedProposal[]): number {
   return kept.length ? (2 * right) / (kept.length + rallies) : 0;
 }
 
-export function judgeQuality(
+export function* judgeQuality(
   picture: Uint8Array,
   parts: readonly ScoredStretch[],
   proposals: readonly JudgedProposal[],
-): Quality {
+): Sliced<Quality> {
   if (expectedF1(proposals) >= LEAST_EXPECTED_F1) return { grade: 'good', causes: [] };
 
   const steps = parts
@@ -36,8 +37,8 @@ export function judgeQuality(
       Array.from({ length: frameCount }, (_, frame) => firstStep + frame * FRAME_STEPS),
     )
     .filter((step) => isAnalysed(picture, step));
-  const shakes = steps.map((step) => shake(picture, step));
-  const lumas = steps.map((step) => brightness(picture, step));
+  const shakes = yield* mapPausing(steps, (step) => shake(picture, step));
+  const lumas = yield* mapPausing(steps, (step) => brightness(picture, step));
   const kept = proposals.filter((proposal) => proposal.kept);
   const ballShares = kept.map(({ airtime, from, to }) => airtime / (to - from));
 

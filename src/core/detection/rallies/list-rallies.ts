@@ -1,3 +1,4 @@
+import { mapPausing, type Sliced } from '../../slices';
 import { framesIn, timeOfFrame } from '../footage';
 import type { RallyModel } from '../model';
 import { isSideView, serveFrom, serveLogitsAt } from '../serves/serve';
@@ -44,11 +45,16 @@ function widened(proposal: JudgedProposal, before?: JudgedProposal, after?: Judg
 }
 
 /** The kept and the possible rallies, with their scores and serves. There is no quota of either. */
-export function listRallies(proposals: readonly JudgedProposal[], model: RallyModel): Rally[] {
+export function* listRallies(
+  proposals: readonly JudgedProposal[],
+  model: RallyModel,
+): Sliced<Rally[]> {
   // When nothing is kept, the finder may have misread the whole recording, so everything is offered.
   const isNothingKept = !proposals.some(({ kept }) => kept);
   const listed = isNothingKept ? proposals : proposals.filter(mayBeRally);
-  const serves = listed.map(({ part, from }) => serveLogitsAt(model.serve, part.ball, from));
+  const serves = yield* mapPausing(listed, ({ part, from }) =>
+    serveLogitsAt(model.serve, part.ball, from),
+  );
   const sideView = isSideView(serves.filter((_, index) => isNothingKept || listed[index]!.kept));
   return listed.map((proposal, index) => {
     const { from, to } = widened(proposal, listed[index - 1], listed[index + 1]);

@@ -1,6 +1,7 @@
 import type { Area } from '../../project';
 import { framesIn } from '../footage';
 import { clamp, movingMean } from '../../maths';
+import { mapSliced, type Sliced } from '../../slices';
 import type { RallyModel } from '../model';
 import { column, runNetwork, seriesOf, type Network, type Series } from '../network';
 import { featureOf, type MeasuredStretch } from './measure';
@@ -31,8 +32,9 @@ const logitsOf = (output: Series): Logits => ({
   dead: column(output, 2),
 });
 
-export const ballLogits = (network: Network, { ball }: MeasuredStretch): Logits =>
-  logitsOf(runNetwork(network, ball));
+export function* ballLogits(network: Network, { ball }: MeasuredStretch): Sliced<Logits> {
+  return logitsOf(yield* runNetwork(network, ball));
+}
 
 /** What the fusion network reads, each about 1 in size. */
 export function fusionInput(part: MeasuredStretch, byBall: Logits, motion: MotionEvidence): Series {
@@ -57,19 +59,21 @@ export const fusionBase = ({ play, toss, dead }: Logits): Logits => ({
   dead: dead.map((logit) => Math.max(logit, LEAST_BASE.bound)),
 });
 
-function withMotion(
+function* withMotion(
   network: Network,
   part: MeasuredStretch,
   byBall: Logits,
   motion: MotionEvidence | undefined,
-): Logits {
+): Sliced<Logits> {
   const isTelling = (values: Float32Array): boolean => values.some((value) => value !== 0);
   if (!motion || !Object.values(motion).some(isTelling)) return byBall;
-  const change = logitsOf(runNetwork(network, fusionInput(part, byBall, motion)));
+  const change = logitsOf(yield* runNetwork(network, fusionInput(part, byBall, motion)));
   const discounts = movingMean(featureOf(part, 'inAir'), NEAR_FLIGHT).map((share) =>
     share > 0.02 ? MOST_DISCOUNT.nearFlight : MOST_DISCOUNT.elsewhere,
   );
+  yield;
   const base = fusionBase(byBall);
+  yield;
   return {
     play: base.play.map((logit, at) => logit + Math.max(-discounts[at]!, change.play[at]!)),
     toss: base.toss.map((logit, at) => logit + change.toss[at]!),
@@ -78,17 +82,20 @@ function withMotion(
 }
 
 /** Judges by the ball, learns from that what the motion is worth here, and adds it. */
-export function scoreFrames(
+export function* scoreFrames(
   measured: readonly MeasuredStretch[],
   area: Area | null,
   model: Pick<RallyModel, 'play' | 'fusion'>,
-): ScoredStretch[] {
-  const byBall = measured.map((part) => ballLogits(model.play, part));
+): Sliced<ScoredStretch[]> {
+  const byBall = yield* mapSliced(measured, (part) => ballLogits(model.play, part));
   const stretches = measured.map(({ stretch }) => stretch);
-  const motion = motionEvidence(stretches, byBall, area);
+  const motion = yield* motionEvidence(stretches, byBall, area);
+  const logits = yield* mapSliced(measured, (part, index) =>
+    withMotion(model.fusion, part, byBall[index]!, motion?.[index]),
+  );
   return measured.map((part, index) => ({
     ...part,
     byBall: byBall[index]!,
-    logits: withMotion(model.fusion, part, byBall[index]!, motion?.[index]),
+    logits: logits[index]!,
   }));
 }

@@ -2,6 +2,7 @@ import type { Area } from '../../project';
 import { pixelSize } from '../tracking/ball-candidates';
 import { framesIn, type Footage, type Stretch } from '../footage';
 import { clamp, movingMean, quantile } from '../../maths';
+import { mapSliced, type Sliced } from '../../slices';
 import { column, joined, type Series } from '../network';
 import { findMainCourt, isPlayedOver } from '../tracking/main-court';
 import { tracksOf } from '../tracking/tracks';
@@ -26,15 +27,19 @@ const BEST = { share: 0.98, reach: framesIn(3) };
 const USUAL_FALL = 260;
 
 /** Measures every stretch against the one main court that they share. */
-export function measureBall({ stretches, aspect }: Footage, area: Area | null): MeasuredStretch[] {
-  const tracks = stretches.map(({ flights }) =>
-    tracksOf(flights, aspect).filter((track) => !area || isPlayedOver(area, track)),
-  );
-  const court = findMainCourt(tracks.flat(), area, aspect);
-  const measured = stretches.map((stretch, index) => ({
-    stretch,
-    ball: ballFeatures(tracks[index]!, stretch.frameCount, court, aspect),
-  }));
+export function* measureBall(
+  { stretches, aspect }: Footage,
+  area: Area | null,
+): Sliced<MeasuredStretch[]> {
+  const everyTrack = yield* mapSliced(stretches, ({ flights }) => tracksOf(flights, aspect));
+  const tracks = everyTrack.map((own) => own.filter((track) => !area || isPlayedOver(area, track)));
+  const court = yield* findMainCourt(tracks.flat(), area, aspect);
+  const measured = yield* mapSliced(stretches, function* (stretch, index) {
+    return {
+      stretch,
+      ball: yield* ballFeatures(tracks[index]!, stretch.frameCount, court, aspect),
+    };
+  });
 
   const inAir = joined(measured.map((part) => movingMean(featureOf(part, 'inAir'), BEST.reach)));
   const ofRecording: readonly (readonly [BallFeature, number])[] = [
@@ -45,6 +50,7 @@ export function measureBall({ stretches, aspect }: Footage, area: Area | null): 
     ['courtSlant', 2 * court.slant],
   ];
   for (const { stretch, ball } of measured) {
+    yield;
     movingMean(stretch.panning, 1).forEach((speed, frame) => {
       ball.values[frame * ball.width + columnOf('panning')] = clamp(3 * speed - 0.5, 0, 1.5);
     });
@@ -52,6 +58,7 @@ export function measureBall({ stretches, aspect }: Footage, area: Area | null): 
       for (let at = columnOf(name); at < ball.values.length; at += ball.width) {
         ball.values[at] = value;
       }
+      yield;
     }
   }
   return measured;

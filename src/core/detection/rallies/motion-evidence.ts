@@ -1,6 +1,7 @@
 import type { Area } from '../../project';
 import { framesIn, MOTION_CELLS, MOTION_COLUMNS, type Stretch } from '../footage';
 import { clamp, meanOver, movingMean, sigmoid, sumOver } from '../../maths';
+import { forEachIndex, mapPausing, mapSliced, type Sliced } from '../../slices';
 import { joined, seriesOf } from '../network';
 import { isOver } from '../tracking/main-court';
 import type { Logits } from './logits';
@@ -88,18 +89,18 @@ function earned(predicted: Float32Array, target: Float32Array): Float32Array {
 }
 
 /** The first target is the chance of play. */
-function fitSection(
+function* fitSection(
   inputs: readonly Float32Array[],
   targets: readonly Float32Array[],
-): Float32Array[] {
+): Sliced<Float32Array[]> {
   const { length } = targets[0]!;
   const plainRows = targets[0]!.filter((chance) => chance >= PLAIN_PLAY.chance).length;
   if (plainRows < Math.max(PLAIN_PLAY.rows, PLAIN_PLAY.share * length)) {
     return targets.map(() => new Float32Array(length));
   }
   const zeroMean = targets.map(centred);
-  const predictions = predictOutOfFold(
-    seriesOf(inputs.map((values) => standardised(values, LEAST_SPREAD))),
+  const predictions = yield* predictOutOfFold(
+    seriesOf(yield* mapPausing(inputs, (values) => standardised(values, LEAST_SPREAD))),
     zeroMean,
     {
       penalty: 0.2 + (0.5 * inputs.length) / (length / INDEPENDENT),
@@ -111,13 +112,14 @@ function fitSection(
 }
 
 /** By the ball alone: the chance of play, of a toss just ahead, and of a dead ball just past. */
-function targetsOf({ play, toss, dead }: Logits): Float32Array[] {
+function* targetsOf({ play, toss, dead }: Logits): Sliced<Float32Array[]> {
   const [tosses, deadBalls] = [toss.map(sigmoid), dead.map(sigmoid)];
-  return [
-    play.map(sigmoid),
-    tosses.map((_, frame) => sumOver(tosses, frame, frame + PHASE)),
-    deadBalls.map((_, frame) => sumOver(deadBalls, frame - PHASE, frame)),
-  ].map((values) => toRows(values));
+  const [tossAhead, deadBallPast] = [new Float32Array(play.length), new Float32Array(play.length)];
+  yield* forEachIndex(play.length, (frame) => {
+    tossAhead[frame] = sumOver(tosses, frame, frame + PHASE);
+    deadBallPast[frame] = sumOver(deadBalls, frame - PHASE, frame);
+  });
+  return [play.map(sigmoid), tossAhead, deadBallPast].map((values) => toRows(values));
 }
 
 /** Every cell, less those outside a drawn court. */
@@ -129,20 +131,18 @@ const cellsWithin = (area: Area | null): number[] =>
   });
 
 /** For each stretch, given its logits by the ball alone. Null when motion was not recorded. */
-export function motionEvidence(
+export function* motionEvidence(
   stretches: readonly Stretch[],
   logits: readonly Logits[],
   area: Area | null,
-): MotionEvidence[] | null {
+): Sliced<MotionEvidence[] | null> {
   const motions = stretches.flatMap(({ motion }) => motion ?? []);
   if (motions.length === 0) return null;
-  const inputs = [
-    ...cellsWithin(area).map((cell) =>
-      motions.map(({ values, width }) => toRows(values, cell, width)),
-    ),
-    stretches.map(({ panning }) => toRows(panning)),
-  ].map(joined);
-  const byStretch = logits.map(targetsOf);
+  const inputs = yield* mapPausing(cellsWithin(area), (cell) =>
+    joined(motions.map(({ values, width }) => toRows(values, cell, width))),
+  );
+  inputs.push(joined(stretches.map(({ panning }) => toRows(panning))));
+  const byStretch = yield* mapSliced(logits, targetsOf);
   const targets = byStretch[0]!.map((_, at) => joined(byStretch.map((own) => own[at]!)));
 
   const { length } = targets[0]!;
@@ -150,12 +150,12 @@ export function motionEvidence(
   const sections: Float32Array[][] = [];
   for (let from = 0; from < length; from += sectionLength) {
     const cut = (values: Float32Array): Float32Array => values.subarray(from, from + sectionLength);
-    sections.push(fitSection(inputs.map(cut), targets.map(cut)));
+    sections.push(yield* fitSection(inputs.map(cut), targets.map(cut)));
   }
   const whole = targets.map((_, at) => joined(sections.map((section) => section[at]!)));
 
   let firstRow = 0;
-  return stretches.map(({ frameCount }) => {
+  return yield* mapPausing(stretches, ({ frameCount }) => {
     const [play, beforeServe, afterPoint] = whole.map((rows) =>
       toFrames(rows.subarray(firstRow), frameCount),
     );

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { SHIPPED_MODEL } from '../model';
 import { emptySeries } from '../network';
+import { atOnce } from '../../slices';
 import { BALL_FEATURES, columnOf } from './ball-features';
 import { evidenceOf, priorsOf } from './evidence';
 import { proposeRallies } from './proposals';
@@ -19,10 +20,12 @@ it('proposes disjoint runs that hold every chain of flights, whatever the logits
       ball.values[frame * ball.width + columnOf('inAir')] = Number(blockAt(frame).flies);
     });
     const bounds = play.map(() => -4);
-    const proposals = proposeRallies(
-      { ball, stretch: { firstStep: 0, frameCount, flights: [], panning: play, motion: null } },
-      evidenceOf({ play, toss: bounds, dead: bounds }),
-      priorsOf(SHIPPED_MODEL),
+    const proposals = atOnce(
+      proposeRallies(
+        { ball, stretch: { firstStep: 0, frameCount, flights: [], panning: play, motion: null } },
+        evidenceOf({ play, toss: bounds, dead: bounds }),
+        priorsOf(SHIPPED_MODEL),
+      ),
     );
 
     proposals.forEach(({ from, to }, index) => {

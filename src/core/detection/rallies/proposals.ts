@@ -1,5 +1,6 @@
 import { framesIn } from '../footage';
 import { sumOver } from '../../maths';
+import { type Sliced } from '../../slices';
 import { decode, type Evidence, type Priors, type Run } from './decoder';
 import { lenient } from './evidence';
 import { featureOf, type MeasuredStretch } from './measure';
@@ -37,12 +38,16 @@ function chainsOf(inAir: Float32Array): Run[] {
     }));
 }
 
-/** Everything in a stretch that may be a rally, in order and disjoint. */
-export function proposeRallies(
+/**
+ * Everything in a stretch that may be a rally, in order and disjoint. Give `decoded` if the
+ * evidence has been decoded already.
+ */
+export function* proposeRallies(
   part: MeasuredStretch,
   evidence: Evidence,
   priors: Priors,
-): Proposal[] {
+  decoded?: readonly Run[],
+): Sliced<Proposal[]> {
   const taken = new Uint8Array(evidence.play.length);
   const proposals: Proposal[] = [];
   const propose = (runs: readonly Run[], origin: Proposal['origin']): void => {
@@ -56,8 +61,8 @@ export function proposeRallies(
       }
     }
   };
-  propose(decode(evidence, priors), 'decoded');
-  propose(decode(lenient(evidence), priors), 'lenient');
+  propose(decoded ?? (yield* decode(evidence, priors)), 'decoded');
+  propose(yield* decode(lenient(evidence), priors), 'lenient');
   propose(chainsOf(featureOf(part, 'inAir')), 'chain');
   return proposals.sort((a, b) => a.from - b.from);
 }

@@ -1,3 +1,4 @@
+import { mapPausing, type Sliced } from '../../slices';
 import type { Series } from '../network';
 
 /** Solves `matrix * x = y` for each `y`, by Cholesky's method. Only the lower triangle is read. */
@@ -42,27 +43,32 @@ export interface RidgeOptions {
  * Cross-validated ridge regression: each row's targets as predicted by a fit that never saw its
  * block. The inputs and the targets must have a mean of zero.
  */
-export function predictOutOfFold(
+export function* predictOutOfFold(
   { length, width, values }: Series,
   targets: readonly Float32Array[],
   { penalty, foldCount, blockLength }: RidgeOptions,
-): Float32Array[] {
+): Sliced<Float32Array[]> {
   const foldOf = (row: number): number => Math.floor(row / blockLength) % foldCount;
   const folds = Array.from({ length: foldCount }, () => ({
     products: new Float64Array(width * width),
     sides: targets.map(() => new Float64Array(width)),
   }));
-  for (let row = 0; row < length; row++) {
+  const addRow = (row: number): void => {
     const { products, sides } = folds[foldOf(row)]!;
     for (let first = row * width, a = 0; a < width; a++) {
       const value = values[first + a]!;
-      for (let b = 0; b <= a; b++) products[a * width + b]! += value * values[first + b]!;
+      for (let b = first, at = a * width; b <= first + a; b++)
+        products[at++]! += value * values[b]!;
       for (let at = 0; at < targets.length; at++) sides[at]![a]! += value * targets[at]![row]!;
     }
+  };
+  for (let row = 0; row < length; row++) {
+    addRow(row);
+    yield;
   }
 
   const fittedRows = (length * (foldCount - 1)) / foldCount;
-  const weights = folds.map((own) => {
+  const weights = yield* mapPausing(folds, (own) => {
     const others = folds.filter((fold) => fold !== own);
     const matrix = sumOf(others.map(({ products }) => products));
     for (let a = 0; a < width; a++) matrix[a * width + a]! += penalty * fittedRows;
@@ -73,7 +79,7 @@ export function predictOutOfFold(
     );
   });
 
-  return targets.map((_, target) => {
+  return yield* mapPausing(targets, (_, target) => {
     const predicted = new Float32Array(length);
     for (let row = 0; row < length; row++) {
       const own = weights[foldOf(row)]![target]!;

@@ -1,8 +1,10 @@
 import type { Evidence, Run } from './decoder';
 import { FRAME_STEPS, frameAt, framesIn, type Stretch } from '../footage';
 import { logitOf, maxOver, meanOver, quantile, sigmoid, sumOver } from '../../maths';
+import { forEachIndex, mapSliced, type Sliced } from '../../slices';
 import { crowdBandDb, impactLevelDb, impactRiseDb } from '../features/rows';
 import { findWhistles } from '../features/whistle';
+import { joined } from '../network';
 
 const IMPACT_RISE_DB = 9;
 const CHEER_RISE_DB = 3;
@@ -51,32 +53,36 @@ const SIGNS: readonly Sign[] = [
   },
 ];
 
-function listen(sound: Uint8Array, stretches: readonly Stretch[]): Heard[] {
-  const perFrame = (stretch: Stretch, valueAt: (step: number) => number): Float32Array =>
-    new Float32Array(stretch.frameCount).map((_, frame) => {
+function* tabulate(length: number, valueAt: (index: number) => number): Sliced<Float32Array> {
+  const values = new Float32Array(length);
+  yield* forEachIndex(length, (index) => (values[index] = valueAt(index)));
+  return values;
+}
+
+function* listen(sound: Uint8Array, stretches: readonly Stretch[]): Sliced<Heard[]> {
+  const perFrame = (stretch: Stretch, valueAt: (step: number) => number): Sliced<Float32Array> =>
+    tabulate(stretch.frameCount, (frame) => {
       const step = stretch.firstStep + frame * FRAME_STEPS;
       return Math.max(valueAt(step), valueAt(step + 1));
     });
-  const levels = stretches.flatMap((stretch) =>
-    Array.from(perFrame(stretch, (step) => impactLevelDb(sound, step))),
+  const levels = yield* mapSliced(stretches, (stretch) =>
+    perFrame(stretch, (step) => impactLevelDb(sound, step)),
   );
-  const loud = quantile(levels, 0.75);
-  return stretches.map((stretch) => {
+  const loud = quantile(joined(levels), 0.75);
+  return yield* mapSliced(stretches, function* (stretch) {
     const { firstStep, frameCount } = stretch;
     const whistles = new Float32Array(frameCount);
-    for (const { startMs } of findWhistles(
-      sound,
-      firstStep,
-      firstStep + frameCount * FRAME_STEPS,
-    )) {
+    const endStep = firstStep + frameCount * FRAME_STEPS;
+    yield;
+    for (const { startMs } of findWhistles(sound, firstStep, endStep)) {
       whistles[frameAt(stretch, startMs)] = 1;
     }
     return {
       whistles,
-      impacts: perFrame(stretch, (step) =>
+      impacts: yield* perFrame(stretch, (step) =>
         Number(impactRiseDb(sound, step) > IMPACT_RISE_DB && impactLevelDb(sound, step) > loud),
       ),
-      crowdDb: perFrame(stretch, (step) => crowdBandDb(sound, step)),
+      crowdDb: yield* perFrame(stretch, (step) => crowdBandDb(sound, step)),
     };
   });
 }
@@ -88,20 +94,20 @@ export type SoundLogits = Pick<Evidence, 'start' | 'end'>;
  * Learns what this recording's rallies sound like, from `runs` that the picture found in each
  * stretch. Null when no sign goes with them: no referee, everyone's referees, music or wind.
  */
-export function judgeSound(
+export function* judgeSound(
   sound: Uint8Array,
   stretches: readonly Stretch[],
   runs: readonly (readonly Run[])[],
-): SoundLogits[] | null {
-  const heard = listen(sound, stretches);
+): Sliced<SoundLogits[] | null> {
+  const heard = yield* listen(sound, stretches);
   const logits = stretches.map(({ frameCount }) => ({
     start: new Float32Array(frameCount + 1),
     end: new Float32Array(frameCount + 1),
   }));
   let isTelling = false;
   for (const { bound, isHeard } of SIGNS) {
-    const marks = logits.map(({ start }, index) =>
-      start.map((_, frame) => Number(isHeard(heard[index]!, frame))),
+    const marks = yield* mapSliced(logits, ({ start }, index) =>
+      tabulate(start.length, (frame) => Number(isHeard(heard[index]!, frame))),
     );
     const atRallies = runs.flatMap((found, index) =>
       found.map((run) => marks[index]![bound === 'start' ? run.from : run.to]!),

@@ -1,5 +1,6 @@
 import { framesIn } from '../footage';
 import { sigmoid } from '../../maths';
+import { atOnce } from '../../slices';
 import { column, excerpt, runNetwork, type Network, type Series } from '../network';
 import { columnOf, PLAY_FEATURES } from '../rallies/ball-features';
 import type { Rally } from '../types';
@@ -41,7 +42,7 @@ export function serveLogitsAt(
     index % window.width < PLAY_FEATURES ? value : -value,
   );
   const [plain, mirrored] = [window, { ...window, values }].map(
-    (input) => excerpt(runNetwork(network, input), SERVE_ANSWER_FRAME, 1).values,
+    (input) => excerpt(atOnce(runNetwork(network, input)), SERVE_ANSWER_FRAME, 1).values,
   ) as [Float32Array, Float32Array];
   return {
     sideView: (plain[0]! + mirrored[0]!) / 2,

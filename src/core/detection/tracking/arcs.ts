@@ -1,3 +1,4 @@
+import { forEachIndex, type Sliced } from '../../slices';
 import type { Point } from './points';
 
 /** Points on one arc, at least two. */
@@ -56,7 +57,7 @@ interface Hypotheses {
  * The likeliest hypothesis of a single ball among `points`: it appears, flies in arcs, is touched
  * between them and is lost again. A Viterbi search, whose values are log odds against no ball.
  */
-export function likeliestArcs(points: readonly Point[]): Arc[] {
+export function* likeliestArcs(points: readonly Point[]): Sliced<Arc[]> {
   const count = points.length * STATES;
   const value = new Float64Array(count).fill(-Infinity);
   const [vx, vy] = [new Float32Array(count), new Float32Array(count)];
@@ -64,12 +65,14 @@ export function likeliestArcs(points: readonly Point[]): Arc[] {
   const hypotheses = { points, value, previous, vx, vy, touched };
   const alive = new Int32Array(points.length);
   let [aliveCount, bestEnd, bestValue] = [0, NONE, 0];
+  // What holds for all the points of one step: the cost of a fresh start, and who may lead to them.
+  let [step, afresh, endBefore, earlierCount] = [NONE, 0, NONE, 0];
 
-  for (let index = 0; index < points.length;) {
-    const { step } = points[index]!;
-    const afresh = bestValue - LOGIT.appearing;
-    const endBefore = bestEnd;
-    let earlierCount = 0;
+  const beginStep = (next: number): void => {
+    step = next;
+    afresh = bestValue - LOGIT.appearing;
+    endBefore = bestEnd;
+    earlierCount = 0;
     for (let at = 0; at < aliveCount; at++) {
       const earlier = alive[at]!;
       const steps = step - points[earlier]!.step;
@@ -78,20 +81,22 @@ export function likeliestArcs(points: readonly Point[]): Arc[] {
       if (hasHope && steps <= LONGEST_LINK) alive[earlierCount++] = earlier;
     }
     aliveCount = earlierCount;
+  };
 
-    for (; index < points.length && points[index]!.step === step; index++) {
-      const first = index * STATES;
-      const reward = evidence(points[index]!);
-      value[first + STARTS] = afresh + reward;
-      previous[first + STARTS] = endBefore;
-      for (let at = 0; at < earlierCount; at++) link(hypotheses, alive[at]!, index, reward);
-      alive[aliveCount++] = index;
-      if (value[first + BEST]! > bestValue) {
-        bestEnd = first + BEST;
-        bestValue = value[bestEnd]!;
-      }
+  yield* forEachIndex(points.length, (index) => {
+    const point = points[index]!;
+    if (point.step !== step) beginStep(point.step);
+    const first = index * STATES;
+    const reward = evidence(point);
+    value[first + STARTS] = afresh + reward;
+    previous[first + STARTS] = endBefore;
+    for (let at = 0; at < earlierCount; at++) link(hypotheses, alive[at]!, index, reward);
+    alive[aliveCount++] = index;
+    if (value[first + BEST]! > bestValue) {
+      bestEnd = first + BEST;
+      bestValue = value[bestEnd]!;
     }
-  }
+  });
   return arcsEndingIn(hypotheses, bestEnd);
 }
 

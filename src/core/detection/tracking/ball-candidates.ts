@@ -1,3 +1,4 @@
+import { atOnce, forEachIndex, type Sliced } from '../../slices';
 import { GRAPHS } from '../features/graphs';
 import * as rows from '../features/rows';
 import type { MatchFeatures } from '../types';
@@ -48,18 +49,19 @@ export function pixelSize(aspect: number): { width: number; height: number } {
 }
 
 /** The picture graph's candidates in `[firstStep, endStep)`, with steps counted from `firstStep`. */
-export function ballSightings(
+export function* readingSightings(
   { picture, aspect, stepCount: allSteps }: MatchFeatures,
   firstStep = 0,
   endStep = allSteps,
-): Sightings {
+): Sliced<Sightings> {
   const stepCount = endStep - firstStep;
   const { width } = pixelSize(aspect);
   const candidates: Candidate[] = [];
   const camera = { x: new Float64Array(stepCount), y: new Float64Array(stepCount) };
   const real = (shift: number): number => (Math.abs(shift) < SMALLEST_SHIFT ? 0 : shift);
 
-  for (let step = 0, row = firstStep; step < stepCount; step++, row++) {
+  const read = (step: number): void => {
+    const row = firstStep + step;
     if (step > 0) {
       camera.x[step] = camera.x[step - 1]! - real(rows.sceneBackX(picture, row));
       camera.y[step] = camera.y[step - 1]! - real(rows.sceneBackY(picture, row));
@@ -81,6 +83,10 @@ export function ballSightings(
         },
       });
     }
-  }
+  };
+  yield* forEachIndex(stepCount, read);
   return { stepCount, aspect, candidates, camera };
 }
+
+export const ballSightings = (...given: Parameters<typeof readingSightings>): Sightings =>
+  atOnce(readingSightings(...given));

@@ -1,5 +1,6 @@
 import type { Area } from '../../project';
 import { clamp, weightedQuantile } from '../../maths';
+import { mapPausing, type Sliced } from '../../slices';
 import { airtimeOf, EARTH_GRAVITY, USUAL_GRAVITY, type Track } from './tracks';
 import type { Flight } from './tracker';
 
@@ -103,7 +104,11 @@ const riseOf = ({ flights, gravity }: Track): number =>
   (EARTH_GRAVITY / gravity);
 
 /** Every track votes, in bins, so that the answer does not depend on the recording's length. */
-function busiestPlace(tracks: readonly Track[], area: Area | null, aspect: number): Place | null {
+function* busiestPlace(
+  tracks: readonly Track[],
+  area: Area | null,
+  aspect: number,
+): Sliced<Place | null> {
   const bins = new Map<string, Place & { airtime: number; votes: number }>();
   for (const track of tracks) {
     const x = BIN.x * Math.round(track.x / BIN.x);
@@ -113,38 +118,42 @@ function busiestPlace(tracks: readonly Track[], area: Area | null, aspect: numbe
     bin.votes +=
       prominence(track, area) * Math.min(track.airtime, FULL_AIRTIME) * Math.min(riseOf(track), 3);
     bins.set(key, bin);
+    yield;
   }
   let [busiest, most]: [Place | null, number] = [null, 0];
   for (const place of bins.values()) {
     let support = 0;
     for (const bin of bins.values()) support += bin.votes * belonging(bin, place, aspect);
     if (support > most) [busiest, most] = [place, support];
+    yield;
   }
   return busiest;
 }
 
 /** The busiest prominent place, within `area` if the user drew one. */
-export function findMainCourt(
+export function* findMainCourt(
   tracks: readonly Track[],
   area: Area | null,
   aspect: number,
-): MainCourt {
+): Sliced<MainCourt> {
   const flown = tracks.filter(({ airtime }) => airtime > 0);
-  const centre = busiestPlace(flown, area, aspect);
+  const centre = yield* busiestPlace(flown, area, aspect);
   if (!centre) return UNKNOWN_COURT;
 
   const members = flown.flatMap((track) => {
     const share = belonging(track, centre, aspect) * Math.min(track.airtime, FULL_AIRTIME);
     return track.flights.map((flight) => ({ flight, track, weight: share * airtimeOf(flight) }));
   });
-  const usual = (valueOf: (flight: Flight, track: Track) => number): number =>
-    weightedQuantile(
-      members.map(({ flight, track, weight }) => ({ value: valueOf(flight, track), weight })),
-      0.5,
-    );
-  const x = usual((_, track) => track.x);
-  const gravity = usual((flight) => flight.gravity);
-  const reach = usual((flight) => Math.max(...flight.x.map((at) => Math.abs(at - x))));
+  function* usual(valueOf: (flight: Flight, track: Track) => number): Sliced<number> {
+    const values = yield* mapPausing(members, ({ flight, track, weight }) => ({
+      value: valueOf(flight, track),
+      weight,
+    }));
+    return weightedQuantile(values, 0.5);
+  }
+  const x = yield* usual((_, track) => track.x);
+  const gravity = yield* usual((flight) => flight.gravity);
+  const reach = yield* usual((flight) => Math.max(...flight.x.map((at) => Math.abs(at - x))));
   const reachMetres = (reach * aspect * EARTH_GRAVITY) / gravity;
   const play = members.reduce((sum, { weight }) => sum + weight, 0);
   const trust = play / (play + TRUSTED_PLAY);
@@ -156,8 +165,8 @@ export function findMainCourt(
   return {
     x: aimX + Math.sqrt(trust) * (x - aimX),
     gravity,
-    peakY: usual((flight) => Math.min(...flight.y)),
-    radius: usual((flight) => flight.radius),
+    peakY: yield* usual((flight) => Math.min(...flight.y)),
+    radius: yield* usual((flight) => flight.radius),
     breadth: 0.5 + trust * (clamp((reachMetres - 2) / 3, 0, 1) - 0.5),
     slant: trust * (lean / play),
     trust,

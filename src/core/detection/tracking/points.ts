@@ -1,4 +1,5 @@
 import { clamp } from '../../maths';
+import { forEachIndex, type Sliced } from '../../slices';
 import { pixelSize, type Sightings, type Travel } from './ball-candidates';
 
 /** A candidate in pixels of the scene, which stays put when the camera moves. */
@@ -17,25 +18,34 @@ const WINDOW_STEPS = 30;
 const MOST_VISITS = 12;
 
 /** The candidates as points, without those that keep appearing in one place: lamps, spare balls. */
-export function movingPoints({ candidates, camera, aspect }: Sightings): Point[] {
+export function* movingPoints({ candidates, camera, aspect }: Sightings): Sliced<Point[]> {
   const { width, height } = pixelSize(aspect);
-  const points = candidates.map(({ step, x, y, radius, score, travel }) => ({
-    step,
-    x: x * width - (camera?.x[step] ?? 0),
-    y: y * height - (camera?.y[step] ?? 0),
-    radius: clamp(radius * width, 1, 12),
-    score,
-    travel,
-  }));
+  const points: Point[] = [];
+  const cells = new Uint16Array(candidates.length);
+  yield* forEachIndex(candidates.length, (index) => {
+    const { step, x, y, radius, score, travel } = candidates[index]!;
+    const point = {
+      step,
+      x: x * width - (camera?.x[step] ?? 0),
+      y: y * height - (camera?.y[step] ?? 0),
+      radius: clamp(radius * width, 1, 12),
+      score,
+      travel,
+    };
+    points.push(point);
+    // The grid wraps around, because a panning camera takes the scene beyond the picture.
+    cells[index] = ((point.y / CELL) & 255) * 256 + ((point.x / CELL) & 255);
+  });
 
-  // The grid wraps around, because a panning camera takes the scene beyond the picture.
-  const cells = points.map(({ x, y }) => ((y / CELL) & 255) * 256 + ((x / CELL) & 255));
   const visits = new Uint16Array(256 * 256);
+  const moving: Point[] = [];
   let [first, end] = [0, 0];
-  return points.filter(({ step }, index) => {
+  yield* forEachIndex(points.length, (index) => {
+    const { step } = points[index]!;
     while (end < points.length && points[end]!.step <= step + WINDOW_STEPS)
       visits[cells[end++]!]!++;
     while (points[first]!.step < step - WINDOW_STEPS) visits[cells[first++]!]!--;
-    return visits[cells[index]!]! <= MOST_VISITS;
+    if (visits[cells[index]!]! <= MOST_VISITS) moving.push(points[index]!);
   });
+  return moving;
 }

@@ -1,3 +1,4 @@
+import { atOnce, forEachIndex, type Sliced } from '../../slices';
 import { pixelSize, type Sightings } from './ball-candidates';
 import { GRAVITY, likeliestArcs, type Arc } from './arcs';
 import { movingPoints, type Point } from './points';
@@ -42,17 +43,18 @@ const WEAKEST_OTHER_BALL = 0.15;
 const SHORTEST_ARC = 3;
 
 /** Links candidates into flights that obey gravity. */
-export function trackBall(sightings: Sightings): BallTrack {
+export function* trackingBall(sightings: Sightings): Sliced<BallTrack> {
   const perStep = (): Float32Array => new Float32Array(sightings.stepCount);
   const flights: Flight[] = [];
   const [x, y] = [perStep().fill(NaN), perStep().fill(NaN)];
   const track = { flights, x, y, vx: perStep(), vy: perStep(), score: perStep() };
 
-  let points = movingPoints(sightings);
+  let points = yield* movingPoints(sightings);
   for (let ball = 0; ball < MOST_BALLS; ball++) {
-    const arcs = likeliestArcs(points);
+    const arcs = yield* likeliestArcs(points);
     let before: Flight | null = null;
-    for (const arc of arcs) {
+    yield* forEachIndex(arcs.length, (index) => {
+      const arc = arcs[index]!;
       const flight = moves(arc) ? toFlight(arc.points, sightings) : null;
       if (flight) flights.push(flight);
       if (flight && ball === 0) {
@@ -60,21 +62,25 @@ export function trackBall(sightings: Sightings): BallTrack {
         if (before && arc.followsTouch) bridge(track, before, flight, sightings.aspect);
       }
       before = flight;
-    }
-    if (ball + 1 < MOST_BALLS) points = unused(points, arcs);
+    });
+    if (ball + 1 < MOST_BALLS) points = yield* unused(points, arcs);
   }
   flights.sort((a, b) => a.firstStep - b.firstStep);
   return track;
 }
 
-function unused(points: readonly Point[], arcs: readonly Arc[]): Point[] {
+export const trackBall = (sightings: Sightings): BallTrack => atOnce(trackingBall(sightings));
+
+function* unused(points: readonly Point[], arcs: readonly Arc[]): Sliced<Point[]> {
   const used = arcs.flatMap((arc) => arc.points);
+  const rest: Point[] = [];
   let next = 0;
-  return points.filter((point) => {
-    if (point !== used[next]) return point.score >= WEAKEST_OTHER_BALL;
-    next++;
-    return false;
+  yield* forEachIndex(points.length, (index) => {
+    const point = points[index]!;
+    if (point === used[next]) next++;
+    else if (point.score >= WEAKEST_OTHER_BALL) rest.push(point);
   });
+  return rest;
 }
 
 function moves({ points }: Arc): boolean {

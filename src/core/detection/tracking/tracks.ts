@@ -1,4 +1,5 @@
 import { clamp, weightedQuantile } from '../../maths';
+import { mapPausing, type Sliced } from '../../slices';
 import type { Flight } from './tracker';
 import { STEP_MS } from '../types';
 
@@ -48,7 +49,7 @@ function linkCost(flight: Flight, next: Flight, aspect: number): number {
 }
 
 /** `flights` are by first step. */
-export function tracksOf(flights: readonly Flight[], aspect: number): Track[] {
+export function* tracksOf(flights: readonly Flight[], aspect: number): Sliced<Track[]> {
   const chains: Flight[][] = [];
   let open: Flight[][] = [];
   for (const flight of flights) {
@@ -66,8 +67,9 @@ export function tracksOf(flights: readonly Flight[], aspect: number): Track[] {
       open.push(best);
     }
     best.push(flight);
+    yield;
   }
-  return chains.map(measure);
+  return yield* mapPausing(chains, measure);
 }
 
 function measure(flights: readonly Flight[]): Track {
