@@ -1,11 +1,10 @@
-import type { Thumbnails } from './contract';
 import { host } from './phone/host';
 import { queueThumbnails } from './thumbnail-queue';
 
 /** Sharp enough on any phone's screen. */
 const PIXELS_A_POINT = 2;
 
-export const thumbnails: Thumbnails = queueThumbnails(async (uri, timeMs, height) => {
+export const thumbnails = queueThumbnails(async (uri, timeMs, height) => {
   const jpeg = await host.call('thumbnail', {
     uri: await host.locate(uri),
     timeMs: Math.round(timeMs),

@@ -1,8 +1,8 @@
-import { memo, useEffect, useState, type ReactElement } from 'react';
-import { Image, PixelRatio, StyleSheet, View } from 'react-native';
-import { piecesOf, type Sources } from '../../../../core/source';
+import { memo, type ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import type { Sources } from '../../../../core/source';
 import { lengthOf } from '../../../../core/span';
-import { thumbnails } from '../../../platform/thumbnails';
+import { useStill } from '../../../use-still';
 import { gridOf, xOf, type Scale } from './window';
 
 interface Props {
@@ -10,9 +10,6 @@ interface Props {
   readonly scale: Scale;
   readonly height: number;
 }
-
-/** A tile that is zoomed or scrolled past sooner than this is never decoded. */
-const LINGER_MS = 120;
 
 /** Pictures along the window. Their times are powers of two apart, so a zoom keeps many of them. */
 export const Filmstrip = memo(function Filmstrip({ sources, scale, height }: Props): ReactElement {
@@ -32,20 +29,7 @@ export const Filmstrip = memo(function Filmstrip({ sources, scale, height }: Pro
 
 const Picture = memo(function Picture(props: Omit<Props, 'scale'> & { readonly timeMs: number }) {
   const { sources, timeMs, height } = props;
-  const [uri, setUri] = useState<string | null>(null);
-  useEffect(() => {
-    const [piece] = piecesOf(sources, { startMs: timeMs, endMs: timeMs + 1 });
-    if (!piece) return;
-    const wanted = new AbortController();
-    const pixels = PixelRatio.getPixelSizeForLayoutSize(height);
-    const timer = setTimeout(() => {
-      void thumbnails.at(piece.file.uri, piece.startMs, pixels, wanted.signal).then(setUri);
-    }, LINGER_MS);
-    return () => {
-      clearTimeout(timer);
-      wanted.abort();
-    };
-  }, [sources, timeMs, height]);
+  const uri = useStill(sources, timeMs, height);
   return uri && <Image source={{ uri }} fadeDuration={0} style={styles.picture} />;
 });
 

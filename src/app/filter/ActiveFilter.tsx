@@ -1,0 +1,68 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { NO_FILTER } from '../../core/filter';
+import { Pressable } from '../components/Pressable';
+import { Caption, Text } from '../components/Text';
+import { setFilter } from '../state/filter';
+import { makeStyles, SPACE, TARGET, useColours } from '../theme';
+import { useFilterSummary, wordCount } from './summary';
+
+/** Says which filter is on, and clears it at a tap. Nothing while none is. */
+export function ActiveFilter(): ReactElement | null {
+  const summary = useFilterSummary();
+  if (!summary) return null;
+  return (
+    <FilterPill
+      words={summary.words}
+      detail={wordCount(summary)}
+      warns={summary.unchecked > 0}
+      onClear={() => setFilter(NO_FILTER)}
+    />
+  );
+}
+
+interface Props {
+  readonly words: string;
+  readonly detail: string;
+  readonly warns?: boolean;
+  readonly onClear: () => void;
+}
+
+export function FilterPill({ words, detail, warns, onClear }: Props): ReactElement {
+  const styles = useStyles();
+  const { accentText } = useColours();
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Clear the filter: ${words}, ${detail}`}
+      onPress={onClear}
+      style={({ pressed }) => [styles.pill, pressed && styles.pressed]}
+    >
+      <View style={styles.words}>
+        <Text variant="tag" colour="accentText" numberOfLines={1}>
+          {words}
+        </Text>
+        <Caption colour={warns ? 'flagText' : 'textMuted'} numberOfLines={1}>
+          {detail}
+        </Caption>
+      </View>
+      <X size={18} color={accentText} aria-hidden />
+    </Pressable>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  pill: {
+    minHeight: TARGET,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.m,
+    borderRadius: SPACE.m,
+    backgroundColor: colours.fill,
+  },
+  pressed: { opacity: 0.7 },
+  words: { flexShrink: 1 },
+}));
