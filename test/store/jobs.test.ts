@@ -34,7 +34,13 @@ const until = (id: string, kind: 'analysis' | 'export', phase: string) =>
   vi.waitUntil(() => jobOf(id, kind)?.phase === phase, { interval: 1, timeout: 30_000 });
 const stored = (id: string) =>
   settled().then(async () => (await Library.open(sql)).loadProject(id));
-const exportOpen = () => startExport(currentProject(), specOf(currentProject()));
+const exportOpen = () => {
+  const project = currentProject();
+  const { id: subjectId, name } = project;
+  return startExport({ subject: 'project', subjectId, name, projects: [project] }, [
+    { name: `${name} reel.mp4`, spec: specOf(project) },
+  ]);
+};
 const records = (id: string) => settled().then(() => library().listExports(id));
 
 beforeAll(superviseJobs);

@@ -37,6 +37,8 @@ export interface Recordings {
   playableUrl(uri: string): Promise<string>;
   /** Gives up the grant, or deletes the app's own copy. Never touches the user's file. */
   release(uri: string): Promise<void>;
+  /** Tells of videos that another app hands over, also those that started this app. Returns the function that stops listening. */
+  onShared?(listener: (files: Promise<PickedRecording[]>) => void): () => void;
   /** Deletes the app's own copies but these. A crash before a project is created leaves such. */
   deleteCopiesBut?(uris: readonly string[]): void;
 }
@@ -74,11 +76,19 @@ export interface Outputs {
    * the app's own copies of earlier reels, but for those `inUse`.
    */
   chooseTarget(suggestedName: string, inUse?: readonly Target[]): Promise<Target | null>;
+  /** A place in the app's own storage, for a clip that is only sent. Absent where all targets are. */
+  stageTarget?(name: string, inUse?: readonly Target[]): Promise<Target>;
+  /** As `chooseTarget`, for several files and with one dialog, for their folder. */
+  chooseTargets?(names: readonly string[], inUse?: readonly Target[]): Promise<Target[] | null>;
   /**
    * Whether choosing `target` has emptied the file of an earlier reel, as a browser's save dialog
    * does at once. Never rejects.
    */
   hasReplaced(target: Target, earlier: Target): Promise<boolean>;
+  /** Whether the user must say again, as a browser asks after a restart, that these may be written. */
+  isLocked?(targets: readonly Target[]): Promise<boolean>;
+  /** Asks that, in answer to a tap. Neither call rejects. */
+  unlock?(targets: readonly Target[]): Promise<void>;
   /** Lets go of a finished reel's address. Never touches the file, and never rejects. */
   forget(uri: string): Promise<void>;
   /** The least free space among the places that the reel passes through; null if unknown. */
@@ -88,11 +98,19 @@ export interface Outputs {
    * the user closed the dialog: the reel is still there to share, or to finish again.
    */
   finish(target: Target): Promise<string | null>;
+  /** As `finish`, for the targets of `chooseTargets`. It tells their folder's name, or '' if unknown. */
+  finishAll?(targets: readonly Target[]): Promise<string | null>;
+  /** What a video player takes for a written reel, until `signal` aborts. Absent where `uri` will do. */
+  playableUrl?(target: Target, signal: AbortSignal): Promise<string>;
   /** Deletes a partial reel, also after a restart. Never rejects. */
   discard(target: Target): Promise<void>;
   canShare(): Promise<boolean>;
   /** Opens the system's share sheet with the written reel. */
   share(target: Target): Promise<void>;
+  /** Absent where a share sheet takes only one file. */
+  shareAll?(targets: readonly Target[]): Promise<void>;
+  /** Adds written reels to the phone's own videos. Absent where that would need a permission. */
+  readonly saveToGallery?: (targets: readonly Target[]) => Promise<void>;
   /** Saves text through the save dialog, and tells the name that it was saved under. */
   saveDocument(suggestedName: string, kind: FileKind, text: string): Promise<string | null>;
   /** Calls `checkDocumentSize` before it reads the file. */

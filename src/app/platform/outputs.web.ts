@@ -1,6 +1,7 @@
 import { ReelError } from '../../core/errors';
 import { checkDocumentSize } from '../../core/formats/document';
-import { chooseFiles, download } from './browser/dialogs';
+import { freeName } from '../state/file-names';
+import { chooseFiles, download, DOWNLOAD_GAP_MS, folderPicker } from './browser/dialogs';
 import {
   dropHandle,
   emptyFolder,
@@ -10,8 +11,19 @@ import {
   pickers,
   unlessDismissed,
   writeFile,
+  type FileHandle,
 } from './browser/handles';
-import { newStagedUri, openTarget, stagedName, stagingFolder } from './browser/targets';
+import {
+  folderKeyOf,
+  isTargetLocked,
+  newStagedUri,
+  openTarget,
+  placeOf,
+  stagedName,
+  stagingFolder,
+  unlockTarget,
+  uriInFolder,
+} from './browser/targets';
 import type { FileKind, Outputs, Target } from './contract';
 
 const MP4: FileKind = { label: 'MP4 video', extension: 'mp4', mimeType: 'video/mp4' };
@@ -25,19 +37,79 @@ async function reelOf({ uri, name }: Target): Promise<File> {
 }
 
 async function remove(uri: string): Promise<void> {
-  const name = stagedName(uri);
-  if (name) await (await stagingFolder()).removeEntry(name);
+  const place = await placeOf(uri);
+  if (place) await place.folder.removeEntry(place.name);
   else await (await openTarget(uri)).remove?.();
 }
 
+async function clearStaging(inUse: readonly Target[] = []): Promise<void> {
+  // A reel that is still being downloaded cannot be removed, and goes next time.
+  const spared = inUse.flatMap(({ uri }) => stagedName(uri) ?? []);
+  await emptyFolder(await stagingFolder(), spared).catch(() => undefined);
+}
+
+async function stageTarget(name: string, inUse?: readonly Target[]): Promise<Target> {
+  await clearStaging(inUse);
+  return { uri: newStagedUri(), name };
+}
+
+async function finish(target: Target): Promise<string> {
+  if (stagedName(target.uri)) download(await reelOf(target), target.name);
+  return target.name;
+}
+
+async function shareAll(targets: readonly Target[]): Promise<void> {
+  try {
+    await unlessDismissed(navigator.share({ files: await Promise.all(targets.map(reelOf)) }));
+  } catch (cause) {
+    if (!isNamed(cause, 'NotAllowedError')) throw cause;
+    const name = targets[0]?.name ?? '';
+    throw new ReelError('invalid', { id: 'tooLargeToShare', name }, { cause });
+  }
+}
+
 export const outputs: Outputs = {
-  async chooseTarget(suggestedName, inUse = []) {
-    if (!pickers.showSaveFilePicker) {
-      // A reel that is still being downloaded cannot be removed, and goes next time.
-      const spared = inUse.flatMap(({ uri }) => stagedName(uri) ?? []);
-      await emptyFolder(await stagingFolder(), spared).catch(() => undefined);
-      return { uri: newStagedUri(), name: suggestedName };
+  stageTarget,
+  finish,
+  shareAll,
+
+  async chooseTargets(names, inUse) {
+    if (!folderPicker.showDirectoryPicker) {
+      await clearStaging(inUse);
+      return names.map((name) => ({ uri: newStagedUri(), name }));
     }
+    const folder = await unlessDismissed(folderPicker.showDirectoryPicker({ mode: 'readwrite' }));
+    if (!folder) return null;
+    // No dialog asks before a file in the folder is replaced, so none may be.
+    const taken: string[] = [];
+    for await (const name of folder.keys()) taken.push(name);
+    const key = await keepHandle('folder', folder as FileSystemHandle as FileHandle);
+    return names.map((wanted) => {
+      const name = freeName(wanted, taken);
+      taken.push(name);
+      return { uri: uriInFolder(key, name), name };
+    });
+  },
+
+  async finishAll(targets) {
+    for (const target of targets) {
+      await finish(target);
+      // A browser drops downloads that follow each other too closely.
+      if (stagedName(target.uri)) await new Promise((next) => setTimeout(next, DOWNLOAD_GAP_MS));
+    }
+    const key = folderKeyOf(targets[0]?.uri ?? '');
+    return (key && (await handleOf(key))?.name) ?? '';
+  },
+
+  async playableUrl(target, signal) {
+    const url = URL.createObjectURL(await reelOf(target));
+    if (signal.aborted) URL.revokeObjectURL(url);
+    else signal.addEventListener('abort', () => URL.revokeObjectURL(url));
+    return url;
+  },
+
+  async chooseTarget(suggestedName, inUse) {
+    if (!pickers.showSaveFilePicker) return stageTarget(suggestedName, inUse);
     const dialog = pickers.showSaveFilePicker({ suggestedName, types: typesOf(MP4) });
     const handle = await unlessDismissed(dialog);
     return handle && { uri: await keepHandle('target', handle), name: handle.name };
@@ -51,18 +123,17 @@ export const outputs: Outputs = {
     return file && other ? file.isSameEntry(other).catch(() => sameName) : sameName;
   },
 
-  forget: dropHandle,
+  isLocked: async ([first]) => !!first && isTargetLocked(first.uri),
+
+  unlock: async ([first]) => first && unlockTarget(first.uri),
+
+  forget: (uri) => dropHandle(folderKeyOf(uri) ?? uri),
 
   /** A browser tells the room in its own storage, but never that on the user's disks. */
   async freeBytes({ uri }) {
     if (!stagedName(uri)) return null;
     const { quota, usage = 0 } = await navigator.storage.estimate();
     return quota === undefined ? null : Math.max(0, quota - usage);
-  },
-
-  async finish(target) {
-    if (stagedName(target.uri)) download(await reelOf(target), target.name);
-    return target.name;
   },
 
   async discard({ uri }) {
@@ -76,14 +147,7 @@ export const outputs: Outputs = {
     'canShare' in navigator &&
     navigator.canShare({ files: [new File([], 'reel.mp4', { type: MP4.mimeType })] }),
 
-  async share(target) {
-    try {
-      await unlessDismissed(navigator.share({ files: [await reelOf(target)] }));
-    } catch (cause) {
-      if (!isNamed(cause, 'NotAllowedError')) throw cause;
-      throw new ReelError('invalid', { id: 'tooLargeToShare', name: target.name }, { cause });
-    }
-  },
+  share: (target) => shareAll([target]),
 
   async saveDocument(suggestedName, kind, text) {
     const data = new Blob([text], { type: kind.mimeType });

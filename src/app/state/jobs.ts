@@ -6,13 +6,13 @@ import type { JobOrder, Work } from '../../jobs/job';
 import { JobQueue } from '../../jobs/queue';
 import { device } from '../platform/device';
 import { installation } from '../platform/installation';
-import type { WrittenReel } from './export-job';
+import type { WrittenReels } from './export-job';
 import { newId } from './ids';
 
 interface Results {
   /** Features take tens of megabytes, and are in the cache. */
   readonly analysis: Omit<Analysis, 'features'>;
-  readonly export: WrittenReel;
+  readonly export: WrittenReels;
 }
 
 export type JobOf<Kind extends JobKind> = Extract<AnyJob<Results>, { kind: Kind }>;

@@ -27,3 +27,10 @@ export function download(data: Blob, name: string): void {
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_PATIENCE_MS);
 }
+
+export const DOWNLOAD_GAP_MS = 250;
+
+/** Only Chromium has this dialog, and so TypeScript lacks it. */
+export const folderPicker = window as {
+  showDirectoryPicker?(options: { mode: 'readwrite' }): Promise<FileSystemDirectoryHandle>;
+};

@@ -27,6 +27,7 @@ import { Toggle } from '../../components/Toggle';
 import { formatTimeLeft } from '../../dates';
 import { loadPainter } from '../../platform/painter';
 import { startExport } from '../../state/export-job';
+import { reelNameFor } from '../../state/file-names';
 import { queue } from '../../state/jobs';
 import { clipCountOf, currentProject, edit, useProject } from '../../state/project';
 import { useReelShape } from '../../state/reel';
@@ -75,7 +76,11 @@ export function ExportScreen(): ReactElement {
   const exportNow = (withScoreboard = true): Promise<void> => {
     setMissingLetters(null);
     if (!withScoreboard) setOverlay(false);
-    return startExport(currentProject(), specOf(currentProject(), { resolution, shape, fast }));
+    const spec = specOf(currentProject(), { resolution, shape, fast });
+    const { id: subjectId, name } = project;
+    return startExport({ subject: 'project', subjectId, name, projects: [currentProject()] }, [
+      { name: reelNameFor(name, shape === 'vertical' ? 'vertical reel' : 'reel'), spec },
+    ]);
   };
   const checkAndExport = async (): Promise<void> => {
     const question =

@@ -11,7 +11,7 @@ import { Poster } from '../../components/Poster';
 import { ProjectScreen } from '../../components/Screen';
 import { outputs } from '../../platform/outputs';
 import { startAt } from '../../routes';
-import { saveReel, type WrittenReel } from '../../state/export-job';
+import { saveReels, type WrittenReels } from '../../state/export-job';
 import { useAction } from '../../use-action';
 import { useLoaded } from '../../use-loaded';
 import { FilmStrip } from './FilmStrip';
@@ -19,7 +19,7 @@ import { FilmStrip } from './FilmStrip';
 interface Props {
   /** As it was exported. */
   readonly project: Project;
-  readonly written: WrittenReel;
+  readonly written: WrittenReels;
   readonly onAgain: () => void;
 }
 
@@ -27,10 +27,11 @@ const canShare = (): Promise<boolean> => outputs.canShare();
 
 export function Finished({ project, written, onAgain }: Props): ReactElement {
   const [reel, setReel] = useState(written);
-  const { target, savedAs, durationMs, bytes, notFastBecause } = reel;
+  const { savedAs } = reel;
+  const { target, durationMs, bytes, notFastBecause, damaged } = reel.files[0]!;
   const shareable = useLoaded(canShare);
   const { busy, run } = useAction();
-  const damage = wordExportDamage(reel.damaged);
+  const damage = wordExportDamage(damaged);
   const facts = `${formatTime(durationMs)} long, ${formatBytes(bytes)}.`;
   return (
     <ProjectScreen
@@ -41,7 +42,7 @@ export function Finished({ project, written, onAgain }: Props): ReactElement {
             <Button
               label="Save it"
               disabled={busy}
-              onPress={() => run(() => saveReel(reel).then(setReel))}
+              onPress={() => run(() => saveReels(reel).then(setReel))}
             />
           )}
           <Button label="More exports" onPress={onAgain} />
