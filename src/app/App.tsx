@@ -6,10 +6,11 @@ import { Button } from './components/Button';
 import { TapShield } from './components/TapShield';
 import { Toasts } from './components/Toasts';
 import { Unsaved } from './components/Unsaved';
+import { loadFonts } from './fonts';
 import { CannotStart, Halt } from './Halt';
 import { Navigator } from './Navigator';
 import { installation } from './platform/installation';
-import { loadFonts, startUp } from './startup';
+import { startUp } from './startup';
 import { explain } from './state/notices';
 import { makeStyles } from './theme';
 

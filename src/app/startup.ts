@@ -1,7 +1,3 @@
-import { LibreFranklin_400Regular } from '@expo-google-fonts/libre-franklin/400Regular';
-import { LibreFranklin_600SemiBold } from '@expo-google-fonts/libre-franklin/600SemiBold';
-import { ZillaSlab_700Bold } from '@expo-google-fonts/zilla-slab/700Bold';
-import { loadAsync } from 'expo-font';
 import { throwWorded } from '../store/failures';
 import { Library } from '../store/library';
 import { announceJobs } from './announce-jobs';
@@ -14,15 +10,6 @@ import { startJournal } from './state/journal';
 import { notify } from './state/notices';
 import { attachLibrary, useSaving } from './state/saving';
 import { useSettings } from './state/settings';
-import { FONT } from './theme';
-
-/** Text falls back to the system's font, which is no reason not to start. */
-export const loadFonts = (): Promise<void> =>
-  loadAsync({
-    [FONT.regular]: LibreFranklin_400Regular,
-    [FONT.semibold]: LibreFranklin_600SemiBold,
-    [FONT.slab]: ZillaSlab_700Bold,
-  }).catch(() => undefined);
 
 async function failInterruptedExports(library: Library): Promise<void> {
   for (const record of await library.runningExports()) {

@@ -1,6 +1,7 @@
 import { countOf } from '../../core/format';
 import type { Clip, Project } from '../../core/project';
 import { totalLength } from '../../core/span';
+import { hasTag, labelOf } from '../../core/tags';
 import { formatTime } from '../../core/time';
 import { playSpan } from '../../core/timeline/clip';
 
@@ -14,6 +15,17 @@ function verbFor(before: Clip, after: Clip): string {
   if (before.starred !== after.starred && !after.leftOut) {
     return after.starred ? 'starring' : 'taking the star from';
   }
+  const added = after.tags.find((tag) => !hasTag(before, tag));
+  if (added) return `adding “${labelOf(added)}” to`;
+  const taken = before.tags.find((tag) => !hasTag(after, tag));
+  if (taken) return `taking “${labelOf(taken)}” from`;
+  if (before.note !== after.note)
+    return after.note ? 'writing the note on' : 'deleting the note on';
+  if (differ(before.spotlights, after.spotlights)) {
+    const isTaken = after.spotlights.length < before.spotlights.length;
+    return isTaken ? 'taking the spotlight from' : 'placing the spotlight in';
+  }
+  if (differ(before.aim, after.aim)) return 'aiming the zoom in';
   if (before.leftOut !== after.leftOut) return after.leftOut ? 'leaving out' : 'putting back';
   const moved = before.rawStartMs !== after.rawStartMs || before.rawEndMs !== after.rawEndMs;
   return moved ? 'trimming' : 'checking';

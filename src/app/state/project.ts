@@ -19,6 +19,8 @@ interface Step {
   readonly project: Project;
   /** The edit in words, where comparing its two versions cannot tell what it was. */
   readonly name?: string;
+  /** How many of the project's amendments that version has had. It gets the rest when it returns. */
+  readonly amended: number;
 }
 
 interface OpenProject {
@@ -30,6 +32,8 @@ interface OpenProject {
   readonly field: string | null;
   readonly past: readonly Step[];
   readonly future: readonly Step[];
+  /** The changes that were no edits, such as rallies arriving, in order. Undo keeps them all. */
+  readonly amendments: readonly Edit[];
   /** The rally curve and damaged stretches of the last analysis. */
   readonly analysis: StoredAnalysis | null;
 }
@@ -40,6 +44,7 @@ const CLOSED: OpenProject = {
   field: null,
   past: [],
   future: [],
+  amendments: [],
   analysis: null,
 };
 
@@ -144,10 +149,26 @@ const makeSameReel = (a: Project, b: Project): boolean =>
 const revised = (before: Project, after: Project): Project =>
   makeSameReel(before, after) ? after : { ...after, revision: newId() };
 
+const stepTo = (project: Project, name?: string): Step => ({
+  project,
+  name,
+  amended: getState().amendments.length,
+});
+
+/** The version that a step leads to, with what has arrived since it was left. */
+function versionOf({ project, amended }: Step): Project {
+  const missed = getState().amendments.slice(amended);
+  if (!missed.length) return project;
+  return revised(
+    project,
+    missed.reduce((version, change) => change(version), project),
+  );
+}
+
 function commitStep(before: Project, after: Project, name?: string): void {
   // An earlier refusal would seem to be about this edit.
   if (useToast.getState().toast?.tone === 'error') dismissToast();
-  const past = [...getState().past.slice(1 - UNDO_STEPS), { project: before, name }];
+  const past = [...getState().past.slice(1 - UNDO_STEPS), stepTo(before, name)];
   commit({ ...revised(before, after), updatedAt: Date.now() }, { past, future: [] });
 }
 
@@ -215,9 +236,42 @@ export function record(facts: Partial<Facts>): void {
   commit(facts.clips ? revised(before, after) : after, {});
 }
 
+/** Takes a turn at a project, at a moment when no finger is dragging anything in it. */
+export async function whenAtRest(id: string, work: () => Promise<void>): Promise<void> {
+  const isDragged = (): boolean => isOpen(id) && getState().beforeDrag !== null;
+  while (await inTurn(async () => isDragged() || work())) {
+    await new Promise<void>((resolve) => {
+      if (!isDragged()) return resolve();
+      const stopListening = useOpenProject.subscribe(() => {
+        if (isDragged()) return;
+        stopListening();
+        resolve();
+      });
+    });
+  }
+}
+
+/** Changes the open project and its undo steps. A run of typing, and an offer of Undo, go on. */
+export function amendOpen(change: Edit): void {
+  const before = currentProject();
+  const project = revised(before, change(before));
+  setState({ project, amendments: [...getState().amendments, change] });
+  if (project !== before) void storeProject(project);
+}
+
+export async function amendStored(id: string, change: Edit): Promise<void> {
+  const before = await readProject(id);
+  const after = change(before);
+  if (after !== before) await storeProject(revised(before, after));
+}
+
+/** Makes a change that is no edit, and that Undo never takes back, to a project open or not. */
+export const amend = (id: string, change: Edit): Promise<void> =>
+  whenAtRest(id, async () => (isOpen(id) ? amendOpen(change) : amendStored(id, change)));
+
 /** As `record`, for a project that need not be the open one. */
 export const recordFor = (id: string, facts: Partial<Omit<Facts, 'clips'>>): Promise<void> =>
-  inTurn(async () =>
+  whenAtRest(id, async () =>
     isOpen(id) ? record(facts) : storeProject({ ...(await readProject(id)), ...facts }),
   );
 
@@ -233,8 +287,9 @@ export function undo(): void {
   const step = past.at(-1);
   if (!step) return;
   const project = currentProject();
-  const name = step.name ?? describeEdit(step.project, project);
-  travel(step.project, { past: past.slice(0, -1), future: [...future, { project, name }] });
+  const earlier = versionOf(step);
+  const name = step.name ?? describeEdit(earlier, project);
+  travel(earlier, { past: past.slice(0, -1), future: [...future, stepTo(project, name)] });
   noteTravel(`Undid ${name}.`);
 }
 
@@ -243,8 +298,8 @@ export function redo(): void {
   const { past, future } = getState();
   const step = future.at(-1);
   if (!step) return;
-  const back = { ...step, project: currentProject() };
-  travel(step.project, { past: [...past, back], future: future.slice(0, -1) });
+  const back = stepTo(currentProject(), step.name);
+  travel(versionOf(step), { past: [...past, back], future: future.slice(0, -1) });
   noteTravel(`Redid ${step.name}.`);
 }
 

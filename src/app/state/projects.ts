@@ -1,6 +1,7 @@
 import { readProjectFile } from '../../core/formats/project-file';
 import { createProject, type Project } from '../../core/project';
 import type { Sources } from '../../core/source';
+import { tagsIn } from '../../core/timeline/annotations';
 import { openSources } from '../../jobs/sources';
 import type { ProjectSummary, StoredAnalysis } from '../../store/library';
 import type { Access, FileKind } from '../platform/contract';
@@ -16,6 +17,7 @@ import { library } from './saving';
 import { useSettings } from './settings';
 import { accessToAll, releaseUnused, relink } from './sources';
 import { eraseProject, readAnalysis, readProject } from './stored-projects';
+import { rememberTags } from './tags';
 
 export const PROJECT_FILE: FileKind = {
   label: 'VolleyReel project',
@@ -72,6 +74,7 @@ export async function importProject(): Promise<boolean> {
   if (!file) return false;
   const { project, ...analysis } = readProjectFile(file.name, file.bytes, newId());
   await add({ ...project, updatedAt: Date.now() }, analysis.curve.length ? analysis : null);
+  rememberTags(tagsIn(project));
   if (currentProject().simulated) {
     // Another release may ship another sample. The project then asks for its file like any other.
     await relink([await recordings.sample()]).catch(() => undefined);

@@ -35,7 +35,7 @@ export function ProjectMenu({ project, onClose }: Props): ReactElement {
       {step === 'menu' && (
         <View>
           <Row icon={PencilLine} label="Rename" onPress={() => setStep('rename')} />
-          <Row icon={Trash} label="Delete" colour="accentText" onPress={() => setStep('delete')} />
+          <Row icon={Trash} label="Delete" colour="danger" onPress={() => setStep('delete')} />
         </View>
       )}
       {step === 'rename' && (

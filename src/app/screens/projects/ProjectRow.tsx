@@ -32,8 +32,8 @@ const BADGES = {
   partlyAnalysed: { label: 'Partly analysed', Icon: Hourglass, colour: 'flagText' },
   review: { label: 'In review', Icon: ListChecks, colour: 'text' },
   exported: { label: 'Exported', Icon: Check, colour: 'kept' },
-  damaged: { label: 'Damaged', Icon: CircleAlert, colour: 'accentText' },
-  sourceMissing: { label: 'Source missing', Icon: Unlink, colour: 'accentText' },
+  damaged: { label: 'Damaged', Icon: CircleAlert, colour: 'danger' },
+  sourceMissing: { label: 'Source missing', Icon: Unlink, colour: 'danger' },
 } as const;
 
 const JOB_WORDS = {

@@ -23,7 +23,7 @@ import { useAction } from '../../use-action';
 const STATES = {
   ready: { icon: CircleCheck, colour: 'kept', words: 'Found' },
   locked: { icon: Lock, colour: 'text', words: 'To choose' },
-  missing: { icon: Unlink, colour: 'accentText', words: 'Missing' },
+  missing: { icon: Unlink, colour: 'danger', words: 'Missing' },
 } as const;
 
 const MISSING = {
