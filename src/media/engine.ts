@@ -27,7 +27,7 @@ export interface MediaEngine {
    */
   extractFrames(uri: string, steps: StepRange, control?: Control): Promise<FeatureBatch>;
 
-  /** Writes one MP4: H.264, AAC, index first. After a rejection the caller discards the target. */
+  /** Writes one MP4 over whatever the target holds: H.264, AAC, index first. After a rejection the caller discards the target. */
   export(request: ExportRequest, control?: Control): Promise<ExportResult>;
 }
 
@@ -56,10 +56,22 @@ export interface ExportRequest extends Pick<
   ReelPlan,
   'width' | 'height' | 'bitrate' | 'fast' | 'items' | 'chapters'
 > {
+  /** Write no sound track. */
+  readonly mute?: boolean;
+  /** Given when the file has to fit a size. `bitrate` is then an average to keep to, as closely as can be. */
+  readonly budget?: Budget;
   /** In order and disjoint, on the reel's clock. */
   readonly overlays: readonly OverlayImage[];
   /** Whatever this platform's engine writes to: a path, or a file handle's key. */
   readonly targetUri: string;
+}
+
+/** What else is spared to fit a size. The job measures the file, and asks again for less if need be. */
+export interface Budget {
+  /** Bits a second, for all channels together. */
+  readonly soundBitrate: number;
+  /** Frames beyond this rate are dropped evenly. */
+  readonly maxFps: number;
 }
 
 export interface OverlayImage extends Span {

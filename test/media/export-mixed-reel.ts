@@ -4,6 +4,7 @@ import { planReel, type ReelPlan } from '../../src/core/reel/plan';
 import { specOf } from '../../src/core/reel/spec';
 import { changeScore, setWinner } from '../../src/core/score/edits';
 import type { SourceFile } from '../../src/core/source';
+import { setNote, setSpotlight } from '../../src/core/timeline/annotations';
 import { applyRallies } from '../../src/core/timeline/edits';
 import { frameNumberIn, makeVideo } from '../support/ffmpeg';
 import { rally } from '../support/projects';
@@ -14,6 +15,8 @@ import { NOISE } from './export-witness';
 export const SIZE = { width: 320, height: 180 };
 /** The recordings are made no darker than 90, so anything darker than this is an overlay. */
 const OVERLAY_LUMA = 55;
+/** Clear of the overlays and of the row that the frame's number is read from. */
+const RING = { x: 0.92, y: 0.35 };
 
 function projectOf(id: string, file: SourceFile): Project {
   const project = createProject({ id, name: id, sources: [file], now: 0 });
@@ -29,21 +32,21 @@ export async function planMixedReel(
   const homeFile = await open(makeVideo(at('home.mp4'), { ...both, ...SIZE }));
   const outputArgs = ['-ar', '44100', '-ac', '2'];
   const awayFile = await open(makeVideo(at('away.mp4'), { ...both, fps: 50, outputArgs }));
-  const home = setWinner(changeScore(projectOf('home', homeFile), { enabled: true }), 'c1', 'A');
+  const scored = setWinner(changeScore(projectOf('home', homeFile), { enabled: true }), 'c1', 'A');
+  const spotlight = { matchMs: 4510, ...RING, player: null };
+  const home = setNote(setSpotlight(scored, 'c2', spotlight), 'c2', 'What a dig');
   return planReel([projectOf('away', awayFile), home], {
-    ...specOf(home, { scoreboard: true, fast: true }),
+    ...specOf(home, { scoreboard: true, fast: true, captions: true }),
     parts: [
-      { kind: 'card', lines: ['Maya, 12', 'Riverside'], durationMs: 500 },
       {
-        kind: 'rallies',
-        projectId: 'home',
-        clipIds: ['c2'],
-        freezes: [{ matchMs: 4510, durationMs: 600 }],
-        captions: [{ startMs: 4200, endMs: 4700, text: 'What a dig' }],
+        kind: 'card',
+        title: { heading: 'Maya', number: '12', lines: ['Riverside'] },
+        durationMs: 500,
       },
+      { kind: 'rallies', projectId: 'home', clipIds: ['c2'] },
       { kind: 'rallies', projectId: 'away', clipIds: ['c1'] },
       { kind: 'rallies', projectId: 'home', clipIds: ['c1'] },
-      { kind: 'card', lines: ['The end'], durationMs: 300 },
+      { kind: 'card', title: { heading: 'The end', number: '', lines: [] }, durationMs: 300 },
     ],
   });
 }
@@ -70,16 +73,14 @@ const frames = (from: number, to: number, fps: number, reelMs: number, overlays 
     timeMs: reelMs + (1000 * n) / fps,
   }));
 
-/** The freeze holds frame 135 for 600 ms more than its own time. */
+/** The freeze holds frame 135 for a second more than its own time. */
 const SCENES = [
   { shows: 'card', timeMs: 0 },
-  ...frames(120, 126, 30, 500, ' board'),
-  ...frames(126, 136, 30, 700, ' board caption'),
-  ...frames(136, 141, 30, 1633.33, ' board caption'),
-  ...frames(141, 150, 30, 1800, ' board'),
-  ...frames(50, 100, 50, 2100),
-  ...frames(30, 60, 30, 3100, ' board'),
-  { shows: 'card', timeMs: 4100 },
+  ...frames(120, 136, 30, 500, ' board caption'),
+  ...frames(136, 150, 30, 2033.33, ' board caption'),
+  ...frames(50, 100, 50, 2500),
+  ...frames(30, 60, 30, 3500, ' board'),
+  { shows: 'card', timeMs: 4500 },
 ];
 
 /** Requires the right frames under the right overlays, each within `slackMs` of its time. */

@@ -3,7 +3,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { createCanvas } from '@napi-rs/canvas';
 import { createProject } from '../../src/core/project';
-import { planItems, type Pan } from '../../src/core/reel/items';
+import { planItems, type Crop } from '../../src/core/reel/items';
 import { bitrateFor, reelSize } from '../../src/core/reel/size';
 import { piecesOf, type Piece, type SourceFile } from '../../src/core/source';
 import { contains } from '../../src/core/span';
@@ -22,17 +22,25 @@ export const sourceFileAt = async (engine: MediaEngine, uri: string): Promise<So
 });
 
 /** How a test's request differs from a plain reel at the size of its first file. */
-export type Change = Partial<Omit<ExportRequest, 'items'>> & { readonly pan?: Pan };
+export type Change = Partial<Omit<ExportRequest, 'items'>> & {
+  /** A window of the picture's full height, by its centre's share of the width. */
+  readonly pan?: (matchMs: number) => number;
+  readonly crop?: Crop;
+};
 
 export function requestFor(
   pieces: readonly Piece[],
   targetUri: string,
-  { pan, ...change }: Change = {},
+  {
+    pan,
+    crop = pan && { fills: true, zoom: 1, centreAt: (ms) => ({ x: pan(ms), y: 0.5 }) },
+    ...change
+  }: Change = {},
 ): ExportRequest {
   const size = reelSize(pieces[0]!.file, 'source');
   const plain = { bitrate: bitrateFor(size, 30), overlays: [], chapters: [], fast: false };
   const request = { targetUri, ...size, ...plain, ...change };
-  const sources = pieces.map((piece) => ({ ...piece, projectId: 'p', pan }));
+  const sources = pieces.map((piece) => ({ ...piece, projectId: 'p', crop }));
   return { ...request, items: planItems(sources, request) };
 }
 

@@ -1,5 +1,6 @@
 import type { Message } from '../messages';
 import type { Span } from '../span';
+import { showsAll } from './placement';
 import type { ReelPlan } from './plan';
 import { reelSize } from './size';
 
@@ -14,7 +15,7 @@ export function whyNotFast({
 }: Pick<ReelPlan, 'items' | 'height'> & { overlays: readonly Span[] }): NotFastReason | null {
   if (items.some(({ kind }) => kind === 'still')) return { id: 'notFastStill' };
   if (overlays.length) return { id: 'notFastOverlay' };
-  if (items.some(({ windowShare }) => windowShare < 1)) return { id: 'notFastCropped' };
+  if (!items.every(showsAll)) return { id: 'notFastCropped' };
   return items[0] && height < reelSize(items[0].file, 'source').height
     ? { id: 'notFastResized' }
     : null;

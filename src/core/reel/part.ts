@@ -1,15 +1,22 @@
 import type { MatchFeatures } from '../detection/types';
-import type { Project } from '../project';
+import type { Size } from '../geometry';
+import type { Clip, Project } from '../project';
 import { hasScore } from '../score/score';
+import type { Sliced } from '../slices';
 import { piecesOf } from '../source';
-import { contains, totalLength, type Span } from '../span';
+import { contains, firstIndex, lengthOf, type Span } from '../span';
+import { isSameTag } from '../tags';
 import { makeCut, toReelTime, type Cut, type Segment } from '../timeline/cut';
+import { cropOf, type Stretch } from './crop';
 import { reelEntries, type ReelEntry } from './entries';
 import { scoreboardsOf, type Overlay } from './graphics/graphic';
-import type { ItemSource } from './items';
-import { followPlay } from './pan';
-import { isCropped } from './size';
-import { needsFeatures, type CardPart, type RalliesPart, type ReelOptions } from './spec';
+import { planItems, type ItemSource, type ReelItem } from './items';
+import type { ReelOptions } from './options';
+import { captionsOf, clearOfRings, ringOver } from './overlays';
+import { needsFeatures, type CardPart, type RalliesPart } from './spec';
+
+/** How long the picture stands still at a spotlight. */
+export const FREEZE_MS = 1000;
 
 export interface ReelSegment extends Segment {
   readonly projectId: string;
@@ -17,7 +24,7 @@ export interface ReelSegment extends Segment {
 
 /** What one part of a spec adds to the plan. */
 export interface PlannedPart {
-  readonly sources: readonly ItemSource[];
+  readonly items: readonly ReelItem[];
   readonly segments: readonly ReelSegment[];
   readonly entries: readonly ReelEntry[];
   readonly overlays: readonly Overlay[];
@@ -30,96 +37,105 @@ export interface CutPart extends RalliesPart {
   readonly cut: Cut;
 }
 
-export function cutPart(part: RalliesPart, project: Project): CutPart {
-  if (!part.clipIds) return { ...part, project, cut: makeCut(project) };
-  const clips = project.clips.map((clip) => ({ ...clip, leftOut: false }));
-  return { ...part, project, cut: makeCut({ ...project, clips, highlights: part.clipIds }) };
+type Look = ReelOptions & { readonly size: Size };
+
+export function cutPart(part: RalliesPart, whole: Project): CutPart {
+  if (!part.clipIds) return { ...part, project: whole, cut: makeCut(whole) };
+  const clips = whole.clips.map((clip) => (clip.leftOut ? { ...clip, leftOut: false } : clip));
+  return { ...part, project: whole, cut: makeCut({ ...whole, clips, highlights: part.clipIds }) };
 }
 
-/** A segment as footage and, at each freeze in it, a still. */
-function splitAtFreezes(
-  segment: Span,
-  freezes: NonNullable<RalliesPart['freezes']>,
-): (Span & { holdMs?: number })[] {
-  const own = freezes.filter(({ matchMs }) => contains(segment, matchMs));
-  const endOf = (n: number): number => own[n]?.matchMs ?? segment.endMs;
-  return [
-    { startMs: segment.startMs, endMs: endOf(0) },
-    ...own.flatMap(({ matchMs, durationMs }, n) => [
-      { startMs: matchMs, endMs: matchMs + 1, holdMs: durationMs },
-      { startMs: matchMs, endMs: endOf(n + 1) },
-    ]),
-  ].filter(({ startMs, endMs }) => startMs < endMs);
-}
-
-/** Plans the rallies of one project, from `startMs` on the reel's clock. */
-export function planRallies(
-  part: CutPart,
-  startMs: number,
-  options: ReelOptions,
-  features: MatchFeatures | undefined,
-): PlannedPart {
-  const { projectId, project, cut, captions = [] } = part;
-  const freezes = (part.freezes ?? [])
-    .filter(({ matchMs }) => cut.segments.some((segment) => contains(segment, matchMs)))
-    .filter(({ durationMs }) => durationMs > 0)
+/** The spotlights of a cut's rallies that the reel shows, in order. */
+function spotlightsIn(cut: Cut, clips: ReadonlyMap<string, Clip>, look: Look): Clip['spotlights'] {
+  if (!look.spotlights) return [];
+  return cut.segments
+    .flatMap((segment) =>
+      segment.clipIds
+        .flatMap((id) => clips.get(id)?.spotlights ?? [])
+        .filter(({ matchMs }) => contains(segment, matchMs)),
+    )
+    .filter(({ player }) => !player || !look.player || isSameTag(player, look.player))
     .sort((a, b) => a.matchMs - b.matchMs);
+}
+
+/** A span in pieces, divided at those of the moments that lie inside it. They must be in order. */
+function divided(span: Span, moments: readonly number[]): Span[] {
+  const inside = moments.filter((timeMs) => span.startMs < timeMs && timeMs < span.endMs);
+  const starts = [span.startMs, ...new Set(inside)];
+  return starts.map((startMs, n) => ({ startMs, endMs: starts[n + 1] ?? span.endMs }));
+}
+
+/** Rallies of one project, from `startMs` on the reel's clock. It pauses after each. */
+export function* planRallies(
+  { projectId, project, cut }: CutPart,
+  startMs: number,
+  look: Look,
+  features: MatchFeatures | undefined,
+): Sliced<PlannedPart> {
+  const clips = new Map(project.clips.map((clip) => [clip.id, clip]));
+  const spotlights = spotlightsIn(cut, clips, look);
+  const freezes = [...new Set(spotlights.map(({ matchMs }) => matchMs))];
   /** When the reel first shows a moment of the match. One that was cut out maps to the next join. */
   const toReel = (matchMs: number): number =>
-    freezes.reduce(
-      (reelMs, freeze) => reelMs + (freeze.matchMs < matchMs ? freeze.durationMs : 0),
-      startMs + toReelTime(cut, matchMs),
-    );
+    startMs + toReelTime(cut, matchMs) + FREEZE_MS * firstIndex(freezes, (at) => at >= matchMs);
+  const entries = reelEntries(project, cut, toReel);
+  yield;
 
-  const [sources, segments] = [[] as ItemSource[], [] as ReelSegment[]];
-  let reelStartMs = startMs;
-  for (const segment of cut.segments) {
-    // Each segment has a path of its own, so nothing swings at a join.
-    const path =
-      features && needsFeatures(project, options)
-        ? followPlay(features, segment, project.court)
-        : () => 0.5;
-    for (const { holdMs, ...span } of splitAtFreezes(segment, freezes)) {
-      const pieces = piecesOf(project.sources, span);
-      for (const piece of pieces) {
-        const pan = isCropped(piece.file, options.shape) ? path : undefined;
-        sources.push({ ...piece, projectId, holdMs, pan });
-      }
-      if (!holdMs) segments.push({ ...segment, ...span, projectId, reelStartMs });
-      reelStartMs += holdMs ?? totalLength(pieces);
+  // In a cropped reel each rally is framed by itself, so the window never swings from one to the next.
+  const rallyStarts = needsFeatures(project, look) ? entries.map(({ matchMs }) => matchMs) : [];
+  const [items, rings] = [[] as ReelItem[], [] as Overlay[]];
+  for (const span of cut.segments.flatMap((segment) => divided(segment, rallyStarts))) {
+    const entry = entries[firstIndex(entries, ({ matchMs }) => matchMs > span.startMs) - 1];
+    const own = spotlights.filter(({ matchMs }) => contains(span, matchMs));
+    const stretch: Stretch = { ...span, clip: entry && clips.get(entry.clipId), spotlights: own };
+    const add = (shown: Span, holdMs?: number): void => {
+      const sources = piecesOf(project.sources, shown).map((piece): ItemSource => {
+        const crop = cropOf(stretch, piece.file, project, look, features);
+        return { ...piece, projectId, holdMs, crop };
+      });
+      items.push(...planItems(sources, look.size, items.at(-1)?.reel.endMs ?? startMs));
+    };
+    for (const footage of divided(span, freezes)) {
+      const ringed = own.filter(({ matchMs }) => matchMs === footage.startMs);
+      if (ringed.length) add({ startMs: footage.startMs, endMs: footage.startMs + 1 }, FREEZE_MS);
+      rings.push(...ringed.map((point) => ringOver(items.at(-1)!, point, look.size)));
+      add(footage);
     }
+    yield;
   }
 
-  const overlays = [
-    ...(options.scoreboard && hasScore(project) ? scoreboardsOf(project) : []),
-    ...captions.map(({ text, ...span }): Overlay => ({
-      ...span,
-      graphic: { kind: 'caption', text },
-    })),
-  ]
-    .map((overlay) => ({
-      ...overlay,
-      startMs: toReel(overlay.startMs),
-      endMs: toReel(overlay.endMs),
-    }))
-    .filter((overlay) => overlay.startMs < overlay.endMs);
-  const entries = reelEntries(project, cut, toReel);
-  return { sources, segments, entries, overlays, endMs: reelStartMs };
+  const segments = cut.segments.flatMap((segment) =>
+    divided(segment, freezes).map((span) => {
+      const reelStartMs = toReel(span.startMs) + (freezes.includes(span.startMs) ? FREEZE_MS : 0);
+      return { ...segment, ...span, projectId, reelStartMs };
+    }),
+  );
+  const corner = look.scoreboard && hasScore(project) ? look.corner : null;
+  const boards = (corner ? scoreboardsOf(project, corner) : [])
+    .map((board) => ({ ...board, startMs: toReel(board.startMs), endMs: toReel(board.endMs) }))
+    .filter((board) => lengthOf(board) > 0);
+  const captions = (look.captions ? entries : []).flatMap(({ clipId, reel }) =>
+    captionsOf(clips.get(clipId)?.note ?? '', reel, corner),
+  );
+  const overlays = [...clearOfRings([...boards, ...captions], rings, look.size), ...rings];
+  return { items, segments, entries, overlays, endMs: toReel(Infinity) };
 }
 
 /** A card is an opaque overlay on a still of any frame, so engines need nothing new to show it. */
 export function planCard(
-  { lines, durationMs }: CardPart,
+  { title, durationMs }: CardPart,
   startMs: number,
-  under: CutPart,
+  size: Size,
+  { projectId, project, cut }: CutPart,
 ): PlannedPart {
-  const { projectId, project, cut } = under;
   const frameMs = cut.segments[0]?.startMs ?? 0;
-  const frame = piecesOf(project.sources, { startMs: frameMs, endMs: frameMs + 1 });
+  const sources = piecesOf(project.sources, { startMs: frameMs, endMs: frameMs + 1 }).map(
+    (piece) => ({ ...piece, projectId, holdMs: durationMs, isCovered: true }),
+  );
   const endMs = startMs + durationMs;
   return {
-    sources: frame.map((piece) => ({ ...piece, projectId, holdMs: durationMs })),
-    overlays: [{ startMs, endMs, graphic: { kind: 'card', lines } }],
+    items: planItems(sources, size, startMs),
+    overlays: [{ startMs, endMs, graphic: { kind: 'card', title } }],
     segments: [],
     entries: [],
     endMs,

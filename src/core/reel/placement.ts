@@ -1,8 +1,12 @@
 import type { Box, Size } from '../geometry';
+import { clamp } from '../maths';
+import type { Point } from '../project';
 
 /** Where an upright picture goes in the reel's. */
 export interface Placement {
-  /** How much of the picture's width is shown. All of its height is. */
+  /** How much of the picture is shown, in shares of its width and height. */
+  readonly window: Size;
+  /** @deprecated Use `window`. */
   readonly windowShare: number;
   /** Where that window is drawn, all even. The rest is black. */
   readonly place: Box;
@@ -11,9 +15,17 @@ export interface Placement {
 /** Rounding to even sizes leaves slivers up to this wide, which are stretched over, not barred. */
 const SLIVER_PX = 4;
 
-/** Fits a picture inside the reel's or, if it `crops`, takes off its sides so that it fills it. */
-export function placementOf({ width, height }: Size, reel: Size, crops: boolean): Placement {
-  const windowShare = crops ? Math.min(1, (height * reel.width) / reel.height / width) : 1;
+/**
+ * Fits a picture inside the reel's or, if it `fills`, takes off its sides so that it fills it.
+ * `zoom` then narrows the window on all sides, and leaves its place as it is.
+ */
+export function placementOf(
+  { width, height }: Size,
+  reel: Size,
+  fills: boolean,
+  zoom = 1,
+): Placement {
+  const windowShare = fills ? Math.min(1, (height * reel.width) / reel.height / width) : 1;
   const scale = Math.min(reel.width / (width * windowShare), reel.height / height);
   const fit = (side: number, room: number): [offset: number, length: number] => {
     const length = room - side * scale <= SLIVER_PX ? room : Math.ceil((side * scale) / 2) * 2;
@@ -21,5 +33,16 @@ export function placementOf({ width, height }: Size, reel: Size, crops: boolean)
   };
   const [x, placedWidth] = fit(width * windowShare, reel.width);
   const [y, placedHeight] = fit(height, reel.height);
-  return { windowShare, place: { x, y, width: placedWidth, height: placedHeight } };
+  const window = { width: windowShare / zoom, height: 1 / zoom };
+  const place = { x, y, width: placedWidth, height: placedHeight };
+  return { window, windowShare: window.width, place };
 }
+
+export const showsAll = ({ window }: Pick<Placement, 'window'>): boolean =>
+  window.width === 1 && window.height === 1;
+
+/** The nearest centre at which the window lies inside the picture. */
+export const keptInside = ({ x, y }: Point, { width, height }: Size): Point => ({
+  x: clamp(x, width / 2, 1 - width / 2),
+  y: clamp(y, height / 2, 1 - height / 2),
+});

@@ -1,10 +1,10 @@
 import type { Size } from '../geometry';
 import type { Resolution } from '../settings';
 import { lengthOf } from '../span';
+import type { ReelOptions } from './options';
 import type { ReelPlan } from './plan';
 
-/** `wide` keeps the recording's own shape, whatever it is; `vertical` crops it to 9:16. */
-export type ReelShape = 'wide' | 'vertical';
+export type ReelShape = ReelOptions['shape'];
 
 export const VERTICAL_ASPECT = 9 / 16;
 const SHORT_SIDE: Record<Resolution, number> = { source: Infinity, '1080p': 1080, '720p': 720 };

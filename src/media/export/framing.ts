@@ -1,13 +1,14 @@
 import type { Rotation, VideoSample } from 'mediabunny';
-import type { Size } from '../../core/geometry';
+import type { Box, Size } from '../../core/geometry';
 import { clamp } from '../../core/maths';
+import type { Point } from '../../core/project';
 import type { ReelItem } from '../../core/reel/items';
 import { placementOf, type Placement } from '../../core/reel/placement';
 import type { Picture } from '../recording/recording';
 import type { Colour } from './yuv';
 
 /** How a recording's stored frames become the reel's: turn, mirror, take a window, scale, place. */
-export interface Framing extends Placement {
+export interface Framing extends Pick<Placement, 'window' | 'place'> {
   readonly rotation: Rotation;
   readonly flip: boolean;
   /** What the file says of its colours. */
@@ -33,30 +34,30 @@ export function shownSize(picture: Picture, sample: VideoSample): Size {
 export const placementFor = (item: ReelItem, shown: Size, reel: Size): Placement =>
   shown.width * item.file.height === shown.height * item.file.width
     ? item
-    : placementOf(shown, reel, item.windowShare < 1);
+    : placementOf(shown, reel, item.window.width < item.window.height, 1 / item.window.height);
 
 export function framingOf(
   picture: Pick<Picture, 'rotation' | 'flip' | 'isInterlaced'> & {
     config: { colorSpace?: Colour };
   },
-  { windowShare, place }: Placement,
+  { window, place }: Placement,
 ): Framing {
   const { rotation, flip, isInterlaced, config } = picture;
-  return { rotation, flip, isInterlaced, windowShare, place, colour: config.colorSpace ?? {} };
+  return { rotation, flip, isInterlaced, window, place, colour: config.colorSpace ?? {} };
 }
 
 export const turned = ({ width, height }: Size, rotation: Rotation): Size =>
   rotation % 180 === 0 ? { width, height } : { width: height, height: width };
 
-/** The columns that are shown of an upright frame with `columns` in all. */
-export function windowOf(
-  { windowShare, place }: Framing,
-  columns: number,
-  centre: number,
-): { left: number; width: number } {
-  const exact = columns * windowShare;
-  // A window as wide as its place needs no scaling, which keeps it sharp.
-  const width =
-    Math.abs(exact - place.width) < 2 ? Math.min(columns, place.width) : Math.round(exact);
-  return { left: clamp(Math.round(centre * columns - width / 2), 0, columns - width), width };
+/** The pixels that are shown of an upright frame of this size. */
+export function windowOf({ window, place }: Framing, frame: Size, centre: Point): Box {
+  const along = (side: 'width' | 'height', middle: number): [start: number, length: number] => {
+    const [all, exact] = [frame[side], frame[side] * window[side]];
+    // A window as large as its place needs no scaling, which keeps it sharp.
+    const own = window[side] === 1 ? all : Math.max(2, 2 * Math.round(exact / 2));
+    const length = Math.min(all, Math.abs(exact - place[side]) < 2 ? place[side] : own);
+    return [clamp(Math.round(middle * all - length / 2), 0, all - length), length];
+  };
+  const [[x, width], [y, height]] = [along('width', centre.x), along('height', centre.y)];
+  return { x, y, width, height };
 }

@@ -1,6 +1,6 @@
 import { EncodedPacketSink, VideoSampleSink, type VideoSample } from 'mediabunny';
 import { ReelError, throwIfCancelled } from '../../core/errors';
-import { centreAt } from '../../core/reel/items';
+import { windowCentreAt } from '../../core/reel/items';
 import type { ExportRequest } from '../engine';
 import {
   isPrivateData,
@@ -97,7 +97,7 @@ async function encodeWith(
     for await (const [sample, timestampS] of framesOf(run)) {
       throwIfCancelled(signal);
       const plannedMs = plannedTime(run.part, timestampS);
-      const centre = centreAt(item, plannedMs);
+      const centre = windowCentreAt(item, plannedMs);
       const layout = format.besideCopies
         ? null
         : { framing: framingFor(sample), centre, sprite: await spriteAt(plannedMs) };

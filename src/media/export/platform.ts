@@ -1,5 +1,6 @@
 import type { AudioSource, StreamTargetChunk, VideoSample } from 'mediabunny';
 import type { Size } from '../../core/geometry';
+import type { Point } from '../../core/project';
 import type { Host } from '../recording/host';
 import type { Framing } from './framing';
 import type { Sprite } from './sprite';
@@ -38,8 +39,8 @@ export interface PictureFormat extends Size {
 export interface FrameLayout {
   /** The same object for as long as the picture keeps its size. */
   readonly framing: Framing;
-  /** The middle of the window, as a share of the upright source's width. */
-  readonly centre: number;
+  /** The middle of the window, in the upright source. */
+  readonly centre: Point;
   readonly sprite: Sprite | null;
 }
 

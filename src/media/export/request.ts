@@ -40,7 +40,7 @@ export async function exportRequestFor(
   targetUri: string,
   loadPainter: () => Promise<Painter>,
 ): Promise<ExportRequest> {
-  const { width, height, bitrate, fast, items, chapters } = plan;
+  const { width, height, bitrate, fast, mute, items, chapters } = plan;
   const overlays = plan.overlays.length ? await paintOverlays(plan, await loadPainter()) : [];
-  return { width, height, bitrate, fast, items, chapters, overlays, targetUri };
+  return { width, height, bitrate, fast, mute, items, chapters, overlays, targetUri };
 }

@@ -1,20 +1,26 @@
 import { FADE_MS } from '../../core/reel/items';
 import type { Span } from '../../core/span';
-import type { Recording } from '../recording/recording';
+import type { ExportRequest } from '../engine';
 import { readSound } from '../recording/sound';
 import type { Part } from './schedule';
 import type { SoundEncoder, SoundFormat } from './platform';
 
 const SOUND_BLOCK_S = 10;
 const BITRATE_PER_CHANNEL = 80_000;
+/** In bits a second. Below it, one clear channel is better than two poor ones. */
+const LEAST_FOR_STEREO = 96_000;
 
-/** The first sound's own rate where every player takes it. Null if no file has sound. */
-export function soundFormatOf(recordings: readonly Recording[]): SoundFormat | null {
-  const tracks = recordings.flatMap(({ sounds }) => sounds.map(({ track }) => track));
-  if (!tracks[0]) return null;
-  const channels = tracks.some((track) => track.channels > 1) ? 2 : 1;
+/** The first sound's own rate where every player takes it. Null if the reel is to have none, or no file has. */
+export function soundFormatOf(
+  parts: readonly Part[],
+  { mute, budget }: Pick<ExportRequest, 'mute' | 'budget'>,
+): SoundFormat | null {
+  const tracks = parts.flatMap(({ recording }) => recording.sounds.map(({ track }) => track));
+  if (mute || !tracks[0]) return null;
+  const most = budget?.soundBitrate ?? Infinity;
+  const channels = most >= LEAST_FOR_STEREO && tracks.some((track) => track.channels > 1) ? 2 : 1;
   const sampleRate = tracks[0].sampleRate === 44_100 ? 44_100 : 48_000;
-  return { sampleRate, channels, bitrate: channels * BITRATE_PER_CHANNEL };
+  return { sampleRate, channels, bitrate: Math.min(most, channels * BITRATE_PER_CHANNEL) };
 }
 
 const fadeOut = (n: number, length: number): number => 0.5 + 0.5 * Math.cos((Math.PI * n) / length);

@@ -107,7 +107,7 @@ export async function writeMp4(
     const file = await platform.openFile();
     undo.push(() => file.abandon());
 
-    const soundFormat = soundFormatOf([...new Set(schedule.parts.map((part) => part.recording))]);
+    const soundFormat = soundFormatOf(schedule.parts, request);
     const encoder = soundFormat && (await platform.openSoundEncoder(soundFormat));
     undo.push(async () => encoder?.close());
     const writer = new Mp4Writer(file, {

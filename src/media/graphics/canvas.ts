@@ -17,12 +17,15 @@ const OUTLINE_SIZE = 200;
 interface Context {
   font: string;
   fillStyle: unknown;
+  strokeStyle: unknown;
+  lineWidth: number;
   fillRect(x: number, y: number, width: number, height: number): void;
   fillText(text: string, x: number, y: number): void;
   measureText(text: string): Metrics;
   beginPath(): void;
   arc(x: number, y: number, radius: number, from: number, to: number): void;
   fill(): void;
+  stroke(): void;
 }
 
 export interface Surface {
@@ -46,6 +49,12 @@ export function canvasPainter(family: string, createSurface: (size: Size) => Sur
       context.beginPath();
       context.arc(x + width / 2, y + height / 2, width / 2, 0, 2 * Math.PI);
       context.fill();
+    } else if (shape.kind === 'ring') {
+      context.strokeStyle = shape.colour;
+      context.lineWidth = shape.thickness;
+      context.beginPath();
+      context.arc(x + width / 2, y + height / 2, (width - shape.thickness) / 2, 0, 2 * Math.PI);
+      context.stroke();
     } else {
       context.fillRect(x, y, width, height);
     }

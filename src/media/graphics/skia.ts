@@ -1,4 +1,4 @@
-import type { SkCanvas, Skia, SkData, SkParagraph } from '@shopify/react-native-skia';
+import type { PaintStyle, SkCanvas, Skia, SkData, SkParagraph } from '@shopify/react-native-skia';
 import type { Size } from '../../core/geometry';
 import { ReelError } from '../../core/errors';
 import type { Shape } from '../../core/reel/graphics/shapes';
@@ -7,6 +7,8 @@ import { originOf, type Painter } from './painter';
 const FAMILY = 'VolleyReel Board';
 /** Wide enough that no line wraps. */
 const ENDLESS = 100_000;
+/** `PaintStyle.Stroke`. Importing the value would load the native library. */
+const STROKE: PaintStyle = 1;
 /** How a single character is drawn, to be compared with another. */
 const SPECIMEN = {
   kind: 'words',
@@ -43,10 +45,13 @@ export function skiaPainter(skia: typeof Skia, font: SkData): Painter {
     }
     const paint = skia.Paint();
     paint.setColor(skia.Color(shape.colour));
-    paint.setAntiAlias(shape.kind === 'disc');
-    const box = skia.XYWHRect(shape.x, shape.y, shape.width, shape.height);
-    if (shape.kind === 'disc') canvas.drawOval(box, paint);
-    else canvas.drawRect(box, paint);
+    paint.setAntiAlias(shape.kind !== 'block');
+    const { x, y, width, height } = shape;
+    if (shape.kind === 'block') return canvas.drawRect(skia.XYWHRect(x, y, width, height), paint);
+    const thickness = shape.kind === 'ring' ? shape.thickness : 0;
+    if (thickness) paint.setStyle(STROKE);
+    paint.setStrokeWidth(thickness);
+    canvas.drawCircle(x + width / 2, y + height / 2, (width - thickness) / 2, paint);
   }
 
   function pngOf({ width, height }: Size, shapes: readonly Shape[]): Uint8Array {

@@ -1,6 +1,8 @@
 import type { Box, Size } from '../../geometry';
+import { clamp } from '../../maths';
 import type { Standing } from '../../score/standing';
 import { namesOf, ofTeam, opponentOf, type Pair, type Team } from '../../score/state';
+import type { Corner } from '../options';
 import { fitNames } from './names';
 import { block, COLOURS, even, words, type Measure, type Shape, type Words } from './shapes';
 
@@ -30,19 +32,54 @@ const BAR = { landscape: 0.072, portrait: 0.08, least: 22 };
 const INSET = 0.04;
 /** Chat and social apps put their own buttons over the top of an upright video. */
 const PORTRAIT_TOP = 0.09;
+/** The same along the bottom, where they put the caption and the reply box. */
+const PORTRAIT_BOTTOM = 0.14;
 
-/**
- * One bar, mirrored about the points: colour, name, serve, sets, points. It sits at the top left,
- * clear of the court and of the ball's highest flights; on an upright picture, at the top centre.
- */
-export function layOutBoard(picture: Size, look: BoardTeams, measure: Measure): Board {
-  const portrait = picture.height > picture.width;
-  const shortSide = Math.min(picture.width, picture.height);
-  const inset = even(shortSide * INSET);
-  const halfRoom = Math.floor(picture.width / 2) - inset;
-  const wanted = Math.max(BAR.least, shortSide * (portrait ? BAR.portrait : BAR.landscape));
+export const isAtTop = (corner: Corner): boolean => corner === 'topLeft' || corner === 'topRight';
+const isAtLeft = (corner: Corner): boolean => corner === 'topLeft' || corner === 'bottomLeft';
+
+/** How far graphics keep from the picture's edges. */
+export function marginsOf({ width, height }: Size): { side: number; top: number; bottom: number } {
+  const side = even(Math.min(width, height) * INSET);
+  return height > width
+    ? { side, top: even(height * PORTRAIT_TOP), bottom: even(height * PORTRAIT_BOTTOM) }
+    : { side, top: side, bottom: side };
+}
+
+/** The bar's height, and the most that half of it may be wide. */
+function barOf(picture: Size): { bar: number; halfRoom: number } {
+  const halfRoom = Math.floor(picture.width / 2) - marginsOf(picture).side;
+  const share = picture.height > picture.width ? BAR.portrait : BAR.landscape;
+  const wanted = Math.max(BAR.least, Math.min(picture.width, picture.height) * share);
   const most = Math.min(halfRoom / (BESIDE_NAME + NAME.least), picture.height / 4);
-  const bar = Math.max(2, even(Math.min(wanted, most)));
+  return { bar: Math.max(2, even(Math.min(wanted, most))), halfRoom };
+}
+
+const tabHeightOf = (bar: number): number => even(Math.max(1, Math.round(TAB.height * bar)));
+
+function boxIn(picture: Size, corner: Corner, width: number, bar: number): Box {
+  const height = Math.min(bar + tabHeightOf(bar), even(picture.height));
+  const [roomX, roomY] = [even(picture.width - width), even(picture.height - height)];
+  const { side, top, bottom } = marginsOf(picture);
+  const x = clamp(isAtLeft(corner) ? side : roomX - side, 0, roomX);
+  return { x, y: clamp(isAtTop(corner) ? top : roomY - bottom, 0, roomY), width, height };
+}
+
+/** The board's box with the longest names, for other graphics to keep clear of. */
+export function boardRoom(picture: Size, corner: Corner): Box {
+  const { bar, halfRoom } = barOf(picture);
+  const half = Math.min(halfRoom, Math.ceil((BESIDE_NAME + NAME.most) * bar));
+  return boxIn(picture, corner, 2 * half, bar);
+}
+
+/** One bar, mirrored about the points: colour, name, serve, sets, points. The set hangs below it. */
+export function layOutBoard(
+  picture: Size,
+  look: BoardTeams,
+  measure: Measure,
+  corner: Corner = 'topLeft',
+): Board {
+  const { bar, halfRoom } = barOf(picture);
   const px = (bars: number): number => Math.max(1, Math.round(bars * bar));
 
   const names = namesOf(look);
@@ -56,15 +93,7 @@ export function layOutBoard(picture: Size, look: BoardTeams, measure: Measure): 
   const room = Math.min(mostRoom, 2 * Math.ceil(Math.max(px(NAME.least), ...widths) / 2));
 
   const half = Math.min(beside + room, Math.floor(picture.width / 2));
-  const tabHeight = even(px(TAB.height));
-  const [width, height] = [2 * half, Math.min(bar + tabHeight, even(picture.height))];
-  const x = portrait
-    ? even((picture.width - width) / 2)
-    : Math.min(inset, even(picture.width - width));
-  const y = Math.min(
-    portrait ? even(picture.height * PORTRAIT_TOP) : inset,
-    even(picture.height - height),
-  );
+  const width = 2 * half;
 
   const nameX = px(CELL.colour) + px(CELL.margin);
   const setsX = nameX + room + px(CELL.serve);
@@ -101,9 +130,9 @@ export function layOutBoard(picture: Size, look: BoardTeams, measure: Measure): 
     ];
   }
 
-  const tab = { x: pointsX, y: bar, width: width - 2 * pointsX, height: tabHeight };
+  const tab = { x: pointsX, y: bar, width: width - 2 * pointsX, height: tabHeightOf(bar) };
   return {
-    box: { x, y, width, height },
+    box: boxIn(picture, corner, width, bar),
     shapesOf: (standing) => [
       block({ x: 0, y: 0, width, height: bar }, COLOURS.dark),
       ...halfOf(standing.left, standing),

@@ -5,6 +5,13 @@ export interface Fill extends Box {
   readonly colour: string;
 }
 
+/** A circle's outline, which lies wholly inside its box. */
+export interface Ring extends Box {
+  readonly kind: 'ring';
+  readonly thickness: number;
+  readonly colour: string;
+}
+
 /** One line of text, which fits its box. */
 export interface Words extends Box {
   readonly kind: 'words';
@@ -14,7 +21,7 @@ export interface Words extends Box {
   readonly colour: string;
 }
 
-export type Shape = Fill | Words;
+export type Shape = Fill | Ring | Words;
 
 /** A graphic laid out for one size of picture. */
 export interface Drawing {
@@ -33,6 +40,8 @@ export const COLOURS = {
   light: '#FFFBF2',
   muted: '#E4DACA',
   ball: '#FFC533',
+  shade: '#16130FD9',
+  halo: '#16130F80',
 };
 
 export const even = (length: number): number => 2 * Math.floor(length / 2);

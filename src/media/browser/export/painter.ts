@@ -1,4 +1,6 @@
 import type { Box, Size } from '../../../core/geometry';
+import type { Point } from '../../../core/project';
+import { showsAll } from '../../../core/reel/placement';
 import { planeDeinterlacer } from '../../export/deinterlace';
 import { turned, windowOf, type Framing } from '../../export/framing';
 import { draw, fromRgba, toBt709, upright, type View } from '../../export/pixels';
@@ -60,7 +62,7 @@ export class BrowserPainter {
     const { place } = framing;
     const route = routeOf(frame.format, frame.colorSpace);
     const fills = place.width === reel.width && place.height === reel.height;
-    const isWhole = fills && framing.rotation === 0 && !framing.flip && framing.windowShare === 1;
+    const isWhole = fills && framing.rotation === 0 && !framing.flip && showsAll(framing);
     if (route === 'none' && isWhole && !sprite && !framing.isInterlaced) return null;
 
     const views =
@@ -99,17 +101,21 @@ export class BrowserPainter {
 
   private drawWindow(
     views: Views,
-    centre: number,
+    centre: Point,
     planes: readonly Plane<Uint8Array | Uint16Array>[],
     box: Box,
   ): void {
     const { framing } = this;
-    const { left, width } = windowOf(framing, turned(views[0], framing.rotation).width, centre);
+    const { x, y, width, height } = windowOf(framing, turned(views[0], framing.rotation), centre);
     const halved = { x: box.x / 2, y: box.y / 2, width: box.width / 2, height: box.height / 2 };
     views.forEach((stored, n) => {
       const [view, shift] = [upright(stored, framing), n === 0 ? 0 : 1];
-      const origin = view.origin + (left >> shift) * view.across;
-      draw({ ...view, origin, width: width >> shift }, planes[n]!, shift ? halved : box);
+      const origin = view.origin + (x >> shift) * view.across + (y >> shift) * view.down;
+      draw(
+        { ...view, origin, width: width >> shift, height: height >> shift },
+        planes[n]!,
+        shift ? halved : box,
+      );
     });
   }
 
@@ -149,8 +155,11 @@ export class BrowserPainter {
 
   /** For frames that only the browser can read, such as HDR from hardware. It tone-maps those. */
   private throughCanvas(frame: VideoFrame): Views {
-    const { place, windowShare, rotation } = this.framing;
-    const whole = { width: 2 * Math.round(place.width / windowShare / 2), height: place.height };
+    const { place, window, rotation } = this.framing;
+    const whole = {
+      width: 2 * Math.round(place.width / window.width / 2),
+      height: 2 * Math.round(place.height / window.height / 2),
+    };
     // Scaling would mix the two fields of an interlaced frame.
     const stored = frame.visibleRect!;
     const size = this.framing.isInterlaced

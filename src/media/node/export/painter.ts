@@ -6,6 +6,7 @@ import {
 } from 'node-av/constants';
 import { FFmpegError, type Frame } from 'node-av/lib';
 import type { Size } from '../../../core/geometry';
+import { MIDDLE } from '../../../core/reel/items';
 import { FilterChain, pictureSource } from '../filter-chain';
 import { turned, windowOf, type Framing } from '../../export/framing';
 import type { FrameLayout } from '../../export/platform';
@@ -41,13 +42,16 @@ function colourFilters(colour: Colour): string[] {
 function filtersFor(frame: Frame, framing: Framing, reel: Size): string[] {
   const { place } = framing;
   const upright = turned(frame, framing.rotation);
-  const { width } = windowOf(framing, upright.width, 0.5);
+  const { width, height } = windowOf(framing, upright, MIDDLE);
   const when = (needed: boolean, filter: string): string[] => (needed ? [filter] : []);
-  const scales = width !== place.width || upright.height !== place.height;
+  const scales = width !== place.width || height !== place.height;
   const filters = [
     ...TURNS[framing.rotation],
     ...when(framing.flip, 'hflip'),
-    ...when(width < upright.width, `crop@window=w=${width}:h=ih:x=0:y=0:exact=1`),
+    ...when(
+      width < upright.width || height < upright.height,
+      `crop@window=w=${width}:h=${height}:x=0:y=0:exact=1`,
+    ),
     ...when(scales, `scale=${place.width}:${place.height}:flags=bicubic`),
     ...colourFilters(framing.colour),
     ...when(
@@ -74,9 +78,10 @@ export class NodePainter {
 
     const filters = filtersFor(frame, framing, this.reel);
     if (filters.length > 0) {
-      const { left } = windowOf(framing, turned(frame, framing.rotation).width, centre);
+      const { x, y } = windowOf(framing, turned(frame, framing.rotation), centre);
       const chain = this.chainFor(frame, filters);
-      chain.command('crop@window', 'x', String(left));
+      chain.command('crop@window', 'x', String(x));
+      chain.command('crop@window', 'y', String(y));
       chain.push(frame);
       if (!(await chain.pull(frame))) throw new Error('The filters held a frame back.');
     }

@@ -4,8 +4,7 @@ import { stepsOf, trackWithin } from '../highlights/measure';
 import { clamp, interpolate } from '../maths';
 import type { Area } from '../project';
 import type { Span } from '../span';
-import type { Pan } from './items';
-import { VERTICAL_ASPECT } from './size';
+import type { Crop } from './items';
 
 /** The ball leads, and the players' motion takes over only where no ball is seen for a while. */
 const MOTION_WEIGHT = 0.08;
@@ -49,9 +48,20 @@ function busiest(picture: Uint8Array, step: number, court: Area): { x: number; w
   return { x, weight: weight + REST_WEIGHT };
 }
 
-/** The crop of a vertical reel through a span of the match. */
-export function followPlay(features: MatchFeatures, span: Span, court: Area | null): Pan {
-  const half = VERTICAL_ASPECT / features.aspect / 2;
+export const UNFOLLOWED_ZOOM = 1.5;
+export type Following = Pick<Crop, 'zoom' | 'centreAt'>;
+
+export function followPlay(
+  features: MatchFeatures,
+  {
+    span,
+    court,
+    widest,
+    isClose,
+  }: { span: Span; play: Span; court: Area | null; widest: number; isClose: boolean },
+): Following {
+  const zoom = isClose ? UNFOLLOWED_ZOOM : 1;
+  const half = widest / zoom / 2;
   const [first] = stepsOf(features, span);
   const ball = Array.from(trackWithin(features, span, court).x);
   const targets = ball.map((x, step) =>
@@ -72,5 +82,11 @@ export function followPlay(features: MatchFeatures, span: Span, court: Area | nu
     });
     path = smooth(pulled, CORRECTION);
   }
-  return (matchMs) => (path.length ? interpolate(path, matchMs / STEP_MS - first) : 0.5);
+  return {
+    zoom,
+    centreAt: (matchMs) => ({
+      x: path.length ? interpolate(path, matchMs / STEP_MS - first) : 0.5,
+      y: 0.5,
+    }),
+  };
 }
