@@ -116,7 +116,7 @@ export async function pictureWriter(
         config: { colorSpace: colourOf(frame) },
       };
       const framing = framingOf(source, placementOf(shownSize(stream, frame), size, false));
-      await painter.paint(frame, { framing, centre: 0.5, sprite: null });
+      await painter.paint(frame, { framing, centre: { x: 0.5, y: 0.5 }, sprite: null });
       const duration = BigInt(Math.round(frameS * TICKS_PER_SECOND));
       Object.assign(frame, {
         pts,
