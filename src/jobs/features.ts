@@ -3,7 +3,7 @@ import { STEP_MS, type MatchFeatures } from '../core/detection/types';
 import { messageOf, throwIfCancelled } from '../core/errors';
 import { durationOf, piecesOf, type SourceFile, type Sources } from '../core/source';
 import { intersect, overlapping, union, type Span } from '../core/span';
-import type { Control, MediaEngine } from '../media/engine';
+import type { Control, FeatureBatch, MediaEngine, StepRange } from '../media/engine';
 import {
   CHUNK_STEPS,
   readChunk,
@@ -11,12 +11,15 @@ import {
   type BlobStore,
   type FeatureChunk,
 } from '../store/feature-cache';
+import { batchesOf, joinBatches } from './batches';
 import { concurrently } from './concurrently';
 
 export interface FeatureTools {
   readonly engine: MediaEngine;
   /** Null neither reads nor writes cached features. */
   readonly cache: BlobStore | null;
+  /** The most workers to use just now, as when video is playing. It is asked before each batch. */
+  readonly concurrency?: () => number;
 }
 
 export interface Gathered {
@@ -27,6 +30,14 @@ export interface Gathered {
   readonly fromCache: boolean;
   /** Why features could not be kept for next time. The result is whole all the same. */
   readonly cacheProblem: string | null;
+}
+
+export interface GatherControl extends Control {
+  /**
+   * Called after the cache has been read, if it lacks anything, and after each chunk that is decoded.
+   * `features` go on being filled in, and `read` is where they are whole, on the match's clock.
+   */
+  readonly onRead?: (features: MatchFeatures, read: readonly Span[]) => void;
 }
 
 /** One chunk of one file. Chunks follow the file's own clock, so any project can reuse them. */
@@ -59,6 +70,7 @@ class Assembly {
   private readonly picture: Uint8Array;
   private sound: Uint8Array | null = null;
   readonly damaged: Span[] = [];
+  readonly read: Span[] = [];
 
   constructor(private readonly sources: Sources) {
     this.stepCount = stepsIn(durationOf(sources));
@@ -77,6 +89,10 @@ class Assembly {
       this.sound ??= new Uint8Array(this.stepCount * GRAPHS.sound.rowBytes);
       place(this.sound, rows.sound, GRAPHS.sound.rowBytes);
     }
+    this.read.push({
+      startMs: offsetMs + firstStep * STEP_MS,
+      endMs: offsetMs + Math.min(file.durationMs, (firstStep + stepCount) * STEP_MS),
+    });
     for (const { startMs, endMs } of rows.damaged) {
       this.damaged.push({ startMs: startMs + offsetMs, endMs: endMs + offsetMs });
     }
@@ -95,8 +111,8 @@ class Assembly {
 export async function gatherFeatures(
   sources: Sources,
   spans: readonly Span[],
-  { engine, cache }: FeatureTools,
-  { signal, onProgress }: Control = {},
+  { engine, cache, concurrency }: FeatureTools,
+  { signal, onProgress, onRead }: GatherControl = {},
 ): Promise<Gathered> {
   const assembly = new Assembly(sources);
   const chunks = chunksFor(sources, spans);
@@ -118,25 +134,41 @@ export async function gatherFeatures(
   }
   onProgress?.(allSteps ? doneSteps / allSteps : 1);
 
-  await concurrently(missing, engine.concurrency, signal, async (chunk, chunkSignal) => {
-    const { file, index, firstStep, stepCount } = chunk;
-    let reported = 0;
-    const report = (share: number): void => {
-      const steps = Math.round(share * stepCount);
-      doneSteps += steps - reported;
-      reported = steps;
-      onProgress?.(doneSteps / allSteps);
-    };
-    const control = { signal: chunkSignal, onProgress: report };
-    const batch = await engine.extractFrames(file.uri, { firstStep, stepCount }, control);
-    assembly.add(chunk, batch);
+  const tellRead = (): void => onRead?.(assembly.features, union(assembly.read));
+  if (missing.length > 0) tellRead();
+
+  async function keep(chunk: Chunk, rows: FeatureChunk): Promise<void> {
+    assembly.add(chunk, rows);
     try {
-      if (cache) await writeChunk(cache, file, index, batch);
+      if (cache) await writeChunk(cache, chunk.file, chunk.index, rows);
     } catch (error) {
       cacheProblem = messageOf(error);
     }
-    report(1);
+    tellRead();
+  }
+
+  const tasks = batchesOf(missing, engine.concurrency).flatMap((batches, n) => {
+    const chunk = missing[n]!;
+    const finished = new Map<StepRange, FeatureBatch>();
+    return batches.map((steps) => async (batchSignal: AbortSignal) => {
+      let reported = 0;
+      const report = (share: number): void => {
+        const count = Math.round(share * steps.stepCount);
+        doneSteps += count - reported;
+        reported = count;
+        onProgress?.(doneSteps / allSteps);
+      };
+      const control = { signal: batchSignal, onProgress: report };
+      const rows = await engine.extractFrames(chunk.file.uri, steps, control);
+      if (finished.set(steps, rows).size === batches.length) {
+        await keep(chunk, joinBatches(chunk, finished));
+        finished.clear();
+      }
+      report(1);
+    });
   });
+  const workers = (): number => Math.min(engine.concurrency, concurrency?.() ?? Infinity);
+  await concurrently(tasks, workers, signal, (task, batchSignal) => task(batchSignal));
 
   return {
     features: assembly.features,

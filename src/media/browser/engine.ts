@@ -1,7 +1,6 @@
 import { ReelError } from '../../core/errors';
 import type { Control, MediaEngine } from '../engine';
 import { cannotOpen } from '../recording/failures';
-import { pooledExtractor } from '../features/pool-side';
 import { createWorkerPool, type StartThread } from '../workers/pool';
 import { MAX_WORKERS } from './limits';
 import type { BrowserWorkerApi } from './worker';
@@ -39,7 +38,6 @@ export function createBrowserEngine({ resolveFile, resolveTarget }: BrowserFiles
   // These have their own workers, so that a frame step never waits behind a job or a film strip.
   const lookups = createWorkerPool<BrowserWorkerApi>(1, startThread);
   const stills = createWorkerPool<BrowserWorkerApi>(1, startThread);
-  const extract = pooledExtractor<File>(jobs);
 
   async function open(uri: string): Promise<File> {
     try {
@@ -63,7 +61,10 @@ export function createBrowserEngine({ resolveFile, resolveTarget }: BrowserFiles
       const file = await open(uri);
       return stills.run((api) => api.thumbnails(file, timesMs, height), control);
     },
-    extractFrames: async (uri, steps, control) => extract(await open(uri), steps, control),
+    async extractFrames(uri, steps, control) {
+      const file = await open(uri);
+      return jobs.run((api, onProgress) => api.extractFrames(file, steps, onProgress), control);
+    },
     async export(request, control) {
       const files = new Map<string, File>();
       for (const uri of new Set(request.items.map(({ file }) => file.uri))) {

@@ -14,11 +14,6 @@ export interface FeatureTools {
   readonly decode: LumaDecoder;
 }
 
-export interface BatchControl extends Control {
-  /** The batch ends after this many steps, if that is fewer than were asked for. It may fall. */
-  stepLimit(): number;
-}
-
 /**
  * Sound is read in blocks at fixed positions, whatever the batch. An AAC decoder substitutes random
  * noise for some bands, which depends on where it started, and the features must not.
@@ -69,7 +64,7 @@ async function pictureRows(
   recording: Recording,
   { firstStep, stepCount }: StepRange,
   { graphs, decode }: FeatureTools,
-  { signal, onProgress, stepLimit }: BatchControl,
+  { signal, onProgress }: Control,
 ): Promise<Omit<FeatureBatch, 'sound'>> {
   const { rowBytes } = GRAPHS.picture;
   const size = analysisSize(recording);
@@ -102,7 +97,7 @@ async function pictureRows(
       }
       if (step % PROGRESS_STEPS === 0) onProgress?.(step / stepCount);
     }
-    if (++step >= stepLimit()) break;
+    step++;
   }
   return { picture, damaged: union(damaged) };
 }
@@ -112,13 +107,12 @@ export async function extractFeatures(
   recording: Recording,
   steps: StepRange,
   tools: FeatureTools,
-  control: BatchControl,
+  control: Control,
 ): Promise<FeatureBatch> {
   const pictures = await pictureRows(recording, steps, tools, control);
-  const kept = { ...steps, stepCount: Math.min(steps.stepCount, control.stepLimit()) };
   const sound =
     recording.sounds.length > 0
-      ? await soundRows(recording, kept, tools.graphs, control.signal)
+      ? await soundRows(recording, steps, tools.graphs, control.signal)
       : null;
   return { ...pictures, sound };
 }

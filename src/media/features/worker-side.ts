@@ -11,8 +11,6 @@ export interface FeatureCalls<Source> {
     steps: StepRange,
     onProgress: ProgressListener,
   ): Promise<Outcome<FeatureBatch>>;
-  /** Lets the batch in hand end after this many steps. */
-  shorten(stepCount: number): void;
 }
 
 export function featureCalls<Source>(
@@ -23,20 +21,13 @@ export function featureCalls<Source>(
   ) => Promise<T>,
   loadTools: () => Promise<FeatureTools>,
 ): FeatureCalls<Source> {
-  let limit = Infinity;
   return {
-    shorten: (stepCount) => void (limit = stepCount),
-    extractFrames(source, steps, onProgress) {
-      limit = Infinity;
-      return answer(async (control) => {
+    extractFrames: (source, steps, onProgress) =>
+      answer(async (control) => {
         const tools = await loadTools();
-        return withSource(
-          source,
-          (recording) =>
-            extractFeatures(recording, steps, tools, { ...control, stepLimit: () => limit }),
-          focusFor(steps),
-        );
-      }, onProgress);
-    },
+        const extract = (recording: Recording): Promise<FeatureBatch> =>
+          extractFeatures(recording, steps, tools, control);
+        return withSource(source, extract, focusFor(steps));
+      }, onProgress),
   };
 }

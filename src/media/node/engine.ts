@@ -6,7 +6,6 @@ import { Worker } from 'node:worker_threads';
 import type { Span } from '../../core/span';
 import type { MediaEngine } from '../engine';
 import { asReadError } from '../recording/failures';
-import { pooledExtractor } from '../features/pool-side';
 import { frameTimes } from '../recording/frame-index';
 import { probe, PROBED_SPAN } from '../recording/probe';
 import { withRecording } from '../recording/open/open';
@@ -80,7 +79,8 @@ export function createNodeEngine(): NodeEngine {
     concurrency,
     probe: (path) => inspect(path, PROBED_SPAN, probe),
     frameTimes: (path, span) => inspect(path, span, (recording) => frameTimes(recording, span)),
-    extractFrames: pooledExtractor<string>(pool),
+    extractFrames: (path, steps, control) =>
+      pool.run((api, onProgress) => api.extractFrames(path, steps, onProgress), control),
     async export(request, control = {}) {
       keepHeapsSmall();
       const [{ exportOnNode }] = await Promise.all([import('./export/platform'), pool.stopIdle()]);
