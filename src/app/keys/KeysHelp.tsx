@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Dialog } from '../components/Dialog';
 import { Caption, Text } from '../components/Text';
-import { LINE, makeStyles, SPACE } from '../theme';
+import { LINE, makeStyles, RADIUS, SPACE } from '../theme';
 import { ACTION_LIST, type KeyActions } from './actions';
 
 interface Props {
@@ -21,10 +21,10 @@ export function KeysHelp({ actions, onClose }: Props): ReactElement {
         <View key={name} role="list" aria-label={name} tabIndex={0} style={styles.group}>
           {bound
             .filter(({ group }) => group === name)
-            .map(({ label, keys }) => (
+            .map(({ label, keys, shown }) => (
               <View key={label} role="listitem" style={styles.row}>
                 <Text style={styles.label}>{label}</Text>
-                {keys.map((key) => (
+                {(shown ? [shown] : keys).map((key) => (
                   <Text key={key} variant="tag" style={styles.key}>
                     {key}
                   </Text>
@@ -51,6 +51,8 @@ const useStyles = makeStyles((colours) => ({
     paddingHorizontal: SPACE.s,
     textAlign: 'center',
     borderWidth: LINE.thin,
-    borderColor: colours.text,
+    borderColor: colours.line,
+    borderRadius: RADIUS.s,
+    backgroundColor: colours.fill,
   },
 }));

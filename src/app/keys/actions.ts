@@ -5,6 +5,8 @@ interface KeyAction {
   readonly group: 'Play' | 'Move' | 'Edit' | 'Help';
   /** Holding the key down repeats it. */
   readonly repeats?: true;
+  /** What the help shows in place of a long run of keys. */
+  readonly shown?: string;
 }
 
 /** Every shortcut in the app. A screen binds those that it has a use for. */
@@ -18,6 +20,9 @@ const ACTIONS = {
   faster: { keys: [']'], label: 'Faster', group: 'Play' },
   endsOnly: { keys: ['E'], label: 'Play only the ends of rallies', group: 'Play' },
   watch: { keys: ['W'], label: 'Watch in full screen', group: 'Play' },
+  fullScreen: { keys: ['V'], label: 'Full screen, or back to the window', group: 'Play' },
+  filter: { keys: ['/'], label: 'Choose which rallies to watch', group: 'Play' },
+  leave: { keys: ['Escape'], label: 'Leave', group: 'Play' },
 
   frameBack: { keys: [','], label: 'One frame back', group: 'Move', repeats: true },
   frameOn: { keys: ['.'], label: 'One frame on', group: 'Move', repeats: true },
@@ -29,8 +34,19 @@ const ACTIONS = {
   next: { keys: ['↓'], label: 'Next clip', group: 'Move', repeats: true },
   previousEvent: { keys: ['↑'], label: 'Previous point', group: 'Move', repeats: true },
   nextEvent: { keys: ['↓'], label: 'Next point', group: 'Move', repeats: true },
+  // A presenter's remote sends PageUp and PageDown.
+  previousRally: { keys: ['↑', 'PageUp'], label: 'Previous rally', group: 'Move', repeats: true },
+  nextRally: { keys: ['↓', 'PageDown'], label: 'Next rally', group: 'Move', repeats: true },
   zoomIn: { keys: ['+', '='], label: 'Zoom in', group: 'Move', repeats: true },
   zoomOut: { keys: ['-'], label: 'Zoom out', group: 'Move', repeats: true },
+  zoomOff: { keys: ['0'], label: 'Show the whole picture', group: 'Move' },
+  look: {
+    keys: ['W', 'A', 'S', 'D'],
+    label: 'Look up, left, down or right while zoomed in',
+    group: 'Move',
+    repeats: true,
+  },
+  moveRing: { keys: ['↑', '←', '↓', '→'], label: 'Move the ring', group: 'Move', repeats: true },
 
   confirm: { keys: ['Enter'], label: 'Looks right, or accept; then next', group: 'Edit' },
   markIn: { keys: ['I'], label: 'Start at the playhead', group: 'Edit' },
@@ -42,6 +58,16 @@ const ACTIONS = {
   star: { keys: ['F'], label: 'Star', group: 'Edit' },
   tag: { keys: ['T'], label: 'Tags and note', group: 'Edit' },
   note: { keys: ['N'], label: 'Write a note', group: 'Edit' },
+  tagByNumber: {
+    keys: [...'123456789'],
+    shown: '1–9',
+    label: 'The tag with that number',
+    group: 'Edit',
+  },
+  addPlayer: { keys: ['P'], label: 'Add a player', group: 'Edit' },
+  spotlight: { keys: ['O'], label: 'Ring a player with a spotlight', group: 'Edit' },
+  keepRing: { keys: ['Enter'], label: 'Keep the spotlight', group: 'Edit' },
+  share: { keys: ['E'], label: 'Share this rally', group: 'Edit' },
   flip: { keys: ['F'], label: 'Flip the point', group: 'Edit' },
   pointToA: { keys: ['1'], label: 'Point to team A', group: 'Edit' },
   pointToB: { keys: ['2'], label: 'Point to team B', group: 'Edit' },
@@ -57,7 +83,15 @@ const ACTIONS = {
 } as const satisfies Record<string, KeyAction>;
 
 export type ActionName = keyof typeof ACTIONS;
-export type KeyActions = Partial<Record<ActionName, () => unknown>>;
+
+/** Each of their keys does something else, so they are told its place among them. */
+const SERIES = ['look', 'moveRing', 'tagByNumber'] as const;
+type SeriesName = (typeof SERIES)[number];
+const isSeries = (name: ActionName): name is SeriesName => SERIES.some((own) => own === name);
+
+export type KeyActions = {
+  [Name in ActionName]?: Name extends SeriesName ? (place: number) => unknown : () => unknown;
+};
 
 export interface KeyPress {
   /** The character typed, or the key's name, as a browser gives it. */
@@ -90,7 +124,9 @@ export function runKey(actions: KeyActions, press: KeyPress): boolean {
   const chord = chordOf(press);
   const [name, action] =
     ACTION_LIST.find(([bound, { keys }]) => actions[bound] && keys.includes(chord)) ?? [];
-  const run = name && actions[name];
-  if (run && (!press.repeat || action?.repeats)) run();
-  return run !== undefined;
+  if (!name || !action) return false;
+  if (press.repeat && !action.repeats) return true;
+  if (isSeries(name)) actions[name]?.(action.keys.indexOf(chord));
+  else actions[name]?.();
+  return true;
 }

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { clamp } from '../../core/maths';
 import { formatTime } from '../../core/time';
 import { Track } from '../components/Track';
-import { makeStyles } from '../theme';
+import { makeStyles, RADIUS } from '../theme';
 import { matchClock, type Clock } from './clock';
 import type { Player } from './player';
 import { usePlayerState, usePlayerValue } from './use-player';
@@ -13,15 +13,18 @@ interface Props {
   readonly player: Player;
   readonly label: string;
   readonly clock?: Clock;
+  /** A thin line with a round knob, for a short stretch that needs no marks. */
+  readonly slim?: boolean;
   /** Marks inside the track. Place them by a percentage of its width. */
   readonly children?: ReactNode;
 }
 
 const KNOB = 4;
+const SLIM_KNOB = 14;
 const STEP_MS = 5000;
 
 /** The whole recording, or the whole reel, as one track to tap or drag along. */
-export function Scrubber({ player, label, children, ...props }: Props): ReactElement {
+export function Scrubber({ player, label, slim, children, ...props }: Props): ReactElement {
   const styles = useStyles();
   const clock = useMemo(() => props.clock ?? matchClock(player), [props.clock, player]);
   const { durationMs } = clock;
@@ -44,27 +47,36 @@ export function Scrubber({ player, label, children, ...props }: Props): ReactEle
     <Track
       label={label}
       value={{ min: 0, max: Math.ceil(durationMs / 1000), now: seconds, text }}
-      knob={KNOB}
+      knob={slim ? SLIM_KNOB : KNOB}
       onDrag={(at) => player.scrub(timeAt(at))}
       onRelease={() => player.endScrub()}
       onJump={(at) => player.seek(timeAt(at))}
-      onStep={(direction) => skip(direction * STEP_MS)}
+      onStep={(direction) => skip(direction * Math.min(STEP_MS, durationMs / 10))}
       onMeasure={(pixels) => travel.set(pixels)}
       style={styles.target}
     >
-      <View style={styles.track}>{children}</View>
-      <Animated.View style={[styles.knob, placed]} />
+      <View style={[styles.track, slim && styles.slimTrack]}>{children}</View>
+      <Animated.View style={[styles.knob, slim && styles.slimKnob, placed]} />
     </Track>
   );
 }
 
 const useStyles = makeStyles((colours) => ({
   target: { justifyContent: 'center' },
-  track: { height: 16, backgroundColor: colours.fill, pointerEvents: 'none' },
+  slimTrack: { height: 4, backgroundColor: colours.outline },
+  slimKnob: { width: SLIM_KNOB, height: SLIM_KNOB },
+  track: {
+    height: 16,
+    borderRadius: RADIUS.s,
+    overflow: 'hidden',
+    backgroundColor: colours.fill,
+    pointerEvents: 'none',
+  },
   knob: {
     position: 'absolute',
     width: KNOB,
     height: 28,
+    borderRadius: RADIUS.pill,
     backgroundColor: colours.accent,
     pointerEvents: 'none',
   },

@@ -12,7 +12,7 @@ import { Choice } from '../components/Chip';
 import { Dialog } from '../components/Dialog';
 import { Pressable } from '../components/Pressable';
 import { Text } from '../components/Text';
-import { makeStyles, SPACE, TARGET } from '../theme';
+import { makeStyles, RADIUS, SPACE, TARGET } from '../theme';
 import type { Clock } from './clock';
 import { RATES, type Player } from './player';
 import { usePlayerState } from './use-player';
@@ -124,6 +124,12 @@ const useStyles = makeStyles((colours) => ({
     paddingVertical: 2,
   },
   time: { flexGrow: 1, paddingLeft: SPACE.xs },
-  speed: { minWidth: TARGET, minHeight: TARGET, alignItems: 'center', justifyContent: 'center' },
+  speed: {
+    borderRadius: RADIUS.pill,
+    minWidth: TARGET,
+    minHeight: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   pressed: { backgroundColor: colours.fill },
 }));

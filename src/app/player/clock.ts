@@ -1,4 +1,6 @@
+import { clamp } from '../../core/maths';
 import { durationOf } from '../../core/source';
+import type { Span } from '../../core/span';
 import { toMatchTime, toReelTime, type Cut } from '../../core/timeline/cut';
 import type { Player } from './player';
 
@@ -21,4 +23,11 @@ export const reelClock = (cut: Cut): Clock => ({
   durationMs: cut.durationMs,
   fromMatch: (matchMs) => toReelTime(cut, matchMs),
   toMatch: (reelMs) => toMatchTime(cut, Math.min(reelMs, cut.durationMs - 1)),
+});
+
+/** From the start of one stretch of the match, such as a rally. */
+export const spanClock = ({ startMs, endMs }: Span): Clock => ({
+  durationMs: endMs - startMs,
+  fromMatch: (matchMs) => clamp(matchMs, startMs, endMs) - startMs,
+  toMatch: (shownMs) => Math.min(startMs + shownMs, endMs - 1),
 });

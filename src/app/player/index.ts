@@ -1,4 +1,4 @@
-export { reelClock } from './clock';
+export { reelClock, spanClock } from './clock';
 export type { Player } from './player';
 export { playerKeys } from './player-keys';
 export { PlayerView } from './PlayerView';

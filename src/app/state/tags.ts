@@ -1,8 +1,10 @@
 import { useMemo, useState } from 'react';
 import { distinctTags, hasTag, isSameTag, STANDARD_PLAYS, type Tag } from '../../core/tags';
-import { tagsIn, toggleTag } from '../../core/timeline/annotations';
+import { renameTag, tagsIn, toggleTag } from '../../core/timeline/annotations';
 import { findClip } from '../../core/timeline/edits';
-import { currentProject, edit, useProject } from './project';
+import { setFilter, useFilter } from './filter';
+import { amend, currentProject, edit, useProject } from './project';
+import { library } from './saving';
 import { changeSettings, useSettings } from './settings';
 
 /* The players and the user's own plays, which this device offers in every project. */
@@ -11,7 +13,7 @@ const remembered = (): readonly Tag[] => useSettings.getState().tags;
 
 export const useRememberedTags = (): readonly Tag[] => useSettings((settings) => settings.tags);
 
-export const isStandardPlay = (tag: Tag): boolean => hasTag({ tags: STANDARD_PLAYS }, tag);
+const isStandardPlay = (tag: Tag): boolean => hasTag({ tags: STANDARD_PLAYS }, tag);
 
 export function rememberTags(tags: readonly Tag[]): void {
   const all = distinctTags([...remembered(), ...tags.filter((tag) => !isStandardPlay(tag))]);
@@ -21,6 +23,22 @@ export function rememberTags(tags: readonly Tag[]): void {
 /** It is no longer offered. The rallies that have it keep it. */
 export const forgetTag = (tag: Tag): void =>
   changeSettings({ tags: remembered().filter((own) => !isSameTag(own, tag)) });
+
+/** Puts a name right on every rally of every project. Given another's name, the two become one. */
+export async function correctTag(from: Tag, typed: Tag): Promise<void> {
+  const others = [...STANDARD_PLAYS, ...remembered()].filter((tag) => !isSameTag(tag, from));
+  const to = others.find((tag) => isSameTag(tag, typed)) ?? typed;
+  const corrected = (tags: readonly Tag[]): Tag[] =>
+    distinctTags(tags.map((tag) => (isSameTag(tag, from) ? to : tag)));
+
+  for (const { id } of await library().listProjects()) {
+    await amend(id, (project) => renameTag(project, from, to));
+  }
+  const { filter, label } = useFilter.getState();
+  if (filter.tags) setFilter({ ...filter, tags: corrected(filter.tags) }, label);
+  // Last, so that the old name is still there to correct if the app is closed midway.
+  changeSettings({ tags: corrected(remembered()).filter((tag) => !isStandardPlay(tag)) });
+}
 
 /**
  * Every tag that a rally of the open project can be given. Those that the project had when the screen

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { onKeys } from '../components/keyboard';
 import { Pressable } from '../components/Pressable';
 import { Text } from '../components/Text';
-import { makeStyles, SPACE, TARGET, useColours } from '../theme';
+import { LINE, makeStyles, RADIUS, SPACE, TARGET, useColours } from '../theme';
 
 interface Props {
   readonly label: string;
@@ -61,12 +61,12 @@ const useStyles = makeStyles((colours) => ({
     justifyContent: 'center',
     gap: SPACE.xs,
     paddingHorizontal: SPACE.m,
-    borderRadius: PILL_HEIGHT / 2,
-    borderWidth: 1,
+    borderRadius: RADIUS.pill,
+    borderWidth: LINE.thin,
     borderColor: colours.fill,
     backgroundColor: colours.fill,
   },
-  button: { borderColor: colours.line, backgroundColor: colours.background },
+  button: { borderColor: colours.outline, backgroundColor: colours.background },
   checked: { borderColor: colours.text, backgroundColor: colours.text },
   pressed: { opacity: 0.6 },
   label: { flexShrink: 1 },

@@ -1,0 +1,108 @@
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { isFiltering, NO_FILTER } from '../../../core/filter';
+import { Button } from '../../components/Button';
+import { Caption, Heading } from '../../components/Text';
+import { useRoutes } from '../../routes';
+import { useIsAnalysing } from '../../state/analysis-progress';
+import { chooseRallies } from '../../state/export-choice';
+import { setFilter, useFilter } from '../../state/filter';
+import { makeStyles, RADIUS, SPACE, useColours } from '../../theme';
+import { useWatch, useWatchState } from './session';
+
+/** What comes next, in the middle of its parent, once there is nothing more to play. */
+export function EndCard(): ReactElement | null {
+  const shows = useWatchState(
+    ({ entries, ended, spotlight }) => !spotlight && (ended || !entries.length),
+  );
+  return shows ? <NextSteps /> : null;
+}
+
+function NextSteps(): ReactElement {
+  const session = useWatch();
+  const navigation = useRoutes();
+  const analysing = useIsAnalysing();
+  const filtering = useFilter(({ filter }) => isFiltering(filter));
+  const empty = useWatchState(({ entries }) => entries.length === 0);
+  const hasStars = useWatchState(({ entries }) => entries.some(({ clip }) => clip.starred));
+
+  const again = <Button icon={RotateCcw} label="Watch again" onPress={() => session.restart()} />;
+  const showAll = <Button label="Watch every rally" onPress={() => setFilter(NO_FILTER)} />;
+  if (analysing) {
+    return (
+      <Card busy title="Finding rallies…" hint="The next one plays as soon as it is found.">
+        {empty ? filtering && showAll : again}
+      </Card>
+    );
+  }
+  if (empty && filtering) return <Card title="No rally matches the filter">{showAll}</Card>;
+  if (empty) {
+    return (
+      <Card title="No rallies to watch" hint="Find them or add them in Review.">
+        <Button label="Back to Review" onPress={() => navigation.popTo('Review')} />
+      </Card>
+    );
+  }
+  return (
+    <Card title="That was the last rally">
+      <Button
+        kind="primary"
+        icon={Clapperboard}
+        label="Make a reel of these"
+        onPress={() => {
+          chooseRallies(filtering ? 'filter' : 'all');
+          navigation.navigate('Export');
+        }}
+      />
+      {again}
+      {hasStars && !filtering && (
+        <Button
+          icon={Star}
+          label="Watch the starred"
+          onPress={() => setFilter({ starred: true })}
+        />
+      )}
+    </Card>
+  );
+}
+
+interface CardProps {
+  readonly title: string;
+  readonly hint?: string;
+  readonly busy?: boolean;
+  readonly children: ReactNode;
+}
+
+function Card({ title, hint, busy, children }: CardProps): ReactElement {
+  const styles = useStyles();
+  const { accent } = useColours();
+  return (
+    <View style={styles.place}>
+      <ScrollView style={styles.card} contentContainerStyle={styles.content}>
+        {busy && <ActivityIndicator color={accent} aria-label="Working" />}
+        <Heading aria-live="polite" style={styles.centred}>
+          {title}
+        </Heading>
+        {hint ? <Caption style={styles.centred}>{hint}</Caption> : null}
+        <View style={styles.buttons}>{children}</View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  place: {
+    position: 'absolute',
+    inset: SPACE.s,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  card: { flexGrow: 0, maxWidth: '100%', borderRadius: RADIUS.l, backgroundColor: colours.surface },
+  content: { gap: SPACE.m, padding: SPACE.l },
+  centred: { textAlign: 'center' },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.s },
+}));

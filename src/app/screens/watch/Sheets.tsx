@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { FilterPanel } from '../../filter';
+import { addTagTo } from '../../state/tags';
+import { NoteDialog, TagDialog } from '../../tags';
+import { ShareRally } from '../export/ShareRally';
+import { useControls } from './controls-state';
+import { useWatch, useWatchState } from './session';
+
+/** Whichever dialog Watch is waiting for. */
+export function Sheets(): ReactElement | null {
+  const session = useWatch();
+  const controls = useControls();
+  const sheet = useWatchState((state) => state.sheet);
+  if (!sheet) return null;
+  const { kind, clipId } = sheet;
+  const close = (): void => session.release();
+  switch (kind) {
+    case 'note':
+      return <NoteDialog clipId={clipId} onClose={close} />;
+    case 'share':
+      return <ShareRally clipId={clipId} onClose={close} />;
+    case 'filter':
+      return (
+        <Dialog
+          title="Which rallies?"
+          footer={<Button kind="primary" label="Watch" onPress={close} />}
+          onClose={close}
+        >
+          <FilterPanel onLeave={close} />
+        </Dialog>
+      );
+    default:
+      return (
+        <TagDialog
+          kind={kind}
+          onSubmit={(tag) => addTagTo(clipId, tag) && controls.noteTag(tag)}
+          onClose={close}
+        />
+      );
+  }
+}

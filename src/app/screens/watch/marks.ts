@@ -1,0 +1,61 @@
+import type { Clip, Project } from '../../../core/project';
+import { hasTag, labelOf, type Tag } from '../../../core/tags';
+import { toggleTag } from '../../../core/timeline/annotations';
+import { findClip, starClip } from '../../../core/timeline/edits';
+import { notify } from '../../state/notices';
+import { edit, offerUndo } from '../../state/project';
+import type { WatchSession } from './session';
+
+/** What one press gives a rally or takes from it: the star, or a tag. */
+export type Mark = 'star' | Tag;
+
+const has = (clip: Clip, mark: Mark): boolean =>
+  mark === 'star' ? clip.starred : hasTag(clip, mark);
+
+function withMark(project: Project, id: string, mark: Mark, wanted: boolean): Project {
+  if (has(findClip(project, id), mark) === wanted) return project;
+  return mark === 'star' ? starClip(project, id, wanted) : toggleTag(project, id, mark);
+}
+
+function wordsFor(mark: Mark): Record<'before' | 'added' | 'taken' | 'moving', string> {
+  if (mark === 'star') {
+    return {
+      before: 'Starred the rally that just ended.',
+      added: 'Starred the rally that has just begun.',
+      taken: 'Took the star from the rally that has just begun.',
+      moving: 'moving a star to the next rally',
+    };
+  }
+  const label = labelOf(mark);
+  return {
+    before: `Added “${label}” to the rally that just ended.`,
+    added: `Added “${label}” to the rally that has just begun.`,
+    taken: `Took “${label}” from the rally that has just begun.`,
+    moving: `moving “${label}” to the next rally`,
+  };
+}
+
+/**
+ * Gives the mark to the rally that is showing, or takes it away. People press once they have seen how
+ * a rally ends, so a press just after Watch has moved on goes to the rally before. Whichever rally
+ * such a press changes, a message says so. False if nothing changed.
+ */
+export function pressMark(session: WatchSession, mark: Mark): boolean {
+  const { current, justPassed } = session;
+  if (!current) return false;
+  const words = wordsFor(mark);
+
+  if (!justPassed || has(justPassed, mark)) {
+    const wanted = !has(current, mark);
+    const changed = edit((project) => withMark(project, current.id, mark, wanted));
+    if (changed && justPassed) offerUndo(wanted ? words.added : words.taken);
+    return changed;
+  }
+
+  if (!edit((project) => withMark(project, justPassed.id, mark, true))) return false;
+  session.prolongLatePress();
+  const moved = (project: Project): Project =>
+    withMark(withMark(project, justPassed.id, mark, false), current.id, mark, true);
+  notify(words.before, { label: 'Move to next', onPress: () => edit(moved, words.moving) });
+  return true;
+}
