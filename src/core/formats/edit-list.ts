@@ -69,18 +69,25 @@ const editListSchema = z.object({
 });
 export type EditList = z.infer<typeof editListSchema>;
 
+/** A project's segments in a plan. One that a spotlight's freeze has divided is one again. */
+function segmentsOf({ id }: Project, plan: ReelPlan): EditList['segments'] {
+  const segments: EditList['segments'] = [];
+  for (const { projectId, startMs, endMs, clipIds } of plan.segments) {
+    if (projectId !== id) continue;
+    const last = segments.at(-1);
+    if (last?.endMs === startMs && last.clipIds.join() === clipIds.join()) last.endMs = endMs;
+    else segments.push({ startMs, endMs, clipIds: [...clipIds] });
+  }
+  return segments;
+}
+
 export function writeEditList(project: Project, plan: ReelPlan): string {
-  const segments = plan.segments.filter(({ projectId }) => projectId === project.id);
   const [{ name, fps }] = project.sources;
   const files = project.sources.length > 1 ? project.sources.map((file) => file.name) : undefined;
   const list: EditList = {
     version: VERSION,
     source: { name, durationMs: durationOf(project.sources), fps, files },
-    segments: segments.map(({ startMs, endMs, clipIds }) => ({
-      startMs,
-      endMs,
-      clipIds: [...clipIds],
-    })),
+    segments: segmentsOf(project, plan),
     score: listScore(project),
     rallies: project.clips
       .filter((clip) => clip.kept)
