@@ -15,7 +15,7 @@ async function writeRow(name: string, shots: readonly Buffer[]): Promise<void> {
   const step = width + 2 * EDGE + GAP;
   const canvas = createCanvas(images.length * step - GAP, height + 2 * EDGE);
   const pen = canvas.getContext('2d');
-  pen.fillStyle = '#24170D';
+  pen.fillStyle = '#243A3D';
   images.forEach((image, index) => {
     pen.fillRect(index * step, 0, width + 2 * EDGE, canvas.height);
     pen.drawImage(image, index * step + EDGE, EDGE);

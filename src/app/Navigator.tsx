@@ -10,6 +10,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { DarkScreen } from './components/DarkScreen';
 import { TabBar } from './components/TabBar';
 import { linking } from './platform/linking';
 import { navigationRef, startAt, type Routes, type TabRoutes } from './routes';
@@ -31,7 +32,7 @@ import { SettingsScreen } from './screens/settings/SettingsScreen';
 import { StatsScreen } from './screens/stats/StatsScreen';
 import { WatchScreen } from './screens/watch/WatchScreen';
 import { useOpenProject } from './state/project';
-import { SchemeOverride, useColours, useScheme } from './theme';
+import { useColours, useLayout, useScheme } from './theme';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<Routes>();
@@ -44,10 +45,11 @@ function TabPage({ children }: { readonly children: ReactNode }): ReactElement {
 }
 
 function Tabs(): ReactElement {
+  const { wide } = useLayout();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
       screenLayout={({ children }) => <TabPage>{children}</TabPage>}
     >
       <Tab.Screen name="Projects" component={ProjectsScreen} />
@@ -66,10 +68,7 @@ function NeedsProject({ children }: { readonly children: ReactNode }): ReactNode
   return isOpen ? children : null;
 }
 
-/** Screens that play video are dark whatever the system's scheme. */
-const dark = (screen: ReactNode): ReactElement => (
-  <SchemeOverride value="dark">{screen}</SchemeOverride>
-);
+const dark = (screen: ReactNode): ReactElement => <DarkScreen>{screen}</DarkScreen>;
 
 export function Navigator(): ReactElement {
   const { background, text, accentText, line } = useColours();
