@@ -10,6 +10,7 @@ import { measureBallTracks } from './ball-tracks';
 import { measureClips } from './clips';
 import { measureGrid } from './grid';
 import { FORM_NAMES, type FormName } from './grid/forms';
+import { measureMatches } from './matches';
 import { measureRecordings } from './recordings';
 import { measureScore } from './score';
 import { measureSimulated } from './simulated';
@@ -59,6 +60,7 @@ async function evaluate(options: Options): Promise<void> {
       ballTracks: () => measureBallTracks(data),
       ball: () => measureBall(data),
       score: () => measureScore(data),
+      matches: () => measureMatches(data),
       whistle: () => measureWhistle(data),
       clips: () => measureClips(data, tools),
       grid: () => measureGrid(data, { ...options, folder: options.videos }, tools),

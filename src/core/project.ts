@@ -92,6 +92,8 @@ export const projectSchema = cutOptionsSchema.extend({
   gameEndMs: timeMs,
   /** In order and disjoint. They are kept whole, wherever the game range moves. */
   ignored: z.array(spanSchema).readonly(),
+  /** The user has answered the offer to split the recording into matches, or to skip its warm-up. */
+  matchesSettled: z.boolean(),
   /** "My court", where several are in view. */
   court: areaSchema.nullable(),
   /** In order of their raw start. They may overlap. */
@@ -133,6 +135,7 @@ export function createProject(
     gameStartMs: 0,
     gameEndMs: durationOf(start.sources),
     ignored: [],
+    matchesSettled: false,
     court: null,
     clips: [],
     highlights: null,

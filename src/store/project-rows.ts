@@ -14,6 +14,7 @@ const PROJECT: Encodings<Project> = {
   analysed: 'json',
   quality: 'json',
   ignored: 'json',
+  matchesSettled: 'boolean',
   court: 'json',
   highlights: 'json',
   score: 'json',

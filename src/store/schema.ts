@@ -77,6 +77,7 @@ export const MIGRATIONS: readonly string[] = [
 
   // Tags and notes, saved reels, and the queue of jobs. A saved reel outlives its projects.
   `ALTER TABLE projects ADD COLUMN ourTeam TEXT NOT NULL DEFAULT 'A';
+  ALTER TABLE projects ADD COLUMN matchesSettled INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE clips ADD COLUMN tags TEXT NOT NULL DEFAULT '[]';
   ALTER TABLE clips ADD COLUMN note TEXT NOT NULL DEFAULT '';
   ALTER TABLE clips ADD COLUMN spotlights TEXT NOT NULL DEFAULT '[]';

@@ -19,7 +19,11 @@ function toVersion2({ status, ...project }: Fields): Fields {
 }
 
 /** Clips gain tags, a note, spotlights and an aim, which their schema fills in where they are absent. */
-const toVersion3 = (project: Fields): Fields => ({ ...project, ourTeam: 'A' });
+const toVersion3 = (project: Fields): Fields => ({
+  ...project,
+  ourTeam: 'A',
+  matchesSettled: false,
+});
 
 /** Entry `n` takes a project from version `n + 1` to the next. Add to the end; never edit one. */
 const UPGRADES: readonly ((project: Fields) => Fields)[] = [toVersion2, toVersion3];

@@ -5,7 +5,7 @@ import { BAD_MERGE_GAP, BAD_PADDING, cutOptionsSchema, type CutOptions } from '.
 import { durationOf } from '../source';
 import { intersect, lengthOf, subtract, union, type Span } from '../span';
 
-const MIN_GAME_MS = 60_000;
+export const MIN_GAME_MS = 60_000;
 
 export const gameSpan = (project: Project): Span => ({
   startMs: project.gameStartMs,

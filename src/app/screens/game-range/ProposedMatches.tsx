@@ -1,0 +1,129 @@
+import Merge from 'lucide-react-native/icons/merge';
+import { Fragment, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { countOf } from '../../../core/format';
+import {
+  joinWithNext,
+  type MatchProposal,
+  type ProposedMatch,
+} from '../../../core/matches/propose';
+import { byStart, type Span } from '../../../core/span';
+import { formatTime } from '../../../core/time';
+import { Button } from '../../components/Button';
+import { Pressable } from '../../components/Pressable';
+import { Still } from '../../components/Still';
+import { Caption, Text } from '../../components/Text';
+import { useProject } from '../../state/project';
+import { makeStyles, RADIUS, SPACE, TARGET } from '../../theme';
+import { useAction } from '../../use-action';
+import { acceptMatches } from './accept-matches';
+
+interface Props {
+  readonly proposal: MatchProposal;
+  /** Shows a moment of the recording, so that the user can check it. */
+  readonly onSeek: (timeMs: number) => void;
+  readonly onAccepted?: () => void;
+}
+
+const PICTURE_HEIGHT = 45;
+
+const timesOf = ({ startMs, endMs }: Span): string =>
+  `From ${formatTime(startMs)} to ${formatTime(endMs)}`;
+
+export const headlineOf = ({ matches }: MatchProposal): string =>
+  matches.length > 1 ? `This looks like ${matches.length} matches` : 'This includes a warm-up';
+
+/** The matches and warm-ups of a recording, in order, and the one button that accepts them. */
+export function ProposedMatches({ proposal, onSeek, onAccepted }: Props): ReactElement {
+  const styles = useStyles();
+  const { busy, run } = useAction();
+  const [joins, setJoins] = useState<readonly number[]>([]);
+  const shown = joins.reduce(joinWithNext, proposal);
+  const { matches, warmUps } = shown;
+  const stretches: (Span | ProposedMatch)[] = [...matches, ...warmUps].sort(byStart);
+
+  return (
+    <View style={styles.group}>
+      <View>
+        {stretches.map((stretch) => {
+          if (!('rallyCount' in stretch)) {
+            return <Stretch key={stretch.startMs} label="Warm-up" span={stretch} onSeek={onSeek} />;
+          }
+          const index = matches.indexOf(stretch);
+          const label = `Match ${index + 1} · ${countOf(stretch.rallyCount, 'rally', 'rallies')}`;
+          return (
+            <Fragment key={stretch.startMs}>
+              <Stretch label={label} span={stretch} onSeek={onSeek} isMatch />
+              {index > 0 && (
+                <Button
+                  kind="quiet"
+                  icon={Merge}
+                  label={`This is still match ${index}`}
+                  style={styles.join}
+                  onPress={() => setJoins([...joins, index - 1])}
+                />
+              )}
+            </Fragment>
+          );
+        })}
+      </View>
+      {joins.length > 0 && <Button label="Separate them again" onPress={() => setJoins([])} />}
+      <Button
+        kind="primary"
+        label={matches.length > 1 ? `Make ${matches.length} projects` : 'Keep only the match'}
+        busy={busy}
+        onPress={() => run(() => acceptMatches(shown).then(onAccepted))}
+      />
+      <Caption>The recording stays whole, and you can move any match’s start or end later.</Caption>
+    </View>
+  );
+}
+
+interface StretchProps extends Pick<Props, 'onSeek'> {
+  readonly label: string;
+  readonly span: Span;
+  readonly isMatch?: boolean;
+}
+
+function Stretch({ label, span, isMatch, onSeek }: StretchProps): ReactElement {
+  const styles = useStyles();
+  const sources = useProject((project) => project.sources);
+  const middleMs = Math.floor((span.startMs + span.endMs) / 2);
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onSeek(span.startMs)}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      <Still
+        sources={sources}
+        timeMs={middleMs}
+        height={PICTURE_HEIGHT}
+        style={[styles.picture, !isMatch && styles.faint]}
+      />
+      <View style={styles.words}>
+        <Text variant="label" colour={isMatch ? 'text' : 'textMuted'}>
+          {label}
+        </Text>
+        <Caption>{timesOf(span)}</Caption>
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  group: { gap: SPACE.m },
+  row: {
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.m,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.m,
+  },
+  pressed: { backgroundColor: colours.fill },
+  picture: { aspectRatio: 16 / 9, borderRadius: RADIUS.s, overflow: 'hidden' },
+  faint: { opacity: 0.4 },
+  words: { flex: 1 },
+  join: { alignSelf: 'flex-end' },
+}));
