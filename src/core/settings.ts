@@ -21,12 +21,16 @@ export type CutOptions = z.infer<typeof cutOptionsSchema>;
 export const resolutionSchema = z.enum(['source', '1080p', '720p']);
 export type Resolution = z.infer<typeof resolutionSchema>;
 
+export const cornerSchema = z.enum(['topLeft', 'topRight', 'bottomLeft', 'bottomRight']);
+
 export const settingsSchema = z.object({
   defaultPaddingBeforeMs: paddingMs.default(2000),
   defaultPaddingAfterMs: paddingMs.default(3000),
   defaultMergeGapMs: mergeGapMs.default(4000),
   confidenceThreshold: z.number().min(0).max(1).default(0.6),
   exportResolution: resolutionSchema.default('source'),
+  /** The last one chosen: a club's camera shows its own board in the same corner of every match. */
+  scoreboardCorner: cornerSchema.default('topLeft'),
   /** The players and the user's own plays, which every project offers. */
   tags: z.array(tagSchema).readonly().default([]),
 });
