@@ -12,6 +12,7 @@ import { measureGrid } from './grid';
 import { FORM_NAMES, type FormName } from './grid/forms';
 import { measureMatches } from './matches';
 import { measureRecordings } from './recordings';
+import { measureReports } from './reports';
 import { measureScore } from './score';
 import { measureSimulated } from './simulated';
 import { measureWhistle } from './whistle';
@@ -19,6 +20,7 @@ import { measureWhistle } from './whistle';
 interface Options {
   readonly data?: string;
   readonly recording?: string[];
+  readonly report?: string[];
   readonly simulated?: number;
   readonly minutes: number;
   readonly venues?: string[];
@@ -49,9 +51,9 @@ function* lines(value: unknown, path: string): Generator<string> {
 }
 
 async function evaluate(options: Options): Promise<void> {
-  const { data, recording, simulated, only, json, cache } = options;
-  if (!data && !recording && !simulated)
-    throw new Error('Give --data, --recording or --simulated.');
+  const { data, recording, report: reports, simulated, only, json, cache } = options;
+  if (!data && !recording && !reports && !simulated)
+    throw new Error('Give --data, --recording, --report or --simulated.');
   if (data && !existsSync(data)) throw new Error(`There is no folder "${data}".`);
   const tools = { engine: createNodeEngine(), cache: cache ? diskCache() : null };
   const suites: Record<string, () => unknown> = {
@@ -66,6 +68,7 @@ async function evaluate(options: Options): Promise<void> {
       grid: () => measureGrid(data, { ...options, folder: options.videos }, tools),
     }),
     ...(recording && { recordings: () => measureRecordings(recording, tools) }),
+    ...(reports && { reports: () => measureReports(reports) }),
     ...(simulated && { simulated: () => measureSimulated(simulated, tools.cache) }),
   };
   const unknown = only?.find((name) => !(name in suites));
@@ -89,6 +92,7 @@ new Command('npm run eval --')
   .description('Measures the shipped code and weights. Nothing is refitted.')
   .option('--data <dir>', 'labelled data, laid out as docs/detection.md describes')
   .option('--recording <video...>', 'videos with their true rallies beside them, in <video>.json')
+  .option('--report <file...>', 'detection reports that users have saved')
   .option(
     '--simulated <count>',
     'simulated four-minute matches; each takes about a minute',

@@ -65,7 +65,8 @@ export function fitLengths(lengthsMs: readonly number[]): Lengths {
 }
 
 /** A training recording is always one stretch. */
-const measure = ({ footage }: Recording): MeasuredStretch => atOnce(measureBall(footage, null))[0]!;
+const measure = ({ footage, court = null }: Recording): MeasuredStretch =>
+  atOnce(measureBall(footage, court))[0]!;
 
 /** Play, toss and dead ball for each frame. A bound that the recording's own ends made is none. */
 function frameLabels({
@@ -157,7 +158,7 @@ export function fitFusion(
   const examples = recordings.flatMap((recording): Example[] => {
     const part = measure(recording);
     const byBall = atOnce(ballLogits(play, part));
-    const motion = atOnce(motionEvidence([part.stretch], [byBall], null))?.[0];
+    const motion = atOnce(motionEvidence([part.stretch], [byBall], recording.court ?? null))?.[0];
     if (!motion) return [];
     const labels = frameLabels(recording);
     const base = fusionBase(byBall);
@@ -240,7 +241,7 @@ export function fitConfidence(
   effort: number,
 ): Network {
   const examples = recordings.flatMap((recording) => {
-    const part = atOnce(scoreFrames([measure(recording)], null, model))[0]!;
+    const part = atOnce(scoreFrames([measure(recording)], recording.court ?? null, model))[0]!;
     const proposals = atOnce(proposeRallies(part, evidenceOf(part.logits), priorsOf(model)));
     const features = atOnce(proposalFeatures([part], [proposals]))[0]!;
     return proposals.flatMap(({ from, to }, row): Example[] => {

@@ -20,6 +20,8 @@ import type { LabelledRally, Performance } from './scene';
 /** What the finder would see of a recording, with its true rallies. */
 export interface Recording {
   readonly footage: Footage;
+  /** The frame that its user drew, if any. */
+  readonly court?: Area | null;
   readonly warmUpMs: number;
   readonly rallies: readonly LabelledRally[];
 }

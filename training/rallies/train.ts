@@ -3,12 +3,14 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { footageOfSet, rallyTimesSchema, readDetectedSets, readJson } from '../../eval/data';
 import { figuresOf } from '../../eval/figures';
+import { loadReport } from '../../eval/reports';
 import { compareRallies } from '../../src/core/detection/compare';
 import { ralliesIn } from '../../src/core/detection/find-rallies';
 import type { RallyModel } from '../../src/core/detection/model';
 import { lengthOf } from '../../src/core/span';
 import { fitConfidence, fitFusion, fitLengths, fitPlay, fitServe } from './fit-model';
 import { realRecording, simulatedRecording, type Recording } from './recordings';
+import { recordingsOf } from './reports';
 
 /** How many simulated recordings there are of each length in seconds. Short ones bring variety. */
 const FOR_BALL = { 18: 1200, 45: 800, 100: 800, 240: 800 };
@@ -41,8 +43,21 @@ function fitPriors(dataDir: string): Pick<RallyModel, 'rallyLengths' | 'gapLengt
   };
 }
 
-/** With `leftOut`, prints that real set's figures by a model that never saw it, and writes nothing. */
-function train(dataDir: string, modelPath: string, effort: number, leftOut?: string): void {
+interface Options {
+  readonly dataDir: string;
+  /** The paths of users' detection reports. */
+  readonly reports: readonly string[];
+  readonly modelPath: string;
+  readonly effort: number;
+  /** Prints this real set's figures by a model that never saw it, and writes nothing. */
+  readonly leftOut?: string;
+}
+
+function train({ dataDir, reports, modelPath, effort, leftOut }: Options): void {
+  // The later networks must see the play network's errors on new footage, so each piece serves only one side.
+  const reported = reports.flatMap((path) => recordingsOf(loadReport(path)));
+  const reportedFor = (side: 0 | 1): Recording[] =>
+    reported.filter((_, index) => index % 2 === side);
   const sets = readDetectedSets(dataDir);
   const unseen = sets.find(({ id }) => id === leftOut);
   if (leftOut && !unseen)
@@ -50,10 +65,11 @@ function train(dataDir: string, modelPath: string, effort: number, leftOut?: str
 
   console.error('Scripting and filming matches');
   const simulated = simulate(FOR_BALL, 0, false);
-  const withMotion = simulate(FOR_THE_REST, simulated.length, true);
+  const withMotion = simulate(FOR_THE_REST, simulated.length, true).concat(reportedFor(1));
   const real = sets
     .filter((set) => set !== unseen)
-    .flatMap((set) => range(REAL_VARIANTS).map((variant) => realRecording(set, variant)));
+    .flatMap((set) => range(REAL_VARIANTS).map((variant) => realRecording(set, variant)))
+    .concat(reportedFor(0));
 
   console.error('Fitting the networks for play, fusion, confidence and serves');
   const play = fitPlay(simulated, real, effort);
@@ -69,16 +85,18 @@ function train(dataDir: string, modelPath: string, effort: number, leftOut?: str
 const { values } = parseArgs({
   options: {
     data: { type: 'string' },
+    report: { type: 'string', multiple: true, default: [] },
     out: { type: 'string', default: join(__dirname, '../../models/rallies.json') },
     effort: { type: 'string', default: '1' },
     'leave-out': { type: 'string' },
   },
 });
 if (values.data) {
-  train(values.data, values.out, Number(values.effort), values['leave-out']);
+  const { data: dataDir, report: reports, out: modelPath, 'leave-out': leftOut } = values;
+  train({ dataDir, reports, modelPath, effort: Number(values.effort), leftOut });
 } else {
   console.error(
-    'Usage: tsx training/rallies/train.ts --data DIR [--out FILE | --leave-out SET] [--effort SHARE]',
+    'Usage: tsx training/rallies/train.ts --data DIR [--report FILE]... [--out FILE | --leave-out SET] [--effort SHARE]',
   );
   process.exitCode = 2;
 }
