@@ -1,4 +1,3 @@
-import { findRallies } from '../core/detection/find-rallies';
 import type { AnalysisTools } from '../jobs/analysis';
 import type { ExportTools } from '../jobs/export';
 import { loadNodePainter } from '../media/graphics/node';
@@ -7,6 +6,7 @@ import { cacheFolder, diskCache } from '../store/disk-cache';
 import type { BlobStore } from '../store/feature-cache';
 import { fileError } from './errors';
 import { listenForStop } from './process/supervised';
+import { findRemembered } from './remembered-findings';
 
 /** What every step of a command works with. */
 export interface Workspace extends AnalysisTools, ExportTools {
@@ -31,7 +31,7 @@ export async function inWorkspace(
     const cache = options.cache === false ? null : openCache();
     // Scoring a long match takes memory, which the threads that decoded it no longer need.
     const find: AnalysisTools['find'] = (...input) =>
-      engine.rest().then(() => findRallies(...input));
+      engine.rest().then(() => findRemembered(cache, ...input));
     await work({ engine, cache, find, loadPainter: loadNodePainter, signal });
   } finally {
     await engine.close();

@@ -1,15 +1,20 @@
-import type { MatchFeatures } from '../core/detection/types';
 import { ReelError, throwIfCancelled } from '../core/errors';
 import type { Size } from '../core/geometry';
-import type { Project } from '../core/project';
-import { planReel } from '../core/reel/plan';
-import { estimateBytes, SPACE_MARGIN } from '../core/reel/size';
-import { needsFeatures, type ReelSpec } from '../core/reel/spec';
+import { whyTooLarge, type FittedPlan } from '../core/reel/budget';
+import { whyNotFast } from '../core/reel/fast';
+import { planningReel, type ReelPlan } from '../core/reel/plan';
+import { mostBytes, SPACE_MARGIN } from '../core/reel/size';
+import { inSlices } from '../core/slices';
 import type { ExportResult } from '../media/engine';
 import { exportRequestFor } from '../media/export/request';
 import type { Painter } from '../media/graphics/painter';
-import { gatherFeatures, type FeatureTools } from './features';
+import { followedPlan, fullBytesOf, type ReelOrder } from './estimate';
+import type { FeatureTools } from './features';
+import { writeWithin } from './fit-size';
 import { beginStage, type JobControl } from './progress';
+
+/** An estimate from samples is seldom further off than this. */
+const ESTIMATE_ERROR = 1.3;
 
 /** Where a reel goes. Nothing shows at the destination, and no old file is touched, until `finish`. */
 export interface ExportTarget {
@@ -21,11 +26,7 @@ export interface ExportTarget {
   discard(): Promise<void>;
 }
 
-export interface ExportOrder {
-  readonly projects: readonly [Project, ...Project[]];
-  readonly spec: ReelSpec;
-  /** Those that the caller has at hand, by project id. Any others that are needed are gathered. */
-  readonly features?: ReadonlyMap<string, MatchFeatures>;
+export interface ExportOrder extends ReelOrder {
   readonly target: ExportTarget;
 }
 
@@ -33,39 +34,58 @@ export interface ExportTools extends FeatureTools {
   readonly loadPainter: () => Promise<Painter>;
 }
 
-/** Writes a reel to its target, which is discarded on any failure. */
+/** A rough bound settles nearly every case at once. Only where space is tight is the footage sampled. */
+async function checkSpace(
+  plan: ReelPlan,
+  target: ExportTarget,
+  { engine }: ExportTools,
+  { signal }: JobControl,
+): Promise<void> {
+  const free = await target.freeBytes();
+  const limit = ESTIMATE_ERROR * (plan.maxBytes ?? Infinity);
+  if (free === null || free >= SPACE_MARGIN * Math.min(mostBytes(plan), limit)) return;
+  const likely = await fullBytesOf(plan, engine, signal);
+  const needed = SPACE_MARGIN * Math.min(engine.estimate ? ESTIMATE_ERROR * likely : likely, limit);
+  if (free < needed) throw new ReelError('noSpace', { id: 'reelNeedsSpace', needed, free });
+}
+
+/** Writes a reel to its target, which is discarded on any failure. A size limit may make its picture smaller. */
 export async function exportReel(
-  { projects, spec, features: atHand, target }: ExportOrder,
+  { target, ...order }: ExportOrder,
   tools: ExportTools,
   control: JobControl = {},
 ): Promise<ExportResult & Size> {
-  try {
-    // Features only move the crop, so a plan without them already tells the footage and the size.
-    const outline = planReel(projects, spec);
-    if (!outline.items.length) throw new ReelError('invalid', { id: 'nothingToExport' });
-    const [needed, free] = [estimateBytes(outline) * SPACE_MARGIN, await target.freeBytes()];
-    if (free !== null && free < needed) {
-      throw new ReelError('noSpace', { id: 'reelNeedsSpace', needed, free });
-    }
-
-    const features = new Map(atHand);
-    for (const project of projects) {
-      if (features.has(project.id) || !needsFeatures(project, spec)) continue;
-      const spans = outline.segments.filter(({ projectId }) => projectId === project.id);
-      const stage = beginStage('following', control);
-      features.set(
-        project.id,
-        (await gatherFeatures(project.sources, spans, tools, stage)).features,
-      );
-    }
-
-    const plan = features.size ? planReel(projects, spec, features) : outline;
+  async function write(plan: ReelPlan | FittedPlan): Promise<ExportResult & Size> {
     const stage = beginStage('writing', control);
     const request = await exportRequestFor(plan, target.uri, tools.loadPainter);
     const result = await tools.engine.export(request, stage);
+    const notFastBecause = !order.spec.fast
+      ? null
+      : 'budget' in plan
+        ? ({ id: 'notFastSizeLimit' } as const)
+        : result.notFastBecause && (whyNotFast(plan) ?? result.notFastBecause);
+    return { ...result, notFastBecause, width: plan.width, height: plan.height };
+  }
+
+  try {
+    const outline = await inSlices(planningReel(order.projects, order.spec), control.signal);
+    if (!outline.items.length) throw new ReelError('invalid', { id: 'nothingToExport' });
+    const refusal = whyTooLarge(outline);
+    if (refusal) throw new ReelError('invalid', refusal);
+    await checkSpace(outline, target, tools, control);
+
+    const plan = await followedPlan(order, outline, tools, control);
+    const result = plan.maxBytes
+      ? await writeWithin(
+          plan.maxBytes,
+          plan,
+          await fullBytesOf(plan, tools.engine, control.signal),
+          write,
+        )
+      : await write(plan);
     throwIfCancelled(control.signal);
     await target.finish();
-    return { ...result, width: plan.width, height: plan.height };
+    return result;
   } catch (error) {
     await target.discard();
     throw error;

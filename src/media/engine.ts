@@ -1,4 +1,6 @@
 import type { Box } from '../core/geometry';
+import type { Budget } from '../core/reel/budget';
+import type { Damage } from '../core/reel/damage';
 import type { NotFastReason } from '../core/reel/fast';
 import type { ReelPlan } from '../core/reel/plan';
 import type { MediaInfo } from '../core/source';
@@ -29,6 +31,9 @@ export interface MediaEngine {
 
   /** Writes one MP4 over whatever the target holds: H.264, AAC, index first. After a rejection the caller discards the target. */
   export(request: ExportRequest, control?: Control): Promise<ExportResult>;
+
+  /** How many bytes `export` would write. Absent where the encoder keeps to the plan's bit rate. */
+  estimate?(request: SizeRequest, control?: Control): Promise<number>;
 }
 
 export interface Control {
@@ -66,13 +71,8 @@ export interface ExportRequest extends Pick<
   readonly targetUri: string;
 }
 
-/** What else is spared to fit a size. The job measures the file, and asks again for less if need be. */
-export interface Budget {
-  /** Bits a second, for all channels together. */
-  readonly soundBitrate: number;
-  /** Frames beyond this rate are dropped evenly. */
-  readonly maxFps: number;
-}
+/** What decides a reel's size. Overlays hardly do. */
+export type SizeRequest = Omit<ExportRequest, 'overlays' | 'chapters' | 'targetUri'>;
 
 export interface OverlayImage extends Span {
   /** Where it goes in the reel's picture, all even. */
@@ -85,6 +85,6 @@ export interface ExportResult {
   readonly bytes: number;
   /** Why a fast export was made the ordinary way instead; otherwise null. */
   readonly notFastBecause: NotFastReason | null;
-  /** Where picture or sound could not be decoded, on the match's clock; absent if nowhere. */
-  readonly damaged?: readonly Span[];
+  /** Where picture or sound could not be decoded, on each match's clock; absent if nowhere. */
+  readonly damaged?: readonly Damage[];
 }

@@ -98,7 +98,7 @@ describe('volleyreel cut', () => {
     expect(list.rallies).toHaveLength(rallies.filter((rally) => rally.kept).length);
     expect(chosen.flatMap((rally) => subtract(rally, list.segments))).toEqual([]);
     expect(lengthMs('best.mp4')).toBeLessThan(25_100);
-    expect(stdout).toMatch(/a long rally|ball flights/);
+    expect(stdout).toMatch(/a long rally|back and forth/);
     const { width, height } = ffprobe(at('best.mp4')).streams[0]!;
     expect(width! / height!).toBeCloseTo(9 / 16, 2);
   });

@@ -1,5 +1,6 @@
 import { ReelError } from '../errors';
 import type { Project } from '../project';
+import { atOnce, type Sliced } from '../slices';
 import { byStart, lengthOf } from '../span';
 import { makeCut } from '../timeline/cut';
 import type { RankedRally } from './rank';
@@ -22,11 +23,11 @@ const showingOnly = (project: Project, ids: ReadonlySet<string>): Project => ({
  * Fills `targetMs` with whole rallies, padding included, best first. Starred rallies are always
  * in, even where they alone run over.
  */
-export function chooseHighlights(
+export function* choosingHighlights(
   project: Project,
   ranked: readonly RankedRally[],
   targetMs: number,
-): Highlights {
+): Sliced<Highlights> {
   const ids = new Set(ranked.filter((rally) => rally.starred).map((rally) => rally.clipId));
   const length = (): number => makeCut(showingOnly(project, ids)).durationMs;
   let usedMs = length();
@@ -37,6 +38,7 @@ export function chooseHighlights(
     const withRally = length();
     if (withRally <= targetMs) usedMs = withRally;
     else ids.delete(rally.clipId);
+    yield;
   }
   if (!ids.size) {
     throw new ReelError('invalid', { id: 'noRallyFits', targetMs });
@@ -47,6 +49,12 @@ export function chooseHighlights(
     overrunMs: Math.max(0, usedMs - targetMs),
   };
 }
+
+export const chooseHighlights = (
+  project: Project,
+  ranked: readonly RankedRally[],
+  targetMs: number,
+): Highlights => atOnce(choosingHighlights(project, ranked, targetMs));
 
 /** Ends the choice of best minutes. What the user left out by hand stays out. */
 export const showEveryRally = (project: Project): Project => ({ ...project, highlights: null });

@@ -4,13 +4,13 @@ import { matchOf, scriptOf } from '../../../test/support/matches';
 import { holdsForEditedProjects, projectWith } from '../../../test/support/projects';
 import { GRAPHS } from '../detection/features/graphs';
 import { STEP_MS, type MatchFeatures } from '../detection/types';
-import { VERTICAL_ASPECT } from '../reel/size';
-import { reelCentreAt } from '../reel/items';
+import { itemAt, windowAt } from '../reel/items';
 import { planOf } from '../reel/plan';
+import { atOnce } from '../slices';
 import { makeCut, toReelTime } from '../timeline/cut';
 import { addClip, leaveOutClip, restoreClip, splitClip, starClip } from '../timeline/edits';
 import { chooseHighlights, showEveryRally } from './choose';
-import { measureAction, trackWithin } from './measure';
+import { measuringAction, trackingWithin } from './measure';
 import { rankRallies } from './rank';
 
 /** Ten minutes in which nothing is seen or heard. */
@@ -96,22 +96,35 @@ describe.each([1, 2, 3])('on simulated match %i', (seed) => {
   it('the longest rally has more ball flights than the shortest', () => {
     const flights = truth.rallies
       .toSorted((a, b) => a.endMs - a.startMs - (b.endMs - b.startMs))
-      .map((rally) => measureAction(features, rally, null).flights);
+      .map((rally) => atOnce(measuringAction(features, rally, null)).flights);
     expect(flights.at(-1)).toBeGreaterThan(flights[0]! + 2);
   });
 
-  it('the vertical crop stays in the picture, and holds the ball', () => {
-    const plan = planOf(projectWith(...spans), { shape: 'vertical' }, features);
-    const centres = plan.items.flatMap((item) => item.centres);
-    const centreOf = (reelMs: number) => reelCentreAt(plan.items, reelMs);
-    const half = VERTICAL_ASPECT / features.aspect / 2;
-    expect(Math.min(...centres)).toBeGreaterThanOrEqual(half - 1e-9);
-    expect(Math.max(...centres)).toBeLessThanOrEqual(1 - half + 1e-9);
-    const away = truth.rallies.flatMap((rally) =>
-      Array.from(trackWithin(features, rally, null).x, (x, step) =>
-        Math.abs(x - centreOf(toReelTime(plan, rally.startMs + step * STEP_MS))),
-      ).filter((distance) => !Number.isNaN(distance)),
+  it.each([
+    [{ shape: 'vertical' }, 1],
+    [{ shape: 'vertical', zoom: true }, 0.75],
+    [{ zoom: true }, 0.8],
+  ] as const)('a crop stays in the picture, and holds the ball: %o', (options, mostHeight) => {
+    const plan = planOf(projectWith(...spans), options, features);
+    const sightings = truth.rallies.flatMap((rally) => {
+      const track = atOnce(trackingWithin(features, rally, null));
+      return Array.from(track.x, (x, step) => {
+        const reelMs = toReelTime(plan, rally.startMs + step * STEP_MS);
+        return { x, y: track.y[step]!, window: windowAt(itemAt(plan.items, reelMs)!, reelMs) };
+      }).filter(({ x }) => !Number.isNaN(x));
+    });
+    for (const { x, y, width, height } of sightings.map(({ window }) => window)) {
+      expect(Math.min(x, y, 1 - x - width, 1 - y - height, mostHeight - height)).toBeGreaterThan(
+        -1e-9,
+      );
+    }
+    const held = sightings.filter(
+      ({ x, y, window }) =>
+        x >= window.x &&
+        x <= window.x + window.width &&
+        y >= window.y &&
+        y <= window.y + window.height,
     );
-    expect(away.filter((distance) => distance <= half).length / away.length).toBeGreaterThan(0.95);
+    expect(held.length / sightings.length).toBeGreaterThan(0.95);
   });
 });

@@ -1,9 +1,10 @@
-import { ballSightings } from '../detection/tracking/ball-candidates';
+import { readingSightings } from '../detection/tracking/ball-candidates';
 import { quantile } from '../maths';
 import { crowdBandDb, SILENCE_DB } from '../detection/features/rows';
-import { trackBall } from '../detection/tracking/tracker';
+import { trackingBall, type BallTrack } from '../detection/tracking/tracker';
 import { STEP_MS, type MatchFeatures } from '../detection/types';
 import type { Area } from '../project';
+import type { Sliced } from '../slices';
 import type { Span } from '../span';
 
 /** A cheer starts at the dead ball, and has peaked within this time. */
@@ -25,17 +26,17 @@ export function stepsOf(features: MatchFeatures, span: Span): [first: number, en
 }
 
 /** The ball's track within a span. Its steps count from the span's first. */
-export function trackWithin(
+export function* trackingWithin(
   features: MatchFeatures,
   span: Span,
   court: Area | null,
-): ReturnType<typeof trackBall> {
-  const sightings = ballSightings(features, ...stepsOf(features, span));
+): Sliced<BallTrack> {
+  const sightings = yield* readingSightings(features, ...stepsOf(features, span));
   // Only the sides count: the ball flies far above any area drawn around a court.
   const candidates = sightings.candidates.filter(
     ({ x }) => !court || (court.x <= x && x <= court.x + court.width),
   );
-  return trackBall({ ...sightings, candidates });
+  return yield* trackingBall({ ...sightings, candidates });
 }
 
 function crowdLevel(features: MatchFeatures, span: Span, share: number): number | null {
@@ -48,8 +49,12 @@ function crowdLevel(features: MatchFeatures, span: Span, share: number): number 
   return levels.length ? quantile(levels, share) : null;
 }
 
-export function measureAction(features: MatchFeatures, play: Span, court: Area | null): Action {
-  const { flights, vx, vy, x } = trackWithin(features, play, court);
+export function* measuringAction(
+  features: MatchFeatures,
+  play: Span,
+  court: Area | null,
+): Sliced<Action> {
+  const { flights, vx, vy, x } = yield* trackingWithin(features, play, court);
   const speeds = Array.from(x.keys())
     .filter((step) => !Number.isNaN(x[step]))
     .map((step) => Math.hypot(vx[step] ?? 0, (vy[step] ?? 0) / features.aspect));

@@ -1,12 +1,12 @@
 import type { MatchFeatures } from '../detection/types';
-import { countOf } from '../format';
 import type { Project } from '../project';
 import { ralliesOf } from '../reel/entries';
 import { setPointClips } from '../score/score';
 import { clamp } from '../maths';
+import { atOnce, mapSliced, type Sliced } from '../slices';
 import { lengthOf, type Span } from '../span';
 import { confidenceOf, playSpan } from '../timeline/clip';
-import { measureAction, type Action } from './measure';
+import { measuringAction, type Action } from './measure';
 
 /** Its span is the play itself, without padding. */
 export interface RankedRally extends Span {
@@ -40,7 +40,7 @@ const QUALITIES: readonly Quality[] = [
     of: ({ flights }) => flights,
     weight: 1,
     leastSpread: 1,
-    say: ({ flights }) => countOf(flights, 'ball flight'),
+    say: () => 'lots of back and forth',
   },
   { of: ({ pace }) => pace, weight: 0.5, leastSpread: 0.03, say: () => 'fast play' },
   { of: ({ cheerDb }) => cheerDb, weight: 0.8, leastSpread: 3, say: () => 'a loud cheer' },
@@ -62,15 +62,14 @@ function standing(quality: Quality, all: readonly Facts[]): (facts: Facts) => nu
 }
 
 /** Every rally but those that the user left out by hand, best first. */
-export function rankRallies(project: Project, features: MatchFeatures): RankedRally[] {
+export function* rankingRallies(project: Project, features: MatchFeatures): Sliced<RankedRally[]> {
   const setPoints = setPointClips(project);
-  const measured = ralliesOf(project)
-    .filter((clip) => !clip.leftOut)
-    .map((clip) => {
-      const play = playSpan(clip);
-      const action = measureAction(features, play, project.court);
-      return { clip, play, seconds: lengthOf(play) / 1000, ...action };
-    });
+  const rallies = ralliesOf(project).filter((clip) => !clip.leftOut);
+  const measured = yield* mapSliced(rallies, function* (clip) {
+    const play = playSpan(clip);
+    const action = yield* measuringAction(features, play, project.court);
+    return { clip, play, seconds: lengthOf(play) / 1000, ...action };
+  });
   const scales = QUALITIES.map((quality) => ({ ...quality, rate: standing(quality, measured) }));
 
   const ranked = measured.map(({ clip, play, ...facts }): RankedRally => {
@@ -92,3 +91,6 @@ export function rankRallies(project: Project, features: MatchFeatures): RankedRa
   });
   return ranked.sort((a, b) => b.merit - a.merit || a.startMs - b.startMs);
 }
+
+export const rankRallies = (project: Project, features: MatchFeatures): RankedRally[] =>
+  atOnce(rankingRallies(project, features));

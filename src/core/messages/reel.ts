@@ -1,3 +1,4 @@
+import { formatBytes } from '../format';
 import { formatTime } from '../time';
 import type { Wording } from './wording';
 
@@ -10,10 +11,14 @@ export const REEL = {
 
   missingLetters: ({ names }: { names: readonly string[] }) =>
     `No font on this device has all the letters of "${names.join('" and "')}", so the scoreboard would show boxes in their place.`,
-  overlayNotDrawn: 'This device could not draw the scoreboard.',
-  overlayOutside: 'The scoreboard does not fit the picture.',
+  missingLettersInText: ({ texts }: { texts: readonly string[] }) =>
+    `No font on this device has all the letters of "${texts.join('" and "')}", so the reel would show boxes in their place.`,
+  overlayNotDrawn: 'This device could not draw the scoreboard or the text.',
+  overlayOutside: 'The scoreboard or the text does not fit the picture.',
 
-  notFastStill: 'A still picture has to be drawn anew.',
+  notFastStill: 'A title card or a spotlight has to be drawn.',
+  notFastCaption: 'Captions have to be drawn into the picture.',
+  notFastZoomed: 'Zooming in crops every frame.',
   notFastOverlay: 'The scoreboard has to be drawn into every frame.',
   notFastCropped: 'A vertical reel crops every frame.',
   notFastResized: 'The picture has to be resized.',
@@ -26,7 +31,16 @@ export const REEL = {
   notFastNoKeyFrame: 'No clip holds a key frame from which the picture could be copied.',
   notFastEncoder: 'This device cannot join its own frames to those of the recording.',
   notFastOnPhone: "A phone's own encoder makes every reel, so there is no faster way here.",
+  notFastSizeLimit: 'The picture has to be made smaller to fit the size.',
 
+  reelCannotFit: ({
+    maxBytes,
+    durationMs,
+    mostMs,
+  }: Record<'maxBytes' | 'durationMs' | 'mostMs', number>) =>
+    `A reel of ${formatTime(durationMs)} does not fit in ${formatBytes(maxBytes)}, which holds about ${formatTime(mostMs)} at most. Choose fewer rallies, or allow a larger file.`,
+  reelDamaged: ({ name, places }: { name: string; places: string }) =>
+    `The recording of "${name}" is damaged at ${places}. The reel freezes, smears or falls silent there.`,
   noFramesInReel: 'The recording has no frames in the kept clips.',
   allFramesDamaged: 'The picture of every kept clip is damaged and cannot be decoded.',
   encodingFailed: ({ detail }: { detail: string }) =>

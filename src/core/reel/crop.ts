@@ -2,10 +2,11 @@ import type { MatchFeatures } from '../detection/types';
 import type { Size } from '../geometry';
 import { clamp } from '../maths';
 import type { Clip, Point, Project, Spotlight } from '../project';
+import type { Sliced } from '../slices';
 import type { Span } from '../span';
 import { playSpan } from '../timeline/clip';
-import { followPlay, UNFOLLOWED_ZOOM, type Following } from './follow';
-import { MIDDLE, type Crop } from './items';
+import { followingPlay, unfollowed } from './follow';
+import type { Crop } from './items';
 import type { ReelOptions } from './options';
 import { RING_RADIUS } from './overlays';
 import { keptInside, placementOf } from './placement';
@@ -52,21 +53,20 @@ function throughSpotlights(
 }
 
 /** What a reel shows of a file during a stretch. Undefined if it shows the whole picture. */
-export function cropOf(
+export function* cropOf(
   { clip, spotlights, ...span }: Stretch,
   file: Size,
   { court }: Project,
   { shape, zoom: isClose, size }: Pick<ReelOptions, 'shape' | 'zoom'> & { size: Size },
   features: MatchFeatures | undefined,
-): Crop | undefined {
+): Sliced<Crop | undefined> {
   const fills = isCropped(file, shape);
   if (!fills && !isClose) return undefined;
   const widest = placementOf(file, size, fills).window.width;
   const play = clip ? playSpan(clip) : span;
-  const middle = court ? { x: court.x + court.width / 2, y: court.y + court.height / 2 } : MIDDLE;
-  const { zoom, centreAt }: Following = features
-    ? followPlay(features, { span, play, court, widest, isClose })
-    : { zoom: isClose ? UNFOLLOWED_ZOOM : 1, centreAt: () => middle };
+  const { zoom, centreAt } = features
+    ? yield* followingPlay(features, { span, play, court, widest, isClose })
+    : unfollowed({ court, isClose });
 
   const aim = clip?.aim;
   const path = aim ? () => aim : centreAt;

@@ -1,11 +1,10 @@
 import { z } from 'zod';
-import { resolutionSchema } from '../settings';
+import { cornerSchema, resolutionSchema } from '../settings';
 import { playerSchema } from '../tags';
 
 /** `wide` keeps the recording's own shape, whatever it is; `vertical` crops it to 9:16. */
 export const shapeSchema = z.enum(['wide', 'vertical']);
 
-export const cornerSchema = z.enum(['topLeft', 'topRight', 'bottomLeft', 'bottomRight']);
 export type Corner = z.infer<typeof cornerSchema>;
 export const CORNERS = cornerSchema.options;
 

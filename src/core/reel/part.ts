@@ -3,14 +3,14 @@ import type { Size } from '../geometry';
 import type { Clip, Project } from '../project';
 import { hasScore } from '../score/score';
 import type { Sliced } from '../slices';
-import { piecesOf } from '../source';
+import { piecesOf, type SourceFile } from '../source';
 import { contains, firstIndex, lengthOf, type Span } from '../span';
 import { isSameTag } from '../tags';
 import { makeCut, toReelTime, type Cut, type Segment } from '../timeline/cut';
 import { cropOf, type Stretch } from './crop';
 import { reelEntries, type ReelEntry } from './entries';
 import { scoreboardsOf, type Overlay } from './graphics/graphic';
-import { planItems, type ItemSource, type ReelItem } from './items';
+import { planItems, type Crop, type ReelItem } from './items';
 import type { ReelOptions } from './options';
 import { captionsOf, clearOfRings, ringOver } from './overlays';
 import { needsFeatures, type CardPart, type RalliesPart } from './spec';
@@ -88,11 +88,16 @@ export function* planRallies(
     const entry = entries[firstIndex(entries, ({ matchMs }) => matchMs > span.startMs) - 1];
     const own = spotlights.filter(({ matchMs }) => contains(span, matchMs));
     const stretch: Stretch = { ...span, clip: entry && clips.get(entry.clipId), spotlights: own };
+    const crops = new Map<SourceFile, Crop | undefined>();
+    for (const { file } of piecesOf(project.sources, span))
+      crops.set(file, yield* cropOf(stretch, file, project, look, features));
     const add = (shown: Span, holdMs?: number): void => {
-      const sources = piecesOf(project.sources, shown).map((piece): ItemSource => {
-        const crop = cropOf(stretch, piece.file, project, look, features);
-        return { ...piece, projectId, holdMs, crop };
-      });
+      const sources = piecesOf(project.sources, shown).map((piece) => ({
+        ...piece,
+        projectId,
+        holdMs,
+        crop: crops.get(piece.file),
+      }));
       items.push(...planItems(sources, look.size, items.at(-1)?.reel.endMs ?? startMs));
     };
     for (const footage of divided(span, freezes)) {

@@ -38,6 +38,12 @@ export function placementOf(
   return { window, windowShare: window.width, place };
 }
 
+/** What `placementOf` was given, to place the same window in a picture of another size. */
+export const zoomOf = ({ window }: Placement): { fills: boolean; zoom: number } => ({
+  fills: window.width < window.height,
+  zoom: 1 / window.height,
+});
+
 export const showsAll = ({ window }: Pick<Placement, 'window'>): boolean =>
   window.width === 1 && window.height === 1;
 

@@ -1,5 +1,6 @@
 import type { Project } from '../project';
-import { planReel } from './plan';
+import { atOnce, type Sliced } from '../slices';
+import { planningReel } from './plan';
 import type { RallyPick, ReelSpec } from './spec';
 
 /** File systems allow 255 bytes, a character takes up to four, and the ending needs room too. */
@@ -26,11 +27,16 @@ export interface SeparateReel extends RallyPick {
 }
 
 /** A reel for each rally of a spec, in its order. Each has the spec's options and its opening card. */
-export function separateReels(
+export function* separatingReels(
   projects: readonly [Project, ...Project[]],
   spec: ReelSpec,
-): SeparateReel[] {
-  const { entries } = planReel(projects, { ...spec, shape: 'wide', zoom: false });
+): Sliced<SeparateReel[]> {
+  const { entries } = yield* planningReel(projects, {
+    ...spec,
+    shape: 'wide',
+    zoom: false,
+    scoreboard: false,
+  });
   const cards = spec.parts.slice(0, 1).filter(({ kind }) => kind === 'card');
   const used = new Set<string>();
   return entries.map(({ projectId, clipId, number }) => {
@@ -46,3 +52,6 @@ export function separateReels(
     return { projectId, clipId, number, name, spec: { ...spec, parts } };
   });
 }
+
+export const separateReels = (...given: Parameters<typeof separatingReels>): SeparateReel[] =>
+  atOnce(separatingReels(...given));

@@ -1,4 +1,5 @@
 import type { Size } from '../geometry';
+import { sumOver } from '../maths';
 import type { Resolution } from '../settings';
 import { lengthOf } from '../span';
 import type { ReelOptions } from './options';
@@ -27,20 +28,38 @@ export function reelSize(source: Size, resolution: Resolution, shape: ReelShape 
   return { width: even(width, source.width), height: even(source.height, source.height) };
 }
 
+/** The same shape with its shorter side at most this long. */
+export function sizeWithin({ width, height }: Size, shortSide: number): Size {
+  const scale = Math.min(1, shortSide / Math.min(width, height));
+  return {
+    width: 2 * Math.round((width * scale) / 2),
+    height: 2 * Math.round((height * scale) / 2),
+  };
+}
+
 /** Bits a second for the picture: 8 Mb/s at 1080p30, growing more slowly than pixels and frames. */
 export function bitrateFor(size: Size, fps: number): number {
   const pixels = (size.width * size.height) / (1920 * 1080);
   return Math.round(8e6 * pixels ** 0.8 * Math.sqrt(Math.max(fps, 24) / 30));
 }
 
+export const hasSound = ({ mute, items }: Pick<ReelPlan, 'mute' | 'items'>): boolean =>
+  !mute && items.some(({ file }) => file.hasSound);
+
+/** A reel's size from an encoder that keeps to the plan's bit rate, as a phone's does. */
+export function estimateBytes(plan: ReelPlan): number {
+  const bitrate = plan.bitrate + (hasSound(plan) ? SOUND_BITRATE : 0);
+  return Math.ceil((bitrate * plan.durationMs) / 8000);
+}
+
 /**
- * A reel's size, on the high side. At constant quality a hand-held picture can cost several times
- * what a tripod's does. A fast export copies the source's bit rate, but may have to encode after all.
+ * A reel's size on the high side, for the check of free space. At a constant quality a hand-held
+ * picture can cost several times what a tripod's does, and a fast export copies the camera's rate.
  */
-export function estimateBytes({ items, bitrate, fast }: ReelPlan): number {
+export function mostBytes({ items, bitrate, fast }: ReelPlan): number {
   const encoded = (Math.max(LEAST_ESTIMATE, bitrate) + SOUND_BITRATE) / 8000;
   const bytes = items.map(
     ({ file, reel }) => lengthOf(reel) * Math.max(encoded, fast ? file.size / file.durationMs : 0),
   );
-  return Math.ceil(bytes.reduce((sum, each) => sum + each, 0));
+  return Math.ceil(sumOver(bytes));
 }

@@ -1,16 +1,19 @@
 import { intersect, union, type Span } from '../../core/span';
+import type { Damage } from '../../core/reel/damage';
 import { fileTimeMs } from '../recording/recording';
 import { shownAt, SLACK_S, type Part, type Run } from './schedule';
 
 /** Collects what an export could not decode, on the match's clock. */
 export class DamageLog {
-  private readonly found: Span[] = [];
+  private readonly found = new Map<string, Span[]>();
 
   /** `span` is on the file's clock. Only what lies in the part counts. */
   add({ item }: Part, span: Span): void {
     const own = intersect(item, span);
-    if (own)
-      this.found.push({ startMs: own.startMs + item.offsetMs, endMs: own.endMs + item.offsetMs });
+    if (!own) return;
+    const spans = this.found.get(item.projectId) ?? [];
+    spans.push({ startMs: own.startMs + item.offsetMs, endMs: own.endMs + item.offsetMs });
+    this.found.set(item.projectId, spans);
   }
 
   /** Notes each frame of a run that is not among those that reached the reel, by their times there. */
@@ -28,7 +31,9 @@ export class DamageLog {
     });
   }
 
-  get spans(): Span[] {
-    return union(this.found);
+  get spans(): Damage[] {
+    return [...this.found].flatMap(([projectId, spans]) =>
+      union(spans).map((span) => ({ ...span, projectId })),
+    );
   }
 }

@@ -3,7 +3,7 @@ import type { Box, Size } from '../../core/geometry';
 import { clamp } from '../../core/maths';
 import type { Point } from '../../core/project';
 import type { ReelItem } from '../../core/reel/items';
-import { placementOf, type Placement } from '../../core/reel/placement';
+import { placementOf, zoomOf, type Placement } from '../../core/reel/placement';
 import type { Picture } from '../recording/recording';
 import type { Colour } from './yuv';
 
@@ -31,10 +31,11 @@ export function shownSize(picture: Picture, sample: VideoSample): Size {
 }
 
 /** The item's own placement, unless a frame has another shape than was planned for. */
-export const placementFor = (item: ReelItem, shown: Size, reel: Size): Placement =>
-  shown.width * item.file.height === shown.height * item.file.width
-    ? item
-    : placementOf(shown, reel, item.window.width < item.window.height, 1 / item.window.height);
+export function placementFor(item: ReelItem, shown: Size, reel: Size): Placement {
+  if (shown.width * item.file.height === shown.height * item.file.width) return item;
+  const { fills, zoom } = zoomOf(item);
+  return placementOf(shown, reel, fills, zoom);
+}
 
 export function framingOf(
   picture: Pick<Picture, 'rotation' | 'flip' | 'isInterlaced'> & {

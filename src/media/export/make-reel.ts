@@ -1,29 +1,29 @@
 import { messageOf, ReelError, throwIfCancelled } from '../../core/errors';
 import { clamp } from '../../core/maths';
+import { overheadBytes } from '../../core/reel/budget';
 import { whyNotFast, type NotFastReason } from '../../core/reel/fast';
-import type { ReelItem } from '../../core/reel/items';
-import type { Control, ExportRequest, ExportResult } from '../engine';
-import { openRecording } from '../recording/open/open';
-import type { Recording } from '../recording/recording';
+import type { Control, ExportRequest, ExportResult, SizeRequest } from '../engine';
 import { highestId, RENUMBERED_IDS, type ParameterSets } from '../h264/avc';
 import { changesSize, copiableSets, whyNotCopiable } from './fast';
 import { turned } from './framing';
 import { encodeRun, type Job } from './pictures';
 import type { PictureFormat, Platform } from './platform';
+import { withRecordings, type Recordings } from './recordings';
+import { sampledBytes } from './sample-size';
 import { scheduleItems, type Schedule } from './schedule';
-import { correctRange } from './true-range';
+import { soundFormatOf } from './soundtrack';
 import { writeMp4, type Recipe } from './write-mp4';
 import { BT709 } from './yuv';
 
-type Setting = Omit<Job, 'format'> & { readonly recordings: ReadonlyMap<string, Recording> };
+type Setting = Omit<Job, 'format'> & { readonly recordings: Recordings };
 
 async function scheduleOf(
   { request, platform, recordings, signal }: Setting,
   copies: boolean,
 ): Promise<Schedule> {
-  const recordingOf = ({ file }: ReelItem): Recording => recordings.get(file.uri)!;
-  const schedule = await scheduleItems(request.items, recordingOf, {
+  const schedule = await scheduleItems(request.items, (item) => recordings.get(item)!, {
     copies,
+    maxFps: request.budget?.maxFps ?? Infinity,
     concurrency: platform.concurrency,
     signal,
   });
@@ -34,13 +34,13 @@ async function scheduleOf(
 const rateOf = ({ fps }: Schedule): number => clamp(Math.round(fps), 1, 240);
 
 async function ordinaryRecipe(setting: Setting): Promise<Recipe> {
-  const { width, height, bitrate } = setting.request;
+  const { width, height, bitrate, budget } = setting.request;
   const schedule = await scheduleOf(setting, false);
   // Players guess at an untagged picture, and should guess the same for its reel.
   const isTagged = schedule.parts.some(({ period }) => period.config.colorSpace?.matrix);
   const colour = isTagged ? BT709 : {};
   const format = { width, height, bitrate, colour, fps: rateOf(schedule), besideCopies: false };
-  return { schedule, format, copying: null };
+  return { schedule, format: { ...format, keepsToBitrate: !!budget }, copying: null };
 }
 
 /** The sets that our encoder uses, which the index declares before it is known where they occur. */
@@ -53,7 +53,7 @@ async function trialSets(schedule: Schedule, job: Job): Promise<ParameterSets | 
 /** How to make a fast export, or why it cannot be made. */
 async function fastRecipe(setting: Setting): Promise<Recipe | NotFastReason> {
   const { request } = setting;
-  const recordings = [...setting.recordings.values()];
+  const recordings = [...new Set(setting.recordings.values())];
   const obstacle =
     whyNotFast(request) ??
     whyNotCopiable(
@@ -93,40 +93,61 @@ function checkOverlays({ overlays, width, height }: ExportRequest): void {
   if (!fits) throw new ReelError('invalid', { id: 'overlayOutside' });
 }
 
-/** `MediaEngine.export`, for either platform. */
-export async function makeReel(
-  request: ExportRequest,
-  platform: Platform,
-  { signal = new AbortController().signal, onProgress }: Control = {},
-): Promise<ExportResult> {
-  const recordings = new Map<string, Recording>();
+/** Opens a request's files, finds how its reel can be made, and words whatever `work` fails with. */
+async function withRecipe<T>(
+  job: Omit<Job, 'format'>,
+  work: (recipe: Recipe, notFastBecause: NotFastReason | null) => Promise<T>,
+): Promise<T> {
+  const { request, platform, signal } = job;
   try {
     throwIfCancelled(signal);
     checkOverlays(request);
-    for (const { file } of request.items) {
-      if (!recordings.has(file.uri))
-        recordings.set(file.uri, await openRecording(platform.host, file.uri));
-    }
-    for (const { periods } of recordings.values()) {
-      for (const period of periods) await correctRange(period);
-    }
-    const setting = { request, platform, signal, recordings };
-    const fast = request.fast && recordings.size > 0 ? await fastRecipe(setting) : null;
-    const recipe = fast && 'schedule' in fast ? fast : await ordinaryRecipe(setting);
-    const { bytes, damaged } = await writeMp4(recipe, setting, onProgress);
-    const durationMs = Math.round(recipe.schedule.durationS * 1000);
-    return {
-      durationMs,
-      bytes,
-      notFastBecause: fast && 'id' in fast ? fast : null,
-      ...(damaged.length > 0 && { damaged }),
-    };
+    return await withRecordings(request.items, platform.host, signal, async (recordings) => {
+      const setting = { ...job, recordings };
+      const fast = request.fast && recordings.size > 0 ? await fastRecipe(setting) : null;
+      return fast && 'schedule' in fast
+        ? work(fast, null)
+        : work(await ordinaryRecipe(setting), fast);
+    });
   } catch (error) {
     throwIfCancelled(signal);
     if (error instanceof ReelError) throw error;
     const detail = messageOf(error).split('\n')[0]!;
     throw new ReelError('codec', { id: 'encodingFailed', detail }, { cause: error });
-  } finally {
-    for (const recording of recordings.values()) recording.close();
   }
+}
+
+/** `MediaEngine.export`, for either platform. */
+export function makeReel(
+  request: ExportRequest,
+  platform: Platform,
+  { signal = new AbortController().signal, onProgress }: Control = {},
+): Promise<ExportResult> {
+  const job = { request, platform, signal };
+  return withRecipe(job, async (recipe, notFastBecause) => {
+    const { bytes, damaged } = await writeMp4(recipe, job, onProgress);
+    const durationMs = Math.round(recipe.schedule.durationS * 1000);
+    return { durationMs, bytes, notFastBecause, ...(damaged.length > 0 && { damaged }) };
+  });
+}
+
+/** `MediaEngine.estimate`, for either platform. It opens no file to write. */
+export function estimateSize(
+  wanted: SizeRequest,
+  platform: Platform,
+  { signal = new AbortController().signal }: Control = {},
+): Promise<number> {
+  const job = {
+    request: { ...wanted, overlays: [], chapters: [], targetUri: '' },
+    platform,
+    signal,
+  };
+  return withRecipe(job, async ({ schedule, format }) => {
+    const sound = soundFormatOf(schedule.parts, wanted);
+    const overhead = overheadBytes(
+      { items: wanted.items, mute: !sound, durationMs: 1000 * schedule.durationS },
+      { soundBitrate: sound?.bitrate ?? 0, maxFps: Infinity },
+    );
+    return Math.round(overhead + (await sampledBytes(schedule.runs, { ...job, format })));
+  });
 }

@@ -1,6 +1,7 @@
-import { EncodedPacketSink, VideoSampleSink, type VideoSample } from 'mediabunny';
+import { EncodedPacketSink, VideoSample, VideoSampleSink } from 'mediabunny';
 import { ReelError, throwIfCancelled } from '../../core/errors';
 import { windowCentreAt } from '../../core/reel/items';
+import { firstIndex } from '../../core/span';
 import type { ExportRequest } from '../engine';
 import {
   isPrivateData,
@@ -15,8 +16,9 @@ import {
 } from '../h264/avc';
 import { framingOf, placementFor, shownSize, type Framing } from './framing';
 import { plannedTime, shownAt, SLACK_S, type Run } from './schedule';
-import type { EncoderChoice, PictureFormat, Platform } from './platform';
-import { spriteReader } from './sprite';
+import type { EncoderChoice, FrameLayout, PictureFormat, Platform } from './platform';
+import { blend, spriteReader } from './sprite';
+import { blackPicture, BT709 } from './yuv';
 
 /** One frame of the reel. They travel in decoding order. */
 export interface Picture {
@@ -67,40 +69,61 @@ async function* decode({ part, times }: Run): AsyncGenerator<VideoSample> {
   }
 }
 
-/** A run's frames with their timestamps. A still's one frame comes again for each of its times. */
-async function* framesOf(run: Run): AsyncGenerator<[sample: VideoSample, timestampS: number]> {
-  const isStill = run.part.item.kind === 'still';
+type Frame = [sample: VideoSample, timestampS: number, layout: FrameLayout | null];
+
+/** A run's frames, and how to lay each out. A still's one frame comes again for each of its times. */
+async function* framesOf(run: Run, { request, platform, format }: Job): AsyncGenerator<Frame> {
+  const { period, item, step } = run.part;
+  const framings = new Map<number, Framing>();
+  const spriteAt = spriteReader(request.overlays, platform);
+  async function layoutOf(sample: VideoSample, timestampS: number): Promise<FrameLayout> {
+    const size = shownSize(period, sample);
+    const shape = size.width / size.height;
+    if (!framings.has(shape))
+      framings.set(shape, framingOf(period, placementFor(item, size, request)));
+    const plannedMs = plannedTime(run.part, timestampS);
+    const centre = windowCentreAt(item, plannedMs);
+    return { framing: framings.get(shape)!, centre, sprite: await spriteAt(plannedMs) };
+  }
+  const isKept = (timestampS: number): boolean =>
+    step === 1 ||
+    run.times[firstIndex(run.times, (time) => time > timestampS - SLACK_S)]! < timestampS + SLACK_S;
+
+  const isStill = item.kind === 'still';
   for await (const sample of decode(isStill ? { ...run, times: run.times.slice(0, 1) } : run)) {
-    for (const timestampS of isStill ? run.times : [sample.timestamp]) yield [sample, timestampS];
+    for (const timestampS of isStill ? run.times : [sample.timestamp].filter(isKept))
+      yield [sample, timestampS, format.besideCopies ? null : await layoutOf(sample, timestampS)];
+  }
+}
+
+/** A card is drawn once, on black. Nothing is decoded for it, so no damage can lose it. */
+async function* cardFrames(run: Run, { request, platform }: Job): AsyncGenerator<Frame> {
+  const { bytes, planes } = blackPicture(request);
+  const sprite = await spriteReader(request.overlays, platform)(run.part.plannedMs);
+  if (sprite) blend(planes, sprite);
+  const { width: codedWidth, height: codedHeight } = request;
+  const shape = { format: 'I420', codedWidth, codedHeight, colorSpace: BT709 } as const;
+  const sample = new VideoSample(bytes, { ...shape, timestamp: 0 });
+  try {
+    for (const timestampS of run.times) yield [sample, timestampS, null];
+  } finally {
+    sample.close();
   }
 }
 
 async function encodeWith(
   choice: EncoderChoice,
   run: Run,
-  { request, platform, format, signal }: Job,
+  job: Job,
   onFrame?: () => void,
 ): Promise<EncodedRun> {
-  const { period, item } = run.part;
-  const framings = new Map<number, Framing>();
-  const framingFor = (sample: VideoSample): Framing => {
-    const size = shownSize(period, sample);
-    const shape = size.width / size.height;
-    if (!framings.has(shape))
-      framings.set(shape, framingOf(period, placementFor(item, size, request)));
-    return framings.get(shape)!;
-  };
-  const spriteAt = spriteReader(request.overlays, platform);
+  const { platform, format, signal } = job;
+  const source = run.part.item.isCovered ? cardFrames : framesOf;
   const encoder = await platform.openPictureEncoder(format, choice);
   try {
     const frames: Pick<Picture, 'reelS' | 'isPatched'>[] = [];
-    for await (const [sample, timestampS] of framesOf(run)) {
+    for await (const [sample, timestampS, layout] of source(run, job)) {
       throwIfCancelled(signal);
-      const plannedMs = plannedTime(run.part, timestampS);
-      const centre = windowCentreAt(item, plannedMs);
-      const layout = format.besideCopies
-        ? null
-        : { framing: framingFor(sample), centre, sprite: await spriteAt(plannedMs) };
       const { isPatched } = await encoder.add(sample, layout);
       frames.push({ reelS: shownAt(run, timestampS), isPatched });
       onFrame?.();

@@ -17,6 +17,9 @@ export interface Platform {
   decodePng(png: Uint8Array, size: Size): Promise<Uint8ClampedArray>;
 }
 
+/** The longest time between two key frames of a run. */
+export const KEY_INTERVAL_S = 10;
+
 export type EncoderChoice = 'fastest' | 'software';
 
 /** Its calls reject with a `ReelError`. */
@@ -30,6 +33,8 @@ export interface PictureFormat extends Size {
   /** Guides rate control only. Frames get their real times in the MP4. */
   readonly fps: number;
   readonly bitrate: number;
+  /** Even an encoder that could hold a constant quality is to keep to `bitrate`. */
+  readonly keepsToBitrate?: boolean;
   readonly colour: VideoColorSpaceInit;
   /** The frames will sit between copied ones, so they need to be finer, and in display order. */
   readonly besideCopies: boolean;

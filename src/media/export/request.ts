@@ -1,4 +1,5 @@
 import type { Box } from '../../core/geometry';
+import type { Budget } from '../../core/reel/budget';
 import { layOut } from '../../core/reel/graphics/graphic';
 import type { Drawing } from '../../core/reel/graphics/shapes';
 import type { ReelPlan } from '../../core/reel/plan';
@@ -36,11 +37,11 @@ async function paintOverlays(plan: ReelPlan, painter: Painter): Promise<OverlayI
 
 /** Turns a plan into what an engine takes. The painter is loaded only if there is something to paint. */
 export async function exportRequestFor(
-  plan: ReelPlan,
+  plan: ReelPlan & { readonly budget?: Budget },
   targetUri: string,
   loadPainter: () => Promise<Painter>,
 ): Promise<ExportRequest> {
-  const { width, height, bitrate, fast, mute, items, chapters } = plan;
+  const { width, height, bitrate, fast, mute, budget, items, chapters } = plan;
   const overlays = plan.overlays.length ? await paintOverlays(plan, await loadPainter()) : [];
-  return { width, height, bitrate, fast, mute, items, chapters, overlays, targetUri };
+  return { width, height, bitrate, fast, mute, budget, items, chapters, overlays, targetUri };
 }

@@ -1,6 +1,7 @@
 import { EncodedPacketSink, type EncodedPacket } from 'mediabunny';
 import { throwIfCancelled } from '../../core/errors';
-import { clamp } from '../../core/maths';
+import { clamp, sumOver } from '../../core/maths';
+import { frameStep } from '../../core/reel/budget';
 import type { ReelItem } from '../../core/reel/items';
 import { contains, firstIndex, intersect, lengthOf, type Span } from '../../core/span';
 import { packetsAround } from '../recording/frame-index';
@@ -23,6 +24,8 @@ export interface Part {
   readonly startS: number;
   readonly endS: number;
   readonly reelStartS: number;
+  /** One frame in so many is kept. */
+  readonly step: number;
 }
 
 /** Consecutive frames of a part that need no others: the unit of work. */
@@ -32,6 +35,8 @@ export interface Run {
   readonly times: readonly number[];
   /** Whether its frames go into the reel as they are. The first is then a key frame. */
   readonly isCopied: boolean;
+  /** The size of its frames, if they are copied. */
+  readonly copiedBytes?: number;
   /** When it shows. It lasts until the next run, through any gap that has no frames. */
   readonly reelStartS: number;
 }
@@ -86,7 +91,7 @@ async function copiable(
   period: Period,
   { packets, places }: Packets,
   times: readonly number[],
-): Promise<{ from: number; count: number } | null> {
+): Promise<{ from: number; count: number; bytes: number } | null> {
   const sink = new EncodedPacketSink(period.video);
   for (const [start, key] of packets.entries()) {
     if (key.type !== 'key') continue;
@@ -100,7 +105,8 @@ async function copiable(
       latestS = Math.max(latestS, timestamp);
       if (latestS === times[from + n - start]) count = n - start + 1;
     }
-    return { from, count };
+    const bytes = sumOver(packets.slice(start, start + count).map(({ byteLength }) => byteLength));
+    return { from, count, bytes };
   }
   return null;
 }
@@ -146,8 +152,11 @@ async function runsOf(
   times: readonly number[],
   { copies, ...sharing }: { copies: boolean; afterS: number; concurrency: number },
 ): Promise<Run[]> {
+  // Where frames are dropped, the first that is kept after a key frame does as well.
   const keys = new Set(
-    found.packets.filter(({ type }) => type === 'key').map((key) => key.timestamp),
+    found.packets
+      .filter(({ type }) => type === 'key')
+      .flatMap((key) => times[firstIndex(times, (time) => time >= key.timestamp)] ?? []),
   );
   const frames = { times, keys, ...sharing };
   const copy = copies ? await copiable(part.period, found, times) : null;
@@ -164,6 +173,7 @@ async function runsOf(
       part,
       times: times.slice(start, end),
       isCopied: start === copy?.from,
+      copiedBytes: start === copy?.from ? copy.bytes : undefined,
       reelStartS: start === 0 ? part.reelStartS : reelTimeOf(part, times[start]!),
     };
   });
@@ -178,15 +188,16 @@ async function stillRun(
   recording: Recording,
   period: Period,
   reelStartS: number,
+  step: number,
 ): Promise<Run> {
   const [sink, options] = [new EncodedPacketSink(period.video), { metadataOnly: true }];
   const frame =
     (await sink.getPacket(trackTime(period, item.endMs) - 1e-6, options)) ??
     (await sink.getFirstPacket(options));
-  const [startS, { fps }] = [frame?.timestamp ?? 0, item.file];
+  const [startS, fps] = [frame?.timestamp ?? 0, item.file.fps / step];
   const length = Math.max(1, Math.round((lengthOf(item.reel) * fps) / 1000));
   const [plannedMs, endS] = [item.reel.startMs, startS + length / fps];
-  const part = { item, recording, period, plannedMs, startS, endS, reelStartS };
+  const part = { item, recording, period, plannedMs, startS, endS, reelStartS, step };
   const times = Array.from({ length }, (_, n) => startS + n / fps);
   return { part, times, isCopied: false, reelStartS };
 }
@@ -198,7 +209,12 @@ async function stillRun(
 export async function scheduleItems(
   items: readonly ReelItem[],
   recordingOf: (item: ReelItem) => Recording,
-  { copies, concurrency, signal }: { copies: boolean; concurrency: number; signal: AbortSignal },
+  {
+    copies,
+    concurrency,
+    maxFps,
+    signal,
+  }: { copies: boolean; concurrency: number; maxFps: number; signal: AbortSignal },
 ): Promise<Schedule> {
   const [parts, runs, frameLengths] = [[] as Part[], [] as Run[], [] as number[]];
   const totalMs = items.at(-1)?.reel.endMs ?? 0;
@@ -209,8 +225,9 @@ export async function scheduleItems(
   for (const { item, period, span } of spans) {
     throwIfCancelled(signal);
     const recording = recordingOf(item);
+    const step = frameStep(item.file.fps, maxFps);
     if (item.kind === 'still') {
-      const run = await stillRun(item, recording, period, durationS);
+      const run = await stillRun(item, recording, period, durationS, step);
       parts.push(run.part);
       runs.push(run);
       durationS += run.part.endS - run.part.startS;
@@ -218,7 +235,10 @@ export async function scheduleItems(
     }
     const plannedMs = item.reel.startMs + span.startMs - item.startMs;
     const found = await packetsOf(period, span);
-    const times = found.packets.map(({ timestamp }) => timestamp).sort((a, b) => a - b);
+    const times = found.packets
+      .map(({ timestamp }) => timestamp)
+      .sort((a, b) => a - b)
+      .filter((_, n) => n % step === 0);
     if (!times.length && lengthOf(span) <= MAX_SNAP_S * 1000) continue;
 
     const snap = (timeMs: number, frameS = Infinity): number => {
@@ -229,7 +249,7 @@ export async function scheduleItems(
     // An edit list may end a period within its last frame.
     const isTrimmed = fileTimeMs(period, found.untilS) > period.endMs;
     const endS = snap(span.endMs, isTrimmed ? Infinity : found.untilS);
-    const part = { item, recording, period, plannedMs, startS, endS, reelStartS: durationS };
+    const part = { item, recording, period, plannedMs, startS, endS, reelStartS: durationS, step };
     parts.push(part);
     const afterS = (totalMs - plannedMs - lengthOf(span)) / 1000;
     for (const run of await runsOf(part, found, times, { copies, afterS, concurrency }))

@@ -1,5 +1,5 @@
 import { ReelError, throwIfCancelled } from '../../core/errors';
-import type { Span } from '../../core/span';
+import type { Damage } from '../../core/reel/damage';
 import type { Period } from '../recording/recording';
 import type { ParameterSets } from '../h264/avc';
 import { DamageLog } from './damage-log';
@@ -7,6 +7,7 @@ import { inOrder, type InOrder } from './in-order';
 import { Mp4Writer } from './mp4-writer';
 import { copyRun, encodeRun, type EncodedRun, type Job, type Picture } from './pictures';
 import type { PictureFormat } from './platform';
+import { RateKeeper } from './rate-keeper';
 import { scheduledTime, shownAt, SLACK_S, type Run, type Schedule } from './schedule';
 import { soundFormatOf, soundTasks } from './soundtrack';
 
@@ -97,7 +98,7 @@ export async function writeMp4(
   recipe: Recipe,
   { request, platform, signal }: Omit<Job, 'format'>,
   onProgress?: (share: number) => void,
-): Promise<{ bytes: number; damaged: Span[] }> {
+): Promise<{ bytes: number; damaged: Damage[] }> {
   const damage = new DamageLog();
   const { schedule, format, copying } = recipe;
   const undo: (() => Promise<unknown>)[] = [];
@@ -133,10 +134,14 @@ export async function writeMp4(
       ? soundTasks(schedule.parts, soundFormat, encoder, (part, span) => damage.add(part, span))
       : [];
     const sound = inOrder(blocks, { concurrency: 2, ahead: SOUND_BLOCKS_AHEAD });
+    const keeper = format.keepsToBitrate ? new RateKeeper(schedule, format) : null;
+    const encode = (run: Run): Promise<EncodedRun> => {
+      const encodeAs = (own: PictureFormat): Promise<EncodedRun> =>
+        encodeRun(run, { ...job, format: own }, () => count(run));
+      return keeper ? keeper.encode(run, encodeAs) : encodeAs(format);
+    };
     const pictures = inOrder(
-      schedule.runs
-        .filter((run) => !run.isCopied)
-        .map((run) => () => encodeRun(run, job, () => count(run))),
+      schedule.runs.filter((run) => !run.isCopied).map((run) => () => encode(run)),
       { concurrency: platform.concurrency, ahead: 2 * platform.concurrency + 2 },
     );
     undo.push(() => Promise.all([sound.stop(), pictures.stop()]));

@@ -1,10 +1,11 @@
 import { ReelError } from '../../../core/errors';
 import { BrowserPainter } from './painter';
-import type {
-  EncodedPicture,
-  EncoderChoice,
-  PictureEncoder,
-  PictureFormat,
+import {
+  KEY_INTERVAL_S,
+  type EncodedPicture,
+  type EncoderChoice,
+  type PictureEncoder,
+  type PictureFormat,
 } from '../../export/platform';
 
 /** High, Main and Constrained Baseline, as codec strings begin. */
@@ -19,7 +20,6 @@ const LEVELS = [
   { id: 52, rate: 2_073_600, size: 36_864, bitrate: 300e6 },
   { id: 62, rate: Infinity, size: Infinity, bitrate: Infinity },
 ];
-const KEY_INTERVAL_S = 10;
 const MAX_QUEUED = 2;
 
 /** Above this, each frame shows so briefly that the coarser quantiser does for all of them. */
@@ -31,16 +31,18 @@ const MAX_LAYERED_FPS = 40;
  * spends bits where the play needs them, much as x264's constant quality does.
  */
 function rateControls(
-  { bitrate, fps, besideCopies }: PictureFormat,
+  { bitrate, fps, besideCopies, keepsToBitrate }: PictureFormat,
   choice: EncoderChoice,
 ): Partial<VideoEncoderConfig>[] {
   const scalabilityMode = fps <= MAX_LAYERED_FPS || besideCopies ? 'L1T2' : 'L1T1';
-  const isChromium = 'userAgentData' in navigator;
+  const holdsQuality = 'userAgentData' in navigator && !keepsToBitrate;
   return [
     ...(choice === 'fastest'
       ? [{ hardwareAcceleration: 'prefer-hardware', bitrate } as const]
       : []),
-    ...(isChromium ? [{ hardwareAcceleration: 'prefer-software', scalabilityMode } as const] : []),
+    ...(holdsQuality
+      ? [{ hardwareAcceleration: 'prefer-software', scalabilityMode } as const]
+      : []),
     { bitrate },
   ];
 }

@@ -1,11 +1,11 @@
 import { registerAacEncoder } from '@mediabunny/aac-encoder';
 import { AudioSample, AudioSampleSource, canEncodeAudio, Quality } from 'mediabunny';
 import type { Size } from '../../../core/geometry';
-import type { Control, ExportRequest, ExportResult } from '../../engine';
+import type { Control, ExportRequest, ExportResult, SizeRequest } from '../../engine';
 import type { Host } from '../../recording/host';
 import { openPictureEncoder } from './picture-encoder';
-import { makeReel } from '../../export/make-reel';
-import type { ReelFile, SoundEncoder, SoundFormat } from '../../export/platform';
+import { estimateSize, makeReel } from '../../export/make-reel';
+import type { Platform, ReelFile, SoundEncoder, SoundFormat } from '../../export/platform';
 import { writing } from '../../export/write-failure';
 
 /** Software codecs have threads of their own, hardware allows few sessions, and each holds frames. */
@@ -63,13 +63,34 @@ async function decodePng(png: Uint8Array, { width, height }: Size): Promise<Uint
   return context.getImageData(0, 0, width, height).data;
 }
 
-export function exportInBrowser(
+const platformOf = (host: Host, open: Platform['openFile']): Platform => ({
+  host,
+  concurrency: Math.min(MAX_WORKERS, navigator.hardwareConcurrency),
+  openFile: open,
+  openPictureEncoder,
+  openSoundEncoder,
+  decodePng,
+});
+
+export const exportInBrowser = (
   host: Host,
   target: FileSystemFileHandle,
   request: ExportRequest,
   control?: Control,
-): Promise<ExportResult> {
-  const concurrency = Math.min(MAX_WORKERS, navigator.hardwareConcurrency);
-  const platform = { host, concurrency, openPictureEncoder, openSoundEncoder, decodePng };
-  return makeReel(request, { ...platform, openFile: () => openFile(target) }, control);
-}
+): Promise<ExportResult> =>
+  makeReel(
+    request,
+    platformOf(host, () => openFile(target)),
+    control,
+  );
+
+export const estimateInBrowser = (
+  host: Host,
+  request: SizeRequest,
+  control?: Control,
+): Promise<number> =>
+  estimateSize(
+    request,
+    platformOf(host, () => Promise.reject(new Error('An estimate writes nothing.'))),
+    control,
+  );

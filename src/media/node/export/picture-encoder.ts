@@ -19,19 +19,19 @@ import {
 } from 'node-av/lib';
 import type { CodecOptions } from '../libav';
 import { NodePainter } from './painter';
-import type {
-  EncodedPicture,
-  EncoderChoice,
-  PictureEncoder,
-  PictureFormat,
-  Platform,
+import {
+  KEY_INTERVAL_S,
+  type EncodedPicture,
+  type EncoderChoice,
+  type PictureEncoder,
+  type PictureFormat,
+  type Platform,
 } from '../../export/platform';
 
 /** Hardware encoders that take frames from ordinary memory. One that is absent fails to open. */
 const HARDWARE = ['h264_videotoolbox', 'h264_nvenc', 'h264_amf'];
 /** The few frames beside a copy add little to the size, and one quantiser needs no look-ahead. */
 const EDGE_QUANTISER = 18;
-const KEY_INTERVAL_S = 10;
 
 /** FFmpeg's names for colour tags, where they differ from those of WebCodecs. */
 const TAG_NAMES: Record<string, string> = { 'bt2020-ncl': 'bt2020nc' };
@@ -52,12 +52,17 @@ export function colourOptions({ colour }: Pick<PictureFormat, 'colour'>): CodecO
  * Measured on match footage against the `veryfast` preset: its look-ahead is what keeps a still
  * court cheap, while its finer searches cost a third of the time and save little.
  */
-function x264Options({ besideCopies }: PictureFormat, threads: number): CodecOptions {
+function x264Options(format: PictureFormat, threads: number): CodecOptions {
   const tuning = ['mbtree=1', 'rc-lookahead=8', 'sync-lookahead=1', 'b-adapt=0', 'chroma-me=0'];
   const steady = ['weightp=0', 'scenecut=0', 'stitchable=1', 'force-cfr=1'];
+  // Where bits are scarce, the finer searches and a longer look-ahead are worth their time.
+  if (format.keepsToBitrate) {
+    const params = ['subme=4', 'rc-lookahead=24', 'ratetol=0.5', ...steady].join(':');
+    return { preset: 'veryfast', b: format.bitrate, bf: 3, threads, 'x264-params': params };
+  }
   return {
     preset: 'superfast',
-    ...(besideCopies ? { qp: EDGE_QUANTISER, bf: 0 } : { crf: 20.3, bf: 3 }),
+    ...(format.besideCopies ? { qp: EDGE_QUANTISER, bf: 0 } : { crf: 20.3, bf: 3 }),
     threads,
     'x264-params': [...tuning, ...steady].join(':'),
   };

@@ -1,11 +1,11 @@
 import { closeSync, openSync, writeSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
+import { availableParallelism, devNull } from 'node:os';
 import { setImmediate } from 'node:timers/promises';
 import type { Size } from '../../../core/geometry';
-import type { Control, ExportRequest, ExportResult } from '../../engine';
+import type { Control, ExportRequest, ExportResult, SizeRequest } from '../../engine';
 import { registerNodeCodecs } from '../codecs';
 import { nodeHost } from '../host';
-import { makeReel } from '../../export/make-reel';
+import { estimateSize, makeReel } from '../../export/make-reel';
 import { pictureEncoderOpener } from './picture-encoder';
 import { openSoundEncoder } from './sound-encoder';
 import type { Platform, ReelFile } from '../../export/platform';
@@ -46,7 +46,7 @@ async function decodePng(png: Uint8Array, { width, height }: Size): Promise<Uint
   return context.getImageData(0, 0, width, height).data;
 }
 
-export function nodePlatform(request: ExportRequest): Platform {
+export function nodePlatform(request: Size & { readonly targetUri: string }): Platform {
   registerNodeCodecs();
   const cores = availableParallelism();
   // Each encoder spreads over the cores by itself. A second fills the time while one starts or ends,
@@ -65,3 +65,6 @@ export function nodePlatform(request: ExportRequest): Platform {
 
 export const exportOnNode = (request: ExportRequest, control?: Control): Promise<ExportResult> =>
   makeReel(request, nodePlatform(request), control);
+
+export const estimateOnNode = (request: SizeRequest, control?: Control): Promise<number> =>
+  estimateSize(request, nodePlatform({ ...request, targetUri: devNull }), control);
