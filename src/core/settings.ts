@@ -31,6 +31,8 @@ export const settingsSchema = z.object({
   exportResolution: resolutionSchema.default('source'),
   /** The last one chosen: a club's camera shows its own board in the same corner of every match. */
   scoreboardCorner: cornerSchema.default('topLeft'),
+  /** How Projects is sorted. */
+  projectOrder: z.enum(['edited', 'recorded', 'name']).default('edited'),
   /** The players and the user's own plays, which every project offers. */
   tags: z.array(tagSchema).readonly().default([]),
 });
