@@ -145,6 +145,10 @@ export async function openBrowserEngine(): Promise<DrivenBrowserEngine> {
       await saveReel(request.targetUri);
       return result;
     },
+    async estimate(request, control) {
+      for (const { file } of request.items) await pick(file.uri);
+      return call('estimate', [request], control);
+    },
     async close() {
       await browser.close();
       server.close();

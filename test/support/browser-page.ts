@@ -1,7 +1,7 @@
 // The page's side of `browser-engine.ts`: the web app's engine with no app around it.
 import { ReelError } from '../../src/core/errors';
 import type { Span } from '../../src/core/span';
-import type { Control, ExportRequest, StepRange } from '../../src/media/engine';
+import type { Control, ExportRequest, SizeRequest, StepRange } from '../../src/media/engine';
 import { createBrowserEngine } from '../../src/media/browser/engine';
 
 declare function reportProgress(callId: number, share: number): void;
@@ -69,6 +69,7 @@ const methods = {
     return { picture: base64(picture), sound: sound && base64(sound), damaged };
   },
   export: (control: Control, request: ExportRequest) => engine.export(request, control),
+  estimate: (control: Control, request: SizeRequest) => engine.estimate!(request, control),
   async downloadReel() {
     const href = URL.createObjectURL(await (await reel()).getFile());
     Object.assign(document.createElement('a'), { href, download: 'reel.mp4' }).click();
