@@ -26,6 +26,7 @@ const [SPARE_SPURIOUS, MOST_MISSED] = [2, 5];
 const SPURIOUS_AT_FIRST = 0.005;
 /** Further than this below a score, a team cannot have reached it by any miscount. */
 const OUT_OF_REACH = 8;
+const NO_CHANCES: Pair = [0, 0];
 
 export const expectedScoreOf = ([a, b]: Pair): ExpectedScore => ({
   a,
@@ -57,50 +58,42 @@ export const pointsPlayed = ({ a, b }: ExpectedScore): number => Math.round(a + 
 export function miscountChance(miscount: number, { missed, spurious }: ExpectedScore): number {
   const rate = miscount < 0 ? spurious : missed;
   let chance = Math.exp(-missed - spurious);
-  for (let n = 1; n <= Math.abs(miscount); n++) chance *= rate / n;
+  for (let n = 1, most = Math.abs(miscount); n <= most; n++) chance *= rate / n;
   return chance;
 }
 
-/** The chance that a team which seems to have `points` has `wanted`, if `miscount` points were missed. */
-function countChance(
-  expected: ExpectedScore,
-  points: number,
-  wanted: number,
-  miscount: number,
-): number {
-  const variance = Math.max(LEAST_VARIANCE, expected.variance + Math.abs(miscount) / 4);
-  const away = wanted - points - miscount / 2;
-  return Math.exp((-0.5 * away * away) / variance) * Math.sqrt(LEAST_VARIANCE / variance);
-}
-
-/** Sums over miscounts. `wantedOf` gives a team's points from the total, or null if none will do. */
-function chanceOfPoints(
-  expected: ExpectedScore,
-  points: number,
-  wantedOf: (total: number) => number | null,
-): number {
-  const seen = pointsPlayed(expected);
-  let chance = 0;
-  for (
-    let miscount = -SPARE_SPURIOUS - Math.round(2 * expected.spurious);
-    miscount <= MOST_MISSED;
-    miscount++
-  ) {
-    const wanted = wantedOf(seen + miscount);
-    if (wanted === null || wanted > seen + miscount) continue;
-    chance += miscountChance(miscount, expected) * countChance(expected, points, wanted, miscount);
-  }
-  return chance;
-}
-
+/**
+ * Each team's chance of having the points that `wantedOf` gives for the true total, or null if none
+ * will do. It sums over miscounts, each with a normal density about the team's count. This is the
+ * search's inner loop, so the teams share what they can.
+ */
 function chancesOf(
   expected: ExpectedScore,
   goal: number,
   wantedOf: (total: number) => number | null,
 ): Pair {
-  const chance = (points: number): number =>
-    points < goal - OUT_OF_REACH ? 0 : chanceOfPoints(expected, points, wantedOf);
-  return [chance(expected.a), chance(expected.b)];
+  const { a, b, spurious } = expected;
+  const aIsNear = a >= goal - OUT_OF_REACH;
+  const bIsNear = b >= goal - OUT_OF_REACH;
+  if (!aIsNear && !bIsNear) return NO_CHANCES;
+  const seen = pointsPlayed(expected);
+  let ofA = 0;
+  let ofB = 0;
+  for (
+    let miscount = -SPARE_SPURIOUS - Math.round(2 * spurious);
+    miscount <= MOST_MISSED;
+    miscount++
+  ) {
+    const wanted = wantedOf(seen + miscount);
+    if (wanted === null || wanted > seen + miscount) continue;
+    const variance = Math.max(LEAST_VARIANCE, expected.variance + Math.abs(miscount) / 4);
+    const weight = miscountChance(miscount, expected) * Math.sqrt(LEAST_VARIANCE / variance);
+    const awayA = wanted - a - miscount / 2;
+    const awayB = wanted - b - miscount / 2;
+    if (aIsNear) ofA += weight * Math.exp((-0.5 * awayA * awayA) / variance);
+    if (bIsNear) ofB += weight * Math.exp((-0.5 * awayB * awayB) / variance);
+  }
+  return [ofA, ofB];
 }
 
 /** Each team's chance of being one point from the set. Past the target, that takes a lead of one. */

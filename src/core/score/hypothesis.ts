@@ -203,7 +203,7 @@ export function proposeSideSwitch(
   standsOut: boolean,
   least: number,
 ): Hypothesis | null {
-  if (hypothesis.switchedAt === null) return null;
+  if (hypothesis.switchedAt === null || hypothesis.logit + pause.sideSwitch < least) return null;
   const near = opponentOf(hypothesis.near);
   const logit =
     hypothesis.logit + pause.sideSwitch + Math.log(sideSwitchChance(hypothesis, rally, near));

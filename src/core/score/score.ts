@@ -1,4 +1,4 @@
-import type { Project } from '../project';
+import type { Clip, Project } from '../project';
 import type { Proposal } from './hypothesis';
 import { isFinal, isSetPoint, isWon, leaderOf, targetOf } from './rules';
 import {
@@ -7,6 +7,7 @@ import {
   type Certainty,
   type DecidedSet,
   type ResultMismatch,
+  type PlayedRally,
   type PlayedSet,
 } from './winners';
 import { advance, withSetWon, type Standing } from './standing';
@@ -113,13 +114,16 @@ function playedSet(
   return { rallies, from: from.points, target, finished, result };
 }
 
-function firstServerOf({ rallies }: PlayedSet): Side {
-  const first = rallies.find(({ rally }) => counts(rally));
-  if (!first) return 'none';
-  const { servedNear } = first.rally;
+/** Who served a rally, going by its own serve alone. */
+function seenServerOf(played: PlayedRally | undefined): Side {
+  if (!played) return 'none';
+  const { servedNear } = played.rally;
   if (Math.max(servedNear, 1 - servedNear) < KNOWN_SERVE) return 'none';
-  return servedNear > 0.5 ? first.near : opponentOf(first.near);
+  return servedNear > 0.5 ? played.near : opponentOf(played.near);
 }
+
+const firstServerOf = ({ rallies }: PlayedSet): Side =>
+  seenServerOf(rallies.find(({ rally }) => counts(rally)));
 
 /** The targets that a set may have had, where there are no rules, as in an imported score. */
 function likelyTargets({ sets: [a, b] }: Standing, earlier: readonly SetScore[]): number[] {
@@ -168,6 +172,7 @@ function scoreSet(
         after: standing,
       };
     }
+    const seenServer = entry.followsHiddenPlay ? seenServerOf(set.rallies[next]) : 'none';
     const { side = 'none', certainty = 'undecided' } = decisions[next++] ?? {};
     if (counts(entry)) standing = advance(before, { kind: 'point', side });
     if (entry === lastPoint && winner !== 'none') standing = withSetWon(standing, winner);
@@ -178,7 +183,7 @@ function scoreSet(
       side,
       inferred: entry.userWinner === null,
       certainty,
-      serveSide: before.serving,
+      serveSide: seenServer === 'none' ? before.serving : seenServer,
       clipId: entry.clip?.id ?? null,
       startMs: Math.min(entry.startMs, timeMs),
       before,
@@ -215,7 +220,6 @@ function derive(project: Project): Score {
 }
 
 const inputsOf = (project: Project): unknown[] => [
-  project.clips,
   project.ignored,
   project.analysed,
   project.sources,
@@ -223,15 +227,50 @@ const inputsOf = (project: Project): unknown[] => [
   project.gameEndMs,
   project.paddingAfterMs,
 ];
-const derived = new WeakMap<Project['score'], { inputs: unknown[]; score: Score }>();
+
+/** What of a clip can change the score. A star, a tag or a note cannot. */
+const SCORED_FIELDS = [
+  'id',
+  'rawStartMs',
+  'rawEndMs',
+  'origin',
+  'kept',
+  'audioScore',
+  'videoScore',
+  'manualTrim',
+  'play',
+  'serve',
+] as const;
+
+/** Whether the score that was derived from some clips also holds for others. */
+function holdsFor(score: Score, from: readonly Clip[], clips: readonly Clip[]): boolean {
+  if (from === clips) return true;
+  // Starring a rally also marks it reviewed, which matters only to the list of likely false ones.
+  const listsFalseRallies = score.sets.some(({ problem }) => problem?.kind === 'extra');
+  const isAlike = (clip: Clip, old: Clip | undefined): boolean =>
+    SCORED_FIELDS.every((field) => clip[field] === old?.[field]) &&
+    (clip.reviewed === old?.reviewed || (clip.kept && !listsFalseRallies));
+  return (
+    from.length === clips.length &&
+    clips.every((clip, index) => clip === from[index] || isAlike(clip, from[index]))
+  );
+}
+
+const derived = new WeakMap<
+  Project['score'],
+  { inputs: unknown[]; clips: readonly Clip[]; score: Score }
+>();
 
 /** The score that follows from a project's clips and all that its user has said. It is memoised. */
 export function scoreOf(project: Project): Score {
   const inputs = inputsOf(project);
   const known = derived.get(project.score);
-  if (known?.inputs.every((input, index) => input === inputs[index])) return known.score;
-  const score = derive(project);
-  derived.set(project.score, { inputs, score });
+  const { clips } = project;
+  const holds =
+    known?.inputs.every((input, index) => input === inputs[index]) &&
+    holdsFor(known.score, known.clips, clips);
+  const score = known && holds ? known.score : derive(project);
+  derived.set(project.score, { inputs, clips, score });
   return score;
 }
 

@@ -69,6 +69,8 @@ const mustEnd = ({ rally, fixed }: Step): boolean => !!fixed || marked(rally, 'n
 
 function endSet(hypothesis: Hypothesis, step: Step, least: number): Hypothesis | null {
   const { rally, index, pause, rules, fixed } = step;
+  // Most ends fail on the pause alone, which is much quicker to weigh than the count.
+  if (hypothesis.logit + pause.setBreak < least) return null;
   // A side switch that the user puts in must not pass for a sign that the set is over.
   const stray = hasSettledSides(rally) && !mustEnd(step) ? uncalledSwitchChance(hypothesis) : 1;
   const logit = hypothesis.logit + pause.setBreak + Math.log(stray * endChance(hypothesis, rally));
@@ -172,15 +174,15 @@ function lastIndexOf(rallies: readonly MatchRally[], { fixed }: SetEnds): number
 /**
  * A beam search over set ends and side switches. It weighs the pauses' lengths against a count that
  * is itself uncertain, and decides nothing before a set has to end, so one miscounted point moves
- * neither a set's end nor the sides of all that follows.
+ * neither a set's end nor the sides of all that follows. It yields its best logit after each rally.
  */
-export function searchStructure(
+export function* searchSteps(
   match: RallySequence,
   opening: Standing,
   rules: Rules,
   breaks: BreakModel,
   ends: SetEnds,
-): Structure {
+): Generator<number, Structure, void> {
   const { rallies } = match;
   const pauses = scorePauses(match, rules, breaks);
   const isLong = (index: number): boolean => (pauses[index]?.sideSwitch ?? 0) > 0;
@@ -198,6 +200,7 @@ export function searchStructure(
     const standsOut = isLong(index) && !isLong(index - 1) && !isLong(index + 1);
     const [mayEnd, fixed] = [ends.isOpen(index), ends.fixed.get(index)];
     hypotheses = extendBeam(hypotheses, { rally, index, pause, rules, mayEnd, fixed, standsOut });
+    yield hypotheses[0]?.logit ?? -Infinity;
   }
 
   const rally = rallies[last];
@@ -209,4 +212,12 @@ export function searchStructure(
     return { logit, finished: logit === ended, lastSet: hypothesis.set.number, proposals };
   });
   return outcomes.reduce((best, outcome) => (outcome.logit > best.logit ? outcome : best));
+}
+
+export function searchStructure(...search: Parameters<typeof searchSteps>): Structure {
+  const steps = searchSteps(...search);
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
 }

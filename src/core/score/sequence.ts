@@ -29,6 +29,8 @@ export interface MatchRally {
   readonly servedNear: number;
   /** The same for the serve that its winner made next. */
   nextServedNear: number;
+  /** An ignored section before it may hide rallies, so the last winner need not be its server. */
+  followsHiddenPlay: boolean;
   /** Null after the last rally. */
   pauseMs: number | null;
   /** The chance that a rally which was not found lies in the pause. */
@@ -85,9 +87,16 @@ function servedNear({ serve }: Clip): number {
 
 type Facts = Pick<MatchRally, 'id' | 'clip' | 'startMs' | 'timeMs' | 'userWinner' | 'servedNear'>;
 
+// Field by field, since a phone's interpreter is slow to add fields to a spread.
 const unlinkedRally = (facts: Facts): MatchRally => ({
-  ...facts,
+  id: facts.id,
+  clip: facts.clip,
+  startMs: facts.startMs,
+  timeMs: facts.timeMs,
+  userWinner: facts.userWinner,
+  servedNear: facts.servedNear,
   nextServedNear: 0.5,
+  followsHiddenPlay: false,
   pauseMs: null,
   missedAfter: 0,
   spurious: 0,
@@ -148,20 +157,21 @@ function linkServes(rallies: readonly MatchRally[]): void {
 
 /**
  * An ignored section may hide a rally, and then the next serve in view was not the winner's. The
- * function returned gives a rally's `nextServedNear`, allowing for that. A hidden clip's serve is
- * taken, but doubted, since people also ignore a section to be rid of a false clip in it.
+ * function returned gives a rally's `nextServedNear` allowing for that, or null if nothing is hidden.
+ * A hidden clip's serve is taken, but doubted, since people also ignore a section to be rid of a
+ * false clip in it.
  */
 function hiddenPlayCorrection(
   project: Project,
   filmed: readonly MatchRally[],
-): (rally: MatchRally, next: MatchRally) => number {
+): (rally: MatchRally, next: MatchRally) => number | null {
   const shown = new Set(filmed.map(({ clip }) => clip));
   const hidden = project.clips.filter((clip) => clip.kept && !shown.has(clip));
   return ({ timeMs, nextServedNear }, next) => {
     const pause = { startMs: timeMs, endMs: next.startMs };
     const clip = hidden.find((each) => contains(pause, playSpan(each).startMs));
     const unanalysed = project.analysed ? subtract(pause, project.analysed.spans) : [];
-    if (!clip && totalLength(unanalysed) < SHORTEST_HIDDEN_MS) return nextServedNear;
+    if (!clip && totalLength(unanalysed) < SHORTEST_HIDDEN_MS) return null;
     const chance = clip?.serve && project.score.nearTeam ? servedNear(clip) : nextServedNear;
     return clamp(chance, 1 - UNSURE_SERVE, UNSURE_SERVE);
   };
@@ -191,7 +201,11 @@ export function sequenceOf(project: Project): RallySequence {
   rallies.forEach((rally, index) => {
     const next = rallies[index + 1];
     if (next) rally.pauseMs = pauseBetween(rally, next);
-    if (next?.clip) rally.nextServedNear = allowForHidden(rally, next);
+    const pastHidden = next?.clip ? allowForHidden(rally, next) : null;
+    if (next && pastHidden !== null) {
+      rally.nextServedNear = pastHidden;
+      next.followsHiddenPlay = true;
+    }
     rally.missedAfter = missedRallyChance(rally.pauseMs ?? 0, usualS);
     const earlier = rallies[index - 1];
     const gapMs = earlier?.clip && next?.clip ? pauseBetween(earlier, next) : Infinity;

@@ -1,7 +1,8 @@
 import type { Project } from '../project';
+import { atOnce, mapSliced, type Sliced } from '../slices';
 import { breakModels, type BreakModel } from './pauses';
 import type { Proposal } from './hypothesis';
-import { marked, searchStructure, type SetEnds, type Structure } from './search';
+import { marked, searchSteps, searchStructure, type SetEnds, type Structure } from './search';
 import { advance, openingOf, type Standing } from './standing';
 import type { Rules } from './state';
 import { rallyIndexAt, sequenceOf, type RallySequence } from './sequence';
@@ -10,6 +11,8 @@ import { rallyIndexAt, sequenceOf, type RallySequence } from './sequence';
 const VETO_REACH = 3;
 /** The user's new set replaces a proposed one this near, in rallies for each point of a set's target. */
 const MARK_REACH = { atBreak: 0.6, byCount: 1 };
+/** A break model that is this far behind the best, in log odds, is given up. */
+const MODEL_MARGIN = 11;
 const ANYWHERE: SetEnds = { fixed: new Map(), isOpen: () => true };
 
 export const openingFor = ({ score }: Project): Standing =>
@@ -25,27 +28,42 @@ const uncorrected = (project: Project): RallySequence =>
     score: { ...project.score, calls: [], added: [], vetoes: [], results: [] },
   });
 
-/** The likeliest structure under any break model, with that model. */
-function searchFreely(
+type FreeStructure = Structure & { readonly breaks: BreakModel };
+
+/**
+ * The likeliest structure under any break model, with that model. The models' searches go rally by
+ * rally together, so that one which falls far behind can be given up.
+ */
+function* searchFreely(
   match: RallySequence,
   opening: Standing,
   rules: Rules,
-): Structure & { breaks: BreakModel } {
-  const searched = breakModels(rules).map((breaks) => {
-    const structure = searchStructure(match, opening, rules, breaks, ANYWHERE);
-    return { ...structure, breaks, logit: structure.logit + breaks.logit };
-  });
-  return searched.reduce((best, tried) => (tried.logit > best.logit ? tried : best));
+): Sliced<FreeStructure> {
+  let searches = breakModels(rules).map((breaks) => ({
+    breaks,
+    steps: searchSteps(match, opening, rules, breaks, ANYWHERE),
+    logit: 0,
+  }));
+  const found: FreeStructure[] = [];
+  while (!found.length) {
+    let best = -Infinity;
+    for (const search of searches) {
+      const { breaks, steps } = search;
+      const step = steps.next();
+      if (step.done) found.push({ ...step.value, breaks, logit: step.value.logit + breaks.logit });
+      else search.logit = step.value + breaks.logit;
+      best = Math.max(best, search.logit);
+    }
+    searches = searches.filter(({ logit }) => logit >= best - MODEL_MARGIN);
+    yield;
+  }
+  return found.reduce((best, tried) => (tried.logit > best.logit ? tried : best));
 }
 
-let lastSearch: { key: string; found: ReturnType<typeof searchFreely> } | null = null;
+let lastSearch: { key: string; found: FreeStructure } | null = null;
 
 /** The search over the uncorrected rallies is most of the work, and no correction changes it. */
-function searchOnce(
-  seen: RallySequence,
-  opening: Standing,
-  rules: Rules,
-): ReturnType<typeof searchFreely> {
+function searchOnce(seen: RallySequence, opening: Standing, rules: Rules): FreeStructure {
   const facts = seen.rallies.map((rally) => [
     rally.startMs,
     rally.timeMs,
@@ -54,7 +72,8 @@ function searchOnce(
     rally.changesFile,
   ]);
   const key = JSON.stringify([facts, opening, rules]);
-  if (lastSearch?.key !== key) lastSearch = { key, found: searchFreely(seen, opening, rules) };
+  if (lastSearch?.key !== key)
+    lastSearch = { key, found: atOnce(searchFreely(seen, opening, rules)) };
   return lastSearch.found;
 }
 
@@ -118,13 +137,16 @@ const FORMATS = [
 const SET_AFTER_DECIDER = -6;
 
 /** `rules`, with the length of the sets and of the match that best explain the rallies. */
-export function likeliestRules(project: Project, rules: Rules): Rules {
+export function* findLikeliestRules(project: Project, rules: Rules): Sliced<Rules> {
   const match = sequenceOf(project);
-  const rated = FORMATS.map(({ logit, ...format }) => {
+  const rated = yield* mapSliced(FORMATS, function* ({ logit, ...format }) {
     const tried = { ...rules, ...format };
-    const structure = searchFreely(match, afterMarks(project, match), tried);
+    const structure = yield* searchFreely(match, afterMarks(project, match), tried);
     const surplus = Math.max(0, structure.lastSet - tried.bestOf);
     return { rules: tried, logit: logit + structure.logit + surplus * SET_AFTER_DECIDER };
   });
   return rated.reduce((best, tried) => (tried.logit > best.logit ? tried : best)).rules;
 }
+
+export const likeliestRules = (project: Project, rules: Rules): Rules =>
+  atOnce(findLikeliestRules(project, rules));

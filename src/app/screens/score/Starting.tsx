@@ -10,7 +10,8 @@ import { ProjectScreen } from '../../components/Screen';
 import { Still } from '../../components/Still';
 import { Heading, Text } from '../../components/Text';
 import { useProject } from '../../state/project';
-import { makeStyles, READING_WIDTH, SPACE, useLayout } from '../../theme';
+import { makeStyles, RADIUS, READING_WIDTH, SPACE, useLayout } from '../../theme';
+import { useAction } from '../../use-action';
 import { Columns, NameField } from './Fields';
 import { beginScore, changeSetUp, useShortNames } from './set-up';
 import { RulesSection, TrackingToggle } from './SetUpDialog';
@@ -53,15 +54,20 @@ export function StartingSides({
   const [near, setNear] = useState<Team>('A');
   const [rulesChosen, setRulesChosen] = useState(false);
 
+  const { busy, run } = useAction();
+
   const [first] = ralliesOf(project);
   const aspect = project.sources[0].width / project.sources[0].height;
   const room = Math.min(READING_WIDTH, window.width - 2 * margin);
   const height = Math.round(Math.min(room / aspect, Math.max(180, window.height * STILL_SHARE)));
   const sideOn = halves[0].endsWith('left');
-  const confirm = (): void => beginScore(near, rulesChosen);
+  const confirm = (): void => run(() => beginScore(near, rulesChosen));
   const label = `${ofTeam(names, near)} starts ${halves[0]}`;
   return (
-    <ProjectScreen title="Score" footer={<Button kind="primary" label={label} onPress={confirm} />}>
+    <ProjectScreen
+      title="Score"
+      footer={<Button kind="primary" label={label} busy={busy} onPress={confirm} />}
+    >
       <View style={styles.question}>
         <Heading>Which team starts {halves[0]}?</Heading>
         <View style={styles.stage}>
@@ -104,7 +110,12 @@ export function StartingSides({
 
 const useStyles = makeStyles((colours) => ({
   question: { gap: SPACE.m },
-  stage: { alignItems: 'center', backgroundColor: colours.video },
+  stage: {
+    alignItems: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS.m,
+    backgroundColor: colours.video,
+  },
   tags: { position: 'absolute', inset: SPACE.s, justifyContent: 'space-between', gap: SPACE.s },
   along: { flexDirection: 'column-reverse', alignItems: 'center' },
   across: { flexDirection: 'row', alignItems: 'flex-end' },
@@ -114,6 +125,7 @@ const useStyles = makeStyles((colours) => ({
     paddingVertical: SPACE.xs,
     paddingHorizontal: SPACE.s,
     borderLeftWidth: SPACE.s,
+    borderRadius: RADIUS.s,
     backgroundColor: colours.video,
   },
 }));

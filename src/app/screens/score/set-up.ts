@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { changeScore } from '../../../core/score/edits';
-import { likeliestRules } from '../../../core/score/structure';
+import { inSlices } from '../../../core/slices';
+import { findLikeliestRules } from '../../../core/score/structure';
 import { lettersOf, shortNames } from '../../../core/score/short-names';
 import {
   namesOf,
@@ -11,7 +12,7 @@ import {
   type Team,
 } from '../../../core/score/state';
 import { notify } from '../../state/notices';
-import { currentProject, edit, editText, useProject } from '../../state/project';
+import { currentProject, edit, editText, useOpenProject, useProject } from '../../state/project';
 import { describeRules } from './words';
 
 type Change = (score: ScoreState) => Partial<ScoreState>;
@@ -25,12 +26,18 @@ export const typeSetUp = (field: string, change: Change): void =>
 const isUsual = (rules: Rules): boolean => describeRules(rules) === describeRules(NO_SCORE.rules);
 
 /** Unless the user has chosen rules, the rallies tell how long the sets and the match are. */
-export function beginScore(nearTeam: Team, rulesChosen: boolean): void {
+export async function beginScore(nearTeam: Team, rulesChosen: boolean): Promise<void> {
   const sided = changeScore(currentProject(), { nearTeam });
   const shown = sided.score.rules;
-  const fitted = shown && !rulesChosen && isUsual(shown) ? likeliestRules(sided, shown) : null;
-  changeSetUp(() => ({ nearTeam, rules: fitted ?? shown }), 'choosing the sides');
-  if (fitted && !isUsual(fitted)) {
+  const mayFit = shown && !rulesChosen && isUsual(shown);
+  const fitted = mayFit ? await inSlices(findLikeliestRules(sided, shown)) : null;
+  // The user may have opened another project, or chosen rules, in the meantime.
+  const now = useOpenProject.getState().project;
+  if (now?.id !== sided.id) return;
+  if (!fitted || now.score.rules !== shown)
+    return void changeSetUp(() => ({ nearTeam }), 'choosing the sides');
+  changeSetUp(() => ({ nearTeam, rules: fitted }), 'choosing the sides');
+  if (!isUsual(fitted)) {
     notify(
       `The rallies fit best of ${fitted.bestOf}, with sets to ${fitted.setPoints}. Teams and rules changes that.`,
     );
