@@ -1,9 +1,11 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 import { seededRandom } from '../src/core/random';
 import { addMark, changeScore, lastPointByResult, setResult } from '../src/core/score/edits';
 import { scoreOf, type Score } from '../src/core/score/score';
-import { INDOOR } from '../src/core/score/state';
+import { INDOOR, TEAMS } from '../src/core/score/state';
+import { statsOf } from '../src/core/score/stats';
 import { likeliestRules } from '../src/core/score/structure';
 import type { Project } from '../src/core/project';
 import { readJson } from './data';
@@ -16,6 +18,7 @@ import {
   type Noise,
   type Scoresheet,
 } from './scoresheets';
+import { countsOnSheet, leadOnSheet } from './sheet-stats';
 
 const NOISE = { wrongServes: 0.1, missedRallies: 0.03 };
 /** About six a set. */
@@ -142,6 +145,28 @@ function measureNoisy(sheets: readonly Scoresheet[], noise: Noise): object {
   };
 }
 
+/** The share of sets whose statistics are all the sheet's, when every rally and serve is seen. */
+function measureStats(sheets: readonly Scoresheet[]): object {
+  const random = seededRandom(1);
+  const exactShare = (typesResults: boolean): number | null => {
+    const agreed = sheets.flatMap((sheet) => {
+      const filmed = film(sheet, random);
+      const project = withRules(filmed.project);
+      const { sets } = statsOf(typesResults ? withResults(project, filmed, false) : project);
+      return sheet.sets
+        .filter(({ rallies }) => rallies.length)
+        .map(({ rallies }, index) =>
+          isDeepStrictEqual(
+            [sets[index]?.teams, sets[index]?.lead],
+            [TEAMS.map((team) => countsOnSheet([rallies], team)), leadOnSheet(rallies)],
+          ),
+        );
+    });
+    return shareOf(agreed.filter(Boolean).length, agreed.length);
+  };
+  return { exactSetShare: exactShare(false), exactSetShareWithResults: exactShare(true) };
+}
+
 /** Null when the data has no scoresheets. */
 export function measureScore(dataDir: string): object | null {
   const folder = join(dataDir, 'scoresheets');
@@ -158,6 +183,7 @@ export function measureScore(dataDir: string): object | null {
   return {
     sets: sets.length,
     exactSetShare: mean(sets, 'exact'),
+    stats: measureStats(sheets),
     noisy: measureNoisy(sheets, { ...NOISE, confidence: 'flat' }),
     noisyWithConfidence: measureNoisy(sheets, { ...NOISE, confidence: 'calibrated' }),
     withFalseClips: measureSetEnds(sheets, { falseClips: FALSE_CLIPS }),

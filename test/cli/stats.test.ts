@@ -45,7 +45,11 @@ describe('volleyreel stats', () => {
       ],
     });
     expect(stderr).toContain('Set 1: 6 rallies too many for 25–20.');
-    expect((await succeed('stats', 'match.json')).stdout).toMatch(
+    const { stdout: text } = await succeed('stats', 'match.json');
+    expect(text).toMatch(
+      /\nSet 2\n.*Side-out +Break point +Longest run\n +18 +71% \(17 of 24\) +5% \(1 of 19\) +1 +Owls\n/,
+    );
+    expect(text).toMatch(
       /^Owls – Foxes\nSet 1: 25–20\nSet 2: 18–25\nSet 3: 25–21\nOwls: 68 points, side-out \d+%\n/,
     );
   });
