@@ -8,7 +8,7 @@ export interface Tally {
   readonly count: number;
   /** Fewer than `count` where the user has added points that were not filmed. */
   readonly clipIds: readonly string[];
-  /** How many of them rest on a point that is still to be checked. */
+  /** How many of them have a winner who is doubtful or unknown. */
   readonly unchecked: number;
 }
 
@@ -65,44 +65,27 @@ export interface Figures {
 export const SHORTEST_RUN = 4;
 const BAND_STARTS_S = [0, 5, 10, 20];
 
-/** A rally that counts, whether or not its winner is known. */
-interface Point extends ScoreEvent {
-  /** It was served by the winner of a point that is doubtful. */
-  readonly serveInDoubt: boolean;
-}
-
-const isUnchecked = ({ certainty }: ScoreEvent): boolean => certainty !== 'sure';
 const forEachTeam = <T>(of: (team: Team) => T): Pair<T> => [of('A'), of('B')];
 
-function pointsOf({ events }: SetScore): Point[] {
-  return events
-    .filter(
-      ({ kind, side, certainty }) =>
-        kind === 'point' && (side !== 'none' || certainty === 'undecided'),
-    )
-    .map((point, index, all) => ({
-      ...point,
-      serveInDoubt: all[index - 1]?.certainty === 'doubtful',
-    }));
-}
+/** The rallies that count, whether or not their winners are known. */
+const pointsOf = ({ events }: SetScore): ScoreEvent[] =>
+  events.filter(
+    ({ kind, side, certainty }) =>
+      kind === 'point' && (side !== 'none' || certainty === 'undecided'),
+  );
 
-const tallyOf = (
-  points: readonly Point[],
-  inDoubt: (point: Point) => boolean = isUnchecked,
-): Tally => ({
+const tallyOf = (points: readonly ScoreEvent[]): Tally => ({
   count: points.length,
   clipIds: points.flatMap(({ clipId }) => clipId ?? []),
-  unchecked: points.filter(inDoubt).length,
+  unchecked: points.filter(({ certainty }) => certainty !== 'sure').length,
 });
 
-const wonBy = (points: readonly Point[], team: Team): Point[] =>
+const wonBy = (points: readonly ScoreEvent[], team: Team): ScoreEvent[] =>
   points.filter(({ side }) => side === team);
 
-function shareOf(points: readonly Point[], team: Team, server: Team): Share {
+function shareOf(points: readonly ScoreEvent[], team: Team, server: Team): Share {
   const served = points.filter(({ serveSide }) => serveSide === server);
-  const tally = (winner: Team): Tally =>
-    tallyOf(wonBy(served, winner), (point) => isUnchecked(point) || point.serveInDoubt);
-  const [won, lost] = [tally(team), tally(opponentOf(team))];
+  const [won, lost] = [tallyOf(wonBy(served, team)), tallyOf(wonBy(served, opponentOf(team)))];
   const played = won.count + lost.count;
   return { won, lost, share: played ? won.count / played : null };
 }
@@ -111,7 +94,7 @@ function shareOf(points: readonly Point[], team: Team, server: Team): Share {
  * Every run of one set, however short. An undecided rally ends one. So does a serve by the other
  * team, which shows that it won a rally in an ignored section.
  */
-function runsOf(points: readonly Point[]): Run[] {
+function runsOf(points: readonly ScoreEvent[]): Run[] {
   const runs: Run[] = [];
   let start = 0;
   points.forEach(({ side: team, before, after }, index) => {
@@ -126,7 +109,7 @@ function runsOf(points: readonly Point[]): Run[] {
   return runs;
 }
 
-function lengthsOf(project: Project, points: readonly Point[]): Figures['lengths'] {
+function lengthsOf(project: Project, points: readonly ScoreEvent[]): Figures['lengths'] {
   const spans = new Map(project.clips.map((clip) => [clip.id, playSpan(clip)]));
   const filmed = points.flatMap((point) => {
     const span = point.clipId === null ? undefined : spans.get(point.clipId);
@@ -135,7 +118,7 @@ function lengthsOf(project: Project, points: readonly Point[]): Figures['lengths
   if (!filmed.length) return null;
   const longest = filmed.reduce((best, point) => (point.lengthMs > best.lengthMs ? point : best));
   // A rally's length does not depend on who won it.
-  const sure = (some: readonly Point[]): Tally => tallyOf(some, () => false);
+  const sure = (some: readonly ScoreEvent[]): Tally => ({ ...tallyOf(some), unchecked: 0 });
   const bands = BAND_STARTS_S.map((fromS, index): LengthBand => {
     const toS = BAND_STARTS_S[index + 1] ?? null;
     const within = filmed.filter(
