@@ -9,7 +9,8 @@ import { formatTime } from '../../../core/time';
 import { useRowStyles } from '../../components/NumberedList';
 import { Pressable } from '../../components/Pressable';
 import { Caption, Text } from '../../components/Text';
-import { LINE, makeStyles, SPACE, TARGET, useColours } from '../../theme';
+import { LINE, makeStyles, RADIUS, SPACE, TARGET, useColours } from '../../theme';
+import { useProject } from '../../state/project';
 import { needsCheck, useScoreSession, useScoreState } from './session';
 import { useNames, useShortNames } from './set-up';
 import { originOf, titleOf } from './words';
@@ -61,7 +62,7 @@ export function EventRow({ event }: { readonly event: ScoreEvent }): ReactElemen
   );
 }
 
-/** A team's points after the rally: solid if it won that. Pressing it gives the team the point. */
+/** A team's points after the rally: marked in its colour if it won that. Pressing it gives the team the point. */
 function Points({
   event,
   team,
@@ -73,6 +74,7 @@ function Points({
   const rows = useRowStyles();
   const session = useScoreSession();
   const name = ofTeam(useNames(), team);
+  const colour = useProject(({ score }) => ofTeam(score.colours, team));
   const won = event.side === team;
   const points = ofTeam(event.after.points, team);
   return (
@@ -82,12 +84,8 @@ function Points({
       onPress={() => session.give(team, event)}
       style={({ pressed }) => [styles.column, pressed && rows.pressed]}
     >
-      <View style={[styles.points, won && styles.won]}>
-        <Text
-          variant="heading"
-          colour={won ? 'background' : 'textMuted'}
-          maxFontSizeMultiplier={1.4}
-        >
+      <View style={[styles.points, won && [styles.won, { borderColor: colour }]]}>
+        <Text variant="figure" colour={won ? 'text' : 'textMuted'} maxFontSizeMultiplier={1.4}>
           {points}
         </Text>
       </View>
@@ -113,8 +111,8 @@ const useStyles = makeStyles((colours) => ({
     minHeight: TARGET - SPACE.xs,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: LINE.thin,
-    borderColor: colours.line,
+    borderRadius: RADIUS.m,
+    backgroundColor: colours.surface,
   },
-  won: { backgroundColor: colours.text, borderColor: colours.text },
+  won: { backgroundColor: colours.line, borderWidth: LINE.thick },
 }));

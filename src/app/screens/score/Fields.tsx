@@ -7,7 +7,7 @@ import { Field } from '../../components/Field';
 import { onKeys } from '../../components/keyboard';
 import { Pressable } from '../../components/Pressable';
 import { useProject } from '../../state/project';
-import { LINE, makeStyles, SPACE, TARGET } from '../../theme';
+import { LINE, makeStyles, RADIUS, SPACE, TARGET } from '../../theme';
 import { changeSetUp, typeSetUp } from './set-up';
 
 /** Shirt colours, each with the colour of a tick that shows on it. */
@@ -133,6 +133,7 @@ const useStyles = makeStyles((colours) => ({
     height: TARGET,
     padding: LINE.thick,
     borderWidth: LINE.thick,
+    borderRadius: RADIUS.pill,
     borderColor: 'transparent',
   },
   chosen: { borderColor: colours.text },
@@ -142,6 +143,7 @@ const useStyles = makeStyles((colours) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: LINE.thin,
-    borderColor: colours.line,
+    borderRadius: RADIUS.pill,
+    borderColor: colours.outline,
   },
 }));

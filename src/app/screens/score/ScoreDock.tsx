@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -11,9 +10,9 @@ import { useScore, useScoreSession, useScoreState } from './session';
 import { useShortNames } from './set-up';
 
 /** A longer name would push the button onto more lines. */
-const LONGEST_NAME = 14;
+const LONGEST_NAME = 10;
 
-/** The buttons that confirm or correct the selected event, within the thumb's reach. */
+/** The buttons for the selected event, by the thumb. As in Review, the main one only confirms. */
 export function ScoreDock(): ReactElement {
   const styles = useStyles();
   const session = useScoreSession();
@@ -22,6 +21,14 @@ export function ScoreDock(): ReactElement {
   const event = useScore().events.find(({ id }) => id === selectedId);
   const isRally = !event || event.clipId !== null;
   const winner = event?.kind === 'point' ? event.side : null;
+  const confirm = (
+    <Button
+      kind="primary"
+      label="Looks right"
+      style={styles.main}
+      onPress={() => session.confirm()}
+    />
+  );
   return (
     <View style={styles.dock}>
       <Tool
@@ -42,26 +49,17 @@ export function ScoreDock(): ReactElement {
         ))
       ) : winner ? (
         <>
-          <Tool
-            icon={Check}
-            label="Looks right"
-            style={styles.tool}
-            onPress={() => session.confirm()}
-          />
           <Button
-            kind="primary"
             label={`Flip to ${ofTeam(names, opponentOf(winner))}`}
             style={styles.main}
             onPress={() => session.flip()}
           />
+          {confirm}
         </>
+      ) : event ? (
+        confirm
       ) : (
-        <Button
-          kind="primary"
-          label={event ? 'Looks right, next' : 'Add a point'}
-          style={styles.main}
-          onPress={() => (event ? session.confirm() : session.show('add'))}
-        />
+        <Button label="Add a point" style={styles.main} onPress={() => session.show('add')} />
       )}
     </View>
   );
@@ -72,10 +70,9 @@ const useStyles = makeStyles((colours) => ({
     flexDirection: 'row',
     gap: SPACE.s,
     padding: SPACE.s,
-    paddingRight: SPACE.l,
-    borderTopWidth: LINE.thick,
-    borderColor: colours.text,
+    borderTopWidth: LINE.thin,
+    borderColor: colours.line,
   },
   tool: { minWidth: 60 },
-  main: { flex: 1, minHeight: 52 },
+  main: { flex: 1, minHeight: 48, paddingHorizontal: SPACE.s },
 }));

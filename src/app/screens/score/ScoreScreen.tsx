@@ -1,3 +1,4 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FastForward from 'lucide-react-native/icons/fast-forward';
 import MonitorPlay from 'lucide-react-native/icons/monitor-play';
 import Plus from 'lucide-react-native/icons/plus';
@@ -32,7 +33,7 @@ import { ScoreOff, StartingSides } from './Starting';
 import { useMissingServes } from './use-missing-serves';
 
 /** On a phone, the picture leaves the rest of the height to the list. */
-const PICTURE_SHARE = 0.26;
+const PICTURE_SHARE = 0.32;
 
 export function ScoreScreen(): ReactElement {
   const enabled = useProject(({ score }) => score.enabled);
@@ -53,6 +54,11 @@ function ScoreReview(): ReactElement {
       <Keys withButton actions={keysOf(session)} />
       <UndoRedo />
       <IconButton icon={Settings2} label="Teams and rules" onPress={() => session.show('setUp')} />
+      <IconButton
+        icon={ChartColumn}
+        label="Statistics"
+        onPress={() => navigation.navigate('Stats', undefined, { pop: true })}
+      />
       <IconButton
         icon={MonitorPlay}
         label="Preview"
@@ -78,7 +84,7 @@ function Bench(): ReactElement {
   const session = useScoreSession();
   const { player } = session;
   const endsOnly = useScoreState((state) => state.endsOnly);
-  const { wide } = useLayout();
+  const { wide, short } = useLayout();
   const window = useWindowDimensions();
   const { width, height } = player.sources[0];
   const fitted = Math.min((window.width * height) / width, window.height * PICTURE_SHARE);
@@ -89,32 +95,34 @@ function Bench(): ReactElement {
       <PlayerView player={player} style={wide ? styles.fill : { height: fitted }}>
         <ScoreboardOverlay player={player} />
       </PlayerView>
-      <View style={styles.position}>
-        <View style={styles.fill}>
-          <Scrubber player={player} label="Position in the match">
-            {marked.map(({ id, kind, timeMs }) => (
-              <View
-                key={id}
-                style={[
-                  styles.mark,
-                  kind === 'newSet' && styles.setMark,
-                  { left: `${Math.min(100, (100 * timeMs) / durationMs)}%` },
-                ]}
-              />
-            ))}
-          </Scrubber>
+      <View style={wide ? styles.oneRow : styles.divided}>
+        <View style={[styles.position, wide && styles.fill]}>
+          <View style={styles.fill}>
+            <Scrubber player={player} label="Position in the match">
+              {marked.map(({ id, kind, timeMs }) => (
+                <View
+                  key={id}
+                  style={[
+                    styles.mark,
+                    kind === 'newSet' && styles.setMark,
+                    { left: `${Math.min(100, (100 * timeMs) / durationMs)}%` },
+                  ]}
+                />
+              ))}
+            </Scrubber>
+          </View>
+          <Tool icon={Plus} label="Add" onPress={() => session.show('add')} />
         </View>
-        <Tool icon={Plus} label="Add" onPress={() => session.show('add')} />
-      </View>
-      <View style={!wide && styles.divided}>
-        <Transport player={player}>
-          <Tool
-            icon={FastForward}
-            label="Ends only"
-            open={endsOnly}
-            onPress={() => session.setEndsOnly(!endsOnly)}
-          />
-        </Transport>
+        <View style={wide && (short ? styles.shortTransport : styles.transport)}>
+          <Transport player={player} compact={short}>
+            <Tool
+              icon={FastForward}
+              label="Ends only"
+              open={endsOnly}
+              onPress={() => session.setEndsOnly(!endsOnly)}
+            />
+          </Transport>
+        </View>
       </View>
     </>
   );
@@ -141,6 +149,10 @@ const keysOf = (session: ScoreSession): KeyActions => ({
 const useStyles = makeStyles((colours) => ({
   fill: { flex: 1 },
   position: { flexDirection: 'row', gap: SPACE.s, paddingLeft: SPACE.l, paddingRight: SPACE.s },
+  // Beside the list, the controls share one row and leave the height to the picture.
+  oneRow: { flexDirection: 'row', alignItems: 'center' },
+  transport: { minWidth: 350 },
+  shortTransport: { minWidth: 250 },
   divided: { borderBottomWidth: LINE.thin, borderColor: colours.line },
   mark: {
     position: 'absolute',

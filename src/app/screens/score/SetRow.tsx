@@ -16,7 +16,7 @@ export function SetRow({ set }: { readonly set: SetScore }): ReactElement {
   return (
     <View testID="set" style={styles.set}>
       <View style={styles.heading}>
-        <Heading style={styles.title}>
+        <Heading variant="figure" style={styles.title}>
           Set {number} · {formatPair(points)}
         </Heading>
         <Button
@@ -32,7 +32,11 @@ export function SetRow({ set }: { readonly set: SetScore }): ReactElement {
 }
 
 const useStyles = makeStyles((colours) => ({
-  set: { backgroundColor: colours.fill, borderBottomWidth: LINE.thin, borderColor: colours.line },
+  set: {
+    backgroundColor: colours.surface,
+    borderBottomWidth: LINE.thin,
+    borderColor: colours.line,
+  },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

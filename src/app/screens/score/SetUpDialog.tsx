@@ -58,7 +58,7 @@ export function SetUpDialog({ onClose }: { readonly onClose: () => void }): Reac
   const shortNames = useShortNames(LONGEST_NAME);
   const halves = useHalves();
   return (
-    <Dialog title="Teams and rules" onClose={onClose}>
+    <Dialog side title="Teams and rules" onClose={onClose}>
       <TrackingToggle />
       <Toggle
         label="Scoreboard on the video"

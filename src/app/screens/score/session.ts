@@ -137,7 +137,7 @@ export class ScoreSession {
     return next !== undefined;
   }
 
-  /** "Looks right, next": to the next that needs a look, or simply the next when none does. */
+  /** "Looks right": to the next that needs a look, or simply the next when none does. */
   confirm(): void {
     const { selected } = this;
     if (selected) {
