@@ -1,14 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useCallback, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { version } from '../../../../package.json';
 import { formatBytes } from '../../../core/format';
 import type { CutOptions } from '../../../core/settings';
 import { Button } from '../../components/Button';
+import { Card, Columns } from '../../components/Card';
 import { CutSliders } from '../../components/CutSliders';
-import { Row, Section } from '../../components/Row';
+import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Slider } from '../../components/Slider';
 import { Caption, Text } from '../../components/Text';
@@ -17,14 +19,14 @@ import { featureStore } from '../../platform/feature-store';
 import { useRoutes } from '../../routes';
 import { notifyError } from '../../state/notices';
 import { changeSettings, useSettings } from '../../state/settings';
-import { useColours } from '../../theme';
+import { TagSettings } from '../../tags';
+import { SPACE, useColours } from '../../theme';
 import { useAction } from '../../use-action';
 
 export function SettingsScreen(): ReactElement {
   const navigation = useRoutes();
   const { textMuted } = useColours();
   const settings = useSettings();
-  const { openStorePage } = device;
 
   const defaults: CutOptions = {
     paddingBeforeMs: settings.defaultPaddingBeforeMs,
@@ -41,65 +43,91 @@ export function SettingsScreen(): ReactElement {
   };
 
   return (
-    <Screen tab title="Settings">
-      <Section title="New projects">
-        <Caption>
-          How much is kept around each rally. A project’s own values are in its Review.
-        </Caption>
-        <View>
-          <CutSliders options={defaults} onChange={changeDefaults} />
-        </View>
-      </Section>
-
-      <Section title="Flags">
-        <Slider
-          label="Confidence threshold"
-          hint="A clip that VolleyReel is less sure of than this is flagged for you to check."
-          value={Math.round(settings.confidenceThreshold * 100)}
-          max={100}
-          step={5}
-          format={(percent) => `${percent}%`}
-          onChange={(percent) => changeSettings({ confidenceThreshold: percent / 100 })}
-        />
-      </Section>
-
-      <Storage />
-
-      <Section title="Privacy">
-        <Text>
-          Your recordings never leave this device. VolleyReel has no account, no advertising, no
-          analytics and no tracking, and it works in airplane mode. It reads only the files you
-          choose, and never changes them.
-        </Text>
-      </Section>
-
-      <Section title="About">
-        <Text>
-          VolleyReel {version} is free software under the MIT licence. Finding rallies is only an
-          aid: it can miss or misjudge a play, so check the cut before you share it.
-        </Text>
-        <View>
-          <Row
-            label="Check this device"
-            hint="Tries reading, analysing and exporting on a short clip."
-            onPress={() => navigation.navigate('DeviceCheck')}
-          >
-            <ChevronRight color={textMuted} aria-hidden />
-          </Row>
-          {openStorePage ? (
-            <Row label="Rate the app" onPress={() => void openStorePage().catch(notifyError)}>
-              <ExternalLink color={textMuted} aria-hidden />
-            </Row>
-          ) : (
+    <Screen tab title="Settings" layout="wide">
+      <Columns>
+        <>
+          <Card style={styles.list}>
             <Row
-              label="Rate the app"
-              colour="textMuted"
-              hint="This copy did not come from a store."
+              last
+              icon={CircleQuestionMark}
+              label="Help"
+              hint="How to film, what to do about missed rallies, and what the words mean."
+              onPress={() => navigation.navigate('Help')}
+            >
+              <ChevronRight color={textMuted} aria-hidden />
+            </Row>
+          </Card>
+          <Card title="Players and plays">
+            <TagSettings />
+          </Card>
+          <Card title="New projects">
+            <Caption>
+              How much is kept around each rally. A project’s own values are in its Review.
+            </Caption>
+            <View>
+              <CutSliders options={defaults} onChange={changeDefaults} />
+            </View>
+          </Card>
+        </>
+        <>
+          <Card title="Flags">
+            <Slider
+              label="Confidence threshold"
+              hint="A rally that VolleyReel is less sure of than this is flagged for you to check."
+              value={Math.round(settings.confidenceThreshold * 100)}
+              max={100}
+              step={5}
+              format={(percent) => `${percent}%`}
+              onChange={(percent) => changeSettings({ confidenceThreshold: percent / 100 })}
             />
-          )}
-        </View>
-      </Section>
+          </Card>
+          <Storage />
+          <Card title="Privacy">
+            <Text>
+              Your recordings never leave this device. VolleyReel has no account, no advertising, no
+              analytics and no tracking, and it works in airplane mode. It reads only the files you
+              choose, and never changes them.
+            </Text>
+          </Card>
+          <About />
+        </>
+      </Columns>
     </Screen>
+  );
+}
+
+function About(): ReactElement {
+  const navigation = useRoutes();
+  const { textMuted } = useColours();
+  const { openStorePage } = device;
+  return (
+    <Card title="About">
+      <Text>
+        VolleyReel {version} is free software under the MIT licence. Finding rallies is only an aid:
+        it can miss or misjudge a play, so check the cut before you share it.
+      </Text>
+      <View>
+        <Row
+          label="Check this device"
+          hint="Tries reading, analysing and exporting on a short clip."
+          onPress={() => navigation.navigate('DeviceCheck')}
+        >
+          <ChevronRight color={textMuted} aria-hidden />
+        </Row>
+        {openStorePage ? (
+          <Row last label="Rate the app" onPress={() => void openStorePage().catch(notifyError)}>
+            <ExternalLink color={textMuted} aria-hidden />
+          </Row>
+        ) : (
+          <Row
+            last
+            label="Rate the app"
+            colour="textMuted"
+            hint="This copy did not come from a store."
+          />
+        )}
+      </View>
+    </Card>
   );
 }
 
@@ -109,7 +137,7 @@ function Storage(): ReactElement {
   const measure = useCallback(() => void featureStore.size().then(setBytes, notifyError), []);
   useFocusEffect(measure);
   return (
-    <Section title="Storage">
+    <Card title="Storage">
       <Caption>
         The analysis cache spares reading a recording twice. Clearing it leaves your projects and
         clips as they are.
@@ -120,6 +148,8 @@ function Storage(): ReactElement {
         disabled={!bytes}
         onPress={() => run(() => featureStore.clear().finally(measure))}
       />
-    </Section>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({ list: { paddingVertical: SPACE.xs } });
