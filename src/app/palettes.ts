@@ -15,7 +15,7 @@ const LIGHT = {
   danger: '#B3261E',
   dangerFill: '#FBE4E1',
   star: '#805C00',
-  kept: '#17646E',
+  kept: '#1C6636',
   flagged: '#FF9F43',
   flagText: '#8F4300',
   removed: '#586667',
@@ -42,7 +42,7 @@ const DARK: Colours = {
   danger: '#FF9489',
   dangerFill: '#3B1C1B',
   star: '#FFD84D',
-  kept: '#63B4BD',
+  kept: '#5DB878',
   flagText: '#FFAC5E',
   removed: '#8E9C9D',
 };

@@ -20,14 +20,13 @@ export const PAGE_WIDTH = 1200;
 const WIDE_FROM = 720;
 
 export const FONT = {
-  slab: 'ZillaSlab_700Bold',
   regular: 'LibreFranklin_400Regular',
   semibold: 'LibreFranklin_600SemiBold',
   heavy: 'LibreFranklin_800ExtraBold',
 } as const;
 
 const display = (fontSize: number, lineHeight: number): TextStyle => ({
-  fontFamily: FONT.semibold,
+  fontFamily: FONT.heavy,
   fontSize,
   lineHeight,
   letterSpacing: -0.02 * fontSize,

@@ -7,14 +7,17 @@ import { LINE, RADIUS, useColours } from '../theme';
 const [WIDTH, HEIGHT] = [360, 200];
 const COURT = { x: 36, y: 28, width: 288, height: 144 } as const;
 const NET_X = WIDTH / 2;
+/** From this height, the drawing takes more of the window. */
+const TALL_WINDOW = 880;
 const ATTACK_LINE = COURT.width / 6;
 
 /** A court from above, in its free zone. Children are drawn over it, in its units. */
 export function Court({ children }: { readonly children?: ReactNode }): ReactElement {
   const { accentText, accentFill, fill, surface, text } = useColours();
   const window = useWindowDimensions();
+  const share = window.height >= TALL_WINDOW ? 0.4 : 0.3;
   return (
-    <View aria-hidden style={{ height: Math.min(window.height * 0.3, window.width / 2) }}>
+    <View aria-hidden style={{ height: Math.min(window.height * share, window.width / 2) }}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         <Rect width={WIDTH} height={HEIGHT} rx={RADIUS.l} fill={surface} />
         <G stroke={accentText} strokeWidth={1.5}>

@@ -45,7 +45,7 @@ export function Dialog({ title, onClose, side, footer, children }: Props): React
             styles.stage,
             wide && styles.centred,
             isPanel && styles.atSide,
-            { marginTop: insets.top + SPACE.s, marginRight: insets.right },
+            { marginTop: insets.top + (isPanel ? 0 : SPACE.s), marginRight: insets.right },
           ]}
         >
           <View style={[styles.sheet, wide && styles.box, isPanel && styles.panel]}>
@@ -74,7 +74,7 @@ const useStyles = makeStyles((colours) => ({
   dimmed: { backgroundColor: colours.scrim },
   stage: { flex: 1, justifyContent: 'flex-end' },
   centred: { justifyContent: 'center', alignItems: 'center', marginBottom: SPACE.s },
-  atSide: { alignItems: 'flex-end', paddingRight: SPACE.s },
+  atSide: { alignItems: 'flex-end', marginBottom: 0 },
   outside: { position: 'absolute', inset: 0, cursor: 'auto' },
   sheet: {
     zIndex: 1,
@@ -84,7 +84,14 @@ const useStyles = makeStyles((colours) => ({
     borderTopRightRadius: RADIUS.l,
   },
   box: { width: 480, borderRadius: RADIUS.l, borderWidth: LINE.thin, borderColor: colours.line },
-  panel: { flex: 1, width: '27%', minWidth: 340, maxWidth: 440 },
+  panel: {
+    flex: 1,
+    width: '27%',
+    minWidth: 330,
+    maxWidth: 440,
+    borderTopRightRadius: 0,
+    borderBottomRightRadius: 0,
+  },
   top: { flexDirection: 'row', alignItems: 'center', padding: SPACE.s, paddingLeft: SPACE.l },
   title: { flex: 1 },
   content: { paddingHorizontal: SPACE.l, gap: SPACE.m },

@@ -35,6 +35,11 @@ export function NumberedList<T>({ data, current, keyOf, renderItem }: ListProps<
       initialScrollIndex={first > 0 ? first : undefined}
       drawDistance={2 * ROW_HEIGHT}
       recycleItems
+      // Turning the phone shortens the list, and must not hide the current row.
+      onLayout={() => {
+        if (current >= 0)
+          void list.current?.scrollIndexIntoView({ index: current, animated: false });
+      }}
       style={styles.fill}
     />
   );
