@@ -35,6 +35,11 @@ function printSummary({ sets, teams }: MatchStats): void {
   }
 }
 
+function printHeading(text: string): void {
+  print('');
+  print(text);
+}
+
 /** Names go in the last column, where the width of their letters shifts nothing. */
 function printTable(rows: readonly (readonly string[])[]): void {
   const widthOf = (column: number): number =>
@@ -64,22 +69,22 @@ function printTeams({ teams }: Figures, names: Pair<string>): void {
 function printDetails(project: Project): void {
   const [sets, names] = [playedSets(project), namesOf(project.score)];
   const match = figuresOf(project, sets);
-  print('\nMatch');
+  printHeading('Match');
   printTeams(match, names);
   for (const set of sets) {
-    print(`\nSet ${set.number}`);
+    printHeading(`Set ${set.number}`);
     printTeams(figuresOf(project, [set]), names);
     const margins = leadOf(set).margins.map((margin) => (margin > 0 ? `+${margin}` : margin));
     print(`  Lead of ${names[0]}: ${margins.join(' ')}`);
   }
-  if (match.runs.length) print(`\nRuns of ${SHORTEST_RUN} or more`);
+  if (match.runs.length) printHeading(`Runs of ${SHORTEST_RUN} or more`);
   printTable(
     match.runs.map((run) => [marked(run.count, run), placeRun(run), ofTeam(names, run.team)]),
   );
   if (match.lengths) {
     const { meanMs, longestMs, bands } = match.lengths;
-    print(
-      `\nRally lengths: ${formatLength(meanMs)} on average, the longest ${formatLength(longestMs)}`,
+    printHeading(
+      `Rally lengths: ${formatLength(meanMs)} on average, the longest ${formatLength(longestMs)}`,
     );
     printTable(
       bands.map((band) => [
@@ -90,7 +95,7 @@ function printDetails(project: Project): void {
     );
   }
   const unchecked = describeUnchecked(match);
-  if (unchecked) print(`\n${match.doubtful ? '* ' : ''}${unchecked}`);
+  if (unchecked) printHeading(`${match.doubtful ? '* ' : ''}${unchecked}`);
 }
 
 async function run(path: string, { json }: { json?: boolean }): Promise<void> {
