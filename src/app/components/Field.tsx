@@ -19,7 +19,7 @@ export function Field({ label, error, ...rest }: Props): ReactElement {
         placeholderTextColor={colours.textMuted}
         returnKeyType="done"
         {...rest}
-        style={[styles.input, !!error && styles.wrong]}
+        style={[styles.input, rest.multiline && styles.lines, !!error && styles.wrong]}
       />
       {error ? (
         <Caption role="alert" colour="danger">
@@ -43,5 +43,6 @@ const useStyles = makeStyles((colours) => ({
     borderWidth: LINE.thin,
     borderColor: colours.outline,
   },
+  lines: { minHeight: 88, paddingVertical: SPACE.m, textAlignVertical: 'top' },
   wrong: { borderColor: colours.danger },
 }));
