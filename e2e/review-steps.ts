@@ -19,9 +19,17 @@ export const shown = (page: Page, testId: string): Locator =>
 
 /** A clip's row in Review. The list recycles its rows, so their order in the page means nothing. */
 export const clipRow = (page: Page, number: number): Locator =>
-  shown(page, 'clip').filter({ has: page.getByText(String(number), { exact: true }) });
+  shown(page, 'clip').filter({ has: page.getByText(new RegExp(`^(Rally )?${number}$`)) });
 
 export const selectedRow = (page: Page): Locator => page.locator('[aria-current="true"]:visible');
+
+/** Shows one of the views that the Filter button holds, and folds them away again. */
+export async function showView(page: Page, name: string): Promise<void> {
+  const filter = page.getByRole('button', { name: 'Filter', exact: true });
+  await filter.click();
+  await page.getByRole('radio', { name }).click();
+  await filter.click();
+}
 
 export async function pressKeys(page: Page, ...keys: string[]): Promise<void> {
   for (const key of keys) await page.keyboard.press(key);

@@ -6,6 +6,7 @@ import {
   pressKeys,
   selectedRow,
   shown,
+  showView,
   slide,
   times,
 } from './review-steps';
@@ -21,21 +22,24 @@ test('more padding starts untrimmed clips earlier, as one step to undo', async (
       detected('c3', 70, 80),
     ],
   });
-  await expect(shown(page, 'total')).toHaveText('2:00 to 0:40');
-  await app.button('Length').click();
+  await expect(shown(page, 'total')).toHaveText('Reel 0:40');
+  await app.button('More').click();
+  await app.button(/^Time around rallies/).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await app.checkAccessibility();
   await slide(page, 'Padding before', 5);
-  await expect(shown(page, 'total')).toHaveText('2:00 to 0:46');
+  await expect(shown(page, 'total')).toHaveText('Reel 0:46');
   await app.button('Done').click();
-  await expect(clipRow(page, 1)).toContainText('0:05.0 · 18.0 s');
-  await expect(clipRow(page, 2)).toContainText('0:40.0 · 10.0 s');
-  await expect(clipRow(page, 3)).toContainText('1:05.0 · 18.0 s');
+  await expect(clipRow(page, 1)).toContainText('0:05 · 18 s');
+  await expect(clipRow(page, 2)).toContainText('0:40 · 10 s');
+  await expect(clipRow(page, 3)).toContainText('1:05 · 18 s');
 
   await app.button('Undo').click();
-  await expect(clipRow(page, 1)).toContainText('0:08.0 · 15.0 s');
+  await expect(clipRow(page, 1)).toContainText('0:08 · 15 s');
   await expect(app.button('Undo')).toBeDisabled();
+  await app.button('More').click();
   await app.button('Redo').click();
-  await expect(shown(page, 'total')).toHaveText('2:00 to 0:46');
+  await expect(shown(page, 'total')).toHaveText('Reel 0:46');
 });
 
 test('a clip splits at the playhead, but not within a second of its end', async ({ app, page }) => {
@@ -55,8 +59,8 @@ test('a clip splits at the playhead, but not within a second of its end', async 
   await expect(page.getByRole('alert')).toBeHidden();
   await expect(page.getByTestId('splits')).toHaveAttribute('d', /^M[\d.]+ 0V\d+$/);
   await app.button('Edit').click();
-  await expect(clipRow(page, 1)).toContainText('0:10.0 · 5.0 sKept, split');
-  await expect(clipRow(page, 2)).toContainText('0:15.0 · 5.0 sKept, split');
+  await expect(clipRow(page, 1)).toContainText('0:10 · 5 s · Split');
+  await expect(clipRow(page, 2)).toContainText('0:15 · 5 s · Split');
 });
 
 test('doubtful clips say why, and one tap leads from each to the next', async ({ app, page }) => {
@@ -75,42 +79,43 @@ test('doubtful clips say why, and one tap leads from each to the next', async ({
     quality: { grade: 'poor', causes: ['cameraMoving'] },
     analysed: { spans: [{ startMs: 0, endMs: 118_000 }], court: null },
   });
+  await app.button('Rallies may be missing').click();
   await expect(page.getByRole('status')).toHaveText(/1:58-2:00.*Analyse$/);
-  await app.button(/^Hard to read.*The camera was moving/).click();
   await expect(app.text(/use a tripod/)).toBeInViewport();
-  await app.button('Hide this note').click();
+  await app.button('Close').click();
 
-  await expect(selectedRow(page)).toContainText('Low confidence');
-  await page.getByRole('radio', { name: 'Flagged 2' }).click();
+  await expect(selectedRow(page)).toContainText('May not be a rally');
+  await app.button('Flagged 2').click();
   await expect(shown(page, 'clip')).toHaveCount(2);
-  await expect(clipRow(page, 3)).toContainText('Disagreement: it sounds like a rally');
+  await expect(clipRow(page, 3)).toContainText('Sound and picture disagree');
 
-  await page.getByRole('radio', { name: 'All' }).click();
+  await app.button('Clear the filter: Flagged, 2 clips').click();
   await app.button('Looks right, next flagged').dblclick();
-  await expect(selectedRow(page)).toContainText('Disagreement');
+  await expect(selectedRow(page)).toContainText('disagree');
   await expect(selectedRow(page)).toBeInViewport({ ratio: 0.9 });
-  // It plays by itself, and stops on its last frame.
-  await expect(shown(page, 'playhead-time')).toHaveText('0:15.99');
+  // It plays by itself, and waits for the verdict on its last frame.
+  await expect(app.button('Play')).toBeVisible();
   await expect.poll(() => frameShown(page)).toBe(16 * 30 - 1);
 
   await app.button('Undo').click();
-  await expect(selectedRow(page)).toContainText('Low confidence');
+  await expect(selectedRow(page)).toContainText('May not be a rally');
   await app.button('Looks right, next flagged').click();
   await app.button('Remove').click();
-  await page.getByRole('radio', { name: 'Removed' }).click();
-  await expect(shown(page, 'clip')).toHaveText([/^–0:13.0.*Removed$/]);
-  await app.button('Not a rally, next possible').click();
-  await expect(selectedRow(page)).toContainText('Possible rally, 40% likely');
+  await app.button('Dismiss').click();
+  await showView(page, 'Removed');
+  await expect(shown(page, 'clip')).toHaveText([/^RemovedNot a rally · 0:13/]);
+  await app.button('Go on, next possible').click();
+  await expect(selectedRow(page)).toContainText('Possible rally40% likely');
   await app.checkAccessibility();
 
   // The other possible rally moves up under the second tap.
   await app.button('Accept the possible rally at 1:49').dblclick();
   await expect(shown(page, 'clip')).toHaveText([/20% likely/]);
   await app.button('Dismiss the possible rally at 1:43').click();
-  await page.getByRole('radio', { name: 'Flagged' }).click();
+  await showView(page, 'Flagged');
   await expect(app.text(/Nothing is flagged/)).toBeVisible();
   await app.button('See the reel (16 unchecked)').click();
-  await expect(app.text(/^18 clips/)).toBeVisible();
+  await expect(app.heading('Preview')).toBeVisible();
 });
 
 test('steps and trims land on real frames, however uneven', async ({ app, page }) => {
@@ -124,6 +129,7 @@ test('steps and trims land on real frames, however uneven', async ({ app, page }
   const expectFrame = (frame: number) => expect.poll(() => frameShown(page)).toBe(frame);
   await app.seed(video, { clips: [detected('c1', 12, 20)] });
   await expectFrame(298);
+  await app.button('Edit').click();
   for (const frame of [300, 301, 303]) {
     await app.button('One frame on').click();
     await expectFrame(frame);
@@ -131,7 +137,6 @@ test('steps and trims land on real frames, however uneven', async ({ app, page }
   await app.button('One frame back').click();
   await expectFrame(301);
 
-  await app.button('Edit').click();
   await app.button('Start one frame later').click();
   await expect(shown(page, 'start-time')).toHaveText('0:10.04');
   await app.button('Start 0.1 s later').click();
@@ -162,8 +167,9 @@ test('a missed rally is added, and the timeline zooms and scrubs', async ({ app,
   await app.seed(numberedMatch(), { clips: [], ...NO_PADDING });
   await expect(app.heading('No rallies found')).toBeVisible();
   await pressKeys(page, ...times(5, 'Shift+ArrowRight'), 'a', 'k');
-  await expect(clipRow(page, 1)).toContainText('0:45.0 · 10.0 sKept, added');
+  await expect(clipRow(page, 1)).toContainText('0:45 · 10 s · Added');
 
+  await app.button('Edit').click();
   const strip = page.getByRole('img', { name: /^Timeline/ });
   await expect(strip).toHaveAccessibleName('Timeline from 0:40 to 1:00');
   await expect(strip.locator('img').first()).toBeAttached();
@@ -196,7 +202,8 @@ test('a missed rally is added, and the timeline zooms and scrubs', async ({ app,
   }
   await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await expect(strip).toHaveAccessibleName(/from 0:4[6-8] to 0:5[1-3]/);
-  await expect(clipRow(page, 1)).toContainText('0:45.0 · 10.0 s');
+  await app.button('Edit').click();
+  await expect(clipRow(page, 1)).toContainText('0:45 · 10 s');
 });
 
 test.describe('at a laptop', () => {
@@ -206,20 +213,22 @@ test.describe('at a laptop', () => {
     const clips = [detected('c1', 10, 20), detected('c2', 40, 50), detected('c3', 70, 80)];
     await app.seed(numberedMatch(), { clips });
     await app.checkAccessibility();
+    await app.button('Edit').click();
     await pressKeys(page, 'ArrowRight', 'i');
     await expect(shown(page, 'start-time')).toHaveText('0:09.00');
     await pressKeys(page, 'Shift+ArrowRight', 'o');
     await expect(shown(page, 'end-time')).toHaveText('0:19.03');
+    await app.button('Edit').click();
     await pressKeys(page, ...times(4, 'ArrowLeft'), 's');
-    await expect(clipRow(page, 2)).toContainText('0:15.0 · 4.0 s');
+    await expect(clipRow(page, 2)).toContainText('0:15 · 4 s');
     await pressKeys(page, 'Delete');
     await expect(selectedRow(page)).toContainText('Removed');
     await pressKeys(page, 'Control+z');
-    await expect(clipRow(page, 2)).toContainText('Kept');
+    await expect(clipRow(page, 2)).toContainText('Split');
     await pressKeys(page, 'Control+Shift+z', 'ArrowDown', 'x', 'Enter', 'f', 'k');
-    await expect(clipRow(page, 2)).toContainText('Left out');
-    await expect(clipRow(page, 3)).toContainText('starred');
-    await expect(shown(page, 'total')).toHaveText('2:00 to 0:21');
+    await expect(clipRow(page, 2)).toContainText('Not in the reel');
+    await expect(app.button('Unstar rally 3')).toBeVisible();
+    await expect(shown(page, 'total')).toHaveText('Reel 0:21');
 
     await pressKeys(page, 'l', 'l', 'l');
     await expect(app.button('Speed, 4×')).toBeVisible();
@@ -236,7 +245,7 @@ test.describe('at a laptop', () => {
     await pressKeys(page, 'Space', 'Tab');
     await app.button('Undo').focus();
     await pressKeys(page, 'Space');
-    await expect(clipRow(page, 3)).not.toContainText('starred');
+    await expect(app.button('Star rally 3')).toBeVisible();
     await expect(app.button('Play')).toBeVisible();
     // A button that does not repeat hands them back once it has been pressed, and so does any shortcut.
     await pressKeys(page, 'ArrowDown', 'k', 'Space');
@@ -245,13 +254,13 @@ test.describe('at a laptop', () => {
     await app.button('Star').focus();
     await pressKeys(page, 'Enter', 'Space');
     await expect(app.button('Pause')).toBeVisible();
-    await expect(selectedRow(page)).toContainText('starred');
+    await expect(app.button('Unstar rally 3')).toBeVisible();
 
     await pressKeys(page, '?');
     await expect(page.getByRole('dialog')).toContainText('Split at the playhead');
     await app.checkAccessibility();
     await pressKeys(page, 'Delete', 'Escape');
     await expect(page.getByRole('dialog')).toBeHidden();
-    await expect(clipRow(page, 3)).toContainText('Kept');
+    await expect(app.button('Unstar rally 3')).toBeVisible();
   });
 });

@@ -5,15 +5,20 @@ import { redo, undo, useCanRedo, useCanUndo } from '../state/project';
 import { IconButton } from './Button';
 
 interface Props {
+  /** False where Redo is kept in a menu. */
+  readonly withRedo?: boolean;
   readonly onUndo?: () => void;
   readonly onRedo?: () => void;
 }
 
-export function UndoRedo({ onUndo = undo, onRedo = redo }: Props): ReactElement {
+export function UndoRedo({ withRedo = true, onUndo = undo, onRedo = redo }: Props): ReactElement {
+  const canRedo = useCanRedo();
   return (
     <>
       <IconButton repeats icon={Undo2} label="Undo" disabled={!useCanUndo()} onPress={onUndo} />
-      <IconButton repeats icon={Redo2} label="Redo" disabled={!useCanRedo()} onPress={onRedo} />
+      {withRedo && (
+        <IconButton repeats icon={Redo2} label="Redo" disabled={!canRedo} onPress={onRedo} />
+      )}
     </>
   );
 }

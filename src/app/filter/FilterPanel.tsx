@@ -23,17 +23,21 @@ export function FilterPanel({ onLeave }: { readonly onLeave?: () => void }): Rea
     navigation.navigate('Score');
   };
   // However many tags there are, the coach's first question stays in the first line.
-  const options = [...byScore.slice(0, 1), ...markOptions(project, filter), ...byScore.slice(1)];
+  const lines = [[...byScore.slice(0, 1), ...markOptions(project, filter)], byScore.slice(1)];
   return (
     <View style={styles.panel}>
-      <View role="group" aria-label="Filters" style={styles.chips}>
-        {options.map(({ key, label: words, isOn, toggled }) => (
-          <TagChip
-            key={key}
-            label={words}
-            checked={isOn}
-            onPress={() => setFilter(toggled, label)}
-          />
+      <View role="group" aria-label="Filters">
+        {lines.map((options, line) => (
+          <View key={line} style={styles.chips}>
+            {options.map(({ key, label: words, isOn, toggled }) => (
+              <TagChip
+                key={key}
+                label={words}
+                checked={isOn}
+                onPress={() => setFilter(toggled, label)}
+              />
+            ))}
+          </View>
         ))}
       </View>
       {byScore.length ? (

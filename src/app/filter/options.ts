@@ -1,5 +1,6 @@
 import type { RallyFilter } from '../../core/filter';
 import type { Project } from '../../core/project';
+import { ralliesOf } from '../../core/reel/entries';
 import { hasScore, scoreOf } from '../../core/score/score';
 import { opponentOf, type Team } from '../../core/score/state';
 import { distinctTags, hasTag, isPlayer, isSameTag, labelOf, tagKey } from '../../core/tags';
@@ -19,7 +20,7 @@ export interface FilterOption {
 export function markOptions(project: Project, filter: RallyFilter): FilterOption[] {
   const { starred = false, tags = [] } = filter;
   // A tag that is on stays on offer after its last rally has lost it, so that it can be turned off.
-  const used = distinctTags([...tagsIn(project), ...tags]);
+  const used = distinctTags([...tagsIn({ clips: ralliesOf(project) }), ...tags]);
   return [
     { key: 'starred', label: 'Starred', isOn: starred, toggled: { ...filter, starred: !starred } },
     ...[...used.filter(isPlayer), ...used.filter((tag) => !isPlayer(tag))].map((tag) => {

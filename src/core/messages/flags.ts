@@ -1,5 +1,12 @@
 import type { Flag, Scores } from '../timeline/clip';
 
+/** A flag's reason in the few words that a row has room for. */
+export const FLAG_NAMES: Record<Flag, string> = {
+  possibleRally: 'Possible rally',
+  disagreement: 'Sound and picture disagree',
+  lowConfidence: 'May not be a rally',
+};
+
 /** A flag's reason in plain words. */
 export function explainFlag(flag: Flag, clip: Scores): string {
   switch (flag) {

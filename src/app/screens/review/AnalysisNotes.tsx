@@ -1,74 +1,109 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { whyAnalyseAgain } from '../../../core/analysed';
 import { wordIfAny } from '../../../core/messages';
 import { filmingAdvice, POOR_QUALITY } from '../../../core/messages/quality';
 import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { Notice } from '../../components/Notice';
 import { Pressable } from '../../components/Pressable';
 import { Caption, Text } from '../../components/Text';
 import { analyseProject } from '../../enter-project';
+import { useRoutes } from '../../routes';
+import { useAnalysisJob, useIsAnalysing } from '../../state/analysis-progress';
 import { useProject } from '../../state/project';
-import { LINE, makeStyles, SPACE, TARGET, useColours } from '../../theme';
+import { SPACE, TARGET, useColours } from '../../theme';
 
-interface Props {
-  /** There is room for the advice and the list together. */
-  readonly roomy: boolean;
-  /** The list of clips. On a phone, the advice takes its place while it is open. */
-  readonly children: ReactNode;
-}
-
-/** What the list of clips cannot show: that a part was not analysed, or that all of it was hard to read. */
-export function AnalysisNotes({ roomy, children }: Props): ReactElement {
-  const styles = useStyles();
-  const { flagText, text } = useColours();
-  const quality = useProject((project) => project.quality);
+/**
+ * The screen's title, and under it what the list cannot show: that more rallies are coming, that a
+ * part was not analysed, or that all of it was hard to read. A tap tells more.
+ */
+export function AnalysisNotes({ children }: { readonly children: ReactNode }): ReactElement {
+  const { flagText } = useColours();
+  const navigation = useRoutes();
+  const isAnalysing = useIsAnalysing();
+  const isPoor = useProject(({ quality }) => quality?.grade === 'poor');
+  const isOutdated = useProject((project) => whyAnalyseAgain(project) !== null);
   const [hidden, setHidden] = useState(false);
-  const advice = quality && !hidden ? filmingAdvice(quality) : [];
-  const [unfolded, setUnfolded] = useState(roomy);
-  const open = unfolded && advice.length > 0;
-  const Chevron = open ? ChevronUp : ChevronDown;
+  const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  const warns = !isAnalysing && (isOutdated || (isPoor && !hidden));
   return (
-    <>
-      <NotAnalysed />
-      {advice.length > 0 && (
-        <Pressable
-          role="button"
-          aria-expanded={open}
-          onPress={() => setUnfolded(!open)}
-          style={({ pressed }) => [styles.note, pressed && styles.pressed]}
-        >
-          <TriangleAlert size={20} color={flagText} aria-hidden />
-          <View style={styles.fill}>
-            <Text variant="tag">Hard to read: rallies may be missing</Text>
-            {!open && <Caption numberOfLines={1}>{advice.map(({ why }) => why).join(' ')}</Caption>}
-          </View>
-          <Chevron size={22} color={text} aria-hidden />
-        </Pressable>
+    <View style={styles.title}>
+      {children}
+      {(isAnalysing || warns) && (
+        <>
+          {/* The line keeps its place under the title, while the whole title is its target. */}
+          <View style={styles.place} />
+          <Pressable
+            role="button"
+            onPress={() => (isAnalysing ? navigation.navigate('Analysis') : setOpen(true))}
+            style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+          >
+            {isAnalysing ? (
+              <Progress />
+            ) : (
+              <View style={styles.line}>
+                <TriangleAlert size={14} color={flagText} aria-hidden />
+                <Text variant="tag" colour="flagText" {...ONE_LINE}>
+                  Rallies may be missing
+                </Text>
+              </View>
+            )}
+          </Pressable>
+        </>
       )}
       {open && (
-        <ScrollView tabIndex={0} style={[styles.unfolded, roomy ? styles.capped : styles.fill]}>
-          <View style={styles.margins}>
-            <FilmingAdvice intro={POOR_QUALITY} />
-            <Button kind="quiet" label="Hide this note" onPress={() => setHidden(true)} />
-          </View>
-        </ScrollView>
+        <Dialog title="Rallies may be missing" onClose={close}>
+          <NotAnalysed onAnalyse={close} />
+          <FilmingAdvice intro={POOR_QUALITY} />
+          {isPoor && !isOutdated && (
+            <Button
+              label="Hide this note"
+              onPress={() => {
+                close();
+                setHidden(true);
+              }}
+            />
+          )}
+        </Dialog>
       )}
-      {(roomy || !open) && children}
-    </>
+    </View>
+  );
+}
+
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1, style: { flexShrink: 1 } };
+
+function Progress(): ReactElement {
+  const job = useAnalysisJob();
+  const percent = Math.floor(100 * (job?.progress?.share ?? 0));
+  return (
+    <Text variant="tag" colour="accentText" {...ONE_LINE}>
+      {job?.phase === 'running' ? `Finding rallies, ${percent}%` : 'The analysis is on hold'}
+    </Text>
+  );
+}
+
+/** Under the last row, while an analysis runs. */
+export function MoreComing(): ReactElement | null {
+  const { textMuted } = useColours();
+  if (!useIsAnalysing()) return null;
+  return (
+    <View style={styles.coming}>
+      <ActivityIndicator color={textMuted} aria-hidden />
+      <Caption>More rallies are on their way</Caption>
+    </View>
   );
 }
 
 /** Why a recording was hard to read, and how to film the next one. Nothing for a good recording. */
 export function FilmingAdvice({ intro }: { readonly intro?: string }): ReactElement | null {
-  const styles = useStyles();
   const quality = useProject((project) => project.quality);
   if (quality?.grade !== 'poor') return null;
   return (
     <View style={styles.advice}>
-      <Caption colour="text">{intro ?? 'This recording was hard to read.'}</Caption>
+      <Text>{intro ?? 'This recording was hard to read.'}</Text>
       {filmingAdvice(quality).map(({ why, nextTime }) => (
         <Caption key={why} colour="text">
           <Text variant="tag">{why}</Text> {nextTime}
@@ -79,37 +114,34 @@ export function FilmingAdvice({ intro }: { readonly intro?: string }): ReactElem
 }
 
 /** Nothing, unless the game range or the court has changed since the last analysis. */
-export function NotAnalysed(): ReactElement | null {
-  const styles = useStyles();
-  const { flagText } = useColours();
+export function NotAnalysed({ onAnalyse }: { onAnalyse?: () => void }): ReactElement | null {
   const message = useProject((project) => wordIfAny(whyAnalyseAgain(project)));
   if (!message) return null;
   return (
-    <View role="status" style={styles.note}>
-      <TriangleAlert size={20} color={flagText} aria-hidden />
-      <Text variant="tag" style={styles.fill}>
-        {message}
-      </Text>
-      <Button kind="quiet" label="Analyse" onPress={analyseProject} />
-    </View>
+    <Notice tone="warning" message={message}>
+      <Button
+        label="Analyse"
+        onPress={() => {
+          onAnalyse?.();
+          analyseProject();
+        }}
+      />
+    </Notice>
   );
 }
 
-const useStyles = makeStyles((colours) => ({
-  fill: { flex: 1 },
-  note: {
+const styles = StyleSheet.create({
+  title: { flex: 1, minHeight: TARGET, justifyContent: 'center' },
+  place: { height: 18 },
+  target: { position: 'absolute', inset: 0, justifyContent: 'flex-end', paddingBottom: 2 },
+  pressed: { opacity: 0.6 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  coming: {
     minHeight: TARGET,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACE.s,
-    paddingHorizontal: SPACE.l,
-    backgroundColor: colours.surface,
-    borderTopWidth: LINE.thin,
-    borderColor: colours.line,
   },
-  pressed: { backgroundColor: colours.fill },
-  unfolded: { backgroundColor: colours.surface },
-  capped: { flexGrow: 0, maxHeight: '30%' },
-  margins: { paddingHorizontal: SPACE.l },
   advice: { gap: SPACE.s },
-}));
+});

@@ -1,102 +1,106 @@
-import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import type { Clip } from '../../../core/project';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { isFiltering, needsScore } from '../../../core/filter';
+import type { Project } from '../../../core/project';
 import { rallyNumbers } from '../../../core/reel/entries';
-import { Choice } from '../../components/Chip';
-import { NumberedList } from '../../components/NumberedList';
-import { Caption, Text } from '../../components/Text';
-import { LINE, makeStyles, SPACE } from '../../theme';
-import { ClipRow } from './ClipRow';
-import { listedClips, passes, type Filter } from './order';
-import { useSession, useSessionState, useSettledProject, useThreshold } from './session';
+import { hasScore, pointsByClip, scoreOf } from '../../../core/score/score';
+import { Text } from '../../components/Text';
+import { SPACE } from '../../theme';
+import { MoreComing } from './AnalysisNotes';
+import { ClipRow, rowHeightAt, type RowData } from './ClipRow';
+import { listedClips, type Listing } from './listing';
+import type { ClipView } from './order';
+import { pointTextOf } from './row-text';
+import { useSelectionInView } from './use-selection-in-view';
+import { useListing, useSession, useSettledProject } from './use-session';
 
-interface Entry {
-  readonly clip: Clip;
-  /** Its place among the match's rallies, whatever the filter. Only a rally has one. */
-  readonly number: number | undefined;
-}
-
-const NOTHING: Record<Exclude<Filter, 'all'>, string> = {
-  flagged: 'Nothing is flagged. Preview the reel, or choose All to check every clip.',
-  possible: 'No possible rally is left. Preview the reel, or choose All to check every clip.',
-  kept: 'No clip is kept. Choose All to bring one into the reel.',
+const NOTHING_IN: Record<ClipView, string> = {
+  all: 'No rallies yet.',
+  flagged: 'Nothing is flagged. Preview the reel, or clear the filter to check every clip.',
+  possible: 'No possible rally is left. Preview the reel, or clear the filter to check every clip.',
+  kept: 'No rally is in the reel. Clear the filter to bring one in.',
+  leftOut: 'Every rally is in the reel.',
   removed: 'No clip is removed. Remove any that is not a rally, and it is listed here.',
 };
 
-const keyOf = ({ clip }: Entry): string => clip.id;
-const renderEntry = ({ item }: { item: Entry }): ReactElement => <ClipRow {...item} />;
+function whyEmpty(project: Project, { view, filter }: Listing): string {
+  if (!isFiltering(filter)) return NOTHING_IN[view];
+  if (needsScore(filter) && !hasScore(project)) {
+    return 'This filter needs the score. Turn it on under Score, or clear the filter.';
+  }
+  return filter.starred && !project.clips.some((clip) => clip.starred)
+    ? 'Nothing is starred yet. Clear the filter, and tap the star of each rally that you like.'
+    : 'No rally fits this filter. Turn a part of it off, or clear it.';
+}
 
-export function ClipList(): ReactElement {
-  const styles = useStyles();
-  const session = useSession();
-  const project = useSettledProject();
-  const { clips } = project;
-  const threshold = useThreshold();
-  const filter = useSessionState((state) => state.filter);
-  const entries = useMemo(() => {
-    const numbers = rallyNumbers(project);
-    return listedClips(project.clips, filter, threshold).map((clip) => ({
-      clip,
-      number: numbers.get(clip.id),
-    }));
-  }, [project, filter, threshold]);
-  const current = useSessionState(({ selectedId }) =>
-    entries.findIndex(({ clip }) => clip.id === selectedId),
-  );
-  const count = (value: Filter): number =>
-    clips.filter((clip) => passes(clip, value, threshold)).length;
-  const counted = (value: Filter, name: string): { value: Filter; label: string } => ({
-    value,
-    label: count(value) ? `${name} ${count(value)}` : name,
-  });
-  const withPossible = filter === 'possible' || count('possible') > 0;
-  const filters: { value: Filter; label: string }[] = [
-    { value: 'all', label: 'All' },
-    counted('flagged', 'Flagged'),
-    ...(withPossible ? [counted('possible', 'Possible')] : []),
-    { value: 'kept', label: 'Kept' },
-    { value: 'removed', label: 'Removed' },
-  ];
+const keyOf = ({ clip }: RowData): string => clip.id;
 
-  return (
-    <View style={styles.fill}>
-      <View style={styles.filters}>
-        <Choice
-          label="Clips to show"
-          compact={withPossible}
-          options={filters}
-          value={filter}
-          onChange={(chosen) => session.setFilter(chosen)}
-        />
-        {!count('kept') && count('possible') > 0 && (
-          <Caption>No rally was sure enough to keep. Accept those that are rallies.</Caption>
-        )}
-      </View>
-      {filter !== 'all' && !entries.length ? (
-        <Text colour="textMuted" style={styles.nothing}>
-          {NOTHING[filter]}
-        </Text>
-      ) : (
-        <NumberedList
-          key={filter}
-          data={entries}
-          current={current}
-          keyOf={keyOf}
-          renderItem={renderEntry}
-        />
-      )}
-    </View>
+/** Each clip's row, worked out once for a version of the project, so that filtering only picks. */
+function rowsOf(project: Project): Map<string, RowData> {
+  const [numbers, points] = [rallyNumbers(project), pointsByClip(project)];
+  const namesSets = points.size > 0 && scoreOf(project).sets.length > 1;
+  return new Map(
+    project.clips.map((clip) => {
+      const point = points.get(clip.id);
+      const words = point && pointTextOf(project, point, namesSets);
+      return [clip.id, { clip, number: numbers.get(clip.id), ...words }];
+    }),
   );
 }
 
-const useStyles = makeStyles((colours) => ({
+export function ClipList(): ReactElement {
+  const project = useSettledProject();
+  const listing = useListing();
+  const all = useMemo(() => rowsOf(project), [project]);
+  const rows = useMemo(
+    () => listedClips(project, listing).flatMap(({ id }) => all.get(id) ?? []),
+    [project, listing, all],
+  );
+  if (rows.length) return <Rows rows={rows} listing={listing} />;
+  return (
+    <Text colour="textMuted" style={styles.nothing}>
+      {whyEmpty(project, listing)}
+    </Text>
+  );
+}
+
+interface RowsProps {
+  readonly rows: readonly RowData[];
+  readonly listing: Listing;
+}
+
+function Rows({ rows, listing }: RowsProps): ReactElement {
+  const session = useSession();
+  const list = useRef<LegendListRef>(null);
+  const height = rowHeightAt(useWindowDimensions().fontScale);
+  const [first] = useState(() => rows.findIndex(({ clip }) => clip === session.selected));
+  useSelectionInView(list, rows, listing);
+  const renderItem = useCallback(
+    ({ item }: { item: RowData }) => <ClipRow {...item} height={height} />,
+    [height],
+  );
+  return (
+    <LegendList
+      ref={list}
+      data={rows}
+      extraData={height}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      estimatedItemSize={height}
+      getFixedItemSize={useCallback(() => height, [height])}
+      initialScrollIndex={first > 2 ? first - 1 : undefined}
+      drawDistance={2 * height}
+      // An analysis can bring rallies that belong above those in view.
+      maintainVisibleContentPosition
+      recycleItems
+      ListFooterComponent={MoreComing}
+      style={styles.fill}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
   fill: { flex: 1 },
-  filters: {
-    gap: SPACE.xs,
-    paddingHorizontal: SPACE.l,
-    paddingVertical: SPACE.s,
-    borderBottomWidth: LINE.thin,
-    borderColor: colours.line,
-  },
-  nothing: { padding: SPACE.l },
-}));
+  nothing: { flex: 1, overflow: 'hidden', paddingHorizontal: SPACE.l },
+});

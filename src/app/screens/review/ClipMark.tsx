@@ -5,13 +5,13 @@ import QuestionMark from 'lucide-react-native/icons/question-mark';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { LINE, makeStyles, PALETTES, useColours } from '../../theme';
+import { LINE, makeStyles, RADIUS, PALETTES, useColours } from '../../theme';
 import type { ClipState } from './clips';
 
 export const MARK_SIZE = 22;
 const ICONS = { kept: Check, flagged: Flag, possible: QuestionMark, removed: X, leftOut: EyeOff };
 
-/** A clip's state as a small square, the same in the list and on the timeline. */
+/** A clip's state as a small square on the timeline. */
 export const ClipMark = memo(function ClipMark({ state }: { state: ClipState }): ReactElement {
   const styles = useStyles();
   const { background, kept, flagText } = useColours();
@@ -32,7 +32,13 @@ export const ClipMark = memo(function ClipMark({ state }: { state: ClipState }):
 });
 
 const useStyles = makeStyles((colours) => ({
-  mark: { width: MARK_SIZE, height: MARK_SIZE, alignItems: 'center', justifyContent: 'center' },
+  mark: {
+    borderRadius: RADIUS.s,
+    width: MARK_SIZE,
+    height: MARK_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   kept: { backgroundColor: colours.kept },
   flagged: { backgroundColor: colours.flagged },
   possible: {

@@ -1,172 +1,172 @@
-import Hash from 'lucide-react-native/icons/hash';
-import MonitorPlay from 'lucide-react-native/icons/monitor-play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Scissors from 'lucide-react-native/icons/scissors';
-import Share from 'lucide-react-native/icons/share';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Send from 'lucide-react-native/icons/send';
+import Star from 'lucide-react-native/icons/star';
+import Tag from 'lucide-react-native/icons/tag';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { countOf } from '../../../core/format';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Clip } from '../../../core/project';
-import { durationOf } from '../../../core/source';
-import { formatTime } from '../../../core/time';
 import { isPossible, needsReview } from '../../../core/timeline/clip';
 import { Button } from '../../components/Button';
-import { Caption, Text } from '../../components/Text';
 import { Tool } from '../../components/Tool';
 import { useRoutes } from '../../routes';
-import { clipCountOf, cutFor, useProject } from '../../state/project';
-import { LINE, makeStyles, SPACE } from '../../theme';
-import { confirm, toggleRemoved } from './edits';
+import { SPACE } from '../../theme';
+import { ShareRally } from '../export/ShareRally';
+import { confirm, toggleRemoved, toggleStar } from './edits';
+import { clipsInGame, filtered } from './listing';
 import { nextToCheck } from './order';
 import {
+  useListing,
   useSession,
   useSessionState,
-  useSettledClips,
+  useSettledProject,
   useSettledSelection,
-  useThreshold,
-} from './session';
+} from './use-session';
 
-function onwardLabel(next: Clip, threshold: number): string {
-  if (isPossible(next)) return 'next possible';
-  return needsReview(next, threshold) ? 'next flagged' : 'next';
+interface Props {
+  /** The main button has room to say where it leads. */
+  readonly roomy?: boolean;
+  /** More tools. */
+  readonly children?: ReactNode;
 }
 
-function verdictLabel(clip: Clip): string {
-  if (clip.kept) return 'Looks right';
-  return isPossible(clip) ? 'Accept' : 'Not a rally';
+/** What can be done with the selected clip, within the thumb's reach. It never goes away. */
+export function Dock({ roomy, children }: Props): ReactElement {
+  const session = useSession();
+  const clip = useSettledSelection();
+  const panel = useSessionState((state) => state.panel);
+  const [sharedId, setSharedId] = useState<string | null>(null);
+  const possible = clip !== undefined && isPossible(clip);
+  const removed = clip?.kept === false && !possible;
+  const style = roomy ? styles.roomyTool : styles.tool;
+  function share(): void {
+    session.player.pause();
+    setSharedId(clip?.id ?? null);
+  }
+  return (
+    <View style={styles.dock}>
+      <Tool
+        icon={Star}
+        label={clip?.starred ? 'Unstar' : 'Star'}
+        colour={clip?.starred ? 'star' : 'text'}
+        filled={clip?.starred}
+        disabled={!clip}
+        style={style}
+        onPress={() => toggleStar(session)}
+      />
+      <Tool
+        icon={Tag}
+        label="Tag"
+        open={panel === 'tags'}
+        style={style}
+        onPress={() => session.togglePanel('tags')}
+      />
+      <Tool
+        icon={Send}
+        label="Share"
+        aria-label="Share this rally"
+        disabled={!clip?.kept}
+        style={style}
+        onPress={share}
+      />
+      <Tool
+        icon={Scissors}
+        label="Edit"
+        open={panel === 'edit'}
+        style={style}
+        onPress={() => session.togglePanel('edit')}
+      />
+      {children}
+      <Tool
+        icon={removed ? RotateCcw : X}
+        label={removed ? 'Restore' : 'Remove'}
+        disabled={!clip}
+        style={[style, styles.remove]}
+        onPress={() => toggleRemoved(session)}
+      />
+      <Verdict clip={clip} roomy={roomy} />
+      {sharedId && <ShareRally clipId={sharedId} onClose={() => setSharedId(null)} />}
+    </View>
+  );
 }
 
-/** A filter can come to its end while other clips are still unchecked. */
+const VERDICTS = {
+  none: {
+    alone: 'Go on',
+    next: 'Go on, next',
+    flagged: 'Go on, next flagged',
+    possible: 'Go on, next possible',
+  },
+  kept: {
+    alone: 'Looks right',
+    next: 'Looks right, next',
+    flagged: 'Looks right, next flagged',
+    possible: 'Looks right, next possible',
+  },
+  possible: {
+    alone: 'Accept',
+    next: 'Accept, next',
+    flagged: 'Accept, next flagged',
+    possible: 'Accept, next possible',
+  },
+};
+
+function verdictsFor(clip: Clip | undefined): (typeof VERDICTS)['none'] {
+  if (clip?.kept) return VERDICTS.kept;
+  return clip && isPossible(clip) ? VERDICTS.possible : VERDICTS.none;
+}
+
+function onwardTo(next: Clip | undefined, threshold: number): keyof (typeof VERDICTS)['none'] {
+  if (!next) return 'alone';
+  if (isPossible(next)) return 'possible';
+  return needsReview(next, threshold) ? 'flagged' : 'next';
+}
+
+/** A list can come to its end while other clips are still unchecked. */
 function finishedLabel(clips: readonly Clip[]): string {
   const unchecked = clips.filter((clip) => !clip.reviewed).length;
   return unchecked ? `See the reel (${unchecked} unchecked)` : 'All checked. See the reel';
 }
 
-/** The buttons that confirm or remove the selected clip, within the thumb's reach. */
-export function ClipDock({ withEdit }: { readonly withEdit: boolean }): ReactElement {
-  const styles = useStyles();
+/** The main button. On a phone it shows its first words, and is read out whole. */
+function Verdict({ clip, roomy }: { clip: Clip | undefined; roomy?: boolean }): ReactElement {
   const session = useSession();
   const navigation = useRoutes();
-  const threshold = useThreshold();
-  const clips = useSettledClips();
-  const clip = useSettledSelection();
-  const filter = useSessionState((state) => state.filter);
-  const editing = useSessionState((state) => state.panel === 'edit');
-  const next = nextToCheck(clips, clip?.id ?? null, filter, threshold);
+  const project = useSettledProject();
+  const { view, filter, threshold } = useListing();
+  const id = clip?.id ?? null;
+  const next = nextToCheck(filtered(project, filter, id), id, view, threshold);
   const preview = (): void => navigation.navigate('Preview');
   const finished = !next && (!clip || clip.reviewed);
-  const steps = [clip ? verdictLabel(clip) : 'Go on', next && onwardLabel(next, threshold)];
-  const possible = clip !== undefined && isPossible(clip);
-  const removed = clip?.kept === false && !possible;
+  const verdicts = verdictsFor(clip);
+  const [brief, whole] = finished
+    ? ['See the reel', finishedLabel(clipsInGame(project).clips)]
+    : [verdicts.alone, verdicts[onwardTo(next, threshold)]];
   return (
-    <View style={styles.dock}>
-      <Tool
-        icon={removed ? RotateCcw : X}
-        label={removed ? 'Restore' : possible ? 'Not a rally' : 'Remove'}
-        disabled={!clip}
-        style={styles.verdict}
-        onPress={() => toggleRemoved(session)}
-      />
-      {withEdit && (
-        <Tool
-          icon={Scissors}
-          label="Edit"
-          open={editing}
-          style={styles.verdict}
-          onPress={() => session.togglePanel('edit')}
-        />
-      )}
-      <Button
-        kind="primary"
-        label={finished ? finishedLabel(clips) : steps.filter(Boolean).join(', ')}
-        style={styles.main}
-        onPress={finished ? preview : () => confirm(session, preview)}
-      />
-    </View>
+    <Button
+      kind="primary"
+      label={roomy ? whole : brief}
+      aria-label={whole}
+      style={[styles.main, roomy && styles.roomyMain]}
+      onPress={finished ? preview : () => confirm(session, preview)}
+    />
   );
 }
 
-/** Replaces those buttons while the sliders hide the list. */
-export function DoneDock(): ReactElement {
-  const styles = useStyles();
-  const session = useSession();
-  return (
-    <View style={styles.dock}>
-      <Button
-        kind="primary"
-        label="Done"
-        style={styles.main}
-        onPress={() => session.togglePanel('length')}
-      />
-    </View>
-  );
-}
-
-/** The reel's length, and the buttons that lead to the next screens. */
-export function ReelBar(): ReactElement {
-  const styles = useStyles();
-  const session = useSession();
-  const navigation = useRoutes();
-  const adjusting = useSessionState((state) => state.panel === 'length');
-  const empty = useProject((project) => cutFor(project).durationMs === 0);
-  return (
-    <View style={styles.bar}>
-      <Total />
-      <Tool
-        icon={SlidersHorizontal}
-        label="Length"
-        open={adjusting}
-        onPress={() => session.togglePanel('length')}
-      />
-      <Tool icon={Hash} label="Score" onPress={() => navigation.navigate('Score')} />
-      <Tool
-        icon={MonitorPlay}
-        label="Preview"
-        disabled={empty}
-        onPress={() => navigation.navigate('Preview')}
-      />
-      <Tool icon={Share} label="Export" onPress={() => navigation.navigate('Export')} />
-    </View>
-  );
-}
-
-function Total(): ReactElement {
-  const styles = useStyles();
-  const total = useProject(
-    (project) =>
-      `${formatTime(durationOf(project.sources))} to ${formatTime(cutFor(project).durationMs)}`,
-  );
-  const rallies = useProject((project) => clipCountOf(cutFor(project)));
-  return (
-    <View style={styles.total}>
-      <Text testID="total" variant="figure">
-        {total}
-      </Text>
-      <Caption numberOfLines={1}>{countOf(rallies, 'rally', 'rallies')} in the reel</Caption>
-    </View>
-  );
-}
-
-const useStyles = makeStyles((colours) => ({
+const styles = StyleSheet.create({
   dock: {
     flexDirection: 'row',
-    paddingVertical: SPACE.s,
-    paddingLeft: SPACE.s,
-    paddingRight: SPACE.l,
-    borderTopWidth: LINE.thick,
-    borderColor: colours.text,
-  },
-  verdict: { minWidth: 62 },
-  main: { flex: 1, marginLeft: SPACE.s },
-  bar: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    paddingLeft: SPACE.l,
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: 2,
+    paddingLeft: SPACE.xs,
     paddingRight: SPACE.s,
-    borderTopWidth: LINE.thin,
-    borderColor: colours.line,
   },
-  total: { flexBasis: '38%', flexShrink: 1, justifyContent: 'center', paddingVertical: SPACE.xs },
-}));
+  tool: { flexGrow: 1, paddingHorizontal: 0 },
+  roomyTool: { minWidth: 64 },
+  remove: { minWidth: 54, marginRight: SPACE.xs },
+  main: { flexGrow: 2, flexBasis: 104, minHeight: 44, paddingHorizontal: SPACE.s },
+  roomyMain: { flexGrow: 0, flexBasis: 250, marginLeft: SPACE.l },
+});

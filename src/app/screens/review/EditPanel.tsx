@@ -1,28 +1,21 @@
 import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line';
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import Check from 'lucide-react-native/icons/check';
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Scissors from 'lucide-react-native/icons/scissors';
-import Star from 'lucide-react-native/icons/star';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatTime } from '../../../core/time';
+import { Button } from '../../components/Button';
 import { Pressable } from '../../components/Pressable';
 import { Caption, Text } from '../../components/Text';
+import { Toggle } from '../../components/Toggle';
 import { Tool } from '../../components/Tool';
 import { useProject } from '../../state/project';
-import { LINE, makeStyles, SPACE, TARGET } from '../../theme';
+import { makeStyles, RADIUS, SPACE, TARGET } from '../../theme';
 import { shownSpan, type Edge } from './clips';
-import {
-  isLeftOut,
-  markSelectedReviewed,
-  splitAtPlayhead,
-  toggleLeftOut,
-  toggleStar,
-} from './edits';
-import { useSelectedClip, useSession, useSettledSelection } from './session';
+import { isLeftOut, markSelectedReviewed, splitAtPlayhead, toggleLeftOut } from './edits';
+import { useSelectedClip, useSession, useSettledSelection } from './use-session';
 import { markEdge, nudgeEdge } from './trims';
 
 /** The finer edits of the selected clip. */
@@ -65,21 +58,6 @@ export function EditPanel(): ReactElement {
           onPress={() => markEdge(session, 'end')}
         />
         <Tool
-          icon={leftOut ? Eye : EyeOff}
-          disabled={!clip}
-          label={leftOut ? 'Put back' : 'Leave out'}
-          style={styles.tool}
-          onPress={() => toggleLeftOut(session)}
-        />
-        <Tool
-          icon={Star}
-          disabled={!clip}
-          label={clip?.starred ? 'Unstar' : 'Star'}
-          filled={clip?.starred}
-          style={styles.tool}
-          onPress={() => toggleStar(session)}
-        />
-        <Tool
           icon={Check}
           label={clip?.reviewed ? 'Reviewed' : clip?.kept === false ? 'Accept' : 'Mark reviewed'}
           disabled={!clip || clip.reviewed}
@@ -87,6 +65,14 @@ export function EditPanel(): ReactElement {
           onPress={() => markSelectedReviewed(session)}
         />
       </View>
+      <Toggle
+        label="Show in the reel"
+        hint="Switch off a dull rally. Its point still counts."
+        value={!!clip?.kept && !leftOut}
+        disabled={!clip?.kept}
+        onChange={() => toggleLeftOut(session)}
+      />
+      <Button label="Time around rallies" onPress={() => session.togglePanel('padding')} />
     </View>
   );
 }
@@ -150,28 +136,28 @@ function EdgeTime({ edge }: { readonly edge: Edge }): ReactElement {
 }
 
 const useStyles = makeStyles((colours) => ({
-  panel: { gap: SPACE.s, paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
+  panel: { gap: SPACE.s },
   edges: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    rowGap: SPACE.s,
+    rowGap: SPACE.xs,
     columnGap: SPACE.xl,
   },
-  edge: { flexGrow: 1, flexShrink: 1, flexBasis: 280, maxWidth: 400, flexDirection: 'row' },
-  time: { minWidth: 88, justifyContent: 'center', paddingRight: SPACE.s },
+  edge: { flexGrow: 1, flexShrink: 1, flexBasis: 260, maxWidth: 400, flexDirection: 'row' },
+  time: { minWidth: 76, justifyContent: 'center', paddingRight: SPACE.s },
   nudge: {
     flex: 1,
     minWidth: TARGET,
     minHeight: TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    marginLeft: -LINE.thick,
-    borderWidth: LINE.thick,
-    borderColor: colours.text,
+    marginLeft: SPACE.xs,
+    borderRadius: RADIUS.m,
+    backgroundColor: colours.fill,
   },
-  pressed: { backgroundColor: colours.fill },
+  pressed: { backgroundColor: colours.line },
   disabled: { opacity: 0.4 },
   tools: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.xs },
-  tool: { flexGrow: 1, flexBasis: 80 },
+  tool: { flexGrow: 1, paddingHorizontal: 2 },
 }));

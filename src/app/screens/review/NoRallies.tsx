@@ -3,14 +3,23 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Heading, Text } from '../../components/Text';
 import { useRoutes } from '../../routes';
+import { useIsAnalysing } from '../../state/analysis-progress';
 import { SPACE } from '../../theme';
 import { FilmingAdvice, NotAnalysed } from './AnalysisNotes';
 import { addAtPlayhead } from './edits';
-import { useSession } from './session';
+import { useSession } from './use-session';
 
 export function NoRallies(): ReactElement {
   const session = useSession();
   const navigation = useRoutes();
+  if (useIsAnalysing()) {
+    return (
+      <ScrollView contentContainerStyle={styles.content}>
+        <Heading>Finding rallies…</Heading>
+        <Text>They appear here as they are found. You can play the video meanwhile.</Text>
+      </ScrollView>
+    );
+  }
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <Heading>No rallies found</Heading>

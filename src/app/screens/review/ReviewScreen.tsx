@@ -1,133 +1,70 @@
-import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useMemo, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Beside } from '../../components/Beside';
-import { ProjectScreen } from '../../components/Screen';
-import { Caption } from '../../components/Text';
-import { Tool } from '../../components/Tool';
 import { Keys, type KeyActions } from '../../keys';
-import { playerKeys, PlayerView, Transport, usePlayer } from '../../player';
-import { useRoutes } from '../../routes';
+import { playerKeys, usePlayer } from '../../player';
+import { useRoutes, type Navigation } from '../../routes';
 import { useProject } from '../../state/project';
-import { LINE, makeStyles, SPACE, useLayout } from '../../theme';
-import { AnalysisNotes } from './AnalysisNotes';
-import { ClipList } from './ClipList';
-import { ClipDock, DoneDock, ReelBar } from './Dock';
-import { EditPanel } from './EditPanel';
+import { NoteDialog } from '../../tags';
+import { makeStyles } from '../../theme';
 import * as edits from './edits';
-import { HeaderActions } from './HeaderActions';
-import { LengthPanel } from './LengthPanel';
-import { NoRallies } from './NoRallies';
-import { Session, SessionContext, useSession, useSessionState } from './session';
-import { Overview, ZOOM_STEP } from './timeline/Overview';
-import { Strip } from './timeline/Strip';
+import { Header } from './Header';
+import { useReviewLayout } from './layout';
+import { Session } from './session';
+import { Side } from './Side';
+import { Stage } from './Stage';
+import { ZOOM_STEP } from './timeline/Overview';
 import { markEdge } from './trims';
+import { SessionContext } from './use-session';
 
-/** On a phone, the picture leaves the rest of the height to the timeline and the list. */
-const PICTURE_SHARE = 0.28;
-/** Below this height, counted in text of the usual size, the whole timeline would crowd out the list. */
-const CRAMPED_HEIGHT = 700;
-
+/** On a sideways phone the header tops the list, which leaves the whole height to the picture. */
 export function ReviewScreen(): ReactElement {
+  const styles = useStyles();
   const player = usePlayer(useProject((project) => project.sources));
   const session = useMemo(() => new Session(player), [player]);
   useEffect(() => session.follow(), [session]);
   const navigation = useRoutes();
-  const { wide, short } = useLayout();
-  const roomy = wide && !short;
-  const actions = (
-    <>
-      <Keys withButton actions={keysOf(session, () => navigation.navigate('Preview'))} />
-      <HeaderActions />
-    </>
+  const layout = useReviewLayout(player.sources[0]);
+  const { shape, sideWidth } = layout;
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const safe = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
+  const [notedId, setNotedId] = useState<string | null>(null);
+  const note = (): void =>
+    edits.withSelected(session, ({ id }) => {
+      player.pause();
+      setNotedId(id);
+    });
+  const header = (
+    <Header roomy={shape === 'laptop'}>
+      <Keys withButton actions={{ ...keysOf(session, navigation), note }} />
+    </Header>
   );
   return (
     <SessionContext value={session}>
-      <ProjectScreen title="Review" layout="fill" actions={actions}>
-        <Beside player={<Bench roomy={roomy} />}>
-          <Side roomy={roomy} />
-        </Beside>
-      </ProjectScreen>
+      <View role="main" style={[styles.screen, safe]}>
+        {shape !== 'sideways' && header}
+        <View style={[styles.fill, styles[shape]]}>
+          <Stage layout={layout} />
+          <View style={shape === 'upright' ? styles.fill : { width: sideWidth }}>
+            {shape === 'sideways' && header}
+            <Side layout={layout} onNote={note} />
+          </View>
+        </View>
+      </View>
+      {notedId && <NoteDialog clipId={notedId} onClose={() => setNotedId(null)} />}
     </SessionContext>
   );
 }
 
-/** The picture and the timeline. Where there is room, the clip's tools stay open beneath them. */
-function Bench({ roomy }: { readonly roomy: boolean }): ReactElement {
-  const styles = useStyles();
-  const session = useSession();
-  const { player } = session;
-  const { wide } = useLayout();
-  const window = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const usable = window.height - insets.top - insets.bottom;
-  const cramped = !wide && usable / window.fontScale < CRAMPED_HEIGHT;
-  const editing = useSessionState((state) => state.panel === 'edit');
-  const { width, height } = player.sources[0];
-  const fitted = Math.min((window.width * height) / width, usable * PICTURE_SHARE);
-  return (
-    <>
-      <PlayerView player={player} style={wide ? styles.fill : { height: fitted }} />
-      <Transport player={player}>
-        <Tool icon={Plus} label="Add rally" onPress={() => edits.addAtPlayhead(session)} />
-      </Transport>
-      {(!cramped || editing) && <Strip roomy={roomy} />}
-      {!(cramped && editing) && <Overview zooms={!cramped} />}
-      {roomy && <EditPanel />}
-    </>
-  );
-}
-
-function Side({ roomy }: { readonly roomy: boolean }): ReactElement {
-  const styles = useStyles();
-  const { wide } = useLayout();
-  const panel = useSessionState((state) => state.panel);
-  const empty = useProject(({ clips }) => clips.length === 0);
-  if (empty && panel !== 'length') {
-    return (
-      <>
-        <NoRallies />
-        <ReelBar />
-      </>
-    );
-  }
-  return (
-    <>
-      {(roomy || panel === 'list') && (
-        <AnalysisNotes roomy={roomy}>
-          <ClipList />
-        </AnalysisNotes>
-      )}
-      {!roomy && panel !== 'list' && (
-        <ScrollView style={[styles.fill, !wide && styles.divided]}>
-          {panel === 'edit' ? <EditPanel /> : <LengthPanel />}
-          {panel === 'edit' && (
-            <Caption style={styles.hint}>
-              Remove what is not a rally. Leave out a dull rally, and its point still counts.
-            </Caption>
-          )}
-        </ScrollView>
-      )}
-      {!roomy && panel === 'length' ? <DoneDock /> : <ClipDock withEdit={!roomy} />}
-      {roomy && panel === 'length' && (
-        <View style={styles.divided}>
-          <LengthPanel />
-        </View>
-      )}
-      <ReelBar />
-    </>
-  );
-}
-
-const keysOf = (session: Session, preview: () => void): KeyActions => ({
+const keysOf = (session: Session, navigation: Navigation): KeyActions => ({
   ...playerKeys(session.player),
   previous: () => session.step(-1),
   next: () => session.step(1),
   replay: () => session.replay(),
+  watch: () => navigation.navigate('Watch', { clipId: session.selected?.id }),
   zoomIn: () => session.zoom(ZOOM_STEP),
   zoomOut: () => session.zoom(1 / ZOOM_STEP),
-  confirm: () => edits.confirm(session, preview),
+  confirm: () => edits.confirm(session, () => navigation.navigate('Preview')),
   markIn: () => markEdge(session, 'start'),
   markOut: () => markEdge(session, 'end'),
   split: () => edits.splitAtPlayhead(session),
@@ -135,12 +72,16 @@ const keysOf = (session: Session, preview: () => void): KeyActions => ({
   remove: () => edits.toggleRemoved(session),
   leaveOut: () => edits.toggleLeftOut(session),
   star: () => edits.toggleStar(session),
+  tag: () => session.togglePanel('tags'),
   undo: () => edits.undoEdit(session),
   redo: () => edits.redoEdit(session),
 });
 
 const useStyles = makeStyles((colours) => ({
+  screen: { flex: 1, backgroundColor: colours.background },
   fill: { flex: 1 },
-  hint: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.s, textAlign: 'center' },
-  divided: { borderTopWidth: LINE.thin, borderColor: colours.line },
+  upright: {},
+  // Back stays in the top left corner, and the main button falls under the right thumb.
+  sideways: { flexDirection: 'row-reverse' },
+  laptop: { flexDirection: 'row' },
 }));

@@ -1,4 +1,5 @@
 import { countOf } from '../../../core/format';
+import { showEveryRally } from '../../../core/highlights/choose';
 import type { Clip, Project } from '../../../core/project';
 import { rallyNumbers } from '../../../core/reel/entries';
 import { contains } from '../../../core/span';
@@ -20,14 +21,15 @@ import { device } from '../../platform/device';
 import { notify } from '../../state/notices';
 import { currentProject, edit, offerUndo, redo, undo } from '../../state/project';
 import { clipAt } from './clips';
-import { listedClips } from './order';
+import { clipsInGame } from './listing';
+import { clipsIn } from './order';
 import { currentThreshold, type Session } from './session';
 
 // What Review's buttons and keys do: each applies an edit of the core, then shows its result.
 
 export type Verdict = 'accept' | 'dismiss';
 
-function withSelected(session: Session, act: (clip: Clip) => unknown): void {
+export function withSelected(session: Session, act: (clip: Clip) => unknown): void {
   const clip = session.selected;
   if (clip) act(clip);
   else notify('There is no clip here. Move the playhead into one, or choose one from the list.');
@@ -53,7 +55,8 @@ export function judgeInList(clip: Clip, verdict: Verdict): void {
 export const toggleRemoved = (session: Session): void =>
   withSelected(session, (clip) => {
     if (isPossible(clip)) return judge(clip, 'dismiss') && session.openNextToCheck();
-    edit((project) => (clip.kept ? removeClip : restoreClip)(project, clip.id));
+    const changed = edit((project) => (clip.kept ? removeClip : restoreClip)(project, clip.id));
+    if (changed && clip.kept) offerUndo('Removed as not a rally. It scores no point.');
   });
 
 /** Whether a rally is out of the reel, by hand or by the choice of best minutes. */
@@ -68,8 +71,19 @@ export const toggleLeftOut = (session: Session): void =>
     edit((project) => change(project, clip.id), `${verb} the clip at ${startOf(clip)}`);
   });
 
-export const toggleStar = (session: Session): void =>
-  withSelected(session, ({ id, starred }) => edit((project) => starClip(project, id, !starred)));
+export const toggleStarOf = ({ id, starred }: Clip): boolean =>
+  edit((project) => starClip(project, id, !starred));
+
+export const toggleStar = (session: Session): void => withSelected(session, toggleStarOf);
+
+/** Brings back what the user left out, and ends a choice of best minutes made by an older version. */
+export function putEveryRallyBack(): void {
+  const putBack = (project: Project): Project =>
+    project.clips
+      .filter((clip) => clip.kept && clip.leftOut)
+      .reduce((edited, { id }) => restoreClip(edited, id), showEveryRally(project));
+  if (edit(putBack, 'putting every rally back')) offerUndo('Every rally is back in the reel.');
+}
 
 export const markSelectedReviewed = (session: Session): void =>
   withSelected(session, (clip) => {
@@ -82,8 +96,8 @@ export const markSelectedReviewed = (session: Session): void =>
  * flagged clip has been checked.
  */
 export function confirm(session: Session, preview: () => void): void {
-  const count = (filter: 'flagged' | 'possible'): number =>
-    listedClips(currentProject().clips, filter, currentThreshold()).length;
+  const count = (view: 'flagged' | 'possible'): number =>
+    clipsIn(view, clipsInGame(currentProject()), currentThreshold()).length;
   const hadFlagged = count('flagged') > 0;
   if (session.selected) markSelectedReviewed(session);
   if (hadFlagged && !count('flagged')) {
@@ -99,8 +113,8 @@ export function confirm(session: Session, preview: () => void): void {
 export function addAtPlayhead(session: Session): void {
   const id = nextClipId(currentProject());
   if (!edit((project) => addClip(project, session.player.timeMs))) return;
-  session.store.setState({ filter: 'all' });
-  session.open(findClip(currentProject(), id));
+  session.setView('all');
+  session.open(findClip(currentProject(), id), 'hold');
 }
 
 export async function splitAtPlayhead(session: Session): Promise<void> {
@@ -124,7 +138,7 @@ function travel(session: Session, go: () => void): void {
   const changed = currentProject().clips.filter((clip) => !before.has(clip));
   const [clip] = changed;
   const elsewhere = !changed.some(({ id }) => id === session.selected?.id);
-  if (clip && changed.length <= 2 && elsewhere) session.open(clip, { play: false });
+  if (clip && changed.length <= 2 && elsewhere) session.open(clip, 'pause');
 }
 
 export const undoEdit = (session: Session): void => travel(session, undo);

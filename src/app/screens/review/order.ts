@@ -1,12 +1,18 @@
 import type { Clip } from '../../../core/project';
-import { confidenceOf, isPossible, needsReview } from '../../../core/timeline/clip';
+import { confidenceOf, isInReel, isPossible, needsReview } from '../../../core/timeline/clip';
 
 // Which clips Review lists, and in what order it takes the user through them.
 
-export type Filter = 'all' | 'flagged' | 'possible' | 'kept' | 'removed';
+/** Clips by what has become of them. A `RallyFilter` goes by what happened in the rally instead. */
+export type ClipView = 'all' | 'flagged' | 'possible' | 'kept' | 'leftOut' | 'removed';
 
-export function passes(clip: Clip, filter: Filter, threshold: number): boolean {
-  switch (filter) {
+export interface Clips {
+  readonly clips: readonly Clip[];
+  readonly highlights: readonly string[] | null;
+}
+
+export function isIn(view: ClipView, among: Clips, clip: Clip, threshold: number): boolean {
+  switch (view) {
     case 'all':
       return true;
     case 'flagged':
@@ -14,47 +20,48 @@ export function passes(clip: Clip, filter: Filter, threshold: number): boolean {
     case 'possible':
       return isPossible(clip);
     case 'kept':
-      return clip.kept;
+      return isInReel(among, clip);
+    case 'leftOut':
+      return clip.kept && !isInReel(among, clip);
     case 'removed':
       return !clip.kept && clip.reviewed;
   }
 }
 
+/** These two lists begin where the detector is most likely to have erred. */
+export const isRanked = (view: ClipView): boolean => view === 'flagged' || view === 'possible';
+
 /**
- * A filter's clips in match order, but for two lists that begin where the detector is most likely
- * to have erred: the flagged clip that it trusts least, and the possible rally that it trusts most.
- * The clip `alsoId` is listed even if it no longer passes, which gives its place among the others.
+ * A view's clips in match order, but for the flagged clips, which begin with the one that the
+ * detector trusts least, and the possible rallies, which begin with the one that it trusts most.
  */
-export function listedClips(
-  clips: readonly Clip[],
-  filter: Filter,
-  threshold: number,
-  alsoId: string | null = null,
-): Clip[] {
-  const listed = clips.filter((clip) => clip.id === alsoId || passes(clip, filter, threshold));
-  if (filter === 'flagged') return listed.sort((a, b) => confidenceOf(a) - confidenceOf(b));
-  if (filter === 'possible') return listed.sort((a, b) => confidenceOf(b) - confidenceOf(a));
+export function clipsIn(view: ClipView, among: Clips, threshold: number): Clip[] {
+  const listed = among.clips.filter((clip) => isIn(view, among, clip, threshold));
+  if (view === 'flagged') return listed.sort((a, b) => confidenceOf(a) - confidenceOf(b));
+  if (view === 'possible') return listed.sort((a, b) => confidenceOf(b) - confidenceOf(a));
   return listed;
 }
 
 /**
  * What "Looks right, next" leads to: the flagged clips, then the possible rallies, then the other
- * unchecked clips, onward from `fromId` and round to the first. Those that the filter shows come
- * first. After them it leaves the filter for a clip in doubt, but not for a merely unchecked one.
+ * unchecked clips, onward from `fromId` and round to the first. Those that the view shows come
+ * first. After them it leaves the view for a clip in doubt, but not for a merely unchecked one.
  */
 export function nextToCheck(
-  clips: readonly Clip[],
+  among: Clips,
   fromId: string | null,
-  filter: Filter,
+  view: ClipView,
   threshold: number,
 ): Clip | undefined {
+  const { clips, highlights } = among;
   const from = clips.findIndex(({ id }) => id === fromId);
   const unchecked = [...clips.slice(from + 1), ...clips.slice(0, Math.max(0, from))].filter(
     (clip) => !clip.reviewed,
   );
-  const doubtful = [
-    ...listedClips(unchecked, 'flagged', threshold),
-    ...listedClips(unchecked, 'possible', threshold),
-  ];
-  return [...doubtful, ...unchecked].find((clip) => passes(clip, filter, threshold)) ?? doubtful[0];
+  const doubtful = (['flagged', 'possible'] as const).flatMap((doubt) =>
+    clipsIn(doubt, { clips: unchecked, highlights }, threshold),
+  );
+  return (
+    [...doubtful, ...unchecked].find((clip) => isIn(view, among, clip, threshold)) ?? doubtful[0]
+  );
 }

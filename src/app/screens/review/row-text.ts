@@ -1,50 +1,60 @@
-import { explainFlag } from '../../../core/messages/flags';
+import { formatPair } from '../../../core/format';
+import { FLAG_NAMES } from '../../../core/messages/flags';
 import type { Clip, Project } from '../../../core/project';
-import { overlapping, subtract, totalLength } from '../../../core/span';
+import type { ScoreEvent } from '../../../core/score/score';
+import { namesOf, ofTeam } from '../../../core/score/state';
+import { subtract, totalLength } from '../../../core/span';
 import { formatTime } from '../../../core/time';
-import {
-  confidenceOf,
-  flagsOf,
-  isInReel,
-  isPassedOver,
-  isPossible,
-  rawSpan,
-} from '../../../core/timeline/clip';
-import { playableSpans } from '../../../core/timeline/range';
+import { confidenceOf, flagsOf, isInReel, isPossible } from '../../../core/timeline/clip';
 import { shownSpan } from './clips';
 
 /** Where a clip starts and how long it lasts, without what is ignored of it. */
 export function timesOf(project: Project, clip: Clip): string {
   const span = shownSpan(project, clip);
   const parts = subtract(span, project.ignored);
-  return `${formatTime((parts[0] ?? span).startMs, 1)} · ${(totalLength(parts) / 1000).toFixed(1)} s`;
+  return `${formatTime((parts[0] ?? span).startMs)} · ${Math.round(totalLength(parts) / 1000)} s`;
 }
 
-function placeOf(project: Project, clip: Clip): string {
-  if (!clip.kept) return 'Removed';
-  if (clip.leftOut) return 'Left out';
-  return isPassedOver(project, clip) ? 'Not in the best minutes' : 'Kept';
+/** What a row is called, where it has no score to show. */
+export function titleOf(clip: Clip, number: number | undefined): string {
+  if (number) return `Rally ${number}`;
+  return isPossible(clip) ? FLAG_NAMES.possibleRally : 'Removed';
 }
 
-/** What has become of a clip, or why it is in doubt. */
-export function statusOf(project: Project, clip: Clip, threshold: number): string {
-  if (
-    !overlapping(playableSpans(project), rawSpan(clip)).length &&
-    (clip.kept || isPossible(clip))
-  ) {
-    return 'Not in the reel: ignored, or outside the game range';
-  }
-  if (isPossible(clip)) return `Possible rally, ${Math.round(100 * confidenceOf(clip))}% likely`;
-  const place = placeOf(project, clip);
+/** Why a clip is in doubt or out of the reel. Nothing, for most. */
+export function warningOf(project: Project, clip: Clip, threshold: number): string {
+  if (!clip.kept && clip.reviewed) return 'Not a rally';
+  if (isPossible(clip)) return `${Math.round(100 * confidenceOf(clip))}% likely`;
   // The first flag is the most telling, and the others add nothing that the user could act on.
   const [flag] = clip.reviewed ? [] : flagsOf(clip, threshold);
-  if (flag) return `${isInReel(project, clip) ? '' : `${place}. `}${explainFlag(flag, clip)}`;
-  const history = [
-    clip.origin === 'manual' && 'added',
-    clip.origin === 'split' && 'split',
-    clip.manualTrim && 'trimmed',
-    clip.starred && 'starred',
-  ].filter(Boolean);
-  const merelyChecked = clip.reviewed && isInReel(project, clip) && !history.length;
-  return [place, ...(merelyChecked ? ['reviewed'] : history)].join(', ');
+  const parts = [flag && FLAG_NAMES[flag], !isInReel(project, clip) && 'Not in the reel'];
+  return parts.filter(Boolean).join(' · ');
+}
+
+const ORIGINS = { detected: null, manual: 'Added', split: 'Split' };
+
+/** What the user has done to a clip's ends. */
+export const historyOf = ({ origin, manualTrim }: Clip): string =>
+  [ORIGINS[origin], manualTrim && 'Trimmed'].filter(Boolean).join(' · ');
+
+export interface PointText {
+  /** After the rally, team A first. */
+  readonly score: string;
+  /** A guess that nobody has checked is a question. */
+  readonly winner: string;
+  readonly colour: string | null;
+  /** Empty in a match of one set. */
+  readonly set: string;
+}
+
+export function pointTextOf({ score }: Project, point: ScoreEvent, namesSet: boolean): PointText {
+  const { side, certainty, before, after } = point;
+  const set = namesSet ? `Set ${before.setNumber}` : '';
+  const where = { score: formatPair(after.points), set };
+  if (side === 'none') {
+    return { ...where, winner: certainty === 'undecided' ? 'Who won?' : 'No point', colour: null };
+  }
+  const name = ofTeam(namesOf(score), side);
+  const winner = certainty === 'sure' ? `${name} won` : `${name} won?`;
+  return { ...where, winner, colour: ofTeam(score.colours, side) };
 }

@@ -1,22 +1,28 @@
-import { createContext, useContext } from 'react';
-import { createStore, useStore, type StoreApi } from 'zustand';
-import type { Clip, Project } from '../../../core/project';
+import { createStore, type StoreApi } from 'zustand';
+import { isFiltering, NO_FILTER } from '../../../core/filter';
+import type { Clip } from '../../../core/project';
 import { durationOf } from '../../../core/source';
-import { contains, type Span } from '../../../core/span';
-import { isPossible } from '../../../core/timeline/clip';
+import { contains, union, type Span } from '../../../core/span';
+import { isPossible, needsReview } from '../../../core/timeline/clip';
 import type { Player } from '../../player';
-import { currentProject, useOpenProject, useProject } from '../../state/project';
+import { setFilter, useFilter } from '../../state/filter';
+import { currentProject, useOpenProject } from '../../state/project';
 import { useSettings } from '../../state/settings';
+import { onWatchLeft } from '../watch/left-at';
 import { selectionAt, shownSpan } from './clips';
-import { listedClips, nextToCheck, passes, type Filter } from './order';
+import { clipsInGame, filtered, listedClips, orderOf, playlistOf, type Listing } from './listing';
+import { isIn, nextToCheck, type ClipView } from './order';
 import { fitted, framing, revealing, zoomed } from './timeline/window';
 
-export interface SessionState {
+export type Panel = 'filter' | 'tags' | 'edit' | 'padding';
+
+export interface SessionState extends Pick<Listing, 'view' | 'order'> {
   /** The clip that the tools act on: the one at the playhead, or near it. */
   readonly selectedId: string | null;
-  readonly filter: Filter;
-  /** On a phone, the two sets of tools take the list's place. */
-  readonly panel: 'list' | 'edit' | 'length';
+  /** How often a clip has been asked for. The list goes to it, wherever the user has scrolled. */
+  readonly openings: number;
+  /** One set of tools is open at a time. */
+  readonly panel: Panel | null;
   /** The span of the match that the timeline shows. */
   readonly window: Span;
 }
@@ -27,22 +33,27 @@ export const currentThreshold = (): number => useSettings.getState().confidenceT
 export class Session {
   readonly store: StoreApi<SessionState>;
   private readonly durationMs: number;
+  private playlistKey = '';
 
   constructor(readonly player: Player) {
     this.durationMs = durationOf(player.sources);
     const project = currentProject();
-    const { clips } = project;
+    const { filter } = useFilter.getState();
+    const among = filtered(project, filter, null);
+    const { clips } = among;
     const first =
-      nextToCheck(clips, null, 'kept', currentThreshold()) ??
+      nextToCheck(among, null, 'kept', currentThreshold()) ??
       clips.find((clip) => clip.kept) ??
       clips[0];
-    const onlyPossible = !clips.some((clip) => clip.kept) && clips.some(isPossible);
+    const view = !clips.some((clip) => clip.kept) && clips.some(isPossible) ? 'possible' : 'all';
     const span = first && shownSpan(project, first);
     const game = { startMs: project.gameStartMs, endMs: project.gameEndMs };
     this.store = createStore<SessionState>(() => ({
       selectedId: first?.id ?? null,
-      filter: onlyPossible ? 'possible' : 'all',
-      panel: 'list',
+      openings: 0,
+      view,
+      order: orderOf(view, project, currentThreshold()),
+      panel: null,
       window: span ? framing(span, this.durationMs) : game,
     }));
     player.seek((span ?? game).startMs);
@@ -53,42 +64,73 @@ export class Session {
     return currentProject().clips.find(({ id }) => id === selectedId);
   }
 
-  /** Keeps the selection and the timeline with the playhead, until the function returned is called. */
+  get listing(): Listing {
+    const { view, order } = this.store.getState();
+    return { view, order, filter: useFilter.getState().filter, threshold: currentThreshold() };
+  }
+
+  /** Keeps the selection, the timeline and what plays next in step, until the function returned is called. */
   follow(): () => void {
+    const { id } = currentProject();
+    // The screen outlives its project by a moment when another is opened.
+    const isOurs = (): boolean => useOpenProject.getState().project?.id === id;
     const stops = [
       this.player.store.subscribe(({ timeMs, playing }, before) => {
-        if (timeMs === before.timeMs) return;
+        if (timeMs === before.timeMs || !isOurs()) return;
         const { window } = this.store.getState();
         if (!contains(window, timeMs)) this.show(revealing(window, timeMs, playing));
         this.selectAt(timeMs);
       }),
-      // Undo, redo and a new analysis can take the selected clip away.
-      useOpenProject.subscribe(({ project }, before) => {
-        if (!project || project.clips === before.project?.clips || this.selected) return;
-        this.selectAt(this.player.timeMs);
+      useOpenProject.subscribe(({ project, beforeDrag }, before) => {
+        if (!project || !isOurs() || beforeDrag) return;
+        if (project.clips !== before.project?.clips) this.followClips(before.project?.clips ?? []);
+        this.renewPlaylist();
+      }),
+      useFilter.subscribe(({ filter }) => {
+        if (!isOurs()) return;
+        if (isFiltering(filter)) this.store.setState({ view: 'all', order: [] });
+        this.goToListed();
+      }),
+      this.store.subscribe(({ selectedId, view, panel }, before) => {
+        const isSame =
+          selectedId === before.selectedId && view === before.view && panel === before.panel;
+        if (!isSame && isOurs()) this.renewPlaylist();
+      }),
+      onWatchLeft((clipId) => {
+        const clip = isOurs() && currentProject().clips.find((own) => own.id === clipId);
+        if (clip) this.open(clip, 'pause');
       }),
     ];
+    this.renewPlaylist();
     return () => stops.forEach((stop) => stop());
   }
 
-  /** Selects a clip, frames it in the timeline, and plays it or stands at its start. */
-  open(clip: Clip, { play = true } = {}): void {
+  /**
+   * Selects a clip and frames it in the timeline. It then stands at its start, plays and holds its
+   * last frame, or plays on into the next.
+   */
+  open(clip: Clip, then: 'pause' | 'hold' | 'playOn' = this.wayToPlay(clip)): void {
     const span = shownSpan(currentProject(), clip);
-    this.store.setState({ selectedId: clip.id, window: framing(span, this.durationMs) });
-    if (play) return this.player.playSpan(span);
-    this.player.pause();
+    this.store.setState(({ openings }) => ({
+      selectedId: clip.id,
+      openings: openings + 1,
+      window: framing(span, this.durationMs),
+    }));
+    if (then === 'hold') return this.player.playSpan(span);
+    if (then === 'pause') this.player.pause();
     this.player.seek(span.startMs);
+    if (then === 'playOn') this.player.play();
   }
 
-  /** Plays the next clip that needs checking, under a filter that shows it. */
+  /** Plays the next clip that needs checking, in a view that shows it, and waits for the verdict. */
   openNextToCheck(): void {
-    const { selectedId, filter } = this.store.getState();
-    const next = nextToCheck(currentProject().clips, selectedId, filter, currentThreshold());
+    const { selectedId } = this.store.getState();
+    const { view, filter, threshold } = this.listing;
+    const project = currentProject();
+    const next = nextToCheck(filtered(project, filter, selectedId), selectedId, view, threshold);
     if (!next) return this.player.pause();
-    if (!passes(next, filter, currentThreshold())) {
-      this.store.setState({ filter: isPossible(next) ? 'possible' : 'flagged' });
-    }
-    this.open(next);
+    if (!isIn(view, project, next, threshold)) this.list(isPossible(next) ? 'possible' : 'flagged');
+    this.open(next, 'hold');
   }
 
   replay(): void {
@@ -97,23 +139,29 @@ export class Session {
 
   /** Opens the clip before or after the selected one in the list, or else the playhead. */
   step(by: 1 | -1): void {
-    const { selectedId, filter } = this.store.getState();
-    const listed = listedClips(currentProject().clips, filter, currentThreshold(), selectedId);
+    const { selectedId } = this.store.getState();
+    const listed = listedClips(currentProject(), this.listing, selectedId);
     const at = listed.findIndex(({ id }) => id === selectedId);
     const beyond = listed.filter((clip) => by * (clip.rawStartMs - this.player.timeMs) > 0);
     const clip = at < 0 ? beyond.at(by > 0 ? 0 : -1) : listed[at + by];
     if (clip) this.open(clip);
   }
 
-  setFilter(filter: Filter): void {
-    this.store.setState({ filter });
-    const [first] = listedClips(currentProject().clips, filter, currentThreshold());
-    if (first && !(this.selected && passes(this.selected, filter, currentThreshold())))
-      this.open(first, { play: false });
+  /** Lists a view's clips. It ends the filter, which Watch and Export would otherwise obey unseen. */
+  setView(view: ClipView): void {
+    this.list(view);
+    if (isFiltering(this.listing.filter)) setFilter(NO_FILTER);
+    else this.goToListed();
   }
 
-  togglePanel(panel: SessionState['panel']): void {
-    this.store.setState((state) => ({ panel: state.panel === panel ? 'list' : panel }));
+  togglePanel(panel: Panel): void {
+    const opens = this.store.getState().panel !== panel;
+    this.store.setState({ panel: opens ? panel : null });
+    if (!opens || !this.isWorkingOnClip || !this.selected) return;
+    // The tools that have just opened are for this clip, so playing must not run on into the next.
+    const { timeMs, playing } = this.player.store.getState();
+    const { endMs } = shownSpan(currentProject(), this.selected);
+    if (playing && timeMs < endMs) this.player.playSpan({ startMs: timeMs, endMs });
   }
 
   show(window: Span): void {
@@ -130,37 +178,51 @@ export class Session {
     this.show(zoomed(this.store.getState().window, factor, aboutMs, this.durationMs));
   }
 
+  private get isWorkingOnClip(): boolean {
+    const { panel } = this.store.getState();
+    return panel === 'edit' || panel === 'tags';
+  }
+
+  /** Playing on would hand a verdict, a trim or a tag to the next clip. */
+  private wayToPlay(clip: Clip): 'hold' | 'playOn' {
+    return this.isWorkingOnClip || needsReview(clip, currentThreshold()) ? 'hold' : 'playOn';
+  }
+
+  private list(view: ClipView): void {
+    this.store.setState({ view, order: orderOf(view, currentProject(), currentThreshold()) });
+  }
+
+  /** Goes to the first row, unless the selected clip is listed. */
+  private goToListed(): void {
+    const listed = listedClips(currentProject(), this.listing);
+    const [first] = listed;
+    if (first && !listed.some((clip) => clip === this.selected)) this.open(first, 'pause');
+    this.renewPlaylist();
+  }
+
+  /** Undo, redo and an analysis can take the selected clip away, or bring the very first. */
+  private followClips(before: readonly Clip[]): void {
+    if (this.selected) return;
+    const { gameStartMs } = currentProject();
+    const { clips } = clipsInGame(currentProject());
+    const { timeMs, playing } = this.player.store.getState();
+    const isWaiting = !before.some((clip) => clip.kept) && !playing && timeMs === gameStartMs;
+    const first = isWaiting && clips.find((clip) => clip.kept);
+    if (first) this.open(first, 'pause');
+    else this.selectAt(timeMs);
+  }
+
+  /** While editing, everything plays: what lies past a clip's ends is what the user wants to see. */
+  private renewPlaylist(): void {
+    const isEditing = this.store.getState().panel === 'edit';
+    const spans = isEditing ? [] : union(playlistOf(currentProject(), this.listing, this.selected));
+    const key = spans.map(({ startMs, endMs }) => `${startMs}-${endMs}`).join();
+    if (key !== this.playlistKey) this.player.setPlaylist(spans);
+    this.playlistKey = key;
+  }
+
   private selectAt(timeMs: number): void {
     const selectedId = selectionAt(currentProject(), this.selected, timeMs)?.id ?? null;
     if (selectedId !== this.store.getState().selectedId) this.store.setState({ selectedId });
   }
 }
-
-export const SessionContext = createContext<Session | null>(null);
-
-export function useSession(): Session {
-  const session = useContext(SessionContext);
-  if (!session) throw new Error('This belongs inside the Review screen.');
-  return session;
-}
-
-export const useSessionState = <T>(select: (state: SessionState) => T): T =>
-  useStore(useSession().store, select);
-
-export function useSelectedClip(): Clip | undefined {
-  const selectedId = useSessionState((state) => state.selectedId);
-  return useProject(({ clips }) => clips.find(({ id }) => id === selectedId));
-}
-
-/** The project as it stood before the drag in progress, for what need not follow every move. */
-export const useSettledProject = (): Project =>
-  useProject((project) => useOpenProject.getState().beforeDrag ?? project);
-
-export const useSettledClips = (): readonly Clip[] => useSettledProject().clips;
-
-export function useSettledSelection(): Clip | undefined {
-  const selectedId = useSessionState((state) => state.selectedId);
-  return useSettledClips().find(({ id }) => id === selectedId);
-}
-
-export const useThreshold = (): number => useSettings((settings) => settings.confidenceThreshold);

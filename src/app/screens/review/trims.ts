@@ -16,8 +16,9 @@ import type { Session } from './session';
 // The ways in which Review moves a clip's start or end: nudges, marks and the handles.
 
 const JOINED: Record<Edge, string> = {
-  start: 'No cut here: it is joined to the clip before. Length sets which gaps are joined.',
-  end: 'No cut here: it is joined to the next clip. Length sets which gaps are joined.',
+  start:
+    'No cut here: it is joined to the clip before. “Time around rallies” sets which gaps are joined.',
+  end: 'No cut here: it is joined to the next clip. “Time around rallies” sets which gaps are joined.',
 };
 
 const edgeOf = (project: Project, id: string, edge: Edge): number =>

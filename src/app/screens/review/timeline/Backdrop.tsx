@@ -6,9 +6,10 @@ import { durationOf } from '../../../../core/source';
 import { intersect, lengthOf, subtract, type Span } from '../../../../core/span';
 import { formatTime } from '../../../../core/time';
 import { Text } from '../../../components/Text';
+import { useIsAnalysing } from '../../../state/analysis-progress';
 import { useAnalysis, useProject } from '../../../state/project';
 import { makeStyles, SPACE, useColours } from '../../../theme';
-import { useSettledProject } from '../session';
+import { useSettledProject } from '../use-session';
 import { blocksPath, curvePath, hatchPath, type Lane } from './paths';
 import { gridOf, xOf, type Scale } from './window';
 
@@ -68,6 +69,7 @@ export const Unused = memo(function Unused({ scale, lanes }: Props): ReactElemen
   const whole = { startMs: 0, endMs: useProject(({ sources }) => durationOf(sources)) };
   const outside = subtract(whole, [{ startMs, endMs }]);
   const unanalysed = unanalysedSpans(useSettledProject());
+  const isAnalysing = useIsAnalysing();
   const everything = { top: 0, height: lanes.height };
 
   const labels = (label: string, spans: readonly Span[]): ReactElement[] =>
@@ -88,10 +90,13 @@ export const Unused = memo(function Unused({ scale, lanes }: Props): ReactElemen
       <Svg width={scale.width} height={lanes.height} style={styles.layer}>
         <Path d={blocksPath(scale, [...outside, ...ignored], everything)} fill={colours.scrim} />
         <Path d={hatchPath(scale, ignored, everything)} stroke={colours.line} />
-        <Path d={hatchPath(scale, damaged, lanes.film)} stroke={colours.accent} strokeWidth={2} />
-        <Path d={hatchPath(scale, unanalysed, lanes.curve)} stroke={colours.flagText} />
+        <Path d={hatchPath(scale, damaged, lanes.film)} stroke={colours.danger} strokeWidth={2} />
+        <Path
+          d={hatchPath(scale, unanalysed, lanes.curve)}
+          stroke={colours[isAnalysing ? 'outline' : 'flagText']}
+        />
       </Svg>
-      {labels('Not analysed', unanalysed)}
+      {labels(isAnalysing ? 'Still to be read' : 'Not analysed', unanalysed)}
       {labels('Not in the game', outside)}
       {labels('Ignored', ignored)}
       {labels('Damaged', damaged)}

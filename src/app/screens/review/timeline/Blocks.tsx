@@ -17,7 +17,7 @@ import { cutFor, useProject } from '../../../state/project';
 import { useColours } from '../../../theme';
 import { ClipMark, MARK_SIZE } from '../ClipMark';
 import { shownSpan, stateOf, type ClipState } from '../clips';
-import { useThreshold } from '../session';
+import { useThreshold } from '../use-session';
 import type { Lanes } from './Backdrop';
 import { blocksPath, hatchPath, type Lane } from './paths';
 import { xOf, type Scale } from './window';

@@ -9,7 +9,12 @@ import { MIN_CLIP_MS } from '../../../../core/timeline/clip';
 import { useProject } from '../../../state/project';
 import { LINE, makeStyles, TARGET } from '../../../theme';
 import { shownSpan, type Edge } from '../clips';
-import { useSelectedClip, useSession, useSettledProject, useSettledSelection } from '../session';
+import {
+  useSelectedClip,
+  useSession,
+  useSettledProject,
+  useSettledSelection,
+} from '../use-session';
 import { dragEdge, dropEdge } from '../trims';
 import { Finger } from './finger';
 import { xOf, type Scale } from './window';

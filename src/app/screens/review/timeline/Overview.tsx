@@ -2,20 +2,23 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
+import { unanalysedSpans } from '../../../../core/analysed';
 import { durationOf } from '../../../../core/source';
 import { lengthOf } from '../../../../core/span';
 import { IconButton } from '../../../components/Button';
 import { Scrubber } from '../../../player';
-import { LINE, makeStyles, SPACE } from '../../../theme';
-import { useSession, useSessionState, useSettledClips } from '../session';
+import { LINE, makeStyles, RADIUS, SPACE, useColours } from '../../../theme';
+import { useSession, useSessionState, useSettledProject } from '../use-session';
 import { Rallies } from './Blocks';
+import { blocksPath, hatchPath } from './paths';
 import { MIN_WINDOW_MS } from './window';
 
 export const ZOOM_STEP = 2;
 const LANE = { top: 5, height: 11 };
+const TRACK = { top: 0, height: LANE.top + LANE.height };
 
-/** The whole match. If it `zooms`, the strip's window is marked on it, between the two buttons. */
+/** The whole match, hatched where it has not been read. If it `zooms`, the strip's window is marked on it, between the two buttons. */
 export function Overview({ zooms }: { readonly zooms: boolean }): ReactElement {
   const styles = useStyles();
   const session = useSession();
@@ -27,7 +30,7 @@ export function Overview({ zooms }: { readonly zooms: boolean }): ReactElement {
       {zooms && <WindowMark durationMs={durationMs} />}
     </Scrubber>
   );
-  if (!zooms) return <View style={styles.margins}>{track}</View>;
+  if (!zooms) return <View style={styles.fill}>{track}</View>;
   return (
     <View style={styles.row}>
       <IconButton
@@ -51,13 +54,21 @@ export function Overview({ zooms }: { readonly zooms: boolean }): ReactElement {
 
 const AllRallies = memo(function AllRallies({ durationMs }: { durationMs: number }): ReactElement {
   const styles = useStyles();
-  const clips = useSettledClips();
+  const { background, outline } = useColours();
+  const project = useSettledProject();
+  const unread = unanalysedSpans(project);
   const [width, setWidth] = useState(0);
   const scale = { window: { startMs: 0, endMs: durationMs }, width };
   return (
     <View style={styles.fill} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <Svg width={width} height={LANE.top + LANE.height}>
-        {width > 0 && <Rallies scale={scale} lane={LANE} clips={clips} />}
+      <Svg width={width} height={TRACK.height}>
+        {width > 0 && (
+          <>
+            <Path testID="unread" d={blocksPath(scale, unread, TRACK)} fill={background} />
+            <Path d={hatchPath(scale, unread, TRACK)} stroke={outline} />
+            <Rallies scale={scale} lane={LANE} clips={project.clips} />
+          </>
+        )}
       </Svg>
     </View>
   );
@@ -72,14 +83,14 @@ function WindowMark({ durationMs }: { readonly durationMs: number }): ReactEleme
 }
 
 const useStyles = makeStyles((colours) => ({
-  row: { flexDirection: 'row', paddingHorizontal: SPACE.xs },
-  margins: { paddingHorizontal: SPACE.l },
+  row: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
   window: {
     position: 'absolute',
     top: -SPACE.xs,
     bottom: -SPACE.xs,
-    borderWidth: LINE.thick,
+    borderRadius: RADIUS.s / 2,
+    borderWidth: LINE.thin,
     borderColor: colours.text,
   },
 }));

@@ -6,7 +6,7 @@ import { formatTime } from '../../../../core/time';
 import { usePlayhead } from '../../../player';
 import { LINE, makeStyles } from '../../../theme';
 import { MARK_SIZE } from '../ClipMark';
-import { useSession, useSessionState } from '../session';
+import { useSession, useSessionState } from '../use-session';
 import { Curve, Unused, type Lanes } from './Backdrop';
 import { Blocks } from './Blocks';
 import { Filmstrip } from './Filmstrip';

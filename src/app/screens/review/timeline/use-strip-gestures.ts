@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useRef, type RefObject } from 'react';
-import { Platform, type HostInstance } from 'react-native';
+import type { HostInstance } from 'react-native';
 import {
   useCompetingGestures,
   usePanGesture,
@@ -8,14 +8,13 @@ import {
   type ComposedGesture,
 } from 'react-native-gesture-handler';
 import { lengthOf } from '../../../../core/span';
+import { listenForWheel } from '../../../platform/wheel';
 import { currentProject } from '../../../state/project';
 import { clipAt } from '../clips';
-import { useSession, type Session } from '../session';
+import type { Session } from '../session';
+import { useSession } from '../use-session';
 import { Finger } from './finger';
 import { timeAt } from './window';
-
-/** Points of wheel travel that zoom by a factor of two. A trackpad's pinch sends far fewer. */
-const WHEEL_DOUBLING = { wheel: 240, pinch: 60 };
 
 const timeUnder = (session: Session, width: number, x: number): number =>
   timeAt({ window: session.store.getState().window, width }, x);
@@ -71,20 +70,10 @@ export function useStripGestures(width: number): ComposedGesture {
 export function useWheel(strip: RefObject<HostInstance | null>, width: number): void {
   const session = useSession();
   useEffect(() => {
-    if (Platform.OS !== 'web') return;
-    const element = strip.current as unknown as HTMLElement;
-    function onWheel(event: WheelEvent): void {
-      event.preventDefault();
-      const { deltaX, deltaY, shiftKey, ctrlKey, clientX } = event;
-      if (shiftKey || Math.abs(deltaX) > Math.abs(deltaY)) {
-        return panBy(session, width, deltaX || deltaY);
-      }
-      const x = clientX - element.getBoundingClientRect().left;
-      const factor = 2 ** (-deltaY / WHEEL_DOUBLING[ctrlKey ? 'pinch' : 'wheel']);
-      session.zoom(factor, timeUnder(session, width, x));
-    }
-    // React's own wheel listener is passive, so a pinch would zoom the whole page.
-    element.addEventListener('wheel', onWheel, { passive: false });
-    return () => element.removeEventListener('wheel', onWheel);
+    if (!strip.current) return;
+    return listenForWheel?.(strip.current, ({ x, zoom, slide }) => {
+      if (slide) panBy(session, width, slide);
+      else session.zoom(zoom, timeUnder(session, width, x));
+    });
   }, [session, strip, width]);
 }

@@ -1,0 +1,128 @@
+import Flag from 'lucide-react-native/icons/flag';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { isFiltering } from '../../../core/filter';
+import { countOf } from '../../../core/format';
+import { formatTime } from '../../../core/time';
+import { Chip } from '../../components/Chip';
+import { Caption, Text } from '../../components/Text';
+import { Tool } from '../../components/Tool';
+import { ActiveFilter, FilterPanel, FilterPill } from '../../filter';
+import { clipCountOf, cutFor, useProject } from '../../state/project';
+import { SPACE, TARGET } from '../../theme';
+import { clipsInGame } from './listing';
+import { clipsIn, type ClipView } from './order';
+import { useListing, useSession, useSessionState, useSettledProject } from './use-session';
+
+const VIEW_NAMES: Record<ClipView, string> = {
+  all: 'All',
+  flagged: 'Flagged',
+  possible: 'Possible',
+  kept: 'Kept',
+  leftOut: 'Not in the reel',
+  removed: 'Removed',
+};
+
+function useCountOf(): (view: ClipView) => number {
+  const project = useSettledProject();
+  const { threshold } = useListing();
+  return (view) => clipsIn(view, clipsInGame(project), threshold).length;
+}
+
+/** Above the list: the reel's length, or else the filter that is on, and the way to the filters. */
+export function ListHeading(): ReactElement {
+  const session = useSession();
+  const { view, filter } = useListing();
+  const panel = useSessionState((state) => state.panel);
+  const count = useCountOf();
+  const isNarrowed = view !== 'all' || isFiltering(filter);
+  const doubt = (['flagged', 'possible'] as const).find(count);
+  return (
+    <View style={styles.heading}>
+      <View style={styles.lead}>
+        {(!isNarrowed || panel === 'padding') && <Total />}
+        <ActiveFilter />
+        {view !== 'all' && (
+          <FilterPill
+            words={VIEW_NAMES[view]}
+            detail={countOf(count(view), 'clip')}
+            onClear={() => session.setView('all')}
+          />
+        )}
+      </View>
+      {doubt && !isNarrowed && panel !== 'filter' && (
+        <Tool
+          icon={Flag}
+          colour="flagText"
+          label={`${VIEW_NAMES[doubt]} ${count(doubt)}`}
+          onPress={() => session.setView(doubt)}
+        />
+      )}
+      <Tool
+        icon={ListFilter}
+        label="Filter"
+        open={panel === 'filter'}
+        onPress={() => session.togglePanel('filter')}
+      />
+    </View>
+  );
+}
+
+function Total(): ReactElement {
+  const total = useProject((project) => `Reel ${formatTime(cutFor(project).durationMs)}`);
+  const rallies = useProject((project) => clipCountOf(cutFor(project)));
+  return (
+    <View style={styles.total}>
+      <Text testID="total" variant="label" numberOfLines={1}>
+        {total}
+      </Text>
+      <Caption numberOfLines={1}>{countOf(rallies, 'rally', 'rallies')}</Caption>
+    </View>
+  );
+}
+
+/** The views, by what has become of a clip, and the filters, by what happened in it. */
+export function Filters(): ReactElement {
+  const session = useSession();
+  const { view, filter } = useListing();
+  const count = useCountOf();
+  const views = (Object.keys(VIEW_NAMES) as ClipView[]).filter(
+    (it) => (it !== 'possible' && it !== 'leftOut') || it === view || count(it) > 0,
+  );
+  const labelOf = (it: ClipView): string =>
+    (it === 'flagged' || it === 'possible') && count(it)
+      ? `${VIEW_NAMES[it]} ${count(it)}`
+      : VIEW_NAMES[it];
+  return (
+    <View style={styles.filters}>
+      <FilterPanel />
+      <Caption>Clips to show</Caption>
+      <View role="radiogroup" aria-label="Clips to show" style={styles.views}>
+        {views.map((it) => (
+          <Chip
+            key={it}
+            compact
+            label={labelOf(it)}
+            selected={it === view && !isFiltering(filter)}
+            onPress={() => session.setView(it)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.xs,
+  },
+  lead: { flex: 1, flexDirection: 'row' },
+  total: { flexShrink: 1, justifyContent: 'center', paddingHorizontal: SPACE.s },
+  filters: { gap: SPACE.xs },
+  views: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
+});

@@ -1,0 +1,74 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Hash from 'lucide-react-native/icons/hash';
+import MonitorPlay from 'lucide-react-native/icons/monitor-play';
+import Share from 'lucide-react-native/icons/share';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { isFiltering } from '../../../core/filter';
+import { Tool } from '../../components/Tool';
+import { useRoutes, type Navigation } from '../../routes';
+import { chooseRallies } from '../../state/export-choice';
+import { useFilter } from '../../state/filter';
+import { cutFor, useProject } from '../../state/project';
+import { LINE, makeStyles, SPACE } from '../../theme';
+
+export function showBestMinutes(navigation: Navigation): void {
+  chooseRallies('best');
+  navigation.navigate('Export');
+}
+
+/** The ways on from Review. */
+export function ReelBar(): ReactElement {
+  const styles = useStyles();
+  const navigation = useRoutes();
+  const filtering = useFilter(({ filter }) => isFiltering(filter));
+  const empty = useProject((project) => cutFor(project).durationMs === 0);
+  return (
+    <View style={styles.bar}>
+      <Tool
+        icon={Hash}
+        label="Score"
+        style={styles.tool}
+        onPress={() => navigation.navigate('Score')}
+      />
+      <Tool
+        icon={ChartColumn}
+        label="Statistics"
+        style={styles.tool}
+        onPress={() => navigation.navigate('Stats')}
+      />
+      <Tool
+        icon={Trophy}
+        label="Best minutes"
+        disabled={empty}
+        style={styles.tool}
+        onPress={() => showBestMinutes(navigation)}
+      />
+      <Tool
+        icon={MonitorPlay}
+        label="Preview"
+        disabled={empty && !filtering}
+        style={styles.tool}
+        onPress={() => navigation.navigate('Preview')}
+      />
+      <Tool
+        icon={Share}
+        label="Export"
+        colour="accentText"
+        style={styles.tool}
+        onPress={() => navigation.navigate('Export')}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: SPACE.xs,
+    borderTopWidth: LINE.thin,
+    borderColor: colours.line,
+  },
+  tool: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 2 },
+}));
