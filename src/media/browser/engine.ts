@@ -1,5 +1,5 @@
 import { ReelError } from '../../core/errors';
-import type { Control, MediaEngine } from '../engine';
+import type { Control, MediaEngine, SizeRequest } from '../engine';
 import { cannotOpen } from '../recording/failures';
 import { createWorkerPool, type StartThread } from '../workers/pool';
 import { MAX_WORKERS } from './limits';
@@ -47,6 +47,12 @@ export function createBrowserEngine({ resolveFile, resolveTarget }: BrowserFiles
     }
   }
 
+  async function openAll({ items }: SizeRequest): Promise<Map<string, File>> {
+    const files = new Map<string, File>();
+    for (const uri of new Set(items.map(({ file }) => file.uri))) files.set(uri, await open(uri));
+    return files;
+  }
+
   return {
     concurrency,
     async probe(uri) {
@@ -66,13 +72,14 @@ export function createBrowserEngine({ resolveFile, resolveTarget }: BrowserFiles
       return jobs.run((api, onProgress) => api.extractFrames(file, steps, onProgress), control);
     },
     async export(request, control) {
-      const files = new Map<string, File>();
-      for (const uri of new Set(request.items.map(({ file }) => file.uri))) {
-        files.set(uri, await open(uri));
-      }
+      const files = await openAll(request);
       const target = await resolveTarget(request.targetUri);
       await jobs.stopIdle();
       return jobs.run((api, onProgress) => api.export(files, target, request, onProgress), control);
+    },
+    async estimate(request, control) {
+      const files = await openAll(request);
+      return jobs.run((api) => api.estimate(files, request), control);
     },
   };
 }

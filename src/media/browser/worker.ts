@@ -1,6 +1,6 @@
 import { expose } from 'comlink';
 import type { Span } from '../../core/span';
-import type { ExportRequest } from '../engine';
+import type { ExportRequest, SizeRequest } from '../engine';
 import { featureCalls } from '../features/worker-side';
 import { frameTimes } from '../recording/frame-index';
 import { probe, PROBED_SPAN } from '../recording/probe';
@@ -46,6 +46,12 @@ const api = {
       const host = createBrowserHost(async (uri) => files.get(uri)!);
       return exportInBrowser(host, target, request, control);
     }, onProgress),
+  estimate: (files: ReadonlyMap<string, File>, request: SizeRequest) =>
+    answer(async (control) => {
+      const { estimateInBrowser } = await import('./export/platform');
+      const host = createBrowserHost(async (uri) => files.get(uri)!);
+      return estimateInBrowser(host, request, control);
+    }),
 };
 export type BrowserWorkerApi = typeof api;
 

@@ -86,6 +86,14 @@ export function createNodeEngine(): NodeEngine {
       const [{ exportOnNode }] = await Promise.all([import('./export/platform'), pool.stopIdle()]);
       return exportOnNode(request, control);
     },
+    async estimate(request, control) {
+      keepHeapsSmall();
+      const [{ estimateOnNode }] = await Promise.all([
+        import('./export/platform'),
+        pool.stopIdle(),
+      ]);
+      return estimateOnNode(request, control);
+    },
     rest: () => pool.stopIdle(),
     close: () => pool.close(),
   };
