@@ -1,17 +1,26 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import loadWabt from 'wabt';
+import { GRAPH_KERNELS } from './graph-kernels.mjs';
 
-const SOURCE = new URL('../src/media/features/scale-kernel.wat', import.meta.url);
-const ASSEMBLED = new URL('../src/media/features/scale-kernel.json', import.meta.url);
+const inMedia = (path: string): URL => new URL(`../src/media/${path}`, import.meta.url);
 
-/** The scaling kernel as WebAssembly, in base 64. It is committed, so that nothing waits on a build. */
-export async function assembleKernel(): Promise<string> {
-  const module = (await loadWabt()).parseWat('scale-kernel.wat', readFileSync(SOURCE, 'utf8'));
+/** WebAssembly text, and where it goes as base 64. That is committed, so that nothing waits on a build. */
+export const KERNELS = [
+  {
+    text: readFileSync(inMedia('features/scale-kernel.wat'), 'utf8'),
+    assembled: inMedia('features/scale-kernel.json'),
+  },
+  { text: GRAPH_KERNELS, assembled: inMedia('graph-runner/kernels.json') },
+];
+
+export async function assembleKernel(text: string): Promise<string> {
+  const module = (await loadWabt()).parseWat('kernel.wat', text);
   module.validate();
-  return Buffer.from(module.toBinary({}).buffer).toString('base64');
+  const base64 = Buffer.from(module.toBinary({}).buffer).toString('base64');
+  return `${JSON.stringify({ base64 }, null, 2)}\n`;
 }
 
 if (process.argv[1] === fileURLToPath(import.meta.url)) {
-  writeFileSync(ASSEMBLED, `${JSON.stringify({ base64: await assembleKernel() }, null, 2)}\n`);
+  for (const { text, assembled } of KERNELS) writeFileSync(assembled, await assembleKernel(text));
 }

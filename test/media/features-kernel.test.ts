@@ -1,10 +1,12 @@
+import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { assembleKernel } from '../../scripts/build-kernel.mjs';
+import { assembleKernel, KERNELS } from '../../scripts/build-kernel.mjs';
 import { createScaler } from '../../src/media/features/scale';
-import assembled from '../../src/media/features/scale-kernel.json';
 
-test('the committed scaling kernel is what its source assembles to', async () => {
-  expect(assembled.base64).toBe(await assembleKernel());
+test('the committed kernels are what their sources assemble to', async () => {
+  for (const { text, assembled } of KERNELS) {
+    expect(readFileSync(assembled, 'utf8')).toBe(await assembleKernel(text));
+  }
 });
 
 test.each([

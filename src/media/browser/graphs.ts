@@ -1,4 +1,3 @@
-import * as runtime from 'onnxruntime-web/wasm';
 import { loadGraphs, type Graphs } from '../features/graphs';
 
 /** `scripts/build-worker.mts` puts these files beside the worker. */
@@ -13,6 +12,5 @@ async function readModel(file: string): Promise<Uint8Array> {
 let graphs: Promise<Graphs> | undefined;
 
 export function loadBrowserGraphs(): Promise<Graphs> {
-  runtime.env.wasm.wasmPaths = { wasm: beside('onnxruntime.wasm') };
-  return (graphs ??= loadGraphs(runtime, readModel));
+  return (graphs ??= loadGraphs(readModel));
 }

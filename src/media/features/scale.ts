@@ -1,5 +1,6 @@
 import type { Size } from '../../core/geometry';
 import { clamp } from '../../core/maths';
+import { growTo, instantiate } from '../assembled';
 import type { Period } from '../recording/recording';
 import assembled from './scale-kernel.json';
 
@@ -37,7 +38,6 @@ const LEVEL = 2 ** 21;
 const BLACK = 16;
 /** Shapes this alike differ only by padding or rounding. */
 const SAME_SHAPE = 0.05;
-const PAGE_BYTES = 65536;
 /** The kernel reads whole vectors, and so a little past the end of a row. */
 const SLACK_BYTES = 256;
 
@@ -52,11 +52,6 @@ const AT = {
 const INBOX_AT = 5 * 2 ** 20;
 
 let kernel: Kernel | undefined;
-
-function loadKernel(): Kernel {
-  const bytes = Uint8Array.from(atob(assembled.base64), (letter) => letter.charCodeAt(0));
-  return new WebAssembly.Instance(new WebAssembly.Module(bytes)).exports as unknown as Kernel;
-}
 
 interface Footprint {
   readonly first: number;
@@ -129,7 +124,7 @@ export function createScaler(
   size: Size,
   orientation: Orientation & { readonly config?: VideoDecoderConfig },
 ): Scaler {
-  const { memory, blendRows, blendColumns } = (kernel ??= loadKernel());
+  const { memory, blendRows, blendColumns } = (kernel ??= instantiate<Kernel>(assembled));
   const storedSize =
     orientation.rotation % 180 === 0 ? size : { width: size.height, height: size.width };
   const { origin, across, down } = placement(size, orientation);
@@ -138,8 +133,7 @@ export function createScaler(
   return {
     storedSize,
     inputBuffer(bytes) {
-      const lacking = INBOX_AT + bytes + SLACK_BYTES - memory.buffer.byteLength;
-      if (lacking > 0) memory.grow(Math.ceil(lacking / PAGE_BYTES));
+      growTo(memory, INBOX_AT + bytes + SLACK_BYTES);
       return new Uint8Array(memory.buffer, INBOX_AT, bytes);
     },
     scale(layout) {
