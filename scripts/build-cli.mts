@@ -10,16 +10,12 @@ const BUNDLED = [
   // Installing these would also download an ffmpeg program, which the command never runs.
   'node-av',
   '@mediabunny/server',
-  // Its package is 145 MB, of which the command needs one WebAssembly file.
-  'onnxruntime-web',
   // Its many files would slow every start.
   'zod',
 ];
 
 /** Files that the bundled packages look for beside their own code, by their name in dist/. */
 const SIDE_FILES = {
-  'ort-wasm-simd-threaded.mjs': 'onnxruntime-web/dist/ort-wasm-simd-threaded.mjs',
-  'ort-wasm-simd-threaded.wasm': 'onnxruntime-web/dist/ort-wasm-simd-threaded.wasm',
   // The clips with which node-av tries a hardware decoder.
   data: 'node-av/dist/api/data',
 };

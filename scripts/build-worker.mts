@@ -1,5 +1,4 @@
 import { copyFile, rm } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import { basename, join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
@@ -8,8 +7,8 @@ import graphs from '../models/graphs.json' with { type: 'json' };
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
 
 /**
- * Writes the browser engine into `folder/engine`: its worker, ONNX Runtime and the feature graphs.
- * Metro cannot bundle ONNX Runtime, so esbuild does. Returns the files' paths from `folder`.
+ * Writes the browser engine into `folder/engine`: its worker and the feature graphs.
+ * Returns the files' paths from `folder`.
  */
 export async function buildWorker(folder: string): Promise<string[]> {
   const outdir = resolve(folder, 'engine');
@@ -27,9 +26,6 @@ export async function buildWorker(folder: string): Promise<string[]> {
   });
 
   const copies = {
-    'onnxruntime.wasm': createRequire(import.meta.url).resolve(
-      'onnxruntime-web/ort-wasm-simd-threaded.wasm',
-    ),
     [graphs.picture.file]: join(ROOT, 'models', graphs.picture.file),
     [graphs.sound.file]: join(ROOT, 'models', graphs.sound.file),
   };

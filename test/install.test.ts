@@ -62,7 +62,6 @@ test.each([
   ['@mediabunny/server', 'its frame wrappers'],
   ['@mediabunny/aac-encoder', "Mediabunny's coder interface"],
   ['node-av', 'the files beside its code'],
-  ['onnxruntime-web', 'the files beside its code'],
   ['comlink', 'its Node adapter'],
   ['expo-sqlite', 'its pool of files in a browser'],
   ['expo-video', 'its video element in a browser'],
@@ -133,7 +132,7 @@ describe('the packed files, with only the dependencies beside them', () => {
     const address = /http:\S+\//.exec(String(said))?.[0] ?? expect.unreachable(String(said));
     const serviceWorker = await (await fetch(`${address}service-worker.js`)).text();
     const files: string[] = JSON.parse(/^const BUILD = (.*);$/m.exec(serviceWorker)![1]!).files;
-    expect(files).toContain('engine/onnxruntime.wasm');
+    expect(files).toContain('engine/picture.onnx');
     for (const file of files) {
       expect((await fetch(address + file, { method: 'HEAD' })).status, file).toBe(200);
     }
