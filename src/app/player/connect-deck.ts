@@ -1,8 +1,13 @@
+import { Platform } from 'react-native';
 import { seekSeconds, wholeMs, type ConnectDeck } from './deck';
 
 const REPORT_EVERY_S = 1 / 30;
-/** Neither phone says when a seek has finished. One within a file on the device takes about this. */
-const SEEK_MS = 150;
+/** By default Android buffers up to 144 MB for each player, which a file on the device does not need. */
+const BUFFER = { preferredForwardBufferDuration: 5, maxBufferBytes: 32 * 2 ** 20 };
+/** Android's player is `loading` during a seek. iOS does not say when one has finished. */
+const TELLS_OF_SEEKS = Platform.OS === 'android';
+/** On iOS, about what a seek within a file on the device takes. On Android, only a last resort. */
+const SEEK_MS = TELLS_OF_SEEKS ? 5000 : 150;
 /** A report further than this from the time sought was sent before the seek. */
 const ARRIVED_MS = 500;
 
@@ -14,17 +19,27 @@ export const connectDeck: ConnectDeck = (video, _view, events) => {
   let playing = false;
   let moving = false;
   let settling: ReturnType<typeof setTimeout> | undefined;
+  video.bufferOptions = BUFFER;
+
+  function settle(): void {
+    if (settling === undefined) return;
+    clearTimeout(settling);
+    settling = undefined;
+    events.onSettled();
+  }
 
   function seekOnceLoaded(): void {
     if (!loaded) return;
     video.currentTime = seekSeconds(soughtMs);
     clearTimeout(settling);
-    settling = setTimeout(events.onSettled, SEEK_MS);
+    settling = setTimeout(settle, SEEK_MS);
   }
 
   const subscriptions = [
-    video.addListener('statusChange', ({ status }) => {
-      if (status === 'error') events.onFailed();
+    video.addListener('statusChange', ({ status, oldStatus }) => {
+      if (status === 'error') return events.onFailed();
+      // A seek to the very end finishes as `idle`.
+      if (TELLS_OF_SEEKS && oldStatus === 'loading') settle();
       if (status !== 'readyToPlay' || loaded) return;
       loaded = true;
       seekOnceLoaded();
