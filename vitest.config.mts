@@ -4,7 +4,7 @@ import { defineConfig } from 'vitest/config';
 const ON_VIDEO = [
   'test/{cli,media}/**/*.test.ts',
   'test/{graphs,install,timelines}.test.ts',
-  'test/phone/{device-check,engine,index-first}.test.ts',
+  'test/phone/{device-check,export}.test.ts',
   'src/sim/recording.test.ts',
   'eval/index.test.ts',
 ];

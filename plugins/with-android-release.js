@@ -1,6 +1,11 @@
 const { mkdir, writeFile } = require('node:fs/promises');
 const { dirname, join } = require('node:path');
-const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  withGradleProperties,
+} = require('expo/config-plugins');
 
 /** What the template and the libraries ask for, and the app does without. */
 const UNUSED_PERMISSIONS = [
@@ -44,4 +49,16 @@ const withLargeHeap = (config) =>
     return mod;
   });
 
-module.exports = (config) => withLargeHeap(withReleaseManifest(config));
+/** The template's 2 GB leaves little room for R8 in a release build. */
+const withGradleMemory = (config) =>
+  withGradleProperties(config, (mod) => {
+    const value = '-Xmx4096m -XX:MaxMetaspaceSize=1024m';
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      mod.modResults,
+      'org.gradle.jvmargs',
+      value,
+    );
+    return mod;
+  });
+
+module.exports = (config) => withGradleMemory(withLargeHeap(withReleaseManifest(config)));

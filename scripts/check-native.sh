@@ -1,6 +1,7 @@
 #!/usr/bin/env bash
 # Checks all of modules/reel-media that can be checked without Android's or Apple's SDK.
 #   check-native.sh              lints, parses, compiles and tests
+#   check-native.sh if-changed   the same, unless these very files have passed before
 #   check-native.sh lint-kotlin  only lints Kotlin; add --format to mend what it can
 # Needs Java 17, Maven and ffmpeg. Without swiftc on the PATH it needs root on Debian or Ubuntu, and
 # installs Debian 13's Swift into a chroot of about 3 GB. Tools are kept in $NATIVE_TOOLS.
@@ -10,6 +11,7 @@ cd "$(dirname "$0")/.."
 tools=${NATIVE_TOOLS:-${XDG_CACHE_HOME:-$HOME/.cache}/volleyreel-tools}
 module=$PWD/modules/reel-media
 build=$PWD/.cache/native
+passed=$module/checks/passed.txt
 mkdir -p "$tools" "$build"
 
 # Prints the class path of one profile of the pom, and fetches it the first time.
@@ -79,6 +81,17 @@ launcher() {
   chmod +x "$build/$1-harness"
 }
 
+# One checksum of the module, its interface and this script. It is committed once they have passed.
+checksum() {
+  find modules/reel-media src/media/phone/binding.ts scripts/check-native.sh -type f \
+    ! -path '*/android/build/*' ! -path '*/node_modules/*' ! -name '.*' ! -name "${passed##*/}" |
+    LC_ALL=C sort | xargs cksum | cksum
+}
+
+if [[ ${1:-} == if-changed && $(checksum) == "$(cat "$passed")" ]]; then
+  echo 'The Kotlin and the Swift have not changed since their checks passed.'
+  exit
+fi
 if [[ ${1:-} == lint-kotlin ]]; then
   lint_kotlin "${@:2}"
   exit
@@ -90,3 +103,4 @@ compile_kotlin
 echo 'Parsing all Swift, and compiling the portable Swift'
 compile_swift
 npx vitest run --config "$module/checks/vitest.config.mts"
+checksum >"$passed"

@@ -1,13 +1,14 @@
 import { throwWorded } from '../store/failures';
 import { Library } from '../store/library';
 import { announceJobs } from './announce-jobs';
+import { openNewProject } from './open-new-project';
 import { installation } from './platform/installation';
 import { outputs } from './platform/outputs';
 import { recordings } from './platform/recordings';
 import { saveExportRecord } from './state/exports';
 import { superviseJobs } from './state/jobs';
 import { startJournal } from './state/journal';
-import { notify } from './state/notices';
+import { notify, notifyError } from './state/notices';
 import { attachLibrary, useSaving } from './state/saving';
 import { useSettings } from './state/settings';
 
@@ -44,4 +45,9 @@ export async function startUp(onWait: () => void): Promise<void> {
   await startJournal(installation);
   await failInterruptedExports(library);
   recordings.deleteCopiesBut?.(await sourceUris(library));
+  void outputs.tidyUp?.();
+  recordings.onShared?.((files) => {
+    notify('Getting the shared video. A long one can take a minute.');
+    files.then(openNewProject, notifyError);
+  });
 }

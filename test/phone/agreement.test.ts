@@ -29,18 +29,29 @@ const plain = (declaration: string): string =>
     .replace(/\b(String|Data)\b/g, 'string')
     .replace(/\bBool(ean)?\b/g, 'boolean');
 
+const callsIn = (...names: string[]): string[] =>
+  names.flatMap((name) => all(bodyOf(binding, name), /(\w+): (\w+);/g));
 const NATIVE = {
-  Kotlin: { module: kotlin('ReelMediaModule'), requests: kotlin('portable/Requests') },
-  Swift: { module: swift('ReelMediaModule'), requests: swift('Portable/Requests') },
+  Kotlin: {
+    module: kotlin('ReelMediaModule'),
+    requests: kotlin('portable/Requests'),
+    calls: callsIn('CommonCalls', 'AndroidCalls'),
+  },
+  Swift: {
+    module: swift('ReelMediaModule'),
+    requests: swift('Portable/Requests'),
+    calls: callsIn('CommonCalls', 'IosCalls'),
+  },
 };
-const CALLS = all(bodyOf(binding, 'Calls'), /(\w+): (\w+);/g);
-const REQUESTS = new Set([...CALLS.map((call) => call.split(' ')[1]!), 'Shot', 'Board']);
+const withRequests = (calls: string[]): string[] =>
+  calls.filter((call) => call.endsWith('Request'));
+const wordOf = (index: number) => (call: string) => call.split(' ')[index]!;
 
-describe.each(Object.entries(NATIVE))('%s', (_, { module, requests }) => {
+describe.each(Object.entries(NATIVE))('%s', (_, { module, requests, calls }) => {
   const declared = bodyOf(binding, 'ReelMediaModule');
 
   test('has the name, functions, arguments and event that TypeScript uses', () => {
-    const host = read('src/app/platform/phone/host.ts');
+    const host = read('src/app/platform/phone/module.ts');
     expect(all(module, /Name\("(\w+)"\)/g)).toEqual(
       all(host, /requireNativeModule<\w+>\('(\w+)'/g),
     );
@@ -56,7 +67,12 @@ describe.each(Object.entries(NATIVE))('%s', (_, { module, requests }) => {
     );
   });
 
-  test.each([...REQUESTS])('has the fields of %s', (name) => {
+  test('answers every call of its system', () => {
+    expect(all(module, /"(\w+)"(?: ->|: return) /g)).toEqual(calls.map(wordOf(0)));
+  });
+
+  const types = new Set([...withRequests(calls).map(wordOf(1)), 'Shot', 'Board', 'Stretch']);
+  test.each([...types])('has the fields of %s', (name) => {
     expect(all(bodyOf(requests, name), /(?:val|let) (\w+): (\S+)/g).map(plain)).toEqual(
       all(bodyOf(binding, name), /readonly (\w+): (?:readonly )?(\S+);/g),
     );
@@ -69,12 +85,16 @@ test('Kotlin reads each field from the key of its own name', () => {
 });
 
 test('each call takes the same request in all three', () => {
-  expect(all(NATIVE.Kotlin.module, /"(\w+)" -> .*?(\w+Request)\(json\)/g)).toEqual(CALLS);
-  const functions = ['Files', 'Probe', 'Features', 'ReelWriter'].map(swift).join('\n');
+  expect(all(NATIVE.Kotlin.module, /"(\w+)" -> .*?(\w+Request)\(json\)/g)).toEqual(
+    withRequests(NATIVE.Kotlin.calls),
+  );
+  const functions = ['Files', 'Probe', 'Features', 'VideoWriter', 'AudioWriter', 'System']
+    .map(swift)
+    .join('\n');
   const calls = all(NATIVE.Swift.module, /case "(\w+)": return .*\1\(fromJSON/g);
   expect(
     calls.flatMap((name) => all(functions, new RegExp(`^func (${name})\\(_ \\w+: (\\w+)`, 'gm'))),
-  ).toEqual(CALLS);
+  ).toEqual(withRequests(NATIVE.Swift.calls));
 });
 
 test('a file is described by the same facts in all three', () => {
@@ -95,12 +115,15 @@ test('Media3 is the version of the player', () => {
   );
 });
 
-test('both phones and the checks pin one ONNX Runtime, from before its telemetry', () => {
+test('both phones and the checks pin one ONNX Runtime, after its leak and before its telemetry', () => {
   const versions = [
     ...all(read(`${MODULE}/android/build.gradle`), /onnxruntime-android:([\d.]+)'/g),
     ...all(read(`${MODULE}/ios/ReelMedia.podspec`), /'onnxruntime-objc', '([\d.]+)'/g),
     ...all(read(`${MODULE}/checks/pom.xml`), /onnxruntime<\/artifactId>\s*<version>([\d.]+)/g),
   ];
   expect(new Set(versions).size).toBe(1);
-  expect(versions[0]!.localeCompare('1.29', 'en', { numeric: true })).toBeLessThan(0);
+  expect(versions[0]).toMatch(/^1\.28\./);
+  for (const graph of [kotlin('portable/Graph'), swift('Graph')]) {
+    expect(graph).toMatch(/"mlas.disable_kleidiai", (value: )?"1"/);
+  }
 });

@@ -1,7 +1,6 @@
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { shareAsync } from 'expo-sharing';
 import { useVideoPlayer } from 'expo-video';
 import { AppState, BackHandler, Platform } from 'react-native';
 import { App } from '../../src/app/App';
@@ -75,7 +74,7 @@ test('from an empty app to the share sheet, past a pause and a full disk', async
   await waitFor(() => expect(database.all('SELECT id FROM clips').length).toBeGreaterThan(0));
 
   await press(/^Export/);
-  native.answers.writeReel = ({ targetUri }) => {
+  native.answers.writeVideo = ({ targetUri }) => {
     new File(targetUri).writeSync('half a reel');
     throw failure('noSpace');
   };
@@ -86,18 +85,14 @@ test('from an empty app to the share sheet, past a pause and a full disk', async
   native.answers = {};
   await press('Export MP4');
   await press('Share');
-  const reel = native.requests('writeReel').at(-1)!;
-  expect(reel.shots[0]).toMatchObject({ uri: OPENED_URI, reelMs: 0 });
-  expect(reels()).toEqual([reel.targetUri]);
+  expect(native.requests('writeVideo')[0]!.shots[0]).toMatchObject({ uri: OPENED_URI, reelMs: 0 });
+  const [reel, ...others] = reels();
+  expect(others).toEqual([]);
   expect(isAndroid ? picker.saveDocument : picker.writeDocuments).toHaveBeenCalledWith(
-    expect.objectContaining({ sourceUris: [reel.targetUri], ...(!isAndroid && { copy: true }) }),
+    expect.objectContaining({ sourceUris: [reel], ...(!isAndroid && { copy: true }) }),
   );
-  await waitFor(() =>
-    expect(shareAsync).toHaveBeenCalledWith(
-      reel.targetUri,
-      expect.objectContaining({ mimeType: 'video/mp4' }),
-    ),
-  );
+  const shared = isAndroid ? new File(reel!).contentUri : reel;
+  await waitFor(() => expect(native.requests('share')).toEqual([{ uris: [shared] }]));
   expect(database.all('SELECT status FROM exports ORDER BY rowid')).toEqual([
     { status: 'failed' },
     { status: 'done' },

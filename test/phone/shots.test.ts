@@ -1,16 +1,17 @@
 import { expect, test } from 'vitest';
 import { piecesOf } from '../../src/core/source';
-import { nativeReel } from '../../src/media/phone/shots';
+import { audioParts } from '../../src/media/phone/stretches';
 import { requestFor } from '../media/export-witness';
-import { FILE, plan, TARGET } from './support/reels';
+import { FILE, TARGET, videoOf, withCuts } from './support/reels';
 
-test('the reel opens on a frame, and stretches without frames are marked', () => {
-  const { shots } = plan([
-    [1000, 2000, 1020],
-    [3000, 4000, 3020],
-    [5000, 6000, 9000],
-    [8000, 10_000, 9000],
+test('a part opens on a frame, and stretches without frames are marked', () => {
+  const cuts = withCuts([
+    [1000, 2000],
+    [3000, 4000],
+    [5000, 6000],
+    [8000, 10_000],
   ]);
+  const { shots } = videoOf(cuts, [[1020], [3020], [], [9000]]);
   expect(shots.map((shot) => [shot.reelMs, shot.startMs, shot.endMs, shot.hasFrames])).toEqual([
     [0, 1020, 2000, true],
     [980, 3000, 4000, true],
@@ -20,7 +21,7 @@ test('the reel opens on a frame, and stretches without frames are marked', () =>
   ]);
 });
 
-test('a seam between files has no fade, and a part of another shape is fitted on black', () => {
+test('a seam between files has no fade, and a file of another shape is fitted on black', () => {
   const portrait = { ...FILE, uri: 'file:///second.mp4', width: 1080, height: 1920 };
   const pieces = piecesOf([FILE, portrait], { startMs: 599_000, endMs: 601_000 });
   const overlays = [0, 1400].map((startMs, n) => ({
@@ -28,24 +29,27 @@ test('a seam between files has no fade, and a part of another shape is fitted on
     ...{ box: { x: 4, y: 6, width: 2, height: 2 }, png: Uint8Array.of(n) },
   }));
   const request = requestFor(pieces, TARGET, { overlays });
-  const located = request.items.map((item) => ({
-    ...item,
-    uri: item.file.uri,
-    frameMs: item.startMs,
-  }));
-  const { shots, boards } = nativeReel(request, located).request;
+  const { shots, boards } = videoOf(request);
   expect(shots).toMatchObject([
-    { uri: FILE.uri, fadeInMs: 5, fadeOutMs: 0, width: 1920, height: 1080, lefts: [0] },
-    { uri: portrait.uri, fadeInMs: 0, fadeOutMs: 5, width: 608, height: 1080, lefts: [656] },
+    { uri: FILE.uri, left: 0, top: 0, width: 1920, height: 1080, cropWidth: 1, cropLefts: [0] },
+    { uri: portrait.uri, left: 656, top: 0, width: 608, height: 1080, cropWidth: 1 },
   ]);
   expect(boards).toEqual([
     { reelMs: 0, left: 4, top: 6, png: 'AA==' },
     { reelMs: 1400, left: 4, top: 6, png: 'AQ==' },
   ]);
+  const uris = new Map([FILE, portrait].map(({ uri }) => [uri, uri]));
+  expect(audioParts(request.items, uris)[0]!.stretches).toMatchObject([
+    { uri: FILE.uri, fadeInMs: 5, fadeOutMs: 0 },
+    { uri: portrait.uri, fadeInMs: 0, fadeOutMs: 5 },
+    { uri: '' },
+  ]);
 });
 
-test('a pan fills the height and never shows past the picture', () => {
-  const pan = (matchMs: number) => matchMs / 100;
-  const { shots } = plan([[0, 100]], { width: 404, height: 720, pan });
-  expect(shots).toMatchObject([{ width: 1280, height: 720, lefts: [0, -438, -876] }]);
+test('a zoomed crop moves both ways, and never shows past the picture', () => {
+  const centreAt = (matchMs: number) => ({ x: matchMs / 100, y: 1 - matchMs / 100 });
+  const { shots } = videoOf(withCuts([[0, 100]], { crop: { fills: true, zoom: 2, centreAt } }));
+  expect(shots).toMatchObject([
+    { cropWidth: 0.5, cropHeight: 0.5, cropLefts: [0, 0.25, 0.5], cropTops: [0.5, 0.25, 0] },
+  ]);
 });

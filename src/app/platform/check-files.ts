@@ -4,14 +4,16 @@ import clip from '../../../assets/device-check/clip.mp4';
 import type { CheckFiles } from './contract';
 import { deleteQuietly } from './phone/files';
 import { unpack } from './phone/host';
+import { call } from './phone/module';
 
-const reel = (): File => new File(Paths.cache, 'device-check.mp4');
+const reel = (): File => new File(Paths.cache, 'device-check', 'reel.mp4');
 
 export const checkFiles: CheckFiles = {
   clip: () => unpack(clip),
   newReel: async () => reel().uri,
   writtenReel: async () => reel().uri,
-  discardReel: async () => deleteQuietly(reel()),
+  discardReel: async () => deleteQuietly(reel().parentDirectory),
+  memoryBytes: async () => Number(await call('memoryBytes', {})),
 };
 
 export const deviceName = (): string =>

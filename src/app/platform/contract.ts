@@ -104,6 +104,8 @@ export interface Outputs {
   playableUrl?(target: Target, signal: AbortSignal): Promise<string>;
   /** Deletes a partial reel, also after a restart. Never rejects. */
   discard(target: Target): Promise<void>;
+  /** Deletes a saved copy that was cut off when the app last ended. Never rejects. */
+  tidyUp?(): Promise<void>;
   canShare(): Promise<boolean>;
   /** Opens the system's share sheet with the written reel. */
   share(target: Target): Promise<void>;
@@ -157,6 +159,8 @@ export interface CheckFiles {
   newReel(): Promise<string>;
   /** The same place, to read from. */
   writtenReel(): Promise<string>;
+  /** The memory that the system charges the app for. Absent where it does not tell. */
+  memoryBytes?(): Promise<number>;
   /** Never rejects. */
   discardReel(): Promise<void>;
 }

@@ -1,38 +1,73 @@
 import { pick } from '@react-native-documents/picker';
 import { File, Paths } from 'expo-file-system';
-import { isAvailableAsync, shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { checkDocumentSize } from '../../core/formats/document';
-import type { Outputs } from './contract';
-import { deleteQuietly, scratchFile, unlessDismissed } from './phone/files';
-import { saveCopy } from './phone/save-dialog';
+import type { Outputs, Target } from './contract';
+import { asFileError, deleteQuietly, scratchFiles, unlessDismissed } from './phone/files';
+import { call } from './phone/module';
+import { saveCopies, saveCopy, tidyUpCopy } from './phone/save-dialog';
 
-const MP4 = { mimeType: 'video/mp4', UTI: 'public.mpeg-4' };
+const MP4 = 'video/mp4';
+/** From Android 10 an app may add its own videos. Before that, and on iOS, it takes a permission. */
+const HAS_FREE_GALLERY = Platform.OS === 'android' && Platform.Version >= 29;
+
+const reelTargets = (names: readonly string[], inUse?: readonly Target[]): Target[] =>
+  scratchFiles('reels', names, inUse).map(({ uri }, n) => ({ uri, name: names[n]! }));
+
+async function shareAll(targets: readonly Target[]): Promise<void> {
+  try {
+    const uris = targets.map(({ uri }) =>
+      Platform.OS === 'android' ? new File(uri).contentUri : uri,
+    );
+    await call('share', { uris });
+  } catch (error) {
+    throw asFileError(error, { id: 'reelNotShared' });
+  }
+}
+
+async function saveToGallery(targets: readonly Target[]): Promise<void> {
+  try {
+    for (const { uri, name } of targets) await call('addToGallery', { uri, name });
+  } catch (error) {
+    throw asFileError(error, { id: 'notSavedToGallery' });
+  }
+}
 
 /** The encoders need a file of the app's own, so a reel is written to the cache and then copied. */
 export const outputs: Outputs = {
-  chooseTarget: async (name, inUse) => ({ uri: scratchFile('reels', name, inUse).uri, name }),
+  chooseTarget: async (name, inUse) => reelTargets([name], inUse)[0]!,
+
+  chooseTargets: async (names, inUse) => reelTargets(names, inUse),
 
   /** The dialog comes only once the new reel is whole. */
   hasReplaced: async () => false,
 
   forget: async () => undefined,
 
-  /** The cache and the saved copy usually share one disk. */
+  /** A reel is there twice: first as its parts, and later as the saved copy, usually on the same disk. */
   freeBytes: async () => Paths.availableDiskSpace / 2,
 
-  finish: ({ uri, name }) => saveCopy(uri, name, MP4.mimeType),
+  finish: (target) => saveCopy(target, MP4),
+
+  finishAll: (targets) => saveCopies(targets, MP4),
+
+  tidyUp: tidyUpCopy,
 
   discard: async ({ uri }) => deleteQuietly(new File(uri).parentDirectory),
 
-  canShare: isAvailableAsync,
+  canShare: async () => true,
 
-  share: ({ uri }) => shareAsync(uri, MP4),
+  share: (target) => shareAll([target]),
+
+  shareAll,
+
+  ...(HAS_FREE_GALLERY && { saveToGallery }),
 
   async saveDocument(name, { mimeType }, text) {
-    const file = scratchFile('documents', name);
+    const file = scratchFiles('documents', [name])[0]!;
     try {
       await file.write(text);
-      return await saveCopy(file.uri, name, mimeType);
+      return await saveCopy({ uri: file.uri, name }, mimeType);
     } finally {
       deleteQuietly(file.parentDirectory);
     }

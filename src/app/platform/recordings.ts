@@ -7,8 +7,11 @@ import {
 import { Platform } from 'react-native';
 import { asReelError } from '../../media/phone/failures';
 import type { Access, PickedRecording, Recordings } from './contract';
-import { deleteQuietly, uniqueName, unlessDismissed } from './phone/files';
-import { copiesFolder, copyAt, host, SAMPLE_URI, uriOfCopy } from './phone/host';
+import { forgetBookmark, isBookmark, uriOfBookmark } from './phone/bookmarks';
+import { copiesFolder, copyAt, keepCopy, uriOfCopy } from './phone/copies';
+import { deleteQuietly, unlessDismissed } from './phone/files';
+import { host, SAMPLE_URI } from './phone/host';
+import { onShared } from './phone/shared-videos';
 
 async function pickFiles(multiple: boolean): Promise<PickedRecording[]> {
   const files = await pick({
@@ -20,7 +23,7 @@ async function pickFiles(multiple: boolean): Promise<PickedRecording[]> {
   return files.map((file) => {
     // A place that grants no lasting access can still be read until the app ends, then relinked.
     const isBookmarked = Platform.OS === 'ios' && file.bookmarkStatus === 'success';
-    const uri = isBookmarked ? `bookmark:${file.bookmark}` : file.uri;
+    const uri = isBookmarked ? uriOfBookmark(file.bookmark) : file.uri;
     return { uri, name: file.name ?? 'Recording', copied: false };
   });
 }
@@ -36,10 +39,7 @@ async function pickPhotos(multiple: boolean): Promise<PickedRecording[]> {
   const picked: PickedRecording[] = [];
   for (const { uri, fileName } of assets ?? []) {
     const handed = new File(uri);
-    const copy = new File(copiesFolder(), `${uniqueName()}${handed.extension}`);
-    copiesFolder().create({ idempotent: true });
-    await handed.move(copy);
-    picked.push({ uri: uriOfCopy(copy), name: fileName ?? 'Recording', copied: true });
+    picked.push(await keepCopy(fileName ?? 'Recording', handed.name, (copy) => handed.move(copy)));
   }
   return picked;
 }
@@ -70,8 +70,11 @@ export const recordings: Recordings = {
   async release(uri) {
     const copy = copyAt(uri);
     if (copy) deleteQuietly(copy);
+    else if (isBookmark(uri)) forgetBookmark(uri);
     else if (uri.startsWith('content:')) await releaseLongTermAccess([uri]);
   },
+
+  onShared,
 
   deleteCopiesBut(uris) {
     const copies = copiesFolder().exists ? copiesFolder().list() : [];

@@ -42,25 +42,30 @@ export interface SoundRequest {
   readonly sampleCount: number;
 }
 
-/** A span of one file in the reel. It is never empty. */
+/** A span of one file in a video. It is never empty. */
 export interface Shot {
   readonly uri: string;
   readonly startMs: number;
   readonly endMs: number;
-  /** Where it starts in the reel, which is where the one before ends. */
+  /** Where it starts in the video, which is where the one before ends. */
   readonly reelMs: number;
   /** False for a stretch in which the camera recorded only sound. */
   readonly hasFrames: boolean;
-  /** Above zero for a still: the shot's one frame stays up this much longer, and all is silent. */
+  /** Above zero for a still: the shot's one frame stays up this much longer. */
   readonly holdMs: number;
-  /** Of the sound. Together they are shorter than the shot. */
-  readonly fadeInMs: number;
-  readonly fadeOutMs: number;
-  /** The size at which the upright picture is drawn, midway between the reel's top and bottom. */
+  /** The frames to leave out, by their times in the file. */
+  readonly skippedMs: readonly number[];
+  /** The part of the upright picture that is shown, in shares of its width and height. */
+  readonly cropWidth: number;
+  readonly cropHeight: number;
+  /** That part's edges at evenly spaced moments, from the shot's start to its end. */
+  readonly cropLefts: readonly number[];
+  readonly cropTops: readonly number[];
+  /** Where that part is drawn, in pixels. The rest is black. */
+  readonly left: number;
+  readonly top: number;
   readonly width: number;
   readonly height: number;
-  /** The picture's left edge at evenly spaced moments, from the shot's start to its end. */
-  readonly lefts: readonly number[];
 }
 
 /** An overlay's image, laid over the reel at its own size until the next one's time. */
@@ -72,11 +77,13 @@ export interface Board {
   readonly png: string;
 }
 
-export interface ReelRequest {
+export interface VideoRequest {
   readonly targetUri: string;
   readonly width: number;
   readonly height: number;
   readonly bitrate: number;
+  /** Whether keeping to the bit rate matters more than the picture's quality. */
+  readonly isCapped: boolean;
   /** A hint for the encoder's rate control. Frames keep their own times. */
   readonly fps: number;
   readonly shots: readonly Shot[];
@@ -84,7 +91,39 @@ export interface ReelRequest {
   readonly boards: readonly Board[];
 }
 
-export interface Calls {
+/** A span of one file's sound. It is never empty, and is silent wherever the file has no sound. */
+export interface Stretch {
+  /** Empty for silence. */
+  readonly uri: string;
+  readonly startMs: number;
+  readonly endMs: number;
+  readonly fadeInMs: number;
+  readonly fadeOutMs: number;
+}
+
+export interface AudioRequest {
+  readonly targetUri: string;
+  readonly bitrate: number;
+  /** They are laid end to end. */
+  readonly stretches: readonly Stretch[];
+}
+
+export interface ShareRequest {
+  /** Of MP4 files. On Android they are `content:` URIs. */
+  readonly uris: readonly string[];
+}
+
+export interface CopyRequest {
+  readonly uri: string;
+  readonly targetUri: string;
+}
+
+export interface GalleryRequest {
+  readonly uri: string;
+  readonly name: string;
+}
+
+export interface CommonCalls {
   /** Opens a bookmark, or checks a URI. Answers with the URI that the other calls take. */
   locate: FileRequest;
   /** Answers with `fileFactsSchema` as JSON. */
@@ -97,9 +136,31 @@ export interface Calls {
   pictureRows: PictureRequest;
   /** Answers with the rows in base 64, or with nothing if the file has no sound. */
   soundRows: SoundRequest;
-  /** Writes H.264 and AAC to an MP4, whose index may come anywhere. Answers with its URI. */
-  writeReel: ReelRequest;
+  /** Writes an MP4 of H.264 alone, stored upright. Its index may come anywhere. */
+  writeVideo: VideoRequest;
+  /** Writes an MP4 of AAC-LC alone, at 48 kHz. */
+  writeAudio: AudioRequest;
+  /** Opens the share sheet, and does not wait for it to close. */
+  share: ShareRequest;
+  /** Answers with the memory that the system charges the app for. */
+  memoryBytes: object;
 }
+
+export interface AndroidCalls {
+  /** Access to a target from the save dialog is kept, so that a cut-off copy can be deleted later. */
+  copy: CopyRequest;
+  /** Answers with the name that a `content:` URI has for the user, or with nothing. */
+  displayName: FileRequest;
+  /** From Android 10. */
+  addToGallery: GalleryRequest;
+}
+
+export interface IosCalls {
+  /** Answers once with a new bookmark if `locate` found this one stale, and otherwise with nothing. */
+  renewedBookmark: FileRequest;
+}
+
+export type Calls = CommonCalls & AndroidCalls & IosCalls;
 
 export const fileFactsSchema = z.object({
   durationMs: z.number(),
@@ -130,6 +191,8 @@ export const reasonSchema = z.enum([
   'sourceMissing',
   /** No container that the platform knows, or one without its index. */
   'unreadable',
+  /** It can only be read from its start, as a transport stream or a fragmented MP4 without an index. */
+  'unseekable',
 ]);
 export type Reason = z.infer<typeof reasonSchema>;
 

@@ -1,4 +1,3 @@
-import { throwIfCancelled } from '../../core/errors';
 import type { Message } from '../../core/messages';
 import type { MediaInfo } from '../../core/source';
 import { contains } from '../../core/span';
@@ -6,11 +5,13 @@ import type { MediaEngine } from '../engine';
 import { exportOnPhone } from './export';
 import { asReelError } from './failures';
 import { extractFeatures } from './features';
+import { inForeground } from './foreground';
 import { framesAround } from './frames';
 import type { PhoneHost } from './host';
 import { checkDecodable, describe } from './probe';
 
-export function createPhoneEngine(host: PhoneHost): MediaEngine {
+export function createPhoneEngine(app: PhoneHost): MediaEngine {
+  const host = { ...app, call: inForeground(app.call, app.presence) };
   /** Opening a long recording reads megabytes of index, so batches reuse what the probe found. */
   const described = new Map<string, MediaInfo>();
 
@@ -50,10 +51,7 @@ export function createPhoneEngine(host: PhoneHost): MediaEngine {
         const uri = await host.locate(source);
         const info = described.get(uri) ?? (await describe(host, uri));
         described.set(uri, info);
-        const batch = await extractFeatures({ host, uri, info, control }, steps);
-        // A decoder that was taken away in the background leaves silence where there was sound.
-        throwIfCancelled(control.signal);
-        return batch;
+        return extractFeatures({ host, uri, info, control }, steps);
       }),
 
     export(request, control = {}) {

@@ -1,51 +1,134 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { ReelError } from '../../core/errors';
-import type { ReelItem } from '../../core/reel/items';
+import { inSlices, mapPausing } from '../../core/slices';
 import { lengthOf } from '../../core/span';
 import type { Control, ExportRequest, ExportResult } from '../engine';
-import { framesAround } from './frames';
-import type { PhoneHost } from './host';
-import { putIndexFirst } from './index-first';
-import { nativeReel, type LocatedItem } from './shots';
+import { toBase64 } from './base64';
+import { hasReason } from './failures';
+import type { PartsFolder, PhoneHost } from './host';
+import { joinParts } from './join/join';
+import { groupIntoParts, piecesOfItems } from './pieces';
+import { videoPart, type VideoPart } from './shots';
+import { audioParts, type AudioPart } from './stretches';
 
-/** The part of the progress bar that goes to encoding. The rest goes to moving the index. */
-const ENCODING_SHARE = 0.95;
+/** What a millisecond of the reel costs at each stage, for the progress bar. */
+const WORK = { video: 1, audio: 0.1, join: 0.05 };
+/** A PNG ends with checksums of its pixels, so these last bytes tell two images apart. */
+const PNG_END_BYTES = 20;
+const SOUND_BITRATE = 160_000;
+const UNFINISHED = 'unfinished.mp4';
 
-async function locateItem(host: PhoneHost, item: ReelItem, control: Control): Promise<LocatedItem> {
-  const { file, kind, startMs } = item;
-  const uri = await host.locate(file.uri);
-  const frames = await framesAround(host.call, uri, { startMs, endMs: startMs }, control);
-  const held = kind === 'still' ? frames.filter((time) => time <= startMs).at(-1) : undefined;
-  return { ...item, uri, frameMs: held ?? frames.find((time) => time >= startMs) ?? Infinity };
+/** One file that the native module encodes. */
+interface Encoding {
+  /** Of what goes into it, so that a part left by an export that was killed is found again. */
+  readonly name: string;
+  readonly work: number;
+  write(targetUri: string, control: Control): Promise<unknown>;
 }
 
+function nameOf(...inputs: unknown[]): string {
+  const text = JSON.stringify(inputs);
+  return `${bytesToHex(sha256(utf8ToBytes(text))).slice(0, 32)}.mp4`;
+}
+
+function videoEncoding({ call }: PhoneHost, part: VideoPart, files: string): Encoding {
+  const { reel, boards, ...settings } = part;
+  const images = boards.map(({ png, ...board }) => [board, png.subarray(-PNG_END_BYTES).join()]);
+  return {
+    name: nameOf(files, reel, settings, images),
+    work: WORK.video * lengthOf(reel),
+    async write(targetUri, control) {
+      const encoding = mapPausing(boards, (board) => ({ ...board, png: toBase64(board.png) }));
+      const request = { ...settings, targetUri, boards: await inSlices(encoding, control.signal) };
+      return call('writeVideo', request, control);
+    },
+  };
+}
+
+function audioEncoding(
+  { call }: PhoneHost,
+  part: AudioPart,
+  files: string,
+  bitrate: number,
+): Encoding {
+  return {
+    name: nameOf(files, part, bitrate),
+    work: WORK.audio * lengthOf(part.reel),
+    write: (targetUri, control) =>
+      call('writeAudio', { targetUri, bitrate, stretches: part.stretches }, control),
+  };
+}
+
+/** A part gets its name only when it is whole. */
+async function encode(folder: PartsFolder, encoding: Encoding, control: Control): Promise<void> {
+  const write = (): Promise<unknown> => encoding.write(folder.uriOf(UNFINISHED), control);
+  // A codec that was taken away does not always say so. A real fault comes again.
+  await write().catch((error: unknown) =>
+    hasReason(error, 'codec') || hasReason(error, 'damaged') ? write() : Promise.reject(error),
+  );
+  folder.rename(UNFINISHED, encoding.name);
+}
+
+/** Encodes the picture and the sound in short parts, and joins those without encoding them again. */
 export async function exportOnPhone(
   host: PhoneHost,
   request: ExportRequest,
   { signal, onProgress }: Control,
 ): Promise<ExportResult> {
-  const items: LocatedItem[] = [];
-  for (const item of request.items.filter((span) => lengthOf(span) >= 1)) {
-    items.push(await locateItem(host, item, { signal }));
-  }
-  if (!items.some(({ frameMs, endMs }) => frameMs < endMs)) {
+  const items = request.items.filter(({ reel }) => lengthOf(reel) >= 1);
+  const sources = new Map(items.map(({ file }) => [file.uri, file]));
+  const uris = new Map<string, string>();
+  for (const uri of sources.keys()) uris.set(uri, await host.locate(uri));
+  const pieces = await piecesOfItems(host, items, uris, signal);
+  if (!pieces.some(({ frameMs }) => frameMs.length)) {
     throw new ReelError('badFile', { id: 'noFramesInReel' });
   }
 
-  const reel = nativeReel(request, items);
-  await host.call('writeReel', reel.request, {
+  const files = [...sources.values()].map(({ headHash, size }) => `${headHash} ${size}`).join();
+  const soundBitrate = request.budget?.soundBitrate ?? SOUND_BITRATE;
+  const video = await inSlices(
+    mapPausing(groupIntoParts(pieces), (group) => {
+      const part = videoPart(request, group);
+      return { reel: part.reel, ...videoEncoding(host, part, files) };
+    }),
     signal,
-    onProgress: (share) => onProgress?.(ENCODING_SHARE * share),
+  );
+  const audio = await inSlices(
+    mapPausing(request.mute ? [] : audioParts(items, uris), (part) => ({
+      ...part,
+      ...audioEncoding(host, part, files, soundBitrate),
+    })),
+    signal,
+  );
+
+  const durationMs = items.at(-1)!.reel.endMs;
+  const encodings = [...video, ...audio];
+  const allWork = encodings.reduce((all, { work }) => all + work, WORK.join * durationMs);
+  let [doneWork, shownShare] = [0, 0];
+  const controlFor = (work: number): Control => ({
+    signal,
+    // A part that is begun again does not move the bar back.
+    onProgress: (share) =>
+      onProgress?.((shownShare = Math.max(shownShare, (doneWork + share * work) / allWork))),
   });
 
-  const file = host.openFile(request.targetUri);
+  const folder = host.partsFolder(request.targetUri);
   try {
-    await putIndexFirst(file, reel.chapters, {
-      signal,
-      onProgress: (share) => onProgress?.(ENCODING_SHARE + (1 - ENCODING_SHARE) * share),
+    const [found, needed] = [folder.names(), new Set(encodings.map(({ name }) => name))];
+    for (const name of found) if (!needed.has(name)) folder.delete(name);
+    for (const encoding of encodings) {
+      if (!found.includes(encoding.name)) await encode(folder, encoding, controlFor(encoding.work));
+      doneWork += encoding.work;
+    }
+    const located = <Part extends Encoding>(part: Part) => ({
+      ...part,
+      uri: folder.uriOf(part.name),
     });
-    const notFastBecause = request.fast ? ({ id: 'notFastOnPhone' } as const) : null;
-    return { durationMs: reel.durationMs, bytes: file.size, notFastBecause };
+    const parts = { video: video.map(located), audio: audio.map(located), durationMs };
+    const bytes = await joinParts(host, parts, request, controlFor(WORK.join * durationMs));
+    return { durationMs, bytes, notFastBecause: request.fast ? { id: 'notFastOnPhone' } : null };
   } finally {
-    file.close();
+    folder.deleteAll();
   }
 }

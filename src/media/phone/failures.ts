@@ -12,6 +12,7 @@ const FAILURES: Record<Reason, readonly [ErrorCode, Message]> = {
   noSpace: ['noSpace', { id: 'phoneFull' }],
   sourceMissing: ['sourceMissing', { id: 'phoneSourceMissing' }],
   unreadable: ['badFile', { id: 'phoneUnreadable' }],
+  unseekable: ['codec', { id: 'phoneCannotSeek' }],
 };
 
 /** The file libraries give a full disk no code of its own, only the system's words for it. */

@@ -74,7 +74,7 @@ async function pictureAroundDamage(
 
   await fill(whole, task.control);
   // A decoder that has stopped working must not be remembered as damage in the file.
-  if (!hasDecoded) await checkDecodable(task.host, task.uri, task.info);
+  if (!hasDecoded) await checkDecodable(task.host, task.uri, task.info, task.control.signal);
   return { picture, damaged: union(damaged) };
 }
 

@@ -40,13 +40,19 @@ export async function describe(host: PhoneHost, uri: string): Promise<MediaInfo>
   };
 }
 
-async function decodesAt(host: PhoneHost, uri: string, size: Size, timeMs: number) {
+async function decodesAt(
+  host: PhoneHost,
+  uri: string,
+  size: Size,
+  timeMs: number,
+  signal?: AbortSignal,
+) {
   const [frame] = await framesAround(host.call, uri, { startMs: timeMs, endMs: timeMs });
   if (frame === undefined) return false;
   const graphUri = await host.graphUri('picture');
   const request = { uri, graphUri, ...analysisSize(size), frameMs: [frame, frame, frame] };
   try {
-    await host.call('pictureRows', request);
+    await host.call('pictureRows', request, { signal });
     return true;
   } catch (error) {
     if (hasReason(error, 'damaged')) return false;
@@ -55,9 +61,14 @@ async function decodesAt(host: PhoneHost, uri: string, size: Size, timeMs: numbe
 }
 
 /** Decoders claim more than they can do, so this tries one: at the start, or else in the middle. */
-export async function checkDecodable(host: PhoneHost, uri: string, info: MediaInfo): Promise<void> {
+export async function checkDecodable(
+  host: PhoneHost,
+  uri: string,
+  info: MediaInfo,
+  signal?: AbortSignal,
+): Promise<void> {
   for (const timeMs of [0, info.durationMs / 2]) {
-    if (await decodesAt(host, uri, info, timeMs)) return;
+    if (await decodesAt(host, uri, info, timeMs, signal)) return;
   }
   throw new NativeFailure('codec', 'No frame could be decoded');
 }

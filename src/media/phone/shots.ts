@@ -1,68 +1,82 @@
-import type { Chapter } from '../../core/reel/chapters';
-import { centreAt, type ReelItem } from '../../core/reel/items';
-import { contains, lengthOf } from '../../core/span';
+import { windowAt, type ReelItem } from '../../core/reel/items';
+import { contains, lengthOf, overlapping, type Span } from '../../core/span';
 import type { ExportRequest, OverlayImage } from '../engine';
-import { toBase64 } from './base64';
-import type { Board, ReelRequest, Shot } from './binding';
+import { fromBase64 } from './base64';
+import { NativeFailure, type Board, type Shot, type VideoRequest } from './binding';
+import { fileMsOf, type ItemPiece } from './pieces';
 
 /** Footage whose first frame is later than this begins in a gap in the picture. */
 const GAP_MS = 250;
 /** A still's frame is decoded and drawn again this often, since players dislike long frames. */
 const STILL_STEP_MS = 250;
-/** One clear pixel, in base 64: what the native module shows between overlays. */
-const CLEAR_PNG =
-  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAAC0lEQVR4nGNgAAIAAAUAAXpeqz8AAAAASUVORK5CYII=';
+/** One clear pixel: what the native module shows between overlays. */
+const CLEAR_PNG = fromBase64(
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAAC0lEQVR4nGNgAAIAAAUAAXpeqz8AAAAASUVORK5CYII=',
+);
 
-export interface LocatedItem extends ReelItem {
-  readonly uri: string;
-  /** The frame that a still holds, or footage's first. Infinity if there is none. */
-  readonly frameMs: number;
+/** The picture of a stretch of the reel, which is encoded by itself. */
+export interface VideoPart extends Omit<VideoRequest, 'targetUri' | 'boards'> {
+  /** It starts with its first frame, since muxers drop any time before that. */
+  readonly reel: Span;
+  readonly boards: readonly (Omit<Board, 'png'> & { readonly png: Uint8Array })[];
 }
 
-/** The item's placement as the native module takes it, from `skippedMs` into the item. */
-function drawnOf(item: ReelItem, skippedMs = 0): Pick<Shot, 'width' | 'height' | 'lefts'> {
-  const { place, windowShare, centres, reel } = item;
-  const width = place.width / windowShare;
-  const last = centres.length - 1;
-  const lefts = centres.map((_, n) => {
-    const reelMs = reel.startMs + skippedMs + ((lengthOf(reel) - skippedMs) * n) / (last || 1);
-    return Number((place.x + place.width / 2 - centreAt(item, reelMs) * width).toFixed(2));
-  });
-  return { width, height: place.height, lefts };
+/** What is shown of an item during a span of the reel, and where. */
+function framingOf(item: ReelItem, span: Span) {
+  const steps = Math.ceil(((item.path.length - 1) * lengthOf(span)) / lengthOf(item.reel));
+  const windows = Array.from({ length: steps + 1 }, (_, n) =>
+    windowAt(item, span.startMs + (lengthOf(span) * n) / (steps || 1)),
+  );
+  const short = (share: number): number => Math.round(share * 1e5) / 1e5;
+  const { x: left, y: top, width, height } = item.place;
+  return {
+    cropWidth: item.window.width,
+    cropHeight: item.window.height,
+    cropLefts: windows.map(({ x }) => short(x)),
+    cropTops: windows.map(({ y }) => short(y)),
+    ...{ left, top, width, height },
+  };
 }
 
-/** Footage from `fromMs` of its file, as one shot, or as two if it begins in a gap. */
-function footageShots(item: LocatedItem, fromMs: number): Shot[] {
-  const { uri, endMs, frameMs, fadeInMs, fadeOutMs } = item;
-  const edges = frameMs - fromMs > GAP_MS && frameMs < endMs ? [fromMs, frameMs] : [fromMs];
-  return edges.map((startMs, n) => {
-    const span = { startMs, endMs: edges[n + 1] ?? endMs };
-    const canFade = lengthOf(span) > fadeInMs + fadeOutMs;
+/** One frame in this many is kept. The allowance takes 30.02 frames a second for 30. */
+const strideOf = ({ file }: ReelItem, maxFps = Infinity): number =>
+  Math.max(1, Math.ceil(file.fps / maxFps - 0.25));
+
+/** Footage as one shot, or as two if it begins in a gap. */
+function footageShots({ item, uri, reel, frameMs }: ItemPiece, maxFps?: number): Shot[] {
+  const lateMs = (frameMs[0] ?? -Infinity) - fileMsOf(item, reel.startMs);
+  const starts = lateMs > GAP_MS ? [reel.startMs, reel.startMs + lateMs] : [reel.startMs];
+  const stride = strideOf(item, maxFps);
+  return starts.map((reelMs, n) => {
+    const shown = { startMs: reelMs, endMs: starts[n + 1] ?? reel.endMs };
+    const [startMs, endMs] = [fileMsOf(item, shown.startMs), fileMsOf(item, shown.endMs)];
+    const hasFrames = frameMs.length > 0 && frameMs[0]! < endMs;
+    const skippedMs = hasFrames ? frameMs.filter((_, index) => index % stride > 0) : [];
     return {
       uri,
-      ...span,
-      reelMs: item.reel.startMs + startMs - item.startMs,
-      hasFrames: frameMs < span.endMs,
+      startMs,
+      endMs,
+      reelMs,
+      hasFrames,
       holdMs: 0,
-      fadeInMs: canFade && n === 0 ? fadeInMs : 0,
-      fadeOutMs: canFade && span.endMs === endMs ? fadeOutMs : 0,
-      ...drawnOf(item, startMs - item.startMs),
+      skippedMs,
+      ...framingOf(item, shown),
     };
   });
 }
 
-/** A still as shots of one frame: at each step, where an overlay changes, and just before its end. */
-function stillShots(item: LocatedItem, overlays: readonly OverlayImage[]): Shot[] {
-  const { uri, frameMs, reel, file } = item;
+/** A still as shots of one frame: at each step, and where an overlay changes. */
+function stillShots(piece: ItemPiece, overlays: readonly OverlayImage[]): Shot[] {
+  const { item, uri, reel } = piece;
+  const [frameMs] = piece.frameMs;
+  if (frameMs === undefined) throw new NativeFailure('damaged', 'No frame for a still');
   const steps = Array.from(
     { length: Math.ceil(lengthOf(reel) / STILL_STEP_MS) },
     (_, n) => reel.startMs + n * STILL_STEP_MS,
   );
   const changes = overlays.flatMap(({ startMs, endMs }) => [startMs, endMs]);
-  // A muxer has to guess how long the reel's last frame lasts.
-  const lastMs = reel.endMs - Math.ceil(1000 / file.fps);
   // A shot is a millisecond of its file and at least one of holding, so closer times are dropped.
-  const times = [...steps, ...changes, lastMs]
+  const times = [...steps, ...changes]
     .filter((timeMs) => contains(reel, timeMs))
     .sort((a, b) => a - b)
     .filter((timeMs, n, all) => n === 0 || Math.min(timeMs - all[n - 1]!, reel.endMs - timeMs) > 1);
@@ -73,51 +87,56 @@ function stillShots(item: LocatedItem, overlays: readonly OverlayImage[]): Shot[
     reelMs,
     hasFrames: true,
     holdMs: (times[n + 1] ?? reel.endMs) - reelMs - 1,
-    fadeInMs: 0,
-    fadeOutMs: 0,
-    ...drawnOf(item),
+    skippedMs: [],
+    ...framingOf(item, reel),
   }));
 }
 
-function boardsOf(overlays: readonly OverlayImage[], durationMs: number): Board[] {
-  const clear = (reelMs: number): Board => ({ reelMs, left: 0, top: 0, png: CLEAR_PNG });
+function boardsOf(overlays: readonly OverlayImage[], reel: Span): VideoPart['boards'] {
+  const clear = (timeMs: number) => ({
+    reelMs: timeMs - reel.startMs,
+    left: 0,
+    top: 0,
+    png: CLEAR_PNG,
+  });
   return overlays.flatMap(({ startMs, endMs, box, png }, n) => [
-    ...(n === 0 && startMs > 0 ? [clear(0)] : []),
-    { reelMs: startMs, left: box.x, top: box.y, png: toBase64(png) },
-    ...(endMs < (overlays[n + 1]?.startMs ?? durationMs) ? [clear(endMs)] : []),
+    ...(n === 0 && startMs > reel.startMs ? [clear(reel.startMs)] : []),
+    { reelMs: Math.max(0, startMs - reel.startMs), left: box.x, top: box.y, png },
+    ...(endMs < (overlays[n + 1]?.startMs ?? reel.endMs) ? [clear(endMs)] : []),
   ]);
 }
 
-/** Moves a request onto its files' frames, in the terms of the native module. */
-export function nativeReel(
-  { targetUri, width, height, bitrate, overlays, chapters }: ExportRequest,
-  items: readonly LocatedItem[],
-): { request: ReelRequest; chapters: Chapter[]; durationMs: number } {
-  // Muxers start both tracks at zero, so the reel's sound must not begin before its picture.
-  const [first, { endMs }] = [items[0]!, items.at(-1)!.reel];
-  const lateMs = first.frameMs - first.startMs;
-  const leadMs = lateMs > 0 && lateMs <= GAP_MS && first.frameMs < first.endMs ? lateMs : 0;
-  const earlier = (reelMs: number): number => Math.max(0, reelMs - leadMs);
+/** Starts footage at its first frame, unless that would hide a gap at the start of the reel. */
+function fromFirstFrame(piece: ItemPiece): ItemPiece {
+  const { item, reel, frameMs } = piece;
+  if (item.kind === 'still' || !frameMs.length) return piece;
+  const lateMs = frameMs[0]! - fileMsOf(item, reel.startMs);
+  if (reel.startMs === 0 && lateMs > GAP_MS) return piece;
+  return { ...piece, reel: { ...reel, startMs: reel.startMs + lateMs } };
+}
 
-  const shots = items.flatMap((item) =>
-    item.kind === 'still'
-      ? stillShots(item, overlays)
-      : footageShots(item, item.startMs + (item === first ? leadMs : 0)),
+/** One group of a request's pieces, in the terms of the native module and on a clock of its own. */
+export function videoPart(
+  request: ExportRequest,
+  [first, ...rest]: readonly ItemPiece[],
+): VideoPart {
+  const { width, height, bitrate, budget } = request;
+  const pieces = [fromFirstFrame(first!), ...rest];
+  const reel = { startMs: pieces[0]!.reel.startMs, endMs: pieces.at(-1)!.reel.endMs };
+  const overlays = overlapping(request.overlays, reel);
+  const shots = pieces.flatMap((piece) =>
+    piece.item.kind === 'still' ? stillShots(piece, overlays) : footageShots(piece, budget?.maxFps),
   );
-  const boards = boardsOf(overlays, endMs).filter(
-    (_, n, all) => (all[n + 1]?.reelMs ?? Infinity) > leadMs,
-  );
+  // The same for every part, so that the encoder is set up alike.
+  const rates = request.items.map((item) => item.file.fps / strideOf(item, budget?.maxFps));
   return {
-    request: {
-      targetUri,
-      width,
-      height,
-      bitrate,
-      fps: Math.max(1, ...items.map(({ file }) => Math.round(file.fps))),
-      shots: shots.map((shot) => ({ ...shot, reelMs: earlier(shot.reelMs) })),
-      boards: boards.map((board) => ({ ...board, reelMs: earlier(board.reelMs) })),
-    },
-    chapters: chapters.map((chapter) => ({ ...chapter, startMs: earlier(chapter.startMs) })),
-    durationMs: earlier(endMs),
+    reel,
+    width,
+    height,
+    bitrate: Math.round(bitrate),
+    isCapped: !!budget,
+    fps: Math.round(Math.max(1, ...rates)),
+    shots: shots.map((shot) => ({ ...shot, reelMs: shot.reelMs - reel.startMs })),
+    boards: boardsOf(overlays, reel),
   };
 }

@@ -1,6 +1,21 @@
 // Replaces the libraries that have native code. Everything in src/ runs as it does on a phone.
-import { TurboModuleRegistry } from 'react-native';
+import { Platform, TurboModuleRegistry } from 'react-native';
 import { database as mockDatabase, native as mockNative, picker } from './phone';
+import { checkFileUri } from './refusals';
+
+if (Platform.OS === 'android') {
+  Object.defineProperty(Platform, 'Version', { value: 35 });
+  const { File, Directory } =
+    jest.requireActual<typeof import('expo-file-system')>('expo-file-system');
+  for (const { prototype } of [File, Directory]) {
+    // Each constructor calls this. The real library throws a moment later, at the first use.
+    Object.assign(prototype, {
+      validatePath(this: { uri: string }) {
+        checkFileUri(this.uri);
+      },
+    });
+  }
+}
 
 const getEnforcing = TurboModuleRegistry.getEnforcing;
 jest
@@ -40,8 +55,8 @@ jest.mock('expo-asset', () => ({
 jest.mock('expo-font', () => ({ loadAsync: async () => undefined }));
 
 jest.mock('expo-sharing', () => ({
-  isAvailableAsync: async () => true,
-  shareAsync: jest.fn(async () => undefined),
+  getSharedPayloads: jest.fn(() => []),
+  clearSharedPayloads: jest.fn(),
 }));
 
 jest.mock('expo-image-picker', () => ({

@@ -1,7 +1,11 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, rmSync } from 'node:fs';
+import type { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { Database } from 'node-sqlite3-wasm';
 import { GRAPHS } from '../../../src/core/detection/features/graphs';
 import { STEP_MS } from '../../../src/core/detection/types';
+import { totalLength } from '../../../src/core/span';
+import { ffmpeg } from '../../support/ffmpeg';
 import { StandIn } from './stand-in';
 
 /** A project needs a minute, which three plays of one rally fill at a third of the cost. */
@@ -17,10 +21,34 @@ const film = {
   sound: thrice('sound'),
 };
 
-export const native = new StandIn(film, (uri) => {
-  const { File } = jest.requireActual<typeof import('expo-file-system')>('expo-file-system');
-  new File(uri).writeSync(new Uint8Array(readFileSync('assets/device-check/clip.mp4')));
-});
+function fileAt(uri: string): File {
+  const system = jest.requireActual<typeof import('expo-file-system')>('expo-file-system');
+  return new system.File(uri);
+}
+
+/** Writes what ffmpeg makes of one of its own sources, which is enough to be joined. */
+function encode(targetUri: string, source: string, lengthMs: number): string {
+  const path = `.cache/phone/part-${process.pid}.mp4`;
+  ffmpeg(['-f', 'lavfi', '-i', source, '-t', String(lengthMs / 1000), path]);
+  fileAt(targetUri).writeSync(new Uint8Array(readFileSync(path)));
+  rmSync(path);
+  return targetUri;
+}
+
+export const native = new StandIn(
+  film,
+  {
+    writeVideo: ({ targetUri, shots }) =>
+      encode(targetUri, 'color=size=16x16:rate=5', Math.max(200, totalLength(shots))),
+    writeAudio: ({ targetUri, stretches }) =>
+      encode(targetUri, 'anullsrc=sample_rate=48000:cl=mono', totalLength(stretches)),
+    async copy({ uri, targetUri }) {
+      fileAt(targetUri).writeSync(await fileAt(uri).bytes());
+      return targetUri;
+    },
+  },
+  Platform.OS === 'android' ? 'android' : 'ios',
+);
 
 export const database = new Database();
 
@@ -29,5 +57,5 @@ export const picker = {
   pick: jest.fn(),
   saveDocument: jest.fn(),
   writeDocuments: jest.fn(),
-  releaseLongTermAccess: jest.fn(),
+  releaseLongTermAccess: jest.fn(async () => []),
 };

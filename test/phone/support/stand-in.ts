@@ -3,6 +3,7 @@ import { STEP_MS } from '../../../src/core/detection/types';
 import { contains, type Span } from '../../../src/core/span';
 import { toBase64 } from '../../../src/media/phone/base64';
 import type { Calls, Reason, ReelMediaModule } from '../../../src/media/phone/binding';
+import { checkRequest, type System } from './refusals';
 
 export interface Film {
   readonly durationMs: number;
@@ -13,7 +14,7 @@ export interface Film {
 }
 
 type Listener = (progress: { id: number; share: number }) => void;
-type Answers = { [Name in keyof Calls]: (request: Calls[Name]) => string | Promise<string> };
+export type Answers = { [Name in keyof Calls]: (request: Calls[Name]) => string | Promise<string> };
 
 export const failure = (code: Reason): Error => Object.assign(new Error(code), { code });
 
@@ -31,7 +32,9 @@ export class StandIn implements ReelMediaModule {
 
   constructor(
     private readonly film: Film,
-    private readonly writeReel: (uri: string) => void,
+    /** The calls that touch files, which each kind of test keeps in a place of its own. */
+    private readonly writers: Partial<Answers>,
+    private readonly system: System | null = null,
   ) {}
 
   requests<Name extends keyof Calls>(name: Name): Calls[Name][] {
@@ -58,6 +61,7 @@ export class StandIn implements ReelMediaModule {
   }
 
   private async answer(name: keyof Calls, request: never): Promise<string> {
+    checkRequest(this.system, name, request);
     return (this.answers[name] ?? this.usual[name])(request);
   }
 
@@ -85,10 +89,14 @@ export class StandIn implements ReelMediaModule {
       const steps = Array.from({ length }, (_, n) => inSteps(firstSample) + marginSteps + n);
       return this.film.sound ? rowsAt(this.film.sound, steps, rowBytes) : '';
     },
-    writeReel: ({ targetUri }) => {
-      this.writeReel(targetUri);
-      return targetUri;
-    },
+    writeVideo: (request) => this.writers.writeVideo!(request),
+    writeAudio: (request) => this.writers.writeAudio!(request),
+    copy: (request) => this.writers.copy!(request),
+    share: () => '',
+    addToGallery: () => 'content://media/external/video/1',
+    displayName: ({ uri }) => decodeURIComponent(uri.split('/').pop()!),
+    renewedBookmark: () => '',
+    memoryBytes: () => String(300e6),
   };
 
   facts() {

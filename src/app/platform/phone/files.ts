@@ -4,7 +4,17 @@ import { ReelError } from '../../../core/errors';
 import type { Message } from '../../../core/messages';
 import { asReelError } from '../../../media/phone/failures';
 
-/** Null if the user closed the dialog. Any other failure is worded as `otherwise`, or a full disk. */
+/** What the document picker's dialogs, and expo-file-system's for folders, reject with when closed. */
+const DISMISSED: readonly string[] = [errorCodes.OPERATION_CANCELED, 'ERR_PICKER_CANCELLED'];
+
+/** Words a failure as a full disk, if it is one, and else as `otherwise`. */
+export function asFileError(cause: unknown, otherwise: Message): ReelError {
+  const error = asReelError(cause);
+  const isWorded = error.code === 'noSpace' || error === cause;
+  return isWorded ? error : new ReelError('invalid', otherwise, { cause });
+}
+
+/** Null if the user closed the dialog. */
 export async function unlessDismissed<T>(
   dialog: Promise<T>,
   otherwise: Message,
@@ -12,9 +22,8 @@ export async function unlessDismissed<T>(
   try {
     return await dialog;
   } catch (cause) {
-    if (isErrorWithCode(cause) && cause.code === errorCodes.OPERATION_CANCELED) return null;
-    const error = asReelError(cause);
-    throw error.code === 'codec' ? new ReelError('invalid', otherwise, { cause }) : error;
+    if (isErrorWithCode(cause) && DISMISSED.includes(cause.code)) return null;
+    throw asFileError(cause, otherwise);
   }
 }
 
@@ -30,19 +39,31 @@ export function deleteQuietly(entry: File | Directory): void {
 export const uniqueName = (): string =>
   `${Date.now().toString(36)}-${Math.random().toString(36).slice(2, 10)}`;
 
-/** A file that does not exist yet, alone in a cache folder that is emptied of all but `inUse`. */
-export function scratchFile(
+/**
+ * A name that can stand in a file's URI. expo-file-system leaves brackets, bars and carets unescaped,
+ * and on Android then throws at every use of the file.
+ */
+const scratchName = (name: string): string =>
+  name
+    .replace(/\[/g, '(')
+    .replace(/\]/g, ')')
+    .replace(/[/\\|^]/g, '-');
+
+/** Files that do not exist yet, in a cache folder that is first emptied of all but `inUse`. */
+export function scratchFiles(
   folderName: string,
-  name: string,
+  names: readonly string[],
   inUse: readonly { uri: string }[] = [],
-): File {
+): File[] {
   const all = new Directory(Paths.cache, folderName);
   const spared = inUse.map(({ uri }) => new File(uri).parentDirectory.name);
   for (const entry of all.exists ? all.list() : []) {
     if (!spared.includes(entry.name)) deleteQuietly(entry);
   }
-  // Its own folder lets it keep the name that the dialog and the share sheet show.
-  const folder = new Directory(all, uniqueName());
-  folder.create({ intermediates: true });
-  return new File(folder, name.replace(/\//g, '-'));
+  return names.map((name) => {
+    // A folder of its own lets each keep the name that the dialog and the share sheet show.
+    const folder = new Directory(all, uniqueName());
+    folder.create({ intermediates: true });
+    return new File(folder, scratchName(name));
+  });
 }
