@@ -1,8 +1,7 @@
-import { InvalidArgumentError, Option, type Command } from 'commander';
+import { InvalidArgumentError, type Command } from 'commander';
 import { messageOf } from '../core/errors';
-import { FORMATS, type FormatName } from '../core/formats';
+import { FORMATS } from '../core/formats';
 import { areaSchema, type Area } from '../core/project';
-import { resolutionSchema, type Resolution } from '../core/settings';
 import type { Span } from '../core/span';
 import { parseTime } from '../core/parse-time';
 
@@ -76,28 +75,6 @@ export const withAnalysisOptions = (command: Command): Command =>
     .option('--court <X,Y,W,H>', 'your court among several, in shares of the picture', area)
     .option('--no-cache', 'neither read nor keep analysed features')
     .option('--save-project <FILE>', 'write a project file, to review in the app');
-
-export type ReelOptions = Partial<Record<FormatName, string>> & {
-  readonly output: string;
-  readonly resolution: Resolution;
-  readonly fast?: boolean;
-  readonly vertical?: boolean;
-  readonly overlay?: boolean;
-  readonly force?: boolean;
-};
-
-export const withReelOptions = (command: Command): Command =>
-  command
-    .optionsGroup('The reel:')
-    .requiredOption('-o, --output <FILE>', 'the MP4 to write')
-    .option(...FORCE_OPTION)
-    .addOption(
-      new Option('--resolution <R>', 'the largest size; a reel is never scaled up')
-        .choices(resolutionSchema.options)
-        .default('source'),
-    )
-    .option('--fast', 'copy the original picture, and encode only around the cuts')
-    .option('--vertical', 'crop to 9:16, following the play');
 
 export const withFormatOptions = (command: Command): Command =>
   command

@@ -11,6 +11,7 @@ import { CommandError } from './errors';
 import { withoutConvertedOriginals } from './inputs';
 import { openLedger, type Ledger, type LedgerEntry } from './ledger';
 import { namedFile, projectOf } from './match';
+import { planFolder } from './output/folder';
 import { freePath } from './output/paths';
 import { OPTION_OF, planOutputs, whyProtected } from './output/plan';
 import { crashedPaths, report } from './process/supervised';
@@ -24,6 +25,8 @@ export interface Batch {
   readonly folders: Partial<Record<Kind, string>>;
   /** Ends each reel's name, so that highlights never take a whole reel's place. */
   readonly variant?: string;
+  /** Each match gets a folder of rallies in place of its reel. */
+  readonly separate?: boolean;
   /** Every option that shapes the outputs. */
   readonly settings: object;
   readonly force?: boolean;
@@ -75,13 +78,17 @@ async function openShelves({ folders }: Batch): Promise<Shelf[]> {
 function entryFor(
   match: Match,
   { kind, folder, ledger }: Shelf,
-  variant: string,
+  { variant = 'reel', separate }: Batch,
   settings: string,
 ): LedgerEntry {
   const { entries } = ledger;
-  const name = kind === 'reel' ? `${match.name}-${variant}.mp4` : `${match.name}.volleyreel.json`;
+  const name =
+    kind === 'reel'
+      ? `${match.name}-${variant}${separate ? '' : '.mp4'}`
+      : `${match.name}.volleyreel.json`;
   const own = entries.filter(
-    ({ recording, reel }) => recording === match.key && extname(reel) === extname(name),
+    ({ recording, reel }) =>
+      recording === match.key && (extname(reel) === '.json') === (kind === 'project'),
   );
   const known =
     own.find((entry) => entry.settings === settings) ??
@@ -102,11 +109,11 @@ async function makeMissing(
   shelves: readonly Shelf[],
   batch: Batch,
 ): Promise<Kind[]> {
-  const { variant = 'reel', force } = batch;
+  const { force } = batch;
   const settings = JSON.stringify(Object.entries(batch.settings).sort()) + (match.version ?? '');
   const missing: (Shelf & { path: string; entry: LedgerEntry })[] = [];
   for (const shelf of shelves) {
-    const entry = entryFor(match, shelf, variant, settings);
+    const entry = entryFor(match, shelf, batch, settings);
     const wanted = { ...shelf, entry, path: join(shelf.folder, entry.reel) };
     const isDone = existsSync(wanted.path) && entry.settings === settings;
     if (isDone && !(force && (await whyProtected(wanted)))) print(`Already done: ${wanted.path}`);
@@ -116,8 +123,14 @@ async function makeMissing(
 
   const project = await match.open();
   const recordings = project.sources.map(({ uri }) => uri);
-  const outputs = await planOutputs(missing, { recordings, otherInputs: inputs, force });
-  for (const { path } of outputs) {
+  const rules = { recordings, otherInputs: inputs, force };
+  const rallies = missing.find(({ kind }) => kind === 'reel' && batch.separate);
+  const folder = rallies && (await planFolder(rallies.path, rules));
+  const outputs = await planOutputs(
+    missing.filter((wanted) => wanted !== rallies),
+    rules,
+  );
+  for (const { path } of missing) {
     if (existsSync(path)) note(`Cutting again, with these options, in place of "${path}".`);
   }
   const mark = async (madeWith: string | null): Promise<void> => {
@@ -127,7 +140,10 @@ async function makeMissing(
     }
   };
   await mark(null);
-  await batch.make(project, Object.fromEntries(outputs.map((output) => [output.kind, output])));
+  await batch.make(project, {
+    folder,
+    ...Object.fromEntries(outputs.map((output) => [output.kind, output])),
+  });
   await mark(settings);
   return missing.map(({ kind }) => kind);
 }

@@ -51,22 +51,9 @@ export async function followedPlan(
 export async function fullBytesOf(
   plan: ReelPlan,
   engine: MediaEngine,
-  signal: AbortSignal | undefined,
+  signal?: AbortSignal,
 ): Promise<number> {
   const { width, height, bitrate, fast, mute, items } = plan;
   const trial = { width, height, bitrate, mute, items, fast: fast && !whyNotFast(plan) };
   return engine.estimate ? engine.estimate(trial, { signal }) : estimateBytes(plan);
-}
-
-/** The size to show before an export. */
-export async function estimateReel(
-  order: ReelOrder,
-  tools: FeatureTools,
-  control: JobControl = {},
-): Promise<number> {
-  const outline = await inSlices(planningReel(order.projects, order.spec), control.signal);
-  if (!outline.items.length) return 0;
-  const plan = tools.engine.estimate ? await followedPlan(order, outline, tools, control) : outline;
-  const bytes = await fullBytesOf(plan, tools.engine, control.signal);
-  return Math.min(bytes, plan.maxBytes ?? Infinity);
 }

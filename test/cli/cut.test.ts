@@ -34,7 +34,13 @@ describe('volleyreel detect', () => {
   });
 
   it('rebuilds only the damaged part of its cache', async () => {
-    const [damaged, ...others] = readdirSync(at('cache')).map((name) => join(at('cache'), name));
+    const cached = (ending: string): string[] =>
+      readdirSync(at('cache')).flatMap((name) =>
+        name.endsWith(ending) ? join(at('cache'), name) : [],
+      );
+    const [damaged, ...others] = cached('.features');
+    const [findings] = cached('.findings');
+    writeFileSync(findings!, readFileSync(findings!).subarray(0, 100));
     const whole = readFileSync(damaged!);
     const written = others.map((path) => statSync(path).mtimeMs);
     writeFileSync(damaged!, Buffer.from(whole).fill(7, 5000, 5001));

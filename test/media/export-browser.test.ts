@@ -51,6 +51,8 @@ it('cuts open groups of pictures and unlike files exactly', async () => {
 
 it('renders several projects out of order, with stills and overlays', runMixed);
 
+it('estimates a size, and keeps within one', bench.runLimited);
+
 it('passes over a damaged stretch', async () => {
   const whole = makeVideo(at('whole.mp4'), { seconds: 9, videoArgs: ['-sc_threshold', '0'] });
   const reel = await run(piecesAt(await open(damage(whole, 3.3, 5.5)), [1000, 9000]));

@@ -133,6 +133,23 @@ export const PICTURE_CASES: readonly PictureCase[] = [
     ],
   },
   {
+    name: 'a zoomed window that moves both ways',
+    make: chart(PLAIN),
+    change: {
+      crop: {
+        fills: false,
+        zoom: 2,
+        centreAt: (ms) => ({ x: 0.25 + ms / 800, y: 0.25 + ms / 800 }),
+      },
+    },
+    size: [320, 180],
+    looks: [
+      { frame: 0, points: QUARTERS, colours: [RED, RED, RED, RED] },
+      { frame: 2, points: QUARTERS, colours: [RED, GREEN, BLUE, GREY] },
+      { frame: 4, points: QUARTERS, colours: [GREY, GREY, GREY, GREY] },
+    ],
+  },
+  {
     name: 'an upright overlay that changes on time and spares the rest',
     make: (path) => turn(makeChart(path, inColours('smpte170m', 'pc')), 90),
     change: {

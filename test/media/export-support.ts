@@ -1,15 +1,30 @@
+import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, expect } from 'vitest';
 import { word } from '../../src/core/messages';
+import { createProject } from '../../src/core/project';
+import { planOf } from '../../src/core/reel/plan';
+import { specOf } from '../../src/core/reel/spec';
 import type { Piece } from '../../src/core/source';
+import { plainClip } from '../../src/core/timeline/edits';
+import { fullBytesOf } from '../../src/jobs/estimate';
+import { exportReel } from '../../src/jobs/export';
 import type { Control, MediaEngine } from '../../src/media/engine';
 import { exportRequestFor } from '../../src/media/export/request';
 import { loadNodePainter } from '../../src/media/graphics/node';
 import { createNodeEngine } from '../../src/media/node/engine';
-import { readLuma, readPackets, readSamples } from '../support/ffmpeg';
+import { makeVideo, readFrameNumbers, readLuma, readPackets, readSamples } from '../support/ffmpeg';
 import { tempDir } from '../support/media';
 import { expectMixedReel, planMixedReel, SIZE } from './export-mixed-reel';
-import { lagMs, RATE, requestFor, sourceFileAt, witness, type Change } from './export-witness';
+import {
+  lagMs,
+  NOISE,
+  RATE,
+  requestFor,
+  sourceFileAt,
+  witness,
+  type Change,
+} from './export-witness';
 
 /** A real engine and a folder to work in. Call it at the top of a test file. */
 export function exportBench(engine: MediaEngine & { close(): Promise<void> } = createNodeEngine()) {
@@ -78,5 +93,37 @@ export function exportBench(engine: MediaEngine & { close(): Promise<void> } = c
     }
   }
 
-  return { at, runMixed, open, run, runExactly, runWhole };
+  /** Requires a good estimate of grainy 60 fps footage, and then a reel that nearly fills a tenth of that. */
+  async function runLimited(): Promise<void> {
+    const options = {
+      seconds: 4,
+      fps: 60,
+      width: 480,
+      height: 270,
+      filter: 'noise=c0s=14:c0f=t',
+      sound: NOISE,
+    };
+    const sources = [await open(makeVideo(at('grain.mp4'), options))] as const;
+    const blank = createProject({ id: 'p', name: 'Grain', sources, now: 0 });
+    const project = { ...blank, clips: [plainClip('c1', { startMs: 0, endMs: 4000 })] };
+    const [uri, nothing] = [at('limited.mp4'), async (): Promise<void> => undefined];
+    const target = { uri, freeBytes: async () => null, finish: nothing, discard: nothing };
+    const tools = { engine, cache: null, loadPainter: loadNodePainter };
+    const sizeWith = async (maxBytes: number | null): Promise<number> => {
+      await exportReel({ projects: [project], spec: specOf(project, { maxBytes }), target }, tools);
+      return statSync(uri).size;
+    };
+    const full = await sizeWith(null);
+    expect(Math.abs((await fullBytesOf(planOf(project), engine)) / full - 1)).toBeLessThan(0.3);
+
+    const maxBytes = Math.round(full / 10);
+    const used = (await sizeWith(maxBytes)) / maxBytes;
+    expect(used).toBeLessThanOrEqual(1);
+    expect(used).toBeGreaterThan(0.75);
+    expect(readFrameNumbers(uri)).toEqual(Array.from({ length: 120 }, (_, n) => 2 * n));
+    const soundOf = (path: string): Float32Array => readSamples(path, { sampleRate: RATE });
+    expect(Math.abs(lagMs(soundOf(uri), 3000, soundOf(at('grain.mp4')), 3000))).toBeLessThan(2);
+  }
+
+  return { at, runLimited, runMixed, open, run, runExactly, runWhole };
 }

@@ -3,8 +3,10 @@ import { applyFindings } from '../../core/analysed';
 import { countOf } from '../../core/format';
 import { FORMATS } from '../../core/formats';
 import { chooseHighlights } from '../../core/highlights/choose';
-import { rankRallies } from '../../core/highlights/rank';
+import { rankRallies, type RankedRally } from '../../core/highlights/rank';
 import type { Project } from '../../core/project';
+import { CARD_MS } from '../../core/reel/spec';
+import { changeScore } from '../../core/score/edits';
 import { DEFAULT_SETTINGS } from '../../core/settings';
 import { subtract, type Span } from '../../core/span';
 import { formatSpan } from '../../core/time';
@@ -17,21 +19,21 @@ import {
   withAnalysisOptions,
   withFormatOptions,
   withRecording,
-  withReelOptions,
   type AnalysisOptions,
-  type ReelOptions,
 } from '../arguments';
-import { deliver, planNamedOutputs, type Outputs } from '../deliver';
+import { checkLetters, deliver, planNamedOutputs, type Outputs } from '../deliver';
 import { saveProject } from '../documents';
 import { eachRecording, runBatch, type Batch } from '../each';
 import { CommandError } from '../errors';
 import { describePossible, NO_RALLIES } from '../findings';
 import { listInputs } from '../inputs';
 import { analyseMatch, matchOf, openParts, withRanges } from '../match';
+import { needsScore, select, wordTerm, type Selection, type Term } from '../only';
+import { titleOf, variantOf, withReelOptions, type ReelFlags } from '../reel-options';
 import { note, print } from '../terminal';
 import { inWorkspace, type Workspace } from '../workspace';
 
-interface CutOptions extends AnalysisOptions, ReelOptions {
+interface CutOptions extends AnalysisOptions, ReelFlags {
   readonly before: number;
   readonly after: number;
   readonly mergeGap: number;
@@ -44,6 +46,27 @@ function possibleLeftOut(project: Project): Span[] {
   const { segments } = makeCut(project);
   const possible = project.clips.filter(isPossible).map(rawSpan);
   return possible.filter((span) => subtract(span, segments).length);
+}
+
+/** Nobody has kept the score of a match that was only just analysed, so it is worked out from the serves. */
+function selectFound(project: Project, terms: readonly Term[]): Selection {
+  if (!needsScore(terms)) return select(project, terms);
+  note(
+    'The score was worked out from who served, and nobody has checked it. Team A starts near the camera, or on its left.',
+  );
+  return select(changeScore(project, { enabled: true }), terms);
+}
+
+/** Refuses what is bound to fail, before the analysis and not after it. */
+async function checkOptions(options: CutOptions, workspace: Workspace): Promise<void> {
+  const marked = options.only?.find(({ kind }) => kind === 'starred' || kind === 'tag');
+  if (marked) {
+    throw new CommandError(
+      `No rally can meet --only ${wordTerm(marked)} yet, since stars and tags are set in the app. Save a project file there, and give it to "volleyreel export --project".`,
+    );
+  }
+  const title = titleOf(options);
+  if (title) await checkLetters([{ kind: 'card', title }], options, workspace);
 }
 
 async function cutMatch(
@@ -75,24 +98,33 @@ async function cutMatch(
   print(`Found ${countOf(kept.length, 'rally', 'rallies')}${doubts}.`);
   if (possible.length) note(describePossible(possible));
 
-  if (options.best !== undefined) {
-    const best = chooseHighlights(project, rankRallies(project, features), options.best);
-    project = best.project;
-    print(`Chose ${best.chosen.length}:`);
-    for (const rally of best.chosen) print(`  ${formatSpan(rally)}  ${rally.reasons.join(', ')}`);
+  let selection: Selection | undefined;
+  try {
+    selection = options.only && selectFound(project, options.only);
+    if (options.best !== undefined) {
+      const isWanted = ({ clipId }: RankedRally): boolean =>
+        selection?.clipIds.includes(clipId) ?? true;
+      const ranked = rankRallies(project, features).filter(isWanted);
+      const cardMs = options.title && !options.separate ? CARD_MS : 0;
+      const best = chooseHighlights(project, ranked, Math.max(0, options.best - cardMs));
+      [project, selection] = [best.project, undefined];
+      print(`Chose ${best.chosen.length}:`);
+      for (const rally of best.chosen) print(`  ${formatSpan(rally)}  ${rally.reasons.join(', ')}`);
+    }
+  } finally {
+    if (outputs.project) await saveProject(outputs.project, project, analysis);
   }
-  if (outputs.project) await saveProject(outputs.project, project, analysis);
-  await deliver(project, options, outputs, workspace, features);
+  await deliver(project, options, outputs, workspace, { selection, features });
 }
 
 function batchOf(options: CutOptions, workspace: Workspace): Batch {
   const { output, saveProject, force, cache: _cache, keepOrder: _keepOrder, ...settings } = options;
-  const selection =
-    options.best === undefined ? 'reel' : `best-${Math.round(options.best / 1000)}s`;
+  const best = options.best === undefined ? undefined : `best-${Math.round(options.best / 1000)}s`;
   return {
     folders: { reel: output, project: saveProject },
     force,
-    variant: options.vertical ? `${selection}-vertical` : selection,
+    variant: variantOf(options, best),
+    separate: options.separate,
     settings,
     make: (project, outputs) => cutMatch(project, options, outputs, workspace),
   };
@@ -100,6 +132,7 @@ function batchOf(options: CutOptions, workspace: Workspace): Batch {
 
 async function run(args: string[], options: CutOptions): Promise<void> {
   await inWorkspace(options, async (workspace) => {
+    await checkOptions(options, workspace);
     const recordings = await listInputs(args);
     if (options.each) {
       const batch = batchOf(options, workspace);

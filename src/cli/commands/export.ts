@@ -6,28 +6,23 @@ import type { Project } from '../../core/project';
 import { hasScore } from '../../core/score/score';
 import { loadNodePainter } from '../../media/graphics/node';
 import { explainMissingLetters } from '../../media/graphics/missing-letters';
-import {
-  withFormatOptions,
-  withRecording,
-  withReelOptions,
-  type MatchOptions,
-  type ReelOptions,
-} from '../arguments';
-import { deliver, planNamedOutputs } from '../deliver';
+import { withFormatOptions, withRecording, type MatchOptions } from '../arguments';
+import { deliver, planNamedOutputs, type Outputs } from '../deliver';
 import { listFolder, loadEditList, loadProject, withRecordings } from '../documents';
 import { keyOf, runBatch, type Batch, type BatchInput } from '../each';
 import { CommandError } from '../errors';
 import { listInputs } from '../inputs';
 import { matchOf, openParts } from '../match';
+import { select } from '../only';
 import { digestOf } from '../output/receipts';
 import { report } from '../process/supervised';
+import { cornerOption, variantOf, withReelOptions, type ReelFlags } from '../reel-options';
 import { NO_RECORDING } from '../usage-errors';
 import { inWorkspace, type Workspace } from '../workspace';
 
-interface ExportOptions extends ReelOptions, MatchOptions {
+interface ExportOptions extends ReelFlags, MatchOptions {
   readonly project?: string;
   readonly each?: boolean;
-  readonly allowMissingLetters?: boolean;
 }
 
 /** `path` is the edit list or project file that the project came from. */
@@ -50,6 +45,16 @@ async function checkScoreboard(
   );
 }
 
+const deliverChosen = (
+  project: Project,
+  options: ExportOptions,
+  outputs: Outputs,
+  workspace: Workspace,
+): Promise<void> =>
+  deliver(project, options, outputs, workspace, {
+    selection: options.only && select(project, options.only),
+  });
+
 async function exportEditList(
   path: string,
   recordings: string[],
@@ -67,7 +72,7 @@ async function exportEditList(
   }
   const project = importEditList(matchOf(parts, options, list), list);
   await checkScoreboard(project, path, options);
-  await deliver(project, options, outputs, workspace);
+  await deliverChosen(project, options, outputs, workspace);
 }
 
 async function exportProject(
@@ -82,7 +87,7 @@ async function exportProject(
   const project = await withRecordings(saved, path, given, workspace);
   const recordings = project.sources.map(({ uri }) => uri);
   const outputs = await planNamedOutputs(options, { recordings, otherInputs: [path, ...given] });
-  await deliver(project, options, outputs, workspace);
+  await deliverChosen(project, options, outputs, workspace);
 }
 
 /** Exports each project file of a folder, and again only once it has been edited. */
@@ -108,13 +113,22 @@ async function exportEach(
       };
     },
   });
-  const { output, force, project: _project, keepOrder: _keepOrder, ...settings } = options;
+  const {
+    output,
+    force,
+    spotlights,
+    project: _project,
+    keepOrder: _keepOrder,
+    ...settings
+  } = options;
   const batch: Batch = {
     folders: { reel: output },
-    variant: options.vertical ? 'reel-vertical' : 'reel',
-    settings,
+    variant: variantOf(options),
+    separate: options.separate,
+    // A default is left out, so that a new option does not make finished reels look outdated.
+    settings: spotlights ? settings : { ...settings, spotlights },
     force,
-    make: (project, outputs) => deliver(project, options, outputs, workspace),
+    make: (project, outputs) => deliverChosen(project, options, outputs, workspace),
   };
   await runBatch(given, batch, async (recordings) =>
     paths.map((path) => inputAt(path, recordings)),
@@ -146,6 +160,8 @@ export function exportCommand(): Command {
     .addOption(each.conflicts(Object.keys(FORMATS)));
   withReelOptions(command)
     .option('--overlay', "burn in the scoreboard, from the file's score")
-    .option('--allow-missing-letters', 'even if no font here has all the letters of a team name');
+    .addOption(cornerOption())
+    .option('--captions', "show each rally's note")
+    .option('--no-spotlights', 'leave out the spotlights that were placed in the app');
   return withFormatOptions(command).action(run);
 }

@@ -3,6 +3,7 @@ import type { ReelPlan } from '../reel/plan';
 import { hasScore } from '../score/score';
 import { namesOf, ofTeam, TEAMS } from '../score/state';
 import { lengthOf } from '../span';
+import { labelOf } from '../tags';
 import { rallyRows, type RallyRow } from './rally-rows';
 
 type Cell = string | number | null;
@@ -19,6 +20,12 @@ const COLUMNS: Record<string, (row: RallyRow) => Cell> = {
   'In reel at': (row) => (row.reelStartMs === null ? null : clock(row.reelStartMs)),
   Starred: (row) => (row.starred ? 'yes' : null),
 };
+
+/** Last, so that the columns before them keep their places. A player's label holds a comma itself. */
+const ANNOTATIONS: Column[] = [
+  ['Tags', (row) => row.tags.map(labelOf).join('; ')],
+  ['Note', (row) => row.note],
+];
 
 /** The score after each rally. Each figure has its own column, or a spreadsheet would read 3-2 as a date. */
 function scoreColumns({ score }: Project): Column[] {
@@ -52,10 +59,15 @@ function cell(value: Cell): string {
 
 /** One line a rally. The byte-order mark makes Excel read names as UTF-8. */
 export function writeRallyCsv(project: Project, plan: ReelPlan): string {
-  const columns = [...Object.entries(COLUMNS), ...(hasScore(project) ? scoreColumns(project) : [])];
+  const rows = rallyRows(project, plan);
+  const columns = [
+    ...Object.entries(COLUMNS),
+    ...(hasScore(project) ? scoreColumns(project) : []),
+    ...(rows.some(({ tags, note }) => tags.length || note) ? ANNOTATIONS : []),
+  ];
   const lines = [
     columns.map(([heading]) => heading),
-    ...rallyRows(project, plan).map((row) => columns.map(([, cellOf]) => cellOf(row))),
+    ...rows.map((row) => columns.map(([, cellOf]) => cellOf(row))),
   ];
   return `\uFEFF${lines.map((line) => `${line.map(cell).join(',')}\r\n`).join('')}`;
 }

@@ -52,16 +52,29 @@ export function writeFcpxml(project: Project, plan: ReelPlan, locate: Locate = b
   const spine = element(
     'spine',
     {},
-    ...clips.map(({ name, file, start, duration, offset }) =>
-      element('asset-clip', {
-        name,
-        ref: ids.get(file) ?? '',
-        offset: time(offset),
-        start: time(start),
-        duration: time(duration),
-        format,
-        ...(file.timecode && { tcFormat: file.timecode.dropFrame && canDropFrames ? 'DF' : 'NDF' }),
-      }),
+    ...clips.map(({ name, file, start, duration, offset, markers }) =>
+      element(
+        'asset-clip',
+        {
+          name,
+          ref: ids.get(file) ?? '',
+          offset: time(offset),
+          start: time(start),
+          duration: time(duration),
+          format,
+          ...(file.timecode && {
+            tcFormat: file.timecode.dropFrame && canDropFrames ? 'DF' : 'NDF',
+          }),
+        },
+        ...markers.map((marker) =>
+          element('marker', {
+            start: time(marker.start),
+            duration: time(1),
+            value: marker.name,
+            note: marker.note,
+          }),
+        ),
+      ),
     ),
   );
   const duration = time(clips.reduce((sum, clip) => sum + clip.duration, 0));

@@ -3,7 +3,8 @@ import { ralliesTitle } from '../reel/chapters';
 import type { ReelItem } from '../reel/items';
 import type { ReelPlan } from '../reel/plan';
 import type { SourceFile } from '../source';
-import { firstIndex } from '../span';
+import { contains, firstIndex, overlaps } from '../span';
+import { labelOf } from '../tags';
 
 /** Frames a second as an exact fraction: 29.97 in its place drifts by a frame in nine hours. */
 export interface Rate {
@@ -26,6 +27,15 @@ export function editingRate(fps: number): Rate {
 export const framesBefore = (timeMs: number, { frames, seconds }: Rate): number =>
   Math.ceil((timeMs * frames) / (seconds * 1000));
 
+/** Where a rally with tags or a note begins. */
+export interface Marker {
+  /** The rally and its tags. */
+  readonly name: string;
+  readonly note: string;
+  /** In frames of its clip's file. */
+  readonly start: number;
+}
+
 export interface FrameClip {
   readonly name: string;
   readonly file: SourceFile;
@@ -34,6 +44,7 @@ export interface FrameClip {
   readonly duration: number;
   /** In frames of the timeline. */
   readonly offset: number;
+  readonly markers: readonly Marker[];
 }
 
 /** Gives the address under which an editing program will find a recording. */
@@ -51,7 +62,23 @@ function nameOf({ segments, entries }: ReelPlan, { reel, projectId }: ReelItem):
   return numbers.length ? ralliesTitle(Math.min(...numbers), Math.max(...numbers)) : 'Clip';
 }
 
-/** The reel's footage in whole frames at the project's rate, as editing programs count. */
+function markersIn({ entries }: ReelPlan, item: ReelItem, rate: Rate): Marker[] {
+  return entries
+    .filter(({ projectId, tags, note }) => projectId === item.projectId && (tags.length || note))
+    .filter(
+      ({ matchMs, reel }) => overlaps(reel, item.reel) && contains(item, matchMs - item.offsetMs),
+    )
+    .map(({ number, tags, note, matchMs }) => ({
+      name: [ralliesTitle(number, number), ...tags.map(labelOf)].join('; '),
+      note,
+      start: firstFrameOf(item.file, rate) + framesBefore(matchMs - item.offsetMs, rate),
+    }));
+}
+
+/**
+ * The reel's footage in whole frames at the project's rate, as editing programs count. Cards and
+ * freezes are left out, and footage that a freeze or a change of crop has divided is one clip again.
+ */
 export function frameTimeline(
   { sources }: Project,
   plan: ReelPlan,
@@ -65,7 +92,13 @@ export function frameTimeline(
     const duration = Math.min(framesBefore(endMs, rate), framesIn(file, rate)) - first;
     if (duration <= 0) continue;
     const start = firstFrameOf(file, rate) + first;
-    clips.push({ name: nameOf(plan, item), file, start, duration, offset });
+    const [name, markers, last] = [nameOf(plan, item), markersIn(plan, item, rate), clips.at(-1)];
+    if (last?.file === file && last.name === name && last.start + last.duration === start) {
+      const joined = { duration: last.duration + duration, markers: [...last.markers, ...markers] };
+      clips[clips.length - 1] = { ...last, ...joined };
+    } else {
+      clips.push({ name, file, start, duration, offset, markers });
+    }
     offset += duration;
   }
   return { rate, files: [...new Set([...sources, ...clips.map(({ file }) => file)])], clips };

@@ -7,6 +7,7 @@ import {
   frameTimeline,
   type FrameClip,
   type Locate,
+  type Marker,
 } from './frame-timeline';
 
 /** An OpenTimelineIO timeline whose clips point at the original recording. */
@@ -22,7 +23,14 @@ export function writeOtio(project: Project, plan: ReelPlan, locate: Locate = byN
     start_time: time(start),
     duration: time(duration),
   });
-  const item = ({ name, file, start, duration }: FrameClip, kind: string): object => ({
+  const marker = ({ name, note, start }: Marker): object => ({
+    OTIO_SCHEMA: 'Marker.2',
+    name,
+    comment: note,
+    color: 'YELLOW',
+    marked_range: range(start, 0),
+  });
+  const item = ({ name, file, start, duration, markers }: FrameClip, kind: string): object => ({
     ...(kind === 'Audio' && !file.hasSound
       ? { OTIO_SCHEMA: 'Gap.1' }
       : {
@@ -36,6 +44,7 @@ export function writeOtio(project: Project, plan: ReelPlan, locate: Locate = byN
         }),
     name,
     source_range: range(start, duration),
+    ...(kind === 'Video' && markers.length > 0 && { markers: markers.map(marker) }),
   });
 
   const kinds = files.some((file) => file.hasSound) ? ['Video', 'Audio'] : ['Video'];

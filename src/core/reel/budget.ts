@@ -58,7 +58,8 @@ const LEANEST: Budget = { soundBitrate: SOUND_BITRATES.at(-1)!, maxFps: USUAL_FP
 
 /** The refusal of a size limit, with the longest reel that it would hold. */
 export function tooLarge(plan: ReelPlan, maxBytes: number, leastBytes: number): Message {
-  const mostMs = Math.floor((plan.durationMs * maxBytes) / leastBytes / 1000) * 1000;
+  const share = Math.max(0, maxBytes - INDEX.once) / (leastBytes - INDEX.once);
+  const mostMs = Math.floor((share * plan.durationMs) / 1000) * 1000;
   return { id: 'reelCannotFit', maxBytes, durationMs: plan.durationMs, mostMs };
 }
 

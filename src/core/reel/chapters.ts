@@ -1,3 +1,4 @@
+import { isPlayer, labelOf } from '../tags';
 import type { ReelEntry } from './entries';
 
 export interface Chapter {
@@ -10,9 +11,19 @@ export interface Chapter {
 export const ralliesTitle = (first: number, last: number): string =>
   first === last ? `Rally ${first}` : `Rallies ${first}-${last}`;
 
-/** The score is the one before the chapter, so that its title gives nothing away. */
-function titleOf({ number, score }: ReelEntry, last: ReelEntry): string {
-  const rallies = ralliesTitle(number, last.number);
+/**
+ * The score is the one before the chapter, so that its title gives nothing away. Plays are named, but
+ * no player and no note: a title travels inside the file, where its sender never sees it.
+ */
+function titleOf(group: readonly ReelEntry[]): string {
+  const [{ projectId, number, score, tags }, last] = [group[0]!, group.at(-1)!];
+  const isRange = group.every(
+    (entry, n) => entry.projectId === projectId && entry.number > (group[n - 1]?.number ?? 0),
+  );
+  const plays = group.length === 1 ? tags.filter((tag) => !isPlayer(tag)).map(labelOf) : [];
+  const rallies = isRange
+    ? `${ralliesTitle(number, last.number)}${plays.length ? ` (${plays.join(', ')})` : ''}`
+    : `Rally ${number} and ${group.length - 1} more`;
   if (!score) return rallies;
   const [a, b] = score.names;
   return `${rallies}, set ${score.setNumber}: ${a} ${score.points.join('-')} ${b}`;
@@ -23,12 +34,13 @@ export function chaptersOf(
   { entries, durationMs }: { entries: readonly ReelEntry[]; durationMs: number },
   { minMs, unitMs } = { minMs: 1, unitMs: 1 },
 ): Chapter[] {
-  const groups: { startMs: number; first: ReelEntry; last: ReelEntry }[] = [];
+  const groups: { startMs: number; entries: ReelEntry[] }[] = [];
   for (const entry of entries) {
     const open = groups.at(-1);
     const startMs = open ? Math.ceil(entry.reel.startMs / unitMs) * unitMs : 0;
-    if (open && (startMs - open.startMs < minMs || durationMs - startMs < minMs)) open.last = entry;
-    else groups.push({ startMs, first: entry, last: entry });
+    if (open && (startMs - open.startMs < minMs || durationMs - startMs < minMs))
+      open.entries.push(entry);
+    else groups.push({ startMs, entries: [entry] });
   }
-  return groups.map(({ startMs, first, last }) => ({ startMs, title: titleOf(first, last) }));
+  return groups.map((group) => ({ startMs: group.startMs, title: titleOf(group.entries) }));
 }

@@ -21,7 +21,7 @@ export const rallyNumbers = (project: Project): Map<string, number> =>
   new Map(ralliesOf(project).map((clip, index) => [clip.id, index + 1]));
 
 /** A rally as the reel holds it: a row of Preview, a chapter. */
-export interface ReelEntry {
+export interface ReelEntry extends Pick<Clip, 'tags' | 'note'> {
   readonly projectId: string;
   readonly clipId: string;
   readonly number: number;
@@ -59,7 +59,16 @@ export function reelEntries(
       const before = points.get(clipId)?.before;
       const score = before ? { names, setNumber: before.setNumber, points: before.points } : null;
       const joined = matchMs > segment.startMs;
-      found.push({ projectId: project.id, clipId, number, joined, matchMs, score });
+      found.push({
+        projectId: project.id,
+        clipId,
+        number,
+        joined,
+        matchMs,
+        score,
+        tags: clip.tags,
+        note: clip.note,
+      });
       earliestMs = play.endMs;
     }
   }

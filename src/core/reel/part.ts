@@ -119,8 +119,8 @@ export function* planRallies(
   const boards = (corner ? scoreboardsOf(project, corner) : [])
     .map((board) => ({ ...board, startMs: toReel(board.startMs), endMs: toReel(board.endMs) }))
     .filter((board) => lengthOf(board) > 0);
-  const captions = (look.captions ? entries : []).flatMap(({ clipId, reel }) =>
-    captionsOf(clips.get(clipId)?.note ?? '', reel, corner),
+  const captions = (look.captions ? entries : []).flatMap(({ note, reel }) =>
+    captionsOf(note, reel, corner),
   );
   const overlays = [...clearOfRings([...boards, ...captions], rings, look.size), ...rings];
   return { items, segments, entries, overlays, endMs: toReel(Infinity) };

@@ -9,7 +9,7 @@ export type ReelShape = ReelOptions['shape'];
 
 export const VERTICAL_ASPECT = 9 / 16;
 const SHORT_SIDE: Record<Resolution, number> = { source: Infinity, '1080p': 1080, '720p': 720 };
-const SOUND_BITRATE = 160_000;
+export const SOUND_BITRATE = 160_000;
 /** In bits a second. Small pictures are often the shaky, noisy ones. */
 const LEAST_ESTIMATE = 3e6;
 /** Export is blocked unless this many times the estimated size is free. */

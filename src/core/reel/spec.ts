@@ -5,7 +5,7 @@ import { reelOptionsSchema, type ReelOptions } from './options';
 import { isCropped } from './size';
 import { isBlank, titleSchema, type Title } from './title';
 
-const CARD_MS = 3000;
+export const CARD_MS = 3000;
 
 /** Rallies of one project, in match order. For any other order, give each rally a part of its own. */
 const ralliesPartSchema = z.object({

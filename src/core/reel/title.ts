@@ -6,7 +6,7 @@ import { namesOf, TEAMS } from '../score/state';
 import { MAX_NUMBER_LENGTH, type Player } from '../tags';
 
 export const MAX_TITLE_LENGTH = 150;
-const MAX_TITLE_LINES = 4;
+export const MAX_TITLE_LINES = 4;
 
 /** What a title card says. Whatever is empty is left out. */
 export const titleSchema = z.object({

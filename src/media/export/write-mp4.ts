@@ -64,7 +64,7 @@ async function interleave(
   const finalS = shownAt(lastRun, lastRun.times.at(-1)!);
   // Each picture waits for the next, since only then is it known not to be the last.
   let held: { picture: Picture; sets: ParameterSets } | undefined;
-  let hasFinal = false;
+  let [hasFinal, hasFootage] = [false, false];
   const write = ({ picture, sets }: NonNullable<typeof held>, lastsToEnd: boolean) =>
     writer.add(picture, sets, lastsToEnd ? schedule.durationS - picture.reelS : 1 / schedule.fps);
   // The muxer ends each frame where the next begins, so only the very last needs a true length.
@@ -80,12 +80,13 @@ async function interleave(
       if (held) await write(held, isFinal(held.picture));
       held = { picture, sets };
       hasFinal ||= isFinal(picture);
+      hasFootage ||= !run.part.item.isCovered;
       if (!picture.isPatched) intactS.push(picture.reelS);
       if (run.isCopied) onCopied(run);
     }
     damage.addMissingFrames(run, intactS);
   }
-  if (!held) {
+  if (!held || !hasFootage) {
     throw new ReelError('badFile', { id: 'allFramesDamaged' });
   }
   // Where the reel's end is damaged, the picture stays up for as long as the sound goes on.

@@ -1,6 +1,5 @@
 import { word } from '../../core/messages';
 import type { Graphic } from '../../core/reel/graphics/graphic';
-import type { ReelPlan } from '../../core/reel/plan';
 import { namesOf, type ScoreState } from '../../core/score/state';
 import type { Painter } from './painter';
 
@@ -37,7 +36,7 @@ function textsOf(graphic: Graphic): readonly string[] {
 
 /** The same for all that a reel writes: its scoreboards, cards and captions. */
 export function explainMissingLettersIn(
-  { overlays }: Pick<ReelPlan, 'overlays'>,
+  { overlays }: { readonly overlays: readonly { readonly graphic: Graphic }[] },
   painter: Painter,
 ): string | null {
   const all = overlays.flatMap(({ graphic }) => textsOf(graphic));
