@@ -1,3 +1,5 @@
+import type { Locator } from '@playwright/test';
+import { PALETTES } from '../src/app/palettes';
 import type { Clip } from '../src/core/project';
 import { NO_SCORE } from '../src/core/score/state';
 import { readLuma } from '../test/support/ffmpeg';
@@ -102,6 +104,44 @@ test.describe('on a laptop', () => {
     for (let second = 0; second < 4; second++) await page.keyboard.press('ArrowRight');
     await expect(position).toHaveAttribute('aria-valuenow', /^2[4-6]$/);
   });
+});
+
+test('a figure of the statistics opens its rallies, and Score puts the picture first', async ({
+  app,
+  page,
+}) => {
+  const clips = served('nnfnfn');
+  clips[2] = { ...clips[2]!, serve: { side: 'far', confidence: 0.7 } };
+  await app.seed(SAMPLE, { clips, score: { ...ON, enabled: false } });
+  await app.button('Statistics').click();
+  await app.button('Set up the score').click();
+  await app.button('Keep the score').click();
+
+  // A phone on its side. A message there covers neither the picture nor the main button.
+  await page.setViewportSize({ width: 844, height: 390 });
+  await app.button('Flip to Away').click();
+  await app.button('Undo').click();
+  const boxOf = async (locator: Locator) =>
+    (await locator.filter({ visible: true }).boundingBox())!;
+  const message = await boxOf(page.getByRole('status').filter({ hasText: 'Undid' }));
+  const picture = await boxOf(page.getByTestId('picture'));
+  expect((picture.width * picture.height) / (844 * 390)).toBeGreaterThan(0.45);
+  expect(message.x).toBeGreaterThanOrEqual(picture.x + picture.width);
+  expect(message.y + message.height).toBeLessThan((await boxOf(app.button('Looks right'))).y);
+  await expect(page.locator('meta[name=theme-color]').first()).toHaveAttribute(
+    'content',
+    PALETTES.dark.background,
+  );
+
+  await app.button('Statistics').click();
+  await expect(app.text(/include 1 unchecked point.*1 rally has no winner yet/)).toBeVisible();
+  await expect(app.button('Home won on serve: 33%, 1 of 3, 1 unchecked')).toBeVisible();
+  await expect(app.button('Home won on receive: 100%, 2 of 2')).toBeVisible();
+  await app.checkAccessibility();
+  await page.setViewportSize(LAPTOP);
+  await app.button('Away won on receive: 67%, 2 of 3, 1 unchecked').click();
+  await expect(page.getByTestId('clip').filter({ visible: true })).toHaveCount(2);
+  await expect(app.text('Away won on receive')).toBeVisible();
 });
 
 test('the export has the board burned in, and it changes as the rally ends', async ({ app }) => {
