@@ -42,7 +42,7 @@ const ACTIONS = {
   zoomOff: { keys: ['0'], label: 'Show the whole picture', group: 'Move' },
   look: {
     keys: ['W', 'A', 'S', 'D'],
-    label: 'Look up, left, down or right while zoomed in',
+    label: 'Look around when zoomed in',
     group: 'Move',
     repeats: true,
   },

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { clamp } from '../../core/maths';
@@ -15,6 +15,8 @@ interface Props {
   readonly clock?: Clock;
   /** A thin line with a round knob, for a short stretch that needs no marks. */
   readonly slim?: boolean;
+  /** After a drag it plays on, if it was playing before. Otherwise it stays on that frame. */
+  readonly resumes?: boolean;
   /** Marks inside the track. Place them by a percentage of its width. */
   readonly children?: ReactNode;
 }
@@ -24,7 +26,14 @@ const SLIM_KNOB = 14;
 const STEP_MS = 5000;
 
 /** The whole recording, or the whole reel, as one track to tap or drag along. */
-export function Scrubber({ player, label, slim, children, ...props }: Props): ReactElement {
+export function Scrubber({
+  player,
+  label,
+  slim,
+  resumes,
+  children,
+  ...props
+}: Props): ReactElement {
   const styles = useStyles();
   const clock = useMemo(() => props.clock ?? matchClock(player), [props.clock, player]);
   const { durationMs } = clock;
@@ -42,14 +51,24 @@ export function Scrubber({ player, label, slim, children, ...props }: Props): Re
   const timeAt = (at: number): number => clock.toMatch(at * durationMs);
   const skip = (byMs: number): void =>
     player.seek(clock.toMatch(clamp(clock.fromMatch(player.timeMs) + byMs, 0, durationMs)));
+  const interrupted = useRef(false);
+  const drag = (at: number): void => {
+    interrupted.current ||= player.store.getState().playing;
+    player.scrub(timeAt(at));
+  };
+  const release = (): void => {
+    player.endScrub();
+    if (resumes && interrupted.current) player.play();
+    interrupted.current = false;
+  };
   const text = `${formatTime(seconds * 1000)} of ${formatTime(durationMs)}`;
   return (
     <Track
       label={label}
       value={{ min: 0, max: Math.ceil(durationMs / 1000), now: seconds, text }}
       knob={slim ? SLIM_KNOB : KNOB}
-      onDrag={(at) => player.scrub(timeAt(at))}
-      onRelease={() => player.endScrub()}
+      onDrag={drag}
+      onRelease={release}
       onJump={(at) => player.seek(timeAt(at))}
       onStep={(direction) => skip(direction * Math.min(STEP_MS, durationMs / 10))}
       onMeasure={(pixels) => travel.set(pixels)}

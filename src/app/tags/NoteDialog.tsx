@@ -19,6 +19,8 @@ export function NoteDialog({ onClose, ...props }: Props): ReactElement {
   const [clipId] = useState(props.clipId);
   const [number] = useState(() => rallyNumbers(currentProject()).get(clipId));
   const note = useProject(({ clips }) => clips.find(({ id }) => id === clipId)?.note ?? '');
+  // A browser would put the caret before what is already written.
+  const [caret, setCaret] = useState<number | undefined>(note.length);
   const write = (text: string): void =>
     editText(`note on ${clipId}`, (project) => setNote(project, clipId, text));
   const close = (): void => {
@@ -36,6 +38,8 @@ export function NoteDialog({ onClose, ...props }: Props): ReactElement {
         placeholder="Call the ball earlier"
         maxLength={LIMITS.noteLength}
         value={note}
+        selection={caret === undefined ? undefined : { start: caret, end: caret }}
+        onFocus={() => setCaret(undefined)}
         // Enter finishes the note. The web's text field still knows that only by its older name.
         submitBehavior="blurAndSubmit"
         blurOnSubmit

@@ -39,7 +39,7 @@ export function TagChip(props: Props): ReactElement {
       <View style={[styles.pill, !isTag && styles.button, checked && styles.checked]}>
         {Icon && <Icon size={16} color={color} aria-hidden />}
         {shortcut && (
-          <Text variant="caption" colour={checked ? colour : 'textMuted'}>
+          <Text variant="caption" colour={checked ? colour : 'textMuted'} style={styles.key}>
             {shortcut}
           </Text>
         )}
@@ -70,4 +70,12 @@ const useStyles = makeStyles((colours) => ({
   checked: { borderColor: colours.text, backgroundColor: colours.text },
   pressed: { opacity: 0.6 },
   label: { flexShrink: 1 },
+  // Drawn as a key, or it would pass for a shirt number.
+  key: {
+    marginRight: 2,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.s,
+    borderWidth: LINE.thin,
+    borderColor: colours.outline,
+  },
 }));

@@ -9,7 +9,10 @@ import { SPACE } from '../theme';
 import { TagChip } from './TagChip';
 import { TagDialog } from './TagDialog';
 
-/** `wrap` shows every chip. `rows` has a line of players and one of plays, `line` one of both; these scroll sideways. */
+/**
+ * `wrap` shows every chip. Otherwise the players and the plays each scroll sideways: one above the
+ * other in `rows`, and side by side in `line`.
+ */
 type Layout = 'wrap' | 'rows' | 'line';
 
 interface ViewProps {
@@ -50,12 +53,9 @@ export function TagChipsView(props: ViewProps): ReactElement {
   );
   const line = { layout, inset };
   return (
-    <View role="group" aria-label="Tags">
-      <Line {...line}>
-        {players}
-        {layout === 'line' && plays}
-      </Line>
-      {layout !== 'line' && <Line {...line}>{plays}</Line>}
+    <View role="group" aria-label="Tags" style={layout === 'line' && styles.halves}>
+      <Line {...line}>{players}</Line>
+      <Line {...line}>{plays}</Line>
     </View>
   );
 }
@@ -64,7 +64,12 @@ function Line(props: { layout: Layout; inset: number; children: ReactNode }): Re
   const style = [styles.line, { paddingHorizontal: props.inset }];
   if (props.layout === 'wrap') return <View style={[style, styles.wrap]}>{props.children}</View>;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={style}>
+    <ScrollView
+      style={props.layout === 'line' && styles.half}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={style}
+    >
       {props.children}
     </ScrollView>
   );
@@ -104,5 +109,7 @@ export function TagChips({ clip, onTyping, ...rest }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', columnGap: SPACE.s },
+  halves: { flexDirection: 'row', columnGap: SPACE.s },
+  half: { flex: 1 },
   wrap: { flexWrap: 'wrap' },
 });

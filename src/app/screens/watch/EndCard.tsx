@@ -10,7 +10,7 @@ import { useRoutes } from '../../routes';
 import { useIsAnalysing } from '../../state/analysis-progress';
 import { chooseRallies } from '../../state/export-choice';
 import { setFilter, useFilter } from '../../state/filter';
-import { makeStyles, RADIUS, SPACE, useColours } from '../../theme';
+import { makeStyles, RADIUS, SPACE, useColours, useLayout } from '../../theme';
 import { useWatch, useWatchState } from './session';
 
 /** What comes next, in the middle of its parent, once there is nothing more to play. */
@@ -79,6 +79,7 @@ interface CardProps {
 function Card({ title, hint, busy, children }: CardProps): ReactElement {
   const styles = useStyles();
   const { accent } = useColours();
+  const { short } = useLayout();
   return (
     <View style={styles.place}>
       <ScrollView style={styles.card} contentContainerStyle={styles.content}>
@@ -87,7 +88,7 @@ function Card({ title, hint, busy, children }: CardProps): ReactElement {
           {title}
         </Heading>
         {hint ? <Caption style={styles.centred}>{hint}</Caption> : null}
-        <View style={styles.buttons}>{children}</View>
+        <View style={short ? styles.row : styles.stack}>{children}</View>
       </ScrollView>
     </View>
   );
@@ -104,5 +105,6 @@ const useStyles = makeStyles((colours) => ({
   card: { flexGrow: 0, maxWidth: '100%', borderRadius: RADIUS.l, backgroundColor: colours.surface },
   content: { gap: SPACE.m, padding: SPACE.l },
   centred: { textAlign: 'center' },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.s },
+  stack: { gap: SPACE.s },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.s },
 }));

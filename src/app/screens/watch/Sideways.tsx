@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Tag } from '../../../core/tags';
@@ -15,7 +15,7 @@ import {
   UndoButton,
   ViewTools,
 } from './buttons';
-import { useControls } from './controls-state';
+import { useControls, useControlsState } from './controls-state';
 import { EndCard } from './EndCard';
 import { Fading } from './Fading';
 import { QuickTag, STAR_SIZE, StarButton, Tags } from './MarkButtons';
@@ -55,6 +55,7 @@ export function Sideways({ offered, keys }: Props): ReactElement {
             <SpotlightPanel flat offered={offered} />
           </View>
           {keys}
+          <ToastArea />
         </View>
       </View>
     );
@@ -73,14 +74,7 @@ export function Sideways({ offered, keys }: Props): ReactElement {
           {!empty && <ViewTools />}
         </Fading>
       </View>
-      <View style={styles.middle}>
-        <View style={styles.open}>
-          <NoteCaption large={!short} />
-          <EndCard />
-          <ToastArea />
-        </View>
-        {!empty && <Foot offered={offered} />}
-      </View>
+      <Middle offered={empty ? null : offered} />
       <View style={[styles.rail, styles.thumbRail]}>
         {!empty && (
           <>
@@ -96,28 +90,46 @@ export function Sideways({ offered, keys }: Props): ReactElement {
   );
 }
 
-function Foot({ offered }: Pick<Props, 'offered'>): ReactElement {
+/** Between the rails. `offered` is null while there is no rally to show controls for. */
+function Middle({ offered }: { readonly offered: readonly Tag[] | null }): ReactElement {
   const styles = useStyles();
   const { player } = useWatch();
   const { short } = useLayout();
+  const idle = useControlsState((state) => state.idle);
+  const [tagsHeight, setTagsHeight] = useState(0);
   return (
-    <>
-      <Fading style={[styles.plate, styles.tags]}>
-        <Tags offered={offered} layout={short ? 'line' : 'wrap'} />
-      </Fading>
-      <View style={styles.foot}>
-        <View style={styles.transportPlace}>
-          <Fading style={[styles.plate, styles.transport]}>
-            <StepButtons />
-            <RallyScrubber />
-          </Fading>
-        </View>
-        <View style={[styles.plate, styles.status]}>
-          <ScoreLine player={player} large={!short} />
-          <Position brief={short} />
-        </View>
+    <View style={styles.middle}>
+      {/* The note and messages drop into the tags' place once those have faded. */}
+      <View style={[styles.open, idle && { marginBottom: -tagsHeight - SPACE.s }]}>
+        <NoteCaption large={!short} />
+        <EndCard />
+        <ToastArea />
       </View>
-    </>
+      {offered && (
+        <>
+          <View
+            style={[styles.tags, short && styles.wholeWidth]}
+            onLayout={({ nativeEvent }) => setTagsHeight(nativeEvent.layout.height)}
+          >
+            <Fading style={styles.plate}>
+              <Tags offered={offered} layout={short ? 'line' : 'wrap'} />
+            </Fading>
+          </View>
+          <View style={styles.foot}>
+            <View style={styles.transportPlace}>
+              <Fading style={[styles.plate, styles.transport]}>
+                <StepButtons />
+                <RallyScrubber />
+              </Fading>
+            </View>
+            <View style={[styles.plate, styles.status]}>
+              <ScoreLine player={player} large={!short} />
+              <Position brief={short} />
+            </View>
+          </View>
+        </>
+      )}
+    </View>
   );
 }
 
@@ -137,10 +149,11 @@ const useStyles = makeStyles((colours) => ({
   },
   thumbRail: { justifyContent: 'flex-end' },
   middle: { flex: 1, gap: SPACE.xs, pointerEvents: 'box-none' },
-  open: { flex: 1, pointerEvents: 'box-none' },
+  open: { flex: 1, zIndex: 1, pointerEvents: 'box-none' },
   // Nearly opaque, so that the words keep their contrast over a bright floor.
   plate: { overflow: 'hidden', borderRadius: RADIUS.l, backgroundColor: `${colours.background}E0` },
-  tags: { alignSelf: 'flex-start', maxWidth: '100%' },
+  tags: { alignSelf: 'flex-start', maxWidth: '100%', pointerEvents: 'box-none' },
+  wholeWidth: { width: '100%' },
   foot: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.xs, pointerEvents: 'box-none' },
   transportPlace: { flex: 1, minWidth: 5 * TARGET, pointerEvents: 'box-none' },
   transport: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.l },

@@ -17,6 +17,7 @@ export function Stage(): ReactElement {
   const { player } = useWatch();
   const { viewport } = useControls();
   const empty = useWatchState(({ entries }) => entries.length === 0);
+  const over = useWatchState(({ ended, spotlight }) => ended && !spotlight);
   const room = useStore(viewport.store, (state) => state.room);
   const size = viewport.sizeIn(room);
 
@@ -55,7 +56,7 @@ export function Stage(): ReactElement {
         <Rings picture={size} />
       </Animated.View>
       <GestureDetector gesture={gesture}>
-        <View testID="stage" collapsable={false} style={styles.cover} />
+        <View testID="stage" collapsable={false} style={[styles.cover, over && styles.dimmed]} />
       </GestureDetector>
       <PlayerFailure player={player} />
     </View>
@@ -72,5 +73,6 @@ const useStyles = makeStyles((colours) => ({
     backgroundColor: colours.video,
   },
   picture: { position: 'absolute' },
+  dimmed: { backgroundColor: colours.scrim },
   cover: { position: 'absolute', inset: 0 },
 }));

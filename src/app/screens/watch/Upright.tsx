@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Tag } from '../../../core/tags';
 import { ToastArea } from '../../components/Toasts';
 import { ScoreLine } from '../../scoreboard/ScoreLine';
-import { makeStyles, SPACE } from '../../theme';
+import { SPACE } from '../../theme';
 import {
   CloseButton,
   FilterButton,
@@ -20,11 +20,14 @@ import { useWatch, useWatchState } from './session';
 import { SpotlightPanel } from './SpotlightPanel';
 import { NoteCaption, Position, RallyScrubber } from './Whereabouts';
 
-/** However large the text, the picture keeps this share of the height, and the controls scroll. */
-const LEAST_PICTURE = 0.3;
+/** About what the header and a note or a message take, besides the picture. */
+const ABOVE_CONTROLS = 120;
+/** The most of the height that a tall picture claims from the controls. */
+const PICTURE_SHARE = 0.4;
+/** With this much height for the controls, every tag can show at once. */
+const ROOM_TO_WRAP = 380;
 
 export function UprightHeader({ keys }: { readonly keys: ReactNode }): ReactElement {
-  const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: top + SPACE.xs }]}>
@@ -51,46 +54,50 @@ export const UprightMessages = (): ReactElement => (
 
 /** The controls below the picture, the most used nearest to the thumb. They never fade. */
 export function UprightControls({ offered }: { readonly offered: readonly Tag[] }): ReactNode {
-  const styles = useStyles();
   const { player } = useWatch();
-  const { height } = useWindowDimensions();
-  const { bottom } = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
   const empty = useWatchState(({ entries }) => entries.length === 0);
   const placing = useWatchState(({ spotlight }) => spotlight !== null);
   if (empty) return null;
-  const room = { maxHeight: height * (1 - LEAST_PICTURE) - 100, paddingBottom: bottom + SPACE.s };
-  return (
-    <View style={room}>
-      <ScrollView style={styles.scrolling}>
-        {placing ? (
-          <SpotlightPanel offered={offered} />
-        ) : (
-          <>
-            <View style={styles.score}>
-              <ScoreLine player={player} />
-            </View>
-            <Tags offered={offered} layout="rows" />
-            <View style={styles.tools}>
-              <ViewTools style={styles.fill} />
-              <RallyTools style={styles.fill} />
-            </View>
-          </>
-        )}
+
+  // However large the text, the picture keeps its room, and the tags scroll.
+  const { width, height } = player.sources[0];
+  const picture = Math.min((window.width * height) / width, window.height * PICTURE_SHARE);
+  const maxHeight = window.height - top - ABOVE_CONTROLS - picture;
+  const aboveHomeBar = { paddingBottom: bottom + SPACE.s };
+  if (placing) {
+    return (
+      <ScrollView style={[styles.scrolling, { maxHeight }]} contentContainerStyle={aboveHomeBar}>
+        <SpotlightPanel offered={offered} />
       </ScrollView>
-      {!placing && (
-        <View style={styles.thumb}>
-          <StepButtons />
-          <RallyScrubber />
-          <View style={styles.star}>
-            <StarButton />
-          </View>
+    );
+  }
+  const wraps = (maxHeight - bottom) / window.fontScale >= ROOM_TO_WRAP;
+  return (
+    <View style={[{ maxHeight }, aboveHomeBar]}>
+      <View style={styles.score}>
+        <ScoreLine player={player} />
+      </View>
+      <ScrollView style={styles.scrolling}>
+        <Tags offered={offered} layout={wraps ? 'wrap' : 'rows'} />
+      </ScrollView>
+      <View style={styles.tools}>
+        <ViewTools style={styles.fill} />
+        <RallyTools style={styles.fill} />
+      </View>
+      <View style={styles.thumb}>
+        <StepButtons />
+        <RallyScrubber />
+        <View style={styles.star}>
+          <StarButton />
         </View>
-      )}
+      </View>
     </View>
   );
 }
 
-const useStyles = makeStyles(() => ({
+const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, padding: SPACE.xs },
   scrolling: { flexGrow: 0 },
@@ -103,4 +110,4 @@ const useStyles = makeStyles(() => ({
   tools: { flexDirection: 'row', padding: SPACE.xs },
   thumb: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingLeft: SPACE.xs },
   star: { paddingHorizontal: SPACE.m },
-}));
+});

@@ -41,7 +41,7 @@ export function RallyScrubber(): ReactElement {
   const clock = useMemo(() => spanClock({ startMs, endMs }), [startMs, endMs]);
   return (
     <View style={styles.scrubber}>
-      <Scrubber slim player={player} clock={clock} label="Position in the rally" />
+      <Scrubber slim resumes player={player} clock={clock} label="Position in the rally" />
     </View>
   );
 }
