@@ -52,6 +52,21 @@ export function Ball({ x, y }: { readonly x: number; readonly y: number }): Reac
   );
 }
 
+/** The path of a ball, or the edge of a camera's view. */
+export function Dotted({ d }: { readonly d: string }): ReactElement {
+  const { text } = useColours();
+  return (
+    <Path
+      d={d}
+      fill="none"
+      stroke={text}
+      strokeWidth={LINE.thick}
+      strokeDasharray="1 7"
+      strokeLinecap="round"
+    />
+  );
+}
+
 const SERVE = { from: [14, 160], over: [150, -10], to: [290, 118] } as const;
 
 function alongServe(share: number, axis: 0 | 1): [control: number, end: number] {
@@ -62,18 +77,10 @@ function alongServe(share: number, axis: 0 | 1): [control: number, end: number] 
 
 /** A ball that has flown `share` of the way across the court. */
 export function Serve({ share = 1 }: { readonly share?: number }): ReactElement {
-  const { text } = useColours();
   const [[overX, x], [overY, y]] = [alongServe(share, 0), alongServe(share, 1)];
   return (
     <>
-      <Path
-        d={`M${SERVE.from.join(' ')}Q${overX} ${overY} ${x} ${y}`}
-        fill="none"
-        stroke={text}
-        strokeWidth={LINE.thick}
-        strokeDasharray="1 7"
-        strokeLinecap="round"
-      />
+      <Dotted d={`M${SERVE.from.join(' ')}Q${overX} ${overY} ${x} ${y}`} />
       <Ball x={x} y={y} />
     </>
   );
@@ -84,14 +91,7 @@ export function CameraSpot(): ReactElement {
   const { text } = useColours();
   return (
     <>
-      <Path
-        d="M92 2L27 100L92 198"
-        fill="none"
-        stroke={text}
-        strokeWidth={LINE.thick}
-        strokeDasharray="1 7"
-        strokeLinecap="round"
-      />
+      <Dotted d="M92 2L27 100L92 198" />
       <Path d="M1 91h17v6l9 -5v16l-9 -5v6h-17z" fill={text} />
       <Ball x={270} y={76} />
     </>

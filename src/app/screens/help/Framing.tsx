@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
-import { Ball } from '../../components/Court';
+import { Ball, Dotted } from '../../components/Court';
 import { LINE, RADIUS, useColours } from '../../theme';
 
 const [WIDTH, HEIGHT] = [360, 190];
@@ -59,14 +59,7 @@ export function Framing(): ReactElement {
             <Rect x={-4.5} y={-21} width={9} height={21} rx={4} fill={textMuted} />
           </G>
         ))}
-        <Path
-          d="M238 118Q225 20 192 34"
-          fill="none"
-          stroke={text}
-          strokeWidth={LINE.thick}
-          strokeDasharray="1 7"
-          strokeLinecap="round"
-        />
+        <Dotted d="M238 118Q225 20 192 34" />
         <G transform="scale(0.7)">
           <Ball x={260} y={56} />
         </G>

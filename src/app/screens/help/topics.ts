@@ -31,7 +31,7 @@ export const MISSED: readonly Entry[] = [
   },
   {
     title: 'Add one yourself',
-    text: 'In Review, move to the serve and choose Add rally. Then set where it starts and ends.',
+    text: 'In Review, move to the serve, and choose More, then Add rally. Then set where it starts and ends.',
   },
   {
     title: 'Many missed, or another court’s found?',
