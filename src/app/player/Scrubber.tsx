@@ -24,6 +24,7 @@ interface Props {
 const KNOB = 4;
 const SLIM_KNOB = 14;
 const STEP_MS = 5000;
+const END_MS = 250;
 
 /** The whole recording, or the whole reel, as one track to tap or drag along. */
 export function Scrubber({
@@ -58,7 +59,9 @@ export function Scrubber({
   };
   const release = (): void => {
     player.endScrub();
-    if (resumes && interrupted.current) player.play();
+    // Played from its very end, a player would start all over.
+    const isAtEnd = durationMs - clock.fromMatch(player.timeMs) < END_MS;
+    if (resumes && interrupted.current && !isAtEnd) player.play();
     interrupted.current = false;
   };
   const text = `${formatTime(seconds * 1000)} of ${formatTime(durationMs)}`;

@@ -1,11 +1,11 @@
 import { createStore } from 'zustand/vanilla';
-import { durationOf, piecesOf, type SourceFile, type Sources } from '../../core/source';
-import { clamp } from '../../core/maths';
+import { durationOf, type SourceFile, type Sources } from '../../core/source';
 import { firstIndex, union, type Span } from '../../core/span';
 import { cutOf, toMatchTime, toReelTime } from '../../core/timeline/cut';
 import { stepFrames } from '../../core/timeline/frames';
 import type { Deck, DeckEvents } from './deck';
 import type { FrameLookup } from './frame-index';
+import { joinAfter, legsOf, placeIn, type Join } from './route';
 import { frameMsOf, Slot, type Leg } from './slot';
 
 export const RATES = [0.25, 0.5, 1, 1.5, 2, 4] as const;
@@ -32,22 +32,6 @@ const APPROACH_MS = 600;
 const HIDING_MS = 250;
 /** The most that the next deck sets off before its turn, so that a bad measurement costs little. */
 const MAX_HEAD_START_MS = 100;
-
-interface Place {
-  readonly leg: Leg;
-  readonly timeMs: number;
-}
-
-/** Where the deck that plays must stop, and where the other one takes over. */
-interface Join {
-  readonly endMs: number;
-  readonly next: Place | undefined;
-  /** False at the very end, and at the end of the one span that was asked for. */
-  readonly goesOn: boolean;
-}
-
-const isSameLeg = (a: Leg, b: Leg): boolean =>
-  a.file === b.file && a.startMs === b.startMs && a.endMs === b.endMs;
 
 type Timer = ReturnType<typeof setTimeout> | undefined;
 
@@ -91,16 +75,7 @@ export class Player {
 
   /** In order and disjoint. Nothing outside them is ever shown. A span that stays plays on unbroken. */
   setSpans(spans: readonly Span[]): void {
-    const known = new Map(this.legs.map((leg) => [leg.startMs, leg]));
-    const legs = spans
-      .flatMap((span) => piecesOf(this.sources, span))
-      .map((piece) => {
-        const { startMs, endMs, offsetMs } = piece;
-        const leg = { ...piece, startMs: startMs + offsetMs, endMs: endMs + offsetMs };
-        const old = known.get(leg.startMs);
-        return old && isSameLeg(old, leg) ? old : leg;
-      });
-    this.setLegs(legs);
+    this.setLegs(legsOf(this.sources, spans, this.legs));
   }
 
   protected setLegs(legs: readonly Leg[]): void {
@@ -120,7 +95,7 @@ export class Player {
 
   /** A moment between two spans leads to the start of the later one. */
   seek(toMs: number): void {
-    const place = this.placeOf(toMs);
+    const place = placeIn(this.legs, toMs);
     if (!place) return;
     const { leg, timeMs } = place;
     const otherFile = this.active.file !== null && this.active.file !== leg.file;
@@ -246,23 +221,9 @@ export class Player {
     return this.slots[this.side === 0 ? 1 : 0];
   }
 
-  private placeOf(toMs: number): Place | undefined {
-    const leg = this.legs[firstIndex(this.legs, ({ endMs }) => endMs > toMs)] ?? this.legs.at(-1);
-    return leg && { leg, timeMs: clamp(Math.floor(toMs), leg.startMs, leg.endMs - 1) };
-  }
-
   private joinOf(leg: Leg): Join {
-    const { playlist, stopAtMs, timeMs } = this;
-    const at = firstIndex(playlist, ({ endMs }) => endMs > timeMs);
-    const listEndMs = playlist[at]?.endMs ?? Infinity;
-    const onwardMs = listEndMs <= leg.endMs ? (playlist[at + 1]?.startMs ?? Infinity) : leg.endMs;
-    const place = this.placeOf(onwardMs);
-    const next = place && place.timeMs >= onwardMs ? place : undefined;
-    return {
-      endMs: Math.min(leg.endMs, listEndMs, stopAtMs),
-      next,
-      goesOn: !!next && next.timeMs < stopAtMs,
-    };
+    const { legs, playlist, stopAtMs, timeMs } = this;
+    return joinAfter({ leg, timeMs }, { legs, playlist, stopAtMs });
   }
 
   /** What comes next may have changed, while what is showing has not. */
