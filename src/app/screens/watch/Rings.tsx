@@ -3,14 +3,13 @@ import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import type { Size } from '../../../core/geometry';
 import type { Point } from '../../../core/project';
+import { RING_RADIUS } from '../../../core/reel/overlays';
 import { usePlayerState } from '../../player';
 import { makeStyles, RADIUS } from '../../theme';
 import { useCurrentClip, useWatch, useWatchState } from './session';
 
 /** A stored ring shows this long before and after its moment. Watch does not stop for it. */
 const SHOWN_MS = 300;
-/** Of the picture's shorter side. */
-const DIAMETER = 0.2;
 
 /** The spotlight that is being placed, and the rally's own as their moments pass. */
 export function Rings({ picture }: { readonly picture: Size }): ReactElement {
@@ -23,7 +22,7 @@ export function Rings({ picture }: { readonly picture: Size }): ReactElement {
       spotlights?.filter((it) => Math.abs(it.matchMs - timeMs) < SHOWN_MS),
     ),
   );
-  const size = DIAMETER * Math.min(picture.width, picture.height);
+  const size = 2 * RING_RADIUS * Math.min(picture.width, picture.height);
   const placeOf = ({ x, y }: Point): object => ({
     left: x * picture.width - size / 2,
     top: y * picture.height - size / 2,
