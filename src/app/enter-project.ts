@@ -1,17 +1,28 @@
+import { isUnfinished, type Job } from '../jobs/job';
 import { JOB_SCREENS, navigationRef, startAt } from './routes';
-import { startAnalysis } from './state/analysis-job';
-import { foremostJobOf, jobOf } from './state/jobs';
-import { currentProject, isDraft, useOpenProject } from './state/project';
+import { hasNothingToTell, startAnalysis } from './state/analysis-job';
+import { releaseJobs } from './state/job-access';
+import { dismissJobs, foremostJobOf, jobOf } from './state/jobs';
+import { notifyError } from './state/notices';
+import { currentProject, isDraft, openProject, useOpenProject } from './state/project';
 import { accessToAll, unlockAll, verify } from './state/sources';
 
 /** Shows the open project where the user left it, or else its job. */
 export function resumeProject(): void {
   const project = currentProject();
-  // The app was closed in the middle of its analysis.
-  if (project.analysing && !jobOf(project.id, 'analysis')) startAnalysis();
+  // Its recording has just been reached, which a job may have been waiting for.
+  releaseJobs().catch(notifyError);
+  const analysis = jobOf(project.id, 'analysis');
+  if (analysis?.phase === 'done' && hasNothingToTell(analysis.result))
+    dismissJobs(project.id, 'analysis');
+  // A project file may have been saved in the middle of an analysis.
+  if (project.analysing && !analysis) startAnalysis();
+
   const home = isDraft(project) ? 'GameRange' : 'Review';
   const job = foremostJobOf(project.id);
-  if (job) startAt(home, JOB_SCREENS[job.kind]);
+  const canReviewMeanwhile =
+    job?.kind === 'analysis' && isUnfinished(job) && project.clips.length > 0;
+  if (job && !canReviewMeanwhile) startAt(home, JOB_SCREENS[job.kind]);
   else startAt(home);
 }
 
@@ -34,4 +45,11 @@ export async function enterProject(): Promise<void> {
       useOpenProject.getState().project?.sources === sources && navigationRef.canGoBack();
     if (stillShown && found.some((access) => access !== 'ready')) startAt('Relink');
   });
+}
+
+/** Shows the project or the saved reel that a job belongs to. Call it in answer to a tap. */
+export async function enterJob({ owner }: Job): Promise<void> {
+  if (owner.kind === 'reel') return navigationRef.navigate('Reel', { reelId: owner.id });
+  await openProject(owner.id);
+  await enterProject();
 }

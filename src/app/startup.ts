@@ -5,15 +5,21 @@ import { openNewProject } from './open-new-project';
 import { installation } from './platform/installation';
 import { outputs } from './platform/outputs';
 import { recordings } from './platform/recordings';
+import { recordIdsOf } from './state/export-job';
 import { saveExportRecord } from './state/exports';
-import { superviseJobs } from './state/jobs';
+import { superviseJobs, useJobs } from './state/jobs';
 import { startJournal } from './state/journal';
 import { notify, notifyError } from './state/notices';
 import { attachLibrary, useSaving } from './state/saving';
 import { useSettings } from './state/settings';
+import { restoreJobs } from './state/stored-jobs';
 
+/** For the exports that were cut short and are not back in the queue. */
 async function failInterruptedExports(library: Library): Promise<void> {
+  const { jobs } = useJobs.getState();
+  const restored = jobs.flatMap((job) => (job.kind === 'export' ? recordIdsOf(job.details) : []));
   for (const record of await library.runningExports()) {
+    if (restored.includes(record.id)) continue;
     if (record.targetUri) await outputs.discard({ uri: record.targetUri, name: record.targetName });
     await saveExportRecord({ ...record, status: 'failed', error: { id: 'closedDuringExport' } });
   }
@@ -43,6 +49,7 @@ export async function startUp(onWait: () => void): Promise<void> {
   announceJobs();
   useSettings.setState(await library.loadSettings());
   await startJournal(installation);
+  await restoreJobs();
   await failInterruptedExports(library);
   recordings.deleteCopiesBut?.(await sourceUris(library));
   void outputs.tidyUp?.();

@@ -1,9 +1,46 @@
 import { projectNameSchema } from './project';
+import { isNamedByCamera } from './recording-order';
 
-/** The file's name without its extension, then the day, shortened to fit a project's name. */
-export function defaultName(fileName: string, day: string): string {
-  const letters = [...fileName.replace(/\.[^.]+$/, '')];
-  const name = (): string => [letters.join('').trim(), day].filter(Boolean).join(', ');
+/** `start` and `end` with a comma between, and as much of `start` as a project's name has room for. */
+function fitted(start: string, end: string): string {
+  const letters = [...start];
+  const name = (): string => [letters.join('').trim(), end].filter(Boolean).join(', ');
   while (letters.length && !projectNameSchema.safeParse(name()).success) letters.pop();
   return name();
+}
+
+/** The file's name without its extension, then the day, shortened to fit a project's name. */
+export const defaultName = (fileName: string, day: string): string =>
+  fitted(fileName.replace(/\.[^.]+$/, ''), day);
+
+function firstFree(nameFor: (count: number) => string, taken: ReadonlySet<string>): string {
+  for (let count = 1; ; count++) if (!taken.has(nameFor(count))) return nameFor(count);
+}
+
+/** The name of a project's duplicate, which is none of those `taken`. */
+export function copyName(name: string, taken: readonly string[]): string {
+  const original = name.replace(/, copy( \d+)?$/, '');
+  return firstFree((n) => fitted(original, n > 1 ? `copy ${n}` : 'copy'), new Set(taken));
+}
+
+/**
+ * Names for matches that are added together, in order of play. A camera's file name says nothing, so
+ * such a match is numbered within its day, after those of that day that are `taken`.
+ */
+export function matchNames(
+  matches: readonly { readonly fileName: string; readonly day: string }[],
+  taken: readonly string[],
+): string[] {
+  const used = new Set(taken);
+  return matches.map(({ fileName, day }) => {
+    const name = firstFree(
+      (n) =>
+        isNamedByCamera(fileName)
+          ? `Match ${n}, ${day}`
+          : defaultName(fileName, n > 1 ? `${day} (${n})` : day),
+      used,
+    );
+    used.add(name);
+    return name;
+  });
 }

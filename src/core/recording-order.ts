@@ -14,15 +14,20 @@ const CAMERA_NAME =
 const compare = (a: string | number, b: string | number): number => Number(a > b) - Number(a < b);
 
 /** Sorts "part 9" before "part 10". Hermes lacks the numeric option of `localeCompare`. */
-const numericName = ({ name }: SourceFile): string =>
+export const inNumberOrder = (name: string): string =>
   name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(20, '0'));
+
+const numericName = ({ name }: SourceFile): string => inNumberOrder(name);
+
+export const isNamedByCamera = (name: string): boolean =>
+  GOPRO_NAME.test(name) || CAMERA_NAME.test(name);
 
 const allSame = (values: readonly string[]): boolean => new Set(values).size === 1;
 
 const allKnown = <T>(values: readonly (T | null)[]): T[] | null =>
   values.includes(null) ? null : (values as T[]);
 
-function goProChapter({ name }: SourceFile): { recording: string; chapter: string } | null {
+export function goProChapter({ name }: SourceFile): { recording: string; chapter: string } | null {
   const [, chapter = '00', recording] = GOPRO_NAME.exec(name) ?? [];
   return recording ? { recording, chapter } : null;
 }

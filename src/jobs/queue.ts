@@ -14,7 +14,7 @@ import type { Progress } from './progress';
 export { isUnfinished, type UnfinishedJob } from './job';
 
 interface Entry {
-  readonly order: JobOrder;
+  order: JobOrder;
   readonly work: Work<unknown>;
   job: Job;
   /** The attempt in progress, from its start until its result is kept or it has tidied up. */
@@ -66,6 +66,7 @@ export class JobQueue<Results extends Record<JobKind, unknown>> {
     const entry = this.entryOf(id);
     if (!entry) return;
     this.entries = this.entries.filter((other) => other !== entry);
+    this.publish();
     if (isUnfinished(entry.job)) {
       entry.attempt?.stop.abort();
       const left = entry.attempt?.ended ?? entry.work.abandon({ phase: 'cancelled' });
@@ -102,6 +103,14 @@ export class JobQueue<Results extends Record<JobKind, unknown>> {
     const at = this.entries.findIndex(({ order }) => order.id === beforeId);
     this.entries.splice(Math.max(0, at), 0, entry);
     this.advance();
+  }
+
+  rename(ownerId: string, name: string): void {
+    for (const entry of this.entries.filter(({ order }) => order.owner.id === ownerId)) {
+      entry.order = { ...entry.order, name };
+      entry.job = { ...entry.job, name };
+    }
+    this.publish();
   }
 
   /** In the background no job begins. The running one stops if it is resumable, and else goes on. */
@@ -155,6 +164,10 @@ export class JobQueue<Results extends Record<JobKind, unknown>> {
       if (makesWay) this.stop(entry, 'waiting');
     }
     if (next && !next.attempt && !this.working.size) this.begin(next);
+    this.publish();
+  }
+
+  private publish(): void {
     this.onChange(this.entries.map(({ job }) => job as AnyJob<Results>));
   }
 
@@ -171,14 +184,14 @@ export class JobQueue<Results extends Record<JobKind, unknown>> {
   }
 
   private async run(entry: Entry, signal: AbortSignal): Promise<void> {
-    const { order, work } = entry;
+    const { work } = entry;
     const startedAt = Date.now() - (entry.job as UnfinishedJob).elapsedMs;
     const onProgress = (progress: Progress): void => {
       if (signal.aborted) return;
       if (progress.share > entry.furthest) entry.interruptions = 0;
       entry.furthest = Math.max(entry.furthest, progress.share);
       this.change(entry, { progress, elapsedMs: Date.now() - startedAt });
-      this.advance();
+      this.publish();
     };
     try {
       // The work may report at once, which must find its attempt in place.
@@ -190,7 +203,7 @@ export class JobQueue<Results extends Record<JobKind, unknown>> {
       const result = (await work.deliver?.(made)) ?? made;
       // What has been handed to the user can no longer be taken back.
       await work.keep(result);
-      entry.job = { ...order, phase: 'done', result };
+      entry.job = { ...entry.order, phase: 'done', result };
     } catch (error) {
       if (!this.entries.includes(entry)) await work.abandon({ phase: 'cancelled' });
       else if (!signal.aborted) await this.failOrRetry(entry, error);

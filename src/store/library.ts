@@ -5,12 +5,19 @@ import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '../core/setting
 import type { Sources } from '../core/source';
 import type { Span } from '../core/span';
 import { throwWorded } from './failures';
+import { changesOfJobs, type JobRow } from './jobs';
 import { changesOf, projectOf, type Row } from './project-rows';
 import { migrate } from './schema';
 import { runAll, upsert, type Sql, type Statement } from './sql';
 import { takingTurns } from './turns';
 
-export type ProjectSummary = Pick<Project, 'id' | 'name' | 'sources' | 'simulated' | 'updatedAt'>;
+export type ProjectSummary = Pick<
+  Project,
+  'id' | 'name' | 'sources' | 'simulated' | 'analysing' | 'createdAt' | 'updatedAt'
+>;
+
+/** Enough for the open project, one being analysed, and a few that are only being read. */
+const REMEMBERED_PROJECTS = 4;
 
 /** What an analysis leaves beside the clips. */
 export interface StoredAnalysis {
@@ -42,8 +49,9 @@ export interface ExportRecord {
 /** Everything the app stores but the feature cache. Calls take effect in the order they are made. */
 export class Library {
   private readonly nextTurn = takingTurns();
-  /** The project last read or written, as it is in the database. */
-  private stored: Project | undefined;
+  /** The projects last read or written, as they are in the database. The latest is last. */
+  private readonly stored = new Map<string, Project>();
+  private storedJobs: readonly JobRow[] = [];
 
   private constructor(private readonly sql: Sql) {}
 
@@ -53,14 +61,15 @@ export class Library {
   }
 
   async listProjects(): Promise<ProjectSummary[]> {
-    type Stored = Omit<ProjectSummary, 'sources' | 'simulated'> & Row;
+    type Stored = Omit<ProjectSummary, 'sources' | 'simulated' | 'analysing'> & Row;
     const rows = await this.read<Stored>(
-      'SELECT id, name, sources, simulated, updatedAt FROM projects ORDER BY updatedAt DESC',
+      'SELECT id, name, sources, simulated, analysing, createdAt, updatedAt FROM projects ORDER BY updatedAt DESC',
     );
     return rows.map((row) => ({
       ...row,
       sources: JSON.parse(String(row.sources)) as Sources,
       simulated: row.simulated === 1,
+      analysing: row.analysing === 1,
     }));
   }
 
@@ -73,24 +82,27 @@ export class Library {
         ]),
       ]);
       if (!row) throw new ReelError('invalid', { id: 'projectDeleted' });
-      this.stored = projectOf(row, clips);
-      return this.stored;
+      return this.remember(projectOf(row, clips));
     });
   }
 
   /** Writes what differs from the stored version, in one transaction. */
   saveProject(project: Project): Promise<void> {
     return this.inTurn(async () => {
-      const stored = this.stored?.id === project.id ? this.stored : undefined;
-      await runAll(this.sql, changesOf(stored, project));
-      this.stored = project;
+      await runAll(this.sql, changesOf(this.stored.get(project.id), project));
+      this.remember(project);
     });
+  }
+
+  /** Stores new projects: all of them, or none. */
+  addProjects(projects: readonly Project[]): Promise<void> {
+    return this.write(projects.flatMap((project) => changesOf(undefined, project)));
   }
 
   deleteProject(id: string): Promise<void> {
     return this.inTurn(async () => {
       await this.sql.run('DELETE FROM projects WHERE id = ?', [id]);
-      this.stored = undefined;
+      this.stored.delete(id);
     });
   }
 
@@ -127,6 +139,19 @@ export class Library {
     );
   }
 
+  /** In the queue's order. */
+  loadJobs(): Promise<JobRow[]> {
+    return this.read<JobRow>('SELECT id, json FROM jobs ORDER BY position');
+  }
+
+  /** Replaces the whole queue. */
+  saveJobs(rows: readonly JobRow[]): Promise<void> {
+    return this.inTurn(async () => {
+      await runAll(this.sql, changesOfJobs(this.storedJobs, rows));
+      this.storedJobs = rows;
+    });
+  }
+
   async loadSettings(): Promise<Settings> {
     const [row] = await this.read<{ json: string }>('SELECT json FROM settings');
     try {
@@ -139,6 +164,14 @@ export class Library {
 
   saveSettings(settings: Settings): Promise<void> {
     return this.write(upsert('settings', [{ id: 1, json: JSON.stringify(settings) }]));
+  }
+
+  private remember(project: Project): Project {
+    this.stored.delete(project.id);
+    this.stored.set(project.id, project);
+    const [oldest = ''] = this.stored.keys();
+    if (this.stored.size > REMEMBERED_PROJECTS) this.stored.delete(oldest);
+    return project;
   }
 
   private async readExports(condition: string, ...params: string[]): Promise<ExportRecord[]> {

@@ -11,8 +11,10 @@ import {
 import { join } from 'node:path';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { saveProjectFile } from '../../src/app/screens/export/documents';
+import { loadCard } from '../../src/app/state/cards';
 import { currentProject, edit, useOpenProject } from '../../src/app/state/project';
-import { importProject, listProjects } from '../../src/app/state/projects';
+import { importProject } from '../../src/app/state/projects';
+import { listProjects } from '../../src/app/state/stored-projects';
 import type { Project } from '../../src/core/project';
 import { plainClip } from '../../src/core/timeline/edits';
 import { commandIn } from '../support/cli';
@@ -59,7 +61,8 @@ describe('project files', () => {
     expect(await openInApp(ONE)).toMatchObject({ name: 'one', sources: [{ uri: '' }] });
     expect(useOpenProject.getState().analysis?.curve).toHaveLength(600);
     expect((await openInApp(TWO)).name).toMatch(/^Quarter-final/);
-    expect(await listProjects()).toMatchObject([{ status: 'review' }, { status: 'review' }]);
+    const cards = await Promise.all((await listProjects()).map(({ id }) => loadCard(id)));
+    expect(cards).toMatchObject([{ status: 'review' }, { status: 'review' }]);
   });
 
   it('from the app are exported, with the recording given, or beside them under any name', async () => {

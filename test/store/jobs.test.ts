@@ -3,9 +3,9 @@ import { attach, platform, settled } from './platform';
 import { afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { cancelAnalysis, startAnalysis } from '../../src/app/state/analysis-job';
 import { startExport } from '../../src/app/state/export-job';
-import { jobOf, jobQueue, queue, superviseJobs } from '../../src/app/state/jobs';
+import { jobOf, jobQueue, superviseJobs } from '../../src/app/state/jobs';
 import { closeProject, currentProject, edit, openProject } from '../../src/app/state/project';
-import { deleteProject, listProjects, renameProject } from '../../src/app/state/projects';
+import { deleteProject, renameProject } from '../../src/app/state/projects';
 import { library, useSaving } from '../../src/app/state/saving';
 import { unanalysedSpans } from '../../src/core/analysed';
 import { ReelError } from '../../src/core/errors';
@@ -47,7 +47,10 @@ beforeAll(superviseJobs);
 
 beforeEach(async () => {
   calls = [];
-  platform.find.mockImplementation(held(FINDINGS));
+  // Looks at a part of the match find nothing.
+  platform.find.mockImplementation(async ({ stepCount }: { stepCount: number }) =>
+    stepCount < 6000 ? { ...FINDINGS, rallies: [] } : held(FINDINGS)(),
+  );
   platform.export.mockImplementation(held({ durationMs: 15_000, bytes: 9, notFastBecause: null }));
   platform.discard.mockClear();
   sql = await attach();
@@ -138,7 +141,7 @@ describe('an analysis', () => {
     finder.resolve();
     await deleting;
     await settled();
-    expect((await listProjects()).map(({ id }) => id)).toEqual(['b', 'c']);
+    expect((await library().listProjects()).map(({ id }) => id)).toEqual(['b', 'c']);
   });
 
   it('pauses in the background, and keeps its place', async () => {
@@ -194,7 +197,7 @@ describe('an export', () => {
     await exportOpen();
     await openProject('c');
     await exportOpen();
-    queue.remove('c', 'export');
+    jobQueue.remove(jobOf('c', 'export')!.id);
     (await call(0)).resolve();
     await until('b', 'export', 'done');
 

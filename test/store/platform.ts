@@ -12,6 +12,13 @@ const stand = vi.hoisted(() => ({
   holds: 0,
   setForeground: (_foreground: boolean): void => undefined,
   find: vi.fn(),
+  extractFrames: vi.fn(async (_uri: string, _steps: { firstStep: number; stepCount: number }) => ({
+    picture: new Uint8Array(),
+    sound: null,
+    damaged: [],
+  })),
+  access: vi.fn(async (_uri: string) => 'ready'),
+  unlock: vi.fn(),
   export: vi.fn(),
   chooseTarget: vi.fn(async (name: string) => ({ uri: `target:${name}`, name })),
   discard: vi.fn(),
@@ -24,7 +31,7 @@ vi.mock('../../src/app/platform/engine', () => ({
   engine: {
     concurrency: 1,
     probe: async () => sourceFile(),
-    extractFrames: async () => ({ picture: new Uint8Array(), sound: null, damaged: [] }),
+    extractFrames: stand.extractFrames,
     export: stand.export,
   },
 }));
@@ -46,7 +53,7 @@ vi.mock('../../src/app/platform/installation', () => ({
   installation: { keepData: () => undefined, warnOnClose: () => () => undefined },
 }));
 vi.mock('../../src/app/platform/recordings', () => ({
-  recordings: { access: async () => 'ready', release: async () => undefined },
+  recordings: { access: stand.access, unlock: stand.unlock, release: async () => undefined },
 }));
 vi.mock('../../src/app/platform/outputs', () => ({
   outputs: {

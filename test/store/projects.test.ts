@@ -3,6 +3,7 @@ import { attach, settled } from './platform';
 
 import { readFileSync } from 'node:fs';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
+import { loadCard } from '../../src/app/state/cards';
 import { newExportRecord, noteReplacedReels, saveExportRecord } from '../../src/app/state/exports';
 import { startJournal } from '../../src/app/state/journal';
 import { useToast } from '../../src/app/state/notices';
@@ -17,10 +18,11 @@ import {
   useOpenProject,
   type Edit,
 } from '../../src/app/state/project';
-import { deleteProject, listProjects, renameProject } from '../../src/app/state/projects';
+import { deleteProject, renameProject } from '../../src/app/state/projects';
 import { library, retrySaving, useSaving } from '../../src/app/state/saving';
 import { changeSettings, useSettings } from '../../src/app/state/settings';
 import { relink } from '../../src/app/state/sources';
+import { listProjects } from '../../src/app/state/stored-projects';
 import { applyFindings, whyAnalyseAgain } from '../../src/core/analysed';
 import type { Project } from '../../src/core/project';
 import { changeScore } from '../../src/core/score/edits';
@@ -54,7 +56,10 @@ afterEach(async () => {
 });
 
 const stored = async (id: string): Promise<Project> => (await Library.open(sql)).loadProject(id);
-const card = async (id = 'a') => (await listProjects()).find((project) => project.id === id)!;
+const card = async (id = 'a') => ({
+  ...(await listProjects()).find((project) => project.id === id)!,
+  ...(await loadCard(id)),
+});
 
 /** Too large for the room that is left in the database's pages. */
 const largeEdit: Edit = (project) =>

@@ -31,6 +31,8 @@ export interface Recordings {
   sample(): Promise<PickedRecording>;
   /** Asks the user nothing, and never rejects. The other calls need a `ready` answer first. */
   access(uri: string): Promise<Access>;
+  /** Whether `unlock` can ask for this file at all. If not, it must be picked again. */
+  canUnlock?(uri: string): boolean;
   /** Asks the user for a locked file, in answer to a tap. Still `locked` if it must be picked again. */
   unlock(uri: string): Promise<Access>;
   /** What a video player takes as its source. */

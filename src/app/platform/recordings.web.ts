@@ -12,6 +12,9 @@ import type { Access, PickedRecording, Recordings } from './contract';
 
 const EXTENSIONS = ['.mp4', '.mov', '.m4v', '.mkv', '.webm', '.mts', '.m2ts', '.ts'];
 
+/** Begins the address of a file that came without a handle. */
+const LOOSE = 'file';
+
 const playing = new Map<string, string>();
 
 function stopPlaying(uri: string): void {
@@ -21,7 +24,7 @@ function stopPlaying(uri: string): void {
 
 async function pickLoose(multiple: boolean): Promise<PickedRecording[]> {
   return (await chooseFiles(['video/*', ...EXTENSIONS].join(), multiple)).map((file) => {
-    const uri = newKey('file');
+    const uri = newKey(LOOSE);
     looseFiles.set(uri, file);
     return { uri, name: file.name, copied: false };
   });
@@ -63,6 +66,8 @@ export const recordings: Recordings = {
   sample: async () => ({ ...SAMPLE, copied: false }),
 
   access,
+
+  canUnlock: (uri) => !uri.startsWith(`${LOOSE}:`),
 
   async unlock(uri) {
     // The browser refuses to ask once the tap that led here is too long ago.

@@ -4,12 +4,14 @@ import { useStore } from 'zustand';
 import type { Sources } from '../../core/source';
 import type { Span } from '../../core/span';
 import { engine } from '../platform/engine';
+import { followPlayback } from '../state/playback';
 import { FrameIndex } from './frame-index';
 import { Player, type PlayerState } from './player';
 
 /** A player of the whole match, or of `spans` alone. It holds no decoder until a view shows it. */
 export function usePlayer(sources: Sources, spans?: readonly Span[]): Player {
   const player = useMemo(() => new Player(sources, new FrameIndex(sources, engine)), [sources]);
+  useEffect(() => followPlayback(player.store), [player]);
   useEffect(() => {
     if (spans) player.setSpans(spans);
   }, [player, spans]);

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { MatchFeatures } from '../../core/detection/types';
 import type { Project } from '../../core/project';
+import { intersect, union, type Span } from '../../core/span';
 import { playableSpans } from '../../core/timeline/range';
 import { gatherFeatures } from '../../jobs/features';
 import { withUnchangedSources } from '../../jobs/unchanged-sources';
@@ -10,13 +11,29 @@ import { featureStore } from '../platform/feature-store';
 import { explain } from './notices';
 import { currentProject } from './project';
 
+/** How much footage on either side of a clip the work on its features may look at. */
+const AROUND_CLIP_MS = 15_000;
+
+/** Footage that has no clip and has not been analysed is left out: reading it is the queue's work. */
+function wantedSpans(project: Project): Span[] {
+  if (!project.analysed && !project.analysing) return playableSpans(project);
+  const known = union([
+    ...(project.analysed?.spans ?? []),
+    ...project.clips.map(({ rawStartMs, rawEndMs }) => ({
+      startMs: rawStartMs - AROUND_CLIP_MS,
+      endMs: rawEndMs + AROUND_CLIP_MS,
+    })),
+  ]);
+  return playableSpans(project).flatMap((span) => known.flatMap((it) => intersect(it, span) ?? []));
+}
+
 /** Quick from the cache. Where that has been cleared, it takes as long as an analysis. */
 export async function loadFeatures(project: Project, control?: Control): Promise<MatchFeatures> {
   const { sources } = project;
   const { features } = await withUnchangedSources(
     sources,
     { engine, cache: featureStore },
-    (tools) => gatherFeatures(sources, playableSpans(project), tools, control),
+    (tools) => gatherFeatures(sources, wantedSpans(project), tools, control),
   );
   return features;
 }

@@ -1,13 +1,14 @@
 import { create } from 'zustand';
 import type { Project } from '../../core/project';
-import { showsScoreboard, standingsOf } from '../../core/score/board';
-import { makeCut, type Cut } from '../../core/timeline/cut';
+import type { Cut } from '../../core/timeline/cut';
 import type { StoredAnalysis } from '../../store/library';
 import { describeEdit } from './describe-edit';
-import { newId } from './ids';
 import { dismissToast, notify, notifyError, useToast } from './notices';
 import { setReelShape } from './reel';
-import { inTurn, readAnalysis, readProject, storeAnalysis, storeProject } from './stored-projects';
+import { cutFor, revised } from './revision';
+import { inTurn, readAnalysis, readProject, storeProject } from './stored-projects';
+
+export { cutFor };
 
 export type Edit = (project: Project) => Project;
 
@@ -103,15 +104,6 @@ export function useProject(select = (project: Project): unknown => project): unk
   return useOpenProject((state) => select(required(state.project)));
 }
 
-const cuts = new WeakMap<Project, Cut>();
-
-/** `makeCut`, worked out once for each version of a project. */
-export function cutFor(project: Project): Cut {
-  const cut = cuts.get(project) ?? makeCut(project);
-  cuts.set(project, cut);
-  return cut;
-}
-
 export const useCut = (): Cut => useProject(cutFor);
 export const clipCountOf = ({ segments }: Cut): number =>
   new Set(segments.flatMap(({ clipIds }) => clipIds)).size;
@@ -125,29 +117,6 @@ function commit(project: Project, history: Partial<Pick<OpenProject, 'past' | 'f
   setState({ ...history, project, beforeDrag: null, field: null });
   void storeProject(project);
 }
-
-const timesOf = (project: Project): string =>
-  cutFor(project)
-    .segments.map(({ startMs, endMs }) => `${startMs}-${endMs}`)
-    .join();
-
-const boardOf = (project: Project): string | null =>
-  showsScoreboard(project)
-    ? JSON.stringify([project.score.teams, project.score.colours, standingsOf(project)])
-    : null;
-
-const framingOf = ({ clips }: Project): string =>
-  JSON.stringify(
-    clips
-      .filter(({ aim, spotlights }) => aim || spotlights.length)
-      .map(({ id, aim, spotlights }) => [id, aim, spotlights]),
-  );
-
-const makeSameReel = (a: Project, b: Project): boolean =>
-  timesOf(a) === timesOf(b) && boardOf(a) === boardOf(b) && framingOf(a) === framingOf(b);
-
-const revised = (before: Project, after: Project): Project =>
-  makeSameReel(before, after) ? after : { ...after, revision: newId() };
 
 const stepTo = (project: Project, name?: string): Step => ({
   project,
@@ -304,17 +273,3 @@ export function redo(): void {
 }
 
 export const isDraft = ({ analysed, clips }: Project): boolean => !analysed && !clips.length;
-
-/** Stores an analysis, and applies `change` to the latest version of its project, open or not. */
-export const takeAnalysis = (id: string, analysis: StoredAnalysis, change: Edit): Promise<void> =>
-  inTurn(async () => {
-    if (isOpen(id)) endDrag();
-    const before = isOpen(id) ? currentProject() : await readProject(id);
-    const after = change(before);
-    void storeAnalysis(id, analysis);
-    if (!isOpen(id)) return storeProject({ ...revised(before, after), updatedAt: Date.now() });
-    setState({ analysis });
-    commitStep(before, after, 'the last analysis');
-    // Undoing the first analysis would only empty Review.
-    if (isDraft(before)) setState({ past: [] });
-  });

@@ -1,22 +1,23 @@
 import { readProjectFile } from '../../core/formats/project-file';
 import { createProject, type Project } from '../../core/project';
+import { copyName } from '../../core/project-name';
 import type { Sources } from '../../core/source';
 import { tagsIn } from '../../core/timeline/annotations';
 import { openSources } from '../../jobs/sources';
 import type { ProjectSummary, StoredAnalysis } from '../../store/library';
-import type { Access, FileKind } from '../platform/contract';
+import type { FileKind } from '../platform/contract';
 import { engine } from '../platform/engine';
 import { installation } from '../platform/installation';
 import { outputs } from '../platform/outputs';
 import { recordings } from '../platform/recordings';
-import { listCards, type Card } from './cards';
+import { queueAnalysis } from './analysis-job';
 import { newId } from './ids';
 import { jobQueue } from './jobs';
 import { closeProject, currentProject, isOpen, recordFor, showProject, type Edit } from './project';
 import { library } from './saving';
 import { useSettings } from './settings';
-import { accessToAll, releaseUnused, relink } from './sources';
-import { eraseProject, readAnalysis, readProject } from './stored-projects';
+import { releaseUnused, relink } from './sources';
+import { eraseProject, listProjects, readAnalysis, readProject } from './stored-projects';
 import { rememberTags } from './tags';
 
 export const PROJECT_FILE: FileKind = {
@@ -24,15 +25,6 @@ export const PROJECT_FILE: FileKind = {
   extension: 'json',
   mimeType: 'application/json',
 };
-
-export type ListedProject = Card & { readonly access: Access };
-
-export async function listProjects(): Promise<ListedProject[]> {
-  const cards = await listCards();
-  return Promise.all(
-    cards.map(async (card) => ({ ...card, access: await accessToAll(card.sources) })),
-  );
-}
 
 async function store(project: Project, analysis: StoredAnalysis | null): Promise<void> {
   await library().saveProject(project);
@@ -63,6 +55,20 @@ export function startProject(name: string, sources: Sources, simulated = false):
   return add(createProject(start, useSettings.getState()), null);
 }
 
+/** Stores a project for each match, and queues their analyses in this order. None is opened. */
+export async function analyseMatches(
+  matches: readonly Pick<Project, 'name' | 'sources'>[],
+): Promise<void> {
+  const [now, settings] = [Date.now(), useSettings.getState()];
+  const projects = matches.map(({ name, sources }) => ({
+    ...createProject({ id: newId(), name: name.trim(), sources, now }, settings),
+    analysing: true,
+  }));
+  await library().addProjects(projects);
+  installation.keepData();
+  for (const project of projects) queueAnalysis(project);
+}
+
 export async function startSample(): Promise<void> {
   const sources = await openSources(engine, [await recordings.sample()]);
   await startProject('Sample match', sources, true);
@@ -82,8 +88,16 @@ export async function importProject(): Promise<boolean> {
   return true;
 }
 
-export const renameProject = (id: string, name: string): Promise<void> =>
-  recordFor(id, { name, updatedAt: Date.now() });
+export async function renameProject(id: string, name: string): Promise<void> {
+  await recordFor(id, { name, updatedAt: Date.now() });
+  jobQueue.rename(id, name);
+}
+
+/** Stores a copy of a project with all its edits. The recording itself is not copied. */
+export async function duplicateProject(id: string): Promise<Project> {
+  const taken = (await listProjects()).map(({ name }) => name);
+  return copyProject(id, (project) => ({ ...project, name: copyName(project.name, taken) }));
+}
 
 /** Removes the app's own data. The recording is the user's, and stays. */
 export async function deleteProject({ id, sources }: ProjectSummary): Promise<void> {

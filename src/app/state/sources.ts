@@ -1,20 +1,21 @@
 import { ReelError } from '../../core/errors';
 import { formatBytes } from '../../core/format';
-import { isSameRecording, type SourceFile, type Sources } from '../../core/source';
+import { isSameRecording, type SourceFile } from '../../core/source';
 import { isSwapped } from '../../jobs/unchanged-sources';
 import type { Access, PickedRecording } from '../platform/contract';
 import { engine } from '../platform/engine';
 import { recordings } from '../platform/recordings';
 import { notify } from './notices';
-import { currentProject, record } from './project';
+import { currentProject, recordFor } from './project';
 import { library } from './saving';
+import { readProject } from './stored-projects';
 
 /** The files of a project that came from a project file have no address until they are relinked. */
 const accessTo = async ({ uri }: SourceFile): Promise<Access> =>
   uri ? recordings.access(uri) : 'locked';
 
 /** The worst of a match's files. */
-export async function accessToAll(sources: Sources): Promise<Access> {
+export async function accessToAll(sources: readonly SourceFile[]): Promise<Access> {
   const all = await Promise.all(sources.map(accessTo));
   return all.find((one) => one === 'missing') ?? all.find((one) => one === 'locked') ?? 'ready';
 }
@@ -27,7 +28,7 @@ export async function verify(file: SourceFile): Promise<Access> {
 }
 
 /** One after the other, since each may put a question to the user. */
-export async function unlockAll(sources: Sources): Promise<void> {
+export async function unlockAll(sources: readonly SourceFile[]): Promise<void> {
   for (const file of sources) {
     if (file.uri && (await accessTo(file)) === 'locked') await recordings.unlock(file.uri);
   }
@@ -45,10 +46,13 @@ export async function releaseUnused(files: readonly { uri: string }[]): Promise<
   }
 }
 
-async function relinkOne({ uri, name, copied }: PickedRecording): Promise<void> {
+async function relinkOne(picked: PickedRecording, projectIds: readonly string[]): Promise<void> {
+  const { uri, name, copied } = picked;
   const found = await engine.probe(uri);
-  const { sources } = currentProject();
-  if (!sources.some((file) => isSameRecording(file, found))) {
+  const owners = (await library().listProjects()).filter(({ sources }) =>
+    sources.some((file) => isSameRecording(file, found)),
+  );
+  if (!owners.some(({ id }) => projectIds.includes(id))) {
     throw new ReelError('invalid', { id: 'notProjectsRecording', name });
   }
   // The stored modified time stays: it is part of the key to the cached analysis.
@@ -56,16 +60,25 @@ async function relinkOne({ uri, name, copied }: PickedRecording): Promise<void> 
   const { hasSound, notes } = found;
   const linked = (file: SourceFile): SourceFile =>
     isSameRecording(file, found) ? { ...file, uri, name, hasSound, notes } : file;
-  const [first, ...rest] = sources;
-  record({ sources: [linked(first), ...rest.map(linked)] });
+  for (const { id, sources } of owners) {
+    // Duplicates, and the matches of one long recording, have lost the same file.
+    if (!projectIds.includes(id) && (await accessToAll(sources)) === 'ready') continue;
+    const [first, ...rest] = (await readProject(id)).sources;
+    await recordFor(id, { sources: [linked(first), ...rest.map(linked)] });
+  }
   if (copied) notify(describeCopy(found.size));
 }
 
-/** Puts each picked file in the place of the open project's file that has the same content. */
-export async function relink(picked: readonly PickedRecording[]): Promise<void> {
-  const before = currentProject().sources;
+/** Puts each picked file in the place of the file with the same content in the given projects. */
+export async function relink(
+  picked: readonly PickedRecording[],
+  projectIds: readonly string[] = [currentProject().id],
+): Promise<void> {
+  const before = (await library().listProjects()).flatMap(({ sources }) => sources);
   const refusals: unknown[] = [];
-  for (const file of picked) await relinkOne(file).catch((error) => refusals.push(error));
+  for (const file of picked) {
+    await relinkOne(file, projectIds).catch((error: unknown) => refusals.push(error));
+  }
   await releaseUnused([...before, ...picked]);
   if (refusals.length) throw refusals[0];
 }

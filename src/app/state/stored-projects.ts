@@ -1,5 +1,6 @@
+import { create } from 'zustand';
 import type { Project } from '../../core/project';
-import type { StoredAnalysis } from '../../store/library';
+import type { ProjectSummary, StoredAnalysis } from '../../store/library';
 import { takingTurns } from '../../store/turns';
 import { forgetFailures, library, save } from './saving';
 
@@ -14,12 +15,16 @@ const analyses = new Map<string, StoredAnalysis>();
 /** For work that reads a project and then acts on it, so that no other such work comes between. */
 export const inTurn = takingTurns();
 
+/** How often each project has been stored since the start, so that its card knows when to read again. */
+export const useProjectChanges = create<Readonly<Record<string, number>>>(() => ({}));
+
 /** The latest version of each project that the database does not have yet. */
 export const unsavedProjects = (): Project[] => [...projects.values()];
 
 export function storeProject(project: Project): Promise<void> {
   const { id } = project;
   projects.set(id, project);
+  useProjectChanges.setState((counts) => ({ [id]: (counts[id] ?? 0) + 1 }));
   return save(id, async (library) => {
     await library.saveProject(project);
     if (projects.get(id) === project) projects.delete(id);
@@ -33,6 +38,10 @@ export function storeAnalysis(id: string, analysis: StoredAnalysis): Promise<voi
     if (analyses.get(id) === analysis) analyses.delete(id);
   });
 }
+
+/** It reads no clips, so it is quick however many there are. */
+export const listProjects = async (): Promise<ProjectSummary[]> =>
+  (await library().listProjects()).map((summary) => projects.get(summary.id) ?? summary);
 
 export const readProject = async (id: string): Promise<Project> =>
   projects.get(id) ?? library().loadProject(id);

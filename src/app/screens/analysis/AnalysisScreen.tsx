@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { hasCode } from '../../../core/errors';
 import { countOf } from '../../../core/format';
 import { filmingAdvice } from '../../../core/messages/quality';
@@ -12,9 +14,10 @@ import { Notice } from '../../components/Notice';
 import { Poster } from '../../components/Poster';
 import { ProjectScreen } from '../../components/Screen';
 import { startAt, useRoutes } from '../../routes';
-import { cancelAnalysis, startAnalysis } from '../../state/analysis-job';
+import { cancelAnalysis, hasNothingToTell, startAnalysis } from '../../state/analysis-job';
 import { useProject } from '../../state/project';
-import { useShownJob } from '../../use-shown-job';
+import { SPACE } from '../../theme';
+import { useJobShownFor } from '../../use-shown-job';
 import { Stages } from './Stages';
 
 const LISTED_STRETCHES = 5;
@@ -30,7 +33,11 @@ function describeDamage(damaged: readonly Span[]): string {
 
 export function AnalysisScreen(): ReactNode {
   const navigation = useRoutes();
-  const job = useShownJob('analysis');
+  const job = useJobShownFor(
+    useProject(({ id }) => id),
+    'analysis',
+  );
+  const hasClips = useProject(({ clips }) => clips.length > 0);
 
   // It was cancelled, or a browser's Forward button has led here.
   const isGone = !job;
@@ -44,7 +51,12 @@ export function AnalysisScreen(): ReactNode {
     return (
       <ProjectScreen
         title="Analysis"
-        footer={<Button kind="primary" label="Try again" onPress={startAnalysis} />}
+        footer={
+          <>
+            {hasClips && <Button label="Review the rallies so far" onPress={review} />}
+            <Button kind="primary" label="Try again" onPress={startAnalysis} />
+          </>
+        }
       >
         <Poster
           drawing={null}
@@ -58,30 +70,43 @@ export function AnalysisScreen(): ReactNode {
   }
 
   return (
-    <ProjectScreen title="Analysis" footer={<Button label="Cancel" onPress={cancelAnalysis} />}>
+    <ProjectScreen title="Analysis" footer={<WayOn />}>
       <Stages job={job} />
     </ProjectScreen>
+  );
+}
+
+/** Both buttons are there from the start, so that neither moves under a finger. */
+function WayOn(): ReactElement {
+  const count = useProject(({ clips }) => clips.filter(({ kept }) => kept).length);
+  return (
+    <View style={styles.buttons}>
+      <Button label="Cancel" onPress={cancelAnalysis} />
+      <Button
+        kind="primary"
+        label={count ? `Review ${countOf(count, 'rally', 'rallies')} now` : 'No rallies yet'}
+        disabled={!count}
+        style={styles.main}
+        onPress={review}
+      />
+    </View>
   );
 }
 
 const review = (): void => startAt('Review');
 
 /** Goes straight on to Review, unless there is something to tell first. */
-function Found({
-  rallies,
-  quality,
-  damaged,
-  cacheProblem,
-}: Omit<Analysis, 'features'>): ReactElement {
+function Found(result: Omit<Analysis, 'features'>): ReactElement {
+  const { rallies, quality, damaged, cacheProblem } = result;
   const navigation = useRoutes();
   const hasCourt = useProject((project) => project.court !== null);
   const found = rallies.filter((rally) => rally.kept).length;
   const possible = rallies.length - found;
 
-  const nothingToTell = found > 0 && !damaged.length && cacheProblem === null;
+  const goesOn = useIsFocused() && hasNothingToTell(result);
   useEffect(() => {
-    if (nothingToTell) review();
-  }, [nothingToTell]);
+    if (goesOn) review();
+  }, [goesOn]);
 
   const warnings = (
     <>
@@ -159,3 +184,8 @@ function Found({
     </ProjectScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: SPACE.s },
+  main: { flex: 1 },
+});

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatTime } from '../../../core/time';
 import type { UnfinishedJob } from '../../../jobs/job';
 import { Serve } from '../../components/Court';
+import { JobHold } from '../../components/JobHold';
 import { Poster } from '../../components/Poster';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Caption, Text } from '../../components/Text';
@@ -41,8 +42,9 @@ export function Stages({ job }: { readonly job: UnfinishedJob }): ReactElement {
     <Poster
       drawing={<Serve share={share} />}
       title={TITLES[phase]}
-      message="It goes on while you work on other things. If the app is closed, it carries on later from where it got to."
+      message="You can review the first rallies while the rest arrive, or leave this screen. If the app is closed, it carries on later."
     >
+      <JobHold job={job} />
       <View style={styles.stages}>
         {stages.map((stage) => (
           <View key={stage.label} style={styles.stage}>

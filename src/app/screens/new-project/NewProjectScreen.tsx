@@ -1,14 +1,14 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatBytes } from '../../../core/format';
-import { wordIfAny } from '../../../core/messages';
+import { countOf } from '../../../core/format';
 import { projectNameSchema } from '../../../core/project';
-import { durationOf, type SourceFile, type Sources } from '../../../core/source';
+import { defaultName } from '../../../core/project-name';
+import { groupRecordings } from '../../../core/recording-groups';
+import { durationOf } from '../../../core/source';
 import { formatTime } from '../../../core/time';
-import { gameRangeProblem } from '../../../core/timeline/range';
 import { Button, IconButton } from '../../components/Button';
+import { Choice } from '../../components/Chip';
 import { CameraSpot } from '../../components/Court';
 import { Field } from '../../components/Field';
 import { LeaveGuard } from '../../components/LeaveGuard';
@@ -16,62 +16,67 @@ import { Notice } from '../../components/Notice';
 import { PickButtons } from '../../components/PickButtons';
 import { Poster } from '../../components/Poster';
 import { RecordingNotes } from '../../components/RecordingNotes';
-import { Row, Section } from '../../components/Row';
+import { Section } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Caption } from '../../components/Text';
-import { formatDay } from '../../dates';
 import type { RecordingPlace } from '../../platform/contract';
 import { startAt } from '../../routes';
 import { explain } from '../../state/notices';
-import { startProject } from '../../state/projects';
+import { analyseMatches, startProject } from '../../state/projects';
 import { describeCopy } from '../../state/sources';
+import { listProjects } from '../../state/stored-projects';
 import { useAction } from '../../use-action';
-import { defaultName } from '../../../core/project-name';
+import { useLoaded } from '../../use-loaded';
+import { SampleButton } from '../projects/SampleButton';
+import { FileRow } from './FileRow';
+import { MatchList } from './MatchList';
+import { dayOf, matchProblem, planMatches, type Choices } from './plan-matches';
 import { useParts } from './use-parts';
 
-const describe = ({ durationMs, width, height, fps, size, hasSound }: SourceFile): string =>
-  [
-    formatTime(durationMs),
-    `${width} × ${height}`,
-    `${Number(fps.toFixed(2))} fps`,
-    formatBytes(size),
-  ]
-    .concat(hasSound ? [] : 'no sound')
-    .join(' · ');
-
-const nameFor = ([{ name, recordedAt }]: Sources): string =>
-  defaultName(name, formatDay(recordedAt ?? Date.now()));
-
-function lengthProblem(sources: Sources): string | null {
-  const endMs = durationOf(sources);
-  return wordIfAny(gameRangeProblem({ startMs: 0, endMs }, endMs));
-}
+const ANSWERS = [
+  { value: true, label: 'One match' },
+  { value: false, label: 'Separate matches' },
+];
 
 export function NewProjectScreen(): ReactElement {
-  const { sources, problems, notes, copiedBytes, add, moveUp, remove } = useParts();
+  const { sources, problems, notes, orderNote, copiedBytes, add, moveUp, remove } = useParts();
   const [typed, setTyped] = useState<string | null>(null);
+  const [answer, setAnswer] = useState<boolean | null>(null);
+  const [choices, setChoices] = useState<Choices>({ begins: {}, names: {} });
   const [failure, setFailure] = useState<string | null>(null);
-  const [created, setCreated] = useState(false);
+  const [next, setNext] = useState<'GameRange' | 'Projects' | null>(null);
   const { busy, run } = useAction((error) => setFailure(explain(error)));
+  const existing = useLoaded(listProjects);
+
+  const guess = useMemo(() => sources && groupRecordings(sources), [sources]);
+  const matches = useMemo(() => {
+    const taken = existing?.map(({ name }) => name) ?? [];
+    return planMatches(sources ?? [], guess?.begins ?? [], choices, taken);
+  }, [sources, guess, choices, existing]);
 
   // Leaving waits for a render, by which time the guard below has stood down.
   useEffect(() => {
-    if (created) startAt('GameRange');
-  }, [created]);
+    if (next === 'GameRange') startAt('GameRange');
+    else if (next) startAt();
+  }, [next]);
 
   const pick = (place: RecordingPlace): void => {
     setFailure(null);
     run(() => add(place));
   };
 
+  const several = !!sources && sources.length > 1;
+  const isOneMatch = !several || (answer ?? guess?.isOneMatch);
+  const allNotes = isOneMatch && orderNote ? [...notes, orderNote] : notes;
   const remarks = (
     <>
       {problems.map((problem, index) => (
         <Notice key={index} tone="error" message={problem} />
       ))}
-      {notes.length > 0 && <Notice message={notes.join('\n')} />}
+      {allNotes.length > 0 && <Notice message={allNotes.join('\n')} />}
     </>
   );
+  const failed = failure && <Notice tone="error" message={failure} />;
 
   if (!sources) {
     return (
@@ -79,7 +84,8 @@ export function NewProjectScreen(): ReactElement {
         title="New project"
         footer={
           <>
-            {failure && <Notice tone="error" message={failure} />}
+            {failed}
+            {existing?.every(({ simulated }) => !simulated) && <SampleButton kind="quiet" />}
             <PickButtons primary label="Choose a video" busy={busy} onPick={pick} />
           </>
         }
@@ -88,35 +94,25 @@ export function NewProjectScreen(): ReactElement {
         <Poster
           drawing={<CameraSpot />}
           title="Which match?"
-          message="It works best with a steady camera that sees the whole court. If the camera split the match into several files, choose them all."
+          message="It works best with a steady camera that sees the whole court. You can choose several videos at once: the parts of one match, or a whole day’s matches."
         />
       </Screen>
     );
   }
 
-  const name = typed ?? nameFor(sources);
+  const name = typed ?? defaultName(sources[0].name, dayOf(sources[0]));
   const checked = projectNameSchema.safeParse(name);
-  const tooShort = lengthProblem(sources);
+  const problem = matchProblem(sources);
   const create = (): void => {
-    if (!checked.success || tooShort) return;
-    run(() => startProject(checked.data, sources).then(() => setCreated(true)));
+    if (!checked.success || problem) return;
+    run(() => startProject(checked.data, sources).then(() => setNext('GameRange')));
   };
-  const several = sources.length > 1;
-  return (
-    <Screen
-      title="New project"
-      footer={
-        <>
-          {failure && <Notice tone="error" message={failure} />}
-          <Button
-            kind="primary"
-            label="Continue"
-            disabled={busy || !checked.success || tooShort !== null}
-            onPress={create}
-          />
-        </>
-      }
-    >
+  const usable = matches.filter((match) => !match.problem);
+  const areNamed = usable.every((match) => projectNameSchema.safeParse(match.name).success);
+  const createAll = (): void => run(() => analyseMatches(usable).then(() => setNext('Projects')));
+
+  const oneMatch = (
+    <>
       <Field
         label="Project name"
         value={name}
@@ -124,38 +120,86 @@ export function NewProjectScreen(): ReactElement {
         onChangeText={setTyped}
         onSubmitEditing={create}
       />
-      {remarks}
       <Section title={several ? `One match in ${sources.length} parts` : 'Recording'}>
         {several && (
           <Caption>They play in this order, {formatTime(durationOf(sources))} in all.</Caption>
         )}
         <View>
           {sources.map((file, index) => (
-            <Row key={file.uri} label={file.name} hint={describe(file)}>
+            <FileRow key={file.uri} file={file} busy={busy} onRemove={remove}>
               {index > 0 && (
                 <IconButton
                   icon={ArrowUp}
                   label={`Move ${file.name} up`}
                   disabled={busy}
-                  onPress={() => moveUp(index)}
+                  onPress={() => {
+                    setAnswer(true);
+                    moveUp(index);
+                  }}
                 />
               )}
-              <IconButton
-                icon={X}
-                label={`Take out ${file.name}`}
-                disabled={busy}
-                onPress={() => remove(index)}
-              />
-            </Row>
+            </FileRow>
           ))}
         </View>
         <RecordingNotes sources={sources} />
-        {tooShort && <Notice tone="warning" message={tooShort} />}
-        {copiedBytes > 0 && <Notice message={describeCopy(copiedBytes)} />}
-        <PickButtons label="Add another part" busy={busy} onPick={pick} />
+        {problem && <Notice tone="warning" message={problem} />}
       </Section>
+    </>
+  );
+  return (
+    <Screen
+      title="New project"
+      footer={
+        <>
+          {failed}
+          <Button
+            kind="primary"
+            label={
+              isOneMatch ? 'Continue' : `Analyse ${countOf(usable.length, 'match', 'matches')}`
+            }
+            disabled={
+              busy || (isOneMatch ? !checked.success || !!problem : !usable.length || !areNamed)
+            }
+            onPress={isOneMatch ? create : createAll}
+          />
+        </>
+      }
+    >
+      {several && (
+        <Section title="One match, or separate matches?">
+          <Choice
+            label="What the videos are"
+            options={ANSWERS}
+            value={!!isOneMatch}
+            onChange={setAnswer}
+          />
+          {!isOneMatch && <Caption>Each becomes a project, and they are analysed in turn.</Caption>}
+        </Section>
+      )}
+      {remarks}
+      {isOneMatch ? (
+        oneMatch
+      ) : (
+        <MatchList
+          matches={matches}
+          busy={busy}
+          onName={(uri, text) =>
+            setChoices({ ...choices, names: { ...choices.names, [uri]: text } })
+          }
+          onBegins={(uri, begins) =>
+            setChoices({ ...choices, begins: { ...choices.begins, [uri]: begins } })
+          }
+          onRemove={remove}
+        />
+      )}
+      {copiedBytes > 0 && <Notice message={describeCopy(copiedBytes)} />}
+      <PickButtons
+        label={isOneMatch ? 'Add another part' : 'Add more videos'}
+        busy={busy}
+        onPick={pick}
+      />
       <LeaveGuard
-        active={typed !== null && !created}
+        active={(typed !== null || Object.keys(choices.names).length > 0) && !next}
         title="Discard this project?"
         message="It has not been created yet, so its name will be lost."
         leave="Discard"

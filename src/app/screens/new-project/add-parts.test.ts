@@ -24,7 +24,8 @@ it('keeps the good files of those picked, and names each that it cannot use', as
       '"notes.mp4": The file is empty. Copy it from the camera again.',
       '"a.mp4" and "copy of a.mp4" are the same video. Leave one out.',
     ],
-    notes: ['These files do not tell their order. Check it.'],
+    notes: [],
+    orderNote: 'These files do not tell their order. Check it.',
   });
 });
 
@@ -32,10 +33,11 @@ it("puts a camera's chapters in order without its proxies, and says both", async
   expect(await add('GX010001.MP4', 'GL010001.LRV', 'GX010002.MP4', 'GX020001.MP4')).toEqual({
     names: ['GX010001.MP4', 'GX020001.MP4', 'GX010002.MP4'],
     problems: [],
-    notes: [expect.stringContaining('GL010001.LRV'), 'The parts were put in recording order.'],
+    notes: [expect.stringContaining('GL010001.LRV')],
+    orderNote: 'The parts were put in recording order.',
   });
 });
 
 it('says nothing of the order of one file', async () => {
-  expect((await add('a.mp4')).notes).toEqual([]);
+  expect((await add('a.mp4')).orderNote).toBeNull();
 });

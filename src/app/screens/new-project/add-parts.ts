@@ -1,6 +1,7 @@
+import { word } from '../../../core/messages';
 import { inRecordingOrder, tellsOrder } from '../../../core/recording-order';
-import type { SourceFile } from '../../../core/source';
-import { asMatch, openFiles, type NamedFile } from '../../../jobs/sources';
+import { isSameRecording, type SourceFile } from '../../../core/source';
+import { openFiles, type NamedFile } from '../../../jobs/sources';
 import type { MediaEngine } from '../../../media/engine';
 import { explain } from '../../state/notices';
 
@@ -8,8 +9,10 @@ export interface AddedParts {
   readonly files: readonly SourceFile[];
   /** Why each file that could not be used was left out. */
   readonly problems: readonly string[];
-  /** What else was done to the choice: cameras' small copies skipped, or the order changed. */
+  /** The files that were skipped on purpose, such as cameras' small copies. */
   readonly notes: readonly string[];
+  /** What to know of their order, if they are the parts of one match. */
+  readonly orderNote: string | null;
 }
 
 /** Words a failure so that it names its file, of several that may have been picked. */
@@ -18,7 +21,7 @@ function problemWith({ name }: NamedFile, error: unknown): string {
   return words.includes(name) ? words : `"${name}": ${words}`;
 }
 
-/** Adds those of `picked` that can be parts of the match. One that cannot never costs the others. */
+/** Adds those of `picked` that can be used. One that cannot never costs the others. */
 export async function addParts(
   engine: MediaEngine,
   chosen: readonly SourceFile[],
@@ -29,19 +32,16 @@ export async function addParts(
   const problems = failed.map(({ file, error }) => problemWith(file, error));
   const usable: SourceFile[] = [];
   for (const video of videos) {
-    try {
-      asMatch([...usable, video]);
-      usable.push(video);
-    } catch (error) {
-      problems.push(problemWith(video, error));
-    }
+    const twin = usable.find((other) => isSameRecording(other, video));
+    if (twin) problems.push(word({ id: 'sameVideoTwice', first: twin.name, second: video.name }));
+    else usable.push(video);
   }
   const files = keepOrder ? usable : inRecordingOrder(usable);
-  const notes = [...skipped];
-  if (!keepOrder && !tellsOrder(files))
-    notes.push('These files do not tell their order. Check it.');
-  else if (files.some((file, index) => file !== usable[index])) {
-    notes.push('The parts were put in recording order.');
+  let orderNote: string | null = null;
+  if (!keepOrder && !tellsOrder(files)) {
+    orderNote = 'These files do not tell their order. Check it.';
+  } else if (files.some((file, index) => file !== usable[index])) {
+    orderNote = 'The parts were put in recording order.';
   }
-  return { files, problems, notes };
+  return { files, problems, notes: skipped, orderNote };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import type { SourceFile, Sources } from '../../../core/source';
 import type { PickedRecording, RecordingPlace } from '../../platform/contract';
 import { engine } from '../../platform/engine';
@@ -14,17 +14,17 @@ interface Parts extends Omit<AddedParts, 'files'> {
   readonly copiedBytes: number;
   add(place: RecordingPlace): Promise<void>;
   moveUp(index: number): void;
-  remove(index: number): void;
+  remove(uri: string): void;
 }
 
-const NONE: AddedParts = { files: [], problems: [], notes: [] };
+const NONE: AddedParts = { files: [], problems: [], notes: [], orderNote: null };
 
 const asSources = ([first, ...rest]: readonly SourceFile[]): Sources | null =>
   first ? [first, ...rest] : null;
 
-/** The files of a match that is no project yet. Those that none takes over are let go at the end. */
+/** The files that are no project yet. Those that none takes over are let go at the end. */
 export function useParts(): Parts {
-  const [{ files, problems, notes }, setParts] = useState(NONE);
+  const [{ files, ...remarks }, setParts] = useState(NONE);
   const setFiles = (files: readonly SourceFile[]): void => setParts({ ...NONE, files });
   const [copies, setCopies] = useState<readonly string[]>([]);
   const everPicked = useRef<PickedRecording[]>([]);
@@ -50,9 +50,8 @@ export function useParts(): Parts {
   });
 
   return {
-    sources: asSources(files),
-    problems,
-    notes,
+    sources: useMemo(() => asSources(files), [files]),
+    ...remarks,
     copiedBytes: files.reduce((sum, { uri, size }) => sum + (copies.includes(uri) ? size : 0), 0),
 
     add: async (place) => take(await recordings.pick(place, { multiple: true })),
@@ -64,6 +63,6 @@ export function useParts(): Parts {
       setFiles(moved);
     },
 
-    remove: (index) => setFiles(files.filter((_, other) => other !== index)),
+    remove: (uri) => setFiles(files.filter((file) => file.uri !== uri)),
   };
 }

@@ -1,20 +1,22 @@
+import Copy from 'lucide-react-native/icons/copy';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { projectNameSchema } from '../../../core/project';
+import type { ProjectSummary } from '../../../store/library';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { explain } from '../../state/notices';
-import { deleteProject, renameProject, type ListedProject } from '../../state/projects';
+import { explain, notify } from '../../state/notices';
+import { deleteProject, duplicateProject, renameProject } from '../../state/projects';
 import { useAction } from '../../use-action';
 
 interface Props {
-  readonly project: ListedProject;
+  readonly project: ProjectSummary;
   readonly onClose: () => void;
 }
 
@@ -29,13 +31,25 @@ export function ProjectMenu({ project, onClose }: Props): ReactElement {
   const rename = (): void => {
     if (checked.success) run(() => renameProject(project.id, checked.data).then(onClose));
   };
+  const duplicate = async (): Promise<void> => {
+    const copy = await duplicateProject(project.id);
+    onClose();
+    notify(`Added “${copy.name}”.`);
+  };
   const titles = { menu: project.name, rename: 'Rename project', delete: 'Delete this project?' };
   return (
     <Dialog title={titles[step]} onClose={onClose}>
       {step === 'menu' && (
         <View>
           <Row icon={PencilLine} label="Rename" onPress={() => setStep('rename')} />
-          <Row icon={Trash} label="Delete" colour="danger" onPress={() => setStep('delete')} />
+          <Row
+            icon={Copy}
+            label="Duplicate"
+            hint="A second version to edit. The video is not copied."
+            disabled={busy}
+            onPress={() => run(duplicate)}
+          />
+          <Row last icon={Trash} label="Delete" colour="danger" onPress={() => setStep('delete')} />
         </View>
       )}
       {step === 'rename' && (

@@ -1,31 +1,48 @@
 import { useIsFocused } from '@react-navigation/native';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { Button } from '../../components/Button';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { searchProjects, sortProjects } from '../../../core/project-list';
+import type { ProjectSummary } from '../../../store/library';
+import { Button, IconButton } from '../../components/Button';
+import { LockedJobs } from '../../components/LockedJobs';
 import { Poster } from '../../components/Poster';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
 import { enterProject } from '../../enter-project';
 import { device } from '../../platform/device';
 import { useRoutes } from '../../routes';
+import { lockedJobs } from '../../state/job-access';
 import { useJobs } from '../../state/jobs';
 import { notifyError } from '../../state/notices';
 import { openProject } from '../../state/project';
-import { importProject, listProjects, startSample, type ListedProject } from '../../state/projects';
-import { LINE, makeStyles, SPACE } from '../../theme';
+import { importProject } from '../../state/projects';
+import { changeSettings, useSettings } from '../../state/settings';
+import { listProjects } from '../../state/stored-projects';
+import { PAGE_WIDTH, SPACE, useLayout } from '../../theme';
 import { useAction } from '../../use-action';
+import { ListTools } from './ListTools';
+import { ProjectGrid } from './ProjectGrid';
 import { ProjectMenu } from './ProjectMenu';
-import { ProjectRow } from './ProjectRow';
+import { QueueStrip } from './QueueStrip';
+import { SampleButton } from './SampleButton';
+
+/** Fewer are taken in at a glance. */
+const SEARCH_FROM = 3;
 
 export function ProjectsScreen(): ReactElement {
-  const styles = useStyles();
   const navigation = useRoutes();
   const focused = useIsFocused();
-  const [projects, setProjects] = useState<readonly ListedProject[] | null>(null);
-  const [menuFor, setMenuFor] = useState<ListedProject | null>(null);
-  const [opening, sampling] = [useAction(), useAction()];
-  const jobPhases = useJobs(({ jobs }) => jobs.map(({ phase }) => phase).join());
+  const { margin, wide } = useLayout();
+  const [projects, setProjects] = useState<readonly ProjectSummary[] | null>(null);
+  const [menuFor, setMenuFor] = useState<ProjectSummary | null>(null);
+  const [typed, setQuery] = useState('');
+  const order = useSettings((settings) => settings.projectOrder);
+  const { run } = useAction();
+  // A recording that has been unlocked can show its picture.
+  const lockedCount = useJobs(() => lockedJobs().length);
 
   useEffect(() => {
     if (!focused || menuFor) return;
@@ -33,69 +50,96 @@ export function ProjectsScreen(): ReactElement {
     refresh();
     // A recording may have been moved or deleted while the app was away.
     return device.onForegroundChange((foreground) => foreground && refresh());
-  }, [focused, menuFor, jobPhases]);
+  }, [focused, menuFor, lockedCount]);
 
-  const open = ({ id }: ListedProject): void =>
-    opening.run(() => openProject(id).then(enterProject));
-  const openFile = (): void => opening.run(async () => (await importProject()) && enterProject());
-  const trySample = (): void => sampling.run(() => startSample().then(enterProject));
-
-  const sample = (kind: 'outline' | 'quiet'): ReactElement => (
-    <Button kind={kind} label="Try a sample match" busy={sampling.busy} onPress={trySample} />
+  const total = projects?.length ?? 0;
+  const query = total >= SEARCH_FROM ? typed : '';
+  const shown = useMemo(
+    () => sortProjects(searchProjects(projects ?? [], query), order),
+    [projects, query, order],
   );
+
+  const open = ({ id }: ProjectSummary): void => run(() => openProject(id).then(enterProject));
+  const openFile = (): void => run(async () => (await importProject()) && enterProject());
+  const startNew = (): void => {
+    setQuery('');
+    navigation.navigate('NewProject');
+  };
+  const newProject = <Button kind="primary" icon={Plus} label="New project" onPress={startNew} />;
+  const isEmpty = projects?.length === 0;
+  const isInHeader = wide && !isEmpty;
   return (
     <Screen
       tab
       title="Projects"
+      layout={isEmpty ? 'column' : 'fill'}
       actions={
-        <Button
-          kind="quiet"
-          icon={FolderOpen}
-          label="Open"
-          aria-label="Open a project file"
-          style={styles.open}
-          onPress={openFile}
-        />
-      }
-      footer={
         <>
-          {projects?.length === 0 && sample('outline')}
-          <Button
-            kind="primary"
-            icon={Plus}
-            label="New project"
-            onPress={() => navigation.navigate('NewProject')}
+          <IconButton
+            icon={CircleQuestionMark}
+            label="Help"
+            onPress={() => navigation.navigate('Help')}
           />
+          <IconButton icon={FolderOpen} label="Open a project file" onPress={openFile} />
+          {isInHeader && newProject}
         </>
       }
+      footer={
+        !isInHeader && (
+          <>
+            {isEmpty && <SampleButton kind="outline" />}
+            {newProject}
+          </>
+        )
+      }
     >
-      {projects?.length === 0 && (
+      {isEmpty && (
         <Poster
           title="No projects yet"
           message="Choose a recording of a match. VolleyReel finds the rallies and cuts them into one reel, without uploading anything."
         />
       )}
-      {!!projects?.length && (
-        <>
-          <View role="list" style={styles.list}>
-            {projects.map((project) => (
-              <ProjectRow
-                key={project.id}
-                project={project}
-                onOpen={() => open(project)}
-                onMenu={() => setMenuFor(project)}
-              />
-            ))}
+      {total > 0 && (
+        <View style={[styles.page, { maxWidth: PAGE_WIDTH + 2 * margin }]}>
+          <View style={[styles.top, { paddingHorizontal: margin }]}>
+            <View style={[styles.tools, wide && styles.abreast]}>
+              {total >= SEARCH_FROM && (
+                <View style={wide && styles.search}>
+                  <ListTools
+                    query={query}
+                    order={order}
+                    onQuery={setQuery}
+                    onOrder={(projectOrder) => changeSettings({ projectOrder })}
+                  />
+                </View>
+              )}
+              <QueueStrip />
+            </View>
+            <LockedJobs />
+            {!shown.length && (
+              <Text role="status" colour="textMuted">
+                No project or video has “{query.trim()}” in its name.
+              </Text>
+            )}
           </View>
-          {!projects.some((project) => project.simulated) && sample('quiet')}
-        </>
+          <ProjectGrid
+            projects={shown}
+            total={total}
+            isShown={focused}
+            onOpen={open}
+            onMenu={setMenuFor}
+          />
+        </View>
       )}
       {menuFor && <ProjectMenu project={menuFor} onClose={() => setMenuFor(null)} />}
     </Screen>
   );
 }
 
-const useStyles = makeStyles((colours) => ({
-  open: { marginRight: -SPACE.m },
-  list: { borderTopWidth: LINE.thick, borderColor: colours.text },
-}));
+const styles = StyleSheet.create({
+  page: { flex: 1, width: '100%', alignSelf: 'center' },
+  top: { gap: SPACE.s, paddingTop: SPACE.xs, paddingBottom: SPACE.s },
+  tools: { gap: SPACE.s },
+  abreast: { flexDirection: 'row', justifyContent: 'space-between' },
+  search: { flex: 1, maxWidth: 420 },
+});

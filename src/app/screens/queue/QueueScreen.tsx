@@ -1,6 +1,78 @@
-import type { ReactElement } from 'react';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { isUnfinished, type Job } from '../../../jobs/job';
+import { Button } from '../../components/Button';
+import { LockedJobs } from '../../components/LockedJobs';
+import { Poster } from '../../components/Poster';
+import { Section } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { Caption } from '../../components/Text';
+import { resumeJobs } from '../../state/job-access';
+import { jobQueue, useJobs } from '../../state/jobs';
+import { SPACE } from '../../theme';
+import { useAction } from '../../use-action';
+import { JobMenu } from './JobMenu';
+import { JobRow } from './JobRow';
+
+const idsOf = (jobs: readonly Job[]): string[] => jobs.map(({ id }) => id);
 
 export function QueueScreen(): ReactElement {
-  return <Screen title="Queue">{null}</Screen>;
+  const jobs: readonly Job[] = useJobs((state) => state.jobs);
+  const [menuId, setMenuId] = useState<string | null>(null);
+  const { busy, run } = useAction();
+  const left = jobs.filter(isUnfinished);
+  const failed = jobs.filter(({ phase }) => phase === 'failed');
+  const done = jobs.filter(({ phase }) => phase === 'done');
+  const going = left.filter(({ phase }) => phase === 'running' || phase === 'waiting');
+  const menuJob = jobs.find(({ id }) => id === menuId);
+
+  const list = (some: readonly Job[]): ReactElement => (
+    <View role="list" style={styles.list}>
+      {some.map((job, index) => (
+        <JobRow key={job.id} job={job} place={index + 1} onMenu={setMenuId} />
+      ))}
+    </View>
+  );
+  const pauseOrResume = going.length ? (
+    <Button
+      icon={Pause}
+      label="Pause all"
+      onPress={() => jobQueue.setPhase(idsOf(going), 'paused')}
+    />
+  ) : (
+    <Button
+      kind="primary"
+      icon={Play}
+      label="Resume all"
+      busy={busy}
+      onPress={() => run(() => resumeJobs(left))}
+    />
+  );
+  return (
+    <Screen title="Queue" footer={left.length > 0 && pauseOrResume}>
+      <LockedJobs />
+      {!jobs.length && (
+        <Poster
+          title="Nothing is waiting"
+          message="Analyses and exports line up here, and go on while you work on other things."
+        />
+      )}
+      {failed.length > 0 && <Section title="Failed">{list(failed)}</Section>}
+      {left.length > 0 && (
+        <Section title="To do">
+          <Caption>
+            They go on while VolleyReel is open. After a pause or a restart, an analysis carries on
+            where it was, and an export begins again.
+          </Caption>
+          {list(left)}
+        </Section>
+      )}
+      {done.length > 0 && <Section title="Done">{list(done)}</Section>}
+      {menuJob && <JobMenu job={menuJob} left={left} onClose={() => setMenuId(null)} />}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ list: { gap: SPACE.s } });

@@ -14,6 +14,7 @@ import { ProjectScreen } from '../../components/Screen';
 import { resumeProject } from '../../enter-project';
 import type { Access, RecordingPlace } from '../../platform/contract';
 import { recordings } from '../../platform/recordings';
+import { useRoutes } from '../../routes';
 import { explain } from '../../state/notices';
 import { currentProject, useProject } from '../../state/project';
 import { relink, unlockAll, verify } from '../../state/sources';
@@ -41,6 +42,7 @@ const LOCKED = {
 const verifyAll = (): Promise<Access[]> => Promise.all(currentProject().sources.map(verify));
 
 export function RelinkScreen(): ReactElement {
+  const navigation = useRoutes();
   const { text } = useColours();
   const sources = useProject((project) => project.sources);
   const [found, setFound] = useState<readonly Access[] | null>(null);
@@ -51,8 +53,11 @@ export function RelinkScreen(): ReactElement {
 
   const complete = found?.every((access) => access === 'ready');
   useEffect(() => {
-    if (complete) resumeProject();
-  }, [complete]);
+    if (!complete) return;
+    const isForReel = navigation.getState().routes.at(-2)?.name === 'Reel';
+    if (isForReel) navigation.goBack();
+    else resumeProject();
+  }, [complete, navigation]);
 
   const attempt = (work: () => Promise<void>): void => {
     setFailure(null);

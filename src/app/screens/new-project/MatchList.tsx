@@ -1,0 +1,72 @@
+import Merge from 'lucide-react-native/icons/merge';
+import Split from 'lucide-react-native/icons/split';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { projectNameSchema } from '../../../core/project';
+import { IconButton } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Field } from '../../components/Field';
+import { Notice } from '../../components/Notice';
+import { RecordingNotes } from '../../components/RecordingNotes';
+import { SPACE } from '../../theme';
+import { FileRow } from './FileRow';
+import type { PlannedMatch } from './plan-matches';
+
+interface Props {
+  readonly matches: readonly PlannedMatch[];
+  readonly busy: boolean;
+  /** Each of these is given the address of a file. A match goes by that of its first. */
+  readonly onName: (uri: string, name: string) => void;
+  readonly onBegins: (uri: string, begins: boolean) => void;
+  readonly onRemove: (uri: string) => void;
+}
+
+/** Separate matches, each with its name and its files. */
+export function MatchList({ matches, busy, onName, onBegins, onRemove }: Props): ReactElement {
+  return (
+    <View style={styles.list}>
+      {matches.map(({ name, sources, problem }, index) => (
+        <Card key={sources[0].uri} style={styles.card}>
+          <Field
+            label={`Name of match ${index + 1}`}
+            value={name}
+            error={projectNameSchema.safeParse(name).error?.issues[0]?.message}
+            onChangeText={(typed) => onName(sources[0].uri, typed)}
+          />
+          <View>
+            {sources.map((file, part) => (
+              <FileRow
+                key={file.uri}
+                file={file}
+                withTime
+                last={part === sources.length - 1}
+                busy={busy}
+                onRemove={onRemove}
+              >
+                {index + part > 0 && (
+                  <IconButton
+                    icon={part ? Split : Merge}
+                    label={
+                      part
+                        ? `Begin a new match with ${file.name}`
+                        : `Join ${file.name} to the match above`
+                    }
+                    disabled={busy}
+                    onPress={() => onBegins(file.uri, part > 0)}
+                  />
+                )}
+              </FileRow>
+            ))}
+          </View>
+          <RecordingNotes sources={sources} />
+          {problem && <Notice tone="warning" message={`${problem} It will be left out.`} />}
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACE.m },
+  card: { gap: SPACE.xs, paddingBottom: SPACE.s },
+});

@@ -1,0 +1,64 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { isUnfinished, type Job } from '../../../jobs/job';
+import { Menu, type MenuItem } from '../../components/Menu';
+import { startAnalysisOf } from '../../state/analysis-job';
+import { jobQueue } from '../../state/jobs';
+import { notifyError } from '../../state/notices';
+
+interface Props {
+  readonly job: Job;
+  /** The unfinished jobs, in order. */
+  readonly left: readonly Job[];
+  readonly onClose: () => void;
+}
+
+function itemsFor({ job, left }: Props): MenuItem[] {
+  const { id, kind, phase, owner } = job;
+  const remove = (): void => jobQueue.remove(id);
+  if (!isUnfinished(job)) {
+    const tryAgain = (): void => void startAnalysisOf(owner.id).catch(notifyError);
+    const mayRetry = phase === 'failed' && kind === 'analysis';
+    return [
+      ...(mayRetry ? [{ label: 'Try again', icon: RotateCw, onPress: tryAgain }] : []),
+      { label: 'Clear from the list', icon: X, onPress: remove },
+    ];
+  }
+  const at = left.indexOf(job);
+  const [before, after] = [left[at - 1], left[at + 1]];
+  return [
+    {
+      label: 'Move to the front',
+      icon: ArrowUpToLine,
+      disabled: !before,
+      onPress: () => jobQueue.move(id),
+    },
+    {
+      label: 'Move up',
+      icon: ArrowUp,
+      disabled: !before,
+      onPress: () => jobQueue.move(id, before?.id),
+    },
+    {
+      label: 'Move down',
+      icon: ArrowDown,
+      disabled: !after,
+      onPress: () => after && jobQueue.move(after.id, id),
+    },
+    {
+      label: kind === 'analysis' ? 'Cancel the analysis' : 'Cancel the export',
+      hint: kind === 'analysis' ? 'The project stays, with the rallies found so far.' : undefined,
+      icon: X,
+      danger: true,
+      onPress: remove,
+    },
+  ];
+}
+
+export const JobMenu = (props: Props): ReactElement => (
+  <Menu title={props.job.name} items={itemsFor(props)} onClose={props.onClose} />
+);
