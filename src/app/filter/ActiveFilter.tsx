@@ -5,7 +5,7 @@ import { NO_FILTER } from '../../core/filter';
 import { Pressable } from '../components/Pressable';
 import { Caption, Text } from '../components/Text';
 import { setFilter } from '../state/filter';
-import { makeStyles, SPACE, TARGET, useColours } from '../theme';
+import { makeStyles, RADIUS, SPACE, TARGET, useColours } from '../theme';
 import { useFilterSummary, wordCount } from './summary';
 
 /** Says which filter is on, and clears it at a tap. Nothing while none is. */
@@ -37,31 +37,33 @@ export function FilterPill({ words, detail, warns, onClear }: Props): ReactEleme
       role="button"
       aria-label={`Clear the filter: ${words}, ${detail}`}
       onPress={onClear}
-      style={({ pressed }) => [styles.pill, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
-      <View style={styles.words}>
-        <Text variant="tag" colour="accentText" numberOfLines={1}>
-          {words}
-        </Text>
-        <Caption colour={warns ? 'flagText' : 'textMuted'} numberOfLines={1}>
-          {detail}
-        </Caption>
+      <View style={styles.pill}>
+        <View style={styles.words}>
+          <Text variant="tag" colour="accentText" numberOfLines={1}>
+            {words}
+          </Text>
+          <Caption colour={warns ? 'flagText' : 'textMuted'} numberOfLines={1}>
+            {detail}
+          </Caption>
+        </View>
+        <X size={18} color={accentText} aria-hidden />
       </View>
-      <X size={18} color={accentText} aria-hidden />
     </Pressable>
   );
 }
 
 const useStyles = makeStyles((colours) => ({
+  target: { minHeight: TARGET, flexShrink: 1, justifyContent: 'center' },
   pill: {
-    minHeight: TARGET,
-    flexShrink: 1,
+    paddingVertical: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.s,
     paddingHorizontal: SPACE.m,
-    borderRadius: SPACE.m,
-    backgroundColor: colours.fill,
+    borderRadius: RADIUS.m,
+    backgroundColor: colours.accentFill,
   },
   pressed: { opacity: 0.7 },
   words: { flexShrink: 1 },

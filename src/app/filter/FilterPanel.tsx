@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { namesOf, ofTeam, TEAMS, type Team } from '../../core/score/state';
 import { Button } from '../components/Button';
@@ -11,17 +11,16 @@ import { TagChip } from '../tags';
 import { SPACE } from '../theme';
 import { fromOtherSide, markOptions, scoreOptions } from './options';
 
+interface Props {
+  /** Called before it leads to another screen. */
+  readonly onLeave?: () => void;
+}
+
 /** The chips that set the open project's filter. It has no frame, and does not scroll. */
-export function FilterPanel({ onLeave }: { readonly onLeave?: () => void }): ReactElement {
-  const navigation = useRoutes();
+export function FilterPanel({ onLeave }: Props): ReactElement {
   const project = useProject();
-  const { filter, label } = useFilter();
+  const filter = useFilter((state) => state.filter);
   const byScore = scoreOptions(project, filter);
-  const names = namesOf(project.score);
-  const toScore = (): void => {
-    onLeave?.();
-    navigation.navigate('Score');
-  };
   // However many tags there are, the coach's first question stays in the first line.
   const lines = [[...byScore.slice(0, 1), ...markOptions(project, filter)], byScore.slice(1)];
   return (
@@ -29,38 +28,58 @@ export function FilterPanel({ onLeave }: { readonly onLeave?: () => void }): Rea
       <View role="group" aria-label="Filters">
         {lines.map((options, line) => (
           <View key={line} style={styles.chips}>
-            {options.map(({ key, label: words, isOn, toggled }) => (
-              <TagChip
-                key={key}
-                label={words}
-                checked={isOn}
-                onPress={() => setFilter(toggled, label)}
-              />
+            {options.map(({ key, label, isOn }) => (
+              <OptionChip key={key} id={key} label={label} isOn={isOn} />
             ))}
           </View>
         ))}
       </View>
-      {byScore.length ? (
-        <View style={styles.row}>
-          <Caption>Our team</Caption>
-          <View style={styles.fill}>
-            <Choice
-              compact
-              label="Our team"
-              options={TEAMS.map((value) => ({ value, label: ofTeam(names, value) }))}
-              value={project.ourTeam}
-              onChange={chooseOurTeam}
-            />
-          </View>
-        </View>
-      ) : (
-        <View style={styles.row}>
-          <Caption style={styles.fill}>
-            Won, lost, serving, receiving and sets need the score.
-          </Caption>
-          <Button kind="quiet" label="Add the score" onPress={toScore} />
-        </View>
-      )}
+      {byScore.length ? <OurTeam /> : <NoScore onLeave={onLeave} />}
+    </View>
+  );
+}
+
+/** It looks its option up when it is tapped, so that a tap draws only the chips that it changes. */
+const OptionChip = memo(function OptionChip(props: { id: string; label: string; isOn: boolean }) {
+  function toggle(): void {
+    const { filter, label } = useFilter.getState();
+    const option = [markOptions, scoreOptions]
+      .flatMap((optionsOf) => optionsOf(currentProject(), filter))
+      .find(({ key }) => key === props.id);
+    if (option) setFilter(option.toggled, label);
+  }
+  return <TagChip label={props.label} checked={props.isOn} onPress={toggle} />;
+});
+
+const OurTeam = memo(function OurTeam(): ReactElement {
+  const names = namesOf(useProject((project) => project.score));
+  const ourTeam = useProject((project) => project.ourTeam);
+  return (
+    <View style={styles.row}>
+      <Caption>Our team</Caption>
+      <View style={styles.fill}>
+        <Choice
+          compact
+          label="Our team"
+          options={TEAMS.map((value) => ({ value, label: ofTeam(names, value) }))}
+          value={ourTeam}
+          onChange={chooseOurTeam}
+        />
+      </View>
+    </View>
+  );
+});
+
+function NoScore({ onLeave }: Props): ReactElement {
+  const navigation = useRoutes();
+  const toScore = (): void => {
+    onLeave?.();
+    navigation.navigate('Score');
+  };
+  return (
+    <View style={styles.row}>
+      <Caption style={styles.fill}>Won, lost, serving, receiving and sets need the score.</Caption>
+      <Button kind="quiet" label="Add the score" onPress={toScore} />
     </View>
   );
 }

@@ -1,17 +1,19 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
-import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { isFiltering, needsScore } from '../../../core/filter';
 import type { Project } from '../../../core/project';
 import { rallyNumbers } from '../../../core/reel/entries';
 import { hasScore, pointsByClip, scoreOf } from '../../../core/score/score';
 import { Text } from '../../components/Text';
+import { useIsAnalysing } from '../../state/analysis-progress';
 import { SPACE } from '../../theme';
 import { MoreComing } from './AnalysisNotes';
-import { ClipRow, rowHeightAt, type RowData } from './ClipRow';
+import { rowHeightAt, type RowData } from './ClipRow';
 import { listedClips, type Listing } from './listing';
 import type { ClipView } from './order';
 import { pointTextOf } from './row-text';
+import { RowPlace } from './RowPlace';
 import { useSelectionInView } from './use-selection-in-view';
 import { useListing, useSession, useSettledProject } from './use-session';
 
@@ -51,7 +53,8 @@ function rowsOf(project: Project): Map<string, RowData> {
 
 export function ClipList(): ReactElement {
   const project = useSettledProject();
-  const listing = useListing();
+  // The chip that was tapped is drawn first, and the list in a later frame.
+  const listing = useDeferredValue(useListing());
   const all = useMemo(() => rowsOf(project), [project]);
   const rows = useMemo(
     () => listedClips(project, listing).flatMap(({ id }) => all.get(id) ?? []),
@@ -75,9 +78,11 @@ function Rows({ rows, listing }: RowsProps): ReactElement {
   const list = useRef<LegendListRef>(null);
   const height = rowHeightAt(useWindowDimensions().fontScale);
   const [first] = useState(() => rows.findIndex(({ clip }) => clip === session.selected));
+  // Deferred, so that it still holds for the analysis's last rallies.
+  const rowsArrive = useDeferredValue(useIsAnalysing());
   useSelectionInView(list, rows, listing);
   const renderItem = useCallback(
-    ({ item }: { item: RowData }) => <ClipRow {...item} height={height} />,
+    ({ item }: { item: RowData }) => <RowPlace row={item} height={height} />,
     [height],
   );
   return (
@@ -92,7 +97,7 @@ function Rows({ rows, listing }: RowsProps): ReactElement {
       initialScrollIndex={first > 2 ? first - 1 : undefined}
       drawDistance={2 * height}
       // An analysis can bring rallies that belong above those in view.
-      maintainVisibleContentPosition
+      maintainVisibleContentPosition={rowsArrive}
       recycleItems
       ListFooterComponent={MoreComing}
       style={styles.fill}

@@ -33,8 +33,8 @@ const PICTURE = { width: 72, height: 42 };
 export const rowHeightAt = (fontScale: number): number =>
   Math.ceil(12 + 38 * Math.max(1, fontScale));
 
-export const ClipRow = memo(function ClipRow(props: RowData & { height: number }): ReactElement {
-  const { clip, number, score, winner, colour, set, height } = props;
+export const ClipRow = memo(function ClipRow(props: RowData): ReactElement {
+  const { clip, number, score, winner, colour, set } = props;
   const styles = useStyles();
   const { flagText, textMuted } = useColours();
   const session = useSession();
@@ -44,7 +44,7 @@ export const ClipRow = memo(function ClipRow(props: RowData & { height: number }
   const doubtful = needsReview(clip, threshold);
   const play = playSpan(clip);
   return (
-    <View testID="clip" style={[styles.row, { height }, selected && styles.selected]}>
+    <View testID="clip" style={[styles.row, selected && styles.selected]}>
       <Pressable
         role="button"
         aria-current={selected}
@@ -142,6 +142,7 @@ function Verdicts({ clip }: { readonly clip: Clip }): ReactElement {
 
 const useStyles = makeStyles((colours) => ({
   row: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     marginHorizontal: SPACE.xs,

@@ -1,10 +1,10 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Scissors from 'lucide-react-native/icons/scissors';
-import Send from 'lucide-react-native/icons/send';
+import Share from 'lucide-react-native/icons/share';
 import Star from 'lucide-react-native/icons/star';
 import Tag from 'lucide-react-native/icons/tag';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Clip } from '../../../core/project';
 import { isPossible, needsReview } from '../../../core/timeline/clip';
@@ -40,10 +40,20 @@ export function Dock({ roomy, children }: Props): ReactElement {
   const possible = clip !== undefined && isPossible(clip);
   const removed = clip?.kept === false && !possible;
   const style = roomy ? styles.roomyTool : styles.tool;
-  function share(): void {
-    session.player.pause();
-    setSharedId(clip?.id ?? null);
-  }
+  // The same functions for every clip, so that only the tools that change are drawn again.
+  const act = useMemo(
+    () => ({
+      star: () => toggleStar(session),
+      tag: () => session.togglePanel('tags'),
+      edit: () => session.togglePanel('edit'),
+      remove: () => toggleRemoved(session),
+      share: () => {
+        session.player.pause();
+        setSharedId(session.selected?.id ?? null);
+      },
+    }),
+    [session],
+  );
   return (
     <View style={styles.dock}>
       <Tool
@@ -53,37 +63,25 @@ export function Dock({ roomy, children }: Props): ReactElement {
         filled={clip?.starred}
         disabled={!clip}
         style={style}
-        onPress={() => toggleStar(session)}
+        onPress={act.star}
       />
+      <Tool icon={Tag} label="Tag" open={panel === 'tags'} style={style} onPress={act.tag} />
       <Tool
-        icon={Tag}
-        label="Tag"
-        open={panel === 'tags'}
-        style={style}
-        onPress={() => session.togglePanel('tags')}
-      />
-      <Tool
-        icon={Send}
+        icon={Share}
         label="Share"
         aria-label="Share this rally"
         disabled={!clip?.kept}
         style={style}
-        onPress={share}
+        onPress={act.share}
       />
-      <Tool
-        icon={Scissors}
-        label="Edit"
-        open={panel === 'edit'}
-        style={style}
-        onPress={() => session.togglePanel('edit')}
-      />
+      <Tool icon={Scissors} label="Edit" open={panel === 'edit'} style={style} onPress={act.edit} />
       {children}
       <Tool
         icon={removed ? RotateCcw : X}
         label={removed ? 'Restore' : 'Remove'}
         disabled={!clip}
-        style={[style, styles.remove]}
-        onPress={() => toggleRemoved(session)}
+        style={roomy ? style : styles.remove}
+        onPress={act.remove}
       />
       <Verdict clip={clip} roomy={roomy} />
       {sharedId && <ShareRally clipId={sharedId} onClose={() => setSharedId(null)} />}
@@ -166,7 +164,7 @@ const styles = StyleSheet.create({
   },
   tool: { flexGrow: 1, paddingHorizontal: 0 },
   roomyTool: { minWidth: 64 },
-  remove: { minWidth: 54, marginRight: SPACE.xs },
-  main: { flexGrow: 2, flexBasis: 104, minHeight: 44, paddingHorizontal: SPACE.s },
+  remove: { flexGrow: 1, paddingHorizontal: 0, minWidth: 52, marginRight: SPACE.s },
+  main: { flexGrow: 2, flexBasis: 100, minHeight: 44, paddingHorizontal: SPACE.s },
   roomyMain: { flexGrow: 0, flexBasis: 250, marginLeft: SPACE.l },
 });

@@ -1,6 +1,6 @@
 import Flag from 'lucide-react-native/icons/flag';
 import ListFilter from 'lucide-react-native/icons/list-filter';
-import type { ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isFiltering } from '../../../core/filter';
 import { countOf } from '../../../core/format';
@@ -36,6 +36,7 @@ export function ListHeading(): ReactElement {
   const { view, filter } = useListing();
   const panel = useSessionState((state) => state.panel);
   const count = useCountOf();
+  const toggleFilters = useCallback(() => session.togglePanel('filter'), [session]);
   const isNarrowed = view !== 'all' || isFiltering(filter);
   const doubt = (['flagged', 'possible'] as const).find(count);
   return (
@@ -59,12 +60,7 @@ export function ListHeading(): ReactElement {
           onPress={() => session.setView(doubt)}
         />
       )}
-      <Tool
-        icon={ListFilter}
-        label="Filter"
-        open={panel === 'filter'}
-        onPress={() => session.togglePanel('filter')}
-      />
+      <Tool icon={ListFilter} label="Filter" open={panel === 'filter'} onPress={toggleFilters} />
     </View>
   );
 }
@@ -100,18 +96,27 @@ export function Filters(): ReactElement {
       <Caption>Clips to show</Caption>
       <View role="radiogroup" aria-label="Clips to show" style={styles.views}>
         {views.map((it) => (
-          <Chip
+          <ViewChip
             key={it}
-            compact
+            view={it}
             label={labelOf(it)}
             selected={it === view && !isFiltering(filter)}
-            onPress={() => session.setView(it)}
           />
         ))}
       </View>
     </View>
   );
 }
+
+const ViewChip = memo(function ViewChip(props: {
+  view: ClipView;
+  label: string;
+  selected: boolean;
+}) {
+  const { view, ...chip } = props;
+  const session = useSession();
+  return <Chip compact {...chip} onPress={() => session.setView(view)} />;
+});
 
 const styles = StyleSheet.create({
   heading: {

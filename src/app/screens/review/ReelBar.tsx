@@ -1,7 +1,7 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Hash from 'lucide-react-native/icons/hash';
 import MonitorPlay from 'lucide-react-native/icons/monitor-play';
-import Share from 'lucide-react-native/icons/share';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -22,8 +22,8 @@ export function showBestMinutes(navigation: Navigation): void {
 export function ReelBar(): ReactElement {
   const styles = useStyles();
   const navigation = useRoutes();
-  const filtering = useFilter(({ filter }) => isFiltering(filter));
   const empty = useProject((project) => cutFor(project).durationMs === 0);
+  const nothingToShow = useFilter(({ filter }) => empty && !isFiltering(filter));
   return (
     <View style={styles.bar}>
       <Tool
@@ -48,12 +48,12 @@ export function ReelBar(): ReactElement {
       <Tool
         icon={MonitorPlay}
         label="Preview"
-        disabled={empty && !filtering}
+        disabled={nothingToShow}
         style={styles.tool}
         onPress={() => navigation.navigate('Preview')}
       />
       <Tool
-        icon={Share}
+        icon={Clapperboard}
         label="Export"
         colour="accentText"
         style={styles.tool}

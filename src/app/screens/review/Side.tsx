@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { isFiltering } from '../../../core/filter';
 import { ToastArea } from '../../components/Toasts';
+import { useFilter } from '../../state/filter';
 import { makeStyles, RADIUS, SPACE } from '../../theme';
 import { MatchesOffer } from '../game-range/MatchesOffer';
 import { ClipList } from './ClipList';
@@ -13,7 +14,7 @@ import { NoRallies } from './NoRallies';
 import { PaddingPanel } from './PaddingPanel';
 import { ReelBar } from './ReelBar';
 import { TagPanel } from './TagPanel';
-import { useHasNoClips, useListing, useSession, useSessionState } from './use-session';
+import { useHasNoClips, useSession, useSessionState } from './use-session';
 
 interface Props {
   readonly layout: ReviewLayout;
@@ -25,10 +26,12 @@ export function Side({ layout: { shape }, onNote }: Props): ReactElement {
   const styles = useStyles();
   const { player } = useSession();
   const panel = useSessionState((state) => state.panel);
-  const { filter } = useListing();
   const empty = useHasNoClips();
   const takesOver = shape !== 'laptop' && (panel === 'edit' || panel === 'padding');
-  const withHeading = !(takesOver && panel === 'edit') || isFiltering(filter);
+  // Edit needs the heading's room, unless that has a filter to show.
+  const withHeading = useFilter(
+    ({ filter }) => !(takesOver && panel === 'edit') || isFiltering(filter),
+  );
   return (
     <>
       <View style={styles.fill}>

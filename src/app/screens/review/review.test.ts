@@ -1,7 +1,7 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { projectWith, rally, sourceFile } from '../../../../test/support/projects';
 import type { Rally } from '../../../core/detection/types';
-import { NO_FILTER } from '../../../core/filter';
+import { NO_FILTER, type RallyFilter } from '../../../core/filter';
 import type { Project } from '../../../core/project';
 import { contains, type Span } from '../../../core/span';
 import { applyRallies, leaveOutClip, starClip } from '../../../core/timeline/edits';
@@ -24,7 +24,7 @@ import {
 import { listedClips } from './listing';
 import { clipsIn, type ClipView } from './order';
 import { timesOf, warningOf } from './row-text';
-import { Session } from './session';
+import { FILTER_SETTLES_MS, Session } from './session';
 import { markEdge, nudgeEdge } from './trims';
 
 vi.mock('../../platform/device', () => ({ device: { tick() {} } }));
@@ -120,6 +120,13 @@ const rowsOf = (session: Session) =>
 const playlistOf = ({ player }: Session) =>
   vi.mocked(player.setPlaylist).mock.lastCall![0].map(({ startMs }) => startMs / 1000);
 
+function choose(filter: RallyFilter): void {
+  vi.useFakeTimers();
+  setFilter(filter);
+  vi.advanceTimersByTime(FILTER_SETTLES_MS);
+  vi.useRealTimers();
+}
+
 describe('the list', () => {
   const match = starClip(
     starClip(leaveOutClip(found({}, {}, scoring(0.3), {}), 'c2'), 'c1', true),
@@ -143,7 +150,7 @@ describe('the list', () => {
     expect(playlistOf(session)).toEqual([8, 68, 98]);
     session.open(project.clips[1]!, 'pause');
     expect(playlistOf(session)).toEqual([8, 38, 68, 98]);
-    setFilter({ starred: true });
+    choose({ starred: true });
     expect([rowsOf(session), session.selected?.id, playlistOf(session)]).toEqual([
       ['c1', 'c4'],
       'c1',
@@ -159,7 +166,7 @@ describe('the list', () => {
   it('obeys a view or a filter, whichever was chosen last', () => {
     const session = review(match);
     session.setView('flagged');
-    setFilter({ starred: true });
+    choose({ starred: true });
     expect(rowsOf(session)).toEqual(['c1', 'c4']);
     looksRight(session);
     expect(rowsOf(session)).toContain(session.selected?.id);

@@ -27,6 +27,9 @@ export interface SessionState extends Pick<Listing, 'view' | 'order'> {
   readonly window: Span;
 }
 
+/** The picture follows a new filter this much later, so that the list has the frames until then. */
+export const FILTER_SETTLES_MS = 150;
+
 export const currentThreshold = (): number => useSettings.getState().confidenceThreshold;
 
 /** Where the user is in a review. None of it is stored, and none of it can be undone. */
@@ -74,6 +77,7 @@ export class Session {
     const { id } = currentProject();
     // The screen outlives its project by a moment when another is opened.
     const isOurs = (): boolean => useOpenProject.getState().project?.id === id;
+    let settling: ReturnType<typeof setTimeout> | undefined;
     const stops = [
       this.player.store.subscribe(({ timeMs, playing }, before) => {
         if (timeMs === before.timeMs || !isOurs()) return;
@@ -89,8 +93,11 @@ export class Session {
       useFilter.subscribe(({ filter }) => {
         if (!isOurs()) return;
         if (isFiltering(filter)) this.store.setState({ view: 'all', order: [] });
-        this.goToListed();
+        this.renewPlaylist();
+        clearTimeout(settling);
+        settling = setTimeout(() => isOurs() && this.goToListed(), FILTER_SETTLES_MS);
       }),
+      () => clearTimeout(settling),
       this.store.subscribe(({ selectedId, view, panel }, before) => {
         const isSame =
           selectedId === before.selectedId && view === before.view && panel === before.panel;
@@ -151,7 +158,7 @@ export class Session {
   setView(view: ClipView): void {
     this.list(view);
     if (isFiltering(this.listing.filter)) setFilter(NO_FILTER);
-    else this.goToListed();
+    this.goToListed();
   }
 
   togglePanel(panel: Panel): void {
@@ -196,8 +203,10 @@ export class Session {
   private goToListed(): void {
     const listed = listedClips(currentProject(), this.listing);
     const [first] = listed;
-    if (first && !listed.some((clip) => clip === this.selected)) this.open(first, 'pause');
-    this.renewPlaylist();
+    const { selected } = this;
+    // With nothing narrowed, a playhead between two clips stays where the user put it.
+    const isNarrowed = this.listing.view !== 'all' || isFiltering(this.listing.filter);
+    if (first && isNarrowed && !(selected && listed.includes(selected))) this.open(first, 'pause');
   }
 
   /** Undo, redo and an analysis can take the selected clip away, or bring the very first. */
