@@ -17,8 +17,11 @@ test('"Check this device" passes offline, and its report can be copied', async (
     expect.stringMatching(/^OK Read the clip: 1920×1080/),
     expect.stringMatching(/^OK List its frames: 180 of 180/),
     expect.stringMatching(/^OK Analyse it: .*× real time\)$/),
+    expect.stringMatching(/^OK Analyse it again and again: \d+ runs alike/),
     expect.stringMatching(/^OK Export a reel: .*× real time\)$/),
     expect.stringMatching(/^OK Read the reel back: 1280×720.*overlay seen/),
+    expect.stringMatching(/^OK Export a mixed reel: /),
+    expect.stringMatching(/^OK Read the mixed reel back: /),
   ]);
   await expect(app.text('This device can analyse and export.')).toBeVisible();
   await app.checkAccessibility();

@@ -1,6 +1,6 @@
 /*
  * Writes the reference values of "Check this device" from the current graphs. Run it whenever the
- * graphs change. With `--clip` it first cuts a new clip from the sample match, which needs ffmpeg.
+ * graphs change. With `--clip` it first makes the two clips anew, which needs ffmpeg.
  */
 import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
@@ -15,6 +15,14 @@ if (process.argv.includes('--clip')) {
     -vf scale=1920:1080,fps=30 -c:v libx264 -preset slow -crf 36 -g 60 -pix_fmt yuv420p
     -c:a aac -ar 48000 -ac 2 -b:a 64k -movflags +faststart ${CLIP}`;
   execFileSync('ffmpeg', options.split(/\s+/));
+
+  // Stored on its side, with the quarter white that is the top left once it is upright.
+  const picture = `-v error -f lavfi -i color=gray:size=320x180:rate=25:duration=1
+    -vf drawbox=0:90:160:90:white:fill -c:v libx264 -bf 0 -pix_fmt yuv420p -f h264 -`;
+  const input = execFileSync('ffmpeg', picture.split(/\s+/));
+  const turning = `-v error -y -r 25 -f h264 -i - -c copy -metadata:s:v rotate=270
+    -movflags +faststart assets/device-check/turned.mp4`;
+  execFileSync('ffmpeg', turning.split(/\s+/), { input });
 }
 
 const engine = createNodeEngine();

@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
-import clip from '../../../assets/device-check/clip.mp4';
+import match from '../../../assets/device-check/clip.mp4';
+import turned from '../../../assets/device-check/turned.mp4';
 import type { CheckFiles } from './contract';
 import { deleteQuietly } from './phone/files';
 import { unpack } from './phone/host';
@@ -9,7 +10,7 @@ import { call } from './phone/module';
 const reel = (): File => new File(Paths.cache, 'device-check', 'reel.mp4');
 
 export const checkFiles: CheckFiles = {
-  clip: () => unpack(clip),
+  clip: (name) => unpack({ match, turned }[name]),
   newReel: async () => reel().uri,
   writtenReel: async () => reel().uri,
   discardReel: async () => deleteQuietly(reel().parentDirectory),

@@ -1,21 +1,22 @@
 import { Asset } from 'expo-asset';
-import clip from '../../../assets/device-check/clip.mp4';
+import match from '../../../assets/device-check/clip.mp4';
+import turned from '../../../assets/device-check/turned.mp4';
 import { looseFiles } from './browser/sources';
 import { newStagedUri, openTarget } from './browser/targets';
 import type { CheckFiles } from './contract';
 import { outputs } from './outputs';
 
-const CLIP_URI = 'device-check';
 const reelUri = newStagedUri();
 
 export const checkFiles: CheckFiles = {
-  async clip() {
-    if (!looseFiles.has(CLIP_URI)) {
-      const response = await fetch(Asset.fromModule(clip).uri);
+  async clip(name) {
+    const uri = `device-check-${name}`;
+    if (!looseFiles.has(uri)) {
+      const response = await fetch(Asset.fromModule({ match, turned }[name]).uri);
       if (!response.ok) throw new Error(`The clip could not be loaded: ${response.statusText}.`);
-      looseFiles.set(CLIP_URI, new File([await response.blob()], 'The clip'));
+      looseFiles.set(uri, new File([await response.blob()], 'The clip'));
     }
-    return CLIP_URI;
+    return uri;
   },
 
   newReel: async () => reelUri,

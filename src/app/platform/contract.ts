@@ -156,7 +156,8 @@ export interface Installation {
 
 /** `check-files.ts`: what "Check this device" reads and writes, as URIs for the engine. */
 export interface CheckFiles {
-  clip(): Promise<string>;
+  /** `match` is six seconds of play. `turned` is a small, silent test picture that is stored on its side. */
+  clip(name: 'match' | 'turned'): Promise<string>;
   /** A place in the app's own storage to export to. */
   newReel(): Promise<string>;
   /** The same place, to read from. */

@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import type { AudioRequest, VideoRequest } from '../../../src/media/phone/binding';
-import { ffmpeg, readSamples } from '../../support/ffmpeg';
+import { ffmpeg } from '../../support/ffmpeg';
 import { renderFrames } from './render';
 
 // ffmpeg in the place of a phone's encoders, on real recordings.
@@ -37,11 +37,16 @@ export async function encodeVideo(
   return targetUri;
 }
 
+function leftChannelOf(path: string): Float32Array {
+  const bytes = ffmpeg(['-i', path, '-af', 'pan=mono|c0=c0', '-ar', '48000', '-f', 'f32le', '-']);
+  return new Float32Array(new Uint8Array(bytes).buffer);
+}
+
 /** Leaves out the fades, which the checks of the Kotlin and the Swift cover. */
 export function encodeAudio({ targetUri, stretches }: AudioRequest): string {
   const uris = new Set(stretches.map(({ uri }) => uri));
   const sounds = new Map(
-    [...uris].map((uri) => [uri, uri ? readSamples(uri) : new Float32Array()]),
+    [...uris].map((uri) => [uri, uri ? leftChannelOf(uri) : new Float32Array()]),
   );
   const blocks = stretches.map(({ uri, startMs, endMs }) => {
     const block = new Float32Array((endMs - startMs) * SAMPLES_A_MS);

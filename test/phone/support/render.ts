@@ -29,6 +29,8 @@ export async function renderFrames(reel: VideoRequest): Promise<Frame[]> {
     createCanvas(width, height),
     createCanvas(width, height).getContext('2d'),
   ];
+  // The canvas holds luma, in which black is 16.
+  context.fillStyle = '#101010';
   return reel.shots.flatMap((shot) => {
     const { times, lumas } = framesOf(shot.uri, reel);
     if (shot.hasFrames && !times.some((fileMs) => contains(shot, fileMs))) {

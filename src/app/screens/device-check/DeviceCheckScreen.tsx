@@ -15,6 +15,7 @@ import { Text } from '../../components/Text';
 import { checkFiles, deviceName } from '../../platform/check-files';
 import { device } from '../../platform/device';
 import { engine } from '../../platform/engine';
+import { loadPainter } from '../../platform/painter';
 import { notify, notifyError } from '../../state/notices';
 import { useAction } from '../../use-action';
 import { reportOf, runCheck, STEP_COUNT, timingOf, type StepResult } from './run-check';
@@ -28,7 +29,7 @@ export function DeviceCheckScreen(): ReactElement {
   async function check(): Promise<void> {
     running.current = new AbortController();
     setResults([]);
-    const setting = { engine, files: checkFiles, signal: running.current.signal };
+    const setting = { engine, files: checkFiles, loadPainter, signal: running.current.signal };
     await runCheck(setting, (result) => setResults((before) => [...before, result])).finally(
       device.keepAwake(),
     );
@@ -57,8 +58,8 @@ export function DeviceCheckScreen(): ReactElement {
       }
     >
       <Text>
-        This reads, analyses and exports six seconds of a simulated match, and compares the results
-        with known ones. It touches none of your projects.
+        This analyses six seconds of a simulated match, makes two reels of it, and compares the
+        results with known ones. It touches none of your projects.
       </Text>
       {busy && <ProgressBar label="The check" share={results.length / STEP_COUNT} />}
       {isDone && failures === 0 && (
@@ -75,7 +76,7 @@ export function DeviceCheckScreen(): ReactElement {
           <Row
             key={step.title}
             icon={step.passed ? Check : X}
-            colour={step.passed ? 'kept' : 'accentText'}
+            colour={step.passed ? 'kept' : 'danger'}
             label={`${step.title}: ${step.passed ? 'passed' : 'failed'}`}
             hint={`${step.detail}\n${timingOf(step)}`}
           />

@@ -4,9 +4,7 @@ import { planItems } from '../../../core/reel/items';
 import { bitrateFor } from '../../../core/reel/size';
 import type { MediaInfo } from '../../../core/source';
 import { totalLength } from '../../../core/span';
-import type { MediaEngine } from '../../../media/engine';
 import { fromBase64 } from '../../../media/phone/base64';
-import type { CheckFiles } from '../../platform/contract';
 import {
   ballAgreement,
   brightening,
@@ -15,15 +13,13 @@ import {
   REFERENCE,
   soundDifferenceDb,
 } from './compare';
+import { exportMixedReel, readMixedReel } from './mixed-reel';
+import { repeatAnalysis } from './repeat-analysis';
+import { isShaped, openClip, type Outcome, type Setting } from './step';
 
-export interface StepResult {
+export interface StepResult extends Outcome {
   readonly title: string;
-  readonly passed: boolean;
-  /** What was measured, or what went wrong. */
-  readonly detail: string;
   readonly tookMs: number;
-  /** How much video the step worked through, where its speed is of interest. */
-  readonly videoMs?: number;
 }
 
 const REEL_SIZE = { width: 1280, height: 720 };
@@ -38,27 +34,13 @@ const WHITE_BOX = { x: 0, y: 0, width: 320, height: 180 };
 const WHITE_PNG =
   'iVBORw0KGgoAAAANSUhEUgAAAUAAAAC0AQMAAADfKmdSAAAAA1BMVEX///+nxBvIAAAAHklEQVR42u3BMQEAAADCoPVPbQ0PoAAAAAAAAAB+DRzUAAG9+HBKAAAAAElFTkSuQmCC';
 
-interface Setting {
-  readonly engine: MediaEngine;
-  readonly files: CheckFiles;
-  readonly signal: AbortSignal | undefined;
-}
-
-type Outcome = Pick<StepResult, 'passed' | 'detail' | 'videoMs'>;
-
 const percent = (share: number): string => `${Math.round(share * 100)}%`;
 
 const describe = ({ width, height, durationMs, hasSound }: MediaInfo): string =>
   `${width}×${height}, ${(durationMs / 1000).toFixed(2)} s, ${hasSound ? 'with' : 'no'} sound`;
 
-const isShaped = (info: MediaInfo, { width, height }: typeof REEL_SIZE, durationMs: number) =>
-  info.width === width &&
-  info.height === height &&
-  info.hasSound &&
-  Math.abs(info.durationMs - durationMs) <= STEP_MS;
-
 async function readClip({ engine, files }: Setting): Promise<Outcome> {
-  const info = await engine.probe(await files.clip());
+  const info = await engine.probe(await files.clip('match'));
   const isIntact = info.headHash === REFERENCE.headHash;
   return {
     passed: isIntact && isShaped(info, REFERENCE, REFERENCE.durationMs),
@@ -68,7 +50,7 @@ async function readClip({ engine, files }: Setting): Promise<Outcome> {
 
 async function listFrames({ engine, files }: Setting): Promise<Outcome> {
   const whole = { startMs: 0, endMs: REFERENCE.durationMs };
-  const times = await engine.frameTimes(await files.clip(), whole);
+  const times = await engine.frameTimes(await files.clip('match'), whole);
   const right = REFERENCE.frameMs.filter((time, n) => Math.abs((times[n] ?? NaN) - time) <= 1);
   return {
     passed: right.length === REFERENCE.frameMs.length && times.length === right.length,
@@ -79,7 +61,9 @@ async function listFrames({ engine, files }: Setting): Promise<Outcome> {
 async function analyseClip({ engine, files, signal }: Setting): Promise<Outcome> {
   const { stepCount } = REFERENCE;
   const steps = { firstStep: 0, stepCount };
-  const { picture, sound } = await engine.extractFrames(await files.clip(), steps, { signal });
+  const { picture, sound } = await engine.extractFrames(await files.clip('match'), steps, {
+    signal,
+  });
   const pairs = pairsOf(0, 0, stepCount);
   const ball = ballAgreement(picture, pairs);
   const movement = motionDifference(picture, pairs);
@@ -91,9 +75,9 @@ async function analyseClip({ engine, files, signal }: Setting): Promise<Outcome>
   };
 }
 
-async function exportReel({ engine, files, signal }: Setting): Promise<Outcome> {
-  const uri = await files.clip();
-  const file = { ...(await engine.probe(uri)), uri, name: 'The clip' };
+async function exportReel(setting: Setting): Promise<Outcome> {
+  const { engine, files, signal } = setting;
+  const file = await openClip(setting, 'match');
   const { durationMs, bytes } = await engine.export(
     {
       items: planItems(
@@ -138,8 +122,11 @@ const STEPS = [
   ['Read the clip', readClip],
   ['List its frames', listFrames],
   ['Analyse it', analyseClip],
+  ['Analyse it again and again', repeatAnalysis],
   ['Export a reel', exportReel],
   ['Read the reel back', readReel],
+  ['Export a mixed reel', exportMixedReel],
+  ['Read the mixed reel back', readMixedReel],
 ] as const;
 
 export const STEP_COUNT = STEPS.length;
