@@ -71,6 +71,16 @@ describe('Android', () => {
     expect(manifest).toMatch(/android:configChanges="[^"]*orientation\|screenSize/);
   });
 
+  test('other apps can share videos with it, and Gradle has room', () => {
+    const manifest = read('android/app/src/main/AndroidManifest.xml');
+    expect(manifest.match(/android.intent.action.SEND\w*/g)).toHaveLength(2);
+    expect(manifest).toContain('<data android:mimeType="video/*"/>');
+    expect(manifest).toContain('android:screenOrientation="unspecified"');
+    expect(read('android/gradle.properties').match(/^org.gradle.jvmargs=\S+/gm)).toEqual([
+      'org.gradle.jvmargs=-Xmx4096m',
+    ]);
+  });
+
   test('R8 runs, and the icon and splash are drawn', () => {
     expect(read('android/gradle.properties')).toMatch(/^android.enableMinifyInReleaseBuilds=true/m);
     for (const image of [
@@ -88,6 +98,15 @@ describe('iOS', () => {
     expect(plist.match(/NS\w+UsageDescription/g)).toEqual(['NSPhotoLibraryUsageDescription']);
     expect(plist).not.toContain('UIBackgroundModes');
     expect(read('ios/VolleyReel/VolleyReel.entitlements')).not.toContain('<key>');
+  });
+
+  test('it turns sideways, and gets copies of videos from other apps', () => {
+    const plist = read('ios/VolleyReel/Info.plist').replace(/\s/g, '');
+    expect(plist).toMatch(
+      /<key>UISupportedInterfaceOrientations<\/key><array>(<string>\w+<\/string>)*<string>\w+LandscapeLeft/,
+    );
+    expect(plist).toContain('<string>public.movie</string>');
+    expect(plist).toContain('<key>LSSupportsOpeningDocumentsInPlace</key><false/>');
   });
 
   test('the privacy manifest is in the project, and declares no tracking and no data', () => {

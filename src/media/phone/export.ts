@@ -1,6 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { ReelError } from '../../core/errors';
+import { SOUND_BITRATE } from '../../core/reel/size';
 import { inSlices, mapPausing } from '../../core/slices';
 import { lengthOf } from '../../core/span';
 import type { Control, ExportRequest, ExportResult } from '../engine';
@@ -16,7 +17,6 @@ import { audioParts, type AudioPart } from './stretches';
 const WORK = { video: 1, audio: 0.1, join: 0.05 };
 /** A PNG ends with checksums of its pixels, so these last bytes tell two images apart. */
 const PNG_END_BYTES = 20;
-const SOUND_BITRATE = 160_000;
 const UNFINISHED = 'unfinished.mp4';
 
 /** One file that the native module encodes. */

@@ -1,3 +1,4 @@
+import { frameStep } from '../../core/reel/budget';
 import { windowAt, type ReelItem } from '../../core/reel/items';
 import { contains, lengthOf, overlapping, type Span } from '../../core/span';
 import type { ExportRequest, OverlayImage } from '../engine';
@@ -38,20 +39,16 @@ function framingOf(item: ReelItem, span: Span) {
   };
 }
 
-/** One frame in this many is kept. The allowance takes 30.02 frames a second for 30. */
-const strideOf = ({ file }: ReelItem, maxFps = Infinity): number =>
-  Math.max(1, Math.ceil(file.fps / maxFps - 0.25));
-
 /** Footage as one shot, or as two if it begins in a gap. */
-function footageShots({ item, uri, reel, frameMs }: ItemPiece, maxFps?: number): Shot[] {
+function footageShots({ item, uri, reel, frameMs }: ItemPiece, maxFps: number): Shot[] {
   const lateMs = (frameMs[0] ?? -Infinity) - fileMsOf(item, reel.startMs);
   const starts = lateMs > GAP_MS ? [reel.startMs, reel.startMs + lateMs] : [reel.startMs];
-  const stride = strideOf(item, maxFps);
+  const step = frameStep(item.file.fps, maxFps);
   return starts.map((reelMs, n) => {
     const shown = { startMs: reelMs, endMs: starts[n + 1] ?? reel.endMs };
     const [startMs, endMs] = [fileMsOf(item, shown.startMs), fileMsOf(item, shown.endMs)];
     const hasFrames = frameMs.length > 0 && frameMs[0]! < endMs;
-    const skippedMs = hasFrames ? frameMs.filter((_, index) => index % stride > 0) : [];
+    const skippedMs = hasFrames ? frameMs.filter((_, index) => index % step > 0) : [];
     return {
       uri,
       startMs,
@@ -121,14 +118,15 @@ export function videoPart(
   [first, ...rest]: readonly ItemPiece[],
 ): VideoPart {
   const { width, height, bitrate, budget } = request;
+  const maxFps = budget?.maxFps ?? Infinity;
   const pieces = [fromFirstFrame(first!), ...rest];
   const reel = { startMs: pieces[0]!.reel.startMs, endMs: pieces.at(-1)!.reel.endMs };
   const overlays = overlapping(request.overlays, reel);
   const shots = pieces.flatMap((piece) =>
-    piece.item.kind === 'still' ? stillShots(piece, overlays) : footageShots(piece, budget?.maxFps),
+    piece.item.kind === 'still' ? stillShots(piece, overlays) : footageShots(piece, maxFps),
   );
   // The same for every part, so that the encoder is set up alike.
-  const rates = request.items.map((item) => item.file.fps / strideOf(item, budget?.maxFps));
+  const rates = request.items.map(({ file }) => file.fps / frameStep(file.fps, maxFps));
   return {
     reel,
     width,
