@@ -16,55 +16,63 @@ function lumaBits(format: AVPixelFormat): number | null {
 }
 
 /**
- * Takes the luma of decoded frames by way of one frame of its own. Looking at each decoded frame's
- * planes would spare a copy, but V8 counts them as new memory, and collects garbage without end.
+ * Has FFmpeg copy the luma of decoded frames straight into the scaler. Looking at each frame's planes
+ * from here would cost no less, as V8 counts them as new memory, and collects garbage without end.
  */
 export class LumaReader {
-  private readonly copy = new Frame();
-  private takenFormat: number | undefined;
+  /** Owns no memory: `fromBuffer` points it at the scaler's. */
+  private readonly inbox = new Frame();
+  private readonly fetched = new Frame();
+  private fetchedShape = '';
 
   constructor(private readonly scaler: Scaler) {
-    this.copy.alloc();
+    this.inbox.alloc();
+    this.fetched.alloc();
   }
 
-  read(frame: Frame): Uint8Array {
-    const { copy, scaler } = this;
-    const { width, height } = frame;
-    this.take(frame);
-    const bits = lumaBits(copy.format as AVPixelFormat);
-    if (bits === null) return this.readAsGrey();
-    const plane = copy.data![0]!;
-    scaler.inputBuffer(plane.length).set(plane);
-    const fullRange = frame.colorRange === AVCOL_RANGE_JPEG;
-    return scaler.scale({ width, height, stride: copy.linesize[0]!, bits, fullRange });
+  read(decoded: Frame): Uint8Array {
+    const { inbox, scaler } = this;
+    const frame = decoded.isHwFrame() ? this.fetch(decoded) : decoded;
+    const { width, height, format } = frame;
+    const bits = lumaBits(format as AVPixelFormat);
+    if (bits === null) return this.readAsGrey(frame);
+
+    // Taken for a grey picture of single bytes, a frame has only its first plane copied.
+    const stride = bits > 8 ? 2 * width : width;
+    const asGrey = { width: stride, height, format: AV_PIX_FMT_GRAY8 };
+    const pointed = Object.assign(inbox, asGrey).fromBuffer(this.inputBuffer(stride * height));
+    FFmpegError.throwIfError(pointed, 'Making room for a frame');
+    const copied = inbox.copy(Object.assign(frame, asGrey));
+    Object.assign(frame, { width, format });
+    FFmpegError.throwIfError(copied, 'Copying a frame');
+    const fullRange = decoded.colorRange === AVCOL_RANGE_JPEG;
+    return scaler.scale({ width, height, stride, bits, fullRange });
   }
 
   close(): void {
-    this.copy.free();
+    this.inbox.free();
+    this.fetched.free();
   }
 
-  private take(frame: Frame): void {
-    const { copy } = this;
-    const { width, height, format } = frame;
-    if (copy.width !== width || copy.height !== height || this.takenFormat !== format) {
-      this.takenFormat = format;
-      copy.unref();
-      // Fetching a frame from the hardware makes its own room, in a format of the driver's choice.
-      if (!frame.isHwFrame()) {
-        Object.assign(copy, { width, height, format });
-        FFmpegError.throwIfError(copy.allocBuffer(), 'Making room for a frame');
-      }
-    }
-    const status = frame.isHwFrame() ? frame.hwframeTransferDataSync(copy, 0) : copy.copy(frame);
-    FFmpegError.throwIfError(status, 'Copying a frame');
+  private inputBuffer(bytes: number): Buffer {
+    const { buffer, byteOffset } = this.scaler.inputBuffer(bytes);
+    return Buffer.from(buffer, byteOffset, bytes);
+  }
+
+  /** Fetching from the hardware makes its own room, in a format of the driver's choice. */
+  private fetch(frame: Frame): Frame {
+    const shape = `${frame.width} ${frame.height} ${frame.format}`;
+    if (shape !== this.fetchedShape) this.fetched.unref();
+    this.fetchedShape = shape;
+    FFmpegError.throwIfError(frame.hwframeTransferDataSync(this.fetched, 0), 'Fetching a frame');
+    return this.fetched;
   }
 
   /** For the rare picture stored as RGB, such as a screen recording. */
-  private readAsGrey(): Uint8Array {
-    const { width, height, data, linesize } = this.copy;
-    const format = this.copy.format as AVPixelFormat;
-    const inputBuffer = this.scaler.inputBuffer(width * height);
-    const grey = Buffer.from(inputBuffer.buffer, inputBuffer.byteOffset, inputBuffer.length);
+  private readAsGrey(frame: Frame): Uint8Array {
+    const { width, height, data, linesize } = frame;
+    const format = frame.format as AVPixelFormat;
+    const grey = this.inputBuffer(width * height);
     const converter = new SoftwareScaleContext();
     converter.getContext(width, height, format, width, height, AV_PIX_FMT_GRAY8, SWS_POINT);
     converter.scaleSync(data!, linesize, 0, height, [grey], [width]);
