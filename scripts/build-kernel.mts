@@ -7,10 +7,10 @@ const inMedia = (path: string): URL => new URL(`../src/media/${path}`, import.me
 
 /** WebAssembly text, and where it goes as base 64. That is committed, so that nothing waits on a build. */
 export const KERNELS = [
-  {
-    text: readFileSync(inMedia('features/scale-kernel.wat'), 'utf8'),
-    assembled: inMedia('features/scale-kernel.json'),
-  },
+  ...['features/scale-kernel', 'recording/resample-kernel'].map((name) => ({
+    text: readFileSync(inMedia(`${name}.wat`), 'utf8'),
+    assembled: inMedia(`${name}.json`),
+  })),
   { text: GRAPH_KERNELS, assembled: inMedia('graph-runner/kernels.json') },
 ];
 

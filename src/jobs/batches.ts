@@ -4,9 +4,9 @@ import { union } from '../core/span';
 import type { FeatureBatch, StepRange } from '../media/engine';
 
 /** Each batch decodes from the key frame before it, so a shorter one would mostly do that. */
-const LEAST_STEPS = 25;
+const LEAST_STEPS = 30;
 /** The first batches are this short, so that the workers share the first minute between them. */
-const OPENING_STEPS = 75;
+const OPENING_STEPS = 100;
 const FIRST_MINUTE_STEPS = 600;
 
 /**

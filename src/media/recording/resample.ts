@@ -1,7 +1,18 @@
+import { growTo, instantiate } from '../assembled';
+import assembled from './resample-kernel.json';
+
 /** Half the filter's length, in samples of the slower rate. */
 const REACH = 12;
 /** Odd pairs of rates would need a filter for each of thousands of phases; the nearest will do. */
 const MAX_PHASES = 640;
+
+/** See `resample-kernel.wat`. */
+interface Kernel {
+  readonly memory: WebAssembly.Memory;
+  filter(...addressesAndCounts: number[]): void;
+}
+
+let kernel: Kernel | undefined;
 
 const greatestDivisor = (a: number, b: number): number => (b === 0 ? a : greatestDivisor(b, a % b));
 
@@ -40,7 +51,8 @@ export function resampling(fromRate: number, toRate: number, wanted: SampleRange
   if (fromRate === toRate) return { needs: wanted, apply: (input) => input };
   const { firstSample, sampleCount } = wanted;
   const ratio = Math.min(1, toRate / fromRate);
-  const reach = Math.ceil(REACH / ratio);
+  // Even, so that the kernel can take the taps four at a time.
+  const reach = 2 * Math.ceil(REACH / ratio / 2);
   const taps = 2 * reach;
   const phases = Math.min(MAX_PHASES, toRate / greatestDivisor(fromRate, toRate));
   const bank = filterBank(phases, reach, ratio * 0.94);
@@ -52,21 +64,15 @@ export function resampling(fromRate: number, toRate: number, wanted: SampleRange
       sampleCount: before(firstSample + sampleCount) - origin + taps,
     },
     apply(input) {
-      const output = new Float32Array(sampleCount);
-      for (let n = 0; n < sampleCount; n++) {
-        const whole = before(firstSample + n);
-        const rest = (firstSample + n) * fromRate - whole * toRate;
-        const weights = Math.floor((rest * phases) / toRate) * taps;
-        const start = whole - origin;
-        let even = 0;
-        let odd = 0;
-        for (let tap = 0; tap < taps; tap += 2) {
-          even += input[start + tap]! * bank[weights + tap]!;
-          odd += input[start + tap + 1]! * bank[weights + tap + 1]!;
-        }
-        output[n] = even + odd;
-      }
-      return output;
+      if (sampleCount === 0) return new Float32Array();
+      const { memory, filter } = (kernel ??= instantiate<Kernel>(assembled));
+      const [inputAt, outputAt] = [bank.byteLength, bank.byteLength + input.byteLength];
+      growTo(memory, outputAt + sampleCount * bank.BYTES_PER_ELEMENT);
+      new Float32Array(memory.buffer).set(bank);
+      new Float32Array(memory.buffer, inputAt).set(input);
+      const rest = firstSample * fromRate - origin * toRate;
+      filter(outputAt, sampleCount, inputAt, 0, phases, bank.byteLength / phases, fromRate, toRate, rest);
+      return new Float32Array(memory.buffer, outputAt, sampleCount).slice();
     },
   };
 }
