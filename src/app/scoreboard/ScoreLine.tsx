@@ -28,7 +28,7 @@ export function ScoreLine({ player, large }: Props): ReactElement | null {
   if (!standing) return null;
   const { points, setNumber } = standing;
   const names = namesOf(project.score);
-  const words = large ? 'label' : 'tag';
+  const words = large ? 'heading' : 'tag';
   const team = (which: Team): ReactElement => (
     <View style={[styles.team, which === 'B' && styles.mirrored]}>
       <Text variant={words} numberOfLines={1} style={styles.name}>
@@ -45,11 +45,16 @@ export function ScoreLine({ player, large }: Props): ReactElement | null {
       aria-label={`Set ${setNumber}: ${names[0]} ${points[0]}, ${names[1]} ${points[1]}.`}
       style={styles.line}
     >
-      <Text variant="caption" colour="textMuted" numberOfLines={1} style={styles.whole}>
+      <Text
+        variant={large ? 'body' : 'caption'}
+        colour="textMuted"
+        numberOfLines={1}
+        style={styles.whole}
+      >
         Set {setNumber}
       </Text>
       {team('A')}
-      <Text variant={large ? 'title' : 'heading'} style={[styles.whole, styles.points]}>
+      <Text variant={large ? 'bigFigure' : 'heading'} style={[styles.whole, styles.points]}>
         {formatPair(points)}
       </Text>
       {team('B')}

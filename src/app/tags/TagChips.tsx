@@ -42,13 +42,18 @@ export function TagChipsView(props: ViewProps): ReactElement {
   const players = (
     <>
       {chipsOf(offered.filter(isPlayer))}
-      <TagChip icon={Plus} label="Player" name="Add a player" onPress={() => onAdd('player')} />
+      <TagChip
+        icon={Plus}
+        label={offered.some(isPlayer) ? 'Player' : 'Add a player'}
+        name="Add a player"
+        onPress={() => onAdd('player')}
+      />
     </>
   );
   const plays = (
     <>
       {chipsOf(offered.filter((tag) => !isPlayer(tag)))}
-      <TagChip icon={Plus} label="Play" name="Add a play" onPress={() => onAdd('play')} />
+      <TagChip icon={Plus} label="Other" name="Add another play" onPress={() => onAdd('play')} />
     </>
   );
   const line = { layout, inset };

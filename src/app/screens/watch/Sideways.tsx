@@ -122,7 +122,7 @@ function Middle({ offered }: { readonly offered: readonly Tag[] | null }): React
                 <RallyScrubber />
               </Fading>
             </View>
-            <View style={[styles.plate, styles.status]}>
+            <View style={[styles.plate, styles.status, !short && styles.roomy]}>
               <ScoreLine player={player} large={!short} />
               <Position brief={short} />
             </View>
@@ -166,5 +166,6 @@ const useStyles = makeStyles((colours) => ({
     gap: SPACE.l,
     paddingHorizontal: SPACE.m,
   },
+  roomy: { gap: SPACE.xl, paddingHorizontal: SPACE.xl, paddingVertical: SPACE.m },
   spotlight: { width: '100%', maxWidth: 720, alignSelf: 'center' },
 }));

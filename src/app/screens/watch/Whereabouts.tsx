@@ -9,6 +9,7 @@ import { useCurrentClip, useCurrentEntry, useWatch, useWatchState } from './sess
 
 /** "12 of 86", which a screen reader hears at each change, over what is being watched. */
 export function Position({ brief }: { readonly brief?: boolean }): ReactElement {
+  const styles = useStyles();
   const position = useWatchState(({ entries, index }) =>
     entries.length ? `${index + 1} of ${entries.length}` : 'Watch',
   );
@@ -20,7 +21,7 @@ export function Position({ brief }: { readonly brief?: boolean }): ReactElement 
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(position);
   }, [position]);
   return (
-    <View>
+    <View style={!brief && styles.position}>
       <Heading level={1} aria-live="polite" variant={brief ? 'label' : 'heading'} numberOfLines={1}>
         {position}
       </Heading>
@@ -67,6 +68,8 @@ export function NoteCaption({ large }: { readonly large?: boolean }): ReactEleme
 }
 
 const useStyles = makeStyles((colours) => ({
+  // A long name of a project or a filter leaves the score its room.
+  position: { maxWidth: 260 },
   scrubber: { flex: 1, minWidth: 72 },
   captionPlace: {
     position: 'absolute',
