@@ -35,7 +35,7 @@ function watch(clips: Clip[], { from, starred }: { from?: string; starred?: bool
   const { player, frames } = rig(currentProject().sources, undefined, FRAMES);
   const session = new WatchSession(player, from);
   stop = session.start();
-  const shown = () => `${session.current?.id} of ${session.state.entries.length}`;
+  const shown = () => `${session.rally?.id} of ${session.state.entries.length}`;
   const seconds = () => [...new Set(frames().map((frame) => Math.floor(frame / 1000)))];
   return { session, shown, seconds, isPlaying: () => player.store.getState().playing };
 }
@@ -168,7 +168,7 @@ describe('Watch', () => {
     spotlight.changeSpotlight(session, { point: { x: 0.2, y: 0.7 }, player: MAYA });
     spotlight.saveSpotlight(session);
     expect(FRAMES).toContain(matchMs);
-    expect(session.current).toMatchObject({
+    expect(session.rally).toMatchObject({
       tags: [MAYA],
       spotlights: [{ x: 0.2, y: 0.7, matchMs, player: MAYA }],
     });
@@ -176,6 +176,6 @@ describe('Watch', () => {
     spotlight.beginSpotlight(session);
     expect(session.state.spotlight).toEqual({ point: null, player: MAYA });
     undo();
-    expect(session.current).toMatchObject({ tags: [], spotlights: [] });
+    expect(session.rally).toMatchObject({ tags: [], spotlights: [] });
   });
 });

@@ -34,7 +34,7 @@ export function WatchScreen(): ReactElement {
       return () => {
         allowSleep();
         fullScreen?.leave();
-        if (session.current && isOpen(projectId)) announceLeftAt(session.current.id);
+        if (session.rally && isOpen(projectId)) announceLeftAt(session.rally.id);
       };
     }, [session, projectId]),
   );

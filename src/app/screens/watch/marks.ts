@@ -41,13 +41,13 @@ function wordsFor(mark: Mark): Record<'before' | 'added' | 'taken' | 'moving', s
  * such a press changes, a message says so. False if nothing changed.
  */
 export function pressMark(session: WatchSession, mark: Mark): boolean {
-  const { current, justPassed } = session;
-  if (!current) return false;
+  const { rally, justPassed } = session;
+  if (!rally) return false;
   const words = wordsFor(mark);
 
   if (!justPassed || has(justPassed, mark)) {
-    const wanted = !has(current, mark);
-    const changed = edit((project) => withMark(project, current.id, mark, wanted));
+    const wanted = !has(rally, mark);
+    const changed = edit((project) => withMark(project, rally.id, mark, wanted));
     if (changed && justPassed) offerUndo(wanted ? words.added : words.taken);
     return changed;
   }
@@ -55,7 +55,7 @@ export function pressMark(session: WatchSession, mark: Mark): boolean {
   if (!edit((project) => withMark(project, justPassed.id, mark, true))) return false;
   session.prolongLatePress();
   const moved = (project: Project): Project =>
-    withMark(withMark(project, justPassed.id, mark, false), current.id, mark, true);
+    withMark(withMark(project, justPassed.id, mark, false), rally.id, mark, true);
   notify(words.before, { label: 'Move to next', onPress: () => edit(moved, words.moving) });
   return true;
 }

@@ -62,7 +62,8 @@ export class WatchSession {
     return this.store.getState();
   }
 
-  get current(): Clip | undefined {
+  /** The one that is showing. */
+  get rally(): Clip | undefined {
     return this.state.entries[this.state.index]?.clip;
   }
 
@@ -124,7 +125,7 @@ export class WatchSession {
   /** Pauses and opens a sheet. After a late press it first goes back to the rally before. */
   openSheet(kind: Sheet['kind']): void {
     const late = kind === 'filter' ? undefined : this.justPassed;
-    this.hold({ sheet: { kind, clipId: (late ?? this.current)?.id ?? '' } });
+    this.hold({ sheet: { kind, clipId: (late ?? this.rally)?.id ?? '' } });
     const entry = this.state.entries.find(({ clip }) => clip === late);
     if (entry) this.player.seek(entry.endMs - 1);
   }
@@ -145,7 +146,7 @@ export class WatchSession {
 
   private play(): void {
     if (this.isHeld) this.playsAfterHold = true;
-    else if (this.current) this.player.play();
+    else if (this.rally) this.player.play();
   }
 
   private go(index: number): void {
@@ -171,7 +172,7 @@ export class WatchSession {
   private followPlayhead(playing: boolean): void {
     const index = indexAt(this.state.entries, this.player.timeMs);
     if (index === this.state.index) return;
-    const left = playing && index === this.state.index + 1 ? this.current : undefined;
+    const left = playing && index === this.state.index + 1 ? this.rally : undefined;
     this.passed = left ? { clipId: left.id, untilMs: Date.now() + LATE_PRESS_MS } : null;
     this.store.setState({ index, ended: false });
   }

@@ -33,7 +33,7 @@ function likelyPlayer(clip: Clip): Player | null {
 }
 
 export function beginSpotlight(session: WatchSession): void {
-  const clip = session.current;
+  const clip = session.rally;
   if (clip) session.hold({ spotlight: { point: null, player: likelyPlayer(clip) } });
 }
 
@@ -50,14 +50,14 @@ export function nudgeSpotlight(session: WatchSession, by: Point): void {
 
 /** Stores it on the frame that is showing. The rally is tagged with its player, so their reel has it. */
 export function saveSpotlight(session: WatchSession): void {
-  const { current, state, player: video } = session;
+  const { rally, state, player: video } = session;
   const { point, player = null } = state.spotlight ?? {};
-  if (!current || !point) return;
+  if (!rally || !point) return;
   const matchMs = stepFrames(video.frames.known(video.timeMs), video.timeMs, 0);
   const saved = edit((project) => {
-    const isTagged = !player || hasTag(findClip(project, current.id), player);
-    const tagged = isTagged ? project : toggleTag(project, current.id, player);
-    return setSpotlight(tagged, current.id, { ...point, matchMs, player });
+    const isTagged = !player || hasTag(findClip(project, rally.id), player);
+    const tagged = isTagged ? project : toggleTag(project, rally.id, player);
+    return setSpotlight(tagged, rally.id, { ...point, matchMs, player });
   }, 'placing a spotlight');
   if (!saved) return;
   offerUndo('The reel will stop here for a second, and ring the player.');
@@ -65,10 +65,10 @@ export function saveSpotlight(session: WatchSession): void {
 }
 
 export function deleteSpotlight(session: WatchSession): void {
-  const { current, state } = session;
-  if (!current || !state.spotlight) return;
+  const { rally, state } = session;
+  if (!rally || !state.spotlight) return;
   const { player } = state.spotlight;
-  if (!edit((project) => removeSpotlight(project, current.id, player))) return;
+  if (!edit((project) => removeSpotlight(project, rally.id, player))) return;
   offerUndo('Deleted the spotlight.');
   session.release();
 }

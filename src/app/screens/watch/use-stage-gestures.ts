@@ -56,7 +56,7 @@ export function useStageGestures(pull: SharedValue<number>): ComposedGesture {
         lastTap.current = null;
         return viewport.toggleZoom({ x, y });
       }
-      const toggled = !controls.store.getState().idle && !session.state.ended && !!session.current;
+      const toggled = !controls.store.getState().idle && !session.state.ended && !!session.rally;
       if (toggled) session.player.toggle();
       controls.wake();
       lastTap.current = { x, y, atMs: Date.now(), toggled };
