@@ -20,3 +20,13 @@ test.each([
   const scaled = scaler.scale({ width, height, stride: width, bits: 8, fullRange: true });
   expect(new Set(scaled)).toEqual(new Set([235]));
 });
+
+test.each(['RGB', 'BGR'] as const)('%s pixels become their luma, in video range', (order) => {
+  const size = { width: 5, height: 3 };
+  const scaler = createScaler(size, { rotation: 0, flip: false });
+  const colours = [[255, 0, 0], [0, 255, 0], [0, 0, 255], [255, 255, 255], [0, 0, 0]];
+  const row = colours.flatMap((colour) => [...(order === 'RGB' ? colour : colour.toReversed()), 99]);
+  scaler.inputBuffer(3 * row.length).set([...row, ...row, ...row]);
+  const luma = [62, 172, 32, 235, 16];
+  expect([...scaler.scaleColour(size, order)]).toEqual([...luma, ...luma, ...luma]);
+});

@@ -37,7 +37,7 @@ function lumaBits(format: string | null): number | null {
   return planar && Number(planar[1] ?? 8);
 }
 
-/** For frames that come as RGB or stay on the graphics card, as some browsers' do. */
+/** For frames that stay on the graphics card, or whose format has no name. */
 function lumaByCanvas(frame: VideoFrame, scaler: Scaler): Uint8Array {
   // Drawn at twice the size, since a canvas may skip pixels when it shrinks a picture far.
   const [width, height] = [2 * scaler.storedSize.width, 2 * scaler.storedSize.height];
@@ -45,11 +45,8 @@ function lumaByCanvas(frame: VideoFrame, scaler: Scaler): Uint8Array {
   context.imageSmoothingQuality = 'high';
   context.drawImage(frame, 0, 0, width, height);
   const { data } = context.getImageData(0, 0, width, height);
-  const luma = scaler.inputBuffer(width * height);
-  for (let n = 0; n < luma.length; n++) {
-    luma[n] = (54 * data[4 * n]! + 183 * data[4 * n + 1]! + 19 * data[4 * n + 2]! + 128) >> 8;
-  }
-  return scaler.scale({ width, height, stride: width, bits: 8, fullRange: true });
+  scaler.inputBuffer(data.length).set(data);
+  return scaler.scaleColour({ width, height }, 'RGB');
 }
 
 async function scaledLuma(sample: VideoSample, scaler: Scaler): Promise<Uint8Array> {
@@ -57,9 +54,12 @@ async function scaledLuma(sample: VideoSample, scaler: Scaler): Promise<Uint8Arr
   sample.close();
   try {
     const bits = lumaBits(frame.format);
-    if (bits === null) return lumaByCanvas(frame, scaler);
+    // Firefox gives every decoded frame as BGRX.
+    const order = (['RGB', 'BGR'] as const).find((name) => frame.format?.startsWith(name));
+    if (bits === null && !order) return lumaByCanvas(frame, scaler);
     const [plane] = await frame.copyTo(scaler.inputBuffer(frame.allocationSize()));
     const { width, height } = frame.visibleRect!;
+    if (bits === null) return scaler.scaleColour({ width, height }, order!);
     const fullRange = frame.colorSpace.fullRange === true;
     return scaler.scale({ width, height, stride: plane!.stride, bits, fullRange });
   } finally {

@@ -1,7 +1,34 @@
-;; The two inner loops of `scale.ts`, in WebAssembly for the sake of its vector instructions.
+;; The inner loops of `scale.ts`, in WebAssembly for the sake of its vector instructions.
 ;; After a change, run `npm run build:kernel`.
 (module
   (memory (export "memory") 1)
+
+  ;; Turns `count` pixels of four bytes into their luma, a byte each, in place. The weights of a pixel's
+  ;; first and third bytes are the halves of `outer`; with `middle`, that of its second, they sum to 256.
+  (func (export "toLuma") (param $at i32) (param $count i32) (param $outer i32) (param $middle i32)
+    (local $out i32) (local $end i32) (local $left v128) (local $right v128)
+    (local $outerWeights v128) (local $middleWeights v128) (local $lowBytes v128) (local $half v128)
+    (local.set $out (local.get $at))
+    (local.set $end (i32.add (local.get $at) (local.get $count)))
+    (local.set $outerWeights (i32x4.splat (local.get $outer)))
+    (local.set $middleWeights (i32x4.splat (local.get $middle)))
+    (local.set $lowBytes (i16x8.splat (i32.const 255)))
+    (local.set $half (i16x8.splat (i32.const 128)))
+    (loop $eightPixels
+      (local.set $left (v128.load (local.get $at)))
+      (local.set $right (v128.load offset=16 (local.get $at)))
+      (local.set $left (i16x8.narrow_i32x4_u
+        (i32x4.add
+          (i32x4.dot_i16x8_s (v128.and (local.get $left) (local.get $lowBytes)) (local.get $outerWeights))
+          (i32x4.dot_i16x8_s (i16x8.shr_u (local.get $left) (i32.const 8)) (local.get $middleWeights)))
+        (i32x4.add
+          (i32x4.dot_i16x8_s (v128.and (local.get $right) (local.get $lowBytes)) (local.get $outerWeights))
+          (i32x4.dot_i16x8_s (i16x8.shr_u (local.get $right) (i32.const 8)) (local.get $middleWeights)))))
+      (local.set $left (i16x8.shr_u (i16x8.add (local.get $left) (local.get $half)) (i32.const 8)))
+      (v128.store64_lane 0 (local.get $out) (i8x16.narrow_i16x8_u (local.get $left) (local.get $left)))
+      (local.set $at (i32.add (local.get $at) (i32.const 32)))
+      (local.set $out (i32.add (local.get $out) (i32.const 8)))
+      (br_if $eightPixels (i32.lt_u (local.get $out) (local.get $end)))))
 
   ;; Blends `count` rows into one row of 15-bit values at `out`. Their 16-bit weights sum to 256.
   ;; `shift` is how many bits a sample has beyond eight; with any, it takes two bytes.

@@ -22,11 +22,14 @@ export interface Scaler {
   inputBuffer(bytes: number): Uint8Array;
   /** The picture in `inputBuffer`: upright, averaged to the analysis size, and in video range. */
   scale(layout: LumaLayout): Uint8Array;
+  /** The same for colour pixels of four bytes, in rows without gaps. Their fourth byte is ignored. */
+  scaleColour(size: Size, order: 'RGB' | 'BGR'): Uint8Array;
 }
 
 /** See `scale-kernel.wat`. */
 interface Kernel {
   readonly memory: WebAssembly.Memory;
+  toLuma(...addressesAndCounts: number[]): void;
   blendRows(...addressesAndCounts: number[]): void;
   blendColumns(...addressesAndCounts: number[]): void;
 }
@@ -36,6 +39,8 @@ const COLUMN_UNIT = 16384;
 /** What one level of the result amounts to in the kernel's final sum. */
 const LEVEL = 2 ** 21;
 const BLACK = 16;
+/** Each colour's share of the luma in BT.709, of 256. */
+const [RED, GREEN, BLUE] = [54, 183, 19];
 /** Shapes this alike differ only by padding or rounding. */
 const SAME_SHAPE = 0.05;
 /** The kernel reads whole vectors, and so a little past the end of a row. */
@@ -124,13 +129,13 @@ export function createScaler(
   size: Size,
   orientation: Orientation & { readonly config?: VideoDecoderConfig },
 ): Scaler {
-  const { memory, blendRows, blendColumns } = (kernel ??= instantiate<Kernel>(assembled));
+  const { memory, toLuma, blendRows, blendColumns } = (kernel ??= instantiate<Kernel>(assembled));
   const storedSize =
     orientation.rotation % 180 === 0 ? size : { width: size.height, height: size.width };
   const { origin, across, down } = placement(size, orientation);
   let tables: (ReturnType<typeof prepare> & { shape: string; box: Size }) | undefined;
 
-  return {
+  const scaler: Scaler = {
     storedSize,
     inputBuffer(bytes) {
       growTo(memory, INBOX_AT + bytes + SLACK_BYTES);
@@ -160,5 +165,11 @@ export function createScaler(
       }
       return result.slice();
     },
+    scaleColour({ width, height }, order) {
+      const [first, third] = order === 'RGB' ? [RED, BLUE] : [BLUE, RED];
+      toLuma(INBOX_AT, width * height, first | (third << 16), GREEN);
+      return scaler.scale({ width, height, stride: width, bits: 8, fullRange: true });
+    },
   };
+  return scaler;
 }
