@@ -91,8 +91,8 @@ export function CameraSpot(): ReactElement {
   const { text } = useColours();
   return (
     <>
-      <Dotted d="M92 2L27 100L92 198" />
-      <Path d="M1 91h17v6l9 -5v16l-9 -5v6h-17z" fill={text} />
+      <Dotted d="M36 10L23 100L36 190" />
+      <Path d="M5 94h11v4l6 -4v12l-6 -4v4h-11z" fill={text} />
       <Ball x={270} y={76} />
     </>
   );

@@ -48,7 +48,11 @@ export function Screen(props: Props): ReactElement {
           styles.header,
           short && styles.shortHeader,
           (tab || layout !== 'fill') && column,
-          tab ? !short && styles.tabHeader : { paddingHorizontal: margin - SPACE.m },
+          tab
+            ? short
+              ? styles.shortTabHeader
+              : styles.tabHeader
+            : { paddingHorizontal: margin - SPACE.m },
         ]}
       >
         {!tab && <IconButton icon={ArrowLeft} label="Back" onPress={() => navigation.goBack()} />}
@@ -115,6 +119,7 @@ const useStyles = makeStyles((colours) => ({
   },
   shortHeader: { minHeight: TARGET, paddingVertical: 0 },
   inline: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.m },
+  shortTabHeader: { paddingTop: SPACE.s },
   tabHeader: { paddingTop: SPACE.xl, paddingBottom: SPACE.s },
   content: { flexGrow: 1, gap: SPACE.xl, paddingTop: SPACE.s, paddingBottom: SPACE.xl },
   edge: { borderTopWidth: LINE.thin, borderColor: 'transparent' },
