@@ -183,11 +183,11 @@ export class Library {
     }));
   }
 
-  private read<T>(query: string, ...params: string[]): Promise<T[]> {
+  read<T>(query: string, ...params: string[]): Promise<T[]> {
     return this.inTurn(() => this.sql.run<T>(query, params));
   }
 
-  private write(statements: readonly Statement[]): Promise<void> {
+  write(statements: readonly Statement[]): Promise<void> {
     return this.inTurn(() => runAll(this.sql, statements));
   }
 
