@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import type { Size } from '../../core/geometry';
@@ -7,6 +7,7 @@ import type { Shape } from '../../core/reel/graphics/shapes';
 import type { Standing } from '../../core/score/standing';
 import { namesOf, ofTeam, opponentOf, type Pair } from '../../core/score/state';
 import { contains } from '../../core/span';
+import type { Painter } from '../../media/graphics/painter';
 import { loadPainter } from '../platform/painter';
 import { FONT } from '../theme';
 import { useLoaded } from '../use-loaded';
@@ -27,6 +28,9 @@ interface Props {
 
 /** What the export burns in, as a child of `PlayerView`. */
 export function Overlays({ player, overlays, clock }: Props): ReactElement {
+  // Loaded ahead, so that a card hides its still from the first frame on.
+  const isWanted = overlays.length > 0;
+  const painter = useLoaded(useCallback(async () => (isWanted ? loadPainter() : null), [isWanted]));
   const [picture, setPicture] = useState<Size | null>(null);
   const shown = usePlayerState(
     player,
@@ -38,9 +42,12 @@ export function Overlays({ player, overlays, clock }: Props): ReactElement {
   );
   return (
     <View style={styles.cover} onLayout={({ nativeEvent }) => setPicture(nativeEvent.layout)}>
-      {picture &&
+      {painter &&
+        picture &&
         picture.height > 0 &&
-        shown.map(({ graphic }, index) => <GraphicView key={index} {...{ graphic, picture }} />)}
+        shown.map(({ graphic }, index) => (
+          <GraphicView key={index} {...{ graphic, picture, painter }} />
+        ))}
     </View>
   );
 }
@@ -48,29 +55,25 @@ export function Overlays({ player, overlays, clock }: Props): ReactElement {
 function GraphicView({
   graphic,
   picture,
+  painter,
 }: {
   graphic: Graphic;
   picture: Size;
-}): ReactElement | null {
-  const painter = useLoaded(loadPainter);
+  painter: Painter;
+}): ReactElement {
   const scale = Math.min(picture.width, picture.height) / REEL_SHORT_SIDE;
   const [width, height] = [Math.round(picture.width / scale), Math.round(picture.height / scale)];
   const drawing = useMemo(
-    () => painter && layOut(graphic, { width, height }, painter.measure),
+    () => layOut(graphic, { width, height }, painter.measure),
     [painter, width, height, graphic],
   );
-  if (!drawing) return null;
   const { box, shapes } = drawing;
   return (
     <View
       accessible
       role="img"
       testID={graphic.kind}
-      aria-label={
-        graphic.kind === 'scoreboard'
-          ? describe(graphic.standing, namesOf(graphic))
-          : shapes.flatMap((shape) => (shape.kind === 'words' ? shape.text : [])).join('. ')
-      }
+      aria-label={labelOf(graphic, shapes)}
       style={[
         styles.board,
         { left: box.x * scale, top: box.y * scale, width: box.width, height: box.height },
@@ -84,6 +87,12 @@ function GraphicView({
   );
 }
 
+function labelOf(graphic: Graphic, shapes: readonly Shape[]): string {
+  if (graphic.kind === 'scoreboard') return describe(graphic.standing, namesOf(graphic));
+  if (graphic.kind === 'spotlight') return 'Spotlight';
+  return shapes.flatMap((shape) => (shape.kind === 'words' ? shape.text : [])).join('. ');
+}
+
 function describe({ left, points, sets, setNumber }: Standing, names: Pair<string>): string {
   const order = [left, opponentOf(left)];
   const scores = order.map((team) => `${ofTeam(names, team)} ${ofTeam(points, team)}`);
@@ -93,12 +102,12 @@ function describe({ left, points, sets, setNumber }: Standing, names: Pair<strin
 function Drawn({ shape }: { readonly shape: Shape }): ReactElement {
   const { x: left, y: top, width, height, colour } = shape;
   if (shape.kind !== 'words') {
-    const borderRadius = shape.kind === 'disc' ? width / 2 : 0;
-    return (
-      <View
-        style={[styles.shape, { left, top, width, height, borderRadius, backgroundColor: colour }]}
-      />
-    );
+    const borderRadius = shape.kind === 'block' ? 0 : width / 2;
+    const paint =
+      shape.kind === 'ring'
+        ? { borderWidth: shape.thickness, borderColor: colour }
+        : { backgroundColor: colour };
+    return <View style={[styles.shape, { left, top, width, height, borderRadius }, paint]} />;
   }
   // Screen text can be a hair wider than what was measured, so it gets room beyond its free end.
   const { text, fontSize, align } = shape;
