@@ -1,7 +1,16 @@
 import type { Page } from '@playwright/test';
+import { ffmpeg } from '../test/support/ffmpeg';
 import { filmFrames, frameShown } from './review-frames';
-import { numberedMatch, numberedVideo, selectedRow, shown, slide } from './review-steps';
-import { detected, expect, test, type App } from './support';
+import {
+  numberedMatch,
+  numberedVideo,
+  pressKeys,
+  selectedRow,
+  shown,
+  slide,
+  times,
+} from './review-steps';
+import { detected, expect, LONG, SAMPLE, test, type App } from './support';
 
 const NO_PADDING = { paddingBeforeMs: 0, paddingAfterMs: 0 };
 
@@ -28,16 +37,17 @@ test('clips within the gap play as one segment, and beyond it as two', async ({ 
   await app.seed(numberedMatch(), { clips, ...NO_PADDING, mergeGapMs: 4000 });
   await openPreview(app);
   expect((await watchReel(app, page, 300)).filter(inGap).length).toBeGreaterThan(0);
-  await expect(app.text('2 clips in 1 segment')).toBeVisible();
+  await expect(shown(page, 'stop').filter({ hasText: 'No cut before it' })).toBeVisible();
   await expect(shown(page, 'reel-length')).toHaveText('0:05');
   await app.checkAccessibility();
 
   await app.button('Back').click();
-  await app.button('Length').click();
+  await app.button('More').click();
+  await app.button(/^Time around rallies/).click();
   await slide(page, 'Join gaps up to', 2);
   await openPreview(app);
   expect((await watchReel(app, page, 300)).filter(inGap)).toEqual([]);
-  await expect(app.text('2 clips in 2 segments')).toBeVisible();
+  await expect(app.text('No cut before it')).toHaveCount(0);
   await expect(shown(page, 'reel-length')).toHaveText('0:02');
 });
 
@@ -82,6 +92,89 @@ test('only frames of the cut reach the screen, across joins and files', async ({
   await shown(page, 'stop').filter({ hasText: 'From 0:12.7' }).click();
   await expect(app.button('Pause')).toBeVisible();
 
-  await app.button('Export').click();
+  await app.button('Back').click();
+  await app.button('Back').click();
   await expect(page.locator('video')).toHaveCount(0);
+});
+
+/** The first picture in a file, or in `bytes`, as a few pixels of grey. */
+function greyOf(input: string[], filter = '', bytes?: Uint8Array): Buffer {
+  const shrink = `${filter}scale=18:32:flags=area,format=gray`;
+  return ffmpeg([...input, '-vf', shrink, '-frames:v', '1', '-f', 'rawvideo', '-'], bytes);
+}
+
+const distance = (a: Buffer, b: Buffer): number =>
+  a.reduce((sum, value, n) => sum + Math.abs(value - b[n]!), 0) / a.length;
+
+test('the best rallies say why, and Preview shows their crop, aim and spotlight as exported', async ({
+  app,
+  page,
+}) => {
+  await app.seed(SAMPLE, {
+    gameEndMs: 60_000,
+    ...NO_PADDING,
+    clips: [
+      detected('c1', 6, 17),
+      detected('c2', 27, 33),
+      detected('c3', 45, 48, { starred: true }),
+    ],
+  });
+  await app.button('Export').click();
+  await page.getByRole('radio', { name: 'Best' }).click();
+  await app.button('15 seconds shorter').click();
+  await expect(shown(page, 'reel-length')).toHaveText('0:14', LONG);
+  const rows = shown(page, 'stop');
+  await expect(rows).toHaveCount(2);
+  await expect(rows.filter({ hasText: 'Rally 1' })).toContainText(/long rally/i);
+  await app.checkAccessibility();
+
+  // An unticked rally can still be played, and the project's own cut stays whole.
+  await page.getByRole('checkbox', { name: 'Rally 1 of Test match' }).click();
+  await expect(shown(page, 'reel-length')).toHaveText('0:03');
+  await rows.filter({ hasText: 'Rally 1' }).getByRole('button').click();
+  await expect(app.text('Not in the reel')).toBeVisible();
+  await app.button('Back').click();
+  await expect(shown(page, 'total')).toContainText('0:20');
+
+  await openPreview(app);
+  await page.getByRole('radio', { name: 'Vertical' }).click();
+  const picture = shown(page, 'picture');
+  await expect(app.button('Aim')).toBeEnabled();
+  await expect(page.getByRole('progressbar')).toHaveCount(0, LONG);
+  const previewedAt = async (seconds: number): Promise<Buffer> => {
+    await page.getByRole('slider', { name: 'Position in the reel' }).press('Home');
+    await picture.evaluate(() => (document.activeElement as HTMLElement).blur());
+    await pressKeys(page, ...times(seconds, 'ArrowRight'));
+    await expect(shown(page, 'playhead-time')).toHaveText(`0:0${seconds}.00`);
+    await page.waitForFunction(() =>
+      [...document.querySelectorAll('video')].every((video) => !video.seeking),
+    );
+    return greyOf(['-i', '-'], '', await picture.screenshot());
+  };
+
+  const followed = await previewedAt(1);
+  const { x, y, width, height } = (await picture.boundingBox())!;
+  await app.button('Aim').click();
+  await page.mouse.move(x + 10, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width, y + height / 2, { steps: 5 });
+  await page.mouse.up();
+  await expect(app.button('Follow the play')).toBeVisible();
+  await app.button('Done').click();
+  await app.button('Spotlight').click();
+  await app.button('Place the spotlight').click();
+  await expect(shown(page, 'spotlight')).toBeVisible();
+  await expect(shown(page, 'reel-length')).toHaveText('0:04');
+  const previewed = [await previewedAt(1), await previewedAt(3)];
+  // It plays on through the still.
+  await previewedAt(0);
+  await app.button('Play').click();
+  await expect(shown(page, 'playhead-time')).toHaveText('0:03.99');
+
+  await app.button('Export').click();
+  const reel = await app.exportReel();
+  const [frozen, moving] = ['1.5', '3'].map((seconds) => greyOf(['-ss', seconds, '-i', reel]));
+  const unaimed = distance(followed, frozen!);
+  expect(distance(previewed[0]!, frozen!)).toBeLessThan(unaimed / 3);
+  expect(distance(previewed[1]!, moving!)).toBeLessThan(unaimed / 3);
 });

@@ -115,8 +115,12 @@ export interface Outputs {
   shareAll?(targets: readonly Target[]): Promise<void>;
   /** Adds written reels to the phone's own videos. Absent where that would need a permission. */
   readonly saveToGallery?: (targets: readonly Target[]) => Promise<void>;
-  /** Saves text through the save dialog, and tells the name that it was saved under. */
-  saveDocument(suggestedName: string, kind: FileKind, text: string): Promise<string | null>;
+  /** Saves a small file through the save dialog, and tells the name that it was saved under. */
+  saveDocument(
+    suggestedName: string,
+    kind: FileKind,
+    content: string | Uint8Array<ArrayBuffer>,
+  ): Promise<string | null>;
   /** Calls `checkDocumentSize` before it reads the file. */
   openDocument(kind: FileKind): Promise<{ name: string; bytes: Uint8Array } | null>;
 }

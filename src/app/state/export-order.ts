@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { projectSchema } from '../../core/project';
-import type { ReelSpec } from '../../core/reel/spec';
+import { reelSpecSchema } from '../../core/reel/spec';
 
 const fileSchema = z.object({
-  spec: z.custom<ReelSpec>((spec) => typeof spec === 'object' && spec !== null),
+  spec: reelSpecSchema,
   target: z.object({ uri: z.string(), name: z.string() }),
 });
 

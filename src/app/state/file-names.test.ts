@@ -1,17 +1,18 @@
 import { expect, it } from 'vitest';
-import { fileNameFor, reelNameFor } from './file-names';
+import { freeName, reelNameFor } from './file-names';
 
 it.each([
-  ['Zoë 🏐', 'Zoë 🏐.mp4'],
-  ['U14: Hawks v "Owls" 3/14/2026?', 'U14 Hawks v Owls 3 14 2026.mp4'],
-  ['../..', 'VolleyReel.mp4'],
-])('makes a file name of %s', (project, file) => {
-  expect(fileNameFor(project, '.mp4')).toBe(file);
+  ['Zoë 🏐', '', 'Zoë 🏐.mp4'],
+  ['U14: Hawks v "Owls" 3/14/2026?', 'reel', 'U14 Hawks v Owls 3 14 2026 reel.mp4'],
+  ['Final', 'Maya / Zoë · ../Kill', 'Final Maya Zoë · .. Kill.mp4'],
+  ['../..', '', 'VolleyReel.mp4'],
+])('makes a file name of %s and %s', (name, kind, file) => {
+  expect(reelNameFor(name, kind)).toBe(file);
 });
 
 it('never offers the name of an earlier reel', () => {
-  expect(reelNameFor('Final', 'reel', ['Final highlights.mp4'])).toBe('Final reel.mp4');
-  expect(reelNameFor('Final', 'reel', ['final reel.mp4', 'Final reel 2.mp4'])).toBe(
+  expect(freeName('Final reel.mp4', ['Final highlights.mp4'])).toBe('Final reel.mp4');
+  expect(freeName('Final reel.mp4', ['final reel.mp4', 'Final reel 2.mp4'])).toBe(
     'Final reel 3.mp4',
   );
 });

@@ -1,11 +1,7 @@
-/** A project's name as a file name that every system accepts. */
-export function fileNameFor(projectName: string, ending: string): string {
-  const safe = projectName
-    .replace(/[\\/:*?"<>|\u0000-\u001f]+/g, ' ')
-    .replace(/\s+/g, ' ')
-    .replace(/^[. ]+|[. ]+$/g, '');
-  return `${safe || 'VolleyReel'}${ending}`;
-}
+import { fileNameFor } from '../../core/reel/separate';
+
+/** With the longest name before it, a file's name then still fits in 255 bytes in most scripts. */
+const MAX_KIND_CHARACTERS = 30;
 
 /** An MP4's name as it is if none of `taken` is the same, and else with the first free number. */
 export function freeName(wanted: string, taken: readonly string[]): string {
@@ -16,6 +12,10 @@ export function freeName(wanted: string, taken: readonly string[]): string {
   }
 }
 
-/** A name that no earlier reel has, so that accepting it never costs the user one. */
-export const reelNameFor = (name: string, kind: string, taken: readonly string[] = []): string =>
-  freeName(fileNameFor(`${name} ${kind}`, '.mp4'), taken);
+/** The subject's name, and then what of it the file holds. Both may be a user's own words. */
+export function reelNameFor(name: string, kind: string): string {
+  return fileNameFor(
+    name,
+    kind ? ` ${fileNameFor([...kind].slice(0, MAX_KIND_CHARACTERS).join(''), '.mp4')}` : '.mp4',
+  );
+}

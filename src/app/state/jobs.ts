@@ -1,5 +1,4 @@
 import { create } from 'zustand';
-import type { Project } from '../../core/project';
 import type { Analysis } from '../../jobs/analysis';
 import { isUnfinished, type AnyJob, type Job, type JobKind } from '../../jobs/job';
 import type { JobOrder, Work } from '../../jobs/job';
@@ -66,19 +65,6 @@ export function dismissJobs(ownerId: string, kind: JobKind): void {
     if (job.phase === 'done' || job.phase === 'failed') jobQueue.remove(job.id);
   }
 }
-
-/** For the export of a project, until that stores its order. */
-export const queue = {
-  add(kind: 'export', project: Project, work: WorkOf<'export'>): void {
-    const { id, name } = project;
-    queue.remove(id, kind);
-    const owner = { kind: 'project', id } as const;
-    enqueue({ kind, owner, name, projectIds: [id], details: null }, work);
-  },
-  remove(projectId: string, kind: JobKind): void {
-    for (const { id } of jobsOf(projectId, kind)) jobQueue.remove(id);
-  },
-};
 
 function holdWhile(hold: () => () => void, needs: (job: Job) => boolean): void {
   let release: (() => void) | undefined;

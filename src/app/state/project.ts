@@ -4,7 +4,6 @@ import type { Cut } from '../../core/timeline/cut';
 import type { StoredAnalysis } from '../../store/library';
 import { describeEdit } from './describe-edit';
 import { dismissToast, notify, notifyError, useToast } from './notices';
-import { setReelShape } from './reel';
 import { cutFor, revised } from './revision';
 import { inTurn, readAnalysis, readProject, storeProject } from './stored-projects';
 
@@ -72,7 +71,6 @@ function withdrawUndo(): void {
 
 export function showProject(project: Project, analysis: StoredAnalysis | null): void {
   withdrawUndo();
-  setReelShape('wide');
   setState({ ...CLOSED, project, analysis });
 }
 

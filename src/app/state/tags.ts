@@ -4,6 +4,7 @@ import { renameTag, tagsIn, toggleTag } from '../../core/timeline/annotations';
 import { findClip } from '../../core/timeline/edits';
 import { setFilter, useFilter } from './filter';
 import { amend, currentProject, edit, useProject } from './project';
+import { renameInReels } from './reels';
 import { library } from './saving';
 import { changeSettings, useSettings } from './settings';
 
@@ -34,6 +35,7 @@ export async function correctTag(from: Tag, typed: Tag): Promise<void> {
   for (const { id } of await library().listProjects()) {
     await amend(id, (project) => renameTag(project, from, to));
   }
+  await renameInReels(from, to);
   const { filter, label } = useFilter.getState();
   if (filter.tags) setFilter({ ...filter, tags: corrected(filter.tags) }, label);
   // Last, so that the old name is still there to correct if the app is closed midway.

@@ -1,3 +1,4 @@
+import type { Size } from '../../core/geometry';
 import type { Project } from '../../core/project';
 import { exportReel } from '../../jobs/export';
 import type { JobControl } from '../../jobs/progress';
@@ -10,7 +11,7 @@ import { outputs } from '../platform/outputs';
 import { loadPainter } from '../platform/painter';
 import type { OrderedFile } from './export-order';
 
-export interface WrittenFile extends ExportResult {
+export interface WrittenFile extends ExportResult, Size {
   readonly target: Target;
 }
 

@@ -1,79 +1,119 @@
-import Share from 'lucide-react-native/icons/share-2';
+import Film from 'lucide-react-native/icons/film';
+import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactElement } from 'react';
-import { formatBytes } from '../../../core/format';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { countOf, formatBytes } from '../../../core/format';
 import { word } from '../../../core/messages';
-import { wordExportDamage } from '../../../core/messages/recording-notes';
-import type { Project } from '../../../core/project';
+import { wordReelDamage } from '../../../core/reel/damage';
 import { formatTime } from '../../../core/time';
+import { Beside } from '../../components/Beside';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { Poster } from '../../components/Poster';
-import { ProjectScreen } from '../../components/Screen';
-import { outputs } from '../../platform/outputs';
+import { Row } from '../../components/Row';
+import { Heading, Text } from '../../components/Text';
 import { startAt } from '../../routes';
-import { saveReels, type WrittenReels } from '../../state/export-job';
-import { useAction } from '../../use-action';
-import { useLoaded } from '../../use-loaded';
-import { FilmStrip } from './FilmStrip';
+import { saveReels, targetsOf, type WrittenReels } from '../../state/export-job';
+import type { WrittenFile } from '../../state/write-reels';
+import { SPACE, useLayout } from '../../theme';
+import { PanelFooter, PanelScroll } from '../preview/Panel';
+import { GalleryButton, SaveButton, ShareButton, useCanShare } from './Deliver';
+import { FilePlayer } from './FilePlayer';
 
 interface Props {
-  /** As it was exported. */
-  readonly project: Project;
   readonly written: WrittenReels;
   readonly onAgain: () => void;
 }
 
-const canShare = (): Promise<boolean> => outputs.canShare();
+/** The most of an upright phone's height that the picture takes. */
+const PICTURE_SHARE = 0.45;
 
-export function Finished({ project, written, onAgain }: Props): ReactElement {
-  const [reel, setReel] = useState(written);
-  const { savedAs } = reel;
-  const { target, durationMs, bytes, notFastBecause, damaged } = reel.files[0]!;
-  const shareable = useLoaded(canShare);
-  const { busy, run } = useAction();
-  const damage = wordExportDamage(damaged);
-  const facts = `${formatTime(durationMs)} long, ${formatBytes(bytes)}.`;
+const factsOf = (files: readonly WrittenFile[]): string => {
+  const total = (key: 'durationMs' | 'bytes'): number =>
+    files.reduce((sum, file) => sum + file[key], 0);
+  return `${formatTime(total('durationMs'))} · ${formatBytes(total('bytes'))}`;
+};
+
+function whereSaved({ files, savedAs }: WrittenReels): string {
+  if (files.length === 1)
+    return savedAs === null ? 'It is not saved yet.' : `Saved as “${savedAs}”.`;
+  if (savedAs === null) return 'They are not saved yet.';
+  return savedAs ? `Saved in the folder “${savedAs}”.` : 'They are saved.';
+}
+
+/** Plays the very file that was written, before it is shared. */
+export function Finished({ written: made, onAgain }: Props): ReactElement {
+  const [written, setWritten] = useState(made);
+  const [playing, setPlaying] = useState(0);
+  const { wide } = useLayout();
+  const window = useWindowDimensions();
+  const { files, savedAs } = written;
+  const shareable = useCanShare(files.length);
+  const file = files[playing];
+  if (!file) return <></>;
+
+  const height = Math.min((window.width * file.height) / file.width, window.height * PICTURE_SHARE);
+  const damage = wordReelDamage(
+    written.order.projects,
+    files.flatMap(({ damaged }) => damaged ?? []),
+  );
+  const [targets, isOne] = [targetsOf(written), files.length === 1];
   return (
-    <ProjectScreen
-      title="Export"
-      footer={
-        <>
-          {savedAs === null && (
-            <Button
-              label="Save it"
-              disabled={busy}
-              onPress={() => run(() => saveReels(reel).then(setReel))}
-            />
-          )}
-          <Button label="More exports" onPress={onAgain} />
-          {shareable === false && <Button kind="primary" label="Done" onPress={() => startAt()} />}
-          {shareable && (
-            <Button
-              kind="primary"
-              icon={Share}
-              label="Share"
-              disabled={busy}
-              onPress={() => run(() => outputs.share(target))}
-            />
-          )}
-        </>
-      }
-    >
-      <Poster
-        picture={<FilmStrip project={project} />}
-        title="Your reel is ready"
-        message={
-          savedAs === null ? `${facts} It is not saved yet.` : `${facts} Saved as “${savedAs}”.`
-        }
-      >
+    <Beside player={<FilePlayer target={file.target} style={wide ? styles.fill : { height }} />}>
+      <PanelScroll>
+        <View style={styles.words}>
+          <Heading variant="title">{isOne ? 'Your reel is ready' : 'Your clips are ready'}</Heading>
+          <Text variant="label">
+            {factsOf(files)} ·{' '}
+            {isOne ? `${file.width} × ${file.height}` : countOf(files.length, 'file')}
+          </Text>
+          <Text colour="textMuted">{whereSaved(written)}</Text>
+        </View>
         {damage && <Notice tone="warning" message={damage} />}
-        {notFastBecause !== null && (
-          <Notice message={`It was exported the ordinary way. ${word(notFastBecause)}`} />
+        {file.notFastBecause !== null && (
+          <Notice message={`It was exported the ordinary way. ${word(file.notFastBecause)}`} />
         )}
         {shareable === false && (
-          <Notice message="There is no share sheet here. To send the reel, attach the file to a chat or an email." />
+          <Notice message="There is no share sheet here. To send a video, attach its file to a chat or an email." />
         )}
-      </Poster>
-    </ProjectScreen>
+        <GalleryButton targets={targets} />
+        {!isOne && (
+          <View>
+            {files.map((each, index) => (
+              <Row
+                key={each.target.uri}
+                icon={index === playing ? Play : Film}
+                colour={index === playing ? 'accentText' : 'text'}
+                label={each.target.name}
+                hint={factsOf([each])}
+                onPress={() => setPlaying(index)}
+              />
+            ))}
+          </View>
+        )}
+      </PanelScroll>
+      <PanelFooter>
+        {savedAs === null && (
+          <SaveButton
+            primary={shareable === false}
+            save={() => saveReels(written).then(setWritten)}
+          />
+        )}
+        <View style={styles.line}>
+          <Button label="More exports" onPress={onAgain} />
+          <View style={styles.fill}>
+            {shareable && <ShareButton label="Share" targets={targets} />}
+            {shareable === false && savedAs !== null && (
+              <Button kind="primary" label="Done" onPress={() => startAt()} />
+            )}
+          </View>
+        </View>
+      </PanelFooter>
+    </Beside>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  words: { gap: SPACE.xs, paddingTop: SPACE.s },
+  line: { flexDirection: 'row', gap: SPACE.s },
+});

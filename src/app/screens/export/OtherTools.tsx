@@ -6,10 +6,13 @@ import Package from 'lucide-react-native/icons/package';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { FORMATS } from '../../../core/formats';
+import type { ReelSpec } from '../../../core/reel/spec';
 import { Row } from '../../components/Row';
+import { useOpenProject } from '../../state/project';
 import { useColours } from '../../theme';
 import { useAction } from '../../use-action';
 import { openEditList, saveFormat, saveProjectFile } from './documents';
+import { ReportDialog } from './ReportDialog';
 
 const FORMAT_HINTS = [
   ['csv', 'CSV, with each rally’s times and score'],
@@ -18,10 +21,20 @@ const FORMAT_HINTS = [
   ['fcpxml', 'FCPXML. It points at your recording.'],
 ] as const;
 
+interface Props {
+  /** The lists are of these rallies. */
+  readonly spec: ReelSpec;
+  readonly empty: boolean;
+}
+
 /** The edit list, and folded away behind it, all that only a coach or an editor wants. */
-export function OtherTools({ empty }: { readonly empty: boolean }): ReactElement {
+export function OtherTools({ spec, empty }: Props): ReactElement {
   const { textMuted } = useColours();
   const [open, setOpen] = useState(false);
+  const [reporting, setReporting] = useState(false);
+  const isAnalysed = useOpenProject(
+    ({ project, analysis }) => !!(project?.analysed && analysis?.curve.length),
+  );
   const { run } = useAction();
   const Chevron = open ? ChevronUp : ChevronDown;
   return (
@@ -29,9 +42,9 @@ export function OtherTools({ empty }: { readonly empty: boolean }): ReactElement
       <Row
         icon={FileDown}
         label="Save edit list (JSON)"
-        hint="The exact start and end of every segment"
+        hint="The exact start and end of every cut"
         disabled={empty}
-        onPress={() => run(() => saveFormat('editList'))}
+        onPress={() => run(() => saveFormat('editList', spec))}
       />
       <Row label="For other tools" expanded={open} onPress={() => setOpen(!open)}>
         <Chevron color={textMuted} aria-hidden />
@@ -45,7 +58,7 @@ export function OtherTools({ empty }: { readonly empty: boolean }): ReactElement
               label={FORMATS[name].label}
               hint={hint}
               disabled={empty}
-              onPress={() => run(() => saveFormat(name))}
+              onPress={() => run(() => saveFormat(name, spec))}
             />
           ))}
           <Row
@@ -60,8 +73,17 @@ export function OtherTools({ empty }: { readonly empty: boolean }): ReactElement
             hint="All your edits, without the video: a backup, or for another device"
             onPress={() => run(saveProjectFile)}
           />
+          {isAnalysed && (
+            <Row
+              icon={FileDown}
+              label="Save a detection report"
+              hint="Helps us find rallies better. It holds no video."
+              onPress={() => setReporting(true)}
+            />
+          )}
         </>
       )}
+      {reporting && <ReportDialog onClose={() => setReporting(false)} />}
     </View>
   );
 }

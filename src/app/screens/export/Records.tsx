@@ -52,7 +52,7 @@ function RecordRow({ targetName, status, durationMs, createdAt, error }: ExportR
       return (
         <Row
           icon={CircleAlert}
-          colour="accentText"
+          colour="danger"
           label={targetName}
           hint={`Failed ${when}. ${wordStored(error) ?? ''}`}
         />

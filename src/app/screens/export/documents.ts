@@ -4,12 +4,14 @@ import { checkFileOrder, readEditList } from '../../../core/formats/edit-list';
 import { importEditList } from '../../../core/formats/import-edit-list';
 import { writeProjectFile } from '../../../core/formats/project-file';
 import { word } from '../../../core/messages';
-import { planOf } from '../../../core/reel/plan';
+import { planningReel } from '../../../core/reel/plan';
+import { fileNameFor } from '../../../core/reel/separate';
+import type { ReelSpec } from '../../../core/reel/spec';
+import { inSlices } from '../../../core/slices';
 import { overlapping } from '../../../core/span';
 import type { FileKind } from '../../platform/contract';
 import { outputs } from '../../platform/outputs';
 import { newExportRecord, saveExportRecord } from '../../state/exports';
-import { fileNameFor } from '../../state/file-names';
 import { notify } from '../../state/notices';
 import { currentProject, cutFor, edit, offerUndo, useOpenProject } from '../../state/project';
 import { PROJECT_FILE } from '../../state/projects';
@@ -21,16 +23,23 @@ async function saveText(kind: FileKind, suffix: string, text: string): Promise<s
   return name;
 }
 
-export async function saveFormat(name: FormatName): Promise<void> {
-  const format = FORMATS[name];
-  const targetName = await saveText(
-    format,
-    '',
-    format.write(currentProject(), planOf(currentProject())),
-  );
+/** Other tools cut the recording itself, where there is no title card and nothing stands still. */
+const footageOf = (spec: ReelSpec): ReelSpec => ({
+  ...spec,
+  spotlights: false,
+  parts: spec.parts.filter(({ kind }) => kind !== 'card'),
+});
+
+export async function saveFormat(name: FormatName, spec: ReelSpec): Promise<void> {
+  const [format, project] = [FORMATS[name], currentProject()];
+  // Chapters are times in the exported video.
+  const listed = name === 'youtube' ? spec : footageOf(spec);
+  const whole = { ...listed, shape: 'wide', zoom: false, resolution: 'source' } as const;
+  const plan = await inSlices(planningReel([project], whole));
+  const targetName = await saveText(format, '', format.write(project, plan));
   if (!targetName || name !== 'editList') return;
   await saveExportRecord(
-    newExportRecord(currentProject(), {
+    newExportRecord(project, {
       kind: 'json',
       targetName,
       targetUri: null,

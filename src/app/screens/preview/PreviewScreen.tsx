@@ -1,153 +1,161 @@
-import { useCallback, useEffect, useMemo, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { countOf } from '../../../core/format';
-import { entryIndexAt } from '../../../core/reel/entries';
-import { reelCentreAt } from '../../../core/reel/items';
-import { planOf } from '../../../core/reel/plan';
-import { isCropped, VERTICAL_ASPECT } from '../../../core/reel/size';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { countOf, formatPair } from '../../../core/format';
+import type { Clip, Project } from '../../../core/project';
+import type { ReelEntry } from '../../../core/reel/entries';
+import { lengthOf } from '../../../core/span';
 import { formatTime } from '../../../core/time';
 import { Beside } from '../../components/Beside';
 import { Button } from '../../components/Button';
 import { FeaturesPending } from '../../components/FeaturesPending';
+import { NumberedList } from '../../components/NumberedList';
 import { Poster } from '../../components/Poster';
 import { ProjectScreen } from '../../components/Screen';
-import { ShapeChoice } from '../../components/ShapeChoice';
 import { Caption, Text } from '../../components/Text';
-import { Keys } from '../../keys';
-import {
-  Overlays,
-  playerKeys,
-  PlayerView,
-  reelClock,
-  Scrubber,
-  Transport,
-  usePlayer,
-} from '../../player';
+import { useAtPlayhead } from '../../player/reel';
+import { entryIndexIn } from '../../player/reel/moments';
 import { useRoutes } from '../../routes';
-import { useFeatures } from '../../state/features';
-import { useCut, useProject } from '../../state/project';
-import { useReelShape } from '../../state/reel';
-import { LINE, makeStyles, SPACE, useLayout } from '../../theme';
-import { EntryList } from './EntryList';
-
-/** The most of a phone's height that the picture takes. */
-const PICTURE_SHARE = 0.45;
-/** Further than this into a clip, Previous leads to its own start, as on a music player. */
-const RESTART_MS = 2000;
+import { chooseRallies } from '../../state/export-choice';
+import { SPACE } from '../../theme';
+import { FramingChips } from '../export/setup/FramingChips';
+import { changeSetup, useChosenReel, type ChosenReel } from '../export/use-chosen-reel';
+import { PanelBlock, PanelBody, PanelFooter } from './Panel';
+import { RallyRow } from './RallyRow';
+import { Stage } from './Stage';
+import { usePreview, type Preview } from './use-preview';
 
 export function PreviewScreen(): ReactElement {
   const navigation = useRoutes();
-  if (useCut().segments.length) return <Reel />;
+  const chosen = useChosenReel();
+  if (chosen.count) return <Playing chosen={chosen} />;
   return (
     <ProjectScreen
       title="Preview"
       footer={
-        <Button kind="primary" label="Back to Review" onPress={() => navigation.popTo('Review')} />
+        <>
+          {!chosen.isWhole && <ShowAll />}
+          <Button
+            kind="primary"
+            label="Back to Review"
+            onPress={() => navigation.popTo('Review')}
+          />
+        </>
       }
     >
-      <Poster
-        title="The reel is empty"
-        message="No clip is kept. In Review, accept a possible rally, restore a clip or add a rally."
-      />
+      <Poster title="The reel is empty" message={chosen.whyEmpty} />
     </ProjectScreen>
   );
 }
 
-function Reel(): ReactElement {
-  const styles = useStyles();
+const ShowAll = (): ReactElement => (
+  <Button label="Show all rallies" onPress={() => chooseRallies('all')} />
+);
+
+function Playing({ chosen }: { readonly chosen: ChosenReel }): ReactElement {
   const navigation = useRoutes();
-  const { wide } = useLayout();
-  const window = useWindowDimensions();
-  const project = useProject();
-  const [source] = project.sources;
-  const shape = useReelShape((state) => state.shape);
-  const cropped = isCropped(source, shape);
-  const analysis = useFeatures(cropped);
-  const features = cropped && analysis.status === 'ready' ? analysis.features : undefined;
-  const plan = useMemo(() => planOf(project, { shape }, features), [project, shape, features]);
-  const { segments, entries, durationMs } = plan;
-  const player = usePlayer(project.sources, segments);
-  const clock = useMemo(() => reelClock(plan), [plan]);
-  useEffect(() => player.play(), [player]);
-  const centreOfMatch = useCallback(
-    (matchMs: number) => reelCentreAt(plan.items, clock.fromMatch(matchMs)),
-    [plan, clock],
-  );
-  const centre = features && centreOfMatch;
+  const preview = usePreview(chosen.reel);
+  const { player, plan, following } = preview;
+  const hasBegun = useRef(false);
+  useEffect(() => {
+    if (!plan || hasBegun.current) return;
+    hasBegun.current = true;
+    player.play();
+  }, [player, plan]);
 
-  const jump = (by: 1 | -1): void => {
-    const index = entryIndexAt(entries, player.timeMs);
-    const restart = by < 0 && player.timeMs - (entries[index]?.matchMs ?? 0) > RESTART_MS;
-    const entry = entries[Math.max(0, restart ? index : index + by)];
-    if (entry) player.seek(entry.matchMs);
-  };
-  const keys = { ...playerKeys(player), previous: () => jump(-1), next: () => jump(1) };
-
-  const aspect = centre ? VERTICAL_ASPECT : source.width / source.height;
-  const height = Math.min(window.width / aspect, window.height * PICTURE_SHARE);
-  const picture = (
-    <>
-      <PlayerView player={player} centreAt={centre} style={wide ? styles.fill : { height }}>
-        <Overlays player={player} overlays={plan.overlays} clock={clock} />
-      </PlayerView>
-      <View style={styles.margins}>
-        <Scrubber player={player} clock={clock} label="Position in the reel">
-          {segments.slice(1).map(({ reelStartMs }) => (
-            <View
-              key={reelStartMs}
-              style={[styles.cut, { left: `${(100 * reelStartMs) / durationMs}%` }]}
-            />
-          ))}
-        </Scrubber>
-      </View>
-      <Transport player={player} clock={clock} onJump={jump} />
-    </>
-  );
   return (
-    <ProjectScreen title="Preview" layout="fill" actions={<Keys withButton actions={keys} />}>
-      <Beside player={picture}>
-        <View style={[styles.summary, !wide && styles.lined]}>
-          <View style={styles.total}>
-            <Text testID="reel-length" variant="title">
-              {formatTime(durationMs)}
-            </Text>
-            <Caption>
-              {countOf(entries.length, 'clip')} in {countOf(segments.length, 'segment')}
-            </Caption>
-          </View>
-          {isCropped(source, 'vertical') && <ShapeChoice />}
+    <ProjectScreen title="Preview" layout="fill">
+      <Beside player={<Stage withTransport preview={preview} />}>
+        <View style={styles.chips}>
+          <FramingChips
+            projects={chosen.reel.projects}
+            options={chosen.setup.options}
+            onChange={(options) => changeSetup({ options })}
+          />
+          {!chosen.isWhole && <ShowAll />}
         </View>
-        {cropped && analysis.status !== 'ready' && (
-          <View style={styles.summary}>
-            <View style={styles.fill}>
-              <FeaturesPending state={analysis} />
-            </View>
-          </View>
+        {following && (
+          <PanelBlock>
+            <FeaturesPending state={following} />
+          </PanelBlock>
         )}
-        <EntryList player={player} entries={entries} />
-        <View style={[styles.footer, styles.lined]}>
-          <Button kind="primary" label="Export" onPress={() => navigation.navigate('Export')} />
-        </View>
+        <PanelBody>
+          <Entries preview={preview} />
+        </PanelBody>
+        <PanelFooter>
+          <View style={styles.line}>
+            <View style={styles.fill}>
+              <Text testID="reel-length" variant="heading">
+                {plan ? formatTime(plan.durationMs) : ' '}
+              </Text>
+              <Caption numberOfLines={2}>
+                {[countOf(chosen.count, 'rally', 'rallies'), chosen.words]
+                  .filter(Boolean)
+                  .join(' · ')}
+              </Caption>
+            </View>
+            <Button
+              kind="primary"
+              label="Export"
+              style={styles.fill}
+              onPress={() => navigation.navigate('Export')}
+            />
+          </View>
+        </PanelFooter>
       </Beside>
     </ProjectScreen>
   );
 }
 
-const useStyles = makeStyles((colours) => ({
+interface Listed {
+  readonly entry: ReelEntry;
+  readonly project: Project;
+  readonly clip: Clip;
+}
+
+const keyOf = ({ clip }: Listed): string => clip.id;
+
+function detailOf({ matchMs, score, joined }: ReelEntry): string {
+  const from = `From ${formatTime(matchMs, 1)} in the match`;
+  return [score && formatPair(score.points), from, joined && 'No cut before it']
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function Entries({ preview }: { readonly preview: Preview }): ReactElement {
+  const { player, plan, reel } = preview;
+  const current = useAtPlayhead(player, (shown, reelMs) =>
+    shown ? entryIndexIn(shown, reelMs) : -1,
+  );
+  const project = reel.projects[0];
+  const data = useMemo((): Listed[] => {
+    const clips = new Map(project?.clips.map((clip) => [clip.id, clip]));
+    return (plan?.entries ?? []).flatMap((entry) => {
+      const clip = clips.get(entry.clipId);
+      return project && clip ? { entry, project, clip } : [];
+    });
+  }, [plan, project]);
+  const renderItem = useCallback(
+    ({ item: { entry, project, clip } }: { item: Listed }) => (
+      <RallyRow
+        {...{ player, project, clip }}
+        lengthMs={lengthOf(entry.reel)}
+        detail={detailOf(entry)}
+        onPlay={() => player.playRally(entry)}
+      />
+    ),
+    [player],
+  );
+  return <NumberedList data={data} current={current} keyOf={keyOf} renderItem={renderItem} />;
+}
+
+const styles = StyleSheet.create({
   fill: { flex: 1 },
-  margins: { paddingHorizontal: SPACE.l },
-  cut: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colours.textMuted },
-  summary: {
+  chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
     gap: SPACE.s,
     paddingHorizontal: SPACE.l,
     paddingVertical: SPACE.s,
-    borderBottomWidth: LINE.thin,
-    borderBottomColor: colours.line,
   },
-  total: { flexGrow: 1 },
-  lined: { borderTopWidth: LINE.thick, borderTopColor: colours.text },
-  footer: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
-}));
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+});

@@ -1,0 +1,56 @@
+import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
+import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Project } from '../../../../core/project';
+import type { ReelOptions } from '../../../../core/reel/options';
+import { isCropped } from '../../../../core/reel/size';
+import { Chip, Choice } from '../../../components/Chip';
+import { SPACE, useLayout } from '../../../theme';
+
+const SHAPES = [
+  { value: 'wide', label: 'Wide', icon: RectangleHorizontal },
+  { value: 'vertical', label: 'Vertical', icon: RectangleVertical },
+] as const;
+const PLAIN_SHAPES = SHAPES.map(({ value, label }) => ({ value, label }));
+
+interface Props {
+  readonly projects: readonly Project[];
+  readonly options: ReelOptions;
+  readonly onChange: (options: Partial<ReelOptions>) => void;
+}
+
+/** The reel's shape, and whether it is cropped closer to the play. */
+export function FramingChips({ projects, options, onChange }: Props): ReactElement {
+  const { short } = useLayout();
+  const canCrop = projects.some(({ sources }) => isCropped(sources[0], 'vertical'));
+  return (
+    <View style={styles.line}>
+      {(canCrop || options.shape === 'vertical') && (
+        <View style={styles.shapes}>
+          <Choice
+            compact
+            label="Shape"
+            options={short ? PLAIN_SHAPES : SHAPES}
+            value={options.shape}
+            onChange={(shape) => onChange({ shape })}
+          />
+        </View>
+      )}
+      <Chip
+        multiple
+        compact
+        icon={ZoomIn}
+        label="Zoom in"
+        selected={options.zoom}
+        onPress={() => onChange({ zoom: !options.zoom })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+  shapes: { flexGrow: 1 },
+});

@@ -1,0 +1,193 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
+import Plus from 'lucide-react-native/icons/plus';
+import Timer from 'lucide-react-native/icons/timer';
+import Trash from 'lucide-react-native/icons/trash';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ReelError } from '../../../core/errors';
+import { arranged, fitting, moved, type Arrangement } from '../../../core/saved-reels/arrange';
+import { isFound, type FoundPick, type ResolvedPick } from '../../../core/saved-reels/resolve';
+import type { SavedPick, SavedReel } from '../../../core/saved-reels/saved-reel';
+import { inSlices } from '../../../core/slices';
+import { Button } from '../../components/Button';
+import { Menu } from '../../components/Menu';
+import { notify } from '../../state/notices';
+import { changeReel, reelWithId } from '../../state/reels';
+import { SPACE } from '../../theme';
+import { PanelBody } from '../preview/Panel';
+import { rallyNumberOf, RallyRow } from '../preview/RallyRow';
+import type { Preview } from '../preview/use-preview';
+import { FitDialog } from './FitDialog';
+import { SortableList } from './SortableList';
+
+interface Props {
+  readonly reel: SavedReel;
+  readonly resolved: readonly ResolvedPick[];
+  /** The ids of the projects whose recordings can be read. */
+  readonly readable: ReadonlySet<string>;
+  readonly preview: Preview;
+  readonly onAdd: () => void;
+  /** Shown above the rows. */
+  readonly children: ReactNode;
+}
+
+const ORDERS: readonly { how: Arrangement; label: string; hint: string }[] = [
+  { how: 'bestFirst', label: 'Best first', hint: 'Starred, then tagged with a play, then longest' },
+  { how: 'byPlay', label: 'By play', hint: 'Kills, aces, blocks and digs together, best first' },
+  { how: 'asPlayed', label: 'As played', hint: 'Match by match, from first serve to last' },
+];
+
+const keyOf = ({ key }: FoundPick): string => key;
+const nameOf = ({ project, clip }: FoundPick): string =>
+  `Rally ${rallyNumberOf(project, clip)} of ${project.name}`;
+const handleLabelOf = (found: FoundPick): string => `Move or remove: ${nameOf(found)}`;
+
+/** Stores a change to many picks, or the loss of one, and offers to undo it. */
+export function changePicks(reel: SavedReel, picks: readonly SavedPick[], message: string): void {
+  changeReel(reel.id, () => ({ picks }));
+  const undo = (): void => {
+    // After another change, going back would lose that too.
+    if (reelWithId(reel.id)?.picks === picks) changeReel(reel.id, () => ({ picks: reel.picks }));
+  };
+  notify(message, { label: 'Undo', onPress: undo });
+}
+
+/** A saved reel's rallies, to play, untick, put in order and fit to a length. */
+export function PickList(props: Props): ReactElement {
+  const { reel, resolved, readable, preview, onAdd, children } = props;
+  const { player, play } = preview;
+  const { id } = reel;
+  const [open, setOpen] = useState<'order' | 'fit' | FoundPick | null>(null);
+  const close = (): void => setOpen(null);
+  const found = useMemo(() => resolved.filter(isFound), [resolved]);
+
+  const move = useCallback(
+    (from: number, to: number): void => {
+      const order = [...moved(found, from, to), ...resolved.filter((it) => !isFound(it))];
+      changeReel(id, () => ({ picks: order.map(({ pick }) => pick) }));
+    },
+    [id, found, resolved],
+  );
+  const renderItem = useCallback(
+    ({ pick, project, clip }: FoundPick, handle: ReactElement) => {
+      const toggle = (): void =>
+        changeReel(id, ({ picks }) => ({
+          picks: picks.map((it) => (it === pick ? { ...it, unticked: !it.unticked } : it)),
+        }));
+      return (
+        <RallyRow
+          {...{ player, project, clip }}
+          isMissing={!readable.has(project.id)}
+          detail={project.name}
+          tick={{ on: !pick.unticked, onPress: toggle }}
+          onPlay={() => play(project, clip.id)}
+        >
+          {handle}
+        </RallyRow>
+      );
+    },
+    [id, player, play, readable],
+  );
+
+  async function fit(targetMs: number): Promise<void> {
+    const usable = found.filter(({ project }) => readable.has(project.id));
+    const chosen = targetMs < Infinity ? await inSlices(fitting(usable, reel, targetMs)) : found;
+    if (!chosen.length) throw new ReelError('invalid', { id: 'noRallyFits', targetMs });
+    const ticked = new Set(chosen.map(({ pick }) => pick));
+    const picks = reel.picks.map((pick) => ({ ...pick, unticked: !ticked.has(pick) }));
+    changePicks(reel, picks, `${chosen.length} of ${found.length} rallies are ticked.`);
+  }
+
+  function arrange(how: Arrangement): void {
+    const picks = arranged(resolved, how).map(({ pick }) => pick);
+    changePicks(reel, picks, 'The rallies are in their new order.');
+  }
+
+  const header = (
+    <>
+      {children}
+      <View style={styles.tools}>
+        <Button icon={Plus} label="Add" style={styles.tool} onPress={onAdd} />
+        <Button
+          icon={ArrowDownUp}
+          label="Order"
+          disabled={found.length < 2}
+          style={styles.tool}
+          onPress={() => setOpen('order')}
+        />
+        <Button
+          icon={Timer}
+          label="Length"
+          disabled={!found.length}
+          style={styles.tool}
+          onPress={() => setOpen('fit')}
+        />
+      </View>
+    </>
+  );
+  const index = found.findIndex((it) => it === open);
+  const opened = found[index];
+  return (
+    <PanelBody>
+      <SortableList
+        items={found}
+        keyOf={keyOf}
+        labelOf={handleLabelOf}
+        renderItem={renderItem}
+        onMove={move}
+        onOpen={setOpen}
+        header={header}
+      />
+      {open === 'fit' && <FitDialog onFit={fit} onClose={close} />}
+      {open === 'order' && (
+        <Menu
+          title="Put in order"
+          items={ORDERS.map(({ how, ...item }) => ({ ...item, onPress: () => arrange(how) }))}
+          onClose={close}
+        />
+      )}
+      {opened && (
+        <Menu
+          title={nameOf(opened)}
+          items={[
+            ...[
+              { label: 'Move to the start', icon: ArrowUpToLine, to: 0 },
+              { label: 'Move up', icon: ArrowUp, to: index - 1 },
+              { label: 'Move down', icon: ArrowDown, to: index + 1 },
+            ].map(({ to, ...item }) => ({
+              ...item,
+              disabled: to === index || !found[to],
+              onPress: () => move(index, to),
+            })),
+            {
+              label: 'Remove from the reel',
+              icon: Trash,
+              danger: true,
+              onPress: () =>
+                changePicks(
+                  reel,
+                  reel.picks.filter((pick) => pick !== opened.pick),
+                  `${nameOf(opened)} is no longer in the reel.`,
+                ),
+            },
+          ]}
+          onClose={close}
+        />
+      )}
+    </PanelBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.s,
+  },
+  tool: { flexGrow: 1, paddingHorizontal: SPACE.s, gap: SPACE.xs },
+});

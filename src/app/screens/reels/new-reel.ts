@@ -1,0 +1,31 @@
+import type { Project } from '../../../core/project';
+import { DEFAULT_REEL_OPTIONS } from '../../../core/reel/options';
+import { playerTitle } from '../../../core/reel/title';
+import type { SavedReel } from '../../../core/saved-reels/saved-reel';
+import { hasScore } from '../../../core/score/score';
+import { ofTeam } from '../../../core/score/state';
+import { labelOf, type Player } from '../../../core/tags';
+import { formatDay } from '../../dates';
+import { useSettings } from '../../state/settings';
+
+/** Only a name that the user has typed: "Team A" on a title card would say nothing. */
+const ourTeamOf = (project: Project): string =>
+  hasScore(project) ? ofTeam(project.score.teams, project.ourTeam).trim() : '';
+
+/** An empty reel. One player's is named after her, and opens with her card. */
+export function newReel(
+  id: string,
+  player: Player | null,
+  match: Project,
+): Omit<SavedReel, 'updatedAt'> {
+  const { exportResolution: resolution, scoreboardCorner: corner } = useSettings.getState();
+  return {
+    id,
+    name: player ? labelOf(player) : `Reel of ${formatDay(Date.now())}`,
+    picks: [],
+    options: { ...DEFAULT_REEL_OPTIONS, resolution, corner, player },
+    title: player ? playerTitle(player, ourTeamOf(match)) : { heading: '', number: '', lines: [] },
+    showsTitle: player !== null,
+    separate: false,
+  };
+}
