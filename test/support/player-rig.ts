@@ -3,6 +3,7 @@ import { FrameIndex } from '../../src/app/player/frame-index';
 import { Player, type Side } from '../../src/app/player/player';
 import type { SourceFile, Sources } from '../../src/core/source';
 import { contains, type Span } from '../../src/core/span';
+import type { MediaEngine } from '../../src/media/engine';
 import { sourceFile } from './projects';
 
 const SEEK_MS = 120;
@@ -13,9 +14,15 @@ export const fileOf = (uri: string): SourceFile =>
   sourceFile({ uri, durationMs: 10_010, fps: 29.97 });
 
 /** A player on decks that take a while to seek and to start, with a record of every frame that it shows. */
-export function rig(sources: Sources, spans?: Span[], frames = NTSC) {
+export function rig(
+  sources: Sources,
+  spans?: Span[],
+  frames = NTSC,
+  make?: (engine: Pick<MediaEngine, 'frameTimes'>) => Player,
+) {
   const frameTimes = async (_uri: string, span: Span) => frames.filter((t) => contains(span, t));
-  const player = new Player(sources, new FrameIndex(sources, { frameTimes }), spans);
+  const player =
+    make?.({ frameTimes }) ?? new Player(sources, new FrameIndex(sources, { frameTimes }), spans);
   const showing: (number | undefined)[] = [];
   const seen: { frame: number; at: number }[] = [];
   const note = () => {

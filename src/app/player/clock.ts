@@ -1,7 +1,6 @@
 import { clamp } from '../../core/maths';
 import { durationOf } from '../../core/source';
 import type { Span } from '../../core/span';
-import { toMatchTime, toReelTime, type Cut } from '../../core/timeline/cut';
 import type { Player } from './player';
 
 /** The times that the controls show, where they are not the match's own. */
@@ -17,12 +16,6 @@ export const matchClock = (player: Player): Clock => ({
   durationMs: durationOf(player.sources),
   fromMatch: same,
   toMatch: same,
-});
-
-export const reelClock = (cut: Cut): Clock => ({
-  durationMs: cut.durationMs,
-  fromMatch: (matchMs) => toReelTime(cut, matchMs),
-  toMatch: (reelMs) => toMatchTime(cut, Math.min(reelMs, cut.durationMs - 1)),
 });
 
 /** From the start of one stretch of the match, such as a rally. */

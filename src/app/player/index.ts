@@ -1,4 +1,4 @@
-export { reelClock, spanClock } from './clock';
+export { spanClock } from './clock';
 export type { Player } from './player';
 export { playerKeys } from './player-keys';
 export { PlayerView } from './PlayerView';
