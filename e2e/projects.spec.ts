@@ -13,7 +13,9 @@ testInNewProfile(
     await expect(app.text('Simulated · Sample match')).toBeVisible();
     await app.checkAccessibility();
     await page.goBack();
-    await expect(app.project('Sample match')).toContainText(/Simulated recording.*Draft.*0 clips/);
+    await expect(app.project('Sample match')).toContainText(
+      /Simulated recording.*Draft.*0 rallies/,
+    );
     await page.emulateMedia({ colorScheme: 'dark' });
     await app.checkAccessibility();
   },

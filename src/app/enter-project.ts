@@ -1,3 +1,4 @@
+import { hasCode } from '../core/errors';
 import { isUnfinished, type Job } from '../jobs/job';
 import { JOB_SCREENS, navigationRef, startAt } from './routes';
 import { hasNothingToTell, startAnalysis } from './state/analysis-job';
@@ -15,8 +16,8 @@ export function resumeProject(): void {
   const analysis = jobOf(project.id, 'analysis');
   if (analysis?.phase === 'done' && hasNothingToTell(analysis.result))
     dismissJobs(project.id, 'analysis');
-  // A project file may have been saved in the middle of an analysis.
-  if (project.analysing && !analysis) startAnalysis();
+  // All that it lacked was its recording, which is back.
+  if (analysis?.phase === 'failed' && hasCode(analysis.error, 'sourceMissing')) startAnalysis();
 
   const home = isDraft(project) ? 'GameRange' : 'Review';
   const job = foremostJobOf(project.id);

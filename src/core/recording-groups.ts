@@ -59,14 +59,19 @@ export interface Grouping {
 
 /** Guesses where the matches begin among files that are in recording order. */
 export function groupRecordings(files: readonly SourceFile[]): Grouping {
-  const joins = files.slice(1).map((file, index) => joinOf(files[index]!, file));
+  const joins = files.flatMap((file, index) => {
+    const next = files[index + 1];
+    return next ? joinOf(file, next) : [];
+  });
   const beginsAt = (...kinds: Join[]): boolean[] => [
     true,
     ...joins.map((it) => kinds.includes(it)),
   ];
+  /** Of each unbroken recording. */
   const lengths: number[] = [];
-  beginsAt('pause', 'break', 'unknown').forEach((begins, index) => {
-    lengths.push((begins ? 0 : lengths.pop()!) + files[index]!.durationMs);
+  files.forEach(({ durationMs }, index) => {
+    const earlierMs = joins[index - 1] === 'seam' ? lengths.pop() : 0;
+    lengths.push((earlierMs ?? 0) + durationMs);
   });
   const mayBeSets = lengths.length <= SETS.most && Math.max(...lengths) <= SETS.longestMs;
   // No match has more sets than five, however short the pauses.

@@ -25,7 +25,7 @@ const LONGEST_LOOK_MS = 600_000;
 /** While nobody is watching, a look waits for this much new footage. */
 const UNWATCHED_LOOK_MS = 300_000;
 /** Looks may take this share of the time, and a little more at first, when the user is waiting. */
-const BUDGET = { share: 0.03, headStartMs: 1000 };
+const BUDGET = { share: 0.03, headStartMs: 3000 };
 
 const partsIn = (spans: readonly Span[], window: Span): Span[] =>
   spans.flatMap((span) => intersect(span, window) ?? []);

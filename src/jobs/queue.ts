@@ -11,8 +11,6 @@ import {
 } from './job';
 import type { Progress } from './progress';
 
-export { isUnfinished, type UnfinishedJob } from './job';
-
 interface Entry {
   order: JobOrder;
   readonly work: Work<unknown>;

@@ -14,7 +14,7 @@ export function changesOfJobs(stored: readonly JobRow[], next: readonly JobRow[]
     { text: 'DELETE FROM jobs WHERE id NOT IN (SELECT value FROM json_each(?))', values: [ids] },
     ...upsert(
       'jobs',
-      changed.map((row) => ({ ...row, position: 0 })),
+      changed.map(({ id, json }) => ({ id, json, position: 0 })),
     ),
     {
       text: 'UPDATE jobs SET position = (SELECT key FROM json_each(?) WHERE value = jobs.id)',

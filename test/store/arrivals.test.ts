@@ -10,8 +10,12 @@ import * as open from '../../src/app/state/project';
 import { library } from '../../src/app/state/saving';
 import { unanalysedSpans } from '../../src/core/analysed';
 import { GRAPHS } from '../../src/core/detection/features/graphs';
-import { STEP_MS, type FinderOptions } from '../../src/core/detection/types';
-import type { MatchFeatures, Rally } from '../../src/core/detection/types';
+import {
+  STEP_MS,
+  type FinderOptions,
+  type MatchFeatures,
+  type Rally,
+} from '../../src/core/detection/types';
 import type { Clip, Project } from '../../src/core/project';
 import { changeScore } from '../../src/core/score/edits';
 import { intersect, overlaps, totalLength } from '../../src/core/span';
@@ -25,7 +29,7 @@ import type { TestSql } from './sqlite';
 /* A five-minute match is analysed half a minute at a time, while a user edits it. */
 
 const { currentProject, edit, redo, undo, useOpenProject } = open;
-const [MATCH_MS, CHUNK_MS] = [300_000, 30_000];
+const MATCH_MS = 300_000;
 const { rowBytes } = GRAPHS.picture;
 
 const FINAL = Array.from({ length: 12 }, (_, n) => rally(6 + n * 24, 13 + n * 24 + (n % 7)));

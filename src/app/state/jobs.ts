@@ -1,7 +1,13 @@
 import { create } from 'zustand';
 import type { Analysis } from '../../jobs/analysis';
-import { isUnfinished, type AnyJob, type Job, type JobKind } from '../../jobs/job';
-import type { JobOrder, Work } from '../../jobs/job';
+import {
+  isUnfinished,
+  type AnyJob,
+  type Job,
+  type JobKind,
+  type JobOrder,
+  type Work,
+} from '../../jobs/job';
 import { JobQueue } from '../../jobs/queue';
 import { device } from '../platform/device';
 import { installation } from '../platform/installation';
@@ -75,9 +81,9 @@ function holdWhile(hold: () => () => void, needs: (job: Job) => boolean): void {
   });
 }
 
-/** Ties the queue to the device. An analysis resumes after a restart, but an export starts over. */
+/** Ties the queue to the device. Closing a browser's tab would make a running export begin again. */
 export function superviseJobs(): void {
   device.onForegroundChange((foreground) => jobQueue.setInBackground(!foreground));
   holdWhile(device.keepAwake, (job) => job.phase === 'running');
-  holdWhile(installation.warnOnClose, (job) => job.kind === 'export' && isUnfinished(job));
+  holdWhile(installation.warnOnClose, (job) => job.kind === 'export' && job.phase === 'running');
 }

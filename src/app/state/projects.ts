@@ -79,7 +79,11 @@ export async function importProject(): Promise<boolean> {
   const file = await outputs.openDocument(PROJECT_FILE);
   if (!file) return false;
   const { project, ...analysis } = readProjectFile(file.name, file.bytes, newId());
-  await add({ ...project, updatedAt: Date.now() }, analysis.curve.length ? analysis : null);
+  // It may have been saved in the middle of an analysis, whose job did not travel with it.
+  await add(
+    { ...project, analysing: false, updatedAt: Date.now() },
+    analysis.curve.length ? analysis : null,
+  );
   rememberTags(tagsIn(project));
   if (currentProject().simulated) {
     // Another release may ship another sample. The project then asks for its file like any other.

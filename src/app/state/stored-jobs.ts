@@ -1,8 +1,14 @@
 import { z } from 'zod';
 import { ReelError, type ErrorCode } from '../../core/errors';
 import type { Message } from '../../core/messages';
-import { isUnfinished, jobOrderSchema, type Job, type JobOrder } from '../../jobs/job';
-import type { JobState, Work } from '../../jobs/job';
+import {
+  isUnfinished,
+  jobOrderSchema,
+  type Job,
+  type JobOrder,
+  type JobState,
+  type Work,
+} from '../../jobs/job';
 import { queueAnalysis, restoreAnalysis } from './analysis-job';
 import { restoreExport } from './export-job';
 import { isLocked } from './job-access';
@@ -47,9 +53,10 @@ function keepStored(): () => void {
     if (jobs.map(keyOf).join() === [...written.keys()].join()) return;
     const rows = jobs.map((job) => ({
       id: job.id,
+      key: keyOf(job),
       json: written.get(keyOf(job)) ?? JSON.stringify(toStored(job)),
     }));
-    written = new Map(jobs.map((job, index) => [keyOf(job), rows[index]!.json]));
+    written = new Map(rows.map(({ key, json }) => [key, json]));
     void save('jobs', (library) => library.saveJobs(rows));
   };
   store();

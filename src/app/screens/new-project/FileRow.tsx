@@ -18,7 +18,7 @@ interface Props {
 }
 
 const formatClock = (ms: number): string =>
-  new Date(ms).toLocaleTimeString(undefined, { timeStyle: 'short' });
+  new Date(ms).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
 
 function describe(file: SourceFile, withTime: boolean): string {
   const { durationMs, width, height, fps, size, hasSound, recordedAt } = file;

@@ -1,9 +1,7 @@
-import Merge from 'lucide-react-native/icons/merge';
-import Split from 'lucide-react-native/icons/split';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { projectNameSchema } from '../../../core/project';
-import { IconButton } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
@@ -44,13 +42,15 @@ export function MatchList({ matches, busy, onName, onBegins, onRemove }: Props):
                 onRemove={onRemove}
               >
                 {index + part > 0 && (
-                  <IconButton
-                    icon={part ? Split : Merge}
-                    label={
+                  <Button
+                    kind="quiet"
+                    label={part ? 'Split here' : 'Join above'}
+                    aria-label={
                       part
-                        ? `Begin a new match with ${file.name}`
-                        : `Join ${file.name} to the match above`
+                        ? `Split here: begin a new match with ${file.name}`
+                        : `Join above: add ${file.name} to the match before`
                     }
+                    style={styles.join}
                     disabled={busy}
                     onPress={() => onBegins(file.uri, part > 0)}
                   />
@@ -67,6 +67,7 @@ export function MatchList({ matches, busy, onName, onBegins, onRemove }: Props):
 }
 
 const styles = StyleSheet.create({
+  join: { marginRight: -SPACE.m, paddingHorizontal: SPACE.xs },
   list: { gap: SPACE.m },
   card: { gap: SPACE.xs, paddingBottom: SPACE.s },
 });

@@ -75,6 +75,7 @@ export function ProjectCard(props: Props): ReactElement {
   const { onVideo } = useColours();
   const card = useCard(id, isShown);
   const access = useLoaded(useCallback(() => accessToAll(sources), [sources]));
+  const length = formatTime(durationOf(sources));
   const others = sources.length > 1 ? ` + ${sources.length - 1} more` : '';
   return (
     <View role="listitem">
@@ -104,10 +105,9 @@ export function ProjectCard(props: Props): ReactElement {
             timeMs={card?.coverMs ?? 0}
             height={pictureHeight}
           />
-          <View style={styles.figures}>
-            {card && <Figure text={countOf(card.clipCount, 'clip')} />}
-            <Figure text={formatTime(durationOf(sources))} />
-          </View>
+          <Text variant="tag" colour="onVideo" maxFontSizeMultiplier={1.2} style={styles.figures}>
+            {card ? `${countOf(card.clipCount, 'rally', 'rallies')} · ${length}` : length}
+          </Text>
           <JobLine id={id} />
         </View>
       </Pressable>
@@ -125,15 +125,6 @@ export function ProjectCard(props: Props): ReactElement {
   );
 }
 
-function Figure({ text }: { readonly text: string }): ReactElement {
-  const styles = useStyles();
-  return (
-    <Text variant="tag" colour="onVideo" maxFontSizeMultiplier={1.2} style={styles.figure}>
-      {text}
-    </Text>
-  );
-}
-
 const useStyles = makeStyles((colours) => ({
   // Reversed, so that a screen reader begins with the name.
   card: { flexDirection: 'column-reverse', gap: SPACE.s },
@@ -145,10 +136,6 @@ const useStyles = makeStyles((colours) => ({
     position: 'absolute',
     right: SPACE.s,
     bottom: SPACE.s,
-    flexDirection: 'row',
-    gap: SPACE.xs,
-  },
-  figure: {
     overflow: 'hidden',
     paddingHorizontal: SPACE.xs + 2,
     borderRadius: RADIUS.s,

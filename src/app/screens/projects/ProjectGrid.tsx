@@ -27,15 +27,14 @@ export function ProjectGrid({ projects, total, ...card }: Props): ReactElement {
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
   const gap = wide ? SPACE.l : SPACE.m;
-  const room = width - 2 * margin + gap;
   const isLarge = !short && (wide || total <= FEW);
   const least = (isLarge ? CARD_WIDTH.large : CARD_WIDTH.small) * Math.max(1, fontScale);
-  const columns = Math.max(1, Math.floor(room / least));
-  const pictureHeight = Math.round(((room / columns - gap) * 9) / 16);
+  const columns = Math.max(1, Math.floor(width / least));
+  const pictureHeight = Math.round(((width / columns - gap) * 9) / 16);
   return (
     <View
       role={projects.length ? 'list' : undefined}
-      style={styles.fill}
+      style={[styles.fill, { marginHorizontal: margin - gap / 2 }]}
       onLayout={({ nativeEvent }) => nativeEvent.layout.width && setWidth(nativeEvent.layout.width)}
     >
       {width > 0 && (
@@ -50,7 +49,6 @@ export function ProjectGrid({ projects, total, ...card }: Props): ReactElement {
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           style={styles.fill}
-          contentContainerStyle={{ paddingHorizontal: margin - gap / 2 }}
           renderItem={({ item }) => (
             <View style={[styles.cell, { paddingHorizontal: gap / 2 }]}>
               <ProjectCard key={item.id} project={item} pictureHeight={pictureHeight} {...card} />

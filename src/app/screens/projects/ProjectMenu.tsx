@@ -75,7 +75,7 @@ export function ProjectMenu({ project, onClose }: Props): ReactElement {
       {step === 'delete' && (
         <>
           <Text>
-            The clips and score of “{project.name}” will be gone for good. Your recording, and the
+            The rallies and score of “{project.name}” will be gone for good. Your recording, and the
             reels you have exported, stay where they are.
           </Text>
           <Button

@@ -81,7 +81,7 @@ export function ProjectsScreen(): ReactElement {
             onPress={() => navigation.navigate('Help')}
           />
           <IconButton icon={FolderOpen} label="Open a project file" onPress={openFile} />
-          {isInHeader && newProject}
+          {isInHeader && <View style={styles.inHeader}>{newProject}</View>}
         </>
       }
       footer={
@@ -137,6 +137,7 @@ export function ProjectsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  inHeader: { marginLeft: SPACE.s },
   page: { flex: 1, width: '100%', alignSelf: 'center' },
   top: { gap: SPACE.s, paddingTop: SPACE.xs, paddingBottom: SPACE.s },
   tools: { gap: SPACE.s },

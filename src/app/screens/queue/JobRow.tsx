@@ -42,7 +42,7 @@ export const JobRow = memo(function JobRow({ job, place, onMenu }: Props): React
   const { run } = useAction();
   const { id, name, phase } = job;
   const isHeld = phase === 'paused' || phase === 'locked';
-  const left = job.phase === 'running' && formatTimeLeft(job.progress?.leftMs ?? null);
+  const leftMs = job.phase === 'running' ? job.progress?.leftMs : null;
   return (
     <View role="listitem" style={styles.card}>
       <View style={styles.row}>
@@ -58,7 +58,7 @@ export const JobRow = memo(function JobRow({ job, place, onMenu }: Props): React
             <Text variant="label" numberOfLines={2}>
               {name}
             </Text>
-            <Caption>{[describeJob(job), left].filter(Boolean).join(' · ')}</Caption>
+            <Caption>{describeJob(job)}</Caption>
             {job.phase === 'failed' && <Caption colour="danger">{explain(job.error)}</Caption>}
           </View>
         </Pressable>
@@ -76,6 +76,7 @@ export const JobRow = memo(function JobRow({ job, place, onMenu }: Props): React
       {(phase === 'running' || shareOf(job) > 0) && (
         <View style={styles.bar}>
           <ProgressBar label={name} share={shareOf(job)} />
+          {phase === 'running' && <Caption>{formatTimeLeft(leftMs ?? null)}</Caption>}
         </View>
       )}
     </View>
@@ -89,5 +90,5 @@ const useStyles = makeStyles((colours) => ({
   pressed: { opacity: 0.7 },
   mark: { minWidth: 48, alignItems: 'center' },
   words: { flex: 1 },
-  bar: { paddingLeft: SPACE.l, paddingRight: SPACE.m, paddingBottom: SPACE.m },
+  bar: { gap: SPACE.xs, paddingLeft: SPACE.l, paddingRight: SPACE.m, paddingBottom: SPACE.m },
 }));

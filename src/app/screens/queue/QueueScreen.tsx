@@ -63,8 +63,7 @@ export function QueueScreen(): ReactElement {
       {left.length > 0 && (
         <Section title="To do">
           <Caption>
-            They go on while VolleyReel is open. After a pause or a restart, an analysis carries on
-            where it was, and an export begins again.
+            They go on while VolleyReel is open, and are still here after a restart.
           </Caption>
           {list(left)}
         </Section>
