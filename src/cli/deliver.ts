@@ -90,8 +90,7 @@ async function ordersFor(
     if (refusal)
       throw new CommandError(`Rally ${number} is too long for --max-size. ${word(refusal)}`);
   }
-  const outputs = await folder.plan(reels.map(({ name }) => name));
-  return reels.map(({ spec }, n) => ({ spec, output: outputs[n]! }));
+  return folder.plan(reels);
 }
 
 /** Writes a project's reel or rallies, if asked for, and the files that go with them, and sums them up. */
@@ -118,9 +117,8 @@ export async function deliver(
   if (flags.captions && !plan.overlays.some(({ graphic }) => graphic.kind === 'caption'))
     note('None of these rallies has a note, so there are no captions.');
 
-  const orders = folder
-    ? await ordersFor(project, whole, folder)
-    : [{ spec: whole, output: reel! }];
+  const orders = folder ? await ordersFor(project, whole, folder) : [];
+  if (reel) orders.push({ spec: whole, output: reel });
   const reasonsGiven = new Set<string>();
   for (const { spec, output } of orders) {
     const order = {

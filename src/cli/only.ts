@@ -67,7 +67,7 @@ function filterFor(project: Project, { kind, value }: Term): RallyFilter {
       const all = tagsIn(project);
       const tags = all.filter((tag) => answersTo(tag, value));
       // Taken together, a player and a play of one name would both have to be on the rally.
-      if (tags[0]) return { tags: tags.filter(({ kind }) => kind === tags[0]!.kind) };
+      if (tags.length) return { tags: tags.filter(({ kind }) => kind === tags[0]?.kind) };
       const known = all.length ? `The tags are ${quoted(all.map(labelOf))}` : 'It has no tags';
       throw new CommandError(`No rally of this match has the tag "${value}". ${known}.`);
     }
@@ -102,9 +102,9 @@ export function select(project: Project, terms: readonly Term[]): Selection {
     );
   }
   const filters = terms.map((term) => filterFor(project, term));
-  const byKind = new Map<string, Clip[]>();
+  const byKind = new Map<string | undefined, Clip[]>();
   filters.forEach((filter, n) => {
-    const kind = filter.tags?.[0]?.kind ?? terms[n]!.kind;
+    const kind = filter.tags?.[0]?.kind ?? terms[n]?.kind;
     byKind.set(kind, [...(byKind.get(kind) ?? []), ...filterRallies(project, filter)]);
   });
   const passing = ralliesOf(project).filter((clip) =>
@@ -121,5 +121,8 @@ export function select(project: Project, terms: readonly Term[]): Selection {
     note(`Passed over ${count} that had been left out of the reel. ${advice}`);
   }
   const players = distinctTags(filters.flatMap(({ tags = [] }) => tags.filter(isPlayer)));
-  return { clipIds: shown.map(({ id }) => id), player: players.length === 1 ? players[0]! : null };
+  return {
+    clipIds: shown.map(({ id }) => id),
+    player: (players.length === 1 && players[0]) || null,
+  };
 }

@@ -41,7 +41,7 @@ export async function followedPlan(
     // Features move crops and the rings on them, and never a time. So the plans agree item by item.
     const isOwn = ({ startMs }: Span): boolean =>
       itemAt(own.items, startMs)?.projectId === project.id;
-    items = items.map((item, n) => (isOwn(item.reel) ? own.items[n]! : item));
+    items = items.map((item, n) => (isOwn(item.reel) ? (own.items[n] ?? item) : item));
     overlays = [...overlays.filter((overlay) => !isOwn(overlay)), ...own.overlays.filter(isOwn)];
   }
   return { ...outline, items, overlays };

@@ -6,11 +6,13 @@ import { CommandError, fileError } from '../errors';
 import { planOutputs, type Output, type OutputRules } from './plan';
 import { readReceipt } from './receipts';
 
+type Named = { readonly name: string };
+
 export interface OutputFolder {
   /** As the user typed it. */
   readonly path: string;
   /** Makes the folder, and checks these files in it as any outputs are checked. */
-  plan(names: readonly string[]): Promise<readonly Output[]>;
+  plan<File extends Named>(files: readonly File[]): Promise<(File & { output: Output })[]>;
 }
 
 /** Refuses, before any work is done, a folder that cannot be written. It is not made until it is needed. */
@@ -27,9 +29,13 @@ export async function planFolder(path: string, rules: OutputRules): Promise<Outp
   }
   await access(nearest, constants.W_OK).catch(refuse);
 
-  async function plan(names: readonly string[]): Promise<readonly Output[]> {
+  async function plan<File extends Named>(
+    files: readonly File[],
+  ): Promise<(File & { output: Output })[]> {
     await mkdir(path, { recursive: true }).catch(refuse);
-    const wanted = names.map((name) => ({ kind: 'reel', path: join(path, name) }) as const);
+    const wanted = files.map(
+      (file) => ({ kind: 'reel', path: join(path, file.name), file }) as const,
+    );
     const outputs = await planOutputs(wanted, rules);
     // The user did not choose these names, and the next card's recording may be called the same.
     for (const output of rules.force ? [] : outputs) {
@@ -39,7 +45,7 @@ export async function planFolder(path: string, rules: OutputRules): Promise<Outp
         `Cannot write "${output.path}": it was cut from another recording. Choose another folder, or add --force to replace it.`,
       );
     }
-    return outputs;
+    return outputs.map((output) => ({ ...output.file, output }));
   }
   return { path, plan };
 }

@@ -32,7 +32,7 @@ function extentOf(profile: readonly number[], before: number, after: number): Ex
   const parts = 4 * profile.length;
   const places = Array.from({ length: parts }, (_, n) => ({
     value: (n + 0.5) / parts,
-    weight: profile[n >> 2]!,
+    weight: profile[n >> 2] ?? 0,
   }));
   return [weightedQuantile(places, before), weightedQuantile(places, 1 - after)];
 }
@@ -69,8 +69,8 @@ export function* findingAction(
           sum += amount * x;
           total += amount;
           if (!counts) continue;
-          columns[column]! += amount;
-          rows[row]! += amount;
+          columns[column] = (columns[column] ?? 0) + amount;
+          rows[row] = (rows[row] ?? 0) + amount;
         }
       }
       busiest.push({ x: total ? sum / total : 0.5, amount: Math.min(1, 4 * total) });

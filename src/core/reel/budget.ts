@@ -20,7 +20,7 @@ export interface FittedPlan extends ReelPlan {
 /** In bits a second. With less, the players cannot be made out at any size. */
 const LEAST_BITRATE = 40_000;
 /** Those that every AAC encoder takes, best first. Sound gets the best within its share of the whole. */
-const SOUND_BITRATES = [128_000, 96_000, 64_000, 48_000, 32_000];
+const SOUND_BITRATES = [128_000, 96_000, 64_000, 48_000];
 const SOUND_SHARE = 0.08;
 /** The MP4's index, in bytes: for each frame, for each second of sound, and once. */
 const INDEX = { frame: 35, soundSecond: 2100, once: 3000 };
@@ -54,7 +54,7 @@ function indexBytes(plan: Contents, maxFps: number): number {
 export const overheadBytes = (plan: Contents, { soundBitrate, maxFps }: Budget): number =>
   indexBytes(plan, maxFps) + (hasSound(plan) ? (soundBitrate * plan.durationMs) / 8000 : 0);
 
-const LEANEST: Budget = { soundBitrate: SOUND_BITRATES.at(-1)!, maxFps: USUAL_FPS };
+const LEANEST: Budget = { soundBitrate: 32_000, maxFps: USUAL_FPS };
 
 /** The refusal of a size limit, with the longest reel that it would hold. */
 export function tooLarge(plan: ReelPlan, maxBytes: number, leastBytes: number): Message {
@@ -101,6 +101,7 @@ export function fitPlan(plan: ReelPlan, bytes: number, fullBytes: number): Fitte
   const wantedAt = (side: number): number =>
     (fullRate * (dropsFrames ? HALVED_COST : 1) * bitrateFor(sizeWithin(plan, side), ownFps)) /
     bitrateFor(plan, ownFps);
-  const side = sides.find((tried) => wantedAt(tried) <= MOST_SQUEEZE * bitrate) ?? sides.at(-1)!;
+  const side =
+    sides.find((tried) => wantedAt(tried) <= MOST_SQUEEZE * bitrate) ?? Math.min(...sides);
   return { ...resized(plan, side), bitrate, budget, fast: false };
 }

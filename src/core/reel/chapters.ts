@@ -7,6 +7,9 @@ export interface Chapter {
   readonly title: string;
 }
 
+/** The rallies that share a chapter. */
+type Group = [ReelEntry, ...ReelEntry[]];
+
 /** Names the rallies from one number to another. */
 export const ralliesTitle = (first: number, last: number): string =>
   first === last ? `Rally ${first}` : `Rallies ${first}-${last}`;
@@ -15,8 +18,8 @@ export const ralliesTitle = (first: number, last: number): string =>
  * The score is the one before the chapter, so that its title gives nothing away. Plays are named, but
  * no player and no note: a title travels inside the file, where its sender never sees it.
  */
-function titleOf(group: readonly ReelEntry[]): string {
-  const [{ projectId, number, score, tags }, last] = [group[0]!, group.at(-1)!];
+function titleOf(group: Group): string {
+  const [{ projectId, number, score, tags }, last] = [group[0], group.at(-1) ?? group[0]];
   const isRange = group.every(
     (entry, n) => entry.projectId === projectId && entry.number > (group[n - 1]?.number ?? 0),
   );
@@ -34,7 +37,7 @@ export function chaptersOf(
   { entries, durationMs }: { entries: readonly ReelEntry[]; durationMs: number },
   { minMs, unitMs } = { minMs: 1, unitMs: 1 },
 ): Chapter[] {
-  const groups: { startMs: number; entries: ReelEntry[] }[] = [];
+  const groups: { startMs: number; entries: Group }[] = [];
   for (const entry of entries) {
     const open = groups.at(-1);
     const startMs = open ? Math.ceil(entry.reel.startMs / unitMs) * unitMs : 0;

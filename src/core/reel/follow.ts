@@ -55,8 +55,8 @@ function smooth(values: readonly number[], sigma: number, weights?: readonly num
     let total = 0;
     const last = Math.min(values.length - 1, centre + reach);
     for (let at = Math.max(0, centre - reach); at <= last; at++) {
-      const weight = bell[Math.abs(at - centre)]! * (weights ? weights[at]! : 1);
-      sum += weight * values[at]!;
+      const weight = (bell[Math.abs(at - centre)] ?? 0) * (weights?.[at] ?? 1);
+      sum += weight * (values[at] ?? 0);
       total += weight;
     }
     return sum / total;
@@ -77,12 +77,12 @@ function holding(ball: readonly number[], start: number[], side: number, slack: 
   let path = start.map(inside);
   for (const sigma of CORRECTIONS) {
     const pulls = path.map((centre, step) => {
-      const at = ball[step]!;
+      const at = ball[step] ?? NaN;
       return Number.isNaN(at) ? 0 : inside(clamp(centre, at - reach, at + reach)) - centre;
     });
     // Smoothing alone would flatten a short pull, such as the top of a high ball, to nothing.
     const moves = smooth(widened(pulls, Math.floor(sigma)), sigma);
-    path = path.map((centre, step) => inside(centre + moves[step]!));
+    path = path.map((centre, step) => inside(centre + (moves[step] ?? 0)));
   }
   return smooth(path, SETTLE);
 }
@@ -93,7 +93,8 @@ const middleOf = (court: Area | null): Point =>
 /** An unhurried path after the ball, or after the players where it is not seen. */
 function glide({ ball, busiest }: Whereabouts, restX: number): number[] {
   const targets = busiest.map(({ x, amount }, step) => {
-    if (!Number.isNaN(ball.x[step])) return { x: ball.x[step]!, weight: 1 };
+    const seen = ball.x[step] ?? NaN;
+    if (!Number.isNaN(seen)) return { x: seen, weight: 1 };
     const weight = MOTION_WEIGHT * amount + REST_WEIGHT;
     return { x: x + ((restX - x) * REST_WEIGHT) / weight, weight };
   });
@@ -145,10 +146,9 @@ function* following(features: MatchFeatures, subject: Subject): Sliced<Following
       height,
       SLACK.down,
     );
+    const isOff = (at = NaN, centre = NaN, side = 0): boolean => Math.abs(at - centre) > side / 2;
     const outside = x.filter(
-      (centre, step) =>
-        Math.abs(ball.x[step]! - centre) > width / 2 ||
-        Math.abs(ball.y[step]! - y[step]!) > height / 2,
+      (_, n) => isOff(ball.x[n], x[n], width) || isOff(ball.y[n], y[n], height),
     );
     return { height, x, y, lost: outside.length / (heights.length || 1) };
   }
@@ -177,6 +177,7 @@ export function* followingPlay(features: MatchFeatures, subject: Subject): Slice
   const known = followed.get(features) ?? new Map<string, Following>();
   followed.set(features, known);
   const key = JSON.stringify(subject);
-  if (!known.has(key)) known.set(key, yield* following(features, subject));
-  return known.get(key)!;
+  const result = known.get(key) ?? (yield* following(features, subject));
+  known.set(key, result);
+  return result;
 }

@@ -38,8 +38,6 @@ export interface ReelItem extends Piece, Placement {
   readonly isCovered?: boolean;
   /** The window's centre at evenly spaced moments from start to end. The window stays inside the picture. */
   readonly path: readonly Point[];
-  /** @deprecated Use `path`. */
-  readonly centres: readonly number[];
 }
 
 /** Long enough to take the click out of a join, and too short to hear. */
@@ -82,7 +80,6 @@ export function planItems(sources: readonly ItemSource[], size: Size, fromMs = 0
     const { holdMs, crop, ...piece } = source;
     const reel = { startMs: reelMs, endMs: (reelMs += holdMs ?? lengthOf(piece)) };
     const placement = placementOf(piece.file, size, !!crop?.fills, crop?.zoom);
-    const path = pathOf(source, placement);
     return {
       ...piece,
       ...placement,
@@ -90,8 +87,7 @@ export function planItems(sources: readonly ItemSource[], size: Size, fromMs = 0
       reel,
       fadeInMs: 0,
       fadeOutMs: 0,
-      path,
-      centres: path.map(({ x }) => x),
+      path: pathOf(source, placement),
     };
   });
   return withFades(items);
@@ -104,7 +100,7 @@ export const itemAt = (items: readonly ReelItem[], reelMs: number): ReelItem | u
 /** The centre of an item's window at a moment of the reel. */
 export function windowCentreAt({ reel, path }: ReelItem, reelMs: number): Point {
   const position = clamp((reelMs - reel.startMs) / lengthOf(reel), 0, 1) * (path.length - 1);
-  const [from, to] = [path[Math.floor(position)]!, path[Math.ceil(position)]!];
+  const [from = MIDDLE, to = from] = path.slice(Math.floor(position), Math.floor(position) + 2);
   const share = position % 1;
   return { x: from.x + share * (to.x - from.x), y: from.y + share * (to.y - from.y) };
 }
@@ -113,13 +109,4 @@ export function windowCentreAt({ reel, path }: ReelItem, reelMs: number): Point 
 export function windowAt(item: ReelItem, reelMs: number): Area {
   const [{ x, y }, { width, height }] = [windowCentreAt(item, reelMs), item.window];
   return { x: x - width / 2, y: y - height / 2, width, height };
-}
-
-/** @deprecated Use `windowAt`. */
-export const centreAt = (item: ReelItem, reelMs: number): number => windowCentreAt(item, reelMs).x;
-
-/** @deprecated Use `windowAt`. */
-export function reelCentreAt(items: readonly ReelItem[], reelMs: number): number {
-  const item = itemAt(items, reelMs);
-  return item ? centreAt(item, reelMs) : 0.5;
 }

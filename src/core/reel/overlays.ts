@@ -36,8 +36,9 @@ export function captionsOf(note: string, span: Span, board: Corner | null): Over
   const pages: { text: string; from: number }[] = [];
   let done = 0;
   for (const unit of units) {
-    if (done >= (total * pages.length) / count) pages.push({ text: '', from: done });
-    pages.at(-1)!.text += unit;
+    const open = pages.at(-1);
+    if (open && done < (total * pages.length) / count) open.text += unit;
+    else pages.push({ text: unit, from: done });
     done += unit.length;
   }
   const timeOf = (from: number): number =>

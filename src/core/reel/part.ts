@@ -103,7 +103,8 @@ export function* planRallies(
     for (const footage of divided(span, freezes)) {
       const ringed = own.filter(({ matchMs }) => matchMs === footage.startMs);
       if (ringed.length) add({ startMs: footage.startMs, endMs: footage.startMs + 1 }, FREEZE_MS);
-      rings.push(...ringed.map((point) => ringOver(items.at(-1)!, point, look.size)));
+      for (const still of items.slice(-1))
+        rings.push(...ringed.map((point) => ringOver(still, point, look.size)));
       add(footage);
     }
     yield;

@@ -6,8 +6,6 @@ import type { Point } from '../project';
 export interface Placement {
   /** How much of the picture is shown, in shares of its width and height. */
   readonly window: Size;
-  /** @deprecated Use `window`. */
-  readonly windowShare: number;
   /** Where that window is drawn, all even. The rest is black. */
   readonly place: Box;
 }
@@ -25,17 +23,17 @@ export function placementOf(
   fills: boolean,
   zoom = 1,
 ): Placement {
-  const windowShare = fills ? Math.min(1, (height * reel.width) / reel.height / width) : 1;
-  const scale = Math.min(reel.width / (width * windowShare), reel.height / height);
+  const widest = fills ? Math.min(1, (height * reel.width) / reel.height / width) : 1;
+  const scale = Math.min(reel.width / (width * widest), reel.height / height);
   const fit = (side: number, room: number): [offset: number, length: number] => {
     const length = room - side * scale <= SLIVER_PX ? room : Math.ceil((side * scale) / 2) * 2;
     return [Math.floor((room - length) / 4) * 2, length];
   };
-  const [x, placedWidth] = fit(width * windowShare, reel.width);
+  const [x, placedWidth] = fit(width * widest, reel.width);
   const [y, placedHeight] = fit(height, reel.height);
-  const window = { width: windowShare / zoom, height: 1 / zoom };
+  const window = { width: widest / zoom, height: 1 / zoom };
   const place = { x, y, width: placedWidth, height: placedHeight };
-  return { window, windowShare: window.width, place };
+  return { window, place };
 }
 
 /** What `placementOf` was given, to place the same window in a picture of another size. */
@@ -44,7 +42,7 @@ export const zoomOf = ({ window }: Placement): { fills: boolean; zoom: number } 
   zoom: 1 / window.height,
 });
 
-export const showsAll = ({ window }: Pick<Placement, 'window'>): boolean =>
+export const showsAll = ({ window }: Placement): boolean =>
   window.width === 1 && window.height === 1;
 
 /** The nearest centre at which the window lies inside the picture. */

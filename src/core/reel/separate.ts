@@ -40,7 +40,7 @@ export function* separatingReels(
   const cards = spec.parts.slice(0, 1).filter(({ kind }) => kind === 'card');
   const used = new Set<string>();
   return entries.map(({ projectId, clipId, number }) => {
-    const project = projects.find(({ id }) => id === projectId)!;
+    const project = projects.find(({ id }) => id === projectId) ?? projects[0];
     // Zeros in front keep a folder in match order, and are the same whichever rallies are chosen.
     const digits = Math.max(2, String(project.clips.length).length);
     const rally = ` rally ${String(number).padStart(digits, '0')}`;

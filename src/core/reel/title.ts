@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { formatPair } from '../format';
 import type { Project } from '../project';
 import { hasScore, scoreOf } from '../score/score';
-import { namesOf, TEAMS } from '../score/state';
+import { namesOf, ofTeam, TEAMS } from '../score/state';
 import { MAX_NUMBER_LENGTH, type Player } from '../tags';
 
 export const MAX_TITLE_LENGTH = 150;
@@ -33,7 +33,8 @@ export function matchTitle(project: Project): Title {
   if (!hasScore(project)) return title;
   const sets = scoreOf(project).sets.filter(({ outcome }) => outcome[0] + outcome[1] > 0);
   const [wonByA = 0, wonByB = 0] = TEAMS.map(
-    (team, n) => project.score.start.sets[n]! + sets.filter(({ winner }) => winner === team).length,
+    (team) =>
+      ofTeam(project.score.start.sets, team) + sets.filter(({ winner }) => winner === team).length,
   );
   const [a, b] = namesOf(project.score);
   const points = sets.map(({ outcome }) => formatPair(outcome));

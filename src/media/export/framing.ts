@@ -8,7 +8,7 @@ import type { Picture } from '../recording/recording';
 import type { Colour } from './yuv';
 
 /** How a recording's stored frames become the reel's: turn, mirror, take a window, scale, place. */
-export interface Framing extends Pick<Placement, 'window' | 'place'> {
+export interface Framing extends Placement {
   readonly rotation: Rotation;
   readonly flip: boolean;
   /** What the file says of its colours. */

@@ -48,7 +48,8 @@ export async function sampledBytes(runs: readonly Run[], job: Job): Promise<numb
   );
   const pictures: Picture[] = [];
   try {
-    for (const _ of samples) pictures.push(...(await tasks.next()).pictures);
+    for (let left = samples.length; left > 0; left--)
+      pictures.push(...(await tasks.next()).pictures);
   } finally {
     await tasks.stop();
   }

@@ -4,15 +4,39 @@ import type { OverlayImage } from '../engine';
 import type { Platform } from './platform';
 import { blueOf, lumaOf, redOf, type Plane, type Planes } from './yuv';
 
-/** One plane of an image, as 8.8 fixed point: a sample becomes `sample * keep + add`. */
-interface Layer {
-  readonly box: Box;
+/** A stretch of one row of a plane, as 8.8 fixed point: a sample becomes `sample * keep + add`. */
+interface Strip {
+  readonly x: number;
+  readonly y: number;
   readonly keep: Uint16Array;
   readonly add: Uint16Array;
+  /** Its samples, if it hides all that is under it. They are then simply copied. */
+  readonly opaque: Uint8Array | null;
 }
+
+/** What is not clear of one plane. An image that holds a scoreboard and a caption is nearly all clear. */
+type Layer = readonly Strip[];
 
 /** An overlay image, ready to be blended into Y, U and V. The picture never passes through RGB. */
 export type Sprite = readonly Layer[];
+
+/** The columns of these rows, from the first pixel that shows to the last. */
+function shownColumns(
+  rgba: Uint8ClampedArray,
+  width: number,
+  row: number,
+  rows: number,
+): [from: number, to: number] {
+  let [from, to] = [width, 0];
+  for (let own = row; own < row + rows; own++) {
+    const alphas = 4 * own * width + 3;
+    let [first, end] = [0, width];
+    while (first < end && rgba[alphas + 4 * first] === 0) first++;
+    while (first < end && rgba[alphas + 4 * (end - 1)] === 0) end--;
+    if (first < end) [from, to] = [Math.min(from, first), Math.max(to, end)];
+  }
+  return [from, to];
+}
 
 function layerOf(
   rgba: Uint8ClampedArray,
@@ -21,29 +45,40 @@ function layerOf(
   zero: number,
   valueOf: typeof lumaOf,
 ): Layer {
-  const [width, height] = [image.width / step, image.height / step];
-  const [keep, add] = [new Uint16Array(width * height), new Uint16Array(width * height)];
-  for (let n = 0; n < keep.length; n++) {
-    const corner = (Math.floor(n / width) * image.width + (n % width)) * step;
-    let [cover, value] = [0, 0];
-    for (let pixel = 0; pixel < step * step; pixel++) {
-      const at = 4 * (corner + (pixel >> 1) * image.width + (pixel & 1));
-      const alpha = rgba[at + 3]! / 255 / (step * step);
-      cover += alpha;
-      value += alpha * (zero + valueOf(rgba[at]!, rgba[at + 1]!, rgba[at + 2]!));
+  const strips: Strip[] = [];
+  for (let row = 0; row < image.height; row += step) {
+    const [from, to] = shownColumns(rgba, image.width, row, step);
+    const first = Math.floor(from / step);
+    const length = Math.ceil(to / step) - first;
+    if (length <= 0) continue;
+    const [keep, add] = [new Uint16Array(length), new Uint16Array(length)];
+    let kept = 0;
+    for (let n = 0; n < length; n++) {
+      const corner = row * image.width + (first + n) * step;
+      let cover = 0;
+      let value = 0;
+      for (let pixel = 0; pixel < step * step; pixel++) {
+        const at = 4 * (corner + (pixel >> 1) * image.width + (pixel & 1));
+        const alpha = rgba[at + 3]! / 255 / (step * step);
+        cover += alpha;
+        value += alpha * (zero + valueOf(rgba[at]!, rgba[at + 1]!, rgba[at + 2]!));
+      }
+      kept |= keep[n] = Math.round(256 * (1 - cover));
+      add[n] = Math.round(256 * value) + 128;
     }
-    keep[n] = Math.round(256 * (1 - cover));
-    add[n] = Math.round(256 * value) + 128;
+    const opaque = kept ? null : new Uint8Array(add.map((value) => value >> 8));
+    strips.push({ x: image.x / step + first, y: (image.y + row) / step, keep, add, opaque });
   }
-  return { box: { x: image.x / step, y: image.y / step, width, height }, keep, add };
+  return strips;
 }
 
-function blendLayer({ data, stride }: Plane, { box, keep, add }: Layer): void {
-  for (let row = 0, n = 0; row < box.height; row++) {
-    const start = (box.y + row) * stride + box.x;
-    for (let at = start; at < start + box.width; at++, n++) {
-      data[at] = (data[at]! * keep[n]! + add[n]!) >> 8;
-    }
+function blendLayer({ data, stride }: Plane, layer: Layer): void {
+  for (const { x, y, keep, add, opaque } of layer) {
+    const start = y * stride + x;
+    if (opaque) data.set(opaque, start);
+    else
+      for (let n = 0, at = start; n < keep.length; n++, at++)
+        data[at] = (data[at]! * keep[n]! + add[n]!) >> 8;
   }
 }
 

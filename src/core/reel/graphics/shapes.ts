@@ -41,7 +41,7 @@ export const COLOURS = {
   muted: '#E4DACA',
   ball: '#FFC533',
   shade: '#16130FD9',
-  halo: '#16130F80',
+  halo: '#16130FC0',
 };
 
 export const even = (length: number): number => 2 * Math.floor(length / 2);

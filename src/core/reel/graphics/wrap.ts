@@ -59,8 +59,11 @@ export function wrap(
   measure: Measure,
 ): Paragraph {
   const widths = new Map<string, number>();
-  const widthOf = (piece: string): number =>
-    widths.get(piece) ?? widths.set(piece, measure(piece, fullSize)).get(piece)!;
+  function widthOf(piece: string): number {
+    const width = widths.get(piece) ?? measure(piece, fullSize);
+    widths.set(piece, width);
+    return width;
+  }
   const words = plainText(text);
   // A long name is made smaller rather than broken, up to a point.
   const longest = Math.max(...words.split(' ').map(widthOf));
