@@ -80,7 +80,6 @@ function Total(): ReactElement {
 
 /** The views, by what has become of a clip, and the filters, by what happened in it. */
 export function Filters(): ReactElement {
-  const session = useSession();
   const { view, filter } = useListing();
   const count = useCountOf();
   const views = (Object.keys(VIEW_NAMES) as ClipView[]).filter(

@@ -220,6 +220,14 @@ describe('rallies that arrive during an analysis', () => {
 });
 
 describe('the tools', () => {
+  it('open with both ends of the clip in view, wherever playing has led', () => {
+    const session = review(projectWith([10, 20], [100, 110]));
+    session.player.seek(112_000);
+    session.togglePanel('edit');
+    const { window } = session.store.getState();
+    expect([98_000, 113_000].map((edgeMs) => contains(window, edgeMs))).toEqual([true, true]);
+  });
+
   it('leave every clip alone while the playhead is far from all of them', async () => {
     const session = review(projectWith([10, 20], [500, 510]));
     const { clips } = currentProject();

@@ -167,8 +167,10 @@ export class Session {
     if (!opens || !this.isWorkingOnClip || !this.selected) return;
     // The tools that have just opened are for this clip, so playing must not run on into the next.
     const { timeMs, playing } = this.player.store.getState();
-    const { endMs } = shownSpan(currentProject(), this.selected);
-    if (playing && timeMs < endMs) this.player.playSpan({ startMs: timeMs, endMs });
+    const span = shownSpan(currentProject(), this.selected);
+    if (playing && timeMs < span.endMs) this.player.playSpan({ ...span, startMs: timeMs });
+    // Playing on may have left one of its handles out of sight.
+    if (panel === 'edit' && contains(span, timeMs)) this.show(framing(span, this.durationMs));
   }
 
   show(window: Span): void {
