@@ -1,6 +1,6 @@
 import Download from 'lucide-react-native/icons/download';
 import Images from 'lucide-react-native/icons/images';
-import Share from 'lucide-react-native/icons/share-2';
+import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import type { Target } from '../../platform/contract';

@@ -5,6 +5,7 @@ import { Failure } from '../../components/Failure';
 import { Notice } from '../../components/Notice';
 import { RecordingNotes } from '../../components/RecordingNotes';
 import { ProjectScreen } from '../../components/Screen';
+import { useIsAnalysing } from '../../state/analysis-progress';
 import {
   chooseRallies,
   toggleTick,
@@ -57,6 +58,7 @@ function Form({ failure }: { readonly failure: unknown }): ReactElement {
   const project = useProject();
   const rallies = useExportChoice((choice) => choice.rallies);
   const ranked = useExportChoice((choice) => (choice.rallies === 'best' ? choice.best : null));
+  const isAnalysing = useIsAnalysing();
   const best = useBest(rallies === 'best');
   const chosen = useChosenReel();
   const preview = usePreview(chosen.reel);
@@ -105,6 +107,12 @@ function Form({ failure }: { readonly failure: unknown }): ReactElement {
         />
       ) : (
         <PanelScroll>
+          {isAnalysing && (
+            <Notice
+              tone="warning"
+              message="The analysis is still going, so this reel holds only the rallies found so far."
+            />
+          )}
           <RecordingNotes sources={project.sources} />
           {choice}
           <SetupControls setup={chosen.setup} preview={preview} onChange={changeSetup} />

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
 import type { Size } from '../../../core/geometry';
@@ -59,14 +59,13 @@ const KEY_STEP = 0.1;
 export function Aiming(props: Props & { readonly onAim: (aim: Point) => void }): ReactElement {
   const { player, picture, onAim } = props;
   const styles = useStyles();
-  const start = useRef<Point | null>(null);
 
-  /** Moves the picture by so many points from where it was when the drag began. */
+  /** Moves the picture by so many points. */
   function drag(right: number, down: number): void {
     const { plan, aim } = player.reel.getState();
     const item = plan && itemAt(plan.items, player.timeMs);
     if (!plan || !item) return;
-    const from = (start.current ??= aim ?? windowCentreAt(item, player.timeMs));
+    const from = aim ?? windowCentreAt(item, player.timeMs);
     const place = placeIn(item, plan, picture);
     const centre = {
       x: from.x - (right / place.width) * item.window.width,
@@ -77,7 +76,6 @@ export function Aiming(props: Props & { readonly onAim: (aim: Point) => void }):
 
   function drop(): void {
     const { aim } = player.reel.getState();
-    start.current = null;
     if (aim) onAim(aim);
   }
 
@@ -85,7 +83,7 @@ export function Aiming(props: Props & { readonly onAim: (aim: Point) => void }):
     disableReanimated: true,
     minDistance: 2,
     onActivate: () => player.pause(),
-    onUpdate: ({ translationX, translationY }) => drag(translationX, translationY),
+    onUpdate: ({ changeX, changeY }) => drag(changeX, changeY),
     onDeactivate: drop,
   });
   const look = (right: number, down: number): void => {

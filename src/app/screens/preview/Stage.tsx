@@ -1,5 +1,7 @@
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Move from 'lucide-react-native/icons/move';
+import SkipBack from 'lucide-react-native/icons/skip-back';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -7,7 +9,7 @@ import { itemAt } from '../../../core/reel/items';
 import { showsAll } from '../../../core/reel/placement';
 import type { ReelPlan } from '../../../core/reel/plan';
 import { Badge } from '../../components/Badge';
-import { Button } from '../../components/Button';
+import { Button, IconButton } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { Tool } from '../../components/Tool';
 import { Keys } from '../../keys';
@@ -23,7 +25,7 @@ import { useRallyEdits } from './use-rally-edits';
 
 interface Props {
   readonly preview: Preview;
-  /** Previous, Next and the speed show on a phone too, where they take a line of their own. */
+  /** Previous and Next show on a phone too. */
   readonly withTransport?: boolean;
   /** Tells of a change to a project, which matters where that is not the open one. */
   readonly onEdited?: (projectId: string) => void;
@@ -106,7 +108,9 @@ export function Stage({ preview, withTransport, onEdited, tool }: Props): ReactE
     </>
   );
   const isRoomy = wide && !short;
-  const hasTransport = isRoomy || withTransport;
+  const hasTransport = isRoomy || (withTransport && !short);
+  // A sideways phone has no height for a second line, but width for more buttons on the first.
+  const hasJumps = withTransport && short;
   const aspect = plan?.items.length ? plan.width / plan.height : 16 / 9;
   const share = withTransport || mode ? PICTURE_SHARE : SMALL_PICTURE_SHARE;
   const height = Math.min(window.width / aspect, window.height * share);
@@ -150,7 +154,25 @@ export function Stage({ preview, withTransport, onEdited, tool }: Props): ReactE
           )
         ) : (
           <>
+            {hasJumps && (
+              <IconButton
+                repeats
+                filled
+                icon={SkipBack}
+                label="Previous clip"
+                onPress={() => player.jump(-1)}
+              />
+            )}
             {!hasTransport && <PlayButton player={player} />}
+            {hasJumps && (
+              <IconButton
+                repeats
+                filled
+                icon={SkipForward}
+                label="Next clip"
+                onPress={() => player.jump(1)}
+              />
+            )}
             <View style={[styles.fill, hasTransport && styles.inset]}>
               <Scrubber player={player} clock={clock} label="Position in the reel">
                 {entries.map(({ reel }) => (

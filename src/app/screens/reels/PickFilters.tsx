@@ -40,6 +40,13 @@ function Line({ label, children }: { label: string; children: ReactNode }): Reac
   );
 }
 
+/** The last day on which a match was played, and the ids of that day's matches. */
+function lastDayOf(projects: readonly Project[]): { lastDay?: string; ofLastDay: string[] } {
+  const days = projects.map((project) => formatDay(playedAt(project)));
+  const lastDay = days.at(-1);
+  return { lastDay, ofLastDay: projects.filter((_, n) => days[n] === lastDay).map(({ id }) => id) };
+}
+
 export function PickFilters({ projects, search, onChange }: Props): ReactElement {
   const { filter, projectIds } = search;
   const { starred = false, tags = [] } = filter;
@@ -49,12 +56,7 @@ export function PickFilters({ projects, search, onChange }: Props): ReactElement
   }, [projects]);
 
   const latest = [...projects].reverse();
-  const dayOf = (project: Project): string => formatDay(playedAt(project));
-  const lastDay = latest[0] && dayOf(latest[0]);
-  const ofLastDay = useMemo(
-    () => projects.filter((it) => formatDay(playedAt(it)) === lastDay).map(({ id }) => id),
-    [projects, lastDay],
-  );
+  const { lastDay, ofLastDay } = useMemo(() => lastDayOf(projects), [projects]);
   const isLastDay = ofLastDay.join() === projectIds.join();
   const choose = (ids: readonly string[]): void => onChange({ filter, projectIds: ids });
   const toggled = (id: string): string[] =>
