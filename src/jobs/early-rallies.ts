@@ -26,6 +26,8 @@ const LONGEST_LOOK_MS = 600_000;
 const UNWATCHED_LOOK_MS = 300_000;
 /** Looks may take this share of the time, and a little more at first, when the user is waiting. */
 const BUDGET = { share: 0.03, headStartMs: 3000 };
+/** On a busy device looks are slow, but so is the reading, and the user still wants its rallies. */
+const LONGEST_REST_MS = 10_000;
 
 const partsIn = (spans: readonly Span[], window: Span): Span[] =>
   spans.flatMap((span) => intersect(span, window) ?? []);
@@ -50,8 +52,8 @@ function rowsOf(features: MatchFeatures, firstStep: number, endStep: number): Ma
 
 /** Up to when the rallies of a look that ends at `endMs` can be told. */
 function settledUntil(rallies: readonly Rally[], endMs: number): number {
-  // With nothing to keep, the finder lists every doubt. More footage may settle them.
-  if (!rallies.some(({ kept }) => kept)) return endMs - CONTEXT_MS;
+  // More footage may yet show a rally in the last of it.
+  if (!rallies.length) return endMs - CONTEXT_MS;
   const cutOff = rallies.find((rally) => rally.endMs > endMs - MARGIN_MS);
   return Math.min(endMs - MARGIN_MS, cutOff?.startMs ?? Infinity);
 }
@@ -72,10 +74,12 @@ export class EarlyFinder {
   private unsearched: readonly Span[];
   private soFar: { readonly features: MatchFeatures; readonly readUntilMs: number } | null = null;
   private lookedUntilMs = 0;
-  private isLooking = false;
+  /** Looking, or resting after a look. */
+  private isBusy = false;
   private isStopped = false;
   private readonly startedAt = Date.now();
   private spentMs = 0;
+  private rest: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly searched: FinderOptions,
@@ -95,27 +99,35 @@ export class EarlyFinder {
   /** What a look under way finds is dropped. */
   stop(): void {
     this.isStopped = true;
+    clearTimeout(this.rest);
   }
 
   lookIfDue(): void {
     const fromMs = this.unsearched[0]?.startMs;
-    if (!this.soFar || fromMs === undefined || this.isLooking || this.isStopped) return;
+    if (!this.soFar || fromMs === undefined || this.isBusy || this.isStopped) return;
     const newFromMs = Math.max(fromMs, this.lookedUntilMs);
     const endMs = Math.min(this.soFar.readUntilMs, newFromMs + LONGEST_LOOK_MS);
     const isWorthIt = endMs - newFromMs > (this.early.isWatched() ? MARGIN_MS : UNWATCHED_LOOK_MS);
-    const allowedMs = BUDGET.headStartMs + BUDGET.share * (Date.now() - this.startedAt);
-    if (!isWorthIt || this.spentMs > allowedMs) return;
+    if (!isWorthIt) return;
 
-    this.isLooking = true;
+    this.isBusy = true;
     this.lookedUntilMs = endMs;
     this.look(this.soFar.features, { startMs: fromMs, endMs }).then(
-      () => {
-        this.isLooking = false;
-        this.lookIfDue();
-      },
+      () => this.restThenGoOn(),
       // The analysis goes on without early rallies. Its last step reports a lasting fault.
       () => this.stop(),
     );
+  }
+
+  private restThenGoOn(): void {
+    const goOn = (): void => {
+      this.isBusy = false;
+      this.lookIfDue();
+    };
+    const dueAt = this.startedAt + (this.spentMs - BUDGET.headStartMs) / BUDGET.share;
+    const restMs = Math.min(LONGEST_REST_MS, dueAt - Date.now());
+    if (restMs > 0 && !this.isStopped) this.rest = setTimeout(goOn, restMs);
+    else goOn();
   }
 
   private async look(features: MatchFeatures, fresh: Span): Promise<void> {
@@ -128,7 +140,9 @@ export class EarlyFinder {
     });
     this.spentMs += Date.now() - beganAt;
 
-    const rallies = found.rallies.map((rally) => shifted(rally, window.startMs));
+    // With nothing to keep, the finder lists every doubt, and a warm-up would fill the list with them.
+    const sure = found.rallies.some(({ kept }) => kept) ? found.rallies : [];
+    const rallies = sure.map((rally) => shifted(rally, window.startMs));
     const settled = { startMs: fresh.startMs, endMs: settledUntil(rallies, fresh.endMs) };
     const spans = partsIn(this.unsearched, settled);
     if (this.isStopped || !spans.length) return;
