@@ -1,9 +1,15 @@
 import { pick } from '@react-native-documents/picker';
-import { File, Paths } from 'expo-file-system';
+import { File, Paths, type Directory } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { checkDocumentSize } from '../../core/formats/document';
 import type { Outputs, Target } from './contract';
-import { asFileError, deleteQuietly, scratchFiles, unlessDismissed } from './phone/files';
+import {
+  asFileError,
+  deleteQuietly,
+  scratchFile,
+  scratchFolder,
+  unlessDismissed,
+} from './phone/files';
 import { call } from './phone/module';
 import { saveCopies, saveCopy, tidyUpCopy } from './phone/save-dialog';
 
@@ -11,8 +17,10 @@ const MP4 = 'video/mp4';
 /** From Android 10 an app may add its own videos. Before that, and on iOS, it takes a permission. */
 const HAS_FREE_GALLERY = Platform.OS === 'android' && Platform.Version >= 29;
 
-const reelTargets = (names: readonly string[], inUse?: readonly Target[]): Target[] =>
-  scratchFiles('reels', names, inUse).map(({ uri }, n) => ({ uri, name: names[n]! }));
+const targetIn = (scratch: Directory, name: string): Target => ({
+  uri: scratchFile(scratch, name).uri,
+  name,
+});
 
 async function shareAll(targets: readonly Target[]): Promise<void> {
   try {
@@ -35,9 +43,12 @@ async function saveToGallery(targets: readonly Target[]): Promise<void> {
 
 /** The encoders need a file of the app's own, so a reel is written to the cache and then copied. */
 export const outputs: Outputs = {
-  chooseTarget: async (name, inUse) => reelTargets([name], inUse)[0]!,
+  chooseTarget: async (name, inUse) => targetIn(scratchFolder('reels', inUse), name),
 
-  chooseTargets: async (names, inUse) => reelTargets(names, inUse),
+  async chooseTargets(names, inUse) {
+    const scratch = scratchFolder('reels', inUse);
+    return names.map((name) => targetIn(scratch, name));
+  },
 
   /** The dialog comes only once the new reel is whole. */
   hasReplaced: async () => false,
@@ -64,7 +75,7 @@ export const outputs: Outputs = {
   ...(HAS_FREE_GALLERY && { saveToGallery }),
 
   async saveDocument(name, { mimeType }, text) {
-    const file = scratchFiles('documents', [name])[0]!;
+    const file = scratchFile(scratchFolder('documents'), name);
     try {
       await file.write(text);
       return await saveCopy({ uri: file.uri, name }, mimeType);

@@ -49,21 +49,19 @@ const scratchName = (name: string): string =>
     .replace(/\]/g, ')')
     .replace(/[/\\|^]/g, '-');
 
-/** Files that do not exist yet, in a cache folder that is first emptied of all but `inUse`. */
-export function scratchFiles(
-  folderName: string,
-  names: readonly string[],
-  inUse: readonly { uri: string }[] = [],
-): File[] {
-  const all = new Directory(Paths.cache, folderName);
+/** A cache folder, emptied of all but the files `inUse`. */
+export function scratchFolder(name: string, inUse: readonly { uri: string }[] = []): Directory {
+  const all = new Directory(Paths.cache, name);
   const spared = inUse.map(({ uri }) => new File(uri).parentDirectory.name);
   for (const entry of all.exists ? all.list() : []) {
     if (!spared.includes(entry.name)) deleteQuietly(entry);
   }
-  return names.map((name) => {
-    // A folder of its own lets each keep the name that the dialog and the share sheet show.
-    const folder = new Directory(all, uniqueName());
-    folder.create({ intermediates: true });
-    return new File(folder, scratchName(name));
-  });
+  return all;
+}
+
+/** A file that does not exist yet. In a folder of its own, it keeps the name that a share sheet shows. */
+export function scratchFile(scratch: Directory, name: string): File {
+  const folder = new Directory(scratch, uniqueName());
+  folder.create({ intermediates: true });
+  return new File(folder, scratchName(name));
 }

@@ -30,7 +30,7 @@ async function takeAll(
     for (const uri of uris) taken.push(await take(uri));
     return taken;
   } catch (error) {
-    for (const { uri } of taken) deleteQuietly(copyAt(uri)!);
+    taken.flatMap(({ uri }) => copyAt(uri) ?? []).forEach(deleteQuietly);
     throw asFileError(error, { id: 'sharedVideoNotOpened' });
   }
 }

@@ -57,11 +57,16 @@ export async function exportMixedReel(setting: Setting): Promise<Outcome> {
   };
 }
 
-/** The most that any cell moves at a step, in the upper and the lower half of the picture. */
-function movement(picture: Uint8Array, step: number): [upper: number, lower: number] {
-  const cells = Array.from({ length: GRID_CELLS }, (_, cell) => motion(picture, step, cell));
-  return [Math.max(...cells.slice(0, GRID_CELLS / 2)), Math.max(...cells.slice(GRID_CELLS / 2))];
-}
+const HALF = GRID_CELLS / 2;
+const [UPPER, LOWER] = [0, HALF];
+
+/** The most that any cell moves at these steps, in the half of the picture that begins at `firstCell`. */
+const movement = (picture: Uint8Array, steps: readonly number[], firstCell: number): number =>
+  Math.max(
+    ...steps.flatMap((step) =>
+      Array.from({ length: HALF }, (_, n) => motion(picture, step, firstCell + n)),
+    ),
+  );
 
 export async function readMixedReel({ engine, files, signal }: Setting): Promise<Outcome> {
   const uri = await files.writtenReel();
@@ -75,11 +80,9 @@ export async function readMixedReel({ engine, files, signal }: Setting): Promise
     Math.abs(brightness(picture, step) - LUMA.black - COVERED * (luma - LUMA.black)) <=
     LUMA_TOLERANCE;
   // The caption is all that changes while the picture stands still.
-  const captionStep = CAPTION.startMs / STEP_MS;
-  const [upper, lower] = [0, 1].map((half) =>
-    Math.max(...[-1, 0].map((n) => movement(picture, captionStep + n)[half]!)),
-  );
-  const atRest = Math.max(...[12, 18].flatMap((step) => movement(picture, step)));
+  const appearing = [CAPTION.startMs / STEP_MS - 1, CAPTION.startMs / STEP_MS];
+  const [upper, lower] = [movement(picture, appearing, UPPER), movement(picture, appearing, LOWER)];
+  const atRest = Math.max(...[UPPER, LOWER].map((half) => movement(picture, [12, 18], half)));
   const pairs = pairsOf(2, FOOTAGE_FROM_MS / STEP_MS + 2, 16);
   const early = { startMs: FOOTAGE.startMs - 2, endMs: Infinity };
   const footageTimes = times.filter((time) => contains(early, time));
@@ -87,7 +90,7 @@ export async function readMixedReel({ engine, files, signal }: Setting): Promise
     size: isShaped(info, SIZE, FOOTAGE.endMs),
     crop: shows(2, LUMA.white) && shows(7, LUMA.grey),
     still: atRest <= 0.1,
-    caption: lower! > Math.max(upper!, atRest) + 0.1,
+    caption: lower > Math.max(upper, atRest) + 0.1,
     'frames after the join':
       footageTimes.length === 60 &&
       footageTimes.every((time, n) => Math.abs(time - FOOTAGE.startMs - (1000 * n) / 30) <= 2) &&

@@ -29,7 +29,7 @@ export async function repeatAnalysis({ engine, files, signal }: Setting): Promis
   }
 
   const videoMs = rounds * engine.concurrency * stepCount * STEP_MS;
-  const keepsGrowing = megabytes.length > 0 && megabytes.at(-1)! - megabytes[0]! > MOST_GROWTH_MB;
+  const keepsGrowing = (megabytes.at(-1) ?? 0) - (megabytes[0] ?? 0) > MOST_GROWTH_MB;
   const findings = [
     `${rounds * engine.concurrency} runs ${isAlike ? 'alike' : 'NOT alike'}`,
     megabytes.length ? `memory ${megabytes.join(' → ')} MB` : 'memory not measured',
