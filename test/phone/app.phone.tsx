@@ -14,10 +14,36 @@ const SLOW = { interval: 250 };
 
 configure({ asyncUtilTimeout: 120_000 });
 
-async function press(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name, disabled: false }, SLOW);
-  await act(async () => fireEvent.press(button));
+const laidOut = new WeakSet<object>();
+
+/** Jest lays nothing out, and lists and stages draw nothing until they know their size. */
+function layOut(): void {
+  const nativeEvent = { layout: { x: 0, y: 0, width: 390, height: 300 } };
+  const views = screen.UNSAFE_root.findAll(
+    ({ type, props }) => typeof type === 'string' && !!props.onLayout,
+  );
+  const fresh = views.filter((view) => !laidOut.has(view));
+  act(() => {
+    for (const view of fresh) {
+      laidOut.add(view);
+      view.props.onLayout({ nativeEvent, persist: () => undefined });
+    }
+  });
 }
+
+async function press(name: string | RegExp, role = 'button'): Promise<void> {
+  const control = await waitFor(() => {
+    layOut();
+    const found = screen.getByRole(role, { name, disabled: false });
+    // A list takes no touches until its rows have been laid out too.
+    for (let view = found.parent; view; view = view.parent) {
+      expect(view.props.pointerEvents).not.toBe('none');
+    }
+    return found;
+  }, SLOW);
+  await act(async () => fireEvent.press(control));
+}
+const check = (name: string) => press(name, 'checkbox');
 const see = (text: string | RegExp) => screen.findByText(text, undefined, SLOW);
 const seeHeading = (name: string) => screen.findByRole('heading', { name }, SLOW);
 
@@ -32,7 +58,7 @@ function moveTo(state: 'active' | 'background'): Promise<void> {
   });
 }
 
-test('from an empty app to the share sheet, past a pause and a full disk', async () => {
+test('from an empty app through Watch to a shared match and a saved reel, past a pause and a full disk', async () => {
   picker.pick.mockResolvedValue([
     {
       uri: PICKED_URI,
@@ -42,7 +68,9 @@ test('from an empty app to the share sheet, past a pause and a full disk', async
       bookmark: 'Ym9vaw==',
     },
   ]);
-  picker.saveDocument.mockResolvedValue({ uri: 'content://downloads/7' });
+  const downloads = new Directory('content://storage/downloads');
+  downloads.create({ intermediates: true });
+  picker.saveDocument.mockResolvedValue({ uri: new File(downloads, 'Final.mp4').uri });
   picker.writeDocuments.mockResolvedValue([{ name: 'Final.mp4', error: null }]);
   const listenForBack = jest.spyOn(BackHandler, 'addEventListener');
 
@@ -72,6 +100,18 @@ test('from an empty app to the share sheet, past a pause and a full disk', async
   await seeHeading('Review');
   expect(native.calls.length).toBeGreaterThan(callsBefore);
   await waitFor(() => expect(database.all('SELECT id FROM clips').length).toBeGreaterThan(0));
+
+  // A rally is starred and tagged in Watch.
+  await press('Watch in full screen');
+  await check('Star');
+  await check('Kill');
+  await press('Add a player');
+  fireEvent.changeText(await screen.findByLabelText('Name and number', undefined, SLOW), 'Maya 12');
+  await press('Add');
+  await screen.findByRole('checkbox', { name: 'Maya, 12', checked: true }, SLOW);
+  await waitFor(() => expect(database.all('SELECT id FROM clips WHERE starred')).toHaveLength(1));
+  await press('Back');
+  await seeHeading('Review');
 
   await press(/^Export/);
   native.answers.writeVideo = ({ targetUri }) => {
@@ -107,6 +147,23 @@ test('from an empty app to the share sheet, past a pause and a full disk', async
       void listenForBack.mock.calls.at(-1)![1]({ type: 'hardwareBackPress', timeStamp: 0 }),
   );
   await seeHeading('Review');
+
+  // After a restart, her rally goes into a saved reel with a title card.
+  screen.unmount();
+  render(<App />);
+  await press('Reels', 'tab');
+  await press('New reel');
+  await check('Maya, 12');
+  await press('Add all');
+  await press('Export MP4');
+  await press('Share');
+  await waitFor(() => expect(native.requests('share')).toHaveLength(2));
+  const { shots, boards } = native.requests('writeVideo').at(-1)!;
+  expect([shots[0]!.holdMs > 0, shots.at(-1)!.holdMs, boards.length > 0]).toEqual([true, 0, true]);
+  if (isAndroid) {
+    await press('Save to gallery');
+    expect(native.requests('addToGallery')).toMatchObject([{ name: 'Maya, 12.mp4' }]);
+  }
 
   // The recording is deleted while the app is closed.
   screen.unmount();

@@ -1,4 +1,4 @@
-// Replaces the libraries that have native code. Everything in src/ runs as it does on a phone.
+// Replaces the libraries that have native code. Everything in src/ but the Skia painter runs as it does on a phone.
 import { Platform, TurboModuleRegistry } from 'react-native';
 import { database as mockDatabase, native as mockNative, picker } from './phone';
 import { checkFileUri } from './refusals';
@@ -50,6 +50,14 @@ jest.mock('expo-asset', () => ({
       downloadAsync: async () => ({ localUri: `file:///bundle/${name}` }),
     }),
   },
+}));
+
+jest.mock('../../../src/app/platform/painter', () => ({
+  loadPainter: async () => ({
+    measure: (text: string, fontSize: number) => (text.length * fontSize) / 2,
+    outlineOf: (character: string) => character,
+    paint: async () => Uint8Array.of(1),
+  }),
 }));
 
 jest.mock('expo-font', () => ({ loadAsync: async () => undefined }));
