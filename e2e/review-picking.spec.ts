@@ -109,4 +109,11 @@ test('rallies are tagged, filtered from our side, and played one after another',
   await expect.poll(() => frameShown(page)).toBe(38 * 30 - 1);
   await app.button(/^Clear the filter/).click();
   await expect(shown(page, 'total')).toHaveText('Reel 0:10');
+
+  await app.button('Share this rally').click();
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect
+    .poll(async () => (await boxOf(shown(page, 'picture').first())).x)
+    .toBeGreaterThan(200);
+  await expect(app.heading('Share rally 8')).toBeVisible();
 });

@@ -4,7 +4,7 @@ import Share from 'lucide-react-native/icons/share';
 import Star from 'lucide-react-native/icons/star';
 import Tag from 'lucide-react-native/icons/tag';
 import X from 'lucide-react-native/icons/x';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Clip } from '../../../core/project';
 import { isPossible, needsReview } from '../../../core/timeline/clip';
@@ -12,8 +12,7 @@ import { Button } from '../../components/Button';
 import { Tool } from '../../components/Tool';
 import { useRoutes } from '../../routes';
 import { SPACE } from '../../theme';
-import { ShareRally } from '../export/ShareRally';
-import { confirm, toggleRemoved, toggleStar } from './edits';
+import { confirm, openForSelected, toggleRemoved, toggleStar } from './edits';
 import { clipsInGame, filtered } from './listing';
 import { nextToCheck } from './order';
 import {
@@ -36,7 +35,6 @@ export function Dock({ roomy, children }: Props): ReactElement {
   const session = useSession();
   const clip = useSettledSelection();
   const panel = useSessionState((state) => state.panel);
-  const [sharedId, setSharedId] = useState<string | null>(null);
   const possible = clip !== undefined && isPossible(clip);
   const removed = clip?.kept === false && !possible;
   const style = roomy ? styles.roomyTool : styles.tool;
@@ -47,10 +45,7 @@ export function Dock({ roomy, children }: Props): ReactElement {
       tag: () => session.togglePanel('tags'),
       edit: () => session.togglePanel('edit'),
       remove: () => toggleRemoved(session),
-      share: () => {
-        session.player.pause();
-        setSharedId(session.selected?.id ?? null);
-      },
+      share: () => openForSelected(session, 'share'),
     }),
     [session],
   );
@@ -84,7 +79,6 @@ export function Dock({ roomy, children }: Props): ReactElement {
         onPress={act.remove}
       />
       <Verdict clip={clip} roomy={roomy} />
-      {sharedId && <ShareRally clipId={sharedId} onClose={() => setSharedId(null)} />}
     </View>
   );
 }

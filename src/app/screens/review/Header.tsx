@@ -8,7 +8,7 @@ import Redo2 from 'lucide-react-native/icons/redo-2';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Menu, type MenuItem } from '../../components/Menu';
@@ -36,7 +36,6 @@ export function Header({ roomy, children }: Props): ReactElement {
   const session = useSession();
   const navigation = useRoutes();
   const name = useProject(({ name, simulated }) => (simulated ? `Simulated · ${name}` : name));
-  const [more, setMore] = useState(false);
   return (
     <View style={styles.header}>
       <IconButton icon={ArrowLeft} label="Back" onPress={() => navigation.goBack()} />
@@ -57,17 +56,19 @@ export function Header({ roomy, children }: Props): ReactElement {
       <IconButton
         icon={EllipsisVertical}
         label="More"
-        onPress={() => {
-          session.player.pause();
-          setMore(true);
-        }}
+        onPress={() => session.showDialog({ kind: 'more' })}
       />
-      {more && <More withRedo={!roomy} onClose={() => setMore(false)} />}
     </View>
   );
 }
 
-function More({ withRedo, onClose }: { withRedo: boolean; onClose: () => void }): ReactElement {
+export function More({
+  withRedo,
+  onClose,
+}: {
+  withRedo: boolean;
+  onClose: () => void;
+}): ReactElement {
   const session = useSession();
   const navigation = useRoutes();
   const canRedo = useCanRedo();

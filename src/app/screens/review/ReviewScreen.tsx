@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Keys, type KeyActions } from '../../keys';
@@ -7,15 +7,16 @@ import { useRoutes, type Navigation } from '../../routes';
 import { useProject } from '../../state/project';
 import { NoteDialog } from '../../tags';
 import { makeStyles } from '../../theme';
+import { ShareRally } from '../export/ShareRally';
 import * as edits from './edits';
-import { Header } from './Header';
+import { Header, More } from './Header';
 import { useReviewLayout } from './layout';
 import { Session } from './session';
 import { Side } from './Side';
 import { Stage } from './Stage';
 import { ZOOM_STEP } from './timeline/Overview';
 import { markEdge } from './trims';
-import { SessionContext } from './use-session';
+import { SessionContext, useSession, useSessionState } from './use-session';
 
 /** On a sideways phone the header tops the list, which leaves the whole height to the picture. */
 export function ReviewScreen(): ReactElement {
@@ -28,15 +29,9 @@ export function ReviewScreen(): ReactElement {
   const { shape, sideWidth } = layout;
   const { top, right, bottom, left } = useSafeAreaInsets();
   const safe = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
-  const [notedId, setNotedId] = useState<string | null>(null);
-  const note = (): void =>
-    edits.withSelected(session, ({ id }) => {
-      player.pause();
-      setNotedId(id);
-    });
   const header = (
     <Header roomy={shape === 'laptop'}>
-      <Keys withButton actions={{ ...keysOf(session, navigation), note }} />
+      <Keys withButton actions={keysOf(session, navigation)} />
     </Header>
   );
   return (
@@ -47,13 +42,23 @@ export function ReviewScreen(): ReactElement {
           <Stage layout={layout} />
           <View style={shape === 'upright' ? styles.fill : { width: sideWidth }}>
             {shape === 'sideways' && header}
-            <Side layout={layout} onNote={note} />
+            <Side layout={layout} />
           </View>
         </View>
       </View>
-      {notedId && <NoteDialog clipId={notedId} onClose={() => setNotedId(null)} />}
+      <Dialogs withRedo={shape !== 'laptop'} />
     </SessionContext>
   );
+}
+
+function Dialogs({ withRedo }: { readonly withRedo: boolean }): ReactElement | null {
+  const session = useSession();
+  const dialog = useSessionState((state) => state.dialog);
+  const close = (): void => session.showDialog(null);
+  if (!dialog) return null;
+  if (dialog.kind === 'more') return <More withRedo={withRedo} onClose={close} />;
+  const ForClip = dialog.kind === 'share' ? ShareRally : NoteDialog;
+  return <ForClip clipId={dialog.clipId} onClose={close} />;
 }
 
 const keysOf = (session: Session, navigation: Navigation): KeyActions => ({
@@ -73,6 +78,7 @@ const keysOf = (session: Session, navigation: Navigation): KeyActions => ({
   leaveOut: () => edits.toggleLeftOut(session),
   star: () => edits.toggleStar(session),
   tag: () => session.togglePanel('tags'),
+  note: () => edits.openForSelected(session, 'note'),
   undo: () => edits.undoEdit(session),
   redo: () => edits.redoEdit(session),
 });

@@ -18,11 +18,10 @@ import { useHasNoClips, useSession, useSessionState } from './use-session';
 
 interface Props {
   readonly layout: ReviewLayout;
-  readonly onNote: () => void;
 }
 
 /** The list, and the one panel that is open. On a phone, the larger panels take the list's place. */
-export function Side({ layout: { shape }, onNote }: Props): ReactElement {
+export function Side({ layout: { shape } }: Props): ReactElement {
   const styles = useStyles();
   const { player } = useSession();
   const panel = useSessionState((state) => state.panel);
@@ -44,7 +43,7 @@ export function Side({ layout: { shape }, onNote }: Props): ReactElement {
         {!takesOver && <View style={styles.list}>{empty ? <NoRallies /> : <ClipList />}</View>}
         {panel && panel !== 'filter' && (
           <Sheet key={panel}>
-            {panel === 'tags' && <TagPanel onNote={onNote} />}
+            {panel === 'tags' && <TagPanel />}
             {panel === 'edit' && <EditPanel />}
             {panel === 'padding' && <PaddingPanel />}
           </Sheet>

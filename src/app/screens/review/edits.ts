@@ -29,7 +29,7 @@ import { currentThreshold, type Session } from './session';
 
 export type Verdict = 'accept' | 'dismiss';
 
-export function withSelected(session: Session, act: (clip: Clip) => unknown): void {
+function withSelected(session: Session, act: (clip: Clip) => unknown): void {
   const clip = session.selected;
   if (clip) act(clip);
   else notify('There is no clip here. Move the playhead into one, or choose one from the list.');
@@ -70,6 +70,9 @@ export const toggleLeftOut = (session: Session): void =>
       : [leaveOutClip, 'leaving out'];
     edit((project) => change(project, clip.id), `${verb} the clip at ${startOf(clip)}`);
   });
+
+export const openForSelected = (session: Session, kind: 'share' | 'note'): void =>
+  withSelected(session, ({ id }) => session.showDialog({ kind, clipId: id }));
 
 export const toggleStarOf = ({ id, starred }: Clip): boolean =>
   edit((project) => starClip(project, id, !starred));

@@ -23,6 +23,8 @@ export interface SessionState extends Pick<Listing, 'view' | 'order'> {
   readonly openings: number;
   /** One set of tools is open at a time. */
   readonly panel: Panel | null;
+  /** Held here, since turning the phone rebuilds the buttons that open them. */
+  readonly dialog: { kind: 'more' } | { kind: 'share' | 'note'; clipId: string } | null;
   /** The span of the match that the timeline shows. */
   readonly window: Span;
 }
@@ -57,6 +59,7 @@ export class Session {
       view,
       order: orderOf(view, project, currentThreshold()),
       panel: null,
+      dialog: null,
       window: span ? framing(span, this.durationMs) : game,
     }));
     player.seek((span ?? game).startMs);
@@ -171,6 +174,11 @@ export class Session {
     if (playing && timeMs < span.endMs) this.player.playSpan({ ...span, startMs: timeMs });
     // Playing on may have left one of its handles out of sight.
     if (panel === 'edit' && contains(span, timeMs)) this.show(framing(span, this.durationMs));
+  }
+
+  showDialog(dialog: SessionState['dialog']): void {
+    if (dialog) this.player.pause();
+    this.store.setState({ dialog });
   }
 
   show(window: Span): void {
