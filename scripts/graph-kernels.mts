@@ -127,6 +127,38 @@ function product(rows: number, vectors: number): string {
     ${repeat('rows', rows, tiles)})`;
 }
 
+const sumOfLanes = (vector: string): string =>
+  times(4, (n) => `(f32x4.extract_lane ${n} ${get(vector)}) ${n > 0 ? 'f32.add' : ''}`);
+
+/**
+ * The same product with one column, which would leave most lanes of those tiles empty. Here a vector
+ * holds four taps instead: each entry of `taps` begins `run` adjacent ones, with adjacent weights.
+ */
+const DOTS = `(func (export "dots")
+  ${declare('param', 'i32', 'out x starts rows taps tapsEnd run weights')}
+  ${declare('local', 'i32', 'at atTap atWeight left')} (local $sums v128) (local $rest f32)
+  ${repeat(
+    'rows',
+    1,
+    `${set('sums', '(v128.const i64x2 0 0)')} ${set('rest', '(f32.const 0)')}
+    ${set('atTap', get('taps'))} ${set('atWeight', get('weights'))}
+    (loop
+      ${set('at', plus(get('x'), plus(`(i32.load ${get('starts')})`, `(i32.load ${get('atTap')})`)))}
+      ${set('left', get('run'))}
+      ${repeat('left', 4, addProduct('sums', 'f32x4', 'v128', 16))}
+      ${repeat('left', 1, addProduct('rest', 'f32', 'f32', 4))}
+      ${advance('atTap', int(4))}
+      (br_if 0 (i32.ne ${get('atTap')} ${get('tapsEnd')})))
+    ${get('out')} ${sumOfLanes('sums')} ${get('rest')} f32.add f32.store
+    ${advance('out', int(4))} ${advance('starts', int(4))}`,
+  )})`;
+
+function addProduct(sum: string, arithmetic: string, type: string, bytes: number): string {
+  const factors = `(${type}.load ${get('at')}) (${type}.load ${get('atWeight')})`;
+  return `${set(sum, `(${arithmetic}.add ${get(sum)} (${arithmetic}.mul ${factors}))`)}
+    ${advance('at', int(bytes))} ${advance('atWeight', int(bytes))}`;
+}
+
 /** Adds up `count` adjacent values. */
 const SUM = `(func (export "sum") ${declare('param', 'i32', 'at count')} (result f32)
   (local $sums v128) (local $rest f32)
@@ -141,7 +173,7 @@ const SUM = `(func (export "sum") ${declare('param', 'i32', 'at count')} (result
     ) + advance('at', int(64)),
   )}
   ${repeat('count', 1, set('rest', `(f32.add ${get('rest')} (f32.load ${get('at')}))`) + advance('at', int(4)))}
-  ${get('rest')} ${times(4, (n) => `(f32x4.extract_lane ${n} ${get('sums')}) f32.add`)})`;
+  ${sumOfLanes('sums')} ${get('rest')} f32.add)`;
 
 /** Turns `count` bytes, a multiple of eight, into floats. */
 const WIDEN = `(func (export "widen") ${declare('param', 'i32', 'out at count')} (local $eight v128)
@@ -168,4 +200,4 @@ export const GRAPH_KERNELS = `(module (memory (export "memory") 1)
   ${Object.entries(OPERATIONS)
     .map(([name, operate]) => elementwise(name, operate))
     .join('\n')}
-  ${product(4, 2)} ${product(8, 1)} ${product(1, 4)} ${SUM} ${WIDEN} ${GATHER})`;
+  ${product(4, 2)} ${product(2, 3)} ${product(8, 1)} ${product(1, 4)} ${DOTS} ${SUM} ${WIDEN} ${GATHER})`;

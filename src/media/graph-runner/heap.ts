@@ -5,11 +5,11 @@ import { packedStrides, sizeOf, type Tensor } from './tensor';
 export type Operation =
   | ('copy' | 'abs' | 'floor' | 'round' | 'sqrt' | 'trunc')
   | ('add' | 'sub' | 'mul' | 'div' | 'min' | 'max');
-export type Product = 'product4x8' | 'product8x4' | 'product1x16';
+export type Product = 'product4x8' | 'product2x12' | 'product8x4' | 'product1x16';
 
 /** `scripts/graph-kernels.mts` says what each takes. */
 type Kernels = Record<
-  Operation | Product | 'widen' | 'gather',
+  Operation | Product | 'dots' | 'widen' | 'gather',
   (...addressesAndCounts: number[]) => void
 > & {
   readonly memory: WebAssembly.Memory;

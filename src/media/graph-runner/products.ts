@@ -32,10 +32,26 @@ function table({ heap }: Call, { shape, strides }: Layout): number {
   return heap.once(make).at * FLOAT_BYTES;
 }
 
+/** A product with one column, whose taps are adjacent along their last axis. */
+function dots(call: Call, { x, starts, taps, weights }: Factors): Tensor {
+  const runs = { shape: taps.shape.slice(0, -1), strides: taps.strides };
+  const [rows, run] = [sizeOf(starts.shape), taps.shape.at(-1)!];
+  const [startsAt, tapsAt] = [table(call, starts), table(call, runs)];
+  const tapsEnd = tapsAt + sizeOf(runs.shape) * FLOAT_BYTES;
+  const out = call.heap.allocate([1, rows, 1]);
+  const [outAt = 0, xAt = 0, weightsAt = 0] = [out, x, weights].map(({ at }) => at * FLOAT_BYTES);
+  call.heap.act(() =>
+    call.heap.kernels.dots(outAt, xAt, startsAt, rows, tapsAt, tapsEnd, run, weightsAt),
+  );
+  return out;
+}
+
 /** `[batches, rows, columns]`, with its columns adjacent. */
-function multiply(call: Call, { x, starts, taps, weights, bias }: Factors): Tensor {
+function multiply(call: Call, factors: Factors): Tensor {
   const { heap } = call;
+  const { x, starts, taps, weights, bias } = factors;
   const [batches = 1, tapCount = 0, columns = 0] = weights.shape;
+  if (batches * columns === 1 && !bias && taps.strides.at(-1) === 1) return dots(call, factors);
   const [rows, width] = [sizeOf(starts.shape), roundUp(columns, VECTOR)];
   const isOneRow = rows === 1 && width % 16 === 0;
   const height = isOneRow ? 1 : roundUp(rows, TILE_ROWS);
@@ -63,6 +79,7 @@ function multiply(call: Call, { x, starts, taps, weights, bias }: Factors): Tens
   heap.act(() => {
     for (let batch = 0; batch < batches; batch++) {
       if (isOneRow) run('product1x16', batch, 0, width);
+      else if (width === 12) run('product2x12', batch, 0, width);
       else {
         if (wide > 0) run('product4x8', batch, 0, wide);
         if (wide < width) run('product8x4', batch, wide, width);
