@@ -12,6 +12,7 @@ import { RecordingNotes } from '../../components/RecordingNotes';
 import { Screen } from '../../components/Screen';
 import { Caption } from '../../components/Text';
 import { useRoutes, type Routes } from '../../routes';
+import { dismissJobs } from '../../state/jobs';
 import { explain, notifyError } from '../../state/notices';
 import { changeReel, readReels, useReels } from '../../state/reels';
 import { useJobShownFor } from '../../use-shown-job';
@@ -74,9 +75,13 @@ function Editor({ reel, failure, onAdd }: EditorProps): ReactElement {
   const { id, name, picks, options, title, showsTitle } = reel;
   const { matches, recheck, reread } = useMatches(picks.map(({ projectId }) => projectId));
   const [tab, setTab] = useState<PanelTab>('rallies');
+  // A recording that went since the screen opened is then named in the list, which knows when it is back.
   useEffect(() => {
-    if (hasCode(failure, 'sourceMissing')) recheck().catch(notifyError);
-  }, [failure, recheck]);
+    if (!hasCode(failure, 'sourceMissing')) return;
+    notifyError(failure);
+    dismissJobs(id, 'export');
+    recheck().catch(notifyError);
+  }, [id, failure, recheck]);
 
   const { resolved, readable } = useMemo(() => {
     const projects = matches?.map(({ project }) => project);

@@ -105,13 +105,17 @@ const SortableRow = memo(function SortableRow(props: RowProps): ReactElement {
   });
   // A browser also reports the end of a drag as a press. One by a key has no place.
   const wasDragged = useRef(false);
+  const touchedY = useRef(0);
   const pan = usePanGesture({
     disableReanimated: true,
     activeOffsetY: [-4, 4],
-    onBegin: () => void (wasDragged.current = false),
-    onActivate: ({ absoluteY, translationY }) => {
+    onBegin: ({ absoluteY }) => {
+      wasDragged.current = false;
+      touchedY.current = absoluteY;
+    },
+    onActivate: () => {
       wasDragged.current = true;
-      sorting.lift(index, absoluteY - translationY);
+      sorting.lift(index, touchedY.current);
     },
     onUpdate: ({ absoluteY }) => sorting.follow(absoluteY),
     onDeactivate: () => sorting.drop(),
