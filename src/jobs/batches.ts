@@ -41,7 +41,7 @@ export function joinBatches(
     const { rowBytes } = GRAPHS[kind];
     const rows = new Uint8Array(chunk.stepCount * rowBytes);
     for (const [{ firstStep }, batch] of batches) {
-      rows.set(batch[kind]!, (firstStep - chunk.firstStep) * rowBytes);
+      rows.set(batch[kind] ?? [], (firstStep - chunk.firstStep) * rowBytes);
     }
     return rows;
   };
