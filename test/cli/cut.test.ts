@@ -109,6 +109,18 @@ describe('volleyreel cut', () => {
     expect(width! / height!).toBeCloseTo(9 / 16, 2);
   });
 
+  it('chooses rallies by who served, from a score that it works out', async () => {
+    const { stderr } = await succeed(
+      ...'cut match.mp4 --only served:B --separate --fast -o served'.split(' '),
+    );
+    const numbers = truth.rallies.flatMap(({ serveSide }, n) => (serveSide === 'far' ? n + 1 : []));
+    expect(stderr).toContain('nobody has checked it');
+    expect(numbers.length).toBeGreaterThan(0);
+    expect(readdirSync(at('served'))).toEqual(
+      numbers.map((number) => `match rally 0${number}.mp4`),
+    );
+  });
+
   it('with --each carries on past bad files, and skips what is done', async () => {
     mkdirSync(at('card'));
     writeFileSync(at('card/match.mp4'), '');

@@ -94,7 +94,9 @@ export function oddRecordingCases(
     const file = await open(damage(remux(plain, at('ruined.mp4')), 3, 5));
     for (const fast of [false, true]) {
       const reel = await run([{ ...piecesAt(file, [1000, 4000])[0]!, offsetMs: 60_000 }], { fast });
-      expect(reel.damaged).toEqual([{ startMs: expect.any(Number), endMs: 64_000 }]);
+      expect(reel.damaged).toEqual([
+        { projectId: 'p', startMs: expect.any(Number), endMs: 64_000 },
+      ]);
       expect(reel.damaged![0]!.startMs).toBe(
         61_000 + Math.floor((readFrameNumbers(reel.path).length * 1000) / 30),
       );

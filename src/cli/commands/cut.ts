@@ -54,7 +54,7 @@ function selectFound(project: Project, terms: readonly Term[]): Selection {
   note(
     'The score was worked out from who served, and nobody has checked it. Team A starts near the camera, or on its left.',
   );
-  return select(changeScore(project, { enabled: true }), terms);
+  return select(changeScore(project, { enabled: true, nearTeam: 'A' }), terms);
 }
 
 /** Refuses what is bound to fail, before the analysis and not after it. */

@@ -3,7 +3,7 @@ import type { Size } from '../../core/geometry';
 import type { NotFastReason } from '../../core/reel/fast';
 import { bytesOf } from '../bytes';
 import { readSequence } from '../h264/avc-headers';
-import type { Picture } from '../recording/recording';
+import type { Recording } from '../recording/recording';
 import {
   areSame,
   highestId,
@@ -13,39 +13,41 @@ import {
   splitByLengths,
   type ParameterSets,
 } from '../h264/avc';
-import type { Part } from './schedule';
+import type { PeriodFacts } from './recordings';
+import { videoOf, type Part } from './schedule';
 import { isHdr } from './yuv';
 
 /** The parameter sets of a picture that can be copied into a reel; otherwise null. */
-export function copiableSets({ codec, config }: Picture): ParameterSets | null {
+export function copiableSets({ codec, config }: PeriodFacts): ParameterSets | null {
   const sets =
     codec === 'avc' && config.description ? readRecord(bytesOf(config.description)) : null;
   return sets && highestId(sets) < RENUMBERED_IDS.lowest ? sets : null;
 }
 
 /** What in the files' headers rules a fast export out; null if nothing does. */
-export function whyNotCopiable(pictures: readonly Picture[], reel: Size): NotFastReason | null {
+export function whyNotCopiable(pictures: readonly PeriodFacts[], reel: Size): NotFastReason | null {
   const first = pictures[0]!;
   if (pictures.some(({ config }) => isHdr(config.colorSpace ?? {}))) return { id: 'notFastHdr' };
   if (pictures.some(({ codec }) => codec !== 'avc')) return { id: 'notFastCodec' };
   if (pictures.some(({ isInterlaced }) => isInterlaced)) return { id: 'notFastInterlaced' };
   const sets = copiableSets(first);
   if (!sets) return { id: 'notFastProfile' };
-  const isLikeFirst = (other: Picture): boolean => {
+  const isLikeFirst = (other: PeriodFacts): boolean => {
     const otherSets = copiableSets(other);
     const isTurnedAlike = other.rotation === first.rotation && other.flip === first.flip;
     return otherSets !== null && areSame(sets, otherSets) && isTurnedAlike;
   };
   if (!pictures.every(isLikeFirst)) return { id: 'notFastMixedFiles' };
-  const keepsSize = ({ width, height, pixelAspect }: Picture): boolean =>
+  const keepsSize = ({ width, height, pixelAspect }: PeriodFacts): boolean =>
     pixelAspect === 1 && width === reel.width && height === reel.height;
   return pictures.every(keepsSize) ? null : { id: 'notFastResized' };
 }
 
 /** Whether any key frame that a part depends on announces another kind of picture than its file does. */
-export async function changesSize({ period, startS, endS }: Part): Promise<boolean> {
+export async function changesSize(part: Part, recording: Recording): Promise<boolean> {
+  const { period, startS, endS } = part;
   const declared = readSequence(copiableSets(period)!.sps[0]!);
-  const sink = new EncodedPacketSink(period.video);
+  const sink = new EncodedPacketSink(videoOf(part, recording));
   let key = (await sink.getKeyPacket(startS)) ?? (await sink.getFirstKeyPacket());
   for (; key && key.timestamp < endS; key = await sink.getNextKeyPacket(key)) {
     for (const sps of parameterSetsIn(splitByLengths(key.data) ?? []).sps) {

@@ -21,7 +21,7 @@ export interface Framing extends Placement {
 const BLOCK_PX = 16;
 
 /** A frame's shape as shown. A picture may change its size midway, and is then not what its file says. */
-export function shownSize(picture: Picture, sample: VideoSample): Size {
+export function shownSize(picture: Omit<Picture, 'video'>, sample: VideoSample): Size {
   const { codedWidth = 0, codedHeight = 0 } = picture.config;
   const { width, height } = sample.visibleRect;
   const isAsDeclared =

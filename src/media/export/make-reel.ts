@@ -8,20 +8,20 @@ import { changesSize, copiableSets, whyNotCopiable } from './fast';
 import { turned } from './framing';
 import { encodeRun, type Job } from './pictures';
 import type { PictureFormat, Platform } from './platform';
-import { withRecordings, type Recordings } from './recordings';
+import { Recordings } from './recordings';
 import { sampledBytes } from './sample-size';
 import { scheduleItems, type Schedule } from './schedule';
 import { soundFormatOf } from './soundtrack';
 import { writeMp4, type Recipe } from './write-mp4';
 import { BT709 } from './yuv';
 
-type Setting = Omit<Job, 'format'> & { readonly recordings: Recordings };
+type Setting = Omit<Job, 'format'>;
 
 async function scheduleOf(
   { request, platform, recordings, signal }: Setting,
   copies: boolean,
 ): Promise<Schedule> {
-  const schedule = await scheduleItems(request.items, (item) => recordings.get(item)!, {
+  const schedule = await scheduleItems(request.items, recordings, {
     copies,
     maxFps: request.budget?.maxFps ?? Infinity,
     concurrency: platform.concurrency,
@@ -52,27 +52,27 @@ async function trialSets(schedule: Schedule, job: Job): Promise<ParameterSets | 
 
 /** How to make a fast export, or why it cannot be made. */
 async function fastRecipe(setting: Setting): Promise<Recipe | NotFastReason> {
-  const { request } = setting;
-  const recordings = [...new Set(setting.recordings.values())];
-  const obstacle =
+  const { request, recordings } = setting;
+  const first = request.items[0]!;
+  // The first file usually settles it, and spares looking for key frames that could not be copied.
+  const early =
     whyNotFast(request) ??
-    whyNotCopiable(
-      recordings.flatMap(({ periods }) => periods),
-      request,
-    );
-  if (obstacle) return obstacle;
+    (await recordings.use(first, async ({ periods }) => whyNotCopiable(periods, request)));
+  if (early) return early;
   const schedule = await scheduleOf(setting, true);
+  const obstacle = whyNotCopiable(
+    schedule.parts.map(({ period }) => period),
+    request,
+  );
+  if (obstacle) return obstacle;
   if (!schedule.runs.some(({ isCopied }) => isCopied)) return { id: 'notFastNoKeyFrame' };
   for (const part of schedule.parts) {
-    if (await changesSize(part)) return { id: 'notFastChangingSize' };
+    if (await recordings.use(part.item, (recording) => changesSize(part, recording)))
+      return { id: 'notFastChangingSize' };
   }
 
-  const {
-    periods: [source],
-    file,
-    durationMs,
-  } = recordings[0]!;
-  const sourceBitrate = (8000 * file.size) / durationMs;
+  const source = schedule.parts[0]!.period;
+  const sourceBitrate = (8000 * first.file.size) / first.file.durationMs;
   const format: PictureFormat = {
     ...turned(source, source.rotation),
     fps: rateOf(schedule),
@@ -95,25 +95,24 @@ function checkOverlays({ overlays, width, height }: ExportRequest): void {
 
 /** Opens a request's files, finds how its reel can be made, and words whatever `work` fails with. */
 async function withRecipe<T>(
-  job: Omit<Job, 'format'>,
-  work: (recipe: Recipe, notFastBecause: NotFastReason | null) => Promise<T>,
+  job: Omit<Setting, 'recordings'>,
+  work: (recipe: Recipe, setting: Setting, notFastBecause: NotFastReason | null) => Promise<T>,
 ): Promise<T> {
   const { request, platform, signal } = job;
+  const setting = { ...job, recordings: new Recordings(request.items, platform.host) };
   try {
     throwIfCancelled(signal);
     checkOverlays(request);
-    return await withRecordings(request.items, platform.host, signal, async (recordings) => {
-      const setting = { ...job, recordings };
-      const fast = request.fast && recordings.size > 0 ? await fastRecipe(setting) : null;
-      return fast && 'schedule' in fast
-        ? work(fast, null)
-        : work(await ordinaryRecipe(setting), fast);
-    });
+    const fast = request.fast && request.items.length > 0 ? await fastRecipe(setting) : null;
+    if (fast && 'schedule' in fast) return await work(fast, setting, null);
+    return await work(await ordinaryRecipe(setting), setting, fast);
   } catch (error) {
     throwIfCancelled(signal);
     if (error instanceof ReelError) throw error;
     const detail = messageOf(error).split('\n')[0]!;
     throw new ReelError('codec', { id: 'encodingFailed', detail }, { cause: error });
+  } finally {
+    await setting.recordings.close();
   }
 }
 
@@ -124,8 +123,8 @@ export function makeReel(
   { signal = new AbortController().signal, onProgress }: Control = {},
 ): Promise<ExportResult> {
   const job = { request, platform, signal };
-  return withRecipe(job, async (recipe, notFastBecause) => {
-    const { bytes, damaged } = await writeMp4(recipe, job, onProgress);
+  return withRecipe(job, async (recipe, setting, notFastBecause) => {
+    const { bytes, damaged } = await writeMp4(recipe, setting, onProgress);
     const durationMs = Math.round(recipe.schedule.durationS * 1000);
     return { durationMs, bytes, notFastBecause, ...(damaged.length > 0 && { damaged }) };
   });
@@ -142,12 +141,12 @@ export function estimateSize(
     platform,
     signal,
   };
-  return withRecipe(job, async ({ schedule, format }) => {
-    const sound = soundFormatOf(schedule.parts, wanted);
+  return withRecipe(job, async ({ schedule, format }, setting) => {
+    const sound = soundFormatOf(schedule, wanted);
     const overhead = overheadBytes(
       { items: wanted.items, mute: !sound, durationMs: 1000 * schedule.durationS },
       { soundBitrate: sound?.bitrate ?? 0, maxFps: Infinity },
     );
-    return Math.round(overhead + (await sampledBytes(schedule.runs, { ...job, format })));
+    return Math.round(overhead + (await sampledBytes(schedule.runs, { ...setting, format })));
   });
 }

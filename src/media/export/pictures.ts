@@ -15,7 +15,9 @@ import {
   type ParameterSets,
 } from '../h264/avc';
 import { framingOf, placementFor, shownSize, type Framing } from './framing';
-import { plannedTime, shownAt, SLACK_S, type Run } from './schedule';
+import { plannedTime, shownAt, SLACK_S, videoOf, type Run } from './schedule';
+import type { Recording } from '../recording/recording';
+import type { Recordings } from './recordings';
 import type { EncoderChoice, FrameLayout, PictureFormat, Platform } from './platform';
 import { blend, spriteReader } from './sprite';
 import { blackPicture, BT709 } from './yuv';
@@ -38,13 +40,14 @@ export interface EncodedRun {
 export interface Job {
   readonly request: ExportRequest;
   readonly platform: Platform;
+  readonly recordings: Recordings;
   readonly format: PictureFormat;
   readonly signal: AbortSignal;
 }
 
 /** A run's frames. After damage they go on from the next key frame. */
-async function* decode({ part, times }: Run): AsyncGenerator<VideoSample> {
-  const { video } = part.period;
+async function* decode({ part, times }: Run, recording: Recording): AsyncGenerator<VideoSample> {
+  const video = videoOf(part, recording);
   const [firstS, lastS] = [times[0]!, times.at(-1)!];
   for (let fromS = firstS; fromS <= lastS;) {
     let reachedS = fromS;
@@ -72,7 +75,10 @@ async function* decode({ part, times }: Run): AsyncGenerator<VideoSample> {
 type Frame = [sample: VideoSample, timestampS: number, layout: FrameLayout | null];
 
 /** A run's frames, and how to lay each out. A still's one frame comes again for each of its times. */
-async function* framesOf(run: Run, { request, platform, format }: Job): AsyncGenerator<Frame> {
+async function* framesOf(
+  run: Run,
+  { request, platform, format, recordings }: Job,
+): AsyncGenerator<Frame> {
   const { period, item, step } = run.part;
   const framings = new Map<number, Framing>();
   const spriteAt = spriteReader(request.overlays, platform);
@@ -90,7 +96,8 @@ async function* framesOf(run: Run, { request, platform, format }: Job): AsyncGen
     run.times[firstIndex(run.times, (time) => time > timestampS - SLACK_S)]! < timestampS + SLACK_S;
 
   const isStill = item.kind === 'still';
-  for await (const sample of decode(isStill ? { ...run, times: run.times.slice(0, 1) } : run)) {
+  const decoded = isStill ? { ...run, times: run.times.slice(0, 1) } : run;
+  for await (const sample of recordings.stream(item, (recording) => decode(decoded, recording))) {
     for (const timestampS of isStill ? run.times : [sample.timestamp].filter(isKept))
       yield [sample, timestampS, format.besideCopies ? null : await layoutOf(sample, timestampS)];
   }
@@ -156,8 +163,8 @@ export async function encodeRun(run: Run, job: Job, onFrame?: () => void): Promi
 }
 
 /** A run's frames as the camera wrote them. After damage they go on from the next key frame. */
-export async function* copyRun(run: Run): AsyncGenerator<Picture> {
-  const sink = new EncodedPacketSink(run.part.period.video);
+export async function* copyRun(run: Run, recording: Recording): AsyncGenerator<Picture> {
+  const sink = new EncodedPacketSink(videoOf(run.part, recording));
   let intactFromS = run.times[0]!;
   let packet = await sink.getKeyPacket(intactFromS);
   for (let left = run.times.length; packet && left > 0; left--) {

@@ -13,12 +13,14 @@ import {
   type Period,
 } from '../recording/recording';
 import { splitByLengths, isIdr } from '../h264/avc';
+import { factsOf, type PeriodFacts, type Recordings } from './recordings';
 
 /** What an item has of one period, moved onto its frames. `startS` and `endS` are on its track's clock. */
 export interface Part {
   readonly item: ReelItem;
-  readonly recording: Recording;
-  readonly period: Period;
+  readonly period: PeriodFacts;
+  /** Which of its recording's periods that is. */
+  readonly periodIndex: number;
   /** Where it starts on the plan's clock, on which no cut has moved. */
   readonly plannedMs: number;
   readonly startS: number;
@@ -45,6 +47,8 @@ export interface Run {
 export interface Schedule {
   readonly parts: readonly Part[];
   readonly runs: readonly Run[];
+  /** Of every file's sound tracks. */
+  readonly sounds: readonly { readonly channels: number; readonly sampleRate: number }[];
   readonly durationS: number;
   /** The usual frame rate, whatever gaps there are. */
   readonly fps: number;
@@ -136,6 +140,10 @@ function runStarts(
   return starts;
 }
 
+/** A part's picture track, in its open recording. */
+export const videoOf = ({ periodIndex }: Part, { periods }: Recording): Period['video'] =>
+  periods[periodIndex]!.video;
+
 const reelTimeOf = (part: Part, timestampS: number): number =>
   part.reelStartS + timestampS - part.startS;
 
@@ -148,6 +156,7 @@ export const shownAt = (run: Run, timestampS: number): number =>
 
 async function runsOf(
   part: Part,
+  period: Period,
   found: Packets,
   times: readonly number[],
   { copies, ...sharing }: { copies: boolean; afterS: number; concurrency: number },
@@ -159,7 +168,7 @@ async function runsOf(
       .flatMap((key) => times[firstIndex(times, (time) => time >= key.timestamp)] ?? []),
   );
   const frames = { times, keys, ...sharing };
-  const copy = copies ? await copiable(part.period, found, times) : null;
+  const copy = copies ? await copiable(period, found, times) : null;
   const starts = copy
     ? [
         ...runStarts(frames, 0, copy.from),
@@ -184,12 +193,10 @@ const median = (values: number[]): number | undefined =>
 
 /** A still repeats its frame at its file's rate, for a whole number of frames. */
 async function stillRun(
-  item: ReelItem,
-  recording: Recording,
+  known: Omit<Part, 'plannedMs' | 'startS' | 'endS'>,
   period: Period,
-  reelStartS: number,
-  step: number,
 ): Promise<Run> {
+  const { item, step, reelStartS } = known;
   const [sink, options] = [new EncodedPacketSink(period.video), { metadataOnly: true }];
   const frame =
     (await sink.getPacket(trackTime(period, item.endMs) - 1e-6, options)) ??
@@ -197,7 +204,7 @@ async function stillRun(
   const [startS, fps] = [frame?.timestamp ?? 0, item.file.fps / step];
   const length = Math.max(1, Math.round((lengthOf(item.reel) * fps) / 1000));
   const [plannedMs, endS] = [item.reel.startMs, startS + length / fps];
-  const part = { item, recording, period, plannedMs, startS, endS, reelStartS, step };
+  const part = { ...known, plannedMs, startS, endS };
   const times = Array.from({ length }, (_, n) => startS + n / fps);
   return { part, times, isCopied: false, reelStartS };
 }
@@ -208,7 +215,7 @@ async function stillRun(
  */
 export async function scheduleItems(
   items: readonly ReelItem[],
-  recordingOf: (item: ReelItem) => Recording,
+  recordings: Recordings,
   {
     copies,
     concurrency,
@@ -219,19 +226,22 @@ export async function scheduleItems(
   const [parts, runs, frameLengths] = [[] as Part[], [] as Run[], [] as number[]];
   const totalMs = items.at(-1)?.reel.endMs ?? 0;
   let durationS = 0;
-  const spans = items.flatMap((item) =>
-    periodsIn(recordingOf(item), item).map((each) => ({ ...each, item })),
-  );
-  for (const { item, period, span } of spans) {
-    throwIfCancelled(signal);
-    const recording = recordingOf(item);
+  const sounds: Schedule['sounds'][number][] = [];
+
+  async function add(
+    item: ReelItem,
+    period: Period,
+    periodIndex: number,
+    span: Span,
+  ): Promise<void> {
     const step = frameStep(item.file.fps, maxFps);
+    const known = { item, period: factsOf(period), periodIndex, reelStartS: durationS, step };
     if (item.kind === 'still') {
-      const run = await stillRun(item, recording, period, durationS, step);
+      const run = await stillRun(known, period);
       parts.push(run.part);
       runs.push(run);
       durationS += run.part.endS - run.part.startS;
-      continue;
+      return;
     }
     const plannedMs = item.reel.startMs + span.startMs - item.startMs;
     const found = await packetsOf(period, span);
@@ -239,7 +249,7 @@ export async function scheduleItems(
       .map(({ timestamp }) => timestamp)
       .sort((a, b) => a - b)
       .filter((_, n) => n % step === 0);
-    if (!times.length && lengthOf(span) <= MAX_SNAP_S * 1000) continue;
+    if (!times.length && lengthOf(span) <= MAX_SNAP_S * 1000) return;
 
     const snap = (timeMs: number, frameS = Infinity): number => {
       const cutS = trackTime(period, timeMs);
@@ -249,15 +259,25 @@ export async function scheduleItems(
     // An edit list may end a period within its last frame.
     const isTrimmed = fileTimeMs(period, found.untilS) > period.endMs;
     const endS = snap(span.endMs, isTrimmed ? Infinity : found.untilS);
-    const part = { item, recording, period, plannedMs, startS, endS, reelStartS: durationS, step };
+    const part = { ...known, plannedMs, startS, endS };
     parts.push(part);
     const afterS = (totalMs - plannedMs - lengthOf(span)) / 1000;
-    for (const run of await runsOf(part, found, times, { copies, afterS, concurrency }))
+    for (const run of await runsOf(part, period, found, times, { copies, afterS, concurrency }))
       runs.push(run);
     frameLengths.push(median(times.slice(1).map((time, n) => time - times[n]!)) ?? endS - startS);
     durationS += endS - startS;
   }
-  return { parts, runs, durationS, fps: 1 / (median(frameLengths) || 1 / 30) };
+
+  for (const item of items) {
+    throwIfCancelled(signal);
+    await recordings.use(item, async (recording) => {
+      for (const { track } of recording.sounds)
+        sounds.push({ channels: track.channels, sampleRate: track.sampleRate });
+      for (const { period, span } of periodsIn(recording, item))
+        await add(item, period, recording.periods.indexOf(period), span);
+    });
+  }
+  return { parts, runs, sounds, durationS, fps: 1 / (median(frameLengths) || 1 / 30) };
 }
 
 /** Where a part's frame lies on the plan's clock, by which its crop and overlays are timed. */

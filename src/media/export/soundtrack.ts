@@ -2,7 +2,8 @@ import { FADE_MS } from '../../core/reel/items';
 import type { Span } from '../../core/span';
 import type { ExportRequest } from '../engine';
 import { readSound } from '../recording/sound';
-import type { Part } from './schedule';
+import type { Recordings } from './recordings';
+import type { Part, Schedule } from './schedule';
 import type { SoundEncoder, SoundFormat } from './platform';
 
 const SOUND_BLOCK_S = 10;
@@ -12,10 +13,9 @@ const LEAST_FOR_STEREO = 96_000;
 
 /** The first sound's own rate where every player takes it. Null if the reel is to have none, or no file has. */
 export function soundFormatOf(
-  parts: readonly Part[],
+  { sounds: tracks }: Schedule,
   { mute, budget }: Pick<ExportRequest, 'mute' | 'budget'>,
 ): SoundFormat | null {
-  const tracks = parts.flatMap(({ recording }) => recording.sounds.map(({ track }) => track));
   if (mute || !tracks[0]) return null;
   const most = budget?.soundBitrate ?? Infinity;
   const channels = most >= LEAST_FOR_STEREO && tracks.some((track) => track.channels > 1) ? 2 : 1;
@@ -46,6 +46,7 @@ function crossfade(from: Float32Array, into: Float32Array): void {
  */
 export function soundTasks(
   parts: readonly Part[],
+  recordings: Recordings,
   { sampleRate, channels }: SoundFormat,
   encoder: SoundEncoder,
   onDamage: (part: Part, span: Span) => void,
@@ -69,7 +70,7 @@ export function soundTasks(
   }
 
   return parts.flatMap((part) => {
-    const { item, recording, period, startS, endS, reelStartS } = part;
+    const { item, period, startS, endS, reelStartS } = part;
     const reelStart = samplesIn(reelStartS);
     const length = samplesIn(reelStartS + (endS - startS)) - reelStart;
     return Array.from({ length: Math.ceil(length / blockLength) }, (_, block) => async () => {
@@ -79,7 +80,10 @@ export function soundTasks(
       const sampleCount = count + fadeLengthOf(item.fadeOutMs);
       const onDamaged = (span: Span): void => onDamage(part, span);
       const wanted = { firstSample, sampleCount, sampleRate, channels, onDamage: onDamaged };
-      const reading = item.kind === 'still' ? silence(sampleCount) : readSound(recording, wanted);
+      const reading =
+        item.kind === 'still'
+          ? silence(sampleCount)
+          : recordings.use(item, (recording) => readSound(recording, wanted));
       // A block may be decoded while the one before is encoded, but must then wait for its turn.
       encoded = Promise.allSettled([reading, encoded]).then(async () =>
         encode(await reading, count),

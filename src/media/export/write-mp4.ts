@@ -1,6 +1,5 @@
 import { ReelError, throwIfCancelled } from '../../core/errors';
 import type { Damage } from '../../core/reel/damage';
-import type { Period } from '../recording/recording';
 import type { ParameterSets } from '../h264/avc';
 import { DamageLog } from './damage-log';
 import { inOrder, type InOrder } from './in-order';
@@ -8,6 +7,7 @@ import { Mp4Writer } from './mp4-writer';
 import { copyRun, encodeRun, type EncodedRun, type Job, type Picture } from './pictures';
 import type { PictureFormat } from './platform';
 import { RateKeeper } from './rate-keeper';
+import type { PeriodFacts, Recordings } from './recordings';
 import { scheduledTime, shownAt, SLACK_S, type Run, type Schedule } from './schedule';
 import { soundFormatOf, soundTasks } from './soundtrack';
 
@@ -16,7 +16,7 @@ export interface Recipe {
   readonly format: PictureFormat;
   /** For a fast export; otherwise null. */
   readonly copying: {
-    readonly source: Period;
+    readonly source: PeriodFacts;
     readonly copiedSets: ParameterSets;
     readonly ownSets: ParameterSets;
   } | null;
@@ -46,7 +46,12 @@ function progressCounter(
 async function interleave(
   { schedule, copying }: Recipe,
   writer: Mp4Writer,
-  work: { pictures: InOrder<EncodedRun>; sound: InOrder<number>; soundBlocks: number },
+  work: {
+    pictures: InOrder<EncodedRun>;
+    sound: InOrder<number>;
+    soundBlocks: number;
+    recordings: Recordings;
+  },
   {
     signal,
     damage,
@@ -71,7 +76,10 @@ async function interleave(
   const isFinal = ({ reelS }: Picture): boolean => reelS > finalS - SLACK_S;
   for (const run of schedule.runs) {
     const { sets, pictures } = run.isCopied
-      ? { sets: copying!.ownSets, pictures: copyRun(run) }
+      ? {
+          sets: copying!.ownSets,
+          pictures: work.recordings.stream(run.part.item, (recording) => copyRun(run, recording)),
+        }
       : await work.pictures.next();
     const intactS: number[] = [];
     for await (const picture of pictures) {
@@ -97,19 +105,25 @@ async function interleave(
 /** Encodes, copies and writes what a recipe lays out. Resolves to the file's size and the damage met. */
 export async function writeMp4(
   recipe: Recipe,
-  { request, platform, signal }: Omit<Job, 'format'>,
+  { request, platform, recordings, signal }: Omit<Job, 'format'>,
   onProgress?: (share: number) => void,
 ): Promise<{ bytes: number; damaged: Damage[] }> {
   const damage = new DamageLog();
   const { schedule, format, copying } = recipe;
   const undo: (() => Promise<unknown>)[] = [];
   const halt = new AbortController();
-  const job = { request, platform, format, signal: AbortSignal.any([signal, halt.signal]) };
+  const job = {
+    request,
+    platform,
+    recordings,
+    format,
+    signal: AbortSignal.any([signal, halt.signal]),
+  };
   try {
     const file = await platform.openFile();
     undo.push(() => file.abandon());
 
-    const soundFormat = soundFormatOf(schedule.parts, request);
+    const soundFormat = soundFormatOf(schedule, request);
     const encoder = soundFormat && (await platform.openSoundEncoder(soundFormat));
     undo.push(async () => encoder?.close());
     const writer = new Mp4Writer(file, {
@@ -132,7 +146,9 @@ export async function writeMp4(
 
     const count = progressCounter(schedule.runs, onProgress);
     const blocks = encoder
-      ? soundTasks(schedule.parts, soundFormat, encoder, (part, span) => damage.add(part, span))
+      ? soundTasks(schedule.parts, recordings, soundFormat, encoder, (part, span) =>
+          damage.add(part, span),
+        )
       : [];
     const sound = inOrder(blocks, { concurrency: 2, ahead: SOUND_BLOCKS_AHEAD });
     const keeper = format.keepsToBitrate ? new RateKeeper(schedule, format) : null;
@@ -147,7 +163,7 @@ export async function writeMp4(
     );
     undo.push(() => Promise.all([sound.stop(), pictures.stop()]));
 
-    const work = { pictures, sound, soundBlocks: blocks.length };
+    const work = { pictures, sound, soundBlocks: blocks.length, recordings };
     await interleave(recipe, writer, work, { signal, damage, onCopied: count });
     await encoder?.finish();
     const bytes = await writer.finish();
