@@ -198,7 +198,8 @@ test('Export tells what the reel will lack, and asks before drawing boxes for a 
     score: { ...NO_SCORE, enabled: true, teams, added },
   });
   await app.button('Export').click();
-  await expect(app.text(/will be silent.*volleyreel convert/)).toBeVisible();
+  await expect(app.text(/can only be silent.*volleyreel convert/)).toBeVisible();
+  await page.getByRole('switch', { name: 'Mute' }).click();
   await app.button('Export MP4').click();
   await expect(page.getByRole('dialog')).toContainText('Owls');
   await app.checkAccessibility();

@@ -7,7 +7,7 @@ import { TapShield } from './components/TapShield';
 import { Toasts } from './components/Toasts';
 import { Unsaved } from './components/Unsaved';
 import { loadFonts } from './fonts';
-import { CannotStart, Halt } from './Halt';
+import { BrowserWarning, CannotStart, Halt } from './Halt';
 import { Navigator } from './Navigator';
 import { installation } from './platform/installation';
 import { startUp } from './startup';
@@ -65,6 +65,7 @@ function Stage({ start, onRetry }: { start: Start; onRetry: () => void }): React
       return (
         <CrashGuard>
           <Navigator />
+          <BrowserWarning />
         </CrashGuard>
       );
   }

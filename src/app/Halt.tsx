@@ -1,14 +1,17 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { hasCode } from '../core/errors';
+import { word, type Message } from '../core/messages';
 import { Button } from './components/Button';
 import { Dialog } from './components/Dialog';
 import { Poster } from './components/Poster';
 import { Text } from './components/Text';
 import { eraseDatabase } from './platform/database';
+import { installation } from './platform/installation';
 import { explain } from './state/notices';
 import { makeStyles, READING_WIDTH, SPACE } from './theme';
 import { useAction } from './use-action';
+import { useLoaded } from './use-loaded';
 
 /** Stands in place of the whole app, while that cannot be shown. */
 export function Halt(props: {
@@ -50,6 +53,21 @@ export function CannotStart(props: { error: unknown; onRetry: () => void }): Rea
         </Dialog>
       )}
     </Halt>
+  );
+}
+
+const findShortcoming = async (): Promise<Message | null> => installation.shortcoming?.() ?? null;
+
+/** Says at each start that this browser cannot do the job. Its projects can still be saved as files. */
+export function BrowserWarning(): ReactNode {
+  const shortcoming = useLoaded(findShortcoming);
+  const [isRead, setIsRead] = useState(false);
+  if (!shortcoming || isRead) return null;
+  return (
+    <Dialog title="Use another browser" onClose={() => setIsRead(true)}>
+      <Text>{word(shortcoming)}</Text>
+      <Button label="Look around anyway" onPress={() => setIsRead(true)} />
+    </Dialog>
   );
 }
 

@@ -1,4 +1,5 @@
 import type { Format } from '../../core/formats';
+import type { Message } from '../../core/messages';
 import type { BlobStore } from '../../store/feature-cache';
 import type { Sql } from '../../store/sql';
 
@@ -100,6 +101,8 @@ export interface Outputs {
    * the user closed the dialog: the reel is still there to share, or to finish again.
    */
   finish(target: Target): Promise<string | null>;
+  /** Whether `finish` only starts a download, which a browser may drop without telling. */
+  isDownload?(target: Target): boolean;
   /** As `finish`, for the targets of `chooseTargets`. It tells their folder's name, or '' if unknown. */
   finishAll?(targets: readonly Target[]): Promise<string | null>;
   /** What a video player takes for a written reel, until `signal` aborts. Absent where `uri` will do. */
@@ -148,6 +151,8 @@ export interface Installation {
    * database writes still on their way. None of its calls throws.
    */
   readonly journal: { read(): string | null; write(text: string): void; clear(): void } | null;
+  /** What keeps this browser from making reels, with what to use instead. Never rejects. */
+  shortcoming?(): Promise<Message | null>;
   /** Starts the app anew, where a second try at opening the database needs that. */
   readonly reload: (() => void) | null;
   /** Asks the platform not to clear the app's data when space runs low. */

@@ -1,5 +1,5 @@
 import { createBrowserEngine } from '../../media/browser/engine';
 import { openSource } from './browser/sources';
-import { openTarget } from './browser/targets';
+import { outputFileOf } from './browser/targets';
 
-export const engine = createBrowserEngine({ resolveFile: openSource, resolveTarget: openTarget });
+export const engine = createBrowserEngine({ resolveFile: openSource, resolveTarget: outputFileOf });

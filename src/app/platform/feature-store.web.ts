@@ -1,7 +1,9 @@
 import { emptyFolder, privateFolder, writeFile } from './browser/handles';
 import type { FeatureStore } from './contract';
+import { engine } from './engine.web';
 
-const folder = (): Promise<FileSystemDirectoryHandle> => privateFolder('features');
+const FOLDER = 'features';
+const folder = (): Promise<FileSystemDirectoryHandle> => privateFolder(FOLDER);
 
 export const featureStore: FeatureStore = {
   async read(key) {
@@ -15,6 +17,9 @@ export const featureStore: FeatureStore = {
   },
 
   async write(key, bytes) {
+    if (!('createWritable' in FileSystemFileHandle.prototype)) {
+      return engine.writeFile({ folder: FOLDER, name: key }, bytes.slice());
+    }
     await writeFile(await (await folder()).getFileHandle(key, { create: true }), bytes.slice());
   },
 

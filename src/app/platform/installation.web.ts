@@ -1,4 +1,5 @@
 import { ReelError } from '../../core/errors';
+import { browserShortcoming } from '../../media/browser/abilities';
 import type { Sql } from '../../store/sql';
 import { completeDatabasePool } from './browser/database-pool';
 import { dropDownloadedReels } from './browser/targets';
@@ -37,6 +38,9 @@ async function checkBrowser(): Promise<void> {
   if (!isSecureContext) {
     throw new ReelError('invalid', { id: 'needsHttps' });
   }
+  if (typeof WebAssembly === 'undefined' || !navigator.locks) {
+    throw new ReelError('invalid', { id: 'browserLacksBasics' });
+  }
   try {
     await navigator.storage.getDirectory();
   } catch (cause) {
@@ -62,6 +66,8 @@ export const installation: Installation = {
     void dropDownloadedReels().catch(() => undefined);
     return open(OPEN_TRIES);
   },
+
+  shortcoming: browserShortcoming,
 
   reload: () => location.reload(),
 

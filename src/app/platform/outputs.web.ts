@@ -1,7 +1,13 @@
 import { ReelError } from '../../core/errors';
 import { checkDocumentSize } from '../../core/formats/document';
 import { freeName } from '../state/file-names';
-import { chooseFiles, download, DOWNLOAD_GAP_MS, folderPicker } from './browser/dialogs';
+import {
+  askWhereToSave,
+  chooseFiles,
+  download,
+  DOWNLOAD_GAP_MS,
+  folderPicker,
+} from './browser/dialogs';
 import {
   dropHandle,
   emptyFolder,
@@ -32,6 +38,12 @@ const typesOf = ({ label, extension, mimeType }: FileKind) => [
   { description: label, accept: { [mimeType]: [`.${extension}`] } },
 ];
 
+const askForFile = (
+  suggestedName: string,
+  kind: FileKind,
+): Promise<FileHandle | null | 'download'> =>
+  askWhereToSave(() => pickers.showSaveFilePicker?.({ suggestedName, types: typesOf(kind) }));
+
 async function reelOf({ uri, name }: Target): Promise<File> {
   return new File([await (await openTarget(uri)).getFile()], name, { type: MP4.mimeType });
 }
@@ -59,10 +71,14 @@ async function finish(target: Target): Promise<string> {
 }
 
 async function shareAll(targets: readonly Target[]): Promise<void> {
+  const files = await Promise.all(targets.map(reelOf));
+  // A browser gives one error for a tap that is too long ago and for files that are too large.
+  const isInTime = navigator.userActivation?.isActive !== false;
   try {
-    await unlessDismissed(navigator.share({ files: await Promise.all(targets.map(reelOf)) }));
+    await unlessDismissed(navigator.share({ files }));
   } catch (cause) {
-    if (!isNamed(cause, 'NotAllowedError')) throw cause;
+    if (!isNamed(cause, 'NotAllowedError') || !isInTime) throw cause;
+    if (files.length > 1) throw new ReelError('invalid', { id: 'tooManyToShare' }, { cause });
     const name = targets[0]?.name ?? '';
     throw new ReelError('invalid', { id: 'tooLargeToShare', name }, { cause });
   }
@@ -73,12 +89,16 @@ export const outputs: Outputs = {
   finish,
   shareAll,
 
+  isDownload: ({ uri }) => stagedName(uri) !== null,
+
   async chooseTargets(names, inUse) {
-    if (!folderPicker.showDirectoryPicker) {
+    const folder = await askWhereToSave(() =>
+      folderPicker.showDirectoryPicker?.({ mode: 'readwrite' }),
+    );
+    if (folder === 'download') {
       await clearStaging(inUse);
       return names.map((name) => ({ uri: newStagedUri(), name }));
     }
-    const folder = await unlessDismissed(folderPicker.showDirectoryPicker({ mode: 'readwrite' }));
     if (!folder) return null;
     // No dialog asks before a file in the folder is replaced, so none may be.
     const taken: string[] = [];
@@ -109,9 +129,8 @@ export const outputs: Outputs = {
   },
 
   async chooseTarget(suggestedName, inUse) {
-    if (!pickers.showSaveFilePicker) return stageTarget(suggestedName, inUse);
-    const dialog = pickers.showSaveFilePicker({ suggestedName, types: typesOf(MP4) });
-    const handle = await unlessDismissed(dialog);
+    const handle = await askForFile(suggestedName, MP4);
+    if (handle === 'download') return stageTarget(suggestedName, inUse);
     return handle && { uri: await keepHandle('target', handle), name: handle.name };
   },
 
@@ -151,12 +170,11 @@ export const outputs: Outputs = {
 
   async saveDocument(suggestedName, kind, text) {
     const data = new Blob([text], { type: kind.mimeType });
-    if (!pickers.showSaveFilePicker) {
+    const handle = await askForFile(suggestedName, kind);
+    if (handle === 'download') {
       download(data, suggestedName);
       return suggestedName;
     }
-    const dialog = pickers.showSaveFilePicker({ suggestedName, types: typesOf(kind) });
-    const handle = await unlessDismissed(dialog);
     if (handle) await writeFile(handle, data);
     return handle && handle.name;
   },

@@ -4,7 +4,7 @@ import type { Wording } from './wording';
 export const APP = {
   needsHttps: 'VolleyReel needs an https:// address, or one on this computer.',
   noBrowserStorage:
-    'This browser gives VolleyReel no storage. Leave private browsing, or use a current Chrome, Edge, Firefox or Safari.',
+    'This browser gives VolleyReel no storage. Leave private browsing, or use a current Chrome or Safari.',
   browserStorageFull: 'There is not enough free space. Free some, and try again.',
   browserRefused: 'The browser did not allow that. Try again, and agree if it asks.',
   browserFileGone: 'The file is no longer there. It may have been moved or deleted.',

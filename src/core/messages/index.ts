@@ -1,4 +1,5 @@
 import { APP } from './app';
+import { BROWSER } from './browser';
 import { DOCUMENTS } from './documents';
 import { EDITING } from './editing';
 import { JOBS } from './jobs';
@@ -11,6 +12,7 @@ import { STORE } from './store';
 /** The files of this folder import no logic, so that any logic may import them. */
 export const AREAS = [
   APP,
+  BROWSER,
   CONVERSION,
   DOCUMENTS,
   EDITING,
@@ -24,6 +26,7 @@ export const AREAS = [
 
 const SENTENCES = {
   ...APP,
+  ...BROWSER,
   ...CONVERSION,
   ...DOCUMENTS,
   ...EDITING,

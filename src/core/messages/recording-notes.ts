@@ -24,7 +24,7 @@ export function wordRecordingNote(note: RecordingNote, fileName: string): string
         `The first ${formatTime(note.usableMs)} is used. Copy it from the camera again to get the rest.`
       );
     case 'soundUndecodable':
-      return `The sound of ${fileName} (${note.format}) cannot be decoded here, so its part of the reel will be silent. ${convertAdvice(fileName)}`;
+      return `The sound of ${fileName} (${note.format}) cannot be decoded here, so a reel of it can only be silent. ${convertAdvice(fileName)}`;
     case 'otherSoundTrack':
       return `The main sound track of ${fileName} is silent, so track ${note.track} is used.`;
     case 'edited':

@@ -82,8 +82,6 @@ export const RECORDING = {
     `The picture of ${name} is stored as separate fields, which VolleyReel cannot cut as it is. ${convertAdvice(name)}`,
   browserLacksCodec: ({ name, format }: InFormat) =>
     `This browser cannot decode ${name}, which is ${format}. Try another browser. ${convertAdvice(name)}`,
-  browserLacksDecoders:
-    'This browser cannot decode video. Use a current Chrome, Edge, Firefox or Safari.',
   graphFailed: 'The analysis failed on this device. Close other programs and try again.',
 } satisfies Wording;
 

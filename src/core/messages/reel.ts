@@ -46,7 +46,7 @@ export const REEL = {
   encodingFailed: ({ detail }: { detail: string }) =>
     `This device could not encode the reel (${detail}). Try a lower resolution.`,
   browserCannotEncode: ({ width, height }: { width: number; height: number }) =>
-    `This browser cannot encode H.264 at ${width} × ${height}. Choose a lower resolution, or use Chrome, Edge or the volleyreel command.`,
+    `This browser cannot write a video of ${width} × ${height}. Choose a lower resolution, or use Chrome or Edge on a computer.`,
   diskFilledUp:
     'The disk filled up while the reel was being written. Free some space, or choose a lower resolution.',
   reelTooLargeForDisk:

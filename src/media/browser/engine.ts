@@ -3,11 +3,12 @@ import type { Control, MediaEngine, SizeRequest } from '../engine';
 import { cannotOpen } from '../recording/failures';
 import { createWorkerPool, type StartThread } from '../workers/pool';
 import { MAX_WORKERS } from './limits';
+import type { OutputFile, PrivateFile } from './output-file';
 import type { BrowserWorkerApi } from './worker';
 
 export interface BrowserFiles {
   resolveFile(uri: string): Promise<File>;
-  resolveTarget(uri: string): Promise<FileSystemFileHandle>;
+  resolveTarget(uri: string): Promise<OutputFile>;
 }
 
 export interface BrowserEngine extends MediaEngine {
@@ -18,6 +19,8 @@ export interface BrowserEngine extends MediaEngine {
     height: number,
     control?: Control,
   ): Promise<Blob[]>;
+  /** For browsers in which only a worker can write. */
+  writeFile(file: PrivateFile, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
 }
 
 /** Where `scripts/build-worker.mts` puts the worker, from the page. */
@@ -67,6 +70,7 @@ export function createBrowserEngine({ resolveFile, resolveTarget }: BrowserFiles
       const file = await open(uri);
       return stills.run((api) => api.thumbnails(file, timesMs, height), control);
     },
+    writeFile: (file, bytes) => lookups.run((api) => api.writeFile(file, bytes)),
     async extractFrames(uri, steps, control) {
       const file = await open(uri);
       return jobs.run((api, onProgress) => api.extractFrames(file, steps, onProgress), control);

@@ -1,5 +1,7 @@
+import { ReelError } from '../../core/errors';
 import { cannotOpen, vanished } from '../recording/failures';
 import type { Host, OpenFile } from '../recording/host';
+import { decodesSound } from './abilities';
 
 /** Each read is a round trip to the browser's main process, so they are few and large. */
 const BLOCK_BYTES = 2 * 2 ** 20;
@@ -53,10 +55,17 @@ async function openFile(file: File): Promise<OpenFile> {
   };
 }
 
+/** Where a browser decodes no sound at all, converting the recording would not help, so it is refused. */
+const canDecode: Host['canDecode'] = async (track) => {
+  if (await track.canDecode()) return true;
+  if (track.isVideoTrack() || (await decodesSound())) return false;
+  throw new ReelError('codec', { id: 'browserLacksSound' });
+};
+
 export function createBrowserHost(resolveFile: (uri: string) => Promise<File>): Host {
   return {
     openFile: async (uri) => openFile(await resolveFile(uri)),
-    canDecode: (track) => track.canDecode(),
+    canDecode,
     usesVideoElement: true,
     lacksCodec: (name, format) =>
       typeof VideoDecoder === 'undefined'

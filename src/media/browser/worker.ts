@@ -9,6 +9,7 @@ import { recordingCache } from '../recording/recording-cache';
 import { answer, cancel, type ProgressListener } from '../workers/calls';
 import { createBrowserHost } from './host';
 import { decodeLuma } from './luma-decoder';
+import { writeWholeFile, type OutputFile, type PrivateFile } from './output-file';
 import { thumbnails } from './thumbnails';
 
 const withCached = recordingCache();
@@ -31,13 +32,15 @@ const api = {
     answer(({ signal }) =>
       withFile(file, (recording) => thumbnails(recording, timesMs, height, signal)),
     ),
+  writeFile: (file: PrivateFile, bytes: Uint8Array<ArrayBuffer>) =>
+    answer(() => writeWholeFile(file, bytes)),
   ...featureCalls<File>(withFile, async () => {
     const { loadBrowserGraphs } = await import('./graphs');
     return { graphs: await loadBrowserGraphs(), decode: decodeLuma };
   }),
   export: (
     files: ReadonlyMap<string, File>,
-    target: FileSystemFileHandle,
+    target: OutputFile,
     request: ExportRequest,
     onProgress: ProgressListener,
   ) =>

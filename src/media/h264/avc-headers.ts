@@ -6,6 +6,10 @@ export interface Sequence extends Size {
   readonly isInterlaced: boolean;
   /** The bits of a slice header between its parameter set's id and its field flags. */
   readonly bitsBeforeFieldFlag: number;
+  /** The size before cropping. */
+  readonly coded: Size;
+  /** Where the set describes its cropping, in bits from its start, escapes not counted. */
+  readonly cropBits: { readonly start: number; readonly end: number };
 }
 
 export interface SliceHeader {
@@ -19,12 +23,15 @@ const PROFILES_WITH_CHROMA_FORMAT = [100, 110, 122, 244, 44, 83, 86, 118, 128, 1
 /** Reads a NAL unit's bits, without emulation-prevention bytes. Reading past the end throws a `RangeError`. */
 class BitReader {
   private at = 8;
+  /** How many bits have been passed, escapes not counted. */
+  position = 8;
 
   constructor(private readonly unit: Uint8Array) {}
 
   bits(count: number): number {
     const { unit } = this;
     let value = 0;
+    this.position += count;
     for (let left = count; left > 0; left--, this.at++) {
       const n = this.at >> 3;
       if (this.at % 8 === 0 && unit[n] === 3 && unit[n - 1] === 0 && unit[n - 2] === 0)
@@ -103,6 +110,7 @@ export const readSequence = (sps: Uint8Array): Sequence | null =>
     const [blocksAcross, blocksDown] = [reader.number() + 1, reader.number() + 1];
     const isInterlaced = !reader.flag();
     reader.bits(isInterlaced ? 2 : 1);
+    const start = reader.position;
     const isCropped = reader.flag();
     const cropped = (): number => (isCropped ? reader.number() + reader.number() : 0);
     const [columnStep, rowStep] = [chromaFormat % 3 ? 2 : 1, chromaFormat === 1 ? 2 : 1];
@@ -111,6 +119,8 @@ export const readSequence = (sps: Uint8Array): Sequence | null =>
       height: (16 * blocksDown - rowStep * cropped()) * (isInterlaced ? 2 : 1),
       isInterlaced,
       bitsBeforeFieldFlag: planeBits + frameNumberBits,
+      coded: { width: 16 * blocksAcross, height: 16 * blocksDown * (isInterlaced ? 2 : 1) },
+      cropBits: { start, end: reader.position },
     };
   });
 

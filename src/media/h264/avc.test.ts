@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { joinWithLengths, renumbered, splitAtStartCodes, splitByLengths } from './avc';
+import { readSequence } from './avc-headers';
+import { croppedTo } from './crop';
 
 const codeOf = (value: number): string => {
   const digits = (value + 1).toString(2);
@@ -39,6 +41,20 @@ it('finds the same units between start codes of either length as after their len
     expect(splitAtStartCodes(Uint8Array.from(coded))).toEqual(units);
     expect(splitByLengths(joinWithLengths(units))).toEqual(units);
     expect(splitByLengths(joinWithLengths(units).subarray(0, -1))).toBeNull();
+  });
+  fc.assert(check, { seed: 1 });
+});
+
+it('crops a sequence set to any size within its last blocks, and back to the same bytes', () => {
+  // x264's for 1920 × 1080, which has escapes after its cropping.
+  const sps = Uint8Array.from(
+    Buffer.from('67640028acd940780227e5c044000003000400000300f03c60c658', 'hex'),
+  );
+  const check = fc.property(fc.nat(7), fc.nat(7), (right, bottom) => {
+    const size = { width: 1920 - 2 * right, height: 1088 - 2 * bottom };
+    const cropped = croppedTo(sps, size);
+    expect(readSequence(cropped)).toMatchObject(size);
+    expect(croppedTo(cropped, { width: 1920, height: 1080 })).toEqual(sps);
   });
   fc.assert(check, { seed: 1 });
 });

@@ -116,10 +116,10 @@ function idsIn(unit: Uint8Array): { skip: number; isId: readonly boolean[] } {
 const HEAD_BYTES = 16;
 
 /** A unit's first bytes without emulation-prevention bytes (escapes), as a string of bits, and the rest as it is. */
-function splitHead(unit: Uint8Array): { bits: string; rest: Uint8Array } {
+function splitHead(unit: Uint8Array, headBytes = HEAD_BYTES): { bits: string; rest: Uint8Array } {
   let [bits, at] = ['', 0];
   // Ending on a byte that is not zero leaves the escapes of the rest valid.
-  for (; at < unit.length && (at < HEAD_BYTES || unit[at - 1]! <= 3); at++) {
+  for (; at < unit.length && (at < headBytes || unit[at - 1]! <= 3); at++) {
     const isEscape = unit[at] === 3 && unit[at - 1] === 0 && unit[at - 2] === 0;
     if (!isEscape) bits += unit[at]!.toString(2).padStart(8, '0');
   }
@@ -138,6 +138,11 @@ function joinHead(bits: string, rest: Uint8Array): Uint8Array {
   unit.set(rest, head.length);
   return unit;
 }
+
+/** All of a short unit, such as a parameter set, as a string of bits without escapes. */
+export const bitsOf = (unit: Uint8Array): string => splitHead(unit, unit.length).bits;
+
+export const unitFromBits = (bits: string): Uint8Array => joinHead(bits, new Uint8Array());
 
 /** Calls `change` with the Exp-Golomb code of each id in a slice or a parameter set. */
 function mapIds(unit: Uint8Array, change: (code: string) => string): Uint8Array {

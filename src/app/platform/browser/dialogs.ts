@@ -1,3 +1,6 @@
+import { isAndroid } from '../../../media/browser/abilities';
+import { isNamed, unlessDismissed } from './handles';
+
 /** The file dialog that every browser has. Its files can be read until the tab closes. */
 export function chooseFiles(accept: string, multiple: boolean): Promise<File[]> {
   return new Promise((resolve) => {
@@ -29,6 +32,23 @@ export function download(data: Blob, name: string): void {
 }
 
 export const DOWNLOAD_GAP_MS = 250;
+
+/**
+ * What the user chose in a save or folder dialog, or null if they closed it. It is `download` where
+ * there is no such dialog, or the tap that led here is too long ago for one. So it is on Android,
+ * whose dialog offers places, such as cloud drives, that a reel cannot be written to out of order.
+ */
+export async function askWhereToSave<T>(
+  show: () => Promise<T> | undefined,
+): Promise<T | null | 'download'> {
+  try {
+    const dialog = isAndroid() ? undefined : show();
+    return dialog ? await unlessDismissed(dialog) : 'download';
+  } catch (error) {
+    if (isNamed(error, 'SecurityError')) return 'download';
+    throw error;
+  }
+}
 
 /** Only Chromium has this dialog, and so TypeScript lacks it. */
 export const folderPicker = window as {

@@ -1,9 +1,12 @@
+import type { OutputFile } from '../../../media/browser/output-file';
 import { handleOf, privateFolder, type FileHandle } from './handles';
 
 const STAGED = 'staged:';
+const STAGING_FOLDER = 'reels';
 
 /** Where there is no save dialog, a reel is written to the app's own storage and then downloaded. */
-export const stagingFolder = (): Promise<FileSystemDirectoryHandle> => privateFolder('reels');
+export const stagingFolder = (): Promise<FileSystemDirectoryHandle> =>
+  privateFolder(STAGING_FOLDER);
 
 export const newStagedUri = (): string => `${STAGED}${crypto.randomUUID()}`;
 
@@ -45,6 +48,12 @@ export async function openTarget(uri: string): Promise<FileHandle> {
   const handle = await (place?.folder.getFileHandle(place.name, { create: true }) ?? handleOf(uri));
   if (!handle) throw new Error('The file chosen for the reel is no longer known.');
   return handle;
+}
+
+/** The same, as the engine's worker can take it. */
+export async function outputFileOf(uri: string): Promise<OutputFile> {
+  const name = stagedName(uri);
+  return name ? { folder: STAGING_FOLDER, name } : openTarget(uri);
 }
 
 const TO_WRITE = { mode: 'readwrite' } as const;

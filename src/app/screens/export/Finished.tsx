@@ -11,6 +11,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Heading, Text } from '../../components/Text';
+import { outputs } from '../../platform/outputs';
 import { startAt } from '../../routes';
 import { saveReels, targetsOf, type WrittenReels } from '../../state/export-job';
 import type { WrittenFile } from '../../state/write-reels';
@@ -92,9 +93,9 @@ export function Finished({ written: made, onAgain }: Props): ReactElement {
         )}
       </PanelScroll>
       <PanelFooter>
-        {savedAs === null && (
+        {(savedAs === null || outputs.isDownload?.(file.target)) && (
           <SaveButton
-            primary={shareable === false}
+            primary={shareable === false && savedAs === null}
             save={() => saveReels(written).then(setWritten)}
           />
         )}

@@ -50,6 +50,7 @@ export class BrowserPainter {
   constructor(
     readonly framing: Framing,
     private readonly reel: Size,
+    private readonly encoderScales: boolean,
   ) {}
 
   /** Null if the frame needs at most scaling, which the encoder does by itself, and faster. */
@@ -63,7 +64,8 @@ export class BrowserPainter {
     const route = routeOf(frame.format, frame.colorSpace);
     const fills = place.width === reel.width && place.height === reel.height;
     const isWhole = fills && framing.rotation === 0 && !framing.flip && showsAll(framing);
-    if (route === 'none' && isWhole && !sprite && !framing.isInterlaced) return null;
+    const isPlain = route === 'none' && isWhole && !sprite && !framing.isInterlaced;
+    if (isPlain && this.encoderScales) return null;
 
     const views =
       route === 'canvas' ? this.throughCanvas(frame) : await this.planesOf(frame, route);

@@ -1,5 +1,4 @@
-import { ReelError } from '../../../core/errors';
-import { BrowserPainter } from './painter';
+import type { Size } from '../../../core/geometry';
 import {
   KEY_INTERVAL_S,
   type EncodedPicture,
@@ -7,100 +6,77 @@ import {
   type PictureEncoder,
   type PictureFormat,
 } from '../../export/platform';
+import { parameterSetsIn, splitAtStartCodes } from '../../h264/avc';
+import { readSequence } from '../../h264/avc-headers';
+import { configFor, hasOwnEncoder } from './encoder-config';
+import { BrowserPainter } from './painter';
+import { inWholeBlocks, padded, showingOnly } from './whole-blocks';
 
-/** High, Main and Constrained Baseline, as codec strings begin. */
-const PROFILES = ['6400', '4d00', '42e0'];
-/** ITU-T H.264, table A-1: macroblocks a second and a frame, and High profile's bits a second. */
-const LEVELS = [
-  { id: 31, rate: 108_000, size: 3_600, bitrate: 17e6 },
-  { id: 32, rate: 216_000, size: 5_120, bitrate: 25e6 },
-  { id: 40, rate: 245_760, size: 8_192, bitrate: 25e6 },
-  { id: 42, rate: 522_240, size: 8_704, bitrate: 62e6 },
-  { id: 51, rate: 983_040, size: 36_864, bitrate: 300e6 },
-  { id: 52, rate: 2_073_600, size: 36_864, bitrate: 300e6 },
-  { id: 62, rate: Infinity, size: Infinity, bitrate: Infinity },
-];
 const MAX_QUEUED = 2;
 
-/** Above this, each frame shows so briefly that the coarser quantiser does for all of them. */
-const MAX_LAYERED_FPS = 40;
+/** Set once an encoder has changed a size, so that the runs after it are not tried in vain. */
+let changesSizes = false;
 
-/**
- * Ways to set the quality, best first. Chromium's software encoder is poor at keeping to a bit rate,
- * but given none it holds its quantiser at 26, and with two layers every other frame's at 23. That
- * spends bits where the play needs them, much as x264's constant quality does.
- */
-function rateControls(
-  { bitrate, fps, besideCopies, keepsToBitrate }: PictureFormat,
-  choice: EncoderChoice,
-): Partial<VideoEncoderConfig>[] {
-  const scalabilityMode = fps <= MAX_LAYERED_FPS || besideCopies ? 'L1T2' : 'L1T1';
-  const holdsQuality = 'userAgentData' in navigator && !keepsToBitrate;
-  return [
-    ...(choice === 'fastest'
-      ? [{ hardwareAcceleration: 'prefer-hardware', bitrate } as const]
-      : []),
-    ...(holdsQuality
-      ? [{ hardwareAcceleration: 'prefer-software', scalabilityMode } as const]
-      : []),
-    { bitrate },
-  ];
+const isSameSize = (a: Size, b: Size): boolean => a.width === b.width && a.height === b.height;
+
+function isOfSize(keyFrame: Uint8Array, size: Size): boolean {
+  const sequences = parameterSetsIn(splitAtStartCodes(keyFrame)).sps.map(readSequence);
+  return sequences.every((sequence) => sequence && isSameSize(sequence, size));
 }
 
-async function configFor(
-  format: PictureFormat,
-  choice: EncoderChoice,
-): Promise<VideoEncoderConfig> {
-  const { width, height, fps, bitrate } = format;
-  const blocks = Math.ceil(width / 16) * Math.ceil(height / 16);
-  const level = LEVELS.find(
-    (most) => blocks <= most.size && blocks * fps <= most.rate && bitrate <= most.bitrate,
-  )!;
-  for (const rateControl of typeof VideoEncoder === 'undefined'
-    ? []
-    : rateControls(format, choice)) {
-    for (const profile of PROFILES) {
-      const config: VideoEncoderConfig = {
-        ...rateControl,
-        codec: `avc1.${profile}${level.id.toString(16)}`,
-        width,
-        height,
-        framerate: fps,
-        // The other mode may drop frames to keep up.
-        latencyMode: 'quality',
-        avc: { format: 'annexb' },
-      };
-      if ((await VideoEncoder.isConfigSupported(config)).supported) return config;
-    }
-  }
-  throw new ReelError('codec', { id: 'browserCannotEncode', width, height });
+/** Waits for a turn at the device's encoders, and resolves to the function that ends it. */
+function takeTurn(mode: LockMode): Promise<() => void> {
+  return new Promise((begin, fail) => {
+    const hold = (): Promise<void> => new Promise((end) => begin(end));
+    navigator.locks.request('volleyreel encoders', { mode }, hold).catch(fail);
+  });
 }
 
 export async function openPictureEncoder(
   format: PictureFormat,
   choice: EncoderChoice,
 ): Promise<PictureEncoder> {
-  const config = await configFor(format, choice);
+  const { width, height } = format;
+  // A second try may get the same hardware as the first. It is then given whole blocks, and no rival.
+  const isCareful = choice === 'software' && !hasOwnEncoder();
+  const [exact, whole] = [{ width, height }, inWholeBlocks(format)];
+  const mustPad = isCareful || changesSizes;
+  const config = await configFor(format, choice, mustPad ? [whole, exact] : [exact, whole]);
+  const isPadded = !isSameSize(config, exact);
+  const endTurn = await takeTurn(isCareful ? 'exclusive' : 'shared');
   let painter: BrowserPainter | undefined;
   const frameUs = 1e6 / format.fps;
-  const pictures: EncodedPicture[] = [];
-  let failure: DOMException | null = null;
+  const pictures: (EncodedPicture & { readonly isKey: boolean })[] = [];
+  let failure: Error | null = null;
   let wake = (): void => undefined;
   let count = 0;
 
+  const fail = (error: Error): void => {
+    failure ??= error;
+    wake();
+  };
   const encoder = new VideoEncoder({
     output(chunk) {
       const data = new Uint8Array(chunk.byteLength);
       chunk.copyTo(data);
-      pictures.push({ index: Math.round(chunk.timestamp / frameUs), data });
+      if (chunk.type === 'key' && !isOfSize(data, config)) {
+        changesSizes = true;
+        return fail(new Error('The encoder changed the size of the picture.'));
+      }
+      pictures.push({
+        index: Math.round(chunk.timestamp / frameUs),
+        data,
+        isKey: chunk.type === 'key',
+      });
     },
-    error(error) {
-      failure = error;
-      wake();
-    },
+    error: fail,
   });
   encoder.addEventListener('dequeue', () => wake());
-  encoder.configure(config);
+  try {
+    encoder.configure(config);
+  } catch (error) {
+    fail(error as Error);
+  }
 
   return {
     async add(sample, layout) {
@@ -113,10 +89,14 @@ export async function openPictureEncoder(
       let frame: VideoFrame | undefined;
       try {
         if (layout && layout.framing !== painter?.framing) {
-          painter = new BrowserPainter(layout.framing, format);
+          painter = new BrowserPainter(layout.framing, format, !isPadded && !mustPad);
         }
         const painted = layout && (await painter!.paint(decoded, layout, timing));
         frame = painted ?? new VideoFrame(decoded, timing);
+        if (isPadded) {
+          const unpadded = frame;
+          frame = await padded(unpadded, config, timing).finally(() => unpadded.close());
+        }
         encoder.encode(frame, { keyFrame: count++ % (KEY_INTERVAL_S * format.fps) === 0 });
         return { isPatched: false };
       } finally {
@@ -127,10 +107,15 @@ export async function openPictureEncoder(
     async finish() {
       if (failure) throw failure;
       await encoder.flush();
-      return pictures;
+      if (failure) throw failure;
+      return pictures.map(({ index, data, isKey }) => ({
+        index,
+        data: isPadded && isKey ? showingOnly(data, exact) : data,
+      }));
     },
     close() {
       if (encoder.state !== 'closed') encoder.close();
+      endTurn();
     },
   };
 }

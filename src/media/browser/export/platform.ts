@@ -1,38 +1,30 @@
 import { registerAacEncoder } from '@mediabunny/aac-encoder';
-import { AudioSample, AudioSampleSource, canEncodeAudio, Quality } from 'mediabunny';
+import { AudioSample, AudioSampleSource, Quality } from 'mediabunny';
 import type { Size } from '../../../core/geometry';
 import type { Control, ExportRequest, ExportResult, SizeRequest } from '../../engine';
 import type { Host } from '../../recording/host';
 import { openPictureEncoder } from './picture-encoder';
 import { estimateSize, makeReel } from '../../export/make-reel';
-import type { Platform, ReelFile, SoundEncoder, SoundFormat } from '../../export/platform';
-import { writing } from '../../export/write-failure';
+import type { Platform, SoundEncoder, SoundFormat } from '../../export/platform';
+import { openOutputFile, type OutputFile } from '../output-file';
+import { checkSound } from './check-sound';
 
 /** Software codecs have threads of their own, hardware allows few sessions, and each holds frames. */
 const MAX_WORKERS = 3;
 /** The WebAssembly encoder moves all that is waiting each time it takes 1,024 samples. */
 const SLICE_SAMPLES = 16 * 1024;
 
-async function openFile(target: FileSystemFileHandle): Promise<ReelFile> {
-  const stream = await writing(() => target.createWritable());
-  return {
-    write: (chunk) => writing(() => stream.write(chunk)),
-    close: () => writing(() => stream.close()),
-    abandon: () => stream.abort(),
-  };
-}
-
-/** Mediabunny measures the delay of the browser's own encoder, and allows for it. */
+/**
+ * Always with our own encoder. Firefox and Linux have none, and Safari's is reported to lose the end
+ * of the sound (https://github.com/Vanilagy/mediabunny/issues/171). Mediabunny allows for its delay.
+ */
 async function openSoundEncoder({
   sampleRate,
   channels,
   bitrate,
 }: SoundFormat): Promise<SoundEncoder> {
-  const quality = new Quality({ bitrate });
-  if (!(await canEncodeAudio('aac', { sampleRate, numberOfChannels: channels, quality }))) {
-    registerAacEncoder();
-  }
-  const source = new AudioSampleSource({ codec: 'aac', quality });
+  registerAacEncoder();
+  const source = new AudioSampleSource({ codec: 'aac', quality: new Quality({ bitrate }) });
   let sent = 0;
   return {
     source,
@@ -72,17 +64,19 @@ const platformOf = (host: Host, open: Platform['openFile']): Platform => ({
   decodePng,
 });
 
-export const exportInBrowser = (
+export async function exportInBrowser(
   host: Host,
-  target: FileSystemFileHandle,
+  target: OutputFile,
   request: ExportRequest,
   control?: Control,
-): Promise<ExportResult> =>
-  makeReel(
+): Promise<ExportResult> {
+  await checkSound(host, request);
+  return makeReel(
     request,
-    platformOf(host, () => openFile(target)),
+    platformOf(host, () => openOutputFile(target)),
     control,
   );
+}
 
 export const estimateInBrowser = (
   host: Host,
