@@ -81,9 +81,9 @@ export default defineConfig(
     },
   },
   {
-    // These index typed arrays in tight loops, within bounds that the loops themselves set.
+    // These index arrays in loops, within bounds that the loops themselves set.
     files: [
-      'src/core/{maths.ts,detection/**}',
+      'src/core/{maths.ts,detection/**,matches/**}',
       'src/media/**',
       'src/sim/**',
       'eval/**',

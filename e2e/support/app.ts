@@ -78,19 +78,27 @@ export class App {
   }
 
   /** Opens a project with the given clips and options, by way of a project file. */
-  async openProjectFile(videos: string[], changes: Partial<Project>): Promise<Project> {
+  async openProjectFile(
+    videos: string[],
+    changes: Partial<Project>,
+    curve: Uint8Array = new Uint8Array(),
+  ): Promise<Project> {
     const project = projectOf(videos, changes);
     const path = join(this.folder, 'seed.volleyreel.json');
-    writeFileSync(path, writeProjectFile({ project, curve: new Uint8Array(), damaged: [] }));
+    writeFileSync(path, writeProjectFile({ project, curve, damaged: [] }));
     await this.choose(this.button('Open a project file'), path);
     return project;
   }
 
   /** From Projects to Review, with the given clips and options and no analysis. */
-  async seed(video: string | string[], changes: Partial<Project>): Promise<Project> {
+  async seed(
+    video: string | string[],
+    changes: Partial<Project>,
+    curve?: Uint8Array,
+  ): Promise<Project> {
     const videos = [video].flat();
     await this.disk.offer(...videos);
-    const project = await this.openProjectFile(videos, changes);
+    const project = await this.openProjectFile(videos, changes, curve);
     await this.button('Choose the video').click();
     await expect(this.heading('Review')).toBeVisible();
     return project;

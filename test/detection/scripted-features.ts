@@ -102,3 +102,10 @@ export function scriptedFeatures(
     whistlesS,
   };
 }
+
+/** Silent recordings from one camera, one after another. */
+export const joinedFeatures = (parts: readonly MatchFeatures[]): MatchFeatures => ({
+  ...parts[0]!,
+  stepCount: parts.reduce((sum, { stepCount }) => sum + stepCount, 0),
+  picture: Buffer.concat(parts.map(({ picture }) => picture)),
+});

@@ -7,7 +7,7 @@ import { ralliesOf } from '../reel/entries';
 import { changeScore } from '../score/edits';
 import { intersect, union, type Span } from '../span';
 import { gameSpan } from '../timeline/range';
-import { isWorthOffering, joinWithNext, proposeMatches } from './propose';
+import { isWorthOffering, joinWithPrevious, proposeMatches } from './propose';
 import { asFirstMatch, asLaterMatch } from './split';
 
 /** Sets of 45 rallies, with a time-out in each and a break of `breakS` after. */
@@ -62,7 +62,7 @@ describe('proposing matches', () => {
   it('joins two matches with the warm-up between them', () => {
     const proposal = proposeMatches(dayOf(1, 2, 2, 2).project);
     const [first, second, third] = proposal.matches;
-    const joined = joinWithNext(proposal, 1);
+    const joined = joinWithPrevious(proposal, third!.startMs);
     expect(joined.matches).toMatchObject([
       first,
       { startMs: second!.startMs, endMs: third!.endMs },

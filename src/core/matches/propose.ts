@@ -113,8 +113,12 @@ export function proposeMatches(project: Project): MatchProposal {
 export const isWorthOffering = ({ matches, warmUps }: MatchProposal): boolean =>
   matches.length > 1 || (matches.length === 1 && warmUps.length > 0);
 
-/** The proposal with a match and the one after it taken as one, as when a long stoppage parted them. */
-export function joinWithNext({ matches, warmUps }: MatchProposal, index: number): MatchProposal {
+/** The proposal with the match that starts at `startMs` and the one before it taken as one, as when a long stoppage parted them. */
+export function joinWithPrevious(
+  { matches, warmUps }: MatchProposal,
+  startMs: number,
+): MatchProposal {
+  const index = matches.findIndex((match) => match.startMs === startMs) - 1;
   const [first, second] = [matches[index], matches[index + 1]];
   if (!first || !second) return { matches, warmUps };
   const rallyCount = first.rallyCount + second.rallyCount;

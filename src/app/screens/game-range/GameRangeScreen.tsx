@@ -1,6 +1,4 @@
-import FastForward from 'lucide-react-native/icons/fast-forward';
-import Rewind from 'lucide-react-native/icons/rewind';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { whyAnalyseAgain } from '../../../core/analysed';
 import { wordIfAny } from '../../../core/messages';
@@ -10,7 +8,7 @@ import { totalLength, type Span } from '../../../core/span';
 import { formatTime } from '../../../core/time';
 import { addIgnored, gameSpan, playableSpans, setGameRange } from '../../../core/timeline/range';
 import { Beside } from '../../components/Beside';
-import { Button, IconButton } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Row';
 import { ProjectScreen } from '../../components/Screen';
@@ -18,13 +16,17 @@ import { Caption, Heading, Text } from '../../components/Text';
 import { UndoRedo } from '../../components/UndoRedo';
 import { analyseProject } from '../../enter-project';
 import { Keys } from '../../keys';
-import { playerKeys, PlayerView, Scrubber, Transport, usePlayer } from '../../player';
+import { playerKeys, PlayerView, usePlayer } from '../../player';
 import { edit, redo, undo, useProject } from '../../state/project';
 import { LINE, makeStyles, SPACE, useLayout } from '../../theme';
+import { Viewport, ZOOM_STEP } from '../../timeline/viewport';
 import { CourtFrame } from './CourtFrame';
 import { CourtPanel } from './CourtPanel';
 import { IgnoredList } from './IgnoredList';
-import { Marks, TrackMarks, type Edge } from './Marks';
+import { Marks, type Edge } from './Marks';
+import { headlineOf, ProposedMatches } from './ProposedMatches';
+import { RangeTimeline } from './RangeTimeline';
+import { useMatchProposal } from './use-match-proposal';
 
 /** Ignoring a section and drawing the court each take over the panel until they are done. */
 type Task =
@@ -33,18 +35,22 @@ type Task =
 const RANGE: Task = { kind: 'range' };
 /** A new ignored section starts out as long as a time-out. */
 const TIME_OUT_MS = 30_000;
-/** About what one point of a phone's scrubber covers in a long match. */
-const LEAP_MS = 10_000;
 
 export function GameRangeScreen(): ReactElement {
   const styles = useStyles();
   const { wide, margin } = useLayout();
   const project = useProject();
   const player = usePlayer(project.sources);
+  const durationMs = durationOf(project.sources);
+  const viewport = useMemo(
+    () => new Viewport(player, { startMs: 0, endMs: durationMs }),
+    [player, durationMs],
+  );
+  useEffect(() => viewport.followPlayhead(), [viewport]);
+  const proposal = useMatchProposal();
   const [task, setTask] = useState<Task>(RANGE);
 
   const game = gameSpan(project);
-  const durationMs = durationOf(project.sources);
   const toAnalyseMs = totalLength(playableSpans(project));
   const unanalysed = wordIfAny(whyAnalyseAgain(project));
   const ignoreFrom = (startMs: number): Span => ({
@@ -84,25 +90,11 @@ export function GameRangeScreen(): ReactElement {
                 onDraw={task.kind === 'court' ? (area) => setTask({ ...task, area }) : undefined}
               />
             </PlayerView>
-            <View style={{ paddingHorizontal: margin }}>
-              <Scrubber player={player} label="Position in the recording">
-                <TrackMarks project={project} draft={task.kind === 'ignore' ? task.span : null} />
-              </Scrubber>
-            </View>
-            <Transport player={player}>
-              <IconButton
-                repeats
-                icon={Rewind}
-                label="Ten seconds back"
-                onPress={() => player.skip(-LEAP_MS)}
-              />
-              <IconButton
-                repeats
-                icon={FastForward}
-                label="Ten seconds on"
-                onPress={() => player.skip(LEAP_MS)}
-              />
-            </Transport>
+            <RangeTimeline
+              viewport={viewport}
+              draft={task.kind === 'ignore' ? task.span : null}
+              matches={proposal?.matches}
+            />
           </>
         }
       >
@@ -114,11 +106,22 @@ export function GameRangeScreen(): ReactElement {
           {task.kind === 'range' && (
             <>
               <View style={styles.group}>
-                <Text colour="textMuted">
-                  Skip the warm-up: go to the first serve and mark the start. Or leave it as it is.
-                </Text>
                 <Marks span={game} onMark={mark} onSeek={(timeMs) => player.seek(timeMs)} />
+                <Caption>
+                  {project.analysed
+                    ? 'Only what lies between the start and the end can reach the reel.'
+                    : 'Mark where the match starts and ends, or just analyse it all. Warm-ups and further matches are pointed out afterwards.'}
+                </Caption>
               </View>
+              {proposal && (
+                <Section title={headlineOf(proposal)}>
+                  <ProposedMatches
+                    proposal={proposal}
+                    kind="outline"
+                    onSeek={(timeMs) => player.seek(timeMs)}
+                  />
+                </Section>
+              )}
               {unanalysed && <Notice tone="warning" message={unanalysed} />}
               <Section title="Ignored sections">
                 <IgnoredList
@@ -189,6 +192,8 @@ export function GameRangeScreen(): ReactElement {
           ...playerKeys(player),
           markIn: () => mark('startMs'),
           markOut: () => mark('endMs'),
+          zoomIn: () => viewport.zoom(ZOOM_STEP),
+          zoomOut: () => viewport.zoom(1 / ZOOM_STEP),
           undo,
           redo,
         }}
@@ -199,14 +204,14 @@ export function GameRangeScreen(): ReactElement {
 
 const useStyles = makeStyles((colours) => ({
   fill: { flex: 1 },
-  underPlayer: { borderTopWidth: LINE.thick, borderColor: colours.text },
-  panel: { gap: SPACE.xl, paddingVertical: SPACE.l },
-  group: { gap: SPACE.m },
+  underPlayer: { borderTopWidth: LINE.thin, borderColor: colours.line },
+  panel: { gap: SPACE.xl, paddingTop: SPACE.xs, paddingBottom: SPACE.l },
+  group: { gap: SPACE.s },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.l,
-    paddingVertical: SPACE.m,
+    paddingVertical: SPACE.s,
     borderTopWidth: LINE.thin,
     borderColor: colours.line,
   },

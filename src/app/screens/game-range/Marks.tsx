@@ -10,7 +10,7 @@ import { playableSpans } from '../../../core/timeline/range';
 import { Button } from '../../components/Button';
 import { Pressable } from '../../components/Pressable';
 import { Text } from '../../components/Text';
-import { LINE, makeStyles, SPACE, TARGET } from '../../theme';
+import { LINE, makeStyles, SPACE, TARGET, useLayout } from '../../theme';
 
 export type Edge = keyof Span;
 
@@ -28,6 +28,7 @@ const EDGES = [
 /** The two ends of a span, each with the button that moves it to the playhead. */
 export function Marks({ span, onMark, onSeek }: Props): ReactElement {
   const styles = useStyles();
+  const { short } = useLayout();
   return (
     <View style={styles.ends}>
       {EDGES.map(({ edge, name, icon }) => (
@@ -38,9 +39,13 @@ export function Marks({ span, onMark, onSeek }: Props): ReactElement {
             onPress={() => onSeek(span[edge])}
             style={({ pressed }) => [styles.time, pressed && styles.pressed]}
           >
-            <Text variant="title">{formatTime(span[edge])}</Text>
+            <Text variant="heading">{formatTime(span[edge])}</Text>
           </Pressable>
-          <Button icon={icon} label={`Mark ${name}`} onPress={() => onMark(edge)} />
+          <Button
+            icon={short ? undefined : icon}
+            label={`Mark ${name}`}
+            onPress={() => onMark(edge)}
+          />
         </View>
       ))}
     </View>

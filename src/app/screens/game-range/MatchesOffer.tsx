@@ -39,7 +39,7 @@ function Offer({ onSeek }: Props): ReactElement | null {
       <IconButton icon={X} label="Keep it as one match" onPress={decline} />
       {isOpen && (
         <Dialog side title={headlineOf(proposal)} onClose={close}>
-          <ProposedMatches proposal={proposal} onSeek={onSeek} onAccepted={close} />
+          <ProposedMatches proposal={proposal} kind="primary" onSeek={onSeek} onAccepted={close} />
         </Dialog>
       )}
     </View>

@@ -3,7 +3,7 @@ import { Fragment, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { countOf } from '../../../core/format';
 import {
-  joinWithNext,
+  joinWithPrevious,
   type MatchProposal,
   type ProposedMatch,
 } from '../../../core/matches/propose';
@@ -22,6 +22,8 @@ interface Props {
   readonly proposal: MatchProposal;
   /** Shows a moment of the recording, so that the user can check it. */
   readonly onSeek: (timeMs: number) => void;
+  /** Of its button. A screen has only one that is `primary`. */
+  readonly kind: 'primary' | 'outline';
   readonly onAccepted?: () => void;
 }
 
@@ -34,11 +36,12 @@ export const headlineOf = ({ matches }: MatchProposal): string =>
   matches.length > 1 ? `This looks like ${matches.length} matches` : 'This includes a warm-up';
 
 /** The matches and warm-ups of a recording, in order, and the one button that accepts them. */
-export function ProposedMatches({ proposal, onSeek, onAccepted }: Props): ReactElement {
+export function ProposedMatches({ proposal, onSeek, kind, onAccepted }: Props): ReactElement {
   const styles = useStyles();
   const { busy, run } = useAction();
+  // Each join is held by where its later match starts, so a changed proposal never takes the wrong one.
   const [joins, setJoins] = useState<readonly number[]>([]);
-  const shown = joins.reduce(joinWithNext, proposal);
+  const shown = joins.reduce(joinWithPrevious, proposal);
   const { matches, warmUps } = shown;
   const stretches: (Span | ProposedMatch)[] = [...matches, ...warmUps].sort(byStart);
 
@@ -60,7 +63,7 @@ export function ProposedMatches({ proposal, onSeek, onAccepted }: Props): ReactE
                   icon={Merge}
                   label={`This is still match ${index}`}
                   style={styles.join}
-                  onPress={() => setJoins([...joins, index - 1])}
+                  onPress={() => setJoins([...joins, stretch.startMs])}
                 />
               )}
             </Fragment>
@@ -69,7 +72,7 @@ export function ProposedMatches({ proposal, onSeek, onAccepted }: Props): ReactE
       </View>
       {joins.length > 0 && <Button label="Separate them again" onPress={() => setJoins([])} />}
       <Button
-        kind="primary"
+        kind={kind}
         label={matches.length > 1 ? `Make ${matches.length} projects` : 'Keep only the match'}
         busy={busy}
         onPress={() => run(() => acceptMatches(shown).then(onAccepted))}

@@ -7,6 +7,7 @@ import { rallyNumbers } from '../../../core/reel/entries';
 import { hasScore, pointsByClip, scoreOf } from '../../../core/score/score';
 import { Text } from '../../components/Text';
 import { useIsAnalysing } from '../../state/analysis-progress';
+import { useSettledProject } from '../../state/settled-project';
 import { SPACE } from '../../theme';
 import { MoreComing } from './AnalysisNotes';
 import { rowHeightAt, type RowData } from './ClipRow';
@@ -15,7 +16,7 @@ import type { ClipView } from './order';
 import { pointTextOf } from './row-text';
 import { RowPlace } from './RowPlace';
 import { useSelectionInView } from './use-selection-in-view';
-import { useListing, useSession, useSettledProject } from './use-session';
+import { useListing, useSession } from './use-session';
 
 const NOTHING_IN: Record<ClipView, string> = {
   all: 'No rallies yet.',

@@ -10,10 +10,11 @@ import { Caption, Text } from '../../components/Text';
 import { Tool } from '../../components/Tool';
 import { ActiveFilter, FilterPanel, FilterPill } from '../../filter';
 import { clipCountOf, cutFor, useProject } from '../../state/project';
+import { useSettledProject } from '../../state/settled-project';
 import { SPACE, TARGET } from '../../theme';
 import { clipsInGame } from './listing';
 import { clipsIn, type ClipView } from './order';
-import { useListing, useSession, useSessionState, useSettledProject } from './use-session';
+import { useListing, useSession, useSessionState } from './use-session';
 
 const VIEW_NAMES: Record<ClipView, string> = {
   all: 'All',

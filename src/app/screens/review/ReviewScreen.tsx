@@ -7,6 +7,7 @@ import { useRoutes, type Navigation } from '../../routes';
 import { useProject } from '../../state/project';
 import { NoteDialog } from '../../tags';
 import { makeStyles } from '../../theme';
+import { ZOOM_STEP } from '../../timeline/viewport';
 import { ShareRally } from '../export/ShareRally';
 import * as edits from './edits';
 import { Header, More } from './Header';
@@ -14,7 +15,6 @@ import { useReviewLayout } from './layout';
 import { Session } from './session';
 import { Side } from './Side';
 import { Stage } from './Stage';
-import { ZOOM_STEP } from './timeline/Overview';
 import { markEdge } from './trims';
 import { SessionContext, useSession, useSessionState } from './use-session';
 
@@ -67,8 +67,8 @@ const keysOf = (session: Session, navigation: Navigation): KeyActions => ({
   next: () => session.step(1),
   replay: () => session.replay(),
   watch: () => navigation.navigate('Watch', { clipId: session.selected?.id }),
-  zoomIn: () => session.zoom(ZOOM_STEP),
-  zoomOut: () => session.zoom(1 / ZOOM_STEP),
+  zoomIn: () => session.viewport.zoom(ZOOM_STEP),
+  zoomOut: () => session.viewport.zoom(1 / ZOOM_STEP),
   confirm: () => edits.confirm(session, () => navigation.navigate('Preview')),
   markIn: () => markEdge(session, 'start'),
   markOut: () => markEdge(session, 'end'),

@@ -9,8 +9,8 @@ import { SPACE } from '../../theme';
 import { Dock } from './Dock';
 import { addAtPlayhead } from './edits';
 import type { ReviewLayout } from './layout';
-import { Overview } from './timeline/Overview';
-import { Strip } from './timeline/Strip';
+import { ClipOverview } from './timeline/ClipOverview';
+import { ClipStrip } from './timeline/ClipStrip';
 import { useHasNoClips, useSession, useSessionState } from './use-session';
 
 /** The picture and what moves it. A phone shows the finer controls only under Edit. */
@@ -35,7 +35,7 @@ function PhoneControls({ cramped }: ReviewLayout): ReactElement {
     return (
       <View style={styles.row}>
         <PlayButton player={player} />
-        <Overview zooms={false} />
+        <ClipOverview zooms={false} />
         <Watch />
       </View>
     );
@@ -45,10 +45,10 @@ function PhoneControls({ cramped }: ReviewLayout): ReactElement {
       <Transport player={player}>
         <AddRally />
       </Transport>
-      <Strip roomy={false} />
+      <ClipStrip roomy={false} />
       {!cramped && (
         <View style={styles.row}>
-          <Overview zooms />
+          <ClipOverview zooms />
         </View>
       )}
     </>
@@ -63,10 +63,10 @@ function LaptopControls({ cramped }: ReviewLayout): ReactElement {
         <View style={styles.transport}>
           <Transport player={player} />
         </View>
-        <Overview zooms />
+        <ClipOverview zooms />
         <Watch />
       </View>
-      <Strip roomy={!cramped} />
+      <ClipStrip roomy={!cramped} />
       <View style={styles.dock}>
         <Dock roomy>
           <AddRally style={styles.wideTool} />

@@ -224,7 +224,7 @@ describe('the tools', () => {
     const session = review(projectWith([10, 20], [100, 110]));
     session.player.seek(112_000);
     session.togglePanel('edit');
-    const { window } = session.store.getState();
+    const { window } = session.viewport;
     expect([98_000, 113_000].map((edgeMs) => contains(window, edgeMs))).toEqual([true, true]);
   });
 

@@ -1,18 +1,18 @@
 import { createStore, type StoreApi } from 'zustand';
 import { isFiltering, NO_FILTER } from '../../../core/filter';
 import type { Clip } from '../../../core/project';
-import { durationOf } from '../../../core/source';
 import { contains, union, type Span } from '../../../core/span';
 import { isPossible, needsReview } from '../../../core/timeline/clip';
 import type { Player } from '../../player';
 import { setFilter, useFilter } from '../../state/filter';
 import { currentProject, useOpenProject } from '../../state/project';
 import { useSettings } from '../../state/settings';
+import { Viewport } from '../../timeline/viewport';
+import { framing } from '../../timeline/window';
 import { onWatchLeft } from '../watch/left-at';
 import { selectionAt, shownSpan } from './clips';
 import { clipsInGame, filtered, listedClips, orderOf, playlistOf, type Listing } from './listing';
 import { isIn, nextToCheck, type ClipView } from './order';
-import { fitted, framing, revealing, zoomed } from './timeline/window';
 
 export type Panel = 'filter' | 'tags' | 'edit' | 'padding';
 
@@ -25,8 +25,6 @@ export interface SessionState extends Pick<Listing, 'view' | 'order'> {
   readonly panel: Panel | null;
   /** Held here, since turning the phone rebuilds the buttons that open them. */
   readonly dialog: { kind: 'more' } | { kind: 'share' | 'note'; clipId: string } | null;
-  /** The span of the match that the timeline shows. */
-  readonly window: Span;
 }
 
 /** The picture follows a new filter this much later, so that the list has the frames until then. */
@@ -37,11 +35,10 @@ export const currentThreshold = (): number => useSettings.getState().confidenceT
 /** Where the user is in a review. None of it is stored, and none of it can be undone. */
 export class Session {
   readonly store: StoreApi<SessionState>;
-  private readonly durationMs: number;
+  readonly viewport: Viewport;
   private playlistKey = '';
 
   constructor(readonly player: Player) {
-    this.durationMs = durationOf(player.sources);
     const project = currentProject();
     const { filter } = useFilter.getState();
     const among = filtered(project, filter, null);
@@ -60,8 +57,9 @@ export class Session {
       order: orderOf(view, project, currentThreshold()),
       panel: null,
       dialog: null,
-      window: span ? framing(span, this.durationMs) : game,
     }));
+    this.viewport = new Viewport(player, game);
+    if (span) this.frame(span);
     player.seek((span ?? game).startMs);
   }
 
@@ -82,11 +80,9 @@ export class Session {
     const isOurs = (): boolean => useOpenProject.getState().project?.id === id;
     let settling: ReturnType<typeof setTimeout> | undefined;
     const stops = [
-      this.player.store.subscribe(({ timeMs, playing }, before) => {
-        if (timeMs === before.timeMs || !isOurs()) return;
-        const { window } = this.store.getState();
-        if (!contains(window, timeMs)) this.show(revealing(window, timeMs, playing));
-        this.selectAt(timeMs);
+      this.viewport.followPlayhead(),
+      this.player.store.subscribe(({ timeMs }, before) => {
+        if (timeMs !== before.timeMs && isOurs()) this.selectAt(timeMs);
       }),
       useOpenProject.subscribe(({ project, beforeDrag }, before) => {
         if (!project || !isOurs() || beforeDrag) return;
@@ -124,8 +120,8 @@ export class Session {
     this.store.setState(({ openings }) => ({
       selectedId: clip.id,
       openings: openings + 1,
-      window: framing(span, this.durationMs),
     }));
+    this.frame(span);
     if (then === 'hold') return this.player.playSpan(span);
     if (then === 'pause') this.player.pause();
     this.player.seek(span.startMs);
@@ -173,7 +169,7 @@ export class Session {
     const span = shownSpan(currentProject(), this.selected);
     if (playing && timeMs < span.endMs) this.player.playSpan({ ...span, startMs: timeMs });
     // Playing on may have left one of its handles out of sight.
-    if (panel === 'edit' && contains(span, timeMs)) this.show(framing(span, this.durationMs));
+    if (panel === 'edit' && contains(span, timeMs)) this.frame(span);
   }
 
   showDialog(dialog: SessionState['dialog']): void {
@@ -181,18 +177,8 @@ export class Session {
     this.store.setState({ dialog });
   }
 
-  show(window: Span): void {
-    this.store.setState({ window: fitted(window, this.durationMs) });
-  }
-
-  pan(byMs: number): void {
-    const { startMs, endMs } = this.store.getState().window;
-    this.show({ startMs: startMs + byMs, endMs: endMs + byMs });
-  }
-
-  /** A factor above 1 zooms in. The moment at `aboutMs` stays where it is on the screen. */
-  zoom(factor: number, aboutMs = this.player.timeMs): void {
-    this.show(zoomed(this.store.getState().window, factor, aboutMs, this.durationMs));
+  private frame(span: Span): void {
+    this.viewport.show(framing(span, this.viewport.durationMs));
   }
 
   private get isWorkingOnClip(): boolean {

@@ -1,9 +1,10 @@
 import { createContext, useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
-import type { Clip, Project } from '../../../core/project';
+import type { Clip } from '../../../core/project';
 import { useFilter } from '../../state/filter';
-import { useOpenProject, useProject } from '../../state/project';
+import { useProject } from '../../state/project';
 import { useSettings } from '../../state/settings';
+import { useSettledProject } from '../../state/settled-project';
 import { clipsInGame, type Listing } from './listing';
 import type { Session, SessionState } from './session';
 
@@ -22,10 +23,6 @@ export function useSelectedClip(): Clip | undefined {
   const selectedId = useSessionState((state) => state.selectedId);
   return useProject(({ clips }) => clips.find(({ id }) => id === selectedId));
 }
-
-/** The project as it stood before the drag in progress, for what need not follow every move. */
-export const useSettledProject = (): Project =>
-  useProject((project) => useOpenProject.getState().beforeDrag ?? project);
 
 const useSettledClips = (): readonly Clip[] => useSettledProject().clips;
 

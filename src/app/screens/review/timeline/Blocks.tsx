@@ -18,9 +18,9 @@ import { useColours } from '../../../theme';
 import { ClipMark, MARK_SIZE } from '../ClipMark';
 import { shownSpan, stateOf, type ClipState } from '../clips';
 import { useThreshold } from '../use-session';
-import type { Lanes } from './Backdrop';
-import { blocksPath, hatchPath, type Lane } from './paths';
-import { xOf, type Scale } from './window';
+import type { Lanes } from '../../../timeline/Backdrop';
+import { blocksPath, hatchPath, type Lane } from '../../../timeline/paths';
+import { xOf, type Scale } from '../../../timeline/window';
 
 /** How far a flagged clip stands above the others, so that its shape tells it apart at any zoom. */
 const FLAG_RISE = 5;

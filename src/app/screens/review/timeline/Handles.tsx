@@ -16,8 +16,8 @@ import {
   useSettledSelection,
 } from '../use-session';
 import { dragEdge, dropEdge } from '../trims';
-import { Finger } from './finger';
-import { xOf, type Scale } from './window';
+import { Finger } from '../../../timeline/finger';
+import { xOf, type Scale } from '../../../timeline/window';
 
 const GRIP = 14;
 /** Most of a handle's target lies outside the clip, which leaves the inside for scrubbing. */
@@ -75,7 +75,7 @@ function Handle({ edge, x, travel, scale, height }: HandleProps): ReactElement {
   const fingerX = useSharedValue<number | null>(null);
 
   const { finger, move, drop } = useMemo(() => {
-    const finger = new Finger(session, width, (timeMs) => dragEdge(session, edge, timeMs));
+    const finger = new Finger(session.viewport, width, (timeMs) => dragEdge(session, edge, timeMs));
     const drop = (): void => {
       finger.lift();
       void dropEdge(session, edge).then(() => fingerX.set(null));

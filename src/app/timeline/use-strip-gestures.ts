@@ -7,28 +7,28 @@ import {
   useTapGesture,
   type ComposedGesture,
 } from 'react-native-gesture-handler';
-import { lengthOf } from '../../../../core/span';
-import { listenForWheel } from '../../../platform/wheel';
-import { currentProject } from '../../../state/project';
-import { clipAt } from '../clips';
-import type { Session } from '../session';
-import { useSession } from '../use-session';
+import { lengthOf } from '../../core/span';
+import { listenForWheel } from '../platform/wheel';
 import { Finger } from './finger';
+import type { Viewport } from './viewport';
 import { timeAt } from './window';
 
-const timeUnder = (session: Session, width: number, x: number): number =>
-  timeAt({ window: session.store.getState().window, width }, x);
+const timeUnder = (viewport: Viewport, width: number, x: number): number =>
+  timeAt({ window: viewport.window, width }, x);
 
-const panBy = (session: Session, width: number, points: number): void =>
-  session.pan((points * lengthOf(session.store.getState().window)) / width);
+const panBy = (viewport: Viewport, width: number, points: number): void =>
+  viewport.pan((points * lengthOf(viewport.window)) / width);
 
 /** A tap moves the playhead, a drag scrubs, and two fingers zoom and slide the window. */
-export function useStripGestures(width: number): ComposedGesture {
-  const session = useSession();
-  const { player } = session;
+export function useStripGestures(
+  viewport: Viewport,
+  width: number,
+  onTap?: (timeMs: number) => void,
+): ComposedGesture {
+  const { player } = viewport;
   const finger = useMemo(
-    () => new Finger(session, width, (timeMs) => player.scrub(timeMs)),
-    [session, player, width],
+    () => new Finger(viewport, width, (timeMs) => player.scrub(timeMs)),
+    [viewport, player, width],
   );
   useEffect(() => () => finger.lift(), [finger]);
   const focusX = useRef(0);
@@ -48,9 +48,8 @@ export function useStripGestures(width: number): ComposedGesture {
     disableReanimated: true,
     maxDistance: 6,
     onActivate: ({ x }) => {
-      const timeMs = timeUnder(session, width, x);
-      const clip = clipAt(currentProject(), timeMs);
-      if (clip) session.store.setState({ selectedId: clip.id });
+      const timeMs = timeUnder(viewport, width, x);
+      onTap?.(timeMs);
       player.seek(timeMs);
     },
   });
@@ -58,8 +57,8 @@ export function useStripGestures(width: number): ComposedGesture {
     disableReanimated: true,
     onActivate: ({ focalX }) => (focusX.current = focalX),
     onUpdate: ({ focalX, scaleChange }) => {
-      panBy(session, width, focusX.current - focalX);
-      session.zoom(scaleChange, timeUnder(session, width, focalX));
+      panBy(viewport, width, focusX.current - focalX);
+      viewport.zoom(scaleChange, timeUnder(viewport, width, focalX));
       focusX.current = focalX;
     },
   });
@@ -67,13 +66,16 @@ export function useStripGestures(width: number): ComposedGesture {
 }
 
 /** The wheel zooms about the pointer, and slides the window when turned sideways. */
-export function useWheel(strip: RefObject<HostInstance | null>, width: number): void {
-  const session = useSession();
+export function useWheel(
+  viewport: Viewport,
+  strip: RefObject<HostInstance | null>,
+  width: number,
+): void {
   useEffect(() => {
     if (!strip.current) return;
     return listenForWheel?.(strip.current, ({ x, zoom, slide }) => {
-      if (slide) panBy(session, width, slide);
-      else session.zoom(zoom, timeUnder(session, width, x));
+      if (slide) panBy(viewport, width, slide);
+      else viewport.zoom(zoom, timeUnder(viewport, width, x));
     });
-  }, [session, strip, width]);
+  }, [viewport, strip, width]);
 }

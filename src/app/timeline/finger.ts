@@ -1,6 +1,6 @@
-import { clamp } from '../../../../core/maths';
-import { lengthOf } from '../../../../core/span';
-import type { Session } from '../session';
+import { clamp } from '../../core/maths';
+import { lengthOf } from '../../core/span';
+import type { Viewport } from './viewport';
 import { timeAt } from './window';
 
 /** A finger this close to an end of the strip pushes the window along. */
@@ -18,7 +18,7 @@ export class Finger {
   private lastAt = 0;
 
   constructor(
-    private readonly session: Session,
+    private readonly viewport: Viewport,
     private readonly width: number,
     private readonly onTime: (timeMs: number) => void,
   ) {}
@@ -42,14 +42,14 @@ export class Finger {
     const now = performance.now();
     const depth = Math.min(0, this.x - EDGE) + Math.max(0, this.x - (this.width - EDGE));
     const windows = ((depth / EDGE) * WINDOWS_A_SECOND * (now - this.lastAt)) / 1000;
-    if (depth) this.session.pan(windows * lengthOf(this.session.store.getState().window));
+    if (depth) this.viewport.pan(windows * lengthOf(this.viewport.window));
     this.lastAt = now;
     this.frame = requestAnimationFrame(this.tick);
     this.report();
   };
 
   private report(): void {
-    const { window } = this.session.store.getState();
+    const { window } = this.viewport;
     const timeMs = Math.ceil(timeAt({ window, width: this.width }, this.x));
     if (timeMs !== this.reportedMs) this.onTime(timeMs);
     this.reportedMs = timeMs;

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import type { Sources } from '../../../../core/source';
-import { lengthOf } from '../../../../core/span';
-import { useStill } from '../../../use-still';
+import type { Sources } from '../../core/source';
+import { lengthOf } from '../../core/span';
+import { useStill } from '../use-still';
 import { gridOf, xOf, type Scale } from './window';
 
 interface Props {

@@ -1,38 +1,37 @@
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type HostInstance } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { formatTime } from '../../../../core/time';
-import { usePlayhead } from '../../../player';
-import { LINE, makeStyles } from '../../../theme';
-import { MARK_SIZE } from '../ClipMark';
-import { useSession, useSessionState } from '../use-session';
+import { formatTime } from '../../core/time';
+import { usePlayhead, type Player } from '../player';
+import { LINE, makeStyles } from '../theme';
 import { Curve, Unused, type Lanes } from './Backdrop';
-import { Blocks } from './Blocks';
 import { Filmstrip } from './Filmstrip';
-import { Handles } from './Handles';
 import { useStripGestures, useWheel } from './use-strip-gestures';
+import { useWindow, type Viewport } from './viewport';
 import { xOf, type Scale } from './window';
 
-const lanesOf = (film: number, curve: number): Lanes => ({
-  film: { top: 0, height: film },
-  clips: { top: film, height: MARK_SIZE },
-  curve: { top: film + MARK_SIZE + LINE.thick, height: curve - LINE.thick },
-  height: film + MARK_SIZE + curve,
-});
-const LANES = { compact: lanesOf(36, 24), roomy: lanesOf(56, 40) };
+interface Props {
+  readonly viewport: Viewport;
+  readonly lanes: Lanes;
+  /** Called before the playhead moves to the tapped moment. */
+  readonly onTap?: (timeMs: number) => void;
+  /** Drawn on the pictures and the curve. */
+  readonly marks: (scale: Scale) => ReactNode;
+  /** Drawn on top, where they can be touched. */
+  readonly handles?: (scale: Scale) => ReactNode;
+}
 
-/** The zoomed part of the timeline: pictures, clips and the rally score, one above the other. */
-export function Strip({ roomy }: { readonly roomy: boolean }): ReactElement {
+/** The zoomed part of the timeline: pictures, marks and the rally score, one above the other. */
+export function Strip({ viewport, lanes, onTap, marks, handles }: Props): ReactElement {
   const styles = useStyles();
-  const { player } = useSession();
-  const lanes = LANES[roomy ? 'roomy' : 'compact'];
+  const { player } = viewport;
   const [width, setWidth] = useState(0);
-  const window = useSessionState((state) => state.window);
+  const window = useWindow(viewport);
   const scale = useMemo(() => ({ window, width }), [window, width]);
   const strip = useRef<HostInstance>(null);
-  const gestures = useStripGestures(width);
-  useWheel(strip, width);
+  const gestures = useStripGestures(viewport, width, onTap);
+  useWheel(viewport, strip, width);
 
   return (
     <View
@@ -48,22 +47,28 @@ export function Strip({ roomy }: { readonly roomy: boolean }): ReactElement {
           <View style={[styles.film, { height: lanes.film.height }]} />
           <Filmstrip sources={player.sources} scale={scale} height={lanes.film.height} />
           <Curve scale={scale} lanes={lanes} />
-          <Blocks scale={scale} lanes={lanes} />
+          {marks(scale)}
           <Unused scale={scale} lanes={lanes} />
           <GestureDetector gesture={gestures}>
             <View collapsable={false} style={styles.surface} />
           </GestureDetector>
-          <Handles scale={scale} height={lanes.curve.top - LINE.thick} />
-          <Playhead scale={scale} />
+          {handles?.(scale)}
+          <Playhead player={player} scale={scale} />
         </>
       )}
     </View>
   );
 }
 
-function Playhead({ scale }: { readonly scale: Scale }): ReactElement {
+function Playhead({
+  player,
+  scale,
+}: {
+  readonly player: Player;
+  readonly scale: Scale;
+}): ReactElement {
   const styles = useStyles();
-  const playhead = usePlayhead(useSession().player);
+  const playhead = usePlayhead(player);
   const placed = useAnimatedStyle(() => ({
     transform: [{ translateX: xOf(scale, playhead.get()) }],
   }));

@@ -1,6 +1,6 @@
-import { STEP_MS } from '../../../../core/detection/types';
-import { clamp } from '../../../../core/maths';
-import { overlaps, type Span } from '../../../../core/span';
+import { STEP_MS } from '../../core/detection/types';
+import { clamp } from '../../core/maths';
+import { overlaps, type Span } from '../../core/span';
 import { timeAt, xOf, type Scale } from './window';
 
 // However many clips are in view, each kind of thing on the timeline is one SVG path.

@@ -1,15 +1,15 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { unanalysedSpans } from '../../../../core/analysed';
-import { durationOf } from '../../../../core/source';
-import { intersect, lengthOf, subtract, type Span } from '../../../../core/span';
-import { formatTime } from '../../../../core/time';
-import { Text } from '../../../components/Text';
-import { useIsAnalysing } from '../../../state/analysis-progress';
-import { useAnalysis, useProject } from '../../../state/project';
-import { makeStyles, SPACE, useColours } from '../../../theme';
-import { useSettledProject } from '../use-session';
+import { unanalysedSpans } from '../../core/analysed';
+import { durationOf } from '../../core/source';
+import { intersect, lengthOf, subtract, type Span } from '../../core/span';
+import { formatTime } from '../../core/time';
+import { Text } from '../components/Text';
+import { useIsAnalysing } from '../state/analysis-progress';
+import { useAnalysis, useProject } from '../state/project';
+import { useSettledProject } from '../state/settled-project';
+import { LINE, makeStyles, SPACE, useColours } from '../theme';
 import { blocksPath, curvePath, hatchPath, type Lane } from './paths';
 import { gridOf, xOf, type Scale } from './window';
 
@@ -19,6 +19,14 @@ export interface Lanes {
   readonly curve: Lane;
   readonly height: number;
 }
+
+/** From the height of each. */
+export const lanesOf = (film: number, clips: number, curve: number): Lanes => ({
+  film: { top: 0, height: film },
+  clips: { top: film, height: clips },
+  curve: { top: film + clips + LINE.thick, height: curve - LINE.thick },
+  height: film + clips + curve,
+});
 
 interface Props {
   readonly scale: Scale;
@@ -68,8 +76,10 @@ export const Unused = memo(function Unused({ scale, lanes }: Props): ReactElemen
   const endMs = useProject((project) => project.gameEndMs);
   const whole = { startMs: 0, endMs: useProject(({ sources }) => durationOf(sources)) };
   const outside = subtract(whole, [{ startMs, endMs }]);
-  const unanalysed = unanalysedSpans(useSettledProject());
+  const project = useSettledProject();
   const isAnalysing = useIsAnalysing();
+  // Before the first analysis it would be the whole recording, which goes without saying.
+  const unanalysed = project.analysed || isAnalysing ? unanalysedSpans(project) : [];
   const everything = { top: 0, height: lanes.height };
 
   const labels = (label: string, spans: readonly Span[]): ReactElement[] =>

@@ -1,5 +1,5 @@
-import { clamp } from '../../../../core/maths';
-import { lengthOf, type Span } from '../../../../core/span';
+import { clamp } from '../../core/maths';
+import { lengthOf, type Span } from '../../core/span';
 
 // The window is the span of the match that the timeline shows.
 
