@@ -45,7 +45,7 @@ test('a simulated recording of three matches with warm-ups becomes three project
 
   await again.project('match 2').click();
   await again.button('More').click();
-  await again.button(/^Game range/).click();
+  await again.button(/^Change the game range/).click();
   await expect(again.button(/^Go to the start, 9:[23]\d$/)).toBeVisible();
   await expect(again.page.getByRole('img', { name: 'Timeline from 0:00 to 21:00' })).toBeVisible();
   await again.button(/^Go to the start/).click();

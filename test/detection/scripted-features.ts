@@ -2,15 +2,9 @@ import { GRAPHS } from '../../src/core/detection/features/graphs';
 import { GRID_CELLS, GRID_COLUMNS, GRID_ROWS } from '../../src/core/detection/features/rows';
 import { STEP_MS, type MatchFeatures } from '../../src/core/detection/types';
 import { clamp } from '../../src/core/maths';
-import {
-  createScenario,
-  ballsInPicture,
-  peopleInPicture,
-  simulateMatch,
-  type Scenario,
-  type SimulatedMatch,
-  type Truth,
-} from '../../src/sim';
+import { simulateMatch, type SimulatedMatch, type Truth } from '../../src/sim/match';
+import { createScenario, type Scenario } from '../../src/sim/scenario';
+import { ballsInPicture, peopleInPicture } from '../../src/sim/scene';
 
 const CANDIDATE_BYTES = 10;
 const CAMERA_AT = GRAPHS.picture.rowBytes - 6;

@@ -11,17 +11,12 @@ import { isPossible, needsReview } from '../../../core/timeline/clip';
 import { Button } from '../../components/Button';
 import { Tool } from '../../components/Tool';
 import { useRoutes } from '../../routes';
+import { useSettledProject } from '../../state/settled-project';
 import { SPACE } from '../../theme';
 import { confirm, openForSelected, toggleRemoved, toggleStar } from './edits';
 import { clipsInGame, filtered } from './listing';
 import { nextToCheck } from './order';
-import {
-  useListing,
-  useSession,
-  useSessionState,
-  useSettledProject,
-  useSettledSelection,
-} from './use-session';
+import { useListing, useSession, useSessionState, useSettledSelection } from './use-session';
 
 interface Props {
   /** The main button has room to say where it leads. */

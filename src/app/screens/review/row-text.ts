@@ -21,10 +21,16 @@ export function titleOf(clip: Clip, number: number | undefined): string {
   return isPossible(clip) ? FLAG_NAMES.possibleRally : 'Removed';
 }
 
+/** Below this, the finder's figure is too rough to be worth a number. */
+const UNLIKELY_PERCENT = 10;
+
 /** Why a clip is in doubt or out of the reel. Nothing, for most. */
 export function warningOf(project: Project, clip: Clip, threshold: number): string {
   if (!clip.kept && clip.reviewed) return 'Not a rally';
-  if (isPossible(clip)) return `${Math.round(100 * confidenceOf(clip))}% likely`;
+  if (isPossible(clip)) {
+    const percent = Math.round(100 * confidenceOf(clip));
+    return percent < UNLIKELY_PERCENT ? 'Unlikely' : `${percent}% likely`;
+  }
   // The first flag is the most telling, and the others add nothing that the user could act on.
   const [flag] = clip.reviewed ? [] : flagsOf(clip, threshold);
   const parts = [flag && FLAG_NAMES[flag], !isInReel(project, clip) && 'Not in the reel'];

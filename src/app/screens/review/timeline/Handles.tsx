@@ -7,14 +7,10 @@ import { clamp } from '../../../../core/maths';
 import type { Span } from '../../../../core/span';
 import { MIN_CLIP_MS } from '../../../../core/timeline/clip';
 import { useProject } from '../../../state/project';
+import { useSettledProject } from '../../../state/settled-project';
 import { LINE, makeStyles, TARGET } from '../../../theme';
 import { shownSpan, type Edge } from '../clips';
-import {
-  useSelectedClip,
-  useSession,
-  useSettledProject,
-  useSettledSelection,
-} from '../use-session';
+import { useSelectedClip, useSession, useSettledSelection } from '../use-session';
 import { dragEdge, dropEdge } from '../trims';
 import { Finger } from '../../../timeline/finger';
 import { xOf, type Scale } from '../../../timeline/window';
