@@ -7,10 +7,18 @@ import { crashMessage } from './crash-message';
 import { INTERRUPTED, STOP_SIGNALS, type ScreenEvent, type WorkEvent } from './events';
 import { show } from './screen';
 
+/**
+ * Left to itself, glibc keeps large blocks that have been freed. An export frees encoders' frames and
+ * files' indexes all the time, and would hold up to 300 MB more. Other systems ignore this.
+ */
+const EXPORT_MEMORY = ['cut', 'export'].includes(process.argv[2] ?? '')
+  ? { MALLOC_MMAP_THRESHOLD_: String(2 ** 20) }
+  : {};
+
 /** Runs the program in `script` with this process's arguments, and returns its exit status. */
 export async function supervise(script: URL, crashed: readonly string[] = []): Promise<number> {
   const child = fork(script, process.argv.slice(2), {
-    env: { ...process.env, VOLLEYREEL_SUPERVISED: JSON.stringify(crashed) },
+    env: { ...EXPORT_MEMORY, ...process.env, VOLLEYREEL_SUPERVISED: JSON.stringify(crashed) },
     // Its standard error holds only what libraries print as they crash.
     stdio: ['inherit', 'inherit', process.env.VOLLEYREEL_DEBUG ? 'inherit' : 'ignore', 'ipc'],
   });
