@@ -1,9 +1,12 @@
 import expo from 'eslint-config-expo/flat.js';
+import lingui from 'eslint-plugin-lingui';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import { configs, parser, plugin } from 'typescript-eslint';
 
 const TESTS = ['**/*.{test,spec,phone}.{ts,tsx}', 'test/**', 'e2e/**'];
 const SCREEN_PACKAGES = ['react', 'react-*', '@react-*', 'expo', 'expo-*', 'zustand'];
+
+const TRANSLATION = "CallExpression[callee.object.name='i18n'][callee.property.name='t']";
 
 /** The layers of `src/` that each layer may import, beside itself. */
 const MAY_IMPORT = {
@@ -76,6 +79,51 @@ export default defineConfig(
           name: 'react-native',
           importNames: ['Pressable'],
           message: 'Use components/Pressable, which makes a double tap act once.',
+        },
+      ],
+    },
+  },
+  {
+    // All that a user of the app can read.
+    files: ['src/app/**', 'src/core/messages/**', 'src/core/reel/**'],
+    // These hold the names of routes, and nothing that is shown.
+    ignores: [...TESTS, 'src/app/{Navigator.tsx,routes.ts}'],
+    plugins: { lingui },
+    rules: {
+      'lingui/no-unlocalized-strings': [
+        'error',
+        {
+          // Ids, constants and CamelCase names, and the app's own.
+          ignore: [
+            '^[a-z#.][\\w#.:/-]*$',
+            '^[A-Z0-9_-]+$',
+            '^[A-Z][a-z]+[A-Z]\\w*$',
+            // Data: SVG paths, colours, selectors, addresses, and sizes such as 720p.
+            '^(M[\\d\\s]|rgba|\\[|data:|\\d+[a-z]$)',
+          ],
+          ignoreNames: ['testID', 'd', 'viewBox', 'transformOrigin', 'boxShadow', 'transform'],
+          ignoreFunctions: [
+            'i18n.t',
+            '*.navigate',
+            '*.popTo',
+            'startAt',
+            'Error',
+            'console.*',
+            'makeStyles',
+            'StyleSheet.create',
+          ],
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `${TRANSLATION}:not(:function *)`,
+          message:
+            'Translate inside a function: the language can change after this file has loaded.',
+        },
+        {
+          selector: `${TRANSLATION} > .arguments:first-child:not(Literal, ObjectExpression, TemplateLiteral[expressions.length=0])`,
+          message: 'Write the message out, with placeholders, or it cannot be extracted.',
         },
       ],
     },

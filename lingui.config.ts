@@ -6,7 +6,7 @@ export default defineConfig({
   locales: ['es', 'it', 'pt-BR', 'ja'],
   catalogs: [
     {
-      path: '<rootDir>/src/locales/{locale}',
+      path: '<rootDir>/src/app/locales/{locale}',
       include: ['<rootDir>/src/{app,core,jobs,media,store}/**/*.{ts,tsx}'],
       exclude: ['**/*.{test,d}.ts'],
     },

@@ -12,6 +12,8 @@ const BUNDLED = [
   '@mediabunny/server',
   // Its many files would slow every start.
   'zod',
+  '@lingui/core',
+  '@lingui/message-utils',
 ];
 
 /** Files that the bundled packages look for beside their own code, by their name in dist/. */

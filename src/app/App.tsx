@@ -8,6 +8,7 @@ import { Toasts } from './components/Toasts';
 import { Unsaved } from './components/Unsaved';
 import { loadFonts } from './fonts';
 import { BrowserWarning, CannotStart, Halt } from './Halt';
+import { followLanguage } from './language';
 import { Navigator } from './Navigator';
 import { installation } from './platform/installation';
 import { startUp } from './startup';
@@ -15,6 +16,8 @@ import { explain } from './state/notices';
 import { makeStyles } from './theme';
 
 type Start = { phase: 'starting' | 'waiting' | 'ready' } | { phase: 'failed'; error: unknown };
+
+followLanguage();
 
 export function App(): ReactElement {
   const styles = useStyles();

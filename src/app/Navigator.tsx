@@ -12,6 +12,7 @@ import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { DarkScreen } from './components/DarkScreen';
 import { TabBar } from './components/TabBar';
+import { useLanguage } from './language';
 import { linking } from './platform/linking';
 import { navigationRef, startAt, type Routes, type TabRoutes } from './routes';
 import { AnalysisScreen } from './screens/analysis/AnalysisScreen';
@@ -46,11 +47,13 @@ function TabPage({ children }: { readonly children: ReactNode }): ReactElement {
 
 function Tabs(): ReactElement {
   const { wide } = useLayout();
+  // The language changes only in Settings, when the tabs are all that is mounted.
+  const language = useLanguage();
   return (
     <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => <TabBar key={language} {...props} />}
       screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
-      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
+      screenLayout={({ children }) => <TabPage key={language}>{children}</TabPage>}
     >
       <Tab.Screen name="Projects" component={ProjectsScreen} />
       <Tab.Screen name="Reels" component={ReelsScreen} />

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { languageSchema } from './languages';
 import { saying, type Message } from './messages';
 import { tagSchema } from './tags';
 
@@ -31,6 +32,8 @@ export const settingsSchema = z.object({
   exportResolution: resolutionSchema.default('source'),
   /** The last one chosen: a club's camera shows its own board in the same corner of every match. */
   scoreboardCorner: cornerSchema.default('topLeft'),
+  /** Null follows the system. */
+  language: languageSchema.nullable().default(null),
   /** How Projects is sorted. */
   projectOrder: z.enum(['edited', 'recorded', 'name']).default('edited'),
   /** The players and the user's own plays, which every project offers. */

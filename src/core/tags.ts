@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { i18n } from './i18n';
 import { saying } from './messages';
 
 export const MAX_TAG_LENGTH = 30;
@@ -39,16 +40,28 @@ export type Play = z.infer<typeof playSchema>;
 export const tagSchema = z.discriminatedUnion('kind', [playerSchema, playSchema]);
 export type Tag = Player | Play;
 
-export const STANDARD_PLAYS: readonly Play[] = ['Kill', 'Ace', 'Block', 'Dig'].map((name) => ({
+/** They are stored under these English names, so that a project means the same in every language. */
+const STANDARD_NAMES = new Map<string, () => string>([
+  ['Kill', () => i18n.t({ id: 'Kill (an attack that scores)', message: 'Kill' })],
+  ['Ace', () => i18n.t({ id: 'Ace (a serve that scores)', message: 'Ace' })],
+  ['Block', () => i18n.t({ id: 'Block (at the net)', message: 'Block' })],
+  ['Dig', () => i18n.t({ id: 'Dig (defending an attack)', message: 'Dig' })],
+]);
+
+export const STANDARD_PLAYS: readonly Play[] = [...STANDARD_NAMES.keys()].map((name) => ({
   kind: 'play',
   name,
 }));
 
 export const isPlayer = (tag: Tag): tag is Player => tag.kind === 'player';
 
-/** "Maya, 12", "Maya", "12" or "Ace". */
+/** "Maya, 12", "Maya", "12" or "Ace", as files and the command line have it. */
 export const labelOf = (tag: Tag): string =>
   isPlayer(tag) ? [tag.name, tag.number].filter(Boolean).join(', ') : tag.name;
+
+/** The same for a screen or a reel, where a standard play is in the user's language. */
+export const shownLabelOf = (tag: Tag): string =>
+  (isPlayer(tag) ? undefined : STANDARD_NAMES.get(tag.name)?.()) ?? labelOf(tag);
 
 /** Equal for two tags that are the same but for capitals. */
 export const tagKey = (tag: Tag): string => `${tag.kind}:${labelOf(tag).toLowerCase()}`;

@@ -22,6 +22,7 @@ import { changeSettings, useSettings } from '../../state/settings';
 import { TagSettings } from '../../tags';
 import { SPACE, useColours } from '../../theme';
 import { useAction } from '../../use-action';
+import { LanguageCard } from './LanguageCard';
 
 export function SettingsScreen(): ReactElement {
   const navigation = useRoutes();
@@ -57,6 +58,7 @@ export function SettingsScreen(): ReactElement {
               <ChevronRight color={textMuted} aria-hidden />
             </Row>
           </Card>
+          <LanguageCard style={styles.list} />
           <Card title="Players and plays">
             <TagSettings />
           </Card>
