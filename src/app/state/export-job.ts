@@ -35,7 +35,7 @@ async function record(order: ExportOrder, facts: Partial<ExportRecord>): Promise
   const [{ target }, ...others] = files;
   const running = newExportRecord(projects[0], {
     kind: 'mp4',
-    targetName: others.length ? `${target.name} and ${others.length} more` : target.name,
+    targetName: others.length ? `${target.name} (+${others.length})` : target.name,
     targetUri: target.uri,
     status: 'running',
   });

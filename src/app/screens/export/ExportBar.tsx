@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { countOf } from '../../../core/format';
+import { i18n } from '../../../core/i18n';
 import { word } from '../../../core/messages';
 import { whyTooLarge } from '../../../core/reel/budget';
 import { whyNotFast } from '../../../core/reel/fast';
@@ -71,7 +71,9 @@ export function ExportBar(props: Props): ReactElement {
     await startExport({ ...subject, projects }, files);
   }
 
-  const what = separate ? countOf(count, 'file') : countOf(count, 'rally', 'rallies');
+  const what = separate
+    ? i18n.t('{count, plural, one {# file} other {# files}}', { count })
+    : i18n.t('{count, plural, one {# rally} other {# rallies}}', { count });
   return (
     <PanelFooter>
       {children}
@@ -87,7 +89,7 @@ export function ExportBar(props: Props): ReactElement {
         </View>
         <Button
           kind="primary"
-          label="Export MP4"
+          label={i18n.t('Export MP4')}
           disabled={disabled || !!problem}
           style={styles.button}
           onPress={() => run(() => exportNow())}

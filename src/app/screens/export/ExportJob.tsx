@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import type { UnfinishedJob } from '../../../jobs/job';
 import { Button } from '../../components/Button';
 import { Serve } from '../../components/Court';
@@ -29,19 +30,26 @@ export function ExportJob({ job }: Props): ReactElement {
 function Running({ job, onCancel }: { job: UnfinishedJob; onCancel: () => void }): ReactElement {
   const { margin } = useLayout();
   const { stage, share = 0, leftMs = null } = job.progress ?? {};
-  const doing = stage === 'following' ? 'Following the play' : 'Making your reel';
+  const doing = stage === 'following' ? i18n.t('Following the play') : i18n.t('Making your reel');
   const column = [styles.column, { paddingHorizontal: margin }];
   return (
     <>
       <ScrollView tabIndex={0} contentContainerStyle={[column, styles.content]}>
         <Poster
           drawing={<Serve share={share} />}
-          title={job.phase === 'running' ? doing : 'Your reel is waiting'}
-          message="It goes on while you do other things in VolleyReel. If you close the app, it starts again when you come back."
+          title={job.phase === 'running' ? doing : i18n.t('Your reel is waiting')}
+          message={i18n.t(
+            'It goes on while you do other things in VolleyReel. If you close the app, it starts again when you come back.',
+          )}
         >
           <View style={styles.group}>
-            <Text variant="bigFigure">{Math.floor(share * 100)}%</Text>
-            <ProgressBar label="Export" share={share} />
+            <Text variant="bigFigure">
+              {i18n.number(Math.floor(share * 100) / 100, { style: 'percent' })}
+            </Text>
+            <ProgressBar
+              label={i18n.t({ id: 'Export (make the video)', message: 'Export' })}
+              share={share}
+            />
             {job.phase === 'running' ? (
               <Caption>{formatTimeLeft(leftMs)}</Caption>
             ) : (
@@ -51,7 +59,7 @@ function Running({ job, onCancel }: { job: UnfinishedJob; onCancel: () => void }
         </Poster>
       </ScrollView>
       <View style={column}>
-        <Button label="Cancel" onPress={onCancel} />
+        <Button label={i18n.t('Cancel')} onPress={onCancel} />
       </View>
     </>
   );

@@ -1,4 +1,5 @@
 import { useCallback, useState, type ReactElement } from 'react';
+import { i18n } from '../../../core/i18n';
 import type { Clip } from '../../../core/project';
 import { Beside } from '../../components/Beside';
 import { Failure } from '../../components/Failure';
@@ -32,7 +33,10 @@ export function ExportScreen(): ReactElement {
   const projectId = useProject((project) => project.id);
   const job = useJobShownFor(projectId, 'export');
   return (
-    <ProjectScreen title="Export" layout="fill">
+    <ProjectScreen
+      title={i18n.t({ id: 'Export (make the video)', message: 'Export' })}
+      layout="fill"
+    >
       {job && job.phase !== 'failed' ? <ExportJob job={job} /> : <Form failure={job?.error} />}
     </ProjectScreen>
   );
@@ -49,9 +53,33 @@ const sentence = (words: string): string => words.charAt(0).toUpperCase() + word
 function kindOf({ offered, ticked, words, setup, reel }: ChosenReel, rallies: Rallies): string {
   const [project] = reel.projects;
   const only = rallies === 'one' && offered.find(({ id }) => ticked.has(id));
-  if (only && project) return `rally ${rallyNumberOf(project, only)}`;
-  const what = { all: 'reel', one: 'reel', starred: 'starred', best: 'highlights', filter: words };
-  return `${setup.options.shape === 'vertical' ? 'vertical ' : ''}${what[rallies]}`;
+  if (only && project)
+    return i18n.t(
+      { id: 'rally {number} (ends a file name)', message: 'rally {number}' },
+      { number: rallyNumberOf(project, only) },
+    );
+  const isVertical = setup.options.shape === 'vertical';
+  switch (rallies) {
+    case 'starred':
+      return isVertical
+        ? i18n.t({ id: 'vertical starred (in a file name)', message: 'vertical starred' })
+        : i18n.t({ id: 'starred (in a file name)', message: 'starred' });
+    case 'best':
+      return isVertical
+        ? i18n.t({ id: 'vertical highlights (in a file name)', message: 'vertical highlights' })
+        : i18n.t({ id: 'highlights (in a file name)', message: 'highlights' });
+    case 'filter':
+      return isVertical
+        ? i18n.t(
+            { id: 'vertical {filter} (in a file name)', message: 'vertical {filter}' },
+            { filter: words },
+          )
+        : words;
+    default:
+      return isVertical
+        ? i18n.t({ id: 'vertical reel (in a file name)', message: 'vertical reel' })
+        : i18n.t({ id: 'reel (in a file name)', message: 'reel' });
+  }
 }
 
 function Form({ failure }: { readonly failure: unknown }): ReactElement {
@@ -110,7 +138,9 @@ function Form({ failure }: { readonly failure: unknown }): ReactElement {
           {isAnalysing && (
             <Notice
               tone="warning"
-              message="The analysis is still going, so this reel holds only the rallies found so far."
+              message={i18n.t(
+                'The analysis is still going, so this reel holds only the rallies found so far.',
+              )}
             />
           )}
           <RecordingNotes sources={project.sources} />

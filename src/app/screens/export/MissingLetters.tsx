@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { i18n } from '../../../core/i18n';
 import type { ReelSpec } from '../../../core/reel/spec';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
@@ -17,15 +18,17 @@ export function MissingLetters({ message, spec, onExport, onClose }: Props): Rea
   const parts = spec.parts.filter(({ kind }) => kind !== 'card');
   const isOnlyScore = !spec.captions && parts.length === spec.parts.length;
   return (
-    <Dialog title="Some letters cannot be drawn" onClose={onClose}>
+    <Dialog title={i18n.t('Some letters cannot be drawn')} onClose={onClose}>
       <Text>{message}</Text>
       <Button
         kind="primary"
-        label={isOnlyScore ? 'Export without the score' : 'Export without any words'}
+        label={
+          isOnlyScore ? i18n.t('Export without the score') : i18n.t('Export without any words')
+        }
         onPress={() => onExport({ ...spec, parts, scoreboard: false, captions: false })}
       />
-      <Button label="Export anyway" onPress={() => onExport(spec)} />
-      <Button label="Cancel" onPress={onClose} />
+      <Button label={i18n.t('Export anyway')} onPress={() => onExport(spec)} />
+      <Button label={i18n.t('Cancel')} onPress={onClose} />
     </Dialog>
   );
 }

@@ -5,7 +5,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Package from 'lucide-react-native/icons/package';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { FORMATS } from '../../../core/formats';
+import { i18n } from '../../../core/i18n';
 import type { ReelSpec } from '../../../core/reel/spec';
 import { Row } from '../../components/Row';
 import { useOpenProject } from '../../state/project';
@@ -14,12 +14,29 @@ import { useAction } from '../../use-action';
 import { openEditList, saveFormat, saveProjectFile } from './documents';
 import { ReportDialog } from './ReportDialog';
 
-const FORMAT_HINTS = [
-  ['csv', 'CSV, with each rally’s times and score'],
-  ['youtube', 'Text to paste into a video’s description'],
-  ['otio', 'For DaVinci Resolve and others. It points at your recording.'],
-  ['fcpxml', 'FCPXML. It points at your recording.'],
-] as const;
+const formatRows = () =>
+  [
+    {
+      name: 'csv',
+      label: i18n.t('Spreadsheet of rallies'),
+      hint: i18n.t('CSV, with each rally’s times and score'),
+    },
+    {
+      name: 'youtube',
+      label: i18n.t('YouTube chapters'),
+      hint: i18n.t('Text to paste into a video’s description'),
+    },
+    {
+      name: 'otio',
+      label: i18n.t('OpenTimelineIO timeline'),
+      hint: i18n.t('For DaVinci Resolve and others. It points at your recording.'),
+    },
+    {
+      name: 'fcpxml',
+      label: i18n.t('Final Cut Pro timeline'),
+      hint: i18n.t('FCPXML. It points at your recording.'),
+    },
+  ] as const;
 
 interface Props {
   /** The lists are of these rallies. */
@@ -41,21 +58,21 @@ export function OtherTools({ spec, empty }: Props): ReactElement {
     <View>
       <Row
         icon={FileDown}
-        label="Save edit list (JSON)"
-        hint="The exact start and end of every cut"
+        label={i18n.t('Save edit list (JSON)')}
+        hint={i18n.t('The exact start and end of every cut')}
         disabled={empty}
         onPress={() => run(() => saveFormat('editList', spec))}
       />
-      <Row label="For other tools" expanded={open} onPress={() => setOpen(!open)}>
+      <Row label={i18n.t('For other tools')} expanded={open} onPress={() => setOpen(!open)}>
         <Chevron color={textMuted} aria-hidden />
       </Row>
       {open && (
         <>
-          {FORMAT_HINTS.map(([name, hint]) => (
+          {formatRows().map(({ name, label, hint }) => (
             <Row
               key={name}
               icon={FileDown}
-              label={FORMATS[name].label}
+              label={label}
               hint={hint}
               disabled={empty}
               onPress={() => run(() => saveFormat(name, spec))}
@@ -63,21 +80,21 @@ export function OtherTools({ spec, empty }: Props): ReactElement {
           ))}
           <Row
             icon={FileUp}
-            label="Import an edit list"
-            hint="Makes the clips and score those of the list. It can be undone."
+            label={i18n.t('Import an edit list')}
+            hint={i18n.t('Makes the clips and score those of the list. It can be undone.')}
             onPress={() => run(openEditList)}
           />
           <Row
             icon={Package}
-            label="Save project file"
-            hint="All your edits, without the video: a backup, or for another device"
+            label={i18n.t('Save project file')}
+            hint={i18n.t('All your edits, without the video: a backup, or for another device')}
             onPress={() => run(saveProjectFile)}
           />
           {isAnalysed && (
             <Row
               icon={FileDown}
-              label="Save a detection report"
-              hint="Helps us find rallies better. It holds no video."
+              label={i18n.t('Save a detection report')}
+              hint={i18n.t('Helps us find rallies better. It holds no video.')}
               onPress={() => setReporting(true)}
             />
           )}

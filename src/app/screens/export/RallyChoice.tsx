@@ -1,6 +1,7 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { formatTime } from '../../../core/time';
 import { Chip, Choice } from '../../components/Chip';
 import { FeaturesPending } from '../../components/FeaturesPending';
@@ -10,11 +11,11 @@ import { useFilterSummary } from '../../filter';
 import { useExportChoice, type Rallies } from '../../state/export-choice';
 import { LENGTH_STEP_MS, type Best } from './use-best';
 
-const CHOICES: readonly { value: Rallies; label: string }[] = [
-  { value: 'all', label: 'All' },
-  { value: 'starred', label: 'Starred' },
-  { value: 'best', label: 'Best' },
-  { value: 'one', label: 'One' },
+const choices = (): { value: Rallies; label: string }[] => [
+  { value: 'all', label: i18n.t({ id: 'All (rallies)', message: 'All' }) },
+  { value: 'starred', label: i18n.t({ id: 'Starred (rallies)', message: 'Starred' }) },
+  { value: 'best', label: i18n.t({ id: 'Best (rallies)', message: 'Best' }) },
+  { value: 'one', label: i18n.t({ id: 'One (rally)', message: 'One' }) },
 ];
 
 interface Props {
@@ -29,7 +30,7 @@ export function RallyChoice({ best, onChoose }: Props): ReactElement {
   return (
     <>
       {filter && (
-        <View role="radiogroup" aria-label="Filter from Review">
+        <View role="radiogroup" aria-label={i18n.t('Filter from Review')}>
           <Chip
             icon={ListFilter}
             label={filter.words}
@@ -38,13 +39,18 @@ export function RallyChoice({ best, onChoose }: Props): ReactElement {
           />
         </View>
       )}
-      <Choice label="Rallies to export" options={CHOICES} value={rallies} onChange={onChoose} />
+      <Choice
+        label={i18n.t('Rallies to export')}
+        options={choices()}
+        value={rallies}
+        onChange={onChoose}
+      />
       {rallies === 'best' && (
         <>
           <Stepper
-            label="Length"
-            less="15 seconds shorter"
-            more="15 seconds longer"
+            label={i18n.t({ id: 'Length (of a reel)', message: 'Length' })}
+            less={i18n.t('15 seconds shorter')}
+            more={i18n.t('15 seconds longer')}
             value={best.targetMs}
             min={LENGTH_STEP_MS}
             max={best.mostMs}
@@ -54,7 +60,11 @@ export function RallyChoice({ best, onChoose }: Props): ReactElement {
           />
           {best.pending && <FeaturesPending state={best.pending} />}
           {best.overrunMs > 0 && (
-            <Notice message="Starred rallies are always in, and they alone take longer. Untick some, or allow more time." />
+            <Notice
+              message={i18n.t(
+                'Starred rallies are always in, and they alone take longer. Untick some, or allow more time.',
+              )}
+            />
           )}
         </>
       )}

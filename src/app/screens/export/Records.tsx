@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { wordStored } from '../../../core/messages';
 import { formatTime } from '../../../core/time';
 import type { ExportRecord } from '../../../store/library';
@@ -25,18 +26,25 @@ function RecordRow({ targetName, status, durationMs, createdAt, error }: ExportR
         <Row
           icon={CircleCheck}
           label={targetName}
-          hint={`Exported ${when} · ${formatTime(durationMs)}`}
+          hint={`${i18n.t('Exported {when}', { when })} · ${formatTime(durationMs)}`}
         />
       );
     case 'cancelled':
-      return <Row icon={Ban} colour="textMuted" label={targetName} hint={`Cancelled ${when}`} />;
+      return (
+        <Row
+          icon={Ban}
+          colour="textMuted"
+          label={targetName}
+          hint={i18n.t('Cancelled {when}', { when })}
+        />
+      );
     case 'unsaved':
       return (
         <Row
           icon={Ban}
           colour="textMuted"
           label={targetName}
-          hint={`Made ${when}, but not saved`}
+          hint={i18n.t('Made {when}, but not saved', { when })}
         />
       );
     case 'replaced':
@@ -45,7 +53,7 @@ function RecordRow({ targetName, status, durationMs, createdAt, error }: ExportR
           icon={Ban}
           colour="textMuted"
           label={targetName}
-          hint={`Made ${when}. A later export was saved over it, so it is gone.`}
+          hint={i18n.t('Made {when}. A later export was saved over it, so it is gone.', { when })}
         />
       );
     case 'failed':
@@ -54,7 +62,7 @@ function RecordRow({ targetName, status, durationMs, createdAt, error }: ExportR
           icon={CircleAlert}
           colour="danger"
           label={targetName}
-          hint={`Failed ${when}. ${wordStored(error) ?? ''}`}
+          hint={`${i18n.t('Failed {when}.', { when })} ${wordStored(error) ?? ''}`}
         />
       );
   }
@@ -68,7 +76,7 @@ export function Records(): ReactNode {
 
   if (!records.length) return null;
   return (
-    <Section title="Earlier exports">
+    <Section title={i18n.t('Earlier exports')}>
       <View>
         {records.slice(0, SHOWN).map((record) => (
           <RecordRow key={record.id} {...record} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { formatBytes } from '../../../core/format';
 import { writeDetectionReport } from '../../../core/formats/detection-report';
+import { i18n } from '../../../core/i18n';
 import { isPossible } from '../../../core/timeline/clip';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
@@ -26,7 +27,7 @@ export function ReportDialog({ onClose }: { readonly onClose: () => void }): Rea
   async function save(): Promise<void> {
     if (!features) return;
     const kind = {
-      label: 'Detection report',
+      label: i18n.t('Detection report'),
       extension: 'vrr',
       mimeType: 'application/octet-stream',
     };
@@ -36,18 +37,18 @@ export function ReportDialog({ onClose }: { readonly onClose: () => void }): Rea
       writeDetectionReport(project, features),
     );
     if (!name) return;
-    notify(`Saved “${name}”.`);
+    notify(i18n.t('Saved “{name}”.', { name }));
     onClose();
   }
 
   return (
     <Dialog
-      title="Detection report"
+      title={i18n.t('Detection report')}
       onClose={onClose}
       footer={
         <Button
           kind="primary"
-          label="Save the report"
+          label={i18n.t('Save the report')}
           disabled={!features}
           busy={busy}
           onPress={() => run(save)}
@@ -55,20 +56,28 @@ export function ReportDialog({ onClose }: { readonly onClose: () => void }): Rea
       }
     >
       <Text>
-        A report lets VolleyReel’s makers measure and improve how rallies are found, without your
-        video.
+        {i18n.t(
+          'A report lets VolleyReel’s makers measure and improve how rallies are found, without your video.',
+        )}
       </Text>
       <Text>
-        It holds no picture, no sound, no name and no path. It holds only numbers: where the ball
-        seemed to be, where things moved, how loud it was, and when your rallies begin and end.
+        {i18n.t(
+          'It holds no picture, no sound, no name and no path. It holds only numbers: where the ball seemed to be, where things moved, how loud it was, and when your rallies begin and end.',
+        )}
       </Text>
-      <Text>Nothing is sent. You get a file, and choose whether to pass it on.</Text>
+      <Text>{i18n.t('Nothing is sent. You get a file, and choose whether to pass it on.')}</Text>
       {project.clips.some(isPossible) && (
-        <Notice message="It helps most once you have added the missed rallies and answered the possible ones." />
+        <Notice
+          message={i18n.t(
+            'It helps most once you have added the missed rallies and answered the possible ones.',
+          )}
+        />
       )}
       {state.status === 'ready' ? (
         <Text colour="textMuted">
-          The file will be about {formatBytes(state.features.picture.length)}.
+          {i18n.t('The file will be about {size}.', {
+            size: formatBytes(state.features.picture.length),
+          })}
         </Text>
       ) : (
         <FeaturesPending state={state} />

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { formatBytes } from '../../../core/format';
+import { i18n } from '../../../core/i18n';
 import { rallyNumbers } from '../../../core/reel/entries';
 import { formatTime } from '../../../core/time';
 import { Dialog } from '../../components/Dialog';
@@ -55,7 +56,7 @@ export function ShareRally({ clipId, onClose }: Props): ReactElement {
   }, [project, clipId]);
 
   const number = rallyNumbers(project).get(clipId);
-  const title = number ? `Share rally ${number}` : 'Share this clip';
+  const title = number ? i18n.t('Share rally {number}', { number }) : i18n.t('Share this clip');
   if (making.status === 'failed') {
     return (
       <Dialog title={title} onClose={onClose}>
@@ -71,17 +72,17 @@ export function ShareRally({ clipId, onClose }: Props): ReactElement {
         <FilePlayer target={making.file.target} style={{ height }} />
       ) : (
         <View style={[styles.waiting, { height }]}>
-          <ProgressBar label="Making the clip" share={making.share} />
+          <ProgressBar label={i18n.t('Making the clip')} share={making.share} />
         </View>
       )}
       <Caption role="status" aria-live="polite">
         {savedAs
-          ? `Saved as “${savedAs}”.`
+          ? i18n.t('Saved as “{name}”.', { name: savedAs })
           : file
             ? `${formatTime(file.durationMs)} · ${formatBytes(file.bytes)}`
-            : 'Making the clip…'}
+            : i18n.t('Making the clip…')}
       </Caption>
-      {shareable && <ShareButton label="Send" targets={targets} />}
+      {shareable && <ShareButton label={i18n.t('Send')} targets={targets} />}
       <SaveButton
         primary={shareable === false}
         save={file && (() => outputs.finish(file.target).then(setSavedAs))}

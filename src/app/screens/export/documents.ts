@@ -1,8 +1,8 @@
-import { countOf } from '../../../core/format';
 import { FORMATS, type FormatName } from '../../../core/formats';
 import { checkFileOrder, readEditList } from '../../../core/formats/edit-list';
 import { importEditList } from '../../../core/formats/import-edit-list';
 import { writeProjectFile } from '../../../core/formats/project-file';
+import { i18n } from '../../../core/i18n';
 import { word } from '../../../core/messages';
 import { planningReel } from '../../../core/reel/plan';
 import { fileNameFor } from '../../../core/reel/separate';
@@ -19,7 +19,7 @@ import { PROJECT_FILE } from '../../state/projects';
 async function saveText(kind: FileKind, suffix: string, text: string): Promise<string | null> {
   const suggested = fileNameFor(currentProject().name, `${suffix}.${kind.extension}`);
   const name = await outputs.saveDocument(suggested, kind, text);
-  if (name) notify(`Saved “${name}”.`);
+  if (name) notify(i18n.t('Saved “{name}”.', { name }));
   return name;
 }
 
@@ -59,15 +59,24 @@ export async function openEditList(): Promise<void> {
   if (!file) return;
   const list = readEditList(file.name, file.bytes, currentProject().sources);
   checkFileOrder(file.name, list, currentProject().sources);
+  const { name } = file;
   const withNotes = (outcome: string): string => [outcome, ...list.notes.map(word)].join(' ');
   const before = currentProject();
   const after = importEditList(before, list);
   if (JSON.stringify(after) === JSON.stringify(before)) {
-    return notify(withNotes(`The project already matches “${file.name}”.`));
+    return notify(withNotes(i18n.t('The project already matches “{name}”.', { name })));
   }
-  edit(() => after, `importing “${file.name}”`);
-  const segments = countOf(cutFor(after).segments.length, 'segment');
+  edit(() => after, i18n.t('importing “{name}”', { name }));
+  const count = cutFor(after).segments.length;
   const isHidden = list.segments.some((segment) => overlapping(after.ignored, segment).length);
-  const less = isHidden ? ', less the sections that you ignore' : '';
-  offerUndo(withNotes(`The reel is now the ${segments} of “${file.name}”${less}.`));
+  const outcome = isHidden
+    ? i18n.t(
+        'The reel is now the {count, plural, one {# segment} other {# segments}} of “{name}”, less the sections that you ignore.',
+        { count, name },
+      )
+    : i18n.t(
+        'The reel is now the {count, plural, one {# segment} other {# segments}} of “{name}”.',
+        { count, name },
+      );
+  offerUndo(withNotes(outcome));
 }

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { filterRallies, isFiltering, type RallyFilter } from '../../../core/filter';
+import { i18n } from '../../../core/i18n';
 import type { Clip, Project } from '../../../core/project';
 import { ralliesOf } from '../../../core/reel/entries';
 import type { ReelOptions } from '../../../core/reel/options';
@@ -33,17 +34,21 @@ export interface ChosenReel {
   readonly whyEmpty: string;
 }
 
-const NONE_TICKED = 'No rally is ticked. Tick some in Export, under Rallies.';
-const NONE_KEPT =
-  'No clips are kept, so there is nothing to export. In Review, accept a possible rally, or restore or add one.';
-
-const WHY_EMPTY: Record<Rallies, string> = {
-  all: NONE_KEPT,
-  one: NONE_KEPT,
-  best: 'The best rallies have not been chosen yet.',
-  starred: 'No rally has a star yet. Star your favourites in Watch, Review or Preview.',
-  filter: 'No rally passes the filter. Change it in Review.',
-};
+function whyNoneOffered(rallies: Rallies): string {
+  switch (rallies) {
+    case 'all':
+    case 'one':
+      return i18n.t(
+        'No clips are kept, so there is nothing to export. In Review, accept a possible rally, or restore or add one.',
+      );
+    case 'best':
+      return i18n.t('The best rallies have not been chosen yet.');
+    case 'starred':
+      return i18n.t('No rally has a star yet. Star your favourites in Watch, Review or Preview.');
+    case 'filter':
+      return i18n.t('No rally passes the filter. Change it in Review.');
+  }
+}
 
 function offeredOf(
   project: Project,
@@ -104,8 +109,16 @@ export function useChosenReel(): ChosenReel {
       ticked: new Set(ticked.map(({ id }) => id)),
       count: ticked.length,
       isWhole,
-      words: { all: '', one: '', starred: 'Starred', best: 'Best', filter: filtered }[rallies],
-      whyEmpty: offered.length ? NONE_TICKED : WHY_EMPTY[rallies],
+      words: {
+        all: '',
+        one: '',
+        starred: i18n.t({ id: 'Starred (rallies)', message: 'Starred' }),
+        best: i18n.t({ id: 'Best (rallies)', message: 'Best' }),
+        filter: filtered,
+      }[rallies],
+      whyEmpty: offered.length
+        ? i18n.t('No rally is ticked. Tick some in Export, under Rallies.')
+        : whyNoneOffered(rallies),
     };
   }, [project, choice, filter, label, resolution, corner]);
 }

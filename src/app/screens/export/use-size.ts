@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { formatBytes } from '../../../core/format';
+import { i18n } from '../../../core/i18n';
 import { whyNotFast } from '../../../core/reel/fast';
 import type { ReelPlan } from '../../../core/reel/plan';
 import { fullBytesOf } from '../../../jobs/estimate';
@@ -38,8 +39,9 @@ export function useSizeWords(plan: ReelPlan | null, fileCount: number): string |
   const bytes = known?.footage === footage ? known.bytes : undefined;
   const limit = plan?.maxBytes ?? Infinity;
   if (limit < Infinity && (bytes ?? Infinity) >= limit * fileCount) {
-    return fileCount > 1 ? `each under ${formatBytes(limit)}` : `under ${formatBytes(limit)}`;
+    const size = formatBytes(limit);
+    return fileCount > 1 ? i18n.t('each under {size}', { size }) : i18n.t('under {size}', { size });
   }
-  if (bytes === undefined) return 'working out the size…';
-  return bytes === null ? null : `about ${formatBytes(bytes)}`;
+  if (bytes === undefined) return i18n.t('working out the size…');
+  return bytes === null ? null : i18n.t('about {size}', { size: formatBytes(bytes) });
 }

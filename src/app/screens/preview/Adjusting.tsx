@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
 import type { Size } from '../../../core/geometry';
+import { i18n } from '../../../core/i18n';
 import type { Point } from '../../../core/project';
 import { itemAt, windowCentreAt } from '../../../core/reel/items';
 import { keptInside } from '../../../core/reel/placement';
@@ -43,7 +44,7 @@ export function PlacingSpotlight(
         accessible
         tabIndex={0}
         role="button"
-        aria-label="Place the spotlight"
+        aria-label={i18n.t('Place the spotlight')}
         accessibilityActions={ACTIVATE}
         onAccessibilityAction={inMiddle}
         {...onKeys({ Enter: inMiddle })}
@@ -96,7 +97,7 @@ export function Aiming(props: Props & { readonly onAim: (aim: Point) => void }):
         accessible
         tabIndex={0}
         role="group"
-        aria-label="Aim of the picture"
+        aria-label={i18n.t('Aim of the picture')}
         accessibilityActions={ADJUST}
         onAccessibilityAction={({ nativeEvent }) =>
           look(nativeEvent.actionName === 'increment' ? 1 : -1, 0)

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { Pressable } from '../../components/Pressable';
 import { Text } from '../../components/Text';
 import { ToastArea } from '../../components/Toasts';
@@ -9,10 +10,11 @@ import { LINE, makeStyles, SPACE, TARGET, useLayout } from '../../theme';
 
 export type PanelTab = 'rallies' | 'options';
 
-const TABS = [
-  { tab: 'rallies', label: 'Rallies' },
-  { tab: 'options', label: 'Options' },
-] as const;
+const tabs = () =>
+  [
+    { tab: 'rallies', label: i18n.t('Rallies') },
+    { tab: 'options', label: i18n.t('Options') },
+  ] as const;
 
 export function PanelTabs(props: {
   readonly value: PanelTab;
@@ -21,7 +23,7 @@ export function PanelTabs(props: {
   const styles = useStyles();
   return (
     <View role="tablist" style={styles.tabs}>
-      {TABS.map(({ tab, label }) => (
+      {tabs().map(({ tab, label }) => (
         <Pressable
           key={tab}
           role="tab"

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { countOf, formatPair } from '../../../core/format';
+import { formatPair } from '../../../core/format';
+import { i18n } from '../../../core/i18n';
 import type { Clip, Project } from '../../../core/project';
 import type { ReelEntry } from '../../../core/reel/entries';
 import { lengthOf } from '../../../core/span';
@@ -30,25 +31,25 @@ export function PreviewScreen(): ReactElement {
   if (chosen.count) return <Playing chosen={chosen} />;
   return (
     <ProjectScreen
-      title="Preview"
+      title={i18n.t({ id: 'Preview (of the reel)', message: 'Preview' })}
       footer={
         <>
           {!chosen.isWhole && <ShowAll />}
           <Button
             kind="primary"
-            label="Back to Review"
+            label={i18n.t('Back to Review')}
             onPress={() => navigation.popTo('Review')}
           />
         </>
       }
     >
-      <Poster title="The reel is empty" message={chosen.whyEmpty} />
+      <Poster title={i18n.t('The reel is empty')} message={chosen.whyEmpty} />
     </ProjectScreen>
   );
 }
 
 const ShowAll = (): ReactElement => (
-  <Button label="Show all rallies" onPress={() => chooseRallies('all')} />
+  <Button label={i18n.t('Show all rallies')} onPress={() => chooseRallies('all')} />
 );
 
 function Playing({ chosen }: { readonly chosen: ChosenReel }): ReactElement {
@@ -63,7 +64,10 @@ function Playing({ chosen }: { readonly chosen: ChosenReel }): ReactElement {
   }, [player, plan]);
 
   return (
-    <ProjectScreen title="Preview" layout="fill">
+    <ProjectScreen
+      title={i18n.t({ id: 'Preview (of the reel)', message: 'Preview' })}
+      layout="fill"
+    >
       <Beside player={<Stage withTransport preview={preview} />}>
         <View style={styles.chips}>
           <FramingChips
@@ -88,14 +92,19 @@ function Playing({ chosen }: { readonly chosen: ChosenReel }): ReactElement {
                 {plan ? formatTime(plan.durationMs) : ' '}
               </Text>
               <Caption numberOfLines={2}>
-                {[countOf(chosen.count, 'rally', 'rallies'), chosen.words]
+                {[
+                  i18n.t('{count, plural, one {# rally} other {# rallies}}', {
+                    count: chosen.count,
+                  }),
+                  chosen.words,
+                ]
                   .filter(Boolean)
                   .join(' · ')}
               </Caption>
             </View>
             <Button
               kind="primary"
-              label="Export"
+              label={i18n.t({ id: 'Export (make the video)', message: 'Export' })}
               style={styles.fill}
               onPress={() => navigation.navigate('Export')}
             />
@@ -115,8 +124,8 @@ interface Listed {
 const keyOf = ({ clip }: Listed): string => clip.id;
 
 function detailOf({ matchMs, score, joined }: ReelEntry): string {
-  const from = `From ${formatTime(matchMs, 1)} in the match`;
-  return [score && formatPair(score.points), from, joined && 'No cut before it']
+  const from = i18n.t('From {time} in the match', { time: formatTime(matchMs, 1) });
+  return [score && formatPair(score.points), from, joined && i18n.t('No cut before it')]
     .filter(Boolean)
     .join(' · ');
 }

@@ -25,7 +25,7 @@ export function RallyList<T>({ data, keyOf, renderItem, header }: Props<T>): Rea
         ListHeaderComponent={header}
         estimatedItemSize={ROW_HEIGHT}
         drawDistance={3 * ROW_HEIGHT}
-        recycleItems={false}
+        recycleItems
         style={styles.fill}
       />
     </PanelBody>

@@ -2,6 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { formatDecimal } from '../../../core/format';
+import { i18n } from '../../../core/i18n';
 import type { Clip, Project } from '../../../core/project';
 import { rallyNumbers } from '../../../core/reel/entries';
 import { lengthOf, type Span } from '../../../core/span';
@@ -54,6 +56,12 @@ function factsOf(project: Project): Facts {
 export const rallyNumberOf = (project: Project, clip: Clip): number =>
   factsOf(project).numbers.get(clip.id) ?? 0;
 
+export const rallyNameOf = (project: Project, clip: Clip): string =>
+  i18n.t('Rally {number} of {match}', {
+    number: rallyNumberOf(project, clip),
+    match: project.name,
+  });
+
 /** A rally of any match, in a list beside a reel's player. A tap plays it. */
 export function RallyRow(props: Props): ReactElement {
   const { player, project, clip, detail, isMissing, tick, onPlay, children } = props;
@@ -65,7 +73,7 @@ export function RallyRow(props: Props): ReactElement {
   const play = playSpan(clip);
   const padded = factsOf(project).padded.get(clip.id) ?? play;
   const lengthMs = props.lengthMs ?? lengthOf(padded);
-  const name = `Rally ${rallyNumberOf(project, clip)}`;
+  const number = rallyNumberOf(project, clip);
   return (
     <View testID="stop" style={[rows.row, styles.row, current && rows.current]}>
       <Pressable
@@ -85,17 +93,19 @@ export function RallyRow(props: Props): ReactElement {
         <View style={styles.words}>
           <View style={styles.line}>
             <Text variant="label" numberOfLines={1} style={styles.name}>
-              {name}
+              {i18n.t('Rally {number}', { number })}
             </Text>
-            <Caption>{(lengthMs / 1000).toFixed(1)} s</Caption>
+            <Caption>
+              {i18n.t('{seconds} s', { seconds: formatDecimal(lengthMs / 1000, 1) })}
+            </Caption>
             {clip.starred && (
-              <View role="img" aria-label="Starred">
+              <View role="img" aria-label={i18n.t({ id: 'Starred (a rally)', message: 'Starred' })}>
                 <Star size={14} color={colours.star} fill={colours.star} aria-hidden />
               </View>
             )}
           </View>
           <Caption numberOfLines={1} colour={isMissing ? 'flagText' : 'textMuted'}>
-            {detail ?? `From ${formatTime(padded.startMs)} in the match`}
+            {detail ?? i18n.t('From {time} in the match', { time: formatTime(padded.startMs) })}
           </Caption>
           <TagLine clip={clip} />
         </View>
@@ -104,7 +114,7 @@ export function RallyRow(props: Props): ReactElement {
         <Pressable
           role={tick.only ? 'radio' : 'checkbox'}
           aria-checked={tick.on}
-          aria-label={`${name} of ${project.name}`}
+          aria-label={rallyNameOf(project, clip)}
           onPress={tick.onPress}
           {...onKeys({ ' ': tick.onPress })}
           style={({ pressed }) => [styles.target, pressed && rows.pressed]}

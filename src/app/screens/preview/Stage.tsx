@@ -5,6 +5,7 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { itemAt } from '../../../core/reel/items';
 import { showsAll } from '../../../core/reel/placement';
 import type { ReelPlan } from '../../../core/reel/plan';
@@ -70,8 +71,12 @@ export function Stage({ preview, withTransport, onEdited, tool }: Props): ReactE
     <>
       <Tool
         icon={Star}
-        label="Star"
-        aria-label={edits?.clip.starred ? 'Remove the star' : 'Star'}
+        label={i18n.t({ id: 'Star (give a rally a star)', message: 'Star' })}
+        aria-label={
+          edits?.clip.starred
+            ? i18n.t('Remove the star')
+            : i18n.t({ id: 'Star (give a rally a star)', message: 'Star' })
+        }
         filled={edits?.clip.starred}
         colour={edits?.clip.starred ? 'star' : undefined}
         disabled={!edits}
@@ -81,7 +86,7 @@ export function Stage({ preview, withTransport, onEdited, tool }: Props): ReactE
       {!tool && preview.reel.spec.spotlights && (
         <Tool
           icon={CircleDot}
-          label="Spotlight"
+          label={i18n.t({ id: 'Spotlight (a ring round a player)', message: 'Spotlight' })}
           colour={edits?.hasSpotlight ? 'accentText' : undefined}
           disabled={!edits}
           style={styles.wideTool}
@@ -91,7 +96,7 @@ export function Stage({ preview, withTransport, onEdited, tool }: Props): ReactE
       {!tool && plan && !plan.items.every(showsAll) && (
         <Tool
           icon={Move}
-          label="Aim"
+          label={i18n.t({ id: 'Aim (move the crop)', message: 'Aim' })}
           colour={edits?.clip.aim ? 'accentText' : undefined}
           disabled={!edits || !isCropped}
           onPress={() => begin('aim')}
@@ -136,20 +141,25 @@ export function Stage({ preview, withTransport, onEdited, tool }: Props): ReactE
       <View style={styles.bar}>
         {edits && mode === 'spotlight' ? (
           prompt(
-            'Tap the player. The reel stops there for a second.',
+            i18n.t('Tap the player. The reel stops there for a second.'),
             <>
               {edits.hasSpotlight && (
-                <Button label="Remove" onPress={() => (edits.removeSpotlights(), end())} />
+                <Button
+                  label={i18n.t('Remove')}
+                  onPress={() => (edits.removeSpotlights(), end())}
+                />
               )}
-              <Button label="Cancel" onPress={end} />
+              <Button label={i18n.t('Cancel')} onPress={end} />
             </>,
           )
         ) : edits && mode === 'aim' ? (
           prompt(
-            'Drag the picture to aim this rally.',
+            i18n.t('Drag the picture to aim this rally.'),
             <>
-              {edits.clip.aim && <Button label="Follow the play" onPress={() => edits.aim(null)} />}
-              <Button label="Done" onPress={end} />
+              {edits.clip.aim && (
+                <Button label={i18n.t('Follow the play')} onPress={() => edits.aim(null)} />
+              )}
+              <Button label={i18n.t('Done')} onPress={end} />
             </>,
           )
         ) : (
@@ -159,7 +169,7 @@ export function Stage({ preview, withTransport, onEdited, tool }: Props): ReactE
                 repeats
                 filled
                 icon={SkipBack}
-                label="Previous clip"
+                label={i18n.t('Previous clip')}
                 onPress={() => player.jump(-1)}
               />
             )}
@@ -169,12 +179,12 @@ export function Stage({ preview, withTransport, onEdited, tool }: Props): ReactE
                 repeats
                 filled
                 icon={SkipForward}
-                label="Next clip"
+                label={i18n.t('Next clip')}
                 onPress={() => player.jump(1)}
               />
             )}
             <View style={[styles.fill, hasTransport && styles.inset]}>
-              <Scrubber player={player} clock={clock} label="Position in the reel">
+              <Scrubber player={player} clock={clock} label={i18n.t('Position in the reel')}>
                 {entries.map(({ reel }) => (
                   <View
                     key={reel.startMs}
@@ -183,7 +193,7 @@ export function Stage({ preview, withTransport, onEdited, tool }: Props): ReactE
                 ))}
               </Scrubber>
             </View>
-            {isAside ? <Badge label="Not in the reel" /> : !isRoomy && tools}
+            {isAside ? <Badge label={i18n.t('Not in the reel')} /> : !isRoomy && tools}
           </>
         )}
       </View>

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { formatTime } from '../../../core/time';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
@@ -23,10 +24,11 @@ export function FitDialog({ onFit, onClose }: Props): ReactElement {
   const { busy, run } = useAction();
   const fit = (targetMs: number): void => run(() => onFit(targetMs).finally(onClose));
   return (
-    <Dialog title="Fit to a length" onClose={onClose}>
+    <Dialog title={i18n.t('Fit to a length')} onClose={onClose}>
       <Text colour="textMuted">
-        Starred rallies come first, then those tagged with a play, then the longest. The rest are
-        unticked, and stay in the list.
+        {i18n.t(
+          'Starred rallies come first, then those tagged with a play, then the longest. The rest are unticked, and stay in the list.',
+        )}
       </Text>
       <View style={styles.lengths}>
         {USUAL_MS.map((targetMs) => (
@@ -39,16 +41,16 @@ export function FitDialog({ onFit, onClose }: Props): ReactElement {
           />
         ))}
         <Button
-          label="No limit"
+          label={i18n.t('No limit')}
           disabled={busy}
           style={styles.length}
           onPress={() => fit(Infinity)}
         />
       </View>
       <Stepper
-        label="Another length"
-        less="15 seconds shorter"
-        more="15 seconds longer"
+        label={i18n.t('Another length')}
+        less={i18n.t('15 seconds shorter')}
+        more={i18n.t('15 seconds longer')}
         value={otherMs}
         min={LENGTH_STEP_MS}
         max={MOST_MS}
@@ -56,7 +58,11 @@ export function FitDialog({ onFit, onClose }: Props): ReactElement {
         format={formatTime}
         onChange={setOtherMs}
       />
-      <Button label={`Fit to ${formatTime(otherMs)}`} busy={busy} onPress={() => fit(otherMs)} />
+      <Button
+        label={i18n.t('Fit to {length}', { length: formatTime(otherMs) })}
+        busy={busy}
+        onPress={() => fit(otherMs)}
+      />
     </Dialog>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { i18n } from '../../../core/i18n';
 import type { ResolvedPick } from '../../../core/saved-reels/resolve';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -39,12 +40,17 @@ export function MissingRecordings(props: {
               tone="warning"
               message={
                 isLocked
-                  ? `The recording of “${name}” has to be opened again. Until then, its rallies are left out.`
-                  : `The recording of “${name}” is missing, so its rallies are left out.`
+                  ? i18n.t(
+                      'The recording of “{name}” has to be opened again. Until then, its rallies are left out.',
+                      { name },
+                    )
+                  : i18n.t('The recording of “{name}” is missing, so its rallies are left out.', {
+                      name,
+                    })
               }
             >
               <Button
-                label={isLocked ? 'Open the recording' : 'Find the recording'}
+                label={isLocked ? i18n.t('Open the recording') : i18n.t('Find the recording')}
                 onPress={() => run(() => mend(match))}
               />
             </Notice>
@@ -57,8 +63,13 @@ export function MissingRecordings(props: {
 function wordsFor(gone: readonly ResolvedPick[]): string[] {
   const words = gone.map(({ pick, project }) =>
     project
-      ? `Rally ${pick.number} of “${project.name}” is no longer a rally there.`
-      : `The project “${pick.projectName}” has been deleted, so its rallies are left out.`,
+      ? i18n.t('Rally {number} of “{name}” is no longer a rally there.', {
+          number: pick.number,
+          name: project.name,
+        })
+      : i18n.t('The project “{name}” has been deleted, so its rallies are left out.', {
+          name: pick.projectName,
+        }),
   );
   return [...new Set(words)];
 }
@@ -71,7 +82,7 @@ export function GonePicks(props: {
   if (!props.gone.length) return null;
   return (
     <Notice tone="warning" message={wordsFor(props.gone).join(' ')}>
-      <Button label="Take them off the list" onPress={props.onRemove} />
+      <Button label={i18n.t('Take them off the list')} onPress={props.onRemove} />
     </Notice>
   );
 }

@@ -2,9 +2,17 @@ import Star from 'lucide-react-native/icons/star';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { RallyFilter } from '../../../core/filter';
+import { i18n } from '../../../core/i18n';
 import type { Project } from '../../../core/project';
 import { playedAt } from '../../../core/saved-reels/saved-reel';
-import { distinctTags, hasTag, isPlayer, isSameTag, labelOf, tagKey } from '../../../core/tags';
+import {
+  distinctTags,
+  hasTag,
+  isPlayer,
+  isSameTag,
+  shownLabelOf,
+  tagKey,
+} from '../../../core/tags';
 import { tagsIn } from '../../../core/timeline/annotations';
 import { Chip } from '../../components/Chip';
 import { formatDay } from '../../dates';
@@ -64,12 +72,12 @@ export function PickFilters({ projects, search, onChange }: Props): ReactElement
 
   return (
     <View style={styles.lines}>
-      <Line label="Players and plays">
+      <Line label={i18n.t('Players and plays')}>
         <Chip
           multiple
           compact
           icon={Star}
-          label="Starred"
+          label={i18n.t({ id: 'Starred (rallies)', message: 'Starred' })}
           selected={starred}
           onPress={() => onChange({ projectIds, filter: { tags, starred: !starred } })}
         />
@@ -81,7 +89,7 @@ export function PickFilters({ projects, search, onChange }: Props): ReactElement
               multiple
               compact
               key={tagKey(tag)}
-              label={labelOf(tag)}
+              label={shownLabelOf(tag)}
               selected={isOn}
               onPress={() => onChange({ projectIds, filter: { starred, tags: next } })}
             />
@@ -89,11 +97,11 @@ export function PickFilters({ projects, search, onChange }: Props): ReactElement
         })}
       </Line>
       {projects.length > 1 && (
-        <Line label="Matches">
+        <Line label={i18n.t({ id: 'Matches (of volleyball)', message: 'Matches' })}>
           <Chip
             multiple
             compact
-            label="All matches"
+            label={i18n.t('All matches')}
             selected={!projectIds.length}
             onPress={() => choose([])}
           />
@@ -101,7 +109,7 @@ export function PickFilters({ projects, search, onChange }: Props): ReactElement
             <Chip
               multiple
               compact
-              label={isToday(lastDay) ? 'Today' : lastDay}
+              label={isToday(lastDay) ? i18n.t('Today') : lastDay}
               selected={isLastDay}
               onPress={() => choose(isLastDay ? [] : ofLastDay)}
             />

@@ -8,6 +8,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ReelError } from '../../../core/errors';
+import { i18n } from '../../../core/i18n';
 import { arranged, fitting, moved, type Arrangement } from '../../../core/saved-reels/arrange';
 import { isFound, type FoundPick, type ResolvedPick } from '../../../core/saved-reels/resolve';
 import type { SavedPick, SavedReel } from '../../../core/saved-reels/saved-reel';
@@ -18,7 +19,7 @@ import { notify } from '../../state/notices';
 import { changeReel, reelWithId } from '../../state/reels';
 import { SPACE } from '../../theme';
 import { PanelBody } from '../preview/Panel';
-import { rallyNumberOf, RallyRow } from '../preview/RallyRow';
+import { rallyNameOf, RallyRow } from '../preview/RallyRow';
 import type { Preview } from '../preview/use-preview';
 import { FitDialog } from './FitDialog';
 import { SortableList } from './SortableList';
@@ -34,16 +35,28 @@ interface Props {
   readonly children: ReactNode;
 }
 
-const ORDERS: readonly { how: Arrangement; label: string; hint: string }[] = [
-  { how: 'bestFirst', label: 'Best first', hint: 'Starred, then tagged with a play, then longest' },
-  { how: 'byPlay', label: 'By play', hint: 'Kills, aces, blocks and digs together, best first' },
-  { how: 'asPlayed', label: 'As played', hint: 'Match by match, from first serve to last' },
+const orders = (): { how: Arrangement; label: string; hint: string }[] => [
+  {
+    how: 'bestFirst',
+    label: i18n.t('Best first'),
+    hint: i18n.t('Starred, then tagged with a play, then longest'),
+  },
+  {
+    how: 'byPlay',
+    label: i18n.t({ id: 'By play (kills, aces, blocks)', message: 'By play' }),
+    hint: i18n.t('Kills, aces, blocks and digs together, best first'),
+  },
+  {
+    how: 'asPlayed',
+    label: i18n.t('As played'),
+    hint: i18n.t('Match by match, from first serve to last'),
+  },
 ];
 
 const keyOf = ({ key }: FoundPick): string => key;
-const nameOf = ({ project, clip }: FoundPick): string =>
-  `Rally ${rallyNumberOf(project, clip)} of ${project.name}`;
-const handleLabelOf = (found: FoundPick): string => `Move or remove: ${nameOf(found)}`;
+const nameOf = ({ project, clip }: FoundPick): string => rallyNameOf(project, clip);
+const handleLabelOf = (found: FoundPick): string =>
+  i18n.t('Move or remove: {rally}', { rally: nameOf(found) });
 
 /** Stores a change to many picks, or the loss of one, and offers to undo it. */
 export function changePicks(reel: SavedReel, picks: readonly SavedPick[], message: string): void {
@@ -52,7 +65,7 @@ export function changePicks(reel: SavedReel, picks: readonly SavedPick[], messag
     // After another change, going back would lose that too.
     if (reelWithId(reel.id)?.picks === picks) changeReel(reel.id, () => ({ picks: reel.picks }));
   };
-  notify(message, { label: 'Undo', onPress: undo });
+  notify(message, { label: i18n.t('Undo'), onPress: undo });
 }
 
 /** A saved reel's rallies, to play, untick, put in order and fit to a length. */
@@ -98,29 +111,36 @@ export function PickList(props: Props): ReactElement {
     if (!chosen.length) throw new ReelError('invalid', { id: 'noRallyFits', targetMs });
     const ticked = new Set(chosen.map(({ pick }) => pick));
     const picks = reel.picks.map((pick) => ({ ...pick, unticked: !ticked.has(pick) }));
-    changePicks(reel, picks, `${chosen.length} of ${found.length} rallies are ticked.`);
+    changePicks(
+      reel,
+      picks,
+      i18n.t('{ticked} of {count, plural, one {# rally is} other {# rallies are}} ticked.', {
+        ticked: chosen.length,
+        count: found.length,
+      }),
+    );
   }
 
   function arrange(how: Arrangement): void {
     const picks = arranged(resolved, how).map(({ pick }) => pick);
-    changePicks(reel, picks, 'The rallies are in their new order.');
+    changePicks(reel, picks, i18n.t('The rallies are in their new order.'));
   }
 
   const header = (
     <>
       {children}
       <View style={styles.tools}>
-        <Button icon={Plus} label="Add" style={styles.tool} onPress={onAdd} />
+        <Button icon={Plus} label={i18n.t('Add')} style={styles.tool} onPress={onAdd} />
         <Button
           icon={ArrowDownUp}
-          label="Order"
+          label={i18n.t({ id: 'Order (sort the rallies)', message: 'Order' })}
           disabled={found.length < 2}
           style={styles.tool}
           onPress={() => setOpen('order')}
         />
         <Button
           icon={Timer}
-          label="Length"
+          label={i18n.t({ id: 'Length (of a reel)', message: 'Length' })}
           disabled={!found.length}
           style={styles.tool}
           onPress={() => setOpen('fit')}
@@ -144,8 +164,8 @@ export function PickList(props: Props): ReactElement {
       {open === 'fit' && <FitDialog onFit={fit} onClose={close} />}
       {open === 'order' && (
         <Menu
-          title="Put in order"
-          items={ORDERS.map(({ how, ...item }) => ({ ...item, onPress: () => arrange(how) }))}
+          title={i18n.t('Put in order')}
+          items={orders().map(({ how, ...item }) => ({ ...item, onPress: () => arrange(how) }))}
           onClose={close}
         />
       )}
@@ -154,23 +174,23 @@ export function PickList(props: Props): ReactElement {
           title={nameOf(opened)}
           items={[
             ...[
-              { label: 'Move to the start', icon: ArrowUpToLine, to: 0 },
-              { label: 'Move up', icon: ArrowUp, to: index - 1 },
-              { label: 'Move down', icon: ArrowDown, to: index + 1 },
+              { label: i18n.t('Move to the start'), icon: ArrowUpToLine, to: 0 },
+              { label: i18n.t('Move up'), icon: ArrowUp, to: index - 1 },
+              { label: i18n.t('Move down'), icon: ArrowDown, to: index + 1 },
             ].map(({ to, ...item }) => ({
               ...item,
               disabled: to === index || !found[to],
               onPress: () => move(index, to),
             })),
             {
-              label: 'Remove from the reel',
+              label: i18n.t('Remove from the reel'),
               icon: Trash,
               danger: true,
               onPress: () =>
                 changePicks(
                   reel,
                   reel.picks.filter((pick) => pick !== opened.pick),
-                  `${nameOf(opened)} is no longer in the reel.`,
+                  i18n.t('Taken out of the reel: {rally}', { rally: nameOf(opened) }),
                 ),
             },
           ]}

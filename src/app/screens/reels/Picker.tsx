@@ -3,7 +3,7 @@ import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { filterRallies } from '../../../core/filter';
-import { countOf } from '../../../core/format';
+import { i18n } from '../../../core/i18n';
 import type { Clip, Project } from '../../../core/project';
 import { specOfPicks } from '../../../core/reel/spec';
 import { resolvePicks } from '../../../core/saved-reels/resolve';
@@ -158,7 +158,11 @@ export function Picker({ reelId, reel, onDone }: Props): ReactElement {
   const pickTool = (
     <Tool
       icon={isPicked ? CircleCheck : CirclePlus}
-      label={isPicked ? 'Picked' : 'Pick'}
+      label={
+        isPicked
+          ? i18n.t({ id: 'Picked (added to the reel)', message: 'Picked' })
+          : i18n.t({ id: 'Pick (add to the reel)', message: 'Pick' })
+      }
       colour={isPicked ? 'accentText' : undefined}
       disabled={!playing}
       onPress={() => playing && toggle(playing)}
@@ -177,8 +181,10 @@ export function Picker({ reelId, reel, onDone }: Props): ReactElement {
         <Notice
           message={
             projects.length
-              ? 'No rally has all of that. Switch a choice off, or tag and star rallies in Watch.'
-              : 'There are no rallies yet. Analyse a match in Projects first.'
+              ? i18n.t(
+                  'No rally has all of that. Switch a choice off, or tag and star rallies in Watch.',
+                )
+              : i18n.t('There are no rallies yet. Analyse a match in Projects first.')
           }
         />
       )}
@@ -186,8 +192,15 @@ export function Picker({ reelId, reel, onDone }: Props): ReactElement {
   );
   return (
     <Screen
-      title="Pick rallies"
-      subtitle={reel ? `${countOf(count, 'rally', 'rallies')} in “${reel.name}”` : 'For a new reel'}
+      title={i18n.t('Pick rallies')}
+      subtitle={
+        reel
+          ? i18n.t('{count, plural, one {# rally} other {# rallies}} in “{name}”', {
+              count,
+              name: reel.name,
+            })
+          : i18n.t('For a new reel')
+      }
       layout="fill"
     >
       <Beside player={<Stage preview={preview} onEdited={reread} tool={pickTool} />}>
@@ -202,7 +215,11 @@ export function Picker({ reelId, reel, onDone }: Props): ReactElement {
           <View style={styles.line}>
             <Button
               kind={count ? 'outline' : 'primary'}
-              label={unpicked.length > 1 ? `Add all ${unpicked.length}` : 'Add all'}
+              label={
+                unpicked.length > 1
+                  ? i18n.t('Add all {count}', { count: unpicked.length })
+                  : i18n.t('Add all')
+              }
               disabled={!unpicked.length}
               style={styles.fill}
               onPress={() => (add(unpicked), onDone())}
@@ -210,7 +227,7 @@ export function Picker({ reelId, reel, onDone }: Props): ReactElement {
             {reel && (
               <Button
                 kind={count ? 'primary' : 'outline'}
-                label="Done"
+                label={i18n.t('Done')}
                 style={styles.fill}
                 onPress={onDone}
               />

@@ -3,6 +3,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { projectNameSchema } from '../../../core/project';
 import type { SavedReel } from '../../../core/saved-reels/saved-reel';
 import { Button } from '../../components/Button';
@@ -22,11 +23,9 @@ interface Props {
   readonly onDelete?: () => void;
 }
 
-const TITLES = { rename: 'Rename reel', delete: 'Delete this reel?' };
-
 /** Its steps share one dialog, because iOS cannot show a modal while another is leaving. */
 export function ReelMenu({ reel, onClose, onDelete }: Props): ReactElement {
-  const [step, setStep] = useState<keyof typeof TITLES | null>(null);
+  const [step, setStep] = useState<'rename' | 'delete' | null>(null);
   const [typed, setTyped] = useState(reel.name);
   const { run } = useAction();
   const { data: name, error } = projectNameSchema.safeParse(typed);
@@ -38,9 +37,10 @@ export function ReelMenu({ reel, onClose, onDelete }: Props): ReactElement {
   }
 
   function copy(): void {
-    const longer = projectNameSchema.safeParse(`${reel.name} (copy)`).data ?? reel.name;
+    const longer =
+      projectNameSchema.safeParse(i18n.t('{name} (copy)', { name: reel.name })).data ?? reel.name;
     storeReel({ ...reel, id: newId(), name: longer });
-    notify(`“${longer}” is now among your reels.`);
+    notify(i18n.t('“{name}” is now among your reels.', { name: longer }));
     onClose();
   }
 
@@ -50,19 +50,26 @@ export function ReelMenu({ reel, onClose, onDelete }: Props): ReactElement {
     run(() => deleteReel(reel.id));
   }
 
+  const titles = { rename: i18n.t('Rename reel'), delete: i18n.t('Delete this reel?') };
   return (
-    <Dialog title={step ? TITLES[step] : reel.name} onClose={onClose}>
+    <Dialog title={step ? titles[step] : reel.name} onClose={onClose}>
       {step === null && (
         <View>
-          <Row icon={PencilLine} label="Rename" onPress={() => setStep('rename')} />
-          <Row icon={Copy} label="Make a copy" onPress={copy} />
-          <Row last icon={Trash} label="Delete" colour="danger" onPress={() => setStep('delete')} />
+          <Row icon={PencilLine} label={i18n.t('Rename')} onPress={() => setStep('rename')} />
+          <Row icon={Copy} label={i18n.t('Make a copy')} onPress={copy} />
+          <Row
+            last
+            icon={Trash}
+            label={i18n.t('Delete')}
+            colour="danger"
+            onPress={() => setStep('delete')}
+          />
         </View>
       )}
       {step === 'rename' && (
         <>
           <Field
-            label="Reel name"
+            label={i18n.t('Reel name')}
             value={typed}
             onChangeText={setTyped}
             onSubmitEditing={rename}
@@ -70,17 +77,19 @@ export function ReelMenu({ reel, onClose, onDelete }: Props): ReactElement {
             selectTextOnFocus
             autoFocus
           />
-          <Button kind="primary" label="Save" disabled={!!error} onPress={rename} />
+          <Button kind="primary" label={i18n.t('Save')} disabled={!!error} onPress={rename} />
         </>
       )}
       {step === 'delete' && (
         <>
           <Text>
-            The list “{reel.name}” will be gone for good. Its matches, and the videos you have
-            exported, stay where they are.
+            {i18n.t(
+              'The list “{name}” will be gone for good. Its matches, and the videos you have exported, stay where they are.',
+              { name: reel.name },
+            )}
           </Text>
-          <Button kind="danger" icon={Trash} label="Delete reel" onPress={erase} />
-          <Button label="Keep it" onPress={onClose} />
+          <Button kind="danger" icon={Trash} label={i18n.t('Delete reel')} onPress={erase} />
+          <Button label={i18n.t('Keep it')} onPress={onClose} />
         </>
       )}
     </Dialog>

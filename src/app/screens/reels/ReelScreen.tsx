@@ -2,7 +2,7 @@ import { usePreventRemove, useRoute, type RouteProp } from '@react-navigation/na
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { hasCode } from '../../../core/errors';
-import { countOf } from '../../../core/format';
+import { i18n } from '../../../core/i18n';
 import { isFound, projectsOf, resolvePicks, specOfFound } from '../../../core/saved-reels/resolve';
 import type { SavedReel } from '../../../core/saved-reels/saved-reel';
 import { Beside } from '../../components/Beside';
@@ -33,7 +33,11 @@ export function ReelScreen(): ReactElement {
   const { reelId } = useRoute<RouteProp<Routes, 'Reel'>>().params;
   const isRead = useReels(({ stored }) => stored !== null);
   useEffect(readReels, []);
-  return isRead ? <OneReel key={reelId} reelId={reelId} /> : <Screen title="Reel">{null}</Screen>;
+  return isRead ? (
+    <OneReel key={reelId} reelId={reelId} />
+  ) : (
+    <Screen title={i18n.t('Reel')}>{null}</Screen>
+  );
 }
 
 function OneReel({ reelId }: { readonly reelId: string }): ReactElement {
@@ -46,12 +50,14 @@ function OneReel({ reelId }: { readonly reelId: string }): ReactElement {
   usePreventRemove(picking && !!reel, () => setPicking(false));
 
   if (picking) return <Picker {...{ reelId, reel }} onDone={() => setPicking(false)} />;
-  if (!reel) return <Screen title="Reel">{null}</Screen>;
+  if (!reel) return <Screen title={i18n.t('Reel')}>{null}</Screen>;
   return (
     <Screen
       title={reel.name}
       layout="fill"
-      actions={<IconButton icon={Ellipsis} label="More" onPress={() => setHasMenu(true)} />}
+      actions={
+        <IconButton icon={Ellipsis} label={i18n.t('More')} onPress={() => setHasMenu(true)} />
+      }
     >
       {job && job.phase !== 'failed' ? (
         <ExportJob job={job} />
@@ -105,7 +111,7 @@ function Editor({ reel, failure, onAdd }: EditorProps): ReactElement {
   const hasNotes = gone.length > 0 || readable.size < (matches?.length ?? 0) || !picks.length;
   const removeGone = (): void => {
     const kept = resolved.filter(isFound).map(({ pick }) => pick);
-    changePicks(reel, kept, 'They are off the list.');
+    changePicks(reel, kept, i18n.t('They are off the list.'));
   };
   const change = (changed: SetupChange): void =>
     changeReel(id, (now) => ({ ...changed, options: { ...now.options, ...changed.options } }));
@@ -120,7 +126,7 @@ function Editor({ reel, failure, onAdd }: EditorProps): ReactElement {
               <MissingRecordings matches={matches ?? []} recheck={recheck} />
               <GonePicks gone={gone} onRemove={removeGone} />
               {!picks.length && (
-                <Notice message="This reel is empty. Add rallies from any match." />
+                <Notice message={i18n.t('This reel is empty. Add rallies from any match.')} />
               )}
             </PanelBlock>
           )}
@@ -143,7 +149,9 @@ function Editor({ reel, failure, onAdd }: EditorProps): ReactElement {
         {failure !== undefined && <Notice tone="error" message={explain(failure)} />}
         {leftOut > 0 && (
           <Caption colour="flagText">
-            Missing, and left out: {countOf(leftOut, 'rally', 'rallies')}
+            {i18n.t('Missing, and left out: {count, plural, one {# rally} other {# rallies}}', {
+              count: leftOut,
+            })}
           </Caption>
         )}
       </ExportBar>

@@ -3,7 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { countOf } from '../../../core/format';
+import { i18n } from '../../../core/i18n';
 import type { SavedReel } from '../../../core/saved-reels/saved-reel';
 import type { Sources } from '../../../core/source';
 import { isUnfinished } from '../../../jobs/job';
@@ -53,19 +53,32 @@ export function ReelsScreen(): ReactElement {
   return (
     <Screen
       tab
-      title="Reels"
+      title={i18n.t('Reels')}
       layout={reels.length ? 'wide' : 'column'}
-      footer={<Button kind="primary" icon={Plus} label="New reel" onPress={() => open(newId())} />}
+      footer={
+        <Button
+          kind="primary"
+          icon={Plus}
+          label={i18n.t('New reel')}
+          onPress={() => open(newId())}
+        />
+      }
     >
       {damaged.map((id) => (
-        <Notice key={id} tone="error" message="A saved reel is damaged, and cannot be opened.">
-          <Button kind="danger" label="Delete it" onPress={() => void deleteReel(id)} />
+        <Notice
+          key={id}
+          tone="error"
+          message={i18n.t('A saved reel is damaged, and cannot be opened.')}
+        >
+          <Button kind="danger" label={i18n.t('Delete it')} onPress={() => void deleteReel(id)} />
         </Notice>
       ))}
       {stored && !reels.length && (
         <Poster
-          title="No reels yet"
-          message="A reel gathers rallies from any of your matches: one player’s day, or the best of a season. Come back to it whenever you like."
+          title={i18n.t('No reels yet')}
+          message={i18n.t(
+            'A reel gathers rallies from any of your matches: one player’s day, or the best of a season. Come back to it whenever you like.',
+          )}
         />
       )}
       {reels.length > 0 && (
@@ -100,9 +113,12 @@ function useExportWords(reelId: string): string | null {
   return useJobs(() => {
     const job = jobOf(reelId, 'export');
     if (!job) return null;
-    if (!isUnfinished(job)) return job.phase === 'done' ? 'Ready to share' : 'The export failed';
+    if (!isUnfinished(job))
+      return job.phase === 'done' ? i18n.t('Ready to share') : i18n.t('The export failed');
     const share = job.progress?.share ?? 0;
-    return job.phase === 'running' ? `Exporting ${Math.floor(share * 100)}%` : 'Waiting to export';
+    return job.phase === 'running'
+      ? i18n.t('Exporting {share, number, percent}', { share: Math.floor(share * 100) / 100 })
+      : i18n.t('Waiting to export');
   });
 }
 
@@ -135,16 +151,17 @@ function ReelCard({ reel, recordings, onOpen, onMenu }: CardProps): ReactElement
             {reel.name}
           </Text>
           <Caption>
-            {countOf(ticked.length, 'rally', 'rallies')} · {countOf(matchCount, 'match', 'matches')}
+            {i18n.t('{count, plural, one {# rally} other {# rallies}}', { count: ticked.length })} ·{' '}
+            {i18n.t('{count, plural, one {# match} other {# matches}}', { count: matchCount })}
           </Caption>
           <Caption colour={exporting ? 'accentText' : 'textMuted'}>
-            {exporting ?? `Changed ${formatMoment(reel.updatedAt)}`}
+            {exporting ?? i18n.t('Changed {when}', { when: formatMoment(reel.updatedAt) })}
           </Caption>
         </View>
       </Pressable>
       <IconButton
         icon={Ellipsis}
-        label={`More for ${reel.name}`}
+        label={i18n.t('More for {name}', { name: reel.name })}
         style={styles.more}
         onPress={onMenu}
       />

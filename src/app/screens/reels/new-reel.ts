@@ -1,3 +1,4 @@
+import { i18n } from '../../../core/i18n';
 import type { Project } from '../../../core/project';
 import { DEFAULT_REEL_OPTIONS } from '../../../core/reel/options';
 import { playerTitle } from '../../../core/reel/title';
@@ -21,7 +22,7 @@ export function newReel(
   const { exportResolution: resolution, scoreboardCorner: corner } = useSettings.getState();
   return {
     id,
-    name: player ? labelOf(player) : `Reel of ${formatDay(Date.now())}`,
+    name: player ? labelOf(player) : i18n.t('Reel of {day}', { day: formatDay(Date.now()) }),
     picks: [],
     options: { ...DEFAULT_REEL_OPTIONS, resolution, corner, player },
     title: player ? playerTitle(player, ourTeamOf(match)) : { heading: '', number: '', lines: [] },

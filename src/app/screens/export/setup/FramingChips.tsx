@@ -3,17 +3,26 @@ import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { i18n } from '../../../../core/i18n';
 import type { Project } from '../../../../core/project';
 import type { ReelOptions } from '../../../../core/reel/options';
 import { isCropped } from '../../../../core/reel/size';
 import { Chip, Choice } from '../../../components/Chip';
 import { SPACE, useLayout } from '../../../theme';
 
-const SHAPES = [
-  { value: 'wide', label: 'Wide', icon: RectangleHorizontal },
-  { value: 'vertical', label: 'Vertical', icon: RectangleVertical },
-] as const;
-const PLAIN_SHAPES = SHAPES.map(({ value, label }) => ({ value, label }));
+const shapes = (withIcons: boolean) =>
+  [
+    {
+      value: 'wide',
+      label: i18n.t({ id: 'Wide (video shape)', message: 'Wide' }),
+      icon: withIcons ? RectangleHorizontal : undefined,
+    },
+    {
+      value: 'vertical',
+      label: i18n.t({ id: 'Vertical (video shape)', message: 'Vertical' }),
+      icon: withIcons ? RectangleVertical : undefined,
+    },
+  ] as const;
 
 interface Props {
   readonly projects: readonly Project[];
@@ -31,8 +40,8 @@ export function FramingChips({ projects, options, onChange }: Props): ReactEleme
         <View style={styles.shapes}>
           <Choice
             compact
-            label="Shape"
-            options={short ? PLAIN_SHAPES : SHAPES}
+            label={i18n.t({ id: 'Shape (of the video)', message: 'Shape' })}
+            options={shapes(!short)}
             value={options.shape}
             onChange={(shape) => onChange({ shape })}
           />
@@ -42,7 +51,7 @@ export function FramingChips({ projects, options, onChange }: Props): ReactEleme
         multiple
         compact
         icon={ZoomIn}
-        label="Zoom in"
+        label={i18n.t('Zoom in')}
         selected={options.zoom}
         onPress={() => onChange({ zoom: !options.zoom })}
       />

@@ -5,13 +5,15 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatBytes } from '../../../../core/format';
+import { i18n } from '../../../../core/i18n';
 import { word } from '../../../../core/messages';
 import { whyNotFast } from '../../../../core/reel/fast';
 import { CHAT_BYTES, type ReelOptions } from '../../../../core/reel/options';
 import { isBlank } from '../../../../core/reel/title';
 import type { ReelSetup } from '../../../../core/saved-reels/saved-reel';
 import { hasScore } from '../../../../core/score/score';
-import { labelOf } from '../../../../core/tags';
+import { shownLabelOf } from '../../../../core/tags';
 import { Button } from '../../../components/Button';
 import { Chip, Choice } from '../../../components/Chip';
 import { FeaturesPending } from '../../../components/FeaturesPending';
@@ -33,23 +35,29 @@ interface Props {
   readonly onChange: (change: SetupChange) => void;
 }
 
-const RESOLUTIONS = [
-  { value: 'source', label: 'Source' },
-  { value: '1080p', label: '1080p' },
-  { value: '720p', label: '720p' },
-] as const;
+const resolutions = () =>
+  [
+    {
+      value: 'source',
+      label: i18n.t({ id: 'Source (the recording’s own resolution)', message: 'Source' }),
+    },
+    { value: '1080p', label: '1080p' },
+    { value: '720p', label: '720p' },
+  ] as const;
 
-const SIZE_LIMITS = [10e6, CHAT_BYTES, 25e6, 100e6].map((value) => ({
-  value,
-  label: `${value / 1e6} MB`,
-}));
+const sizeLimits = () =>
+  [10e6, CHAT_BYTES, 25e6, 100e6].map((value) => ({
+    value,
+    label: formatBytes(value),
+  }));
 
-const CORNERS = [
-  { corner: 'topLeft', label: 'Top left', icon: ArrowUpLeft },
-  { corner: 'topRight', label: 'Top right', icon: ArrowUpRight },
-  { corner: 'bottomLeft', label: 'Bottom left', icon: ArrowDownLeft },
-  { corner: 'bottomRight', label: 'Bottom right', icon: ArrowDownRight },
-] as const;
+const corners = () =>
+  [
+    { corner: 'topLeft', label: i18n.t('Top left'), icon: ArrowUpLeft },
+    { corner: 'topRight', label: i18n.t('Top right'), icon: ArrowUpRight },
+    { corner: 'bottomLeft', label: i18n.t('Bottom left'), icon: ArrowDownLeft },
+    { corner: 'bottomRight', label: i18n.t('Bottom right'), icon: ArrowDownRight },
+  ] as const;
 
 /** Whether any rally of the reel has a note, and whether any has a spotlight. */
 function annotationsIn({ plan, reel }: Preview): { notes: boolean; spotlights: boolean } {
@@ -86,11 +94,11 @@ export function SetupControls({ setup, preview, onChange }: Props): ReactElement
       {following && <FeaturesPending state={following} />}
       <View style={styles.group}>
         <Toggle
-          label="Small, for chat"
+          label={i18n.t('Small, for chat')}
           hint={
             options.maxBytes
-              ? 'The best picture that fits, and never larger.'
-              : 'Under 16 MB, as chat apps often ask.'
+              ? i18n.t('The best picture that fits, and never larger.')
+              : i18n.t('Under 16 MB, as chat apps often ask.')
           }
           value={options.maxBytes !== null}
           onChange={(small) => set({ maxBytes: small ? CHAT_BYTES : null })}
@@ -98,14 +106,14 @@ export function SetupControls({ setup, preview, onChange }: Props): ReactElement
         {options.maxBytes !== null && (
           <Choice
             compact
-            label="Largest size"
-            options={SIZE_LIMITS}
+            label={i18n.t('Largest size')}
+            options={sizeLimits()}
             value={options.maxBytes}
             onChange={(maxBytes) => set({ maxBytes })}
           />
         )}
         <Toggle
-          label="Title card"
+          label={i18n.t('Title card')}
           hint={[title.heading, title.number, ...title.lines].filter(Boolean).join(' · ')}
           value={showsTitle && (naming || !isBlank(title))}
           onChange={(on) => {
@@ -117,20 +125,20 @@ export function SetupControls({ setup, preview, onChange }: Props): ReactElement
         {showsTitle && !isBlank(title) && (
           <Button
             icon={PencilLine}
-            label="Change the title"
+            label={i18n.t('Change the title')}
             onPress={() => (showCard(), setNaming(true))}
           />
         )}
         <Toggle
-          label="Include score overlay"
-          hint={isScored ? undefined : 'There is no score yet. Open Score from Review.'}
+          label={i18n.t('Include score overlay')}
+          hint={isScored ? undefined : i18n.t('There is no score yet. Open Score from Review.')}
           value={options.scoreboard && isScored}
           disabled={!isScored}
           onChange={(scoreboard) => set({ scoreboard })}
         />
         {options.scoreboard && isScored && (
-          <View role="radiogroup" aria-label="Scoreboard’s corner" style={styles.corners}>
-            {CORNERS.map(({ corner, ...chip }) => (
+          <View role="radiogroup" aria-label={i18n.t('Scoreboard’s corner')} style={styles.corners}>
+            {corners().map(({ corner, ...chip }) => (
               <Chip
                 compact
                 key={corner}
@@ -143,48 +151,57 @@ export function SetupControls({ setup, preview, onChange }: Props): ReactElement
           </View>
         )}
         <Toggle
-          label="Notes as captions"
-          hint={has.notes ? undefined : 'None of these rallies has a note.'}
+          label={i18n.t('Notes as captions')}
+          hint={has.notes ? undefined : i18n.t('None of these rallies has a note.')}
           value={options.captions && has.notes}
           disabled={!has.notes}
           onChange={(captions) => set({ captions })}
         />
         {(has.spotlights || !options.spotlights) && (
           <Toggle
-            label="Spotlights"
+            label={i18n.t('Spotlights')}
             hint={
               options.player
-                ? `The picture stops for a second, with a ring round ${labelOf(options.player)}. Rings on others are left out.`
-                : 'The picture stops for a second, with a ring round the player.'
+                ? i18n.t(
+                    'The picture stops for a second, with a ring round {player}. Rings on others are left out.',
+                    { player: shownLabelOf(options.player) },
+                  )
+                : i18n.t('The picture stops for a second, with a ring round the player.')
             }
             value={options.spotlights}
             onChange={(spotlights) => set({ spotlights })}
           />
         )}
-        <Toggle label="Mute" value={options.mute} onChange={(mute) => set({ mute })} />
+        <Toggle
+          label={i18n.t({ id: 'Mute (export without sound)', message: 'Mute' })}
+          value={options.mute}
+          onChange={(mute) => set({ mute })}
+        />
         {outputs.chooseTargets && (
           <Toggle
-            label="A file for each rally"
-            hint={separate ? 'They all go into one folder.' : undefined}
+            label={i18n.t('A file for each rally')}
+            hint={separate ? i18n.t('They all go into one folder.') : undefined}
             value={separate}
             onChange={(on) => onChange({ separate: on })}
           />
         )}
       </View>
       <View style={styles.group}>
-        <Text variant="label">Resolution</Text>
+        <Text variant="label">{i18n.t('Resolution')}</Text>
         <Choice
-          label="Resolution"
-          options={RESOLUTIONS}
+          label={i18n.t('Resolution')}
+          options={resolutions()}
           value={options.resolution}
           onChange={(resolution) => set({ resolution })}
         />
         <Toggle
-          label="Fast export"
+          label={i18n.t('Fast export')}
           hint={
             notFast
-              ? `Not with these choices. ${word(notFast)}`
-              : 'Copies the original picture. The file may be larger, and some players refuse it.'
+              ? `${i18n.t('Not with these choices.')} ${word(notFast)}`
+              : i18n.t(
+                  'Copies the original picture. The file may be larger, and some players refuse it.',
+                )
           }
           value={options.fast && !notFast}
           disabled={!!notFast}

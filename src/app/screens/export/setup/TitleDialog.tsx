@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { i18n } from '../../../../core/i18n';
 import { MAX_TITLE_LENGTH, type Title } from '../../../../core/reel/title';
 import { MAX_NUMBER_LENGTH } from '../../../../core/tags';
 import { Button } from '../../../components/Button';
@@ -12,42 +13,42 @@ interface Props {
   readonly onClose: () => void;
 }
 
-const LINES = [
-  { label: 'Team or result', placeholder: 'Riverside Owls U16' },
-  { label: 'One more line', placeholder: 'Outside hitter, class of 2029' },
+const lineFields = (): { label: string; placeholder: string }[] => [
+  { label: i18n.t('Team or result'), placeholder: i18n.t('Riverside Owls U16') },
+  { label: i18n.t('One more line'), placeholder: i18n.t('Outside hitter, class of 2029') },
 ];
 
 export function TitleDialog({ title, onChange, onClose }: Props): ReactElement {
   const setLine = (index: number, text: string): void =>
     onChange({
       ...title,
-      lines: LINES.map((_, n) => (n === index ? text : (title.lines[n] ?? ''))),
+      lines: lineFields().map((_, n) => (n === index ? text : (title.lines[n] ?? ''))),
     });
   return (
     <Dialog
       side
-      title="Title card"
+      title={i18n.t('Title card')}
       onClose={onClose}
-      footer={<Button kind="primary" label="Done" onPress={onClose} />}
+      footer={<Button kind="primary" label={i18n.t('Done')} onPress={onClose} />}
     >
       <Field
         autoFocus
         selectTextOnFocus
-        label="Name or title"
+        label={i18n.t('Name or title')}
         maxLength={MAX_TITLE_LENGTH}
         value={title.heading}
         onChangeText={(heading) => onChange({ ...title, heading })}
         onSubmitEditing={onClose}
       />
       <Field
-        label="Shirt number"
+        label={i18n.t('Shirt number')}
         inputMode="numeric"
         maxLength={MAX_NUMBER_LENGTH}
         value={title.number}
         onChangeText={(number) => onChange({ ...title, number })}
         onSubmitEditing={onClose}
       />
-      {LINES.map((line, index) => (
+      {lineFields().map((line, index) => (
         <Field
           key={line.label}
           {...line}
