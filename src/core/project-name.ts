@@ -1,3 +1,4 @@
+import { i18n } from './i18n';
 import { projectNameSchema } from './project';
 import { isNamedByCamera } from './recording-order';
 
@@ -44,3 +45,13 @@ export function matchNames(
     return name;
   });
 }
+
+/** The name of one of the matches that a project is split into. */
+export const nameOfMatchIn = (projectName: string, number: number): string =>
+  fitted(
+    projectName,
+    i18n.t(
+      { id: 'match {number} (after a name and a comma)', message: 'match {number}' },
+      { number },
+    ),
+  );

@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { NO_FILTER } from '../../core/filter';
+import { i18n } from '../../core/i18n';
 import { Pressable } from '../components/Pressable';
 import { Caption, Text } from '../components/Text';
 import { setFilter } from '../state/filter';
@@ -35,7 +36,10 @@ export function FilterPill({ words, detail, warns, onClear }: Props): ReactEleme
   return (
     <Pressable
       role="button"
-      aria-label={`Clear the filter: ${words}, ${detail}`}
+      aria-label={i18n.t('Clear the filter: {filter}, {rallyCount}', {
+        filter: words,
+        rallyCount: detail,
+      })}
       onPress={onClear}
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { i18n } from '../../core/i18n';
 import { namesOf, ofTeam, TEAMS, type Team } from '../../core/score/state';
 import { Button } from '../components/Button';
 import { Choice } from '../components/Chip';
@@ -25,7 +26,7 @@ export function FilterPanel({ onLeave }: Props): ReactElement {
   const lines = [[...byScore.slice(0, 1), ...markOptions(project, filter)], byScore.slice(1)];
   return (
     <View style={styles.panel}>
-      <View role="group" aria-label="Filters">
+      <View role="group" aria-label={i18n.t('Filters')}>
         {lines.map((options, line) => (
           <View key={line} style={styles.chips}>
             {options.map(({ key, label, isOn }) => (
@@ -56,11 +57,11 @@ const OurTeam = memo(function OurTeam(): ReactElement {
   const ourTeam = useProject((project) => project.ourTeam);
   return (
     <View style={styles.row}>
-      <Caption>Our team</Caption>
+      <Caption>{i18n.t('Our team')}</Caption>
       <View style={styles.fill}>
         <Choice
           compact
-          label="Our team"
+          label={i18n.t('Our team')}
           options={TEAMS.map((value) => ({ value, label: ofTeam(names, value) }))}
           value={ourTeam}
           onChange={chooseOurTeam}
@@ -78,15 +79,17 @@ function NoScore({ onLeave }: Props): ReactElement {
   };
   return (
     <View style={styles.row}>
-      <Caption style={styles.fill}>Won, lost, serving, receiving and sets need the score.</Caption>
-      <Button kind="quiet" label="Add the score" onPress={toScore} />
+      <Caption style={styles.fill}>
+        {i18n.t('Won, lost, serving, receiving and sets need the score.')}
+      </Caption>
+      <Button kind="quiet" label={i18n.t('Add the score')} onPress={toScore} />
     </View>
   );
 }
 
 function chooseOurTeam(ourTeam: Team): void {
   if (ourTeam === currentProject().ourTeam) return;
-  edit((project) => ({ ...project, ourTeam }), 'the choice of your team');
+  edit((project) => ({ ...project, ourTeam }), i18n.t('Choosing your team'));
   const { filter, label } = useFilter.getState();
   setFilter(fromOtherSide(filter), label);
 }

@@ -1,9 +1,10 @@
 import type { RallyFilter } from '../../core/filter';
+import { i18n } from '../../core/i18n';
 import type { Project } from '../../core/project';
 import { ralliesOf } from '../../core/reel/entries';
 import { hasScore, scoreOf } from '../../core/score/score';
 import { opponentOf, type Team } from '../../core/score/state';
-import { distinctTags, hasTag, isPlayer, isSameTag, labelOf, tagKey } from '../../core/tags';
+import { distinctTags, hasTag, isPlayer, isSameTag, shownLabelOf, tagKey } from '../../core/tags';
 import { tagsIn } from '../../core/timeline/annotations';
 import { wordFilter } from './words';
 
@@ -22,12 +23,17 @@ export function markOptions(project: Project, filter: RallyFilter): FilterOption
   // A tag that is on stays on offer after its last rally has lost it, so that it can be turned off.
   const used = distinctTags([...tagsIn({ clips: ralliesOf(project) }), ...tags]);
   return [
-    { key: 'starred', label: 'Starred', isOn: starred, toggled: { ...filter, starred: !starred } },
+    {
+      key: 'starred',
+      label: i18n.t('Starred'),
+      isOn: starred,
+      toggled: { ...filter, starred: !starred },
+    },
     ...[...used.filter(isPlayer), ...used.filter((tag) => !isPlayer(tag))].map((tag) => {
       const isOn = hasTag({ tags }, tag);
       const others = tags.filter((own) => !isSameTag(own, tag));
       const toggled = { ...filter, tags: isOn ? others : [...others, tag] };
-      return { key: tagKey(tag), label: labelOf(tag), isOn, toggled };
+      return { key: tagKey(tag), label: shownLabelOf(tag), isOn, toggled };
     }),
   ];
 }

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { filterRallies, isFiltering, needsScore, type RallyFilter } from '../../core/filter';
-import { countOf } from '../../core/format';
+import { i18n } from '../../core/i18n';
 import type { Project } from '../../core/project';
 import { pointsByClip } from '../../core/score/score';
 import { useFilter } from '../state/filter';
@@ -34,8 +34,11 @@ export function summarise(
 /** "9 rallies", or "9 rallies, 2 points unchecked". */
 export const wordCount = ({ count, unchecked }: FilterSummary): string =>
   unchecked
-    ? `${countOf(count, 'rally', 'rallies')}, ${countOf(unchecked, 'point')} unchecked`
-    : countOf(count, 'rally', 'rallies');
+    ? i18n.t(
+        '{count, plural, one {# rally} other {# rallies}}, {unchecked, plural, one {# point} other {# points}} unchecked',
+        { count, unchecked },
+      )
+    : i18n.t('{count, plural, one {# rally} other {# rallies}}', { count });
 
 /** Null while no filter is on. */
 export function useFilterSummary(): FilterSummary | null {

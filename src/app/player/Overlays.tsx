@@ -2,6 +2,7 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import type { Size } from '../../core/geometry';
+import { i18n } from '../../core/i18n';
 import { layOut, type Graphic, type Overlay } from '../../core/reel/graphics/graphic';
 import type { Shape } from '../../core/reel/graphics/shapes';
 import type { Standing } from '../../core/score/standing';
@@ -9,6 +10,7 @@ import { namesOf, ofTeam, opponentOf, type Pair } from '../../core/score/state';
 import { contains } from '../../core/span';
 import type { Painter } from '../../media/graphics/painter';
 import { loadPainter } from '../platform/painter';
+import { describeScore } from '../scoreboard/describe-score';
 import { FONT } from '../theme';
 import { useLoaded } from '../use-loaded';
 import type { Clock } from './clock';
@@ -89,14 +91,17 @@ function GraphicView({
 
 function labelOf(graphic: Graphic, shapes: readonly Shape[]): string {
   if (graphic.kind === 'scoreboard') return describe(graphic.standing, namesOf(graphic));
-  if (graphic.kind === 'spotlight') return 'Spotlight';
+  if (graphic.kind === 'spotlight')
+    return i18n.t({ id: 'Spotlight (a ring round a player)', message: 'Spotlight' });
   return shapes.flatMap((shape) => (shape.kind === 'words' ? shape.text : [])).join('. ');
 }
 
 function describe({ left, points, sets, setNumber }: Standing, names: Pair<string>): string {
-  const order = [left, opponentOf(left)];
-  const scores = order.map((team) => `${ofTeam(names, team)} ${ofTeam(points, team)}`);
-  return `Set ${setNumber}: ${scores.join(', ')}. Sets ${order.map((team) => ofTeam(sets, team)).join(' to ')}.`;
+  const right = opponentOf(left);
+  const inOrder = <T,>(pair: Pair<T>): Pair<T> => [ofTeam(pair, left), ofTeam(pair, right)];
+  const [setsA, setsB] = inOrder(sets);
+  const score = describeScore(setNumber, inOrder(names), inOrder(points));
+  return `${score} ${i18n.t('Sets {setsA} to {setsB}.', { setsA, setsB })}`;
 }
 
 function Drawn({ shape }: { readonly shape: Shape }): ReactElement {

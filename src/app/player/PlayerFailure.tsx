@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { i18n } from '../../core/i18n';
 import { convertAdvice } from '../../core/messages/recording-notes';
 import { piecesOf, type SourceFile } from '../../core/source';
 import { Button } from '../components/Button';
@@ -30,15 +31,17 @@ export function PlayerFailure({ player, file, onFind }: Props): ReactElement | n
   return (
     <View role="alert" style={styles.failure}>
       <Text colour="onVideo" style={styles.centred}>
-        The recording cannot be played here. It may be damaged at this point, or have been moved.
+        {i18n.t(
+          'The recording cannot be played here. It may be damaged at this point, or have been moved.',
+        )}
       </Text>
       <Text variant="caption" colour="onVideo" style={styles.centred}>
         {convertAdvice((file ?? fileAtPlayhead(player)).name)}
       </Text>
       <View style={styles.remedies}>
-        <Button label="Try again" style={styles.remedy} onPress={() => player.retry()} />
+        <Button label={i18n.t('Try again')} style={styles.remedy} onPress={() => player.retry()} />
         <Button
-          label="Find the file"
+          label={i18n.t('Find the file')}
           style={styles.remedy}
           onPress={onFind ?? (() => navigation.navigate('Relink'))}
         />
@@ -50,6 +53,6 @@ export function PlayerFailure({ player, file, onFind }: Props): ReactElement | n
 const useStyles = makeStyles((colours) => ({
   failure: { alignItems: 'center', gap: SPACE.s, padding: SPACE.s },
   centred: { textAlign: 'center' },
-  remedies: { flexDirection: 'row', gap: SPACE.s },
+  remedies: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.s },
   remedy: { backgroundColor: colours.surface },
 }));

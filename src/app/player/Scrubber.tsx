@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { i18n } from '../../core/i18n';
 import { clamp } from '../../core/maths';
 import { formatTime } from '../../core/time';
 import { Track } from '../components/Track';
@@ -64,7 +65,10 @@ export function Scrubber({
     if (resumes && interrupted.current && !isAtEnd) player.play();
     interrupted.current = false;
   };
-  const text = `${formatTime(seconds * 1000)} of ${formatTime(durationMs)}`;
+  const text = i18n.t('{time} of {duration}', {
+    time: formatTime(seconds * 1000),
+    duration: formatTime(durationMs),
+  });
   return (
     <Track
       label={label}

@@ -6,6 +6,7 @@ import StepBack from 'lucide-react-native/icons/step-back';
 import StepForward from 'lucide-react-native/icons/step-forward';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { i18n } from '../../core/i18n';
 import { formatTime } from '../../core/time';
 import { IconButton } from '../components/Button';
 import { Choice } from '../components/Chip';
@@ -28,20 +29,20 @@ interface Props {
   readonly children?: ReactNode;
 }
 
-const JUMPS = {
-  [-1]: { icon: SkipBack, label: 'Previous clip' },
-  1: { icon: SkipForward, label: 'Next clip' },
-};
-const FRAME_STEPS = {
-  [-1]: { icon: StepBack, label: 'One frame back' },
-  1: { icon: StepForward, label: 'One frame on' },
-};
+const jumps = () => ({
+  [-1]: { icon: SkipBack, label: i18n.t('Previous clip') },
+  1: { icon: SkipForward, label: i18n.t('Next clip') },
+});
+const frameSteps = () => ({
+  [-1]: { icon: StepBack, label: i18n.t('One frame back') },
+  1: { icon: StepForward, label: i18n.t('One frame on') },
+});
 
 export function Transport({ player, clock, onJump, compact, children }: Props): ReactElement {
   const styles = useStyles();
   const step = (by: 1 | -1): ReactNode => {
     if (compact) return null;
-    const button = (onJump ? JUMPS : FRAME_STEPS)[by];
+    const button = (onJump ? jumps() : frameSteps())[by];
     const onPress = (): unknown => (onJump ? onJump(by) : player.stepFrames(by));
     return <IconButton repeats filled={!!onJump} {...button} onPress={onPress} />;
   };
@@ -63,7 +64,7 @@ export function PlayButton({ player }: Pick<Props, 'player'>): ReactElement {
     <IconButton
       filled
       icon={playing ? Pause : Play}
-      label={playing ? 'Pause' : 'Play'}
+      label={playing ? i18n.t('Pause') : i18n.t({ id: 'Play (a video)', message: 'Play' })}
       onPress={() => player.toggle()}
     />
   );
@@ -82,7 +83,8 @@ function Time({ player, clock }: Props): ReactElement {
   );
 }
 
-const SPEEDS = RATES.map((value) => ({ value: value as number, label: `${value}×` }));
+/** "0.5×". */
+export const formatRate = (rate: number): string => `${i18n.number(rate)}×`;
 
 function Speed({ player }: Props): ReactElement {
   const styles = useStyles();
@@ -92,17 +94,17 @@ function Speed({ player }: Props): ReactElement {
     <>
       <Pressable
         role="button"
-        aria-label={`Speed, ${rate}×`}
+        aria-label={i18n.t('Speed, {rate}', { rate: formatRate(rate) })}
         onPress={() => setChoosing(true)}
         style={({ pressed }) => [styles.speed, pressed && styles.pressed]}
       >
-        <Text variant="label">{rate}×</Text>
+        <Text variant="label">{formatRate(rate)}</Text>
       </Pressable>
       {choosing && (
-        <Dialog title="Playback speed" onClose={() => setChoosing(false)}>
+        <Dialog title={i18n.t('Playback speed')} onClose={() => setChoosing(false)}>
           <Choice
-            label="Playback speed"
-            options={SPEEDS}
+            label={i18n.t('Playback speed')}
+            options={RATES.map((value: number) => ({ value, label: formatRate(value) }))}
             value={rate}
             onChange={(chosen) => {
               player.setRate(chosen);

@@ -3,7 +3,7 @@ export type { Player } from './player';
 export { playerKeys } from './player-keys';
 export { PlayerView } from './PlayerView';
 export { Scrubber } from './Scrubber';
-export { PlayButton, Transport } from './Transport';
+export { formatRate, PlayButton, Transport } from './Transport';
 export { usePlayer, usePlayerState, usePlayhead } from './use-player';
 export { Overlays } from './Overlays';
 export { Decks } from './Decks';

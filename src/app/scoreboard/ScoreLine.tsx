@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatPair } from '../../core/format';
+import { i18n } from '../../core/i18n';
 import { standingsOf } from '../../core/score/board';
 import { hasScore } from '../../core/score/score';
 import { namesOf, ofTeam, type Team } from '../../core/score/state';
@@ -9,6 +10,7 @@ import { Text } from '../components/Text';
 import { usePlayerState, type Player } from '../player';
 import { useProject } from '../state/project';
 import { LINE, makeStyles, RADIUS, SPACE } from '../theme';
+import { describeScore } from './describe-score';
 
 interface Props {
   readonly player: Player;
@@ -42,7 +44,7 @@ export function ScoreLine({ player, large }: Props): ReactElement | null {
       accessible
       role="img"
       testID="score-line"
-      aria-label={`Set ${setNumber}: ${names[0]} ${points[0]}, ${names[1]} ${points[1]}.`}
+      aria-label={describeScore(setNumber, names, points)}
       style={styles.line}
     >
       <Text
@@ -51,7 +53,7 @@ export function ScoreLine({ player, large }: Props): ReactElement | null {
         numberOfLines={1}
         style={styles.whole}
       >
-        Set {setNumber}
+        {i18n.t('Set {number}', { number: setNumber })}
       </Text>
       {team('A')}
       <Text variant={large ? 'bigFigure' : 'heading'} style={[styles.whole, styles.points]}>

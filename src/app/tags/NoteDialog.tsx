@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { i18n } from '../../core/i18n';
 import { LIMITS } from '../../core/limits';
+import { word } from '../../core/messages';
 import { rallyNumbers } from '../../core/reel/entries';
 import { setNote } from '../../core/timeline/annotations';
 import { Button } from '../components/Button';
@@ -22,20 +24,23 @@ export function NoteDialog({ onClose, ...props }: Props): ReactElement {
   // A browser would put the caret before what is already written.
   const [caret, setCaret] = useState<number | undefined>(note.length);
   const write = (text: string): void =>
-    editText(`note on ${clipId}`, (project) => setNote(project, clipId, text));
+    editText(`note:${clipId}`, (project) => setNote(project, clipId, text));
   const close = (): void => {
     if (note !== note.trim()) write(note.trim());
     onClose();
   };
   return (
-    <Dialog title={number ? `Note on rally ${number}` : 'Note on this clip'} onClose={close}>
+    <Dialog
+      title={number ? i18n.t('Note on rally {number}', { number }) : i18n.t('Note on this clip')}
+      onClose={close}
+    >
       <Field
         autoFocus
         multiline
         numberOfLines={3}
         textAlignVertical="top"
-        label="Note"
-        placeholder="Call the ball earlier"
+        label={i18n.t({ id: 'Note (written on a rally)', message: 'Note' })}
+        placeholder={i18n.t('Call the ball earlier')}
         maxLength={LIMITS.noteLength}
         value={note}
         selection={caret === undefined ? undefined : { start: caret, end: caret }}
@@ -48,10 +53,10 @@ export function NoteDialog({ onClose, ...props }: Props): ReactElement {
       />
       <Caption>
         {note.length < LIMITS.noteLength
-          ? 'It is saved as you type. A reel can show it as a caption.'
-          : `A note can have at most ${LIMITS.noteLength} characters.`}
+          ? i18n.t('It is saved as you type. A reel can show it as a caption.')
+          : word({ id: 'noteTooLong' })}
       </Caption>
-      <Button kind="primary" label="Done" onPress={close} />
+      <Button kind="primary" label={i18n.t('Done')} onPress={close} />
     </Dialog>
   );
 }

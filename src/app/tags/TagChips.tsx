@@ -1,8 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { i18n } from '../../core/i18n';
 import type { Clip } from '../../core/project';
-import { hasTag, isPlayer, labelOf, tagKey, type Tag } from '../../core/tags';
+import { hasTag, isPlayer, shownLabelOf, tagKey, type Tag } from '../../core/tags';
 import { device } from '../platform/device';
 import { addTagTo, toggleTagOn, useOfferedTags } from '../state/tags';
 import { SPACE } from '../theme';
@@ -33,7 +34,7 @@ export function TagChipsView(props: ViewProps): ReactElement {
     tags.map((tag) => (
       <TagChip
         key={tagKey(tag)}
-        label={labelOf(tag)}
+        label={shownLabelOf(tag)}
         checked={hasTag(clip, tag)}
         shortcut={shortcutOf?.(tag)}
         onPress={() => onToggle(tag)}
@@ -44,8 +45,12 @@ export function TagChipsView(props: ViewProps): ReactElement {
       {chipsOf(offered.filter(isPlayer))}
       <TagChip
         icon={Plus}
-        label={offered.some(isPlayer) ? 'Player' : 'Add a player'}
-        name="Add a player"
+        label={
+          offered.some(isPlayer)
+            ? i18n.t({ id: 'Player (a person)', message: 'Player' })
+            : i18n.t('Add a player')
+        }
+        name={i18n.t('Add a player')}
         onPress={() => onAdd('player')}
       />
     </>
@@ -53,12 +58,17 @@ export function TagChipsView(props: ViewProps): ReactElement {
   const plays = (
     <>
       {chipsOf(offered.filter((tag) => !isPlayer(tag)))}
-      <TagChip icon={Plus} label="Other" name="Add another play" onPress={() => onAdd('play')} />
+      <TagChip
+        icon={Plus}
+        label={i18n.t({ id: 'Other (another kind of play)', message: 'Other' })}
+        name={i18n.t('Add another play')}
+        onPress={() => onAdd('play')}
+      />
     </>
   );
   const line = { layout, inset };
   return (
-    <View role="group" aria-label="Tags" style={layout === 'line' && styles.halves}>
+    <View role="group" aria-label={i18n.t('Tags')} style={layout === 'line' && styles.halves}>
       <Line {...line}>{players}</Line>
       <Line {...line}>{plays}</Line>
     </View>

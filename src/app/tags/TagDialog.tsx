@@ -1,23 +1,27 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { i18n } from '../../core/i18n';
 import { labelOf, playerFromText, tagSchema, type Tag } from '../../core/tags';
 import { Button } from '../components/Button';
 import { Dialog } from '../components/Dialog';
 import { Field } from '../components/Field';
 
-const WORDS = {
+const wordsByKind = () => ({
   player: {
-    add: 'Add a player',
-    correct: 'Correct a player',
-    label: 'Name and number',
-    example: 'Maya, 12',
+    add: i18n.t('Add a player'),
+    correct: i18n.t('Correct a player'),
+    label: i18n.t('Name and number'),
+    example: i18n.t('Maya, 12'),
   },
   play: {
-    add: 'Add a play',
-    correct: 'Correct a play',
-    label: 'Name of the play',
-    example: 'Save',
+    add: i18n.t('Add a play'),
+    correct: i18n.t('Correct a play'),
+    label: i18n.t('Name of the play'),
+    example: i18n.t({
+      id: 'Save (an example of a play: keeping the ball off the floor)',
+      message: 'Save',
+    }),
   },
-} as const;
+});
 
 interface Props {
   readonly kind: Tag['kind'];
@@ -31,7 +35,7 @@ interface Props {
 
 /** Asks for a player, as people type one, or for a play. */
 export function TagDialog({ kind, tag, onSubmit, onClose, children }: Props): ReactElement {
-  const words = WORDS[kind];
+  const words = wordsByKind()[kind];
   const [text, setText] = useState(tag ? labelOf(tag) : '');
   const [error, setError] = useState<string | null>(null);
 
@@ -60,7 +64,7 @@ export function TagDialog({ kind, tag, onSubmit, onClose, children }: Props): Re
         }}
         onSubmitEditing={submit}
       />
-      <Button kind="primary" label={tag ? 'Save' : 'Add'} onPress={submit} />
+      <Button kind="primary" label={tag ? i18n.t('Save') : i18n.t('Add')} onPress={submit} />
       {children}
     </Dialog>
   );

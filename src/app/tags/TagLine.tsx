@@ -2,7 +2,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Clip } from '../../core/project';
-import { isPlayer, labelOf } from '../../core/tags';
+import { isPlayer, shownLabelOf } from '../../core/tags';
 import { Text } from '../components/Text';
 import { SPACE, useColours } from '../theme';
 
@@ -10,7 +10,7 @@ type Annotated = Pick<Clip, 'tags' | 'note'>;
 
 /** Players first: "Maya, 12 · Kill". */
 export const tagsInWords = ({ tags }: Pick<Clip, 'tags'>): string =>
-  [...tags.filter(isPlayer), ...tags.filter((tag) => !isPlayer(tag))].map(labelOf).join(' · ');
+  [...tags.filter(isPlayer), ...tags.filter((tag) => !isPlayer(tag))].map(shownLabelOf).join(' · ');
 
 /** A rally's tags and the start of its note on one line, for a row. Nothing if it has neither. */
 export function TagLine({ clip }: { readonly clip: Annotated }): ReactElement | null {

@@ -2,7 +2,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isPlayer, labelOf, tagKey, type Tag } from '../../core/tags';
+import { i18n } from '../../core/i18n';
+import { isPlayer, labelOf, shownLabelOf, tagKey, type Tag } from '../../core/tags';
 import { Button } from '../components/Button';
 import { Caption } from '../components/Text';
 import { notify } from '../state/notices';
@@ -14,8 +15,8 @@ import { TagDialog } from './TagDialog';
 
 function forget(tag: Tag): void {
   forgetTag(tag);
-  notify(`Forgot “${labelOf(tag)}”. The rallies that have this tag keep it.`, {
-    label: 'Undo',
+  notify(i18n.t('Forgot “{tag}”. The rallies that have this tag keep it.', { tag: labelOf(tag) }), {
+    label: i18n.t('Undo'),
     onPress: () => rememberTags([tag]),
   });
 }
@@ -23,7 +24,12 @@ function forget(tag: Tag): void {
 async function correct(from: Tag, to: Tag): Promise<void> {
   if (labelOf(from) === labelOf(to)) return;
   await correctTag(from, to);
-  notify(`“${labelOf(from)}” is now “${labelOf(to)}” in every project.`);
+  notify(
+    i18n.t('“{oldName}” is now “{newName}” in every project.', {
+      oldName: labelOf(from),
+      newName: shownLabelOf(to),
+    }),
+  );
 }
 
 /** The remembered players and plays, to add to, correct and forget. It has no heading of its own. */
@@ -42,13 +48,13 @@ export function TagSettings(): ReactElement {
             key={tagKey(tag)}
             icon={Pencil}
             label={labelOf(tag)}
-            name={`Correct or forget ${labelOf(tag)}`}
+            name={i18n.t('Correct or forget {tag}', { tag: labelOf(tag) })}
             onPress={() => setAsked({ kind, tag })}
           />
         ))}
       <TagChip
         icon={Plus}
-        label={kind === 'player' ? 'Add a player' : 'Add a play'}
+        label={kind === 'player' ? i18n.t('Add a player') : i18n.t('Add a play')}
         onPress={() => setAsked({ kind })}
       />
     </View>
@@ -56,8 +62,9 @@ export function TagSettings(): ReactElement {
   return (
     <View style={styles.section}>
       <Caption>
-        Every project offers these as tags, besides Kill, Ace, Block and Dig. They stay on this
-        device.
+        {i18n.t(
+          'Every project offers these as tags, besides Kill, Ace, Block and Dig. They stay on this device.',
+        )}
       </Caption>
       {chips('player')}
       {chips('play')}
@@ -69,10 +76,12 @@ export function TagSettings(): ReactElement {
         >
           {chosen && (
             <>
-              <Caption>Saving changes the name on every rally of every project.</Caption>
+              <Caption>
+                {i18n.t('Saving changes the name on every rally of every project.')}
+              </Caption>
               <Button
                 kind="danger"
-                label={isPlayer(chosen) ? 'Forget this player' : 'Forget this play'}
+                label={isPlayer(chosen) ? i18n.t('Forget this player') : i18n.t('Forget this play')}
                 onPress={() => {
                   forget(chosen);
                   close();

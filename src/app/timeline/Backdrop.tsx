@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { unanalysedSpans } from '../../core/analysed';
+import { i18n } from '../../core/i18n';
 import { durationOf } from '../../core/source';
 import { intersect, lengthOf, subtract, type Span } from '../../core/span';
 import { formatTime } from '../../core/time';
@@ -106,10 +107,10 @@ export const Unused = memo(function Unused({ scale, lanes }: Props): ReactElemen
           stroke={colours[isAnalysing ? 'outline' : 'flagText']}
         />
       </Svg>
-      {labels(isAnalysing ? 'Still to be read' : 'Not analysed', unanalysed)}
-      {labels('Not in the game', outside)}
-      {labels('Ignored', ignored)}
-      {labels('Damaged', damaged)}
+      {labels(isAnalysing ? i18n.t('Still to be read') : i18n.t('Not analysed'), unanalysed)}
+      {labels(i18n.t('Not in the game'), outside)}
+      {labels(i18n.t('Ignored'), ignored)}
+      {labels(i18n.t('Damaged'), damaged)}
     </>
   );
 });

@@ -3,6 +3,7 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { i18n } from '../../core/i18n';
 import { lengthOf } from '../../core/span';
 import { IconButton } from '../components/Button';
 import { Scrubber } from '../player';
@@ -36,7 +37,7 @@ export function Overview({ viewport, label, zooms, children }: Props): ReactElem
       <IconButton
         repeats
         icon={ZoomOut}
-        label="Zoom out"
+        label={i18n.t('Zoom out')}
         disabled={windowMs >= durationMs}
         onPress={() => viewport.zoom(1 / ZOOM_STEP)}
       />
@@ -44,7 +45,7 @@ export function Overview({ viewport, label, zooms, children }: Props): ReactElem
       <IconButton
         repeats
         icon={ZoomIn}
-        label="Zoom in"
+        label={i18n.t('Zoom in')}
         disabled={windowMs <= MIN_WINDOW_MS}
         onPress={() => viewport.zoom(ZOOM_STEP)}
       />

@@ -2,6 +2,7 @@ import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 're
 import { View, type HostInstance } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { i18n } from '../../core/i18n';
 import { formatTime } from '../../core/time';
 import { usePlayhead, type Player } from '../player';
 import { LINE, makeStyles } from '../theme';
@@ -38,7 +39,10 @@ export function Strip({ viewport, lanes, onTap, marks, handles }: Props): ReactE
       ref={strip}
       accessible
       role="img"
-      aria-label={`Timeline from ${formatTime(window.startMs)} to ${formatTime(window.endMs)}`}
+      aria-label={i18n.t('Timeline from {start} to {end}', {
+        start: formatTime(window.startMs),
+        end: formatTime(window.endMs),
+      })}
       onLayout={({ nativeEvent }) => nativeEvent.layout.width && setWidth(nativeEvent.layout.width)}
       style={[styles.strip, { height: lanes.height }]}
     >

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { whyAnalyseAgain } from '../../../core/analysed';
+import { i18n } from '../../../core/i18n';
 import { wordIfAny } from '../../../core/messages';
 import type { Area } from '../../../core/project';
 import { durationOf } from '../../../core/source';
@@ -77,7 +78,7 @@ export function GameRangeScreen(): ReactElement {
 
   const { width, height } = project.sources[0];
   return (
-    <ProjectScreen title="Game range" layout="fill" actions={<UndoRedo />}>
+    <ProjectScreen title={i18n.t('Game range')} layout="fill" actions={<UndoRedo />}>
       <Beside
         player={
           <>
@@ -109,8 +110,10 @@ export function GameRangeScreen(): ReactElement {
                 <Marks span={game} onMark={mark} onSeek={(timeMs) => player.seek(timeMs)} />
                 <Caption>
                   {project.analysed
-                    ? 'Only what lies between the start and the end can reach the reel.'
-                    : 'Mark where the match starts and ends, or just analyse it all. Warm-ups and further matches are pointed out afterwards.'}
+                    ? i18n.t('Only what lies between the start and the end can reach the reel.')
+                    : i18n.t(
+                        'Mark where the match starts and ends, or just analyse it all. Warm-ups and further matches are pointed out afterwards.',
+                      )}
                 </Caption>
               </View>
               {proposal && (
@@ -123,7 +126,7 @@ export function GameRangeScreen(): ReactElement {
                 </Section>
               )}
               {unanalysed && <Notice tone="warning" message={unanalysed} />}
-              <Section title="Ignored sections">
+              <Section title={i18n.t('Ignored sections')}>
                 <IgnoredList
                   ignored={project.ignored}
                   game={game}
@@ -133,14 +136,16 @@ export function GameRangeScreen(): ReactElement {
                   }
                 />
               </Section>
-              <Section title="My court">
+              <Section title={i18n.t('My court')}>
                 <Caption>
                   {project.court
-                    ? 'Only play inside the frame counts.'
-                    : 'If other courts are in view, frame yours so that their rallies are left out.'}
+                    ? i18n.t('Only play inside the frame counts.')
+                    : i18n.t(
+                        'If other courts are in view, frame yours so that their rallies are left out.',
+                      )}
                 </Caption>
                 <Button
-                  label={project.court ? 'Change my court' : 'Draw my court'}
+                  label={project.court ? i18n.t('Change my court') : i18n.t('Draw my court')}
                   onPress={() => setTask({ kind: 'court', area: project.court })}
                 />
               </Section>
@@ -148,10 +153,12 @@ export function GameRangeScreen(): ReactElement {
           )}
           {task.kind === 'ignore' && (
             <View style={styles.group}>
-              <Heading>Ignore a section</Heading>
+              <Heading>{i18n.t('Ignore a section')}</Heading>
               <Marks span={task.span} onMark={mark} onSeek={(timeMs) => player.seek(timeMs)} />
               <Text colour="textMuted">
-                Move the playhead, and mark each end. Nothing between them reaches the reel.
+                {i18n.t(
+                  'Move the playhead, and mark each end. Nothing between them reaches the reel.',
+                )}
               </Text>
             </View>
           )}
@@ -164,11 +171,13 @@ export function GameRangeScreen(): ReactElement {
             <>
               <View>
                 <Text variant="heading">{formatTime(toAnalyseMs)}</Text>
-                <Caption>to analyse</Caption>
+                <Caption>
+                  {i18n.t({ id: 'to analyse (under a length of time)', message: 'to analyse' })}
+                </Caption>
               </View>
               <Button
                 kind="primary"
-                label="Analyse"
+                label={i18n.t('Analyse')}
                 disabled={toAnalyseMs === 0}
                 style={styles.fill}
                 onPress={analyseProject}
@@ -176,10 +185,14 @@ export function GameRangeScreen(): ReactElement {
             </>
           ) : (
             <>
-              <Button label="Cancel" style={styles.cancel} onPress={() => setTask(RANGE)} />
+              <Button
+                label={i18n.t('Cancel')}
+                style={styles.cancel}
+                onPress={() => setTask(RANGE)}
+              />
               <Button
                 kind="primary"
-                label={task.kind === 'ignore' ? 'Ignore this section' : 'Done'}
+                label={task.kind === 'ignore' ? i18n.t('Ignore this section') : i18n.t('Done')}
                 style={styles.fill}
                 onPress={finishTask}
               />

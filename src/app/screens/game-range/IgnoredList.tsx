@@ -3,6 +3,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { lengthOf, overlaps, type Span } from '../../../core/span';
 import { formatTime } from '../../../core/time';
 import { removeIgnored } from '../../../core/timeline/range';
@@ -24,22 +25,26 @@ export function IgnoredList({ ignored, game, onSeek, onAdd }: Props): ReactEleme
       {ignored.length ? (
         <View>
           {ignored.map((span) => {
-            const name = `${formatTime(span.startMs)} to ${formatTime(span.endMs)}`;
-            const outside = overlaps(span, game) ? '' : ' · outside the game range';
+            const times = { start: formatTime(span.startMs), end: formatTime(span.endMs) };
+            const length = formatTime(lengthOf(span));
             return (
               <Row
                 key={span.startMs}
-                label={name}
-                hint={`${formatTime(lengthOf(span))} ignored${outside}`}
+                label={i18n.t('{start} to {end}', times)}
+                hint={
+                  overlaps(span, game)
+                    ? i18n.t('{length} ignored', { length })
+                    : i18n.t('{length} ignored · outside the game range', { length })
+                }
               >
                 <IconButton
                   icon={LocateFixed}
-                  label={`Go to ${name}`}
+                  label={i18n.t('Go to {start} to {end}', times)}
                   onPress={() => onSeek(span.startMs)}
                 />
                 <IconButton
                   icon={Trash}
-                  label={`Stop ignoring ${name}`}
+                  label={i18n.t('Stop ignoring {start} to {end}', times)}
                   onPress={() => edit((project) => removeIgnored(project, span))}
                 />
               </Row>
@@ -47,9 +52,11 @@ export function IgnoredList({ ignored, game, onSeek, onAdd }: Props): ReactEleme
           })}
         </View>
       ) : (
-        <Caption>For anything that must never reach the reel, such as an injury.</Caption>
+        <Caption>
+          {i18n.t('For anything that must never reach the reel, such as an injury.')}
+        </Caption>
       )}
-      <Button icon={EyeOff} label="Add ignored section" onPress={onAdd} />
+      <Button icon={EyeOff} label={i18n.t('Add ignored section')} onPress={onAdd} />
     </>
   );
 }

@@ -2,6 +2,7 @@ import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line';
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import type { Project } from '../../../core/project';
 import { durationOf } from '../../../core/source';
 import { lengthOf, type Span } from '../../../core/span';
@@ -20,10 +21,21 @@ interface Props {
   readonly onSeek: (timeMs: number) => void;
 }
 
-const EDGES = [
-  { edge: 'startMs', name: 'start', icon: ArrowLeftToLine },
-  { edge: 'endMs', name: 'end', icon: ArrowRightToLine },
-] as const;
+const endsOf = ({ startMs, endMs }: Span) =>
+  [
+    {
+      edge: 'startMs',
+      icon: ArrowLeftToLine,
+      mark: i18n.t('Mark start'),
+      goTo: i18n.t('Go to the start, {time}', { time: formatTime(startMs) }),
+    },
+    {
+      edge: 'endMs',
+      icon: ArrowRightToLine,
+      mark: i18n.t('Mark end'),
+      goTo: i18n.t('Go to the end, {time}', { time: formatTime(endMs) }),
+    },
+  ] as const;
 
 /** The two ends of a span, each with the button that moves it to the playhead. */
 export function Marks({ span, onMark, onSeek }: Props): ReactElement {
@@ -31,21 +43,17 @@ export function Marks({ span, onMark, onSeek }: Props): ReactElement {
   const { short } = useLayout();
   return (
     <View style={styles.ends}>
-      {EDGES.map(({ edge, name, icon }) => (
+      {endsOf(span).map(({ edge, icon, mark, goTo }) => (
         <View key={edge} style={styles.end}>
           <Pressable
             role="button"
-            aria-label={`Go to the ${name}, ${formatTime(span[edge])}`}
+            aria-label={goTo}
             onPress={() => onSeek(span[edge])}
             style={({ pressed }) => [styles.time, pressed && styles.pressed]}
           >
             <Text variant="heading">{formatTime(span[edge])}</Text>
           </Pressable>
-          <Button
-            icon={short ? undefined : icon}
-            label={`Mark ${name}`}
-            onPress={() => onMark(edge)}
-          />
+          <Button icon={short ? undefined : icon} label={mark} onPress={() => onMark(edge)} />
         </View>
       ))}
     </View>

@@ -2,6 +2,7 @@ import Split from 'lucide-react-native/icons/split';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { Button, IconButton } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { edit, useProject } from '../../state/project';
@@ -14,7 +15,10 @@ interface Props {
 }
 
 const decline = (): boolean =>
-  edit((project) => ({ ...project, matchesSettled: true }), 'keeping the recording as one match');
+  edit(
+    (project) => ({ ...project, matchesSettled: true }),
+    i18n.t('Keeping the recording as one match'),
+  );
 
 /** One line for Review, until the user has answered it. Game range goes on offering the same. */
 export function MatchesOffer(props: Props): ReactElement | null {
@@ -36,7 +40,7 @@ function Offer({ onSeek }: Props): ReactElement | null {
         onPress={() => setOpen(true)}
         style={styles.words}
       />
-      <IconButton icon={X} label="Keep it as one match" onPress={decline} />
+      <IconButton icon={X} label={i18n.t('Keep it as one match')} onPress={decline} />
       {isOpen && (
         <Dialog side title={headlineOf(proposal)} onClose={close}>
           <ProposedMatches proposal={proposal} kind="primary" onSeek={onSeek} onAccepted={close} />

@@ -1,7 +1,7 @@
 import Merge from 'lucide-react-native/icons/merge';
 import { Fragment, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { countOf } from '../../../core/format';
+import { i18n } from '../../../core/i18n';
 import {
   joinWithPrevious,
   type MatchProposal,
@@ -30,10 +30,14 @@ interface Props {
 const PICTURE_HEIGHT = 45;
 
 const timesOf = ({ startMs, endMs }: Span): string =>
-  `From ${formatTime(startMs)} to ${formatTime(endMs)}`;
+  i18n.t('From {start} to {end}', { start: formatTime(startMs), end: formatTime(endMs) });
 
 export const headlineOf = ({ matches }: MatchProposal): string =>
-  matches.length > 1 ? `This looks like ${matches.length} matches` : 'This includes a warm-up';
+  matches.length > 1
+    ? i18n.t('This looks like {count, plural, one {# match} other {# matches}}', {
+        count: matches.length,
+      })
+    : i18n.t('This includes a warm-up');
 
 /** The matches and warm-ups of a recording, in order, and the one button that accepts them. */
 export function ProposedMatches({ proposal, onSeek, kind, onAccepted }: Props): ReactElement {
@@ -50,10 +54,20 @@ export function ProposedMatches({ proposal, onSeek, kind, onAccepted }: Props): 
       <View>
         {stretches.map((stretch) => {
           if (!('rallyCount' in stretch)) {
-            return <Stretch key={stretch.startMs} label="Warm-up" span={stretch} onSeek={onSeek} />;
+            return (
+              <Stretch
+                key={stretch.startMs}
+                label={i18n.t('Warm-up')}
+                span={stretch}
+                onSeek={onSeek}
+              />
+            );
           }
           const index = matches.indexOf(stretch);
-          const label = `Match ${index + 1} · ${countOf(stretch.rallyCount, 'rally', 'rallies')}`;
+          const label = i18n.t(
+            'Match {number} · {count, plural, one {# rally} other {# rallies}}',
+            { number: index + 1, count: stretch.rallyCount },
+          );
           return (
             <Fragment key={stretch.startMs}>
               <Stretch label={label} span={stretch} onSeek={onSeek} isMatch />
@@ -61,7 +75,7 @@ export function ProposedMatches({ proposal, onSeek, kind, onAccepted }: Props): 
                 <Button
                   kind="quiet"
                   icon={Merge}
-                  label={`This is still match ${index}`}
+                  label={i18n.t('This is still match {number}', { number: index })}
                   style={styles.join}
                   onPress={() => setJoins([...joins, stretch.startMs])}
                 />
@@ -70,14 +84,24 @@ export function ProposedMatches({ proposal, onSeek, kind, onAccepted }: Props): 
           );
         })}
       </View>
-      {joins.length > 0 && <Button label="Separate them again" onPress={() => setJoins([])} />}
+      {joins.length > 0 && (
+        <Button label={i18n.t('Separate them again')} onPress={() => setJoins([])} />
+      )}
       <Button
         kind={kind}
-        label={matches.length > 1 ? `Make ${matches.length} projects` : 'Keep only the match'}
+        label={
+          matches.length > 1
+            ? i18n.t('Make {count, plural, one {# project} other {# projects}}', {
+                count: matches.length,
+              })
+            : i18n.t('Keep only the match')
+        }
         busy={busy}
         onPress={() => run(() => acceptMatches(shown).then(onAccepted))}
       />
-      <Caption>The recording stays whole, and you can move any match’s start or end later.</Caption>
+      <Caption>
+        {i18n.t('The recording stays whole, and you can move any match’s start or end later.')}
+      </Caption>
     </View>
   );
 }

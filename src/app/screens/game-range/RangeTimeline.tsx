@@ -3,6 +3,7 @@ import Rewind from 'lucide-react-native/icons/rewind';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { i18n } from '../../../core/i18n';
 import type { Span } from '../../../core/span';
 import { playableSpans } from '../../../core/timeline/range';
 import { IconButton } from '../../components/Button';
@@ -42,13 +43,13 @@ export function RangeTimeline({ viewport, draft, matches }: Props): ReactElement
           <IconButton
             repeats
             icon={Rewind}
-            label="Ten seconds back"
+            label={i18n.t('Ten seconds back')}
             onPress={() => player.skip(-LEAP_MS)}
           />
           <IconButton
             repeats
             icon={FastForward}
-            label="Ten seconds on"
+            label={i18n.t('Ten seconds on')}
             onPress={() => player.skip(LEAP_MS)}
           />
         </Transport>
@@ -75,7 +76,7 @@ export function RangeTimeline({ viewport, draft, matches }: Props): ReactElement
       />
       <View style={styles.row}>
         {short && <PlayButton player={player} />}
-        <Overview viewport={viewport} label="Position in the recording" zooms>
+        <Overview viewport={viewport} label={i18n.t('Position in the recording')} zooms>
           <TrackMarks project={project} draft={draft} />
         </Overview>
       </View>

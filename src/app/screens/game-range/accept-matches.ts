@@ -1,6 +1,7 @@
+import { i18n } from '../../../core/i18n';
 import type { MatchProposal } from '../../../core/matches/propose';
 import { asFirstMatch, asLaterMatch } from '../../../core/matches/split';
-import { defaultName } from '../../../core/project-name';
+import { nameOfMatchIn } from '../../../core/project-name';
 import { notify } from '../../state/notices';
 import { currentProject, editProject, offerUndo } from '../../state/project';
 import { copyProject, renameProject } from '../../state/projects';
@@ -9,18 +10,16 @@ import { copyProject, renameProject } from '../../state/projects';
 export async function acceptMatches({ matches: [first, ...later] }: MatchProposal): Promise<void> {
   if (!first) return;
   const { id, name } = currentProject();
-  // With an extension of its own, a name loses nothing after a dot.
-  const nameOf = (number: number): string => defaultName(`${name}.mp4`, `match ${number}`);
 
   // The copies come first: if the app is closed midway, this project still holds every match.
   for (const [index, match] of later.entries()) {
     await copyProject(id, (project) => ({
       ...asLaterMatch(project, match),
-      name: nameOf(index + 2),
+      name: nameOfMatchIn(name, index + 2),
     }));
   }
   if (!(await editProject(id, (project) => asFirstMatch(project, first)))) return;
-  if (!later.length) return offerUndo('The warm-up is now outside the game.');
-  await renameProject(id, nameOf(1));
-  notify('This project is now match 1. The others are in your list of projects.');
+  if (!later.length) return offerUndo(i18n.t('The warm-up is now outside the game.'));
+  await renameProject(id, nameOfMatchIn(name, 1));
+  notify(i18n.t('This project is now match 1. The others are in your list of projects.'));
 }

@@ -2,6 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { whyAnalyseAgain } from '../../../core/analysed';
+import { i18n } from '../../../core/i18n';
 import { wordIfAny } from '../../../core/messages';
 import { filmingAdvice, POOR_QUALITY } from '../../../core/messages/quality';
 import { Button } from '../../components/Button';
@@ -47,7 +48,7 @@ export function AnalysisNotes({ children }: { readonly children: ReactNode }): R
               <View style={styles.line}>
                 <TriangleAlert size={14} color={flagText} aria-hidden />
                 <Text variant="tag" colour="flagText" {...ONE_LINE}>
-                  Rallies may be missing
+                  {i18n.t('Rallies may be missing')}
                 </Text>
               </View>
             )}
@@ -55,12 +56,12 @@ export function AnalysisNotes({ children }: { readonly children: ReactNode }): R
         </>
       )}
       {open && (
-        <Dialog title="Rallies may be missing" onClose={close}>
+        <Dialog title={i18n.t('Rallies may be missing')} onClose={close}>
           <NotAnalysed onAnalyse={close} />
           <FilmingAdvice intro={POOR_QUALITY} />
           {isPoor && !isOutdated && (
             <Button
-              label="Hide this note"
+              label={i18n.t('Hide this note')}
               onPress={() => {
                 close();
                 setHidden(true);
@@ -77,10 +78,12 @@ const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1, style: { flexShri
 
 function Progress(): ReactElement {
   const job = useAnalysisJob();
-  const percent = Math.floor(100 * (job?.progress?.share ?? 0));
+  const share = Math.floor(100 * (job?.progress?.share ?? 0)) / 100;
   return (
     <Text variant="tag" colour="accentText" {...ONE_LINE}>
-      {job?.phase === 'running' ? `Finding rallies, ${percent}%` : 'The analysis is on hold'}
+      {job?.phase === 'running'
+        ? i18n.t('Finding rallies, {share, number, percent}', { share })
+        : i18n.t('The analysis is on hold')}
     </Text>
   );
 }
@@ -92,7 +95,7 @@ export function MoreComing(): ReactElement | null {
   return (
     <View style={styles.coming}>
       <ActivityIndicator color={textMuted} aria-hidden />
-      <Caption>More rallies are on their way</Caption>
+      <Caption>{i18n.t('More rallies are on their way')}</Caption>
     </View>
   );
 }
@@ -103,7 +106,7 @@ export function FilmingAdvice({ intro }: { readonly intro?: string }): ReactElem
   if (quality?.grade !== 'poor') return null;
   return (
     <View style={styles.advice}>
-      <Text>{intro ?? 'This recording was hard to read.'}</Text>
+      <Text>{intro ?? i18n.t('This recording was hard to read.')}</Text>
       {filmingAdvice(quality).map(({ why, nextTime }) => (
         <Caption key={why} colour="text">
           <Text variant="tag">{why}</Text> {nextTime}
@@ -120,7 +123,7 @@ export function NotAnalysed({ onAnalyse }: { onAnalyse?: () => void }): ReactEle
   return (
     <Notice tone="warning" message={message}>
       <Button
-        label="Analyse"
+        label={i18n.t('Analyse')}
         onPress={() => {
           onAnalyse?.();
           analyseProject();

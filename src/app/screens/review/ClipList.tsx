@@ -2,6 +2,7 @@ import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useCallback, useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { isFiltering, needsScore } from '../../../core/filter';
+import { i18n } from '../../../core/i18n';
 import type { Project } from '../../../core/project';
 import { rallyNumbers } from '../../../core/reel/entries';
 import { hasScore, pointsByClip, scoreOf } from '../../../core/score/score';
@@ -18,23 +19,27 @@ import { RowPlace } from './RowPlace';
 import { useSelectionInView } from './use-selection-in-view';
 import { useListing, useSession } from './use-session';
 
-const NOTHING_IN: Record<ClipView, string> = {
-  all: 'No rallies yet.',
-  flagged: 'Nothing is flagged. Preview the reel, or clear the filter to check every clip.',
-  possible: 'No possible rally is left. Preview the reel, or clear the filter to check every clip.',
-  kept: 'No rally is in the reel. Clear the filter to bring one in.',
-  leftOut: 'Every rally is in the reel.',
-  removed: 'No clip is removed. Remove any that is not a rally, and it is listed here.',
-};
+const emptyViews = (): Record<ClipView, string> => ({
+  all: i18n.t('No rallies yet.'),
+  flagged: i18n.t('Nothing is flagged. Preview the reel, or clear the filter to check every clip.'),
+  possible: i18n.t(
+    'No possible rally is left. Preview the reel, or clear the filter to check every clip.',
+  ),
+  kept: i18n.t('No rally is in the reel. Clear the filter to bring one in.'),
+  leftOut: i18n.t('Every rally is in the reel.'),
+  removed: i18n.t('No clip is removed. Remove any that is not a rally, and it is listed here.'),
+});
 
 function whyEmpty(project: Project, { view, filter }: Listing): string {
-  if (!isFiltering(filter)) return NOTHING_IN[view];
+  if (!isFiltering(filter)) return emptyViews()[view];
   if (needsScore(filter) && !hasScore(project)) {
-    return 'This filter needs the score. Turn it on under Score, or clear the filter.';
+    return i18n.t('This filter needs the score. Turn it on under Score, or clear the filter.');
   }
   return filter.starred && !project.clips.some((clip) => clip.starred)
-    ? 'Nothing is starred yet. Clear the filter, and tap the star of each rally that you like.'
-    : 'No rally fits this filter. Turn a part of it off, or clear it.';
+    ? i18n.t(
+        'Nothing is starred yet. Clear the filter, and tap the star of each rally that you like.',
+      )
+    : i18n.t('No rally fits this filter. Turn a part of it off, or clear it.');
 }
 
 const keyOf = ({ clip }: RowData): string => clip.id;

@@ -5,6 +5,7 @@ import Star from 'lucide-react-native/icons/star';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import type { Clip } from '../../../core/project';
 import { lengthOf } from '../../../core/span';
 import { formatTime } from '../../../core/time';
@@ -80,7 +81,7 @@ export const ClipRow = memo(function ClipRow(props: RowData): ReactElement {
               <Flag size={14} color={flagText} fill={flagText} aria-hidden />
             )}
             {clip.note !== '' && (
-              <View role="img" aria-label="Has a note">
+              <View role="img" aria-label={i18n.t('Has a note')}>
                 <MessageSquareText size={14} color={textMuted} aria-hidden />
               </View>
             )}
@@ -92,7 +93,11 @@ export const ClipRow = memo(function ClipRow(props: RowData): ReactElement {
       {number !== undefined && (
         <IconButton
           icon={Star}
-          label={clip.starred ? `Unstar rally ${number}` : `Star rally ${number}`}
+          label={
+            clip.starred
+              ? i18n.t('Unstar rally {number}', { number })
+              : i18n.t('Star rally {number}', { number })
+          }
           colour={clip.starred ? 'star' : 'outline'}
           filled={clip.starred}
           onPress={() => toggleStarOf(clip)}
@@ -127,13 +132,13 @@ function Verdicts({ clip }: { readonly clip: Clip }): ReactElement {
     <>
       <IconButton
         icon={X}
-        label={`Dismiss the possible rally at ${time}`}
+        label={i18n.t('Dismiss the possible rally at {time}', { time })}
         onPress={() => judgeInList(clip, 'dismiss')}
       />
       <IconButton
         icon={Check}
         colour="accentText"
-        label={`Accept the possible rally at ${time}`}
+        label={i18n.t('Accept the possible rally at {time}', { time })}
         onPress={() => judgeInList(clip, 'accept')}
       />
     </>

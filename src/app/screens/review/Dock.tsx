@@ -6,6 +6,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import X from 'lucide-react-native/icons/x';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import type { Clip } from '../../../core/project';
 import { isPossible, needsReview } from '../../../core/timeline/clip';
 import { Button } from '../../components/Button';
@@ -48,27 +49,43 @@ export function Dock({ roomy, children }: Props): ReactElement {
     <View style={styles.dock}>
       <Tool
         icon={Star}
-        label={clip?.starred ? 'Unstar' : 'Star'}
+        label={
+          clip?.starred
+            ? i18n.t('Unstar')
+            : i18n.t({ id: 'Star (give a rally a star)', message: 'Star' })
+        }
         colour={clip?.starred ? 'star' : 'text'}
         filled={clip?.starred}
         disabled={!clip}
         style={style}
         onPress={act.star}
       />
-      <Tool icon={Tag} label="Tag" open={panel === 'tags'} style={style} onPress={act.tag} />
+      <Tool
+        icon={Tag}
+        label={i18n.t({ id: 'Tag (give a rally tags)', message: 'Tag' })}
+        open={panel === 'tags'}
+        style={style}
+        onPress={act.tag}
+      />
       <Tool
         icon={Share}
-        label="Share"
-        aria-label="Share this rally"
+        label={i18n.t({ id: 'Share (send to someone)', message: 'Share' })}
+        aria-label={i18n.t('Share this rally')}
         disabled={!clip?.kept}
         style={style}
         onPress={act.share}
       />
-      <Tool icon={Scissors} label="Edit" open={panel === 'edit'} style={style} onPress={act.edit} />
+      <Tool
+        icon={Scissors}
+        label={i18n.t({ id: 'Edit (change a clip)', message: 'Edit' })}
+        open={panel === 'edit'}
+        style={style}
+        onPress={act.edit}
+      />
       {children}
       <Tool
         icon={removed ? RotateCcw : X}
-        label={removed ? 'Restore' : 'Remove'}
+        label={removed ? i18n.t('Restore') : i18n.t('Remove')}
         disabled={!clip}
         style={roomy ? style : styles.remove}
         onPress={act.remove}
@@ -78,33 +95,35 @@ export function Dock({ roomy, children }: Props): ReactElement {
   );
 }
 
-const VERDICTS = {
-  none: {
-    alone: 'Go on',
-    next: 'Go on, next',
-    flagged: 'Go on, next flagged',
-    possible: 'Go on, next possible',
-  },
-  kept: {
-    alone: 'Looks right',
-    next: 'Looks right, next',
-    flagged: 'Looks right, next flagged',
-    possible: 'Looks right, next possible',
-  },
-  possible: {
-    alone: 'Accept',
-    next: 'Accept, next',
-    flagged: 'Accept, next flagged',
-    possible: 'Accept, next possible',
-  },
-};
+/** The main button's words, by where it leads. */
+type Verdicts = Record<'alone' | 'next' | 'flagged' | 'possible', string>;
 
-function verdictsFor(clip: Clip | undefined): (typeof VERDICTS)['none'] {
-  if (clip?.kept) return VERDICTS.kept;
-  return clip && isPossible(clip) ? VERDICTS.possible : VERDICTS.none;
+function verdictsFor(clip: Clip | undefined): Verdicts {
+  if (clip?.kept) {
+    return {
+      alone: i18n.t('Looks right'),
+      next: i18n.t('Looks right, next'),
+      flagged: i18n.t('Looks right, next flagged'),
+      possible: i18n.t('Looks right, next possible'),
+    };
+  }
+  if (clip && isPossible(clip)) {
+    return {
+      alone: i18n.t('Accept'),
+      next: i18n.t('Accept, next'),
+      flagged: i18n.t('Accept, next flagged'),
+      possible: i18n.t('Accept, next possible'),
+    };
+  }
+  return {
+    alone: i18n.t('Go on'),
+    next: i18n.t('Go on, next'),
+    flagged: i18n.t('Go on, next flagged'),
+    possible: i18n.t('Go on, next possible'),
+  };
 }
 
-function onwardTo(next: Clip | undefined, threshold: number): keyof (typeof VERDICTS)['none'] {
+function onwardTo(next: Clip | undefined, threshold: number): keyof Verdicts {
   if (!next) return 'alone';
   if (isPossible(next)) return 'possible';
   return needsReview(next, threshold) ? 'flagged' : 'next';
@@ -113,7 +132,11 @@ function onwardTo(next: Clip | undefined, threshold: number): keyof (typeof VERD
 /** A list can come to its end while other clips are still unchecked. */
 function finishedLabel(clips: readonly Clip[]): string {
   const unchecked = clips.filter((clip) => !clip.reviewed).length;
-  return unchecked ? `See the reel (${unchecked} unchecked)` : 'All checked. See the reel';
+  return unchecked
+    ? i18n.t('See the reel ({unchecked, plural, one {# unchecked} other {# unchecked}})', {
+        unchecked,
+      })
+    : i18n.t('All checked. See the reel');
 }
 
 /** The main button. On a phone it shows its first words, and is read out whole. */
@@ -128,7 +151,7 @@ function Verdict({ clip, roomy }: { clip: Clip | undefined; roomy?: boolean }): 
   const finished = !next && (!clip || clip.reviewed);
   const verdicts = verdictsFor(clip);
   const [brief, whole] = finished
-    ? ['See the reel', finishedLabel(clipsInGame(project).clips)]
+    ? [i18n.t('See the reel'), finishedLabel(clipsInGame(project).clips)]
     : [verdicts.alone, verdicts[onwardTo(next, threshold)]];
   return (
     <Button

@@ -5,6 +5,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Scissors from 'lucide-react-native/icons/scissors';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { formatTime } from '../../../core/time';
 import { Button } from '../../components/Button';
 import { Pressable } from '../../components/Pressable';
@@ -33,49 +34,81 @@ export function EditPanel(): ReactElement {
       <View style={styles.tools}>
         <Tool
           icon={Repeat}
-          label="Replay"
+          label={i18n.t({ id: 'Replay (play this clip again)', message: 'Replay' })}
           disabled={!clip}
           style={styles.tool}
           onPress={() => session.replay()}
         />
         <Tool
           icon={ArrowLeftToLine}
-          label="Start here"
+          label={i18n.t('Start here')}
           style={styles.tool}
           onPress={() => markEdge(session, 'start')}
         />
         <Tool
           icon={Scissors}
-          label="Split"
+          label={i18n.t({ id: 'Split (cut a clip in two)', message: 'Split' })}
           disabled={!clip}
           style={styles.tool}
           onPress={() => splitAtPlayhead(session)}
         />
         <Tool
           icon={ArrowRightToLine}
-          label="End here"
+          label={i18n.t('End here')}
           style={styles.tool}
           onPress={() => markEdge(session, 'end')}
         />
         <Tool
           icon={Check}
-          label={clip?.reviewed ? 'Reviewed' : clip?.kept === false ? 'Accept' : 'Mark reviewed'}
+          label={
+            clip?.reviewed
+              ? i18n.t('Reviewed')
+              : clip?.kept === false
+                ? i18n.t('Accept')
+                : i18n.t('Mark reviewed')
+          }
           disabled={!clip || clip.reviewed}
           style={styles.tool}
           onPress={() => markSelectedReviewed(session)}
         />
       </View>
       <Toggle
-        label="Show in the reel"
-        hint="Switch off a dull rally. Its point still counts."
+        label={i18n.t('Show in the reel')}
+        hint={i18n.t('Switch off a dull rally. Its point still counts.')}
         value={!!clip?.kept && !leftOut}
         disabled={!clip?.kept}
         onChange={() => toggleLeftOut(session)}
       />
-      <Button label="Time around rallies" onPress={() => session.togglePanel('padding')} />
+      <Button
+        label={i18n.t('Time around rallies')}
+        onPress={() => session.togglePanel('padding')}
+      />
     </View>
   );
 }
+
+const NUDGES = [
+  { direction: -1, unit: 'tenth' },
+  { direction: -1, unit: 'frame' },
+  { direction: 1, unit: 'frame' },
+  { direction: 1, unit: 'tenth' },
+] as const;
+
+/** In the order of `NUDGES`. */
+const nudgeNames = (edge: Edge): string[] =>
+  edge === 'start'
+    ? [
+        i18n.t('Start 0.1 s earlier'),
+        i18n.t('Start one frame earlier'),
+        i18n.t('Start one frame later'),
+        i18n.t('Start 0.1 s later'),
+      ]
+    : [
+        i18n.t('End 0.1 s earlier'),
+        i18n.t('End one frame earlier'),
+        i18n.t('End one frame later'),
+        i18n.t('End 0.1 s later'),
+      ];
 
 const EdgeRow = memo(function EdgeRow({
   edge,
@@ -86,27 +119,24 @@ const EdgeRow = memo(function EdgeRow({
 }): ReactElement {
   const styles = useStyles();
   const session = useSession();
-  const name = edge === 'start' ? 'Start' : 'End';
-  const nudges = [
-    ['−0.1', 'second', '0.1 s earlier', () => nudgeEdge(session, edge, -1, 'tenth')],
-    ['−1', 'frame', 'one frame earlier', () => nudgeEdge(session, edge, -1, 'frame')],
-    ['+1', 'frame', 'one frame later', () => nudgeEdge(session, edge, 1, 'frame')],
-    ['+0.1', 'second', '0.1 s later', () => nudgeEdge(session, edge, 1, 'tenth')],
-  ] as const;
+  const name =
+    edge === 'start'
+      ? i18n.t({ id: 'Start (of a clip)', message: 'Start' })
+      : i18n.t({ id: 'End (of a clip)', message: 'End' });
   return (
     <View style={styles.edge}>
       <View style={styles.time}>
         <Caption>{name}</Caption>
         <EdgeTime edge={edge} />
       </View>
-      {nudges.map(([amount, unit, words, nudge]) => (
+      {NUDGES.map(({ direction, unit }, place) => (
         <Pressable
-          key={words}
+          key={place}
           repeats
           role="button"
-          aria-label={`${name} ${words}`}
+          aria-label={nudgeNames(edge)[place]}
           disabled={disabled}
-          onPress={nudge}
+          onPress={() => nudgeEdge(session, edge, direction, unit)}
           style={({ pressed }) => [
             styles.nudge,
             pressed && styles.pressed,
@@ -114,9 +144,14 @@ const EdgeRow = memo(function EdgeRow({
           ]}
         >
           <Text variant="label" maxFontSizeMultiplier={1.3}>
-            {amount}
+            {direction < 0 ? '−' : '+'}
+            {i18n.number(unit === 'frame' ? 1 : 0.1)}
           </Text>
-          <Caption maxFontSizeMultiplier={1.3}>{unit}</Caption>
+          <Caption maxFontSizeMultiplier={1.3}>
+            {unit === 'frame'
+              ? i18n.t({ id: 'frame (of video, under −1 or +1)', message: 'frame' })
+              : i18n.t({ id: 'second (of time, under −0.1 or +0.1)', message: 'second' })}
+          </Caption>
         </Pressable>
       ))}
     </View>

@@ -10,6 +10,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { IconButton } from '../../components/Button';
 import { Menu, type MenuItem } from '../../components/Menu';
 import { Caption, Heading } from '../../components/Text';
@@ -35,13 +36,21 @@ interface Props {
 export function Header({ roomy, children }: Props): ReactElement {
   const session = useSession();
   const navigation = useRoutes();
-  const name = useProject(({ name, simulated }) => (simulated ? `Simulated · ${name}` : name));
+  const name = useProject(({ name, simulated }) =>
+    simulated ? i18n.t('Simulated · {name}', { name }) : name,
+  );
   return (
     <View style={styles.header}>
-      <IconButton icon={ArrowLeft} label="Back" onPress={() => navigation.goBack()} />
+      <IconButton
+        icon={ArrowLeft}
+        label={i18n.t({ id: 'Back (to the screen before)', message: 'Back' })}
+        onPress={() => navigation.goBack()}
+      />
       <AnalysisNotes>
         <View style={styles.title}>
-          <Heading level={1}>Review</Heading>
+          <Heading level={1}>
+            {i18n.t({ id: 'Review (the screen for checking rallies)', message: 'Review' })}
+          </Heading>
           <Caption numberOfLines={1} style={styles.name}>
             {name}
           </Caption>
@@ -55,7 +64,7 @@ export function Header({ roomy, children }: Props): ReactElement {
       />
       <IconButton
         icon={EllipsisVertical}
-        label="More"
+        label={i18n.t('More')}
         onPress={() => session.showDialog({ kind: 'more' })}
       />
     </View>
@@ -77,41 +86,43 @@ export function More({
     clipsInGame(project).clips.some((it) => isLeftOut(project, it)),
   );
   const items: (MenuItem | false)[] = [
-    withRedo && canRedo && { icon: Redo2, label: 'Redo', onPress: () => redoEdit(session) },
+    withRedo && canRedo && { icon: Redo2, label: i18n.t('Redo'), onPress: () => redoEdit(session) },
     {
       icon: Plus,
-      label: 'Add rally',
-      hint: 'One that was missed, where the video is now.',
+      label: i18n.t('Add rally'),
+      hint: i18n.t('One that was missed, where the video is now.'),
       onPress: () => addAtPlayhead(session),
     },
     {
       icon: SlidersHorizontal,
-      label: 'Time around rallies',
-      hint: 'Padding before the serve and after the point.',
+      label: i18n.t('Time around rallies'),
+      hint: i18n.t('Padding before the serve and after the point.'),
       onPress: () => session.store.setState({ panel: 'padding' }),
     },
     {
       icon: Trophy,
-      label: 'Best minutes',
-      hint: 'A short reel of the best rallies.',
+      label: i18n.t('Best minutes'),
+      hint: i18n.t('A short reel of the best rallies.'),
       onPress: () => showBestMinutes(navigation),
     },
-    anyLeftOut && { icon: Eye, label: 'Put every rally back', onPress: putEveryRallyBack },
+    anyLeftOut && { icon: Eye, label: i18n.t('Put every rally back'), onPress: putEveryRallyBack },
     {
       icon: MoveHorizontal,
-      label: 'Change the game range',
-      hint: 'Also ignored sections, and which court is yours.',
+      label: i18n.t('Change the game range'),
+      hint: i18n.t('Also ignored sections, and which court is yours.'),
       onPress: () => navigation.navigate('GameRange'),
     },
     !isAnalysing && {
       icon: RefreshCw,
-      label: 'Analyse again',
-      hint: 'Keeps the clips that you checked or edited.',
+      label: i18n.t('Analyse again'),
+      hint: i18n.t('Keeps the clips that you checked or edited.'),
       onPress: analyseProject,
     },
-    { icon: CircleQuestionMark, label: 'Help', onPress: () => navigation.navigate('Help') },
+    { icon: CircleQuestionMark, label: i18n.t('Help'), onPress: () => navigation.navigate('Help') },
   ];
-  return <Menu title="More" items={items.filter((item) => item !== false)} onClose={onClose} />;
+  return (
+    <Menu title={i18n.t('More')} items={items.filter((item) => item !== false)} onClose={onClose} />
+  );
 }
 
 const styles = StyleSheet.create({

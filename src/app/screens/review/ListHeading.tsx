@@ -3,7 +3,7 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import { memo, useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isFiltering } from '../../../core/filter';
-import { countOf } from '../../../core/format';
+import { i18n } from '../../../core/i18n';
 import { formatTime } from '../../../core/time';
 import { Chip } from '../../components/Chip';
 import { Caption, Text } from '../../components/Text';
@@ -16,14 +16,17 @@ import { clipsInGame } from './listing';
 import { clipsIn, type ClipView } from './order';
 import { useListing, useSession, useSessionState } from './use-session';
 
-const VIEW_NAMES: Record<ClipView, string> = {
-  all: 'All',
-  flagged: 'Flagged',
-  possible: 'Possible',
-  kept: 'Kept',
-  leftOut: 'Not in the reel',
-  removed: 'Removed',
-};
+const viewNames = (): Record<ClipView, string> => ({
+  all: i18n.t('All'),
+  flagged: i18n.t('Flagged'),
+  possible: i18n.t({ id: 'Possible (possible rallies)', message: 'Possible' }),
+  kept: i18n.t('Kept'),
+  leftOut: i18n.t('Not in the reel'),
+  removed: i18n.t('Removed'),
+});
+
+const countedName = (view: 'flagged' | 'possible', count: number): string =>
+  view === 'flagged' ? i18n.t('Flagged {count}', { count }) : i18n.t('Possible {count}', { count });
 
 function useCountOf(): (view: ClipView) => number {
   const project = useSettledProject();
@@ -47,8 +50,8 @@ export function ListHeading(): ReactElement {
         <ActiveFilter />
         {view !== 'all' && (
           <FilterPill
-            words={VIEW_NAMES[view]}
-            detail={countOf(count(view), 'clip')}
+            words={viewNames()[view]}
+            detail={i18n.t('{count, plural, one {# clip} other {# clips}}', { count: count(view) })}
             onClear={() => session.setView('all')}
           />
         )}
@@ -57,24 +60,31 @@ export function ListHeading(): ReactElement {
         <Tool
           icon={Flag}
           colour="flagText"
-          label={`${VIEW_NAMES[doubt]} ${count(doubt)}`}
+          label={countedName(doubt, count(doubt))}
           onPress={() => session.setView(doubt)}
         />
       )}
-      <Tool icon={ListFilter} label="Filter" open={panel === 'filter'} onPress={toggleFilters} />
+      <Tool
+        icon={ListFilter}
+        label={i18n.t('Filter')}
+        open={panel === 'filter'}
+        onPress={toggleFilters}
+      />
     </View>
   );
 }
 
 function Total(): ReactElement {
-  const total = useProject((project) => `Reel ${formatTime(cutFor(project).durationMs)}`);
+  const length = useProject((project) => formatTime(cutFor(project).durationMs));
   const rallies = useProject((project) => clipCountOf(cutFor(project)));
   return (
     <View style={styles.total}>
       <Text testID="total" variant="label" numberOfLines={1}>
-        {total}
+        {i18n.t('Reel {length}', { length })}
       </Text>
-      <Caption numberOfLines={1}>{countOf(rallies, 'rally', 'rallies')}</Caption>
+      <Caption numberOfLines={1}>
+        {i18n.t('{count, plural, one {# rally} other {# rallies}}', { count: rallies })}
+      </Caption>
     </View>
   );
 }
@@ -83,18 +93,18 @@ function Total(): ReactElement {
 export function Filters(): ReactElement {
   const { view, filter } = useListing();
   const count = useCountOf();
-  const views = (Object.keys(VIEW_NAMES) as ClipView[]).filter(
+  const views = (Object.keys(viewNames()) as ClipView[]).filter(
     (it) => (it !== 'possible' && it !== 'leftOut') || it === view || count(it) > 0,
   );
   const labelOf = (it: ClipView): string =>
     (it === 'flagged' || it === 'possible') && count(it)
-      ? `${VIEW_NAMES[it]} ${count(it)}`
-      : VIEW_NAMES[it];
+      ? countedName(it, count(it))
+      : viewNames()[it];
   return (
     <View style={styles.filters}>
       <FilterPanel />
-      <Caption>Clips to show</Caption>
-      <View role="radiogroup" aria-label="Clips to show" style={styles.views}>
+      <Caption>{i18n.t('Clips to show')}</Caption>
+      <View role="radiogroup" aria-label={i18n.t('Clips to show')} style={styles.views}>
         {views.map((it) => (
           <ViewChip
             key={it}

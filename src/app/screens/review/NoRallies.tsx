@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { Button } from '../../components/Button';
 import { Heading, Text } from '../../components/Text';
 import { useRoutes } from '../../routes';
@@ -15,25 +16,31 @@ export function NoRallies(): ReactElement {
   if (useIsAnalysing()) {
     return (
       <ScrollView contentContainerStyle={styles.content}>
-        <Heading>Finding rallies…</Heading>
-        <Text>They appear here as they are found. You can play the video meanwhile.</Text>
+        <Heading>{i18n.t('Finding rallies…')}</Heading>
+        <Text>
+          {i18n.t('They appear here as they are found. You can play the video meanwhile.')}
+        </Text>
       </ScrollView>
     );
   }
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <Heading>No rallies found</Heading>
+      <Heading>{i18n.t('No rallies found')}</Heading>
       <Text>
-        Check that the game range covers the match, and that the ball can be seen above your court.
-        You can also play the video and add each rally yourself.
+        {i18n.t(
+          'Check that the game range covers the match, and that the ball can be seen above your court. You can also play the video and add each rally yourself.',
+        )}
       </Text>
       <NotAnalysed />
       <Button
         kind="primary"
-        label="Change the game range"
+        label={i18n.t('Change the game range')}
         onPress={() => navigation.navigate('GameRange')}
       />
-      <Button label="Add a rally at the playhead" onPress={() => addAtPlayhead(session)} />
+      <Button
+        label={i18n.t('Add a rally at the playhead')}
+        onPress={() => addAtPlayhead(session)}
+      />
       <FilmingAdvice />
     </ScrollView>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { setCutOptions } from '../../../core/timeline/range';
 import { Button } from '../../components/Button';
 import { CutSliders } from '../../components/CutSliders';
@@ -14,14 +15,19 @@ export function PaddingPanel(): ReactElement {
     <View>
       <View style={styles.heading}>
         <Text variant="label" style={styles.title}>
-          Time around rallies
+          {i18n.t('Time around rallies')}
         </Text>
-        <Button kind="quiet" label="Done" onPress={() => session.togglePanel('padding')} />
+        <Button
+          kind="quiet"
+          label={i18n.t('Done')}
+          onPress={() => session.togglePanel('padding')}
+        />
       </View>
       <Sliders />
       <Caption>
-        Padding is the time kept before the serve and after the point. A pause shorter than the gap
-        is not cut out.
+        {i18n.t(
+          'Padding is the time kept before the serve and after the point. A pause shorter than the gap is not cut out.',
+        )}
       </Caption>
     </View>
   );

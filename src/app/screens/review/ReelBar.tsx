@@ -6,6 +6,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { isFiltering } from '../../../core/filter';
+import { i18n } from '../../../core/i18n';
 import { Tool } from '../../components/Tool';
 import { useRoutes, type Navigation } from '../../routes';
 import { chooseRallies } from '../../state/export-choice';
@@ -28,33 +29,33 @@ export function ReelBar(): ReactElement {
     <View style={styles.bar}>
       <Tool
         icon={Hash}
-        label="Score"
+        label={i18n.t({ id: 'Score (of a match)', message: 'Score' })}
         style={styles.tool}
         onPress={() => navigation.navigate('Score')}
       />
       <Tool
         icon={ChartColumn}
-        label="Statistics"
+        label={i18n.t('Statistics')}
         style={styles.tool}
         onPress={() => navigation.navigate('Stats')}
       />
       <Tool
         icon={Trophy}
-        label="Best minutes"
+        label={i18n.t('Best minutes')}
         disabled={empty}
         style={styles.tool}
         onPress={() => showBestMinutes(navigation)}
       />
       <Tool
         icon={MonitorPlay}
-        label="Preview"
+        label={i18n.t('Preview')}
         disabled={nothingToShow}
         style={styles.tool}
         onPress={() => navigation.navigate('Preview')}
       />
       <Tool
         icon={Clapperboard}
-        label="Export"
+        label={i18n.t('Export')}
         colour="accentText"
         style={styles.tool}
         onPress={() => navigation.navigate('Export')}

@@ -2,6 +2,7 @@ import Maximize from 'lucide-react-native/icons/maximize';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { Tool } from '../../components/Tool';
 import { PlayButton, PlayerView, Transport } from '../../player';
 import { useRoutes } from '../../routes';
@@ -82,8 +83,8 @@ function Watch(): ReactElement {
   return (
     <Tool
       icon={Maximize}
-      label="Watch"
-      aria-label="Watch in full screen"
+      label={i18n.t({ id: 'Watch (play in full screen)', message: 'Watch' })}
+      aria-label={i18n.t('Watch in full screen')}
       onPress={() => navigation.navigate('Watch', { clipId: session.selected?.id })}
     />
   );
@@ -92,7 +93,12 @@ function Watch(): ReactElement {
 function AddRally({ style }: { readonly style?: StyleProp<ViewStyle> }): ReactElement {
   const session = useSession();
   return (
-    <Tool icon={Plus} label="Add rally" style={style} onPress={() => addAtPlayhead(session)} />
+    <Tool
+      icon={Plus}
+      label={i18n.t('Add rally')}
+      style={style}
+      onPress={() => addAtPlayhead(session)}
+    />
   );
 }
 

@@ -1,6 +1,7 @@
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { Caption } from '../../components/Text';
 import { TagChip, TagChips } from '../../tags';
 import { openForSelected } from './edits';
@@ -10,15 +11,19 @@ import { useSession, useSettledSelection } from './use-session';
 export function TagPanel(): ReactElement {
   const session = useSession();
   const clip = useSettledSelection();
-  if (!clip) return <Caption>Choose a rally to tag it.</Caption>;
+  if (!clip) return <Caption>{i18n.t('Choose a rally to tag it.')}</Caption>;
   return (
     <>
       <TagChips clip={clip} onTyping={() => session.player.pause()} />
       <View style={styles.note}>
         <TagChip
           icon={MessageSquareText}
-          label={clip.note.split('\n')[0] || 'Add a note'}
-          name={clip.note ? `Change the note: ${clip.note}` : 'Add a note'}
+          label={clip.note.split('\n')[0] || i18n.t('Add a note')}
+          name={
+            clip.note
+              ? i18n.t('Change the note: {note}', { note: clip.note })
+              : i18n.t('Add a note')
+          }
           onPress={() => openForSelected(session, 'note')}
         />
       </View>

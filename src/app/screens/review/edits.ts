@@ -1,5 +1,5 @@
-import { countOf } from '../../../core/format';
 import { showEveryRally } from '../../../core/highlights/choose';
+import { i18n } from '../../../core/i18n';
 import type { Clip, Project } from '../../../core/project';
 import { rallyNumbers } from '../../../core/reel/entries';
 import { contains } from '../../../core/span';
@@ -32,14 +32,20 @@ export type Verdict = 'accept' | 'dismiss';
 function withSelected(session: Session, act: (clip: Clip) => unknown): void {
   const clip = session.selected;
   if (clip) act(clip);
-  else notify('There is no clip here. Move the playhead into one, or choose one from the list.');
+  else
+    notify(
+      i18n.t('There is no clip here. Move the playhead into one, or choose one from the list.'),
+    );
 }
 
 const startOf = (clip: Clip): string => formatTime(playSpan(clip).startMs);
 
 function judge(clip: Clip, verdict: Verdict): boolean {
-  const change = verdict === 'accept' ? restoreClip : removeClip;
-  const name = `${verdict}ing the possible rally at ${startOf(clip)}`;
+  const time = startOf(clip);
+  const [change, name] =
+    verdict === 'accept'
+      ? [restoreClip, i18n.t('Accepting the possible rally at {time}', { time })]
+      : [removeClip, i18n.t('Dismissing the possible rally at {time}', { time })];
   return edit((project) => change(project, clip.id), name);
 }
 
@@ -47,8 +53,8 @@ function judge(clip: Clip, verdict: Verdict): boolean {
 export function judgeInList(clip: Clip, verdict: Verdict): void {
   if (!judge(clip, verdict)) return;
   const number = rallyNumbers(currentProject()).get(clip.id);
-  if (verdict === 'dismiss') offerUndo('Dismissed: not a rally.');
-  else offerUndo(number ? `Accepted as rally ${number}.` : 'Accepted.');
+  if (verdict === 'dismiss') offerUndo(i18n.t('Dismissed: not a rally.'));
+  else offerUndo(number ? i18n.t('Accepted as rally {number}.', { number }) : i18n.t('Accepted.'));
 }
 
 /** Removes or restores the selected clip. A possible rally it dismisses, and goes on to the next. */
@@ -56,7 +62,7 @@ export const toggleRemoved = (session: Session): void =>
   withSelected(session, (clip) => {
     if (isPossible(clip)) return judge(clip, 'dismiss') && session.openNextToCheck();
     const changed = edit((project) => (clip.kept ? removeClip : restoreClip)(project, clip.id));
-    if (changed && clip.kept) offerUndo('Removed as not a rally. It scores no point.');
+    if (changed && clip.kept) offerUndo(i18n.t('Removed as not a rally. It scores no point.'));
   });
 
 /** Whether a rally is out of the reel, by hand or by the choice of best minutes. */
@@ -65,10 +71,11 @@ export const isLeftOut = (project: Project, clip: Clip): boolean =>
 
 export const toggleLeftOut = (session: Session): void =>
   withSelected(session, (clip) => {
-    const [change, verb] = isLeftOut(currentProject(), clip)
-      ? [restoreClip, 'putting back']
-      : [leaveOutClip, 'leaving out'];
-    edit((project) => change(project, clip.id), `${verb} the clip at ${startOf(clip)}`);
+    const time = startOf(clip);
+    const [change, name] = isLeftOut(currentProject(), clip)
+      ? [restoreClip, i18n.t('Putting back the clip at {time}', { time })]
+      : [leaveOutClip, i18n.t('Leaving out the clip at {time}', { time })];
+    edit((project) => change(project, clip.id), name);
   });
 
 export const openForSelected = (session: Session, kind: 'share' | 'note'): void =>
@@ -85,7 +92,8 @@ export function putEveryRallyBack(): void {
     project.clips
       .filter((clip) => clip.kept && clip.leftOut)
       .reduce((edited, { id }) => restoreClip(edited, id), showEveryRally(project));
-  if (edit(putBack, 'putting every rally back')) offerUndo('Every rally is back in the reel.');
+  if (edit(putBack, i18n.t('Putting every rally back')))
+    offerUndo(i18n.t('Every rally is back in the reel.'));
 }
 
 export const markSelectedReviewed = (session: Session): void =>
@@ -105,10 +113,13 @@ export function confirm(session: Session, preview: () => void): void {
   if (session.selected) markSelectedReviewed(session);
   if (hadFlagged && !count('flagged')) {
     const possible = count('possible');
-    const left = possible
-      ? ` ${countOf(possible, 'possible rally', 'possible rallies')} to go.`
-      : '';
-    notify(`Every flagged clip is checked.${left}`, { label: 'See the reel', onPress: preview });
+    const message = possible
+      ? i18n.t(
+          'Every flagged clip is checked. {possible, plural, one {# possible rally} other {# possible rallies}} to go.',
+          { possible },
+        )
+      : i18n.t('Every flagged clip is checked.');
+    notify(message, { label: i18n.t('See the reel'), onPress: preview });
   }
   session.openNextToCheck();
 }
@@ -126,7 +137,7 @@ export async function splitAtPlayhead(session: Session): Promise<void> {
   const { timeMs } = player;
   const inSelected = selected && contains(rawSpan(selected), timeMs);
   const clip = inSelected ? selected : clipAt(currentProject(), timeMs);
-  if (!clip) return notify('Move the playhead into a clip to split it.');
+  if (!clip) return notify(i18n.t('Move the playhead into a clip to split it.'));
   const at = stepFrames(await player.frames.around(timeMs), timeMs, 0);
   const second = nextClipId(currentProject());
   if (!edit((project) => splitClip(project, clip.id, at))) return;

@@ -1,4 +1,5 @@
 import { formatPair } from '../../../core/format';
+import { i18n } from '../../../core/i18n';
 import { FLAG_NAMES } from '../../../core/messages/flags';
 import type { Clip, Project } from '../../../core/project';
 import type { ScoreEvent } from '../../../core/score/score';
@@ -12,13 +13,14 @@ import { shownSpan } from './clips';
 export function timesOf(project: Project, clip: Clip): string {
   const span = shownSpan(project, clip);
   const parts = subtract(span, project.ignored);
-  return `${formatTime((parts[0] ?? span).startMs)} · ${Math.round(totalLength(parts) / 1000)} s`;
+  const length = i18n.t('{seconds} s', { seconds: Math.round(totalLength(parts) / 1000) });
+  return `${formatTime((parts[0] ?? span).startMs)} · ${length}`;
 }
 
 /** What a row is called, where it has no score to show. */
 export function titleOf(clip: Clip, number: number | undefined): string {
-  if (number) return `Rally ${number}`;
-  return isPossible(clip) ? FLAG_NAMES.possibleRally : 'Removed';
+  if (number) return i18n.t('Rally {number}', { number });
+  return isPossible(clip) ? FLAG_NAMES.possibleRally : i18n.t('Removed');
 }
 
 /** Below this, the finder's figure is too rough to be worth a number. */
@@ -26,22 +28,28 @@ const UNLIKELY_PERCENT = 10;
 
 /** Why a clip is in doubt or out of the reel. Nothing, for most. */
 export function warningOf(project: Project, clip: Clip, threshold: number): string {
-  if (!clip.kept && clip.reviewed) return 'Not a rally';
+  if (!clip.kept && clip.reviewed) return i18n.t('Not a rally');
   if (isPossible(clip)) {
     const percent = Math.round(100 * confidenceOf(clip));
-    return percent < UNLIKELY_PERCENT ? 'Unlikely' : `${percent}% likely`;
+    return percent < UNLIKELY_PERCENT
+      ? i18n.t('Unlikely')
+      : i18n.t('{share, number, percent} likely', { share: percent / 100 });
   }
   // The first flag is the most telling, and the others add nothing that the user could act on.
   const [flag] = clip.reviewed ? [] : flagsOf(clip, threshold);
-  const parts = [flag && FLAG_NAMES[flag], !isInReel(project, clip) && 'Not in the reel'];
+  const parts = [flag && FLAG_NAMES[flag], !isInReel(project, clip) && i18n.t('Not in the reel')];
   return parts.filter(Boolean).join(' · ');
 }
 
-const ORIGINS = { detected: null, manual: 'Added', split: 'Split' };
-
 /** What the user has done to a clip's ends. */
 export const historyOf = ({ origin, manualTrim }: Clip): string =>
-  [ORIGINS[origin], manualTrim && 'Trimmed'].filter(Boolean).join(' · ');
+  [
+    origin === 'manual' && i18n.t('Added'),
+    origin === 'split' && i18n.t({ id: 'Split (a clip that came of a split)', message: 'Split' }),
+    manualTrim && i18n.t('Trimmed'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
 export interface PointText {
   /** After the rally, team A first. */
@@ -55,12 +63,17 @@ export interface PointText {
 
 export function pointTextOf({ score }: Project, point: ScoreEvent, namesSet: boolean): PointText {
   const { side, certainty, before, after } = point;
-  const set = namesSet ? `Set ${before.setNumber}` : '';
+  const set = namesSet ? i18n.t('Set {number}', { number: before.setNumber }) : '';
   const where = { score: formatPair(after.points), set };
   if (side === 'none') {
-    return { ...where, winner: certainty === 'undecided' ? 'Who won?' : 'No point', colour: null };
+    return {
+      ...where,
+      winner: certainty === 'undecided' ? i18n.t('Who won?') : i18n.t('No point'),
+      colour: null,
+    };
   }
-  const name = ofTeam(namesOf(score), side);
-  const winner = certainty === 'sure' ? `${name} won` : `${name} won?`;
+  const team = ofTeam(namesOf(score), side);
+  const winner =
+    certainty === 'sure' ? i18n.t('{team} won', { team }) : i18n.t('{team} won?', { team });
   return { ...where, winner, colour: ofTeam(score.colours, side) };
 }

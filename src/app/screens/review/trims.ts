@@ -1,3 +1,4 @@
+import { i18n } from '../../../core/i18n';
 import type { Clip, Project } from '../../../core/project';
 import { piecesOf } from '../../../core/source';
 import { findClip, trimClip } from '../../../core/timeline/edits';
@@ -15,11 +16,14 @@ import type { Session } from './session';
 
 // The ways in which Review moves a clip's start or end: nudges, marks and the handles.
 
-const JOINED: Record<Edge, string> = {
-  start:
-    'No cut here: it is joined to the clip before. “Time around rallies” sets which gaps are joined.',
-  end: 'No cut here: it is joined to the next clip. “Time around rallies” sets which gaps are joined.',
-};
+const joinedNote = (edge: Edge): string =>
+  edge === 'start'
+    ? i18n.t(
+        'No cut here: it is joined to the clip before. “Time around rallies” sets which gaps are joined.',
+      )
+    : i18n.t(
+        'No cut here: it is joined to the next clip. “Time around rallies” sets which gaps are joined.',
+      );
 
 const edgeOf = (project: Project, id: string, edge: Edge): number =>
   shownSpan(project, findClip(project, id))[`${edge}Ms`];
@@ -39,8 +43,8 @@ function tellIfJoined(id: string, edge: Edge): void {
   const isJoined = cutFor(project).segments.some(
     ({ startMs, endMs, clipIds }) => clipIds.includes(id) && startMs < edgeMs && edgeMs < endMs,
   );
-  if (isJoined) notify(JOINED[edge]);
-  else if (useToast.getState().toast?.message === JOINED[edge]) dismissToast();
+  if (isJoined) notify(joinedNote(edge));
+  else if (useToast.getState().toast?.message === joinedNote(edge)) dismissToast();
 }
 
 async function moveEdge(
@@ -84,7 +88,13 @@ export async function nudgeEdge(
 export async function markEdge(session: Session, edge: Edge): Promise<void> {
   const { timeMs } = session.player;
   const clip = clipToMark(currentProject(), session.selected, edge, timeMs);
-  if (!clip) return notify(`No clip is near enough to ${edge} here. Add a rally first.`);
+  if (!clip) {
+    return notify(
+      edge === 'start'
+        ? i18n.t('No clip is near enough to start here. Add a rally first.')
+        : i18n.t('No clip is near enough to end here. Add a rally first.'),
+    );
+  }
   session.store.setState({ selectedId: clip.id });
   await moveEdge(session, clip, edge, timeMs, (_, frames) =>
     stepFrames(frames, timeMs, edge === 'start' ? 0 : 1),

@@ -4,6 +4,7 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { isFiltering, NO_FILTER } from '../../../core/filter';
+import { i18n } from '../../../core/i18n';
 import { Button } from '../../components/Button';
 import { Caption, Heading } from '../../components/Text';
 import { useRoutes } from '../../routes';
@@ -29,29 +30,38 @@ function NextSteps(): ReactElement {
   const empty = useWatchState(({ entries }) => entries.length === 0);
   const hasStars = useWatchState(({ entries }) => entries.some(({ clip }) => clip.starred));
 
-  const again = <Button icon={RotateCcw} label="Watch again" onPress={() => session.restart()} />;
-  const showAll = <Button label="Watch every rally" onPress={() => setFilter(NO_FILTER)} />;
+  const again = (
+    <Button icon={RotateCcw} label={i18n.t('Watch again')} onPress={() => session.restart()} />
+  );
+  const showAll = (
+    <Button label={i18n.t('Watch every rally')} onPress={() => setFilter(NO_FILTER)} />
+  );
   if (analysing) {
     return (
-      <Card busy title="Finding rallies…" hint="The next one plays as soon as it is found.">
+      <Card
+        busy
+        title={i18n.t('Finding rallies…')}
+        hint={i18n.t('The next one plays as soon as it is found.')}
+      >
         {empty ? filtering && showAll : again}
       </Card>
     );
   }
-  if (empty && filtering) return <Card title="No rally matches the filter">{showAll}</Card>;
+  if (empty && filtering)
+    return <Card title={i18n.t('No rally matches the filter')}>{showAll}</Card>;
   if (empty) {
     return (
-      <Card title="No rallies to watch" hint="Find them or add them in Review.">
-        <Button label="Back to Review" onPress={() => navigation.popTo('Review')} />
+      <Card title={i18n.t('No rallies to watch')} hint={i18n.t('Find them or add them in Review.')}>
+        <Button label={i18n.t('Back to Review')} onPress={() => navigation.popTo('Review')} />
       </Card>
     );
   }
   return (
-    <Card title="That was the last rally">
+    <Card title={i18n.t('That was the last rally')}>
       <Button
         kind="primary"
         icon={Clapperboard}
-        label="Make a reel of these"
+        label={i18n.t('Make a reel of these')}
         onPress={() => {
           chooseRallies(filtering ? 'filter' : 'all');
           navigation.navigate('Export');
@@ -61,7 +71,7 @@ function NextSteps(): ReactElement {
       {hasStars && !filtering && (
         <Button
           icon={Star}
-          label="Watch the starred"
+          label={i18n.t('Watch the starred')}
           onPress={() => setFilter({ starred: true })}
         />
       )}
@@ -83,7 +93,7 @@ function Card({ title, hint, busy, children }: CardProps): ReactElement {
   return (
     <View style={styles.place}>
       <ScrollView style={styles.card} contentContainerStyle={styles.content}>
-        {busy && <ActivityIndicator color={accent} aria-label="Working" />}
+        {busy && <ActivityIndicator color={accent} aria-label={i18n.t('Working')} />}
         <Heading aria-live="polite" style={styles.centred}>
           {title}
         </Heading>

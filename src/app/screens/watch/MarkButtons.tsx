@@ -1,6 +1,7 @@
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
-import { hasTag, isPlayer, isSameTag, labelOf, type Tag } from '../../../core/tags';
+import { i18n } from '../../../core/i18n';
+import { hasTag, isPlayer, isSameTag, shownLabelOf, type Tag } from '../../../core/tags';
 import { onKeys } from '../../components/keyboard';
 import { Pressable } from '../../components/Pressable';
 import { Text } from '../../components/Text';
@@ -23,7 +24,7 @@ export function StarButton(): ReactElement {
   return (
     <Pressable
       role="checkbox"
-      aria-label="Star"
+      aria-label={i18n.t({ id: 'Star (give a rally a star)', message: 'Star' })}
       aria-checked={starred}
       onPress={press}
       {...onKeys({ ' ': press })}
@@ -63,7 +64,7 @@ export function QuickTag({ offered }: Props): ReactElement | null {
         maxFontSizeMultiplier={1.2}
         style={styles.quickLabel}
       >
-        {labelOf(tag)}
+        {shownLabelOf(tag)}
       </Text>
     </Pressable>
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { i18n } from '../../../core/i18n';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { FilterPanel } from '../../filter';
@@ -24,8 +25,14 @@ export function Sheets(): ReactElement | null {
     case 'filter':
       return (
         <Dialog
-          title="Which rallies?"
-          footer={<Button kind="primary" label="Watch" onPress={close} />}
+          title={i18n.t('Which rallies?')}
+          footer={
+            <Button
+              kind="primary"
+              label={i18n.t({ id: 'Watch (play in full screen)', message: 'Watch' })}
+              onPress={close}
+            />
+          }
           onClose={close}
         >
           <FilterPanel onLeave={close} />

@@ -3,6 +3,8 @@ import StepForward from 'lucide-react-native/icons/step-forward';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { i18n } from '../../../core/i18n';
+import type { Point } from '../../../core/project';
 import { isPlayer, isSameTag, labelOf, tagKey, type Tag } from '../../../core/tags';
 import { Button, IconButton } from '../../components/Button';
 import { Text } from '../../components/Text';
@@ -19,11 +21,11 @@ import {
 import { RallyScrubber } from './Whereabouts';
 
 /** A screen reader takes the taps, so it gets actions that move the ring. */
-const MOVES = [
-  { name: 'up', label: 'Move the ring up', by: { x: 0, y: -0.05 } },
-  { name: 'left', label: 'Move the ring left', by: { x: -0.05, y: 0 } },
-  { name: 'down', label: 'Move the ring down', by: { x: 0, y: 0.05 } },
-  { name: 'right', label: 'Move the ring right', by: { x: 0.05, y: 0 } },
+const moves = (): { name: string; label: string; by: Point }[] => [
+  { name: 'up', label: i18n.t('Move the ring up'), by: { x: 0, y: -0.05 } },
+  { name: 'left', label: i18n.t('Move the ring left'), by: { x: -0.05, y: 0 } },
+  { name: 'down', label: i18n.t('Move the ring down'), by: { x: 0, y: 0.05 } },
+  { name: 'right', label: i18n.t('Move the ring right'), by: { x: 0.05, y: 0 } },
 ];
 
 interface Props {
@@ -43,18 +45,20 @@ export function SpotlightPanel({ offered, flat }: Props): ReactElement | null {
   const players = offered.filter(isPlayer);
 
   const move = ({ nativeEvent }: AccessibilityActionEvent): void => {
-    const by = MOVES.find(({ name }) => name === nativeEvent.actionName)?.by;
+    const by = moves().find(({ name }) => name === nativeEvent.actionName)?.by;
     if (by) nudgeSpotlight(session, by);
   };
   const hint = (
     <Text
       variant="label"
       aria-live="polite"
-      accessibilityActions={MOVES.map(({ name, label }) => ({ name, label }))}
+      accessibilityActions={moves().map(({ name, label }) => ({ name, label }))}
       onAccessibilityAction={move}
       style={flat ? styles.fill : styles.centred}
     >
-      {draft.point ? 'Tap again to move the ring.' : 'Find the moment, then tap the player.'}
+      {draft.point
+        ? i18n.t('Tap again to move the ring.')
+        : i18n.t('Find the moment, then tap the player.')}
     </Text>
   );
   const frames = (
@@ -62,14 +66,14 @@ export function SpotlightPanel({ offered, flat }: Props): ReactElement | null {
       <IconButton
         repeats
         icon={StepBack}
-        label="One frame back"
+        label={i18n.t('One frame back')}
         onPress={() => player.stepFrames(-1)}
       />
       <RallyScrubber />
       <IconButton
         repeats
         icon={StepForward}
-        label="One frame on"
+        label={i18n.t('One frame on')}
         onPress={() => player.stepFrames(1)}
       />
     </View>
@@ -78,13 +82,13 @@ export function SpotlightPanel({ offered, flat }: Props): ReactElement | null {
     <ScrollView
       horizontal
       role="group"
-      aria-label="Who is in the ring"
+      aria-label={i18n.t('Who is in the ring')}
       showsHorizontalScrollIndicator={false}
       style={flat && styles.fill}
       contentContainerStyle={styles.row}
     >
       <Text variant="caption" colour="textMuted">
-        Who is it?
+        {i18n.t('Who is it?')}
       </Text>
       {players.map((own) => {
         const checked = !!draft.player && isSameTag(own, draft.player);
@@ -101,14 +105,14 @@ export function SpotlightPanel({ offered, flat }: Props): ReactElement | null {
         <IconButton
           kind="danger"
           icon={Trash}
-          label="Delete the spotlight"
+          label={i18n.t('Delete the spotlight')}
           onPress={() => deleteSpotlight(session)}
         />
       )}
-      <Button label="Cancel" style={styles.grow} onPress={() => session.release()} />
+      <Button label={i18n.t('Cancel')} style={styles.grow} onPress={() => session.release()} />
       <Button
         kind="primary"
-        label={stored ? 'Replace' : 'Done'}
+        label={stored ? i18n.t('Replace') : i18n.t('Done')}
         disabled={!draft.point}
         style={styles.grow}
         onPress={() => saveSpotlight(session)}

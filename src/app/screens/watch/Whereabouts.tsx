@@ -1,5 +1,6 @@
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { Caption, Heading, Text } from '../../components/Text';
 import { useFilterSummary } from '../../filter';
 import { Scrubber, spanClock } from '../../player';
@@ -10,11 +11,15 @@ import { useCurrentClip, useCurrentEntry, useWatch, useWatchState } from './sess
 /** "12 of 86", which a screen reader hears at each change, over what is being watched. */
 export function Position({ brief }: { readonly brief?: boolean }): ReactElement {
   const styles = useStyles();
-  const position = useWatchState(({ entries, index }) =>
-    entries.length ? `${index + 1} of ${entries.length}` : 'Watch',
-  );
+  const place = useWatchState(({ index }) => index + 1);
+  const count = useWatchState(({ entries }) => entries.length);
+  const position = count
+    ? i18n.t('{place} of {count}', { place, count })
+    : i18n.t({ id: 'Watch (play in full screen)', message: 'Watch' });
   const number = useWatchState(({ entries, index }) => entries[index]?.number);
-  const name = useProject(({ name, simulated }) => (simulated ? `Simulated · ${name}` : name));
+  const name = useProject(({ name, simulated }) =>
+    simulated ? i18n.t('Simulated · {name}', { name }) : name,
+  );
   const filter = useFilterSummary()?.words;
   useEffect(() => {
     // iOS has no live regions.
@@ -27,7 +32,9 @@ export function Position({ brief }: { readonly brief?: boolean }): ReactElement 
       </Heading>
       {!brief && (
         <Caption numberOfLines={1}>
-          {filter && number ? `Rally ${number} · ${filter}` : (filter ?? name)}
+          {filter && number
+            ? `${i18n.t('Rally {number}', { number })} · ${filter}`
+            : (filter ?? name)}
         </Caption>
       )}
     </View>
@@ -42,7 +49,13 @@ export function RallyScrubber(): ReactElement {
   const clock = useMemo(() => spanClock({ startMs, endMs }), [startMs, endMs]);
   return (
     <View style={styles.scrubber}>
-      <Scrubber slim resumes player={player} clock={clock} label="Position in the rally" />
+      <Scrubber
+        slim
+        resumes
+        player={player}
+        clock={clock}
+        label={i18n.t('Position in the rally')}
+      />
     </View>
   );
 }

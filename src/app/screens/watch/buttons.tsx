@@ -15,10 +15,11 @@ import { useSyncExternalStore, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { isFiltering } from '../../../core/filter';
+import { i18n } from '../../../core/i18n';
 import { IconButton } from '../../components/Button';
 import { Tool } from '../../components/Tool';
 import { fullScreen, type FullScreen } from '../../platform/full-screen';
-import { PlayButton, usePlayerState } from '../../player';
+import { formatRate, PlayButton, usePlayerState } from '../../player';
 import { useRoutes } from '../../routes';
 import { useFilter } from '../../state/filter';
 import { undo, useCanUndo } from '../../state/project';
@@ -32,11 +33,25 @@ interface ToolProps {
 
 export function CloseButton(): ReactElement {
   const navigation = useRoutes();
-  return <IconButton icon={X} label="Back" onPress={() => navigation.goBack()} />;
+  return (
+    <IconButton
+      icon={X}
+      label={i18n.t({ id: 'Back (to the screen before)', message: 'Back' })}
+      onPress={() => navigation.goBack()}
+    />
+  );
 }
 
 export function UndoButton(): ReactElement {
-  return <IconButton repeats icon={Undo2} label="Undo" disabled={!useCanUndo()} onPress={undo} />;
+  return (
+    <IconButton
+      repeats
+      icon={Undo2}
+      label={i18n.t('Undo')}
+      disabled={!useCanUndo()}
+      onPress={undo}
+    />
+  );
 }
 
 export function FilterButton(): ReactElement {
@@ -45,7 +60,7 @@ export function FilterButton(): ReactElement {
   return (
     <IconButton
       icon={ListFilter}
-      label="Filter"
+      label={i18n.t('Filter')}
       colour={isOn ? 'accentText' : 'text'}
       onPress={() => session.openSheet('filter')}
     />
@@ -64,7 +79,7 @@ function FullScreenToggle({ screen }: { readonly screen: FullScreen }): ReactEle
   return (
     <IconButton
       icon={isOn ? Minimize : Maximize}
-      label={isOn ? 'Leave full screen' : 'Full screen'}
+      label={isOn ? i18n.t('Leave full screen') : i18n.t('Full screen')}
       onPress={() => toggleFullScreen(screen)}
     />
   );
@@ -75,9 +90,21 @@ export function StepButtons(): ReactElement {
   const step = (by: 1 | -1) => () => session.step(by);
   return (
     <>
-      <IconButton repeats filled icon={SkipBack} label="Previous rally" onPress={step(-1)} />
+      <IconButton
+        repeats
+        filled
+        icon={SkipBack}
+        label={i18n.t('Previous rally')}
+        onPress={step(-1)}
+      />
       <PlayButton player={session.player} />
-      <IconButton repeats filled icon={SkipForward} label="Next rally" onPress={step(1)} />
+      <IconButton
+        repeats
+        filled
+        icon={SkipForward}
+        label={i18n.t('Next rally')}
+        onPress={step(1)}
+      />
     </>
   );
 }
@@ -95,15 +122,25 @@ export function ViewTools({ style }: ToolProps): ReactElement {
     <>
       <Tool
         icon={Snail}
-        label={rate === 1 ? 'Slow' : `${rate}×`}
-        aria-label={rate === 1 ? 'Slow' : `Speed, ${rate}×`}
+        label={
+          rate === 1 ? i18n.t({ id: 'Slow (slow playback)', message: 'Slow' }) : formatRate(rate)
+        }
+        aria-label={
+          rate === 1
+            ? i18n.t({ id: 'Slow (slow playback)', message: 'Slow' })
+            : i18n.t('Speed, {rate}', { rate: formatRate(rate) })
+        }
         colour={rate === 1 ? 'text' : 'accentText'}
         style={style}
         onPress={() => player.setRate(slowerThan(rate))}
       />
       <Tool
         icon={isZoomed ? ZoomOut : ZoomIn}
-        label={isZoomed ? 'Fit' : 'Zoom'}
+        label={
+          isZoomed
+            ? i18n.t({ id: 'Fit (zoom out to the whole picture)', message: 'Fit' })
+            : i18n.t('Zoom')
+        }
         colour={isZoomed ? 'accentText' : 'text'}
         style={style}
         onPress={() => viewport.toggleZoom()}
@@ -121,19 +158,24 @@ export function RallyTools({ style }: ToolProps): ReactElement {
     <>
       <Tool
         icon={CircleDot}
-        label="Spotlight"
+        label={i18n.t({ id: 'Spotlight (a ring round a player)', message: 'Spotlight' })}
         colour={hasRing ? 'star' : 'text'}
         style={style}
         onPress={() => beginSpotlight(session)}
       />
       <Tool
         icon={MessageSquareText}
-        label="Note"
+        label={i18n.t({ id: 'Note (written on a rally)', message: 'Note' })}
         colour={hasNote ? 'accentText' : 'text'}
         style={style}
         onPress={() => session.openSheet('note')}
       />
-      <Tool icon={Share} label="Share" style={style} onPress={() => session.openSheet('share')} />
+      <Tool
+        icon={Share}
+        label={i18n.t({ id: 'Share (send to someone)', message: 'Share' })}
+        style={style}
+        onPress={() => session.openSheet('share')}
+      />
     </>
   );
 }

@@ -1,5 +1,6 @@
+import { i18n } from '../../../core/i18n';
 import type { Clip, Project } from '../../../core/project';
-import { hasTag, labelOf, type Tag } from '../../../core/tags';
+import { hasTag, shownLabelOf, type Tag } from '../../../core/tags';
 import { toggleTag } from '../../../core/timeline/annotations';
 import { findClip, starClip } from '../../../core/timeline/edits';
 import { notify } from '../../state/notices';
@@ -20,18 +21,18 @@ function withMark(project: Project, id: string, mark: Mark, wanted: boolean): Pr
 function wordsFor(mark: Mark): Record<'before' | 'added' | 'taken' | 'moving', string> {
   if (mark === 'star') {
     return {
-      before: 'Starred the rally that just ended.',
-      added: 'Starred the rally that has just begun.',
-      taken: 'Took the star from the rally that has just begun.',
-      moving: 'moving a star to the next rally',
+      before: i18n.t('Starred the rally that just ended.'),
+      added: i18n.t('Starred the rally that has just begun.'),
+      taken: i18n.t('Took the star from the rally that has just begun.'),
+      moving: i18n.t('Moving a star to the next rally'),
     };
   }
-  const label = labelOf(mark);
+  const tag = shownLabelOf(mark);
   return {
-    before: `Added “${label}” to the rally that just ended.`,
-    added: `Added “${label}” to the rally that has just begun.`,
-    taken: `Took “${label}” from the rally that has just begun.`,
-    moving: `moving “${label}” to the next rally`,
+    before: i18n.t('Added “{tag}” to the rally that just ended.', { tag }),
+    added: i18n.t('Added “{tag}” to the rally that has just begun.', { tag }),
+    taken: i18n.t('Took “{tag}” from the rally that has just begun.', { tag }),
+    moving: i18n.t('Moving “{tag}” to the next rally', { tag }),
   };
 }
 
@@ -56,6 +57,6 @@ export function pressMark(session: WatchSession, mark: Mark): boolean {
   session.prolongLatePress();
   const moved = (project: Project): Project =>
     withMark(withMark(project, justPassed.id, mark, false), rally.id, mark, true);
-  notify(words.before, { label: 'Move to next', onPress: () => edit(moved, words.moving) });
+  notify(words.before, { label: i18n.t('Move to next'), onPress: () => edit(moved, words.moving) });
   return true;
 }

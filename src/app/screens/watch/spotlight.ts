@@ -1,3 +1,4 @@
+import { i18n } from '../../../core/i18n';
 import { clamp } from '../../../core/maths';
 import type { Clip, Point, Spotlight } from '../../../core/project';
 import { hasTag, isPlayer, isSameTag, type Player } from '../../../core/tags';
@@ -58,9 +59,9 @@ export function saveSpotlight(session: WatchSession): void {
     const isTagged = !player || hasTag(findClip(project, rally.id), player);
     const tagged = isTagged ? project : toggleTag(project, rally.id, player);
     return setSpotlight(tagged, rally.id, { ...point, matchMs, player });
-  }, 'placing a spotlight');
+  }, i18n.t('Placing a spotlight'));
   if (!saved) return;
-  offerUndo('The reel will stop here for a second, and ring the player.');
+  offerUndo(i18n.t('The reel will stop here for a second, and ring the player.'));
   session.release();
 }
 
@@ -69,6 +70,6 @@ export function deleteSpotlight(session: WatchSession): void {
   if (!rally || !state.spotlight) return;
   const { player } = state.spotlight;
   if (!edit((project) => removeSpotlight(project, rally.id, player))) return;
-  offerUndo('Deleted the spotlight.');
+  offerUndo(i18n.t('Deleted the spotlight.'));
   session.release();
 }

@@ -2,6 +2,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { unanalysedSpans } from '../../../../core/analysed';
+import { i18n } from '../../../../core/i18n';
 import { useSettledProject } from '../../../state/settled-project';
 import { useColours } from '../../../theme';
 import { Overview } from '../../../timeline/Overview';
@@ -16,7 +17,7 @@ const TRACK = { top: 0, height: LANE.top + LANE.height };
 export function ClipOverview({ zooms }: { readonly zooms: boolean }): ReactElement {
   const { viewport } = useSession();
   return (
-    <Overview viewport={viewport} label="Position in the match" zooms={zooms}>
+    <Overview viewport={viewport} label={i18n.t('Position in the match')} zooms={zooms}>
       <AllRallies durationMs={viewport.durationMs} />
     </Overview>
   );
