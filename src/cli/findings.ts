@@ -1,6 +1,6 @@
 // What `cut` and `detect` say about an analysis, beyond its rallies.
 import { countOf } from '../core/format';
-import { filmingAdvice, POOR_QUALITY } from '../core/messages/quality';
+import { describePoorQuality, filmingAdvice } from '../core/messages/quality';
 import type { Quality } from '../core/quality';
 import type { Span } from '../core/span';
 import { formatSpan } from '../core/time';
@@ -16,7 +16,7 @@ export const countPossible = (count: number): string =>
 /** Nothing for a good recording. */
 export function describeQuality(quality: Quality): string[] {
   const advice = filmingAdvice(quality).map(({ why, nextTime }) => `${why} ${nextTime}`);
-  return advice.length ? [POOR_QUALITY, ...advice] : [];
+  return advice.length ? [describePoorQuality(), ...advice] : [];
 }
 
 /** Says which possible rallies a reel lacks, and how to get them. */

@@ -1,10 +1,11 @@
+import { i18n } from '../i18n';
 import type { Project } from '../project';
 import { ralliesTitle } from '../reel/chapters';
 import type { ReelItem } from '../reel/items';
 import type { ReelPlan } from '../reel/plan';
 import type { SourceFile } from '../source';
 import { contains, firstIndex, overlaps } from '../span';
-import { labelOf } from '../tags';
+import { shownLabelOf } from '../tags';
 
 /** Frames a second as an exact fraction: 29.97 in its place drifts by a frame in nine hours. */
 export interface Rate {
@@ -59,7 +60,9 @@ function nameOf({ segments, entries }: ReelPlan, { reel, projectId }: ReelItem):
   const numbers = entries
     .filter((entry) => entry.projectId === projectId && segment?.clipIds.includes(entry.clipId))
     .map(({ number }) => number);
-  return numbers.length ? ralliesTitle(Math.min(...numbers), Math.max(...numbers)) : 'Clip';
+  return numbers.length
+    ? ralliesTitle(Math.min(...numbers), Math.max(...numbers))
+    : i18n.t({ id: 'Clip (a piece of video)', message: 'Clip' });
 }
 
 function markersIn({ entries }: ReelPlan, item: ReelItem, rate: Rate): Marker[] {
@@ -69,7 +72,7 @@ function markersIn({ entries }: ReelPlan, item: ReelItem, rate: Rate): Marker[] 
       ({ matchMs, reel }) => overlaps(reel, item.reel) && contains(item, matchMs - item.offsetMs),
     )
     .map(({ number, tags, note, matchMs }) => ({
-      name: [ralliesTitle(number, number), ...tags.map(labelOf)].join('; '),
+      name: [ralliesTitle(number, number), ...tags.map(shownLabelOf)].join('; '),
       note,
       start: firstFrameOf(item.file, rate) + framesBefore(matchMs - item.offsetMs, rate),
     }));

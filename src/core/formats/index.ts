@@ -1,3 +1,4 @@
+import { i18n } from '../i18n';
 import type { Project } from '../project';
 import type { ReelPlan } from '../reel/plan';
 import { writeYouTubeChapters } from './chapters';
@@ -8,6 +9,7 @@ import type { Locate } from './frame-timeline';
 import { writeOtio } from './otio';
 
 export interface Format {
+  /** Worded when read, in the language of that moment. */
   readonly label: string;
   readonly extension: string;
   readonly mimeType: string;
@@ -18,31 +20,41 @@ export interface Format {
 /** The text files that a cut can be saved as, in the app and on the command line. */
 export const FORMATS = {
   editList: {
-    label: 'Edit list',
+    get label() {
+      return i18n.t('Edit list');
+    },
     extension: 'json',
     mimeType: 'application/json',
     write: writeEditList,
   },
   csv: {
-    label: 'Spreadsheet of rallies',
+    get label() {
+      return i18n.t('Spreadsheet of rallies');
+    },
     extension: 'csv',
     mimeType: 'text/csv',
     write: writeRallyCsv,
   },
   youtube: {
-    label: 'YouTube chapters',
+    get label() {
+      return i18n.t('YouTube chapters');
+    },
     extension: 'txt',
     mimeType: 'text/plain',
     write: (_: Project, plan: ReelPlan) => writeYouTubeChapters(plan),
   },
   otio: {
-    label: 'OpenTimelineIO timeline',
+    get label() {
+      return i18n.t('OpenTimelineIO timeline');
+    },
     extension: 'otio',
     mimeType: 'application/json',
     write: writeOtio,
   },
   fcpxml: {
-    label: 'Final Cut Pro timeline',
+    get label() {
+      return i18n.t('Final Cut Pro timeline');
+    },
     extension: 'fcpxml',
     mimeType: 'application/xml',
     write: writeFcpxml,

@@ -1,4 +1,5 @@
 import type { MatchFeatures } from '../detection/types';
+import { i18n } from '../i18n';
 import type { Project } from '../project';
 import { ralliesOf } from '../reel/entries';
 import { setPointClips } from '../score/score';
@@ -34,16 +35,16 @@ const QUALITIES: readonly Quality[] = [
     of: ({ seconds }) => seconds,
     weight: 1,
     leastSpread: 1,
-    say: ({ seconds }) => `a long rally (${Math.round(seconds)} s)`,
+    say: ({ seconds }) => i18n.t('a long rally ({seconds} s)', { seconds: Math.round(seconds) }),
   },
   {
     of: ({ flights }) => flights,
     weight: 1,
     leastSpread: 1,
-    say: () => 'lots of back and forth',
+    say: () => i18n.t('lots of back and forth'),
   },
-  { of: ({ pace }) => pace, weight: 0.5, leastSpread: 0.03, say: () => 'fast play' },
-  { of: ({ cheerDb }) => cheerDb, weight: 0.8, leastSpread: 3, say: () => 'a loud cheer' },
+  { of: ({ pace }) => pace, weight: 0.5, leastSpread: 0.03, say: () => i18n.t('fast play') },
+  { of: ({ cheerDb }) => cheerDb, weight: 0.8, leastSpread: 3, say: () => i18n.t('a loud cheer') },
 ];
 const SET_POINT_MERIT = 2;
 /** A false rally is often a long one, so the detector's doubt weighs against it. */
@@ -75,18 +76,23 @@ export function* rankingRallies(project: Project, features: MatchFeatures): Slic
   const ranked = measured.map(({ clip, play, ...facts }): RankedRally => {
     const merits = scales.map(({ rate, weight, say }) => ({
       merit: weight * rate(facts),
-      reason: rate(facts) >= NOTABLE ? say(facts) : null,
+      say: rate(facts) >= NOTABLE ? say : null,
     }));
-    if (setPoints.has(clip.id)) merits.push({ merit: SET_POINT_MERIT, reason: 'set point' });
+    if (setPoints.has(clip.id))
+      merits.push({ merit: SET_POINT_MERIT, say: () => i18n.t('set point') });
     const doubt = clip.reviewed ? 0 : DOUBT_WEIGHT * (1 - confidenceOf(clip));
-    const reasons = merits.sort((a, b) => b.merit - a.merit).flatMap(({ reason }) => reason ?? []);
-    if (clip.starred) reasons.unshift('starred');
+    merits.sort((a, b) => b.merit - a.merit);
     return {
       ...play,
       clipId: clip.id,
       starred: clip.starred,
       merit: merits.reduce((sum, { merit }) => sum + merit, -doubt),
-      reasons: reasons.length ? reasons : ['the best of the rest that fits'],
+      // Worded when read, since a ranking outlives a change of language.
+      get reasons() {
+        const reasons = merits.flatMap(({ say }) => say?.(facts) ?? []);
+        if (clip.starred) reasons.unshift(i18n.t({ id: 'starred (a rally)', message: 'starred' }));
+        return reasons.length ? reasons : [i18n.t('the best of the rest that fits')];
+      },
     };
   });
   return ranked.sort((a, b) => b.merit - a.merit || a.startMs - b.startMs);

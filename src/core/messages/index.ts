@@ -1,10 +1,11 @@
 import { APP } from './app';
 import { BROWSER } from './browser';
+import { CONVERSION } from './conversion';
 import { DOCUMENTS } from './documents';
 import { EDITING } from './editing';
 import { JOBS } from './jobs';
 import { PHONE } from './phone';
-import { CONVERSION, RECORDING } from './recording';
+import { RECORDING } from './recording';
 import { REEL } from './reel';
 import { SCORE } from './score';
 import { STORE } from './store';

@@ -1,4 +1,5 @@
-import { isPlayer, labelOf } from '../tags';
+import { i18n } from '../i18n';
+import { isPlayer, shownLabelOf } from '../tags';
 import type { ReelEntry } from './entries';
 
 export interface Chapter {
@@ -12,7 +13,9 @@ type Group = [ReelEntry, ...ReelEntry[]];
 
 /** Names the rallies from one number to another. */
 export const ralliesTitle = (first: number, last: number): string =>
-  first === last ? `Rally ${first}` : `Rallies ${first}-${last}`;
+  first === last
+    ? i18n.t('Rally {number}', { number: first })
+    : i18n.t('Rallies {first}-{last}', { first, last });
 
 /**
  * The score is the one before the chapter, so that its title gives nothing away. Plays are named, but
@@ -23,13 +26,17 @@ function titleOf(group: Group): string {
   const isRange = group.every(
     (entry, n) => entry.projectId === projectId && entry.number > (group[n - 1]?.number ?? 0),
   );
-  const plays = group.length === 1 ? tags.filter((tag) => !isPlayer(tag)).map(labelOf) : [];
+  const plays = group.length === 1 ? tags.filter((tag) => !isPlayer(tag)).map(shownLabelOf) : [];
   const rallies = isRange
     ? `${ralliesTitle(number, last.number)}${plays.length ? ` (${plays.join(', ')})` : ''}`
-    : `Rally ${number} and ${group.length - 1} more`;
+    : i18n.t('Rally {number} and {count} more', { number, count: group.length - 1 });
   if (!score) return rallies;
   const [a, b] = score.names;
-  return `${rallies}, set ${score.setNumber}: ${a} ${score.points.join('-')} ${b}`;
+  return i18n.t('{rallies}, set {setNumber}: {score}', {
+    rallies,
+    setNumber: score.setNumber,
+    score: `${a} ${score.points.join('-')} ${b}`,
+  });
 }
 
 /** A chapter for each rally or, where each must last `minMs` and start on a whole `unitMs`, for several. */

@@ -7,7 +7,7 @@ import { captionRoom } from './graphics/caption';
 import type { Graphic, Overlay } from './graphics/graphic';
 import { boardRoom } from './graphics/scoreboard';
 import { spotlightBox } from './graphics/spotlight';
-import { plainText } from './graphics/wrap';
+import { wordsOf } from './graphics/wrap';
 import type { ReelItem } from './items';
 import type { Corner } from './options';
 import { toReelPoint } from './points';
@@ -29,8 +29,9 @@ export function ringOver(still: ReelItem, point: Point, reel: Size): Overlay {
 
 /** A note as captions through a span of the reel. Each page's time follows its length. */
 export function captionsOf(note: string, span: Span, board: Corner | null): Overlay[] {
-  const words = plainText(note).match(/\S+ ?/g) ?? [];
-  const units = words.flatMap((word) => (word.length > PAGE_LETTERS / 2 ? lettersOf(word) : word));
+  const units = wordsOf(note).flatMap((word) =>
+    word.length > PAGE_LETTERS / 2 ? lettersOf(word) : word,
+  );
   const total = units.join('').length;
   const count = clamp(Math.floor(lengthOf(span) / PAGE_MS), 1, Math.ceil(total / PAGE_LETTERS));
   const pages: { text: string; from: number }[] = [];

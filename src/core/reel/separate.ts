@@ -1,8 +1,10 @@
+import { i18n } from '../i18n';
 import type { Project } from '../project';
 import { atOnce, type Sliced } from '../slices';
 import { planningReel } from './plan';
 import type { RallyPick, ReelSpec } from './spec';
 
+const EXTENSION = '.mp4';
 /** File systems allow 255 bytes, a character takes up to four, and the ending needs room too. */
 const MAX_STEM_CHARACTERS = 50;
 /** What some file system forbids, and the marks that make a name read backwards. */
@@ -43,10 +45,13 @@ export function* separatingReels(
     const project = projects.find(({ id }) => id === projectId) ?? projects[0];
     // Zeros in front keep a folder in match order, and are the same whichever rallies are chosen.
     const digits = Math.max(2, String(project.clips.length).length);
-    const rally = ` rally ${String(number).padStart(digits, '0')}`;
-    let name = fileNameFor(project.name, `${rally}.mp4`);
+    const rally = i18n.t(
+      { id: 'rally {number} (ends a file name)', message: 'rally {number}' },
+      { number: String(number).padStart(digits, '0') },
+    );
+    let name = fileNameFor(project.name, ` ${rally}${EXTENSION}`);
     for (let copy = 2; used.has(name.toLowerCase()); copy++)
-      name = fileNameFor(project.name, `${rally} (${copy}).mp4`);
+      name = fileNameFor(project.name, ` ${rally} (${copy})${EXTENSION}`);
     used.add(name.toLowerCase());
     const parts = [...cards, { kind: 'rallies', projectId, clipIds: [clipId] } as const];
     return { projectId, clipId, number, name, spec: { ...spec, parts } };

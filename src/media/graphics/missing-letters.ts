@@ -1,5 +1,6 @@
 import { word } from '../../core/messages';
 import type { Graphic } from '../../core/reel/graphics/graphic';
+import { setLabelOf } from '../../core/reel/graphics/scoreboard';
 import { namesOf, type ScoreState } from '../../core/score/state';
 import type { Painter } from './painter';
 
@@ -28,7 +29,7 @@ export function explainMissingLetters(
 }
 
 function textsOf(graphic: Graphic): readonly string[] {
-  if (graphic.kind === 'scoreboard') return namesOf(graphic);
+  if (graphic.kind === 'scoreboard') return [...namesOf(graphic), setLabelOf(graphic.standing)];
   if (graphic.kind === 'caption') return graphic.text.split(' ');
   if (graphic.kind === 'spotlight') return [];
   return [graphic.title.heading, graphic.title.number, ...graphic.title.lines];

@@ -77,6 +77,23 @@ it('sets any title whole', () => {
   fc.assert(property, { seed: 3, numRuns: 30 });
 });
 
+it('wraps Japanese at full size, and starts no line with a stop or a small kana', () => {
+  const note = 'サーブレシーブは「ちょっと早く」動いて、セッターにしっかり返しましょう。';
+  const linesOf = (typed: string, size: { width: number; height: number }) =>
+    layOut(
+      { kind: 'caption', text: typed, board: null },
+      size,
+      (line, fontSize) => line.length * fontSize,
+    ).shapes.filter((shape) => shape.kind === 'words');
+  for (let width = 400; width <= 1920; width += 40) {
+    const size = { width, height: 1080 };
+    const lines = linesOf(note, size);
+    expect(lines.map((line) => line.text).join('')).toBe(note);
+    expect(lines.filter((line) => /^[、。」ーっょッ]|「$/.test(line.text))).toEqual([]);
+    expect(lines[0]!.fontSize).toBe(linesOf('A', size)[0]!.fontSize);
+  }
+});
+
 it('shows a long note in pages that fill its rally, as far as there is time to read them', () => {
   const note = 'Call the ball early. '.repeat(20).trim();
   const pages = captionsOf(note, { startMs: 1000, endMs: 14_000 }, null);

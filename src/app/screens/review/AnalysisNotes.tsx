@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { whyAnalyseAgain } from '../../../core/analysed';
 import { i18n } from '../../../core/i18n';
 import { wordIfAny } from '../../../core/messages';
-import { filmingAdvice, POOR_QUALITY } from '../../../core/messages/quality';
+import { describePoorQuality, filmingAdvice } from '../../../core/messages/quality';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
@@ -58,7 +58,7 @@ export function AnalysisNotes({ children }: { readonly children: ReactNode }): R
       {open && (
         <Dialog title={i18n.t('Rallies may be missing')} onClose={close}>
           <NotAnalysed onAnalyse={close} />
-          <FilmingAdvice intro={POOR_QUALITY} />
+          <FilmingAdvice intro={describePoorQuality()} />
           {isPoor && !isOutdated && (
             <Button
               label={i18n.t('Hide this note')}

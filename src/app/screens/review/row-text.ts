@@ -1,6 +1,6 @@
 import { formatPair } from '../../../core/format';
 import { i18n } from '../../../core/i18n';
-import { FLAG_NAMES } from '../../../core/messages/flags';
+import { nameFlag } from '../../../core/messages/flags';
 import type { Clip, Project } from '../../../core/project';
 import type { ScoreEvent } from '../../../core/score/score';
 import { namesOf, ofTeam } from '../../../core/score/state';
@@ -20,7 +20,7 @@ export function timesOf(project: Project, clip: Clip): string {
 /** What a row is called, where it has no score to show. */
 export function titleOf(clip: Clip, number: number | undefined): string {
   if (number) return i18n.t('Rally {number}', { number });
-  return isPossible(clip) ? FLAG_NAMES.possibleRally : i18n.t('Removed');
+  return isPossible(clip) ? nameFlag('possibleRally') : i18n.t('Removed');
 }
 
 /** Below this, the finder's figure is too rough to be worth a number. */
@@ -37,7 +37,7 @@ export function warningOf(project: Project, clip: Clip, threshold: number): stri
   }
   // The first flag is the most telling, and the others add nothing that the user could act on.
   const [flag] = clip.reviewed ? [] : flagsOf(clip, threshold);
-  const parts = [flag && FLAG_NAMES[flag], !isInReel(project, clip) && i18n.t('Not in the reel')];
+  const parts = [flag && nameFlag(flag), !isInReel(project, clip) && i18n.t('Not in the reel')];
   return parts.filter(Boolean).join(' · ');
 }
 

@@ -2,7 +2,7 @@ import ListRestart from 'lucide-react-native/icons/list-restart';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { explainProblem, PLACE_REASONS } from '../../../core/messages/set-problems';
+import { explainPlace, explainProblem } from '../../../core/messages/set-problems';
 import { lastPointByResult } from '../../../core/score/edits';
 import type { Place } from '../../../core/score/places';
 import type { SetScore } from '../../../core/score/score';
@@ -55,7 +55,7 @@ function PlaceRow({ place, set }: { readonly place: Place; readonly set: SetScor
         <Row
           icon={Play}
           label={`Look at ${formatSpan(place)}`}
-          hint={PLACE_REASONS[reason]}
+          hint={explainPlace(reason)}
           onPress={() => session.look(place, set.number)}
         />
       </View>

@@ -1,4 +1,5 @@
 import type { Box, Size } from '../../geometry';
+import { i18n } from '../../i18n';
 import { clamp } from '../../maths';
 import type { Standing } from '../../score/standing';
 import { namesOf, ofTeam, opponentOf, type Pair, type Team } from '../../score/state';
@@ -34,6 +35,9 @@ const INSET = 0.04;
 const PORTRAIT_TOP = 0.09;
 /** The same along the bottom, where they put the caption and the reply box. */
 const PORTRAIT_BOTTOM = 0.14;
+
+export const setLabelOf = ({ setNumber }: Standing): string =>
+  i18n.t({ id: 'SET {setNumber} (on the scoreboard)', message: 'SET {setNumber}' }, { setNumber });
 
 export const isAtTop = (corner: Corner): boolean => corner === 'topLeft' || corner === 'topRight';
 const isAtLeft = (corner: Corner): boolean => corner === 'topLeft' || corner === 'bottomLeft';
@@ -138,7 +142,7 @@ export function layOutBoard(
       ...halfOf(standing.left, standing),
       ...halfOf(opponentOf(standing.left), standing),
       block(tab, COLOURS.dark),
-      words(tab, `SET ${standing.setNumber}`, TAB.size * bar, COLOURS.muted),
+      words(tab, setLabelOf(standing), TAB.size * bar, COLOURS.muted),
     ],
   };
 }

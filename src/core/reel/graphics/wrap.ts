@@ -20,28 +20,46 @@ export const plainText = (text: string): string =>
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 
+/** Japanese and Chinese have no spaces, and a line may end between any two of their letters. */
+const UNSPACED = /[\u3001-\u30ff\u3400-\u9fff\uff01-\uff60]/;
+/** But not after an opening bracket, nor before a stop, a closing bracket or a small kana. */
+const OPENING = /[「『（【〈《([“]/;
+const CLOSING =
+  /[ 、。，．・：；！？」』）】〉》ー〜々ぁぃぅぇぉっゃゅょァィゥェォッャュョ)\]”,.:;!?…]/;
+
+const mayBreakBetween = (before: string, after: string): boolean =>
+  before === ' ' ||
+  (UNSPACED.test(before + after) && !OPENING.test(before) && !CLOSING.test(after));
+
+/** Typed text in the pieces that are kept on one line. Each has its following space, if it has one. */
+export function wordsOf(text: string): string[] {
+  const words: string[] = [];
+  let before = ' ';
+  for (const letter of lettersOf(plainText(text))) {
+    if (mayBreakBetween(before, letter)) words.push(letter);
+    else words[words.length - 1] += letter;
+    before = letter;
+  }
+  return words;
+}
+
 /** What a line may end after, with its width: a word, or a letter of a word too long for any line. */
 function unitsOf(
-  text: string,
+  words: readonly string[],
   room: number,
   widthOf: (text: string) => number,
 ): [string, number][] {
-  const space = widthOf('n n') - widthOf('nn');
-  return text.split(' ').flatMap((word): [string, number][] => {
-    const width = widthOf(word);
-    const pieces = width <= room ? [word] : lettersOf(word);
-    return pieces.map((piece, n) => {
-      const own = pieces.length > 1 ? widthOf(piece) : width;
-      return n < pieces.length - 1 ? [piece, own] : [`${piece} `, own + space];
-    });
-  });
+  const space = widthOf('n n') - widthOf('nn'); // eslint-disable-line lingui/no-unlocalized-strings -- Only measured.
+  return words
+    .flatMap((word) => (widthOf(word.trim()) <= room ? word : lettersOf(word)))
+    .map((unit) => [unit, widthOf(unit.trim()) + (unit.endsWith(' ') ? space : 0)]);
 }
 
 function breakLines(units: readonly [string, number][], room: number): string[] {
   const lines: string[] = [];
   let used = Infinity;
   for (const [text, width] of units) {
-    if (used + width > room) [lines[lines.length], used] = ['', 0];
+    if (used + width > room && text !== ' ') [lines[lines.length], used] = ['', 0];
     lines[lines.length - 1] += text;
     used += width;
   }
@@ -64,9 +82,9 @@ export function wrap(
     widths.set(piece, width);
     return width;
   }
-  const words = plainText(text);
+  const words = wordsOf(text);
   // A long name is made smaller rather than broken, up to a point.
-  const longest = Math.max(...words.split(' ').map(widthOf));
+  const longest = Math.max(...words.map((word) => widthOf(word.trim())));
   const first = longest > space.width && longest < 2 * space.width ? space.width / longest : 1;
   for (let scale = first; ; scale *= SHRINK) {
     const room = space.width / scale;
