@@ -1,12 +1,10 @@
-import { test, type Locator, type Page } from '@playwright/test';
+import { type Locator, type Page } from '@playwright/test';
 import { ffmpeg, ffprobe, readFrameNumbers, readLuma } from '../test/support/ffmpeg';
 import { App, detected, expect, framesIn, LONG, numbered, scratch } from './support';
 import * as ability from './support/lacking';
 import { downloadsOf, levelsOf } from './support/reels';
 
-const { takeAway } = ability;
-
-test.use({ serviceWorkers: 'block' });
+const { test } = ability;
 
 const RALLIES = {
   clips: [detected('c1', 1, 3), detected('c2', 5, 7)],
@@ -28,12 +26,9 @@ const sizesIn = (page: Page, name: string): Promise<number[]> =>
     return Promise.all(files.map(async (file) => (await file.getFile()).size));
   }, name);
 
-async function seed(page: Page, video: string): Promise<App> {
-  const app = new App(page, scratch('files'));
-  await app.open();
+async function seed(app: App, video: string): Promise<void> {
   await app.openProjectFile([video], RALLIES);
   await app.choose(app.button('Choose the video'), video);
-  return app;
 }
 
 function expectReel(path: string, ...spans: [number, number][]): void {
@@ -45,11 +40,10 @@ function expectReel(path: string, ...spans: [number, number][]): void {
 }
 
 test('without what Safari lacks, every kind of export is whole and has its sound', async ({
-  context,
+  takeAway,
   page,
 }) => {
   await takeAway(
-    context,
     ability.handlesThatCanBePosted,
     ability.writableStreams,
     ability.pickers,
@@ -58,7 +52,9 @@ test('without what Safari lacks, every kind of export is whole and has its sound
     ability.politeRefusals,
   );
   const [video, nextDownload] = [withSound(), downloadsOf(page)];
-  const app = await seed(page, video);
+  const app = new App(page, scratch('files'));
+  await app.open();
+  await seed(app, video);
   // As on GitHub Pages, which cannot send the headers for it.
   expect(await page.evaluate(() => typeof SharedArrayBuffer)).toBe('undefined');
 
@@ -111,7 +107,7 @@ test('without what Safari lacks, every kind of export is whole and has its sound
   });
 
   await test.step('an analysis, which is cached', async () => {
-    await app.open();
+    await app.button('Done').click();
     await app.button('New project').click();
     await app.choose(app.button('Choose a video'), numbered('other.mp4', 60, { fps: '1/5' }));
     await app.button('Continue').click();
@@ -123,64 +119,47 @@ test('without what Safari lacks, every kind of export is whole and has its sound
   });
 });
 
-test.describe('on Android', () => {
-  test.use({ userAgent: 'Mozilla/5.0 (Linux; Android 10; K) Chrome/150.0.0.0 Mobile' });
-
-  test('hardware that crops or refuses a size still gives the whole picture', async ({
-    context,
-    page,
-  }) => {
-    await takeAway(context, ability.softwareEncoder, () => {
-      Reflect.deleteProperty(globalThis, 'showOpenFilePicker');
-      const share = () => Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
-      Object.assign(navigator, { canShare: () => true, share });
-    });
-    const [video, nextDownload] = [withSound(), downloadsOf(page)];
-    const app = await seed(page, video);
-    await app.button('Export').click();
-    await app.button('Export MP4').click();
-
-    const reel = await nextDownload();
-    const size = { width: 160, height: 90 };
-    expect(ffprobe(reel).streams[0]).toMatchObject(size);
-    expectReel(reel, [1, 3], [5, 7]);
-    const [made, filmed] = [readLuma(reel, size)[0]!, readLuma(video, size)[5]!];
-    const error = made.reduce((sum, value, n) => sum + Math.abs(value - filmed[n]!), 0);
-    expect(error / made.length).toBeLessThan(3);
-    await app.button('Share').click();
-    await expect(app.text(/will not share so large a file/)).toBeVisible();
-    await app.button('Dismiss').click();
-
-    await app.button('More exports').click();
-    await role(page, 'radio', /Vertical/).click();
-    await app.button('Export MP4').click();
-    const upright = await nextDownload();
-    const facts = await app.text(/ · \d+ × \d+$/).innerText();
-    const { width, height } = ffprobe(upright).streams[0]!;
-    expect(facts).toContain(`${width} × ${height}`);
-    expect(width! % 16).toBeGreaterThan(0);
-    expect(width).toBeLessThan(height!);
-    ffmpeg(['-xerror', '-i', upright, '-f', 'null', '-']);
-  });
-});
-
-test('a decoder that fails on all sound stops the export, unless it is muted', async ({
-  context,
+test('on Android, hardware that crops or refuses a size still gives the whole picture', async ({
+  takeAway,
   page,
 }) => {
-  await takeAway(context, ability.pickers, ability.workingAudioDecoder);
-  const nextDownload = downloadsOf(page);
-  const app = await seed(page, withSound());
+  await takeAway(ability.computersName, ability.softwareEncoder, () => {
+    Reflect.deleteProperty(globalThis, 'showOpenFilePicker');
+    const share = () => Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
+    Object.assign(navigator, { canShare: () => true, share });
+  });
+  const [video, nextDownload] = [withSound(), downloadsOf(page)];
+  const app = new App(page, scratch('files'));
+  await app.open();
+  await seed(app, video);
   await app.button('Export').click();
   await app.button('Export MP4').click();
-  await expect(page.getByRole('alert')).toContainText('so the reel would be silent');
-  await role(page, 'switch', 'Mute').click();
+
+  const reel = await nextDownload();
+  const size = { width: 160, height: 90 };
+  expect(ffprobe(reel).streams[0]).toMatchObject(size);
+  expectReel(reel, [1, 3], [5, 7]);
+  const [made, filmed] = [readLuma(reel, size)[0]!, readLuma(video, size)[5]!];
+  const error = made.reduce((sum, value, n) => sum + Math.abs(value - filmed[n]!), 0);
+  expect(error / made.length).toBeLessThan(3);
+  await app.button('Share').click();
+  await expect(app.text(/will not share so large a file/)).toBeVisible();
+  await app.button('Dismiss').click();
+
+  await app.button('More exports').click();
+  await role(page, 'radio', /Vertical/).click();
   await app.button('Export MP4').click();
-  expect(ffprobe(await nextDownload()).streams).toHaveLength(1);
+  const upright = await nextDownload();
+  const facts = await app.text(/ · \d+ × \d+$/).innerText();
+  const { width, height } = ffprobe(upright).streams[0]!;
+  expect(facts).toContain(`${width} × ${height}`);
+  expect(width! % 16).toBeGreaterThan(0);
+  expect(width).toBeLessThan(height!);
+  ffmpeg(['-xerror', '-i', upright, '-f', 'null', '-']);
 });
 
-test('a browser that cannot do the job says so at the start, with what to use', async ({
-  context,
+test('a browser that cannot do the job says so at the start, and never makes a silent reel', async ({
+  takeAway,
   page,
 }) => {
   const app = new App(page, scratch('files'));
@@ -190,17 +169,24 @@ test('a browser that cannot do the job says so at the start, with what to use', 
     await expect(page.getByRole('dialog')).toContainText(
       'Safari 26 or later. On Android, use Chrome',
     );
-    await app.button('Look around anyway').click();
   };
 
-  await takeAway(context, ability.videoEncoder);
+  await takeAway(ability.pickers, ability.videoEncoder, ability.workingAudioDecoder);
   await expectWarning('can find rallies, but it cannot write a reel');
+  await app.button('Look around anyway').click();
+  const video = withSound();
+  await seed(app, video);
+  await app.button('Export').click();
+  await app.button('Export MP4').click();
+  await expect(page.getByRole('alert')).toContainText('so the reel would be silent');
 
-  await takeAway(context, ability.audioDecoder);
+  await takeAway(ability.audioDecoder);
   await expectWarning('cannot decode sound');
-  await app.button('Try a sample match').click();
+  await app.button('Look around anyway').click();
+  await app.button('New project').click();
+  await app.choose(app.button('Choose a video'), video);
   await expect(app.text('cannot use a recording that has any')).toBeVisible();
 
-  await takeAway(context, ability.videoDecoder);
+  await takeAway(ability.videoDecoder);
   await expectWarning('cannot decode video');
 });

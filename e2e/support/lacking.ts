@@ -1,4 +1,4 @@
-import type { BrowserContext } from '@playwright/test';
+import { test as installed } from '.';
 
 /*
  * Each function takes from Chromium something that another browser lacks. It runs by itself, in the
@@ -75,15 +75,36 @@ export function softwareEncoder(): void {
   };
 }
 
-/** For pages opened from now on. Service workers must be blocked, or they would serve the engine as it is. */
-export async function takeAway(
-  context: BrowserContext,
-  ...abilities: (() => unknown)[]
-): Promise<void> {
-  const script = abilities.map((remove) => `(${String(remove)})();`).join('\n');
-  await context.addInitScript(script);
-  await context.route('**/engine/worker.js', async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, body: script + (await response.text()) });
-  });
+/** What an Android phone calls itself. */
+export function computersName(): void {
+  Object.defineProperty(navigator, 'userAgent', { value: 'Mozilla/5.0 (Linux; Android 10; K)' });
 }
+
+/** In the page: puts `script` before the engine's worker in the installed app, in place of any put there before. */
+async function prefixWorker(script: string): Promise<void> {
+  const [path, end] = ['engine/worker.js', '/* end of prefix */'];
+  const cache = await caches.open((await caches.keys())[0]!);
+  const stored = (await cache.match(path, { ignoreVary: true }))!;
+  const own = (await stored.text()).split(end).at(-1);
+  const headers = { 'content-type': 'text/javascript' };
+  await cache.put(path, new Response(script + end + own, { headers }));
+}
+
+type TakeAway = (...abilities: (() => unknown)[]) => Promise<void>;
+
+/** `takeAway` holds from the next time that the app is opened, until the end of the test. */
+export const test = installed.extend<{ takeAway: TakeAway }>({
+  takeAway: async ({ page, faults: _watched }, provide) => {
+    let script = '';
+    // A page at the app's address can reach its storage, and this one starts nothing.
+    const blank = { contentType: 'text/html', body: '<link rel="icon" href="data:">' };
+    await page.context().route('**/blank', (route) => route.fulfill(blank), { times: 1 });
+    await page.goto('blank');
+    await provide(async (...abilities) => {
+      const added = abilities.map((remove) => `(${String(remove)})();`).join('');
+      await page.addInitScript(added);
+      await page.evaluate(prefixWorker, (script += added));
+    });
+    await page.evaluate(prefixWorker, '');
+  },
+});

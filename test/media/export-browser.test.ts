@@ -91,9 +91,11 @@ describe('an odd recording', () => {
     ['aac', 'm2ts', 'unmarked AAC'],
     ['pcm_bluray', 'm2ts', 'Blu-ray PCM'],
   ])('says before the export that it cannot decode sound in %s', async (codec, type, format) => {
-    const { hasSound, notes } = await open(remux(plain, at(`${codec}.${type}`), '-c:a', codec));
+    const path = remux(plain, at(`${codec}.${type}`), '-c:a', codec);
+    const { hasSound, notes } = await open(path);
     expect(hasSound).toBe(false);
     expect(notes).toContainEqual({ code: 'soundUndecodable', format });
+    await expect(runWhole(path)).rejects.toMatchObject({ reason: { id: 'reelWouldBeSilent' } });
   });
 
   it('says that the player cannot show a transport stream', async () => {
