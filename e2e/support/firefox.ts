@@ -54,7 +54,11 @@ async function connect(address: string): Promise<Send> {
 export async function openInFirefox(url: string, folder: string): Promise<FirefoxTab> {
   const downloadsFolder = join(folder, 'downloads');
   mkdirSync(downloadsFolder, { recursive: true });
-  const preferences = { 'browser.download.folderList': 2, 'browser.download.dir': downloadsFolder };
+  const preferences = {
+    'intl.accept_languages': 'en-GB',
+    'browser.download.folderList': 2,
+    'browser.download.dir': downloadsFolder,
+  };
   const lines = Object.entries(preferences).map(
     (pair) => `user_pref(${JSON.stringify(pair).slice(1, -1)});`,
   );
