@@ -77,7 +77,7 @@ test('checks 2 and 9: all 20 minutes of a match are analysed offline, once, and 
   await expect(app.text(/^“Final” is analysed/)).toBeVisible(LONG);
   await expect(app.heading('Review')).toBeVisible();
   await app.button('Undo').click();
-  await expect(app.text(/^Undid starring the clip/)).toBeVisible();
+  await expect(app.text(/^Undone: Starring the clip/)).toBeVisible();
   await expect(app.button('Undo')).toBeDisabled();
   for (const start of [/1:5\d ·/, /9:3\d ·/, /19:1\d ·/])
     await expect(clipAt(start)).toHaveCount(1);
@@ -156,7 +156,7 @@ test('analysis can be cancelled, resumes after a crash, and says what it could n
   await expect(tab.project('Empty hall')).toContainText('In review', LONG);
   await tab.project('Empty hall').click();
   await expect(tab.heading('No rallies found')).toBeVisible();
-  await expect(tab.text(/damaged from 0:4\d to 0:4\d/)).toBeVisible();
+  await expect(tab.text(/damaged at 0:4\d\.\d.+0:4\d\.\d/)).toBeVisible();
   await tab.checkAccessibility();
   const after = await cachedChunks(tab.page);
   expect(Object.keys(after)).toHaveLength(2);

@@ -82,7 +82,7 @@ test.describe('on a laptop', () => {
     await app.button('Fit the points').dblclick();
     await expect(app.text(/1 rally is missing for 5–3/)).toBeVisible();
     await app.button('Undo').click();
-    await expect(app.text(/Undid typing the result of set 1/)).toBeVisible();
+    await expect(app.text(/Undone: Typing the result of set 1/)).toBeVisible();
     await app.button('Redo').click();
     await app.checkAccessibility();
 
@@ -123,7 +123,7 @@ test('a figure of the statistics opens its rallies, and Score puts the picture f
   await app.button('Undo').click();
   const boxOf = async (locator: Locator) =>
     (await locator.filter({ visible: true }).boundingBox())!;
-  const message = await boxOf(page.getByRole('status').filter({ hasText: 'Undid' }));
+  const message = await boxOf(page.getByRole('status').filter({ hasText: 'Undone' }));
   const picture = await boxOf(page.getByTestId('picture'));
   expect((picture.width * picture.height) / (844 * 390)).toBeGreaterThan(0.45);
   expect(message.x).toBeGreaterThanOrEqual(picture.x + picture.width);

@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { Component, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { i18n } from '../core/i18n';
 import { Button } from './components/Button';
 import { TapShield } from './components/TapShield';
 import { Toasts } from './components/Toasts';
@@ -58,8 +59,10 @@ function Stage({ start, onRetry }: { start: Start; onRetry: () => void }): React
     case 'waiting':
       return (
         <Halt
-          title="VolleyReel is open in another tab"
-          message="Only one tab at a time can work on your projects. Carry on in the other one, or close it and this one takes over."
+          title={i18n.t('VolleyReel is open in another tab')}
+          message={i18n.t(
+            'Only one tab at a time can work on your projects. Carry on in the other one, or close it and this one takes over.',
+          )}
         />
       );
     case 'failed':
@@ -85,10 +88,10 @@ class CrashGuard extends Component<{ children: ReactNode }, { message: string | 
   override render(): ReactNode {
     if (this.state.message === null) return this.props.children;
     return (
-      <Halt title="This screen failed" message={this.state.message}>
+      <Halt title={i18n.t('This screen failed')} message={this.state.message}>
         <Button
           kind="primary"
-          label="Back to your projects"
+          label={i18n.t('Back to your projects')}
           onPress={() => this.setState({ message: null })}
         />
       </Halt>

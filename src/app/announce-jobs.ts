@@ -1,4 +1,4 @@
-import { countOf } from '../core/format';
+import { i18n } from '../core/i18n';
 import { isUnfinished, type JobKind } from '../jobs/job';
 import { JOB_SCREENS, navigationRef } from './routes';
 import { useJobs, type JobOf } from './state/jobs';
@@ -15,18 +15,23 @@ function isOnShow({ kind, owner }: JobOf<JobKind>): boolean {
 function announce(job: JobOf<JobKind>): void {
   const { kind, name } = job;
   if (job.phase === 'failed') {
-    const why = { label: 'See why', onPress: () => navigationRef.navigate('Queue') };
+    const why = { label: i18n.t('See why'), onPress: () => navigationRef.navigate('Queue') };
     notify(
       kind === 'analysis'
-        ? `The analysis of “${name}” has failed.`
-        : `The export of “${name}” has failed.`,
+        ? i18n.t('The analysis of “{name}” has failed.', { name })
+        : i18n.t('The export of “{name}” has failed.', { name }),
       why,
     );
   } else if (job.kind === 'analysis' && job.phase === 'done') {
-    const found = job.result.rallies.filter(({ kept }) => kept).length;
-    notify(`“${name}” is analysed: ${countOf(found, 'rally', 'rallies')} found.`);
+    const count = job.result.rallies.filter(({ kept }) => kept).length;
+    notify(
+      i18n.t('“{name}” is analysed: {count, plural, one {# rally} other {# rallies}} found.', {
+        name,
+        count,
+      }),
+    );
   } else {
-    notify(`The export of “${name}” is done.`);
+    notify(i18n.t('The export of “{name}” is done.', { name }));
   }
 }
 

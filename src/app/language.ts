@@ -7,6 +7,7 @@ import it from './locales/it.json';
 import ja from './locales/ja.json';
 import ptBR from './locales/pt-BR.json';
 import { declareLanguage } from './platform/language';
+import { closeProject } from './state/project';
 import { useSettings } from './state/settings';
 
 const CATALOGS: Readonly<Record<Language, Catalog>> = { en: {}, es, it, 'pt-BR': ptBR, ja };
@@ -19,6 +20,8 @@ function speak(chosen: Language | null): void {
   const { language, locale } = resolveLanguage(chosen, systemTags);
   i18n.activate(locale, CATALOGS[language]);
   declareLanguage(locale);
+  // The names of its undo steps, and of its filter, are in the language before.
+  closeProject();
   useLanguage.setState(language, true);
 }
 

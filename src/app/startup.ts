@@ -1,3 +1,4 @@
+import { i18n } from '../core/i18n';
 import { throwWorded } from '../store/failures';
 import { Library } from '../store/library';
 import { announceJobs } from './announce-jobs';
@@ -40,7 +41,10 @@ function warnWhileUnsaved(): void {
 export async function startUp(onWait: () => void): Promise<void> {
   // First, since a new version may be what it takes to start.
   installation.onUpdate((restart) =>
-    notify('A new version of VolleyReel is ready.', { label: 'Restart', onPress: restart }),
+    notify(i18n.t('A new version of VolleyReel is ready.'), {
+      label: i18n.t({ id: 'Restart (the app)', message: 'Restart' }),
+      onPress: restart,
+    }),
   );
   const library = await Library.open(await installation.openDatabase(onWait).catch(throwWorded));
   attachLibrary(library);
@@ -54,7 +58,7 @@ export async function startUp(onWait: () => void): Promise<void> {
   recordings.deleteCopiesBut?.(await sourceUris(library));
   void outputs.tidyUp?.();
   recordings.onShared?.((files) => {
-    notify('Getting the shared video. A long one can take a minute.');
+    notify(i18n.t('Getting the shared video. A long one can take a minute.'));
     files.then(openNewProject, notifyError);
   });
 }

@@ -18,10 +18,25 @@ function firstFree(nameFor: (count: number) => string, taken: ReadonlySet<string
   for (let count = 1; ; count++) if (!taken.has(nameFor(count))) return nameFor(count);
 }
 
+const nthCopy = (number: number): string =>
+  number > 1
+    ? i18n.t(
+        { id: 'copy {number} (a duplicate, after a name and a comma)', message: 'copy {number}' },
+        { number },
+      )
+    : i18n.t({ id: 'copy (a duplicate, after a name and a comma)', message: 'copy' });
+
+/** "Final" of "Final, copy 2", so that a duplicate's duplicate is numbered on. */
+function originalOf(name: string): string {
+  const lastNumber = Number(/\d+(?=\D*$)/.exec(name)?.[0] ?? 1);
+  const ending = [1, lastNumber].map((n) => `, ${nthCopy(n)}`).find((it) => name.endsWith(it));
+  return ending ? name.slice(0, -ending.length) : name;
+}
+
 /** The name of a project's duplicate, which is none of those `taken`. */
 export function copyName(name: string, taken: readonly string[]): string {
-  const original = name.replace(/, copy( \d+)?$/, '');
-  return firstFree((n) => fitted(original, n > 1 ? `copy ${n}` : 'copy'), new Set(taken));
+  const original = originalOf(name);
+  return firstFree((n) => fitted(original, nthCopy(n)), new Set(taken));
 }
 
 /**
@@ -37,7 +52,7 @@ export function matchNames(
     const name = firstFree(
       (n) =>
         isNamedByCamera(fileName)
-          ? `Match ${n}, ${day}`
+          ? i18n.t('Match {number}, {day}', { number: n, day })
           : defaultName(fileName, n > 1 ? `${day} (${n})` : day),
       used,
     );

@@ -225,21 +225,21 @@ describe('a card', () => {
 });
 
 it.each<[string, Edit]>([
-  ['removing the clip at 1:40', (project) => clips.removeClip(project, 'c2')],
-  ['leaving out the clip at 0:10', (project) => clips.leaveOutClip(project, 'c1')],
-  ['splitting the clip at 0:10', (project) => clips.splitClip(project, 'c1', 15_000)],
-  ['trimming the clip at 0:10', (project) => clips.trimClip(project, 'c1', 'end', 18_000, [])],
-  ['adding the clip at 0:55', (project) => clips.addClip(project, 60_000)],
-  ['moving the start to 1:10', range(70, 300)],
-  ['ignoring a section', (project) => addIgnored(project, { startMs: 0, endMs: 5000 })],
-  ['the change to the padding', (project) => setCutOptions(project, { paddingAfterMs: 0 })],
-  ['turning the score on', (project) => changeScore(project, { enabled: true })],
+  ['Removing the clip at 1:40', (project) => clips.removeClip(project, 'c2')],
+  ['Leaving out the clip at 0:10', (project) => clips.leaveOutClip(project, 'c1')],
+  ['Splitting the clip at 0:10', (project) => clips.splitClip(project, 'c1', 15_000)],
+  ['Trimming the clip at 0:10', (project) => clips.trimClip(project, 'c1', 'end', 18_000, [])],
+  ['Adding the clip at 0:55', (project) => clips.addClip(project, 60_000)],
+  ['Moving the start to 1:10', range(70, 300)],
+  ['Ignoring a section', (project) => addIgnored(project, { startMs: 0, endMs: 5000 })],
+  ['The change to the padding', (project) => setCutOptions(project, { paddingAfterMs: 0 })],
+  ['Turning the score on', (project) => changeScore(project, { enabled: true })],
 ])('Undo and Redo name %s', (name, change) => {
   edit(change);
   undo();
-  expect(useToast.getState().toast?.message).toBe(`Undid ${name}.`);
+  expect(useToast.getState().toast?.message).toBe(`Undone: ${name}`);
   redo();
-  expect(useToast.getState().toast?.message).toBe(`Redid ${name}.`);
+  expect(useToast.getState().toast?.message).toBe(`Redone: ${name}`);
 });
 
 describe('a start', () => {

@@ -1,4 +1,5 @@
 import { STEP_MS, type FinderOptions, type Rally } from '../../core/detection/types';
+import { i18n } from '../../core/i18n';
 import type { Project } from '../../core/project';
 import { durationOf } from '../../core/source';
 import * as arriving from '../../core/timeline/arrivals';
@@ -88,7 +89,7 @@ export function takeAnalysis(
     const analysis = { curve, damaged };
     if (!isOpen(id) || !isStep(before)) return take(before, analysis, change);
     const after = change(before);
-    edit(() => after, 'the last analysis');
+    edit(() => after, i18n.t('The last analysis'));
     useOpenProject.setState({ analysis });
     void storeAnalysis(id, analysis);
   });

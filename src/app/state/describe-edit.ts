@@ -1,71 +1,108 @@
-import { countOf } from '../../core/format';
+import { i18n } from '../../core/i18n';
 import type { Clip, Project } from '../../core/project';
 import { totalLength } from '../../core/span';
-import { hasTag, labelOf } from '../../core/tags';
+import { hasTag, shownLabelOf } from '../../core/tags';
 import { formatTime } from '../../core/time';
 import { playSpan } from '../../core/timeline/clip';
 
 const differ = (a: unknown, b: unknown): boolean =>
   a !== b && JSON.stringify(a) !== JSON.stringify(b);
 
-const nameOf = (clip: Clip): string => `the clip at ${formatTime(playSpan(clip).startMs)}`;
+const timeOf = (clip: Clip): string => formatTime(playSpan(clip).startMs);
 
-function verbFor(before: Clip, after: Clip): string {
-  if (before.kept !== after.kept) return after.kept ? 'restoring' : 'removing';
+function describeClip(before: Clip, after: Clip): string {
+  const time = timeOf(after);
+  if (before.kept !== after.kept) {
+    return after.kept
+      ? i18n.t('Restoring the clip at {time}', { time })
+      : i18n.t('Removing the clip at {time}', { time });
+  }
   if (before.starred !== after.starred && !after.leftOut) {
-    return after.starred ? 'starring' : 'taking the star from';
+    return after.starred
+      ? i18n.t('Starring the clip at {time}', { time })
+      : i18n.t('Taking the star from the clip at {time}', { time });
   }
   const added = after.tags.find((tag) => !hasTag(before, tag));
-  if (added) return `adding “${labelOf(added)}” to`;
-  const taken = before.tags.find((tag) => !hasTag(after, tag));
-  if (taken) return `taking “${labelOf(taken)}” from`;
-  if (before.note !== after.note)
-    return after.note ? 'writing the note on' : 'deleting the note on';
-  if (differ(before.spotlights, after.spotlights)) {
-    const isTaken = after.spotlights.length < before.spotlights.length;
-    return isTaken ? 'taking the spotlight from' : 'placing the spotlight in';
+  if (added) {
+    return i18n.t('Adding “{tag}” to the clip at {time}', { tag: shownLabelOf(added), time });
   }
-  if (differ(before.aim, after.aim)) return 'aiming the zoom in';
-  if (before.leftOut !== after.leftOut) return after.leftOut ? 'leaving out' : 'putting back';
+  const taken = before.tags.find((tag) => !hasTag(after, tag));
+  if (taken) {
+    return i18n.t('Taking “{tag}” from the clip at {time}', { tag: shownLabelOf(taken), time });
+  }
+  if (before.note !== after.note) {
+    return after.note
+      ? i18n.t('Writing the note on the clip at {time}', { time })
+      : i18n.t('Deleting the note on the clip at {time}', { time });
+  }
+  if (differ(before.spotlights, after.spotlights)) {
+    return after.spotlights.length < before.spotlights.length
+      ? i18n.t('Taking the spotlight from the clip at {time}', { time })
+      : i18n.t('Placing the spotlight in the clip at {time}', { time });
+  }
+  if (differ(before.aim, after.aim))
+    return i18n.t('Aiming the zoom in the clip at {time}', { time });
+  if (before.leftOut !== after.leftOut) {
+    return after.leftOut
+      ? i18n.t('Leaving out the clip at {time}', { time })
+      : i18n.t('Putting back the clip at {time}', { time });
+  }
   const moved = before.rawStartMs !== after.rawStartMs || before.rawEndMs !== after.rawEndMs;
-  return moved ? 'trimming' : 'checking';
+  return moved
+    ? i18n.t('Trimming the clip at {time}', { time })
+    : i18n.t('Checking the clip at {time}', { time });
 }
 
 function describeClips(before: readonly Clip[], after: readonly Clip[]): string {
   const earlier = new Map(before.map((clip) => [clip.id, clip]));
   const changed = after.filter((clip) => differ(earlier.get(clip.id), clip));
   const [clip] = changed;
-  if (!clip) return 'a change to the clips';
+  if (!clip) return i18n.t('A change to the clips');
   const old = earlier.get(clip.id);
-  if (changed.length === 1) return `${old ? verbFor(old, clip) : 'adding'} ${nameOf(clip)}`;
+  if (changed.length === 1) {
+    return old
+      ? describeClip(old, clip)
+      : i18n.t('Adding the clip at {time}', { time: timeOf(clip) });
+  }
   const isSplit = old && changed.length === 2 && after.length === before.length + 1;
-  return isSplit ? `splitting ${nameOf(old)}` : `a change to ${countOf(changed.length, 'clip')}`;
+  if (isSplit) return i18n.t('Splitting the clip at {time}', { time: timeOf(old) });
+  return i18n.t('A change to {count, plural, one {# clip} other {# clips}}', {
+    count: changed.length,
+  });
 }
 
-/** What turned one version of a project into the next, in words that can follow "Undid". */
+/** What turned one version of a project into the next, as a label that stands alone. */
 export function describeEdit(before: Project, after: Project): string {
   const changed = (...fields: (keyof Project)[]): boolean =>
     fields.some((field) => differ(before[field], after[field]));
 
   if (changed('clips')) return describeClips(before.clips, after.clips);
   if (changed('highlights')) {
-    return after.highlights ? 'choosing the best minutes' : 'putting every rally back';
+    return after.highlights
+      ? i18n.t('Choosing the best minutes')
+      : i18n.t('Putting every rally back');
   }
-  if (changed('gameStartMs')) return `moving the start to ${formatTime(after.gameStartMs)}`;
-  if (changed('gameEndMs')) return `moving the end to ${formatTime(after.gameEndMs)}`;
+  if (changed('gameStartMs')) {
+    return i18n.t('Moving the start to {time}', { time: formatTime(after.gameStartMs) });
+  }
+  if (changed('gameEndMs')) {
+    return i18n.t('Moving the end to {time}', { time: formatTime(after.gameEndMs) });
+  }
   if (changed('ignored')) {
     const grew = totalLength(after.ignored) > totalLength(before.ignored);
-    return grew ? 'ignoring a section' : 'bringing back an ignored section';
+    return grew ? i18n.t('Ignoring a section') : i18n.t('Bringing back an ignored section');
   }
-  if (changed('court')) return 'the change to your court’s frame';
-  if (changed('paddingBeforeMs', 'paddingAfterMs')) return 'the change to the padding';
-  if (changed('mergeGapMs')) return 'the change to the merge gap';
+  if (changed('court')) return i18n.t('The change to your court’s frame');
+  if (changed('paddingBeforeMs', 'paddingAfterMs')) return i18n.t('The change to the padding');
+  if (changed('mergeGapMs')) return i18n.t('The change to the merge gap');
   if (before.score.enabled !== after.score.enabled) {
-    return `turning the score ${after.score.enabled ? 'on' : 'off'}`;
+    return after.score.enabled ? i18n.t('Turning the score on') : i18n.t('Turning the score off');
   }
   if (before.score.overlayEnabled !== after.score.overlayEnabled) {
-    return `turning the score overlay ${after.score.overlayEnabled ? 'on' : 'off'}`;
+    return after.score.overlayEnabled
+      ? i18n.t('Turning the score overlay on')
+      : i18n.t('Turning the score overlay off');
   }
-  if (differ(before.score.teams, after.score.teams)) return 'the change to a team’s name';
-  return changed('score') ? 'a change to the score' : 'a change to the reel';
+  if (differ(before.score.teams, after.score.teams)) return i18n.t('The change to a team’s name');
+  return changed('score') ? i18n.t('A change to the score') : i18n.t('A change to the reel');
 }

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { i18n } from '../../core/i18n';
 import type { Project } from '../../core/project';
 import type { Cut } from '../../core/timeline/cut';
 import type { StoredAnalysis } from '../../store/library';
@@ -53,7 +54,7 @@ const { getState, setState } = useOpenProject;
 
 /** Tells of the edit just made, with a button that undoes it. */
 export const offerUndo = (message: string): void =>
-  notify(message, { label: 'Undo', onPress: undo });
+  notify(message, { label: i18n.t('Undo'), onPress: undo });
 
 /** What Undo or Redo last said that it did. */
 let travelNote: string | null = null;
@@ -150,7 +151,8 @@ function attempt(change: Edit, project: Project): Project | null {
 
 /**
  * Applies and stores one undoable edit. If it is refused, shows why and returns false. An edit of
- * many clips at once needs a `name`, such as "the analysis", for Undo to call it by.
+ * many clips at once needs a `name`, for Undo to call it by: a label that stands alone, such as
+ * "The last analysis".
  */
 export function edit(change: Edit, name?: string): boolean {
   endDrag();
@@ -257,7 +259,7 @@ export function undo(): void {
   const earlier = versionOf(step);
   const name = step.name ?? describeEdit(earlier, project);
   travel(earlier, { past: past.slice(0, -1), future: [...future, stepTo(project, name)] });
-  noteTravel(`Undid ${name}.`);
+  noteTravel(i18n.t('Undone: {edit}', { edit: name }));
 }
 
 export function redo(): void {
@@ -265,9 +267,11 @@ export function redo(): void {
   const { past, future } = getState();
   const step = future.at(-1);
   if (!step) return;
-  const back = stepTo(currentProject(), step.name);
-  travel(versionOf(step), { past: [...past, back], future: future.slice(0, -1) });
-  noteTravel(`Redid ${step.name}.`);
+  const project = currentProject();
+  const later = versionOf(step);
+  const name = step.name ?? describeEdit(project, later);
+  travel(later, { past: [...past, stepTo(project, name)], future: future.slice(0, -1) });
+  noteTravel(i18n.t('Redone: {edit}', { edit: name }));
 }
 
 export const isDraft = ({ analysed, clips }: Project): boolean => !analysed && !clips.length;

@@ -1,4 +1,5 @@
 import { readProjectFile } from '../../core/formats/project-file';
+import { i18n } from '../../core/i18n';
 import { createProject, type Project } from '../../core/project';
 import { copyName } from '../../core/project-name';
 import type { Sources } from '../../core/source';
@@ -21,7 +22,9 @@ import { eraseProject, listProjects, readAnalysis, readProject } from './stored-
 import { rememberTags } from './tags';
 
 export const PROJECT_FILE: FileKind = {
-  label: 'VolleyReel project',
+  get label() {
+    return i18n.t('VolleyReel project');
+  },
   extension: 'json',
   mimeType: 'application/json',
 };
@@ -71,7 +74,7 @@ export async function analyseMatches(
 
 export async function startSample(): Promise<void> {
   const sources = await openSources(engine, [await recordings.sample()]);
-  await startProject('Sample match', sources, true);
+  await startProject(i18n.t('Sample match'), sources, true);
 }
 
 /** Asks for a project file, and opens it as a new project. False if the user chose none. */

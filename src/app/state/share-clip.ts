@@ -1,3 +1,4 @@
+import { i18n } from '../../core/i18n';
 import type { Project } from '../../core/project';
 import { rallyNumbers } from '../../core/reel/entries';
 import { CHAT_BYTES } from '../../core/reel/options';
@@ -10,14 +11,20 @@ import { aheadOfQueue } from './jobs';
 import { useSettings } from './settings';
 import { writeReels, type WrittenFile } from './write-reels';
 
-/** Writes one rally, small enough for a chat, into the app's own storage, without a dialog and without waiting for the queue. */
+/**
+ * Writes one rally, small enough for a chat, into the app's own storage, without a dialog and
+ * without waiting for the queue.
+ */
 export async function writeClip(
   project: Project,
   clipId: string,
   control: JobControl,
 ): Promise<WrittenFile> {
   const number = rallyNumbers(project).get(clipId);
-  const name = reelNameFor(project.name, number ? `rally ${number}` : 'clip');
+  const ending = number
+    ? i18n.t({ id: 'rally {number} (ends a file name)', message: 'rally {number}' }, { number })
+    : i18n.t({ id: 'clip (ends a file name)', message: 'clip' });
+  const name = reelNameFor(project.name, ending);
   const target = await (outputs.stageTarget ?? outputs.chooseTarget)(name, targetsInUse());
   if (!target) throw new Error('There is no place to write the clip to.');
   // A possible rally, or a removed clip, can be sent too.

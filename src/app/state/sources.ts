@@ -1,5 +1,6 @@
 import { ReelError } from '../../core/errors';
 import { formatBytes } from '../../core/format';
+import { i18n } from '../../core/i18n';
 import { isSameRecording, type SourceFile } from '../../core/source';
 import { isSwapped } from '../../jobs/unchanged-sources';
 import type { Access, PickedRecording } from '../platform/contract';
@@ -35,7 +36,10 @@ export async function unlockAll(sources: readonly SourceFile[]): Promise<void> {
 }
 
 export const describeCopy = (bytes: number): string =>
-  `Photos hands over a copy, which takes ${formatBytes(bytes)} on this phone. It is deleted with the project.`;
+  i18n.t(
+    'Photos hands over a copy, which takes {size} on this phone. It is deleted with the project.',
+    { size: formatBytes(bytes) },
+  );
 
 /** Lets go of those of `files` that no stored project uses. */
 export async function releaseUnused(files: readonly { uri: string }[]): Promise<void> {

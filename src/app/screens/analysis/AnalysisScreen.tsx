@@ -2,10 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hasCode } from '../../../core/errors';
-import { countOf } from '../../../core/format';
+import { i18n } from '../../../core/i18n';
 import { filmingAdvice } from '../../../core/messages/quality';
-import type { Span } from '../../../core/span';
-import { formatTime } from '../../../core/time';
+import { listDamage } from '../../../core/messages/recording-notes';
 import type { Analysis } from '../../../jobs/analysis';
 import { Button } from '../../components/Button';
 import { CameraSpot } from '../../components/Court';
@@ -19,17 +18,6 @@ import { useProject } from '../../state/project';
 import { SPACE } from '../../theme';
 import { useJobShownFor } from '../../use-shown-job';
 import { Stages } from './Stages';
-
-const LISTED_STRETCHES = 5;
-
-function describeDamage(damaged: readonly Span[]): string {
-  const listed = damaged
-    .slice(0, LISTED_STRETCHES)
-    .map(({ startMs, endMs }) => `${formatTime(startMs)} to ${formatTime(endMs)}`);
-  const unlisted = damaged.length - listed.length;
-  const where = listed.join(', ') + (unlisted ? ` and ${unlisted} more` : '');
-  return `The picture is damaged from ${where}. That was passed over, so a rally there may be missing.`;
-}
 
 export function AnalysisScreen(): ReactNode {
   const navigation = useRoutes();
@@ -50,18 +38,22 @@ export function AnalysisScreen(): ReactNode {
   if (job.phase === 'failed') {
     return (
       <ProjectScreen
-        title="Analysis"
+        title={i18n.t('Analysis')}
         footer={
           <>
-            {hasClips && <Button label="Review the rallies so far" onPress={review} />}
-            <Button kind="primary" label="Try again" onPress={startAnalysis} />
+            {hasClips && <Button label={i18n.t('Review the rallies so far')} onPress={review} />}
+            <Button kind="primary" label={i18n.t('Try again')} onPress={startAnalysis} />
           </>
         }
       >
         <Poster
           drawing={null}
-          title={hasCode(job.error, 'sourceMissing') ? 'Source missing' : 'The analysis stopped'}
-          message="What was finished is kept, so another try carries on from there."
+          title={
+            hasCode(job.error, 'sourceMissing')
+              ? i18n.t('Source missing')
+              : i18n.t('The analysis stopped')
+          }
+          message={i18n.t('What was finished is kept, so another try carries on from there.')}
         >
           <Failure error={job.error} />
         </Poster>
@@ -70,7 +62,7 @@ export function AnalysisScreen(): ReactNode {
   }
 
   return (
-    <ProjectScreen title="Analysis" footer={<WayOn />}>
+    <ProjectScreen title={i18n.t('Analysis')} footer={<WayOn />}>
       <Stages job={job} />
     </ProjectScreen>
   );
@@ -81,10 +73,14 @@ function WayOn(): ReactElement {
   const count = useProject(({ clips }) => clips.filter(({ kept }) => kept).length);
   return (
     <View style={styles.buttons}>
-      <Button label="Cancel" onPress={cancelAnalysis} />
+      <Button label={i18n.t('Cancel')} onPress={cancelAnalysis} />
       <Button
         kind="primary"
-        label={count ? `Review ${countOf(count, 'rally', 'rallies')} now` : 'No rallies yet'}
+        label={
+          count
+            ? i18n.t('Review {count, plural, one {# rally} other {# rallies}} now', { count })
+            : i18n.t('No rallies yet')
+        }
         disabled={!count}
         style={styles.main}
         onPress={review}
@@ -110,11 +106,21 @@ function Found(result: Omit<Analysis, 'features'>): ReactElement {
 
   const warnings = (
     <>
-      {damaged.length > 0 && <Notice tone="warning" message={describeDamage(damaged)} />}
+      {damaged.length > 0 && (
+        <Notice
+          tone="warning"
+          message={i18n.t(
+            'The picture is damaged at {places}. That was passed over, so a rally there may be missing.',
+            { places: listDamage(damaged) },
+          )}
+        />
+      )}
       {cacheProblem !== null && (
         <Notice
           tone="warning"
-          message="The clips are here, but the analysis could not be kept, so the next one will take as long. Free some space."
+          message={i18n.t(
+            'The clips are here, but the analysis could not be kept, so the next one will take as long. Free some space.',
+          )}
         />
       )}
     </>
@@ -123,12 +129,18 @@ function Found(result: Omit<Analysis, 'features'>): ReactElement {
   if (found > 0) {
     return (
       <ProjectScreen
-        title="Analysis"
-        footer={<Button kind="primary" label="Review" onPress={review} />}
+        title={i18n.t('Analysis')}
+        footer={
+          <Button
+            kind="primary"
+            label={i18n.t({ id: 'Review (check the rallies)', message: 'Review' })}
+            onPress={review}
+          />
+        }
       >
         <Poster
-          title={`${countOf(found, 'rally', 'rallies')} found`}
-          message="They are ready for you to check."
+          title={i18n.t('{count, plural, one {# rally} other {# rallies}} found', { count: found })}
+          message={i18n.t('They are ready for you to check.')}
         >
           {warnings}
         </Poster>
@@ -141,16 +153,21 @@ function Found(result: Omit<Analysis, 'features'>): ReactElement {
   ));
 
   if (possible > 0) {
-    const label = `Check ${countOf(possible, 'possible rally', 'possible rallies')}`;
+    const label = i18n.t(
+      'Check {count, plural, one {# possible rally} other {# possible rallies}}',
+      { count: possible },
+    );
     return (
       <ProjectScreen
-        title="Analysis"
+        title={i18n.t('Analysis')}
         footer={<Button kind="primary" label={label} onPress={review} />}
       >
         <Poster
           drawing={<CameraSpot />}
-          title="No rally is certain"
-          message="This recording was hard to read. Accept or dismiss each possible rally with one tap."
+          title={i18n.t('No rally is certain')}
+          message={i18n.t(
+            'This recording was hard to read. Accept or dismiss each possible rally with one tap.',
+          )}
         >
           {advice}
           {warnings}
@@ -161,13 +178,13 @@ function Found(result: Omit<Analysis, 'features'>): ReactElement {
 
   return (
     <ProjectScreen
-      title="Analysis"
+      title={i18n.t('Analysis')}
       footer={
         <>
-          <Button label="Add rallies by hand" onPress={review} />
+          <Button label={i18n.t('Add rallies by hand')} onPress={review} />
           <Button
             kind="primary"
-            label="Change the game range"
+            label={i18n.t('Change the game range')}
             onPress={() => navigation.popTo('GameRange')}
           />
         </>
@@ -175,8 +192,17 @@ function Found(result: Omit<Analysis, 'features'>): ReactElement {
     >
       <Poster
         drawing={<CameraSpot />}
-        title="No rallies found"
-        message={`Check that the game range holds play${hasCourt ? ', and that your court’s frame takes in both teams and the ball' : ''}. The ball must be in view: next time, set the camera high and steady behind an end line.`}
+        title={i18n.t('No rallies found')}
+        message={[
+          hasCourt
+            ? i18n.t(
+                'Check that the game range holds play, and that your court’s frame takes in both teams and the ball.',
+              )
+            : i18n.t('Check that the game range holds play.'),
+          i18n.t(
+            'The ball must be in view: next time, set the camera high and steady behind an end line.',
+          ),
+        ].join(' ')}
       >
         {advice}
         {warnings}

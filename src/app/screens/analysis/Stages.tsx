@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { formatTime } from '../../../core/time';
 import type { UnfinishedJob } from '../../../jobs/job';
 import { Serve } from '../../components/Court';
@@ -8,15 +9,16 @@ import { Poster } from '../../components/Poster';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Caption, Text } from '../../components/Text';
 import { formatTimeLeft } from '../../dates';
+import { formatShareDone } from '../../job-words';
 import { useProject } from '../../state/project';
 import { SPACE } from '../../theme';
 
-const TITLES = {
-  waiting: 'Waiting its turn',
-  running: 'Finding the rallies',
-  paused: 'Paused',
-  locked: 'Paused',
-};
+function titleOf({ phase }: UnfinishedJob): string {
+  if (phase === 'running') return i18n.t('Finding the rallies');
+  return phase === 'waiting'
+    ? i18n.t('Waiting its turn')
+    : i18n.t({ id: 'Paused (an analysis)', message: 'Paused' });
+}
 
 export function Stages({ job }: { readonly job: UnfinishedJob }): ReactElement {
   const { phase, progress, elapsedMs } = job;
@@ -24,25 +26,32 @@ export function Stages({ job }: { readonly job: UnfinishedJob }): ReactElement {
   const { share = 0, leftMs = null } = progress ?? {};
   const hasSound = useProject(({ sources }) => sources.some((file) => file.hasSound));
   const read = share >= 1;
-  const reading = read ? 'Done' : `${Math.floor(share * 100)}%`;
+  const reading = read ? i18n.t('Done') : formatShareDone(share);
   const stages = [
     {
-      label: 'Audio features',
+      label: i18n.t('Audio features'),
       share: hasSound ? share : 0,
-      state: hasSound ? reading : 'No sound',
+      state: hasSound ? reading : i18n.t('No sound'),
     },
-    { label: 'Video features', share, state: reading },
+    { label: i18n.t('Video features'), share, state: reading },
     {
-      label: 'Rally scoring',
+      label: i18n.t({
+        id: 'Rally scoring (judging where the rallies are)',
+        message: 'Rally scoring',
+      }),
       share: 0,
-      state: read ? 'Scoring' : 'Waiting',
+      state: read
+        ? i18n.t({ id: 'Scoring (judging where the rallies are)', message: 'Scoring' })
+        : i18n.t('Waiting'),
     },
   ];
   return (
     <Poster
       drawing={<Serve share={share} />}
-      title={TITLES[phase]}
-      message="You can review the first rallies while the rest arrive, or leave this screen. If the app is closed, it carries on later."
+      title={titleOf(job)}
+      message={i18n.t(
+        'You can review the first rallies while the rest arrive, or leave this screen. If the app is closed, it carries on later.',
+      )}
     >
       <JobHold job={job} />
       <View style={styles.stages}>
@@ -56,7 +65,7 @@ export function Stages({ job }: { readonly job: UnfinishedJob }): ReactElement {
           </View>
         ))}
         <View style={styles.line}>
-          <Caption>{formatTime(elapsedMs)} elapsed</Caption>
+          <Caption>{i18n.t('{time} elapsed', { time: formatTime(elapsedMs) })}</Caption>
           {!read && phase === 'running' && <Caption>{formatTimeLeft(leftMs)}</Caption>}
         </View>
       </View>

@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { formatBytes } from '../../../core/format';
+import { i18n } from '../../../core/i18n';
 import type { SourceFile } from '../../../core/source';
 import { formatTime } from '../../../core/time';
 import { IconButton } from '../../components/Button';
@@ -17,23 +18,22 @@ interface Props {
   readonly children?: ReactNode;
 }
 
-const formatClock = (ms: number): string =>
-  new Date(ms).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+const formatClock = (ms: number): string => i18n.date(ms, { hour: 'numeric', minute: '2-digit' });
 
 function describe(file: SourceFile, withTime: boolean): string {
   const { durationMs, width, height, fps, size, hasSound, recordedAt } = file;
   const facts = withTime
     ? [
-        recordedAt !== null && `Recorded at ${formatClock(recordedAt)}`,
-        `${formatTime(durationMs)} long`,
+        recordedAt !== null && i18n.t('Recorded at {time}', { time: formatClock(recordedAt) }),
+        i18n.t('{length} long', { length: formatTime(durationMs) }),
       ]
     : [
         formatTime(durationMs),
         `${width} × ${height}`,
-        `${Number(fps.toFixed(2))} fps`,
+        i18n.t('{rate} fps', { rate: i18n.number(fps, { maximumFractionDigits: 2 }) }),
         formatBytes(size),
       ];
-  return [...facts, !hasSound && 'no sound'].filter(Boolean).join(' · ');
+  return [...facts, !hasSound && i18n.t('no sound')].filter(Boolean).join(' · ');
 }
 
 export function FileRow({
@@ -49,7 +49,7 @@ export function FileRow({
       {children}
       <IconButton
         icon={X}
-        label={`Take out ${file.name}`}
+        label={i18n.t('Take out {name}', { name: file.name })}
         disabled={busy}
         onPress={() => onRemove(file.uri)}
       />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { projectNameSchema } from '../../../core/project';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -26,7 +27,7 @@ export function MatchList({ matches, busy, onName, onBegins, onRemove }: Props):
       {matches.map(({ name, sources, problem }, index) => (
         <Card key={sources[0].uri} style={styles.card}>
           <Field
-            label={`Name of match ${index + 1}`}
+            label={i18n.t('Name of match {number}', { number: index + 1 })}
             value={name}
             error={projectNameSchema.safeParse(name).error?.issues[0]?.message}
             onChangeText={(typed) => onName(sources[0].uri, typed)}
@@ -44,11 +45,11 @@ export function MatchList({ matches, busy, onName, onBegins, onRemove }: Props):
                 {index + part > 0 && (
                   <Button
                     kind="quiet"
-                    label={part ? 'Split here' : 'Join above'}
+                    label={part ? i18n.t('Split here') : i18n.t('Join above')}
                     aria-label={
                       part
-                        ? `Split here: begin a new match with ${file.name}`
-                        : `Join above: add ${file.name} to the match before`
+                        ? i18n.t('Split here: begin a new match with {file}', { file: file.name })
+                        : i18n.t('Join above: add {file} to the match before', { file: file.name })
                     }
                     style={styles.join}
                     disabled={busy}
@@ -59,7 +60,9 @@ export function MatchList({ matches, busy, onName, onBegins, onRemove }: Props):
             ))}
           </View>
           <RecordingNotes sources={sources} />
-          {problem && <Notice tone="warning" message={`${problem} It will be left out.`} />}
+          {problem && (
+            <Notice tone="warning" message={`${problem} ${i18n.t('It will be left out.')}`} />
+          )}
         </Card>
       ))}
     </View>

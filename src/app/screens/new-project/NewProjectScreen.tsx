@@ -1,7 +1,7 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { countOf } from '../../../core/format';
+import { i18n } from '../../../core/i18n';
 import { projectNameSchema } from '../../../core/project';
 import { defaultName } from '../../../core/project-name';
 import { groupRecordings } from '../../../core/recording-groups';
@@ -33,9 +33,9 @@ import { MatchList } from './MatchList';
 import { dayOf, matchProblem, planMatches, type Choices } from './plan-matches';
 import { useParts } from './use-parts';
 
-const ANSWERS = [
-  { value: true, label: 'One match' },
-  { value: false, label: 'Separate matches' },
+const answers = () => [
+  { value: true, label: i18n.t('One match') },
+  { value: false, label: i18n.t('Separate matches') },
 ];
 
 export function NewProjectScreen(): ReactElement {
@@ -44,7 +44,7 @@ export function NewProjectScreen(): ReactElement {
   const [answer, setAnswer] = useState<boolean | null>(null);
   const [choices, setChoices] = useState<Choices>({ begins: {}, names: {} });
   const [failure, setFailure] = useState<string | null>(null);
-  const [next, setNext] = useState<'GameRange' | 'Projects' | null>(null);
+  const [next, setNext] = useState<'gameRange' | 'projects' | null>(null);
   const { busy, run } = useAction((error) => setFailure(explain(error)));
   const existing = useLoaded(listProjects);
 
@@ -56,7 +56,7 @@ export function NewProjectScreen(): ReactElement {
 
   // Leaving waits for a render, by which time the guard below has stood down.
   useEffect(() => {
-    if (next === 'GameRange') startAt('GameRange');
+    if (next === 'gameRange') startAt('GameRange');
     else if (next) startAt();
   }, [next]);
 
@@ -81,20 +81,22 @@ export function NewProjectScreen(): ReactElement {
   if (!sources) {
     return (
       <Screen
-        title="New project"
+        title={i18n.t('New project')}
         footer={
           <>
             {failed}
             {existing?.every(({ simulated }) => !simulated) && <SampleButton kind="quiet" />}
-            <PickButtons primary label="Choose a video" busy={busy} onPick={pick} />
+            <PickButtons primary label={i18n.t('Choose a video')} busy={busy} onPick={pick} />
           </>
         }
       >
         {remarks}
         <Poster
           drawing={<CameraSpot />}
-          title="Which match?"
-          message="It works best with a steady camera that sees the whole court. You can choose several videos at once: the parts of one match, or a whole day’s matches."
+          title={i18n.t('Which match?')}
+          message={i18n.t(
+            'It works best with a steady camera that sees the whole court. You can choose several videos at once: the parts of one match, or a whole day’s matches.',
+          )}
         />
       </Screen>
     );
@@ -105,24 +107,34 @@ export function NewProjectScreen(): ReactElement {
   const problem = matchProblem(sources);
   const create = (): void => {
     if (!checked.success || problem) return;
-    run(() => startProject(checked.data, sources).then(() => setNext('GameRange')));
+    run(() => startProject(checked.data, sources).then(() => setNext('gameRange')));
   };
   const usable = matches.filter((match) => !match.problem);
   const areNamed = usable.every((match) => projectNameSchema.safeParse(match.name).success);
-  const createAll = (): void => run(() => analyseMatches(usable).then(() => setNext('Projects')));
+  const createAll = (): void => run(() => analyseMatches(usable).then(() => setNext('projects')));
 
   const oneMatch = (
     <>
       <Field
-        label="Project name"
+        label={i18n.t('Project name')}
         value={name}
         error={checked.error?.issues[0]?.message}
         onChangeText={setTyped}
         onSubmitEditing={create}
       />
-      <Section title={several ? `One match in ${sources.length} parts` : 'Recording'}>
+      <Section
+        title={
+          several
+            ? i18n.t('One match in {count} parts', { count: sources.length })
+            : i18n.t({ id: 'Recording (the video of a match)', message: 'Recording' })
+        }
+      >
         {several && (
-          <Caption>They play in this order, {formatTime(durationOf(sources))} in all.</Caption>
+          <Caption>
+            {i18n.t('They play in this order, {length} in all.', {
+              length: formatTime(durationOf(sources)),
+            })}
+          </Caption>
         )}
         <View>
           {sources.map((file, index) => (
@@ -130,7 +142,7 @@ export function NewProjectScreen(): ReactElement {
               {index > 0 && (
                 <IconButton
                   icon={ArrowUp}
-                  label={`Move ${file.name} up`}
+                  label={i18n.t('Move {name} up', { name: file.name })}
                   disabled={busy}
                   onPress={() => {
                     setAnswer(true);
@@ -148,14 +160,18 @@ export function NewProjectScreen(): ReactElement {
   );
   return (
     <Screen
-      title="New project"
+      title={i18n.t('New project')}
       footer={
         <>
           {failed}
           <Button
             kind="primary"
             label={
-              isOneMatch ? 'Continue' : `Analyse ${countOf(usable.length, 'match', 'matches')}`
+              isOneMatch
+                ? i18n.t('Continue')
+                : i18n.t('Analyse {count, plural, one {# match} other {# matches}}', {
+                    count: usable.length,
+                  })
             }
             disabled={
               busy || (isOneMatch ? !checked.success || !!problem : !usable.length || !areNamed)
@@ -166,14 +182,16 @@ export function NewProjectScreen(): ReactElement {
       }
     >
       {several && (
-        <Section title="One match, or separate matches?">
+        <Section title={i18n.t('One match, or separate matches?')}>
           <Choice
-            label="What the videos are"
-            options={ANSWERS}
+            label={i18n.t('What the videos are')}
+            options={answers()}
             value={!!isOneMatch}
             onChange={setAnswer}
           />
-          {!isOneMatch && <Caption>Each becomes a project, and they are analysed in turn.</Caption>}
+          {!isOneMatch && (
+            <Caption>{i18n.t('Each becomes a project, and they are analysed in turn.')}</Caption>
+          )}
         </Section>
       )}
       {remarks}
@@ -194,16 +212,16 @@ export function NewProjectScreen(): ReactElement {
       )}
       {copiedBytes > 0 && <Notice message={describeCopy(copiedBytes)} />}
       <PickButtons
-        label={isOneMatch ? 'Add another part' : 'Add more videos'}
+        label={isOneMatch ? i18n.t('Add another part') : i18n.t('Add more videos')}
         busy={busy}
         onPick={pick}
       />
       <LeaveGuard
         active={(typed !== null || Object.keys(choices.names).length > 0) && !next}
-        title="Discard this project?"
-        message="It has not been created yet, so its name will be lost."
-        leave="Discard"
-        stay="Keep editing"
+        title={i18n.t('Discard this project?')}
+        message={i18n.t('It has not been created yet, so its name will be lost.')}
+        leave={i18n.t('Discard')}
+        stay={i18n.t('Keep editing')}
       />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { i18n } from '../../../core/i18n';
 import { word } from '../../../core/messages';
 import { inRecordingOrder, tellsOrder } from '../../../core/recording-order';
 import { isSameRecording, type SourceFile } from '../../../core/source';
@@ -39,9 +40,9 @@ export async function addParts(
   const files = keepOrder ? usable : inRecordingOrder(usable);
   let orderNote: string | null = null;
   if (!keepOrder && !tellsOrder(files)) {
-    orderNote = 'These files do not tell their order. Check it.';
+    orderNote = i18n.t('These files do not tell their order. Check it.');
   } else if (files.some((file, index) => file !== usable[index])) {
-    orderNote = 'The parts were put in recording order.';
+    orderNote = i18n.t('The parts were put in recording order.');
   }
   return { files, problems, notes: skipped, orderNote };
 }

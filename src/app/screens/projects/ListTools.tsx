@@ -4,6 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import type { ProjectOrder } from '../../../core/project-list';
 import { IconButton } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
@@ -17,10 +18,10 @@ interface Props {
   readonly onOrder: (order: ProjectOrder) => void;
 }
 
-const ORDERS: readonly { value: ProjectOrder; label: string }[] = [
-  { value: 'edited', label: 'Last edited' },
-  { value: 'recorded', label: 'Date of the match' },
-  { value: 'name', label: 'Name' },
+const orders = (): { value: ProjectOrder; label: string }[] => [
+  { value: 'edited', label: i18n.t('Last edited') },
+  { value: 'recorded', label: i18n.t('Date of the match') },
+  { value: 'name', label: i18n.t('Name') },
 ];
 
 /** Searches and sorts the projects. */
@@ -32,8 +33,8 @@ export function ListTools({ query, order, onQuery, onOrder }: Props): ReactEleme
     <View style={styles.tools}>
       <View style={styles.field}>
         <TextInput
-          aria-label="Search projects"
-          placeholder="Search"
+          aria-label={i18n.t('Search projects')}
+          placeholder={i18n.t('Search')}
           placeholderTextColor={textMuted}
           autoCorrect={false}
           returnKeyType="search"
@@ -47,7 +48,7 @@ export function ListTools({ query, order, onQuery, onOrder }: Props): ReactEleme
         {query ? (
           <IconButton
             icon={X}
-            label="Clear the search"
+            label={i18n.t('Clear the search')}
             style={styles.clear}
             onPress={() => onQuery('')}
           />
@@ -56,24 +57,24 @@ export function ListTools({ query, order, onQuery, onOrder }: Props): ReactEleme
       <IconButton
         kind="outline"
         icon={ArrowDownUp}
-        label="Sort"
+        label={i18n.t('Sort')}
         onPress={() => setIsSorting(true)}
       />
       {isSorting && (
-        <Dialog title="Sort by" onClose={() => setIsSorting(false)}>
+        <Dialog title={i18n.t('Sort by')} onClose={() => setIsSorting(false)}>
           <View>
-            {ORDERS.map(({ value, label }, index) => (
+            {orders().map(({ value, label }, index, all) => (
               <Row
                 key={value}
                 label={label}
-                last={index === ORDERS.length - 1}
+                last={index === all.length - 1}
                 onPress={() => {
                   setIsSorting(false);
                   onOrder(value);
                 }}
               >
                 {value === order && (
-                  <Check size={22} color={accentText} role="img" aria-label="Chosen" />
+                  <Check size={22} color={accentText} role="img" aria-label={i18n.t('Chosen')} />
                 )}
               </Row>
             ))}

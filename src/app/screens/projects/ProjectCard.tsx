@@ -7,7 +7,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { countOf } from '../../../core/format';
+import { i18n } from '../../../core/i18n';
 import { durationOf } from '../../../core/source';
 import { formatTime } from '../../../core/time';
 import { isUnfinished } from '../../../jobs/job';
@@ -33,15 +33,20 @@ interface Props {
   readonly onMenu: (project: ProjectSummary) => void;
 }
 
-const BADGES = {
-  draft: { label: 'Draft', icon: PencilLine, colour: 'textMuted' },
-  analysing: { label: 'Analysis paused', icon: Hourglass, colour: 'text' },
-  partlyAnalysed: { label: 'Partly analysed', icon: Hourglass, colour: 'flagText' },
-  review: { label: 'In review', icon: ListChecks, colour: 'text' },
-  exported: { label: 'Exported', icon: Check, colour: 'kept' },
-  damaged: { label: 'Damaged', icon: CircleAlert, colour: 'danger' },
-  sourceMissing: { label: 'Source missing', icon: Unlink, colour: 'danger' },
-} as const;
+const badges = () =>
+  ({
+    draft: {
+      label: i18n.t({ id: 'Draft (a project not analysed yet)', message: 'Draft' }),
+      icon: PencilLine,
+      colour: 'textMuted',
+    },
+    analysing: { label: i18n.t('Analysis paused'), icon: Hourglass, colour: 'text' },
+    partlyAnalysed: { label: i18n.t('Partly analysed'), icon: Hourglass, colour: 'flagText' },
+    review: { label: i18n.t('In review'), icon: ListChecks, colour: 'text' },
+    exported: { label: i18n.t('Exported'), icon: Check, colour: 'kept' },
+    damaged: { label: i18n.t('Damaged'), icon: CircleAlert, colour: 'danger' },
+    sourceMissing: { label: i18n.t('Source missing'), icon: Unlink, colour: 'danger' },
+  }) as const;
 
 /** Apart from the card, since it alone is drawn again as a job goes on. */
 function Standing(props: { id: string; status: Status | 'sourceMissing' }): ReactElement {
@@ -51,8 +56,8 @@ function Standing(props: { id: string; status: Status | 'sourceMissing' }): Reac
     return job && job.phase !== 'done' ? describeJob(job) : null;
   });
   const phase = useJobs(() => foremostJobOf(id)?.phase);
-  if (!label || status === 'sourceMissing') return <Badge {...BADGES[status]} />;
-  if (phase === 'failed') return <Badge {...BADGES.damaged} label={label} />;
+  if (!label || status === 'sourceMissing') return <Badge {...badges()[status]} />;
+  if (phase === 'failed') return <Badge {...badges().damaged} label={label} />;
   return (
     <Badge icon={Hourglass} label={label} colour={phase === 'running' ? 'accentText' : 'text'} />
   );
@@ -76,7 +81,12 @@ export function ProjectCard(props: Props): ReactElement {
   const card = useCard(id, isShown);
   const access = useLoaded(useCallback(() => accessToAll(sources), [sources]));
   const length = formatTime(durationOf(sources));
-  const others = sources.length > 1 ? ` + ${sources.length - 1} more` : '';
+  const [{ name: file }, ...others] = sources;
+  const files = others.length
+    ? i18n.t('{file} + {count} more', { file, count: others.length })
+    : file;
+  const rallies =
+    card && i18n.t('{count, plural, one {# rally} other {# rallies}}', { count: card.clipCount });
   return (
     <View role="listitem">
       <Pressable
@@ -90,14 +100,16 @@ export function ProjectCard(props: Props): ReactElement {
             {name}
           </Text>
           <Caption numberOfLines={1} ellipsizeMode="middle">
-            {simulated ? 'Simulated recording' : sources[0].name + others}
+            {simulated ? i18n.t('Simulated recording') : files}
           </Caption>
           <View style={styles.facts}>
             {card && (
               <Standing id={id} status={access === 'missing' ? 'sourceMissing' : card.status} />
             )}
           </View>
-          <Caption numberOfLines={1}>Edited {formatMoment(updatedAt)}</Caption>
+          <Caption numberOfLines={1}>
+            {i18n.t('Edited {when}', { when: formatMoment(updatedAt) })}
+          </Caption>
         </View>
         <View style={styles.picture}>
           <Still
@@ -106,14 +118,14 @@ export function ProjectCard(props: Props): ReactElement {
             height={pictureHeight}
           />
           <Text variant="tag" colour="onVideo" maxFontSizeMultiplier={1.2} style={styles.figures}>
-            {card ? `${countOf(card.clipCount, 'rally', 'rallies')} · ${length}` : length}
+            {rallies ? `${rallies} · ${length}` : length}
           </Text>
           <JobLine id={id} />
         </View>
       </Pressable>
       <Pressable
         role="button"
-        aria-label={`More for ${name}`}
+        aria-label={i18n.t('More for {name}', { name })}
         onPress={() => onMenu(project)}
         style={({ pressed }) => [styles.more, pressed && styles.pressed]}
       >

@@ -3,6 +3,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { projectNameSchema } from '../../../core/project';
 import type { ProjectSummary } from '../../../store/library';
 import { Button } from '../../components/Button';
@@ -34,22 +35,32 @@ export function ProjectMenu({ project, onClose }: Props): ReactElement {
   const duplicate = async (): Promise<void> => {
     const copy = await duplicateProject(project.id);
     onClose();
-    notify(`Added “${copy.name}”.`);
+    notify(i18n.t('Added “{name}”.', { name: copy.name }));
   };
-  const titles = { menu: project.name, rename: 'Rename project', delete: 'Delete this project?' };
+  const titles = {
+    menu: project.name,
+    rename: i18n.t('Rename project'),
+    delete: i18n.t('Delete this project?'),
+  };
   return (
     <Dialog title={titles[step]} onClose={onClose}>
       {step === 'menu' && (
         <View>
-          <Row icon={PencilLine} label="Rename" onPress={() => setStep('rename')} />
+          <Row icon={PencilLine} label={i18n.t('Rename')} onPress={() => setStep('rename')} />
           <Row
             icon={Copy}
-            label="Duplicate"
-            hint="A second version to edit. The video is not copied."
+            label={i18n.t({ id: 'Duplicate (make a copy)', message: 'Duplicate' })}
+            hint={i18n.t('A second version to edit. The video is not copied.')}
             disabled={busy}
             onPress={() => run(duplicate)}
           />
-          <Row last icon={Trash} label="Delete" colour="danger" onPress={() => setStep('delete')} />
+          <Row
+            last
+            icon={Trash}
+            label={i18n.t('Delete')}
+            colour="danger"
+            onPress={() => setStep('delete')}
+          />
         </View>
       )}
       {step === 'rename' && (
@@ -57,7 +68,7 @@ export function ProjectMenu({ project, onClose }: Props): ReactElement {
           <Field
             autoFocus
             selectTextOnFocus
-            label="Project name"
+            label={i18n.t('Project name')}
             value={name}
             error={checked.error?.issues[0]?.message}
             onChangeText={setName}
@@ -65,7 +76,7 @@ export function ProjectMenu({ project, onClose }: Props): ReactElement {
           />
           <Button
             kind="primary"
-            label="Save"
+            label={i18n.t('Save')}
             busy={busy}
             disabled={!checked.success}
             onPress={rename}
@@ -75,17 +86,19 @@ export function ProjectMenu({ project, onClose }: Props): ReactElement {
       {step === 'delete' && (
         <>
           <Text>
-            The rallies and score of “{project.name}” will be gone for good. Your recording, and the
-            reels you have exported, stay where they are.
+            {i18n.t(
+              'The rallies and score of “{name}” will be gone for good. Your recording, and the reels you have exported, stay where they are.',
+              { name: project.name },
+            )}
           </Text>
           <Button
             kind="danger"
             icon={Trash}
-            label="Delete project"
+            label={i18n.t('Delete project')}
             busy={busy}
             onPress={() => run(() => deleteProject(project).then(onClose))}
           />
-          <Button label="Keep it" onPress={onClose} />
+          <Button label={i18n.t('Keep it')} onPress={onClose} />
         </>
       )}
       {failure && <Notice tone="error" message={failure} />}

@@ -4,6 +4,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { searchProjects, sortProjects } from '../../../core/project-list';
 import type { ProjectSummary } from '../../../store/library';
 import { Button, IconButton } from '../../components/Button';
@@ -65,22 +66,24 @@ export function ProjectsScreen(): ReactElement {
     setQuery('');
     navigation.navigate('NewProject');
   };
-  const newProject = <Button kind="primary" icon={Plus} label="New project" onPress={startNew} />;
+  const newProject = (
+    <Button kind="primary" icon={Plus} label={i18n.t('New project')} onPress={startNew} />
+  );
   const isEmpty = projects?.length === 0;
   const isInHeader = wide && !isEmpty;
   return (
     <Screen
       tab
-      title="Projects"
+      title={i18n.t('Projects')}
       layout={isEmpty ? 'column' : 'fill'}
       actions={
         <>
           <IconButton
             icon={CircleQuestionMark}
-            label="Help"
+            label={i18n.t('Help')}
             onPress={() => navigation.navigate('Help')}
           />
-          <IconButton icon={FolderOpen} label="Open a project file" onPress={openFile} />
+          <IconButton icon={FolderOpen} label={i18n.t('Open a project file')} onPress={openFile} />
           {isInHeader && <View style={styles.inHeader}>{newProject}</View>}
         </>
       }
@@ -95,8 +98,10 @@ export function ProjectsScreen(): ReactElement {
     >
       {isEmpty && (
         <Poster
-          title="No projects yet"
-          message="Choose a recording of a match. VolleyReel finds the rallies and cuts them into one reel, without uploading anything."
+          title={i18n.t('No projects yet')}
+          message={i18n.t(
+            'Choose a recording of a match. VolleyReel finds the rallies and cuts them into one reel, without uploading anything.',
+          )}
         />
       )}
       {total > 0 && (
@@ -118,7 +123,7 @@ export function ProjectsScreen(): ReactElement {
             <LockedJobs />
             {!shown.length && (
               <Text role="status" colour="textMuted">
-                No project or video has “{query.trim()}” in its name.
+                {i18n.t('No project or video has “{query}” in its name.', { query: query.trim() })}
               </Text>
             )}
           </View>

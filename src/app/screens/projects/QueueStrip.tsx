@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { isUnfinished, type Job } from '../../../jobs/job';
 import { Pressable } from '../../components/Pressable';
 import { Text } from '../../components/Text';
@@ -14,8 +15,11 @@ function summaryOf(jobs: readonly Job[]): string | null {
   const failed = jobs.filter(({ phase }) => phase === 'failed').length;
   const isHeld = left.every(({ phase }) => phase === 'paused' || phase === 'locked');
   const parts = [
-    left.length > 0 && (isHeld ? `${left.length} paused` : `${left.length} to go`),
-    failed > 0 && `${failed} failed`,
+    left.length > 0 &&
+      (isHeld
+        ? i18n.t('{jobs, plural, one {# paused} other {# paused}}', { jobs: left.length })
+        : i18n.t('{jobs, plural, one {# to go} other {# to go}}', { jobs: left.length })),
+    failed > 0 && i18n.t('{jobs, plural, one {# failed} other {# failed}}', { jobs: failed }),
   ];
   return parts.filter(Boolean).join(' · ') || null;
 }
@@ -30,13 +34,13 @@ export function QueueStrip(): ReactNode {
   return (
     <Pressable
       role="button"
-      aria-label={`Queue: ${summary}`}
+      aria-label={i18n.t('Queue: {summary}', { summary })}
       onPress={() => navigation.navigate('Queue')}
       style={({ pressed }) => [styles.strip, pressed && styles.pressed]}
     >
       <ListOrdered size={20} color={accentText} aria-hidden />
       <View style={styles.words}>
-        <Text variant="label">Queue</Text>
+        <Text variant="label">{i18n.t('Queue')}</Text>
         <Text variant="caption">{summary}</Text>
       </View>
       <ChevronRight size={20} color={accentText} aria-hidden />

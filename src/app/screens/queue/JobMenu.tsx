@@ -4,6 +4,7 @@ import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
+import { i18n } from '../../../core/i18n';
 import { isUnfinished, type Job } from '../../../jobs/job';
 import { Menu, type MenuItem } from '../../components/Menu';
 import { startAnalysisOf } from '../../state/analysis-job';
@@ -24,34 +25,37 @@ function itemsFor({ job, left }: Props): MenuItem[] {
     const tryAgain = (): void => void startAnalysisOf(owner.id).catch(notifyError);
     const mayRetry = phase === 'failed' && kind === 'analysis';
     return [
-      ...(mayRetry ? [{ label: 'Try again', icon: RotateCw, onPress: tryAgain }] : []),
-      { label: 'Clear from the list', icon: X, onPress: remove },
+      ...(mayRetry ? [{ label: i18n.t('Try again'), icon: RotateCw, onPress: tryAgain }] : []),
+      { label: i18n.t('Clear from the list'), icon: X, onPress: remove },
     ];
   }
   const at = left.indexOf(job);
   const [before, after] = [left[at - 1], left[at + 1]];
   return [
     {
-      label: 'Move to the front',
+      label: i18n.t('Move to the front'),
       icon: ArrowUpToLine,
       disabled: !before,
       onPress: () => jobQueue.move(id),
     },
     {
-      label: 'Move up',
+      label: i18n.t('Move up'),
       icon: ArrowUp,
       disabled: !before,
       onPress: () => jobQueue.move(id, before?.id),
     },
     {
-      label: 'Move down',
+      label: i18n.t('Move down'),
       icon: ArrowDown,
       disabled: !after,
       onPress: () => after && jobQueue.move(after.id, id),
     },
     {
-      label: kind === 'analysis' ? 'Cancel the analysis' : 'Cancel the export',
-      hint: kind === 'analysis' ? 'The project stays, with the rallies found so far.' : undefined,
+      label: kind === 'analysis' ? i18n.t('Cancel the analysis') : i18n.t('Cancel the export'),
+      hint:
+        kind === 'analysis'
+          ? i18n.t('The project stays, with the rallies found so far.')
+          : undefined,
       icon: X,
       danger: true,
       onPress: remove,

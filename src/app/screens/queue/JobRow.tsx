@@ -5,6 +5,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { isUnfinished, type Job } from '../../../jobs/job';
 import { IconButton } from '../../components/Button';
 import { Pressable } from '../../components/Pressable';
@@ -65,13 +66,17 @@ export const JobRow = memo(function JobRow({ job, place, onMenu }: Props): React
         {isUnfinished(job) && (
           <IconButton
             icon={isHeld ? Play : Pause}
-            label={isHeld ? `Resume ${name}` : `Pause ${name}`}
+            label={isHeld ? i18n.t('Resume {name}', { name }) : i18n.t('Pause {name}', { name })}
             onPress={() =>
               isHeld ? run(() => resumeJobs([job])) : jobQueue.setPhase([id], 'paused')
             }
           />
         )}
-        <IconButton icon={EllipsisVertical} label={`More for ${name}`} onPress={() => onMenu(id)} />
+        <IconButton
+          icon={EllipsisVertical}
+          label={i18n.t('More for {name}', { name })}
+          onPress={() => onMenu(id)}
+        />
       </View>
       {(phase === 'running' || shareOf(job) > 0) && (
         <View style={styles.bar}>

@@ -2,6 +2,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { isUnfinished, type Job } from '../../../jobs/job';
 import { Button } from '../../components/Button';
 import { LockedJobs } from '../../components/LockedJobs';
@@ -38,37 +39,47 @@ export function QueueScreen(): ReactElement {
   const pauseOrResume = going.length ? (
     <Button
       icon={Pause}
-      label="Pause all"
+      label={i18n.t('Pause all')}
       onPress={() => jobQueue.setPhase(idsOf(going), 'paused')}
     />
   ) : (
     <Button
       kind="primary"
       icon={Play}
-      label="Resume all"
+      label={i18n.t('Resume all')}
       busy={busy}
       onPress={() => run(() => resumeJobs(left))}
     />
   );
   return (
-    <Screen title="Queue" footer={left.length > 0 && pauseOrResume}>
+    <Screen title={i18n.t('Queue')} footer={left.length > 0 && pauseOrResume}>
       <LockedJobs />
       {!jobs.length && (
         <Poster
-          title="Nothing is waiting"
-          message="Analyses and exports line up here, and go on while you work on other things."
+          title={i18n.t('Nothing is waiting')}
+          message={i18n.t(
+            'Analyses and exports line up here, and go on while you work on other things.',
+          )}
         />
       )}
-      {failed.length > 0 && <Section title="Failed">{list(failed)}</Section>}
+      {failed.length > 0 && (
+        <Section title={i18n.t({ id: 'Failed (heads a list of jobs)', message: 'Failed' })}>
+          {list(failed)}
+        </Section>
+      )}
       {left.length > 0 && (
-        <Section title="To do">
+        <Section title={i18n.t({ id: 'To do (heads a list of jobs)', message: 'To do' })}>
           <Caption>
-            They go on while VolleyReel is open, and are still here after a restart.
+            {i18n.t('They go on while VolleyReel is open, and are still here after a restart.')}
           </Caption>
           {list(left)}
         </Section>
       )}
-      {done.length > 0 && <Section title="Done">{list(done)}</Section>}
+      {done.length > 0 && (
+        <Section title={i18n.t({ id: 'Done (heads a list of jobs)', message: 'Done' })}>
+          {list(done)}
+        </Section>
+      )}
       {menuJob && <JobMenu job={menuJob} left={left} onClose={() => setMenuId(null)} />}
     </Screen>
   );

@@ -4,6 +4,7 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { formatBytes } from '../../../core/format';
+import { i18n } from '../../../core/i18n';
 import { formatTime } from '../../../core/time';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -21,23 +22,38 @@ import { relink, unlockAll, verify } from '../../state/sources';
 import { useColours } from '../../theme';
 import { useAction } from '../../use-action';
 
-const STATES = {
-  ready: { icon: CircleCheck, colour: 'kept', words: 'Found' },
-  locked: { icon: Lock, colour: 'text', words: 'To choose' },
-  missing: { icon: Unlink, colour: 'danger', words: 'Missing' },
-} as const;
+const states = () =>
+  ({
+    ready: {
+      icon: CircleCheck,
+      colour: 'kept',
+      words: i18n.t({ id: 'Found (a video file)', message: 'Found' }),
+    },
+    locked: {
+      icon: Lock,
+      colour: 'text',
+      words: i18n.t({ id: 'To choose (a video file)', message: 'To choose' }),
+    },
+    missing: {
+      icon: Unlink,
+      colour: 'danger',
+      words: i18n.t({ id: 'Missing (a video file)', message: 'Missing' }),
+    },
+  }) as const;
 
-const MISSING = {
-  title: 'Source missing',
-  message:
+const whenMissing = () => ({
+  title: i18n.t('Source missing'),
+  message: i18n.t(
     'The recording has been moved, changed or deleted. Your edits are safe. Relink it, or an exact copy, to carry on.',
-};
+  ),
+});
 
-const LOCKED = {
-  title: 'Choose the recording again',
-  message:
+const whenLocked = () => ({
+  title: i18n.t('Choose the recording again'),
+  message: i18n.t(
     'VolleyReel keeps no copy of your video, and needs your say to read it. Your edits are all here.',
-};
+  ),
+});
 
 const verifyAll = (): Promise<Access[]> => Promise.all(currentProject().sources.map(verify));
 
@@ -68,8 +84,10 @@ export function RelinkScreen(): ReactElement {
 
   if (!found || complete) {
     return (
-      <ProjectScreen title="Recording">
-        <ActivityIndicator color={text} aria-label="Looking for the recording" />
+      <ProjectScreen
+        title={i18n.t({ id: 'Recording (the video of a match)', message: 'Recording' })}
+      >
+        <ActivityIndicator color={text} aria-label={i18n.t('Looking for the recording')} />
       </ProjectScreen>
     );
   }
@@ -77,30 +95,30 @@ export function RelinkScreen(): ReactElement {
   const missing = found.includes('missing');
   return (
     <ProjectScreen
-      title="Recording"
+      title={i18n.t({ id: 'Recording (the video of a match)', message: 'Recording' })}
       footer={
         <>
           {failure && <Notice tone="error" message={failure} />}
           {missing && (
             <Button
-              label="Look again"
+              label={i18n.t('Look again')}
               disabled={busy}
               onPress={() => attempt(() => unlockAll(sources))}
             />
           )}
           <PickButtons
             primary
-            label={missing ? 'Relink' : 'Choose the video'}
+            label={missing ? i18n.t('Relink') : i18n.t('Choose the video')}
             busy={busy}
             onPick={pick}
           />
         </>
       }
     >
-      <Poster drawing={null} {...(missing ? MISSING : LOCKED)}>
+      <Poster drawing={null} {...(missing ? whenMissing() : whenLocked())}>
         <View>
           {sources.map(({ name, durationMs, size, headHash }, index) => {
-            const { icon, colour, words } = STATES[found[index] ?? 'missing'];
+            const { icon, colour, words } = states()[found[index] ?? 'missing'];
             const hint = `${words} · ${formatTime(durationMs)} · ${formatBytes(size)}`;
             return (
               <Row key={headHash + size} icon={icon} colour={colour} label={name} hint={hint} />
