@@ -55,12 +55,6 @@ export class Track {
     readonly ticksAMs: number,
   ) {}
 
-  /** The index of a format, which is added if it is new. */
-  describe(description: Uint8Array): number {
-    const known = this.descriptions.findIndex((other) => other.join() === description.join());
-    return known >= 0 ? known : this.descriptions.push(description) - 1;
-  }
-
   add(
     uri: string,
     description: number,
@@ -95,12 +89,23 @@ function parameterSetsOf(description: Uint8Array): Uint8Array {
 }
 
 /**
+ * The index of a part's format in its track, where it is added if it decodes differently from the
+ * others. Parts may also differ in the bit rate that they note. That must not count, because some
+ * players refuse a track of several formats.
+ */
+function describeVideo({ descriptions }: Track, description: Uint8Array): number {
+  const sets = parameterSetsOf(description).join();
+  const known = descriptions.findIndex((other) => parameterSetsOf(other).join() === sets);
+  return known >= 0 ? known : descriptions.push(description) - 1;
+}
+
+/**
  * Puts a part's first frame at the part's start. An encoder may set itself up differently for
  * another recording, and some players read only one of a track's formats, so each key frame also
  * carries its own parameter sets.
  */
 export function addVideo(track: Track, { uri, reel }: EncodedPart, part: PartTrack): void {
-  const description = track.describe(part.description);
+  const description = describeVideo(track, part.description);
   const sets = parameterSetsOf(part.description);
   const { samples } = part;
   const shownOrder = samples.map((_, n) => n).sort((a, b) => samples[a]!.timeS - samples[b]!.timeS);
@@ -131,7 +136,7 @@ export function addAudio(
 ): void {
   if (track.descriptions.length === 0) {
     // Later parts differ from the first at most in the bit rate that they note.
-    track.describe(part.description);
+    track.descriptions.push(part.description);
     track.hiddenTicks = Math.round(1000 * part.hiddenS * AUDIO_TICKS_A_MS) || USUAL_DELAY_TICKS;
   }
   const packetAt = (ticks: number): number => Math.ceil(ticks / PACKET_TICKS);
