@@ -5,6 +5,7 @@ const {
   withAndroidManifest,
   withDangerousMod,
   withGradleProperties,
+  withMainActivity,
 } = require('expo/config-plugins');
 
 /** What the template and the libraries ask for, and the app does without. */
@@ -61,4 +62,24 @@ const withGradleMemory = (config) =>
     return mod;
   });
 
-module.exports = (config) => withGradleMemory(withLargeHeap(withReleaseManifest(config)));
+const ON_CREATE = 'super.onCreate(null)';
+const FORGET_OLD_INTENT = `val isFromRecents = (intent.flags and android.content.Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY) != 0
+    if (isFromRecents || savedInstanceState != null) intent.action = android.content.Intent.ACTION_MAIN
+    `;
+
+/**
+ * Android restores an activity with the intent that first started it. If that was a share,
+ * expo-sharing would hand over the same video again, and the app would copy it again.
+ */
+const withSharesTakenOnce = (config) =>
+  withMainActivity(config, (mod) => {
+    const { contents } = mod.modResults;
+    if (!contents.includes(ON_CREATE)) throw new Error(`MainActivity has no ${ON_CREATE}.`);
+    if (!contents.includes(FORGET_OLD_INTENT)) {
+      mod.modResults.contents = contents.replace(ON_CREATE, FORGET_OLD_INTENT + ON_CREATE);
+    }
+    return mod;
+  });
+
+module.exports = (config) =>
+  withSharesTakenOnce(withGradleMemory(withLargeHeap(withReleaseManifest(config))));

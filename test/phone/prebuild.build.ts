@@ -81,6 +81,11 @@ describe('Android', () => {
     ]);
   });
 
+  test('a restored activity forgets its share before expo-sharing looks at it', () => {
+    const activity = read('android/app/src/main/java/app/volleyreel/MainActivity.kt');
+    expect(activity).toMatch(/LAUNCHED_FROM_HISTORY.*\n.*ACTION_MAIN\n[^}]*super\.onCreate\(null/);
+  });
+
   test('R8 runs, and the icon and splash are drawn', () => {
     expect(read('android/gradle.properties')).toMatch(/^android.enableMinifyInReleaseBuilds=true/m);
     for (const image of [

@@ -147,6 +147,13 @@ test('cached features are read back, measured and cleared', async () => {
 });
 
 if (isAndroid) {
+  test('a share that cannot be taken is reported', async () => {
+    jest.mocked(getSharedPayloads).mockReturnValueOnce([{ value: 'file:///match.mp4' }] as never);
+    await expect(new Promise((resolve) => recordings.onShared!(resolve))).rejects.toThrow(
+      /shared video could not be read/,
+    );
+  });
+
   test('releasing a recording gives up its grant', async () => {
     await recordings.release('content://media/42');
     expect(picker.releaseLongTermAccess).toHaveBeenCalledWith(['content://media/42']);

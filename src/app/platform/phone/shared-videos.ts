@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { AppState, Linking, Platform } from 'react-native';
+import { ReelError } from '../../../core/errors';
 import type { PickedRecording } from '../contract';
 import { copyAt, keepCopy } from './copies';
 import { asFileError, deleteQuietly } from './files';
@@ -44,6 +45,7 @@ function listenOnAndroid(listener: Listener): () => void {
     // With a `file:` URI, another app could name one of this app's own files.
     const uris = values.filter((value) => value.startsWith('content:'));
     if (uris.length) listener(takeAll(uris, copyLent));
+    else listener(Promise.reject(new ReelError('invalid', { id: 'sharedVideoNotOpened' })));
   }
   look();
   const listening = AppState.addEventListener('change', (state) => state === 'active' && look());
