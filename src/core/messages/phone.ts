@@ -17,6 +17,5 @@ export const PHONE = {
   phoneNoPicture: 'The file has sound but no picture. Choose a video.',
   phoneFull: 'This device is full. Free some space, and try again.',
   phoneSourceMissing: 'The recording cannot be found. It may have been moved or deleted.',
-  phoneUnreadable:
-    'The file is not a video, or was cut short before the camera finished it. Choose another.',
+  phoneUnreadable: `This device cannot read the file. It may be cut short, or of a kind that needs a computer, such as a camcorder's MTS. ${convertAdvice('')}`,
 } satisfies Wording;
