@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { GRAPHS } from '../../src/core/detection/features/graphs';
 import { createPhoneEngine } from '../../src/media/phone/engine';
 import { hostFor, Screen } from './support/host';
@@ -115,11 +115,22 @@ describe('features', () => {
     expect([native.requests('pictureRows'), screen.listeners.size]).toEqual([[], 0]);
   });
 
-  test('tell of a codec that is taken away three times, and never as damage', async () => {
+  test.each([
+    [10_000, 'done'],
+    [Infinity, 'interrupted'],
+  ])('end, when another app holds the codec for %d ms, as %s', async (heldMs, outcome) => {
+    vi.useFakeTimers();
+    onTestFinished(() => void vi.useRealTimers());
     const { native, engine } = setUp();
-    native.answers.soundRows = fails('interrupted');
-    await expect(engine.extractFrames(uri, steps)).rejects.toMatchObject({ code: 'interrupted' });
-    expect(native.requests('soundRows')).toHaveLength(3);
+    const freeAt = Date.now() + heldMs;
+    native.answers.soundRows = (request) =>
+      Date.now() < freeAt ? fails('interrupted')() : native.usual.soundRows(request);
+    const ended = engine.extractFrames(uri, steps).then(
+      () => 'done',
+      (error: { code: string }) => error.code,
+    );
+    await vi.runAllTimersAsync();
+    expect(await ended).toBe(outcome);
   });
 
   test('report progress, stop when cancelled, and leave no listener', async () => {

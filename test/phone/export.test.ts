@@ -1,4 +1,4 @@
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
 import type { SourceFile } from '../../src/core/source';
@@ -142,7 +142,8 @@ describe('a reel of several parts', () => {
       title: tags.title,
     }));
     expect(read).toEqual(chapters);
-    expect(existsSync(partsPathOf(target))).toBe(false);
+    const left = readdirSync(partsPathOf(target));
+    expect(left.map((name) => statSync(join(partsPathOf(target), name)).size)).toEqual([0]);
   });
 
   test('takes up the parts that a killed app left, and drops frames and sound when asked', async () => {
@@ -173,6 +174,35 @@ describe('a reel of several parts', () => {
       ...everyOther(210),
     ]);
     expect(ffprobe(target).streams.map(({ codec_type }) => codec_type)).toEqual(['video']);
+  });
+
+  test('loses no part to a pause, has one format, and is written again only if it must be', async () => {
+    const pieces = piecesAt(file, [0, 16_000], [40_000, 55_000]);
+    const request = requestFor(pieces, target, { mute: true });
+    const { native, engine } = setUp();
+    const pause = new AbortController();
+    native.answers.writeVideo = (part) => {
+      if (native.requests('writeVideo').length !== 2) return encodeVideo(part);
+      pause.abort();
+      return '';
+    };
+    await expect(engine.export(request, { signal: pause.signal })).rejects.toMatchObject({
+      code: 'cancelled',
+    });
+    const result = await engine.export(request);
+    expect(native.requests('writeVideo')).toHaveLength(3);
+    const bytes = readFileSync(target);
+    expect(bytes.readUInt32BE(bytes.indexOf('stsd') + 8)).toBe(1);
+
+    // As after a kill during a later file of the same export, or during the save dialog.
+    expect(await engine.export(request)).toEqual(result);
+    expect(native.requests('writeVideo')).toHaveLength(3);
+
+    writeFileSync(target, bytes.subarray(0, -1));
+    await engine.export(request);
+    expect(readFileSync(target).equals(bytes)).toBe(true);
+    await engine.export({ ...request, chapters: [{ startMs: 0, title: 'Rally 1' }] });
+    expect(ffprobe(target).chapters).toHaveLength(1);
   });
 
   test.each(['noSpace', 'codec'] as const)('passes on %s, and leaves no part', async (code) => {

@@ -11,7 +11,11 @@ const reel = (): File => new File(Paths.cache, 'device-check', 'reel.mp4');
 
 export const checkFiles: CheckFiles = {
   clip: (name) => unpack({ match, turned }[name]),
-  newReel: async () => reel().uri,
+  async newReel() {
+    // The engine would take up what a killed check left, and the step would prove nothing.
+    deleteQuietly(reel().parentDirectory);
+    return reel().uri;
+  },
   writtenReel: async () => reel().uri,
   discardReel: async () => deleteQuietly(reel().parentDirectory),
   memoryBytes: async () => Number(await call('memoryBytes', {})),

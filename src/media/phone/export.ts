@@ -70,7 +70,20 @@ async function encode(folder: PartsFolder, encoding: Encoding, control: Control)
   folder.rename(UNFINISHED, encoding.name);
 }
 
-/** Encodes the picture and the sound in short parts, and joins those without encoding them again. */
+function sizeOf(host: PhoneHost, uri: string): number | null {
+  try {
+    const file = host.openFile(uri, 'read');
+    file.close();
+    return file.size;
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * Encodes the picture and the sound in short parts, and joins those without encoding them again.
+ * Run again after a stop or a kill, it takes up the parts, or the whole reel, that it had finished.
+ */
 export async function exportOnPhone(
   host: PhoneHost,
   request: ExportRequest,
@@ -113,9 +126,24 @@ export async function exportOnPhone(
       onProgress?.((shownShare = Math.max(shownShare, (doneWork + share * work) / allWork))),
   });
 
+  const resultOf = (bytes: number): ExportResult => ({
+    durationMs,
+    bytes,
+    notFastBecause: request.fast ? { id: 'notFastOnPhone' } : null,
+  });
+  const needed = new Set(encodings.map(({ name }) => name));
+  /** An empty file of this name says that the target is this very reel, whole. */
+  const receiptFor = (bytes: number): string =>
+    `${nameOf([...needed], request.chapters, bytes)}.joined`;
+
   const folder = host.partsFolder(request.targetUri);
   try {
-    const [found, needed] = [folder.names(), new Set(encodings.map(({ name }) => name))];
+    const found = folder.names();
+    const foundBytes = sizeOf(host, request.targetUri);
+    if (foundBytes && found.includes(receiptFor(foundBytes))) {
+      onProgress?.(1);
+      return resultOf(foundBytes);
+    }
     for (const name of found) if (!needed.has(name)) folder.delete(name);
     for (const encoding of encodings) {
       if (!found.includes(encoding.name)) await encode(folder, encoding, controlFor(encoding.work));
@@ -127,8 +155,12 @@ export async function exportOnPhone(
     });
     const parts = { video: video.map(located), audio: audio.map(located), durationMs };
     const bytes = await joinParts(host, parts, request, controlFor(WORK.join * durationMs));
-    return { durationMs, bytes, notFastBecause: request.fast ? { id: 'notFastOnPhone' } : null };
-  } finally {
-    folder.deleteAll();
+    for (const name of folder.names()) folder.delete(name);
+    host.openFile(folder.uriOf(receiptFor(bytes)), 'write').close();
+    return resultOf(bytes);
+  } catch (error) {
+    // A stopped export may be run again. If it is not, its parts are deleted with its target.
+    if (!signal?.aborted) folder.deleteAll();
+    throw error;
   }
 }

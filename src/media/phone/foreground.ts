@@ -8,9 +8,18 @@ const NEED_CODECS: readonly (keyof Calls)[] = [
   'writeVideo',
   'writeAudio',
 ];
-/** How often a call is tried when it loses its codec while the app is in front. */
-const TRIES = 3;
-const RETRY_MS = 500;
+/**
+ * The wait after each loss of a codec while the app is in front. The app that the user has just
+ * left may hold on to it for some seconds, and giving up costs a whole export.
+ */
+const RETRY_MS = [500, 1000, 2000, 4000, 8000];
+
+function wait(lengthMs: number, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, lengthMs);
+    signal.addEventListener('abort', () => resolve(clearTimeout(timer)));
+  });
+}
 
 function untilForeground(presence: Presence, signal: AbortSignal | undefined): Promise<void> {
   return new Promise((resolve) => {
@@ -46,9 +55,11 @@ export function inForeground(call: Call, presence: Presence): Call {
         if (!attempt.signal.aborted) return answer;
       } catch (error) {
         if (attempt.signal.aborted) continue;
-        if (!hasReason(error, 'interrupted') || ++losses === TRIES) throw error;
-        await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
+        const waitMs = RETRY_MS[losses++];
+        if (!hasReason(error, 'interrupted') || waitMs === undefined) throw error;
+        await wait(waitMs, attempt.signal);
       } finally {
+        if (attempt.signal.aborted) losses = 0;
         stopListening();
         signal?.removeEventListener('abort', stop);
       }

@@ -54,6 +54,18 @@ export function checkRequest(system: System | null, name: keyof Calls, request: 
   need(!system || (ONLY_ON[name] ?? system) === system, `No call is named ${name}`);
   checkNumbers(request, name);
   if (name === 'writeVideo') checkVideo(request as Calls['writeVideo']);
+  if (name === 'writeAudio') {
+    const { stretches } = request as Calls['writeAudio'];
+    need(stretches.length > 0, 'A muxer cannot finish without a sample');
+    const isForward = stretches.every(({ startMs, endMs }) => startMs >= 0 && endMs > startMs);
+    need(isForward, "The WAV's length would be wrong");
+  }
+  if (name === 'pictureRows') {
+    const { frameMs } = request as Calls['pictureRows'];
+    need(frameMs.length >= 3, 'A row takes three frames');
+    const isRising = frameMs.every((timeMs, n) => timeMs >= (frameMs[n - 1] ?? 0));
+    need(isRising, 'A decoder cannot go back');
+  }
   if (name === 'share' && system === 'android') {
     const { uris } = request as Calls['share'];
     need(!uris.some((uri) => uri.startsWith('file:')), 'FileUriExposedException');
