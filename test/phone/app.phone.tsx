@@ -49,7 +49,11 @@ const seeHeading = (name: string) => screen.findByRole('heading', { name }, SLOW
 
 const filesIn = (folder: Directory): File[] =>
   folder.list().flatMap((entry) => (entry instanceof File ? entry : filesIn(entry)));
-const reels = (): string[] => filesIn(new Directory(Paths.cache, 'reels')).map(({ uri }) => uri);
+/** Leaves out the empty file by which the engine knows that a reel is whole. */
+const reels = (): string[] =>
+  filesIn(new Directory(Paths.cache, 'reels'))
+    .map(({ uri }) => uri)
+    .filter((uri) => !uri.endsWith('.joined'));
 
 function moveTo(state: 'active' | 'background'): Promise<void> {
   return act(async () => {
