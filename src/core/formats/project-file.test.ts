@@ -30,6 +30,18 @@ describe('a project file', () => {
     });
   });
 
+  it('of version 2, as released, opens whole', () => {
+    const text = readFileSync('test/store/project-file-version-2.json', 'utf8');
+    const { project, curve, damaged } = JSON.parse(text);
+    const unannotated = { tags: [], note: '', spotlights: [], aim: null };
+    const clips = project.clips.map((clip: object) => ({ ...clip, ...unannotated }));
+    expect(read(text)).toEqual({
+      project: { ...project, id: 'new', clips, ourTeam: 'A', matchesSettled: false },
+      curve: Uint8Array.from(curve),
+      damaged,
+    });
+  });
+
   const saved = write(projectWith([10, 20], [30, 40]));
   it.each([
     [saved.replace('"version":3', '"version":4'), 'is a version 4 project file'],
