@@ -7,6 +7,7 @@ import { toggleTag } from '../core/timeline/annotations';
 import { leaveOutClip, starClip } from '../core/timeline/edits';
 import { addTerm, select, type Term } from './only';
 import { byteSize } from './reel-options';
+import { note } from './terminal';
 
 vi.mock('./terminal');
 
@@ -32,13 +33,18 @@ const selected = (typed: string, project: Project = match) =>
 
 it.each([
   ['starred', 'c4'],
-  ['tag:maya', 'c1 c2'],
+  ['tag:maya', 'c1 c2 c6'],
   ['tag:12 tag:KILL', 'c2'],
-  ['tag:maya tag:zoe', 'c1 c2 c3'],
+  ['tag:maya tag:zoe', 'c1 c2 c3 c6'],
   ['rally:6 rally:2', 'c2 c6'],
   ['set:1 won:owls', 'c1 c4 c5'],
   ['lost:B served:Hawks', 'c4'],
 ])('selects %s', (typed, clipIds) => expect(selected(typed).clipIds.join(' ')).toBe(clipIds));
+
+it('says when it includes a rally that was left out of the reel', () => {
+  selected('tag:maya');
+  expect(note).toHaveBeenLastCalledWith("Included 1 rally that the project's own reel leaves out.");
+});
 
 it('takes a reel of one player to be hers', () => {
   expect([selected('tag:12 tag:kill').player, selected('tag:12 tag:zoe').player]).toEqual([

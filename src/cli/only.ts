@@ -8,6 +8,7 @@ import { hasScore, scoreOf } from '../core/score/score';
 import { namesOf, ofTeam, opponentOf, TEAMS, type Team } from '../core/score/state';
 import { answersTo, distinctTags, isPlayer, labelOf, type Player } from '../core/tags';
 import { tagsIn } from '../core/timeline/annotations';
+import { isInReel } from '../core/timeline/clip';
 import { CommandError } from './errors';
 import { note } from './terminal';
 
@@ -110,19 +111,16 @@ export function select(project: Project, terms: readonly Term[]): Selection {
   const passing = ralliesOf(project).filter((clip) =>
     [...byKind.values()].every((clips) => clips.includes(clip)),
   );
-  const shown = byKind.has('rally') ? passing : passing.filter(({ leftOut }) => !leftOut);
-  const advice = 'Ask for such a rally by its number, as in rally:7.';
-  if (!shown.length) {
-    const why = passing.length ? `, but for those that were left out of the reel. ${advice}` : '.';
-    throw new CommandError(`No rally meets ${typed}${why}`);
-  }
-  if (shown.length < passing.length) {
-    const count = countOf(passing.length - shown.length, 'rally', 'rallies');
-    note(`Passed over ${count} that had been left out of the reel. ${advice}`);
-  }
+  if (!passing.length) throw new CommandError(`No rally meets ${typed}.`);
+  // As with the app's filter, asking for a rally overrules having left it out.
+  const leftOut = passing.filter((clip) => !isInReel(project, clip)).length;
+  if (leftOut)
+    note(
+      `Included ${countOf(leftOut, 'rally', 'rallies')} that the project's own reel leaves out.`,
+    );
   const players = distinctTags(filters.flatMap(({ tags = [] }) => tags.filter(isPlayer)));
   return {
-    clipIds: shown.map(({ id }) => id),
+    clipIds: passing.map(({ id }) => id),
     player: (players.length === 1 && players[0]) || null,
   };
 }
