@@ -45,7 +45,7 @@ export interface MatchOptions {
   readonly keepOrder?: boolean;
 }
 
-export const withRecording = (command: Command, files = '<FILE...>'): Command =>
+export const withFileArguments = (command: Command, files = '<FILE...>'): Command =>
   command
     .argument(files, 'the recording; several files are the parts of one match')
     .option('--keep-order', 'use the files in the order given, not in recording order');

@@ -30,7 +30,10 @@ export function projectOf(sources: Sources): Project {
 }
 
 /** Probes the parts of one match, in the order given, leaving out the camera's other files. */
-export async function openParts(paths: readonly string[], { engine }: Workspace): Promise<Sources> {
+export async function openSources(
+  paths: readonly string[],
+  { engine }: Workspace,
+): Promise<Sources> {
   const files = (await withoutConvertedOriginals(paths)).map(namedFile);
   checkFileCount(files.filter((file) => !skippedByName(file, files)).length);
   report({ type: 'reading', paths });

@@ -20,11 +20,11 @@ export const areaSchema = z.object({ x: share, y: share, width: share, height: s
 export type Area = z.infer<typeof areaSchema>;
 
 /** A place in the upright picture, in the same shares. */
-export const pointSchema = z.object({ x: share, y: share });
+const pointSchema = z.object({ x: share, y: share });
 export type Point = z.infer<typeof pointSchema>;
 
 /** Where and when the user tapped a player. The reel stands still there, and draws a ring. */
-export const spotlightSchema = pointSchema.extend({
+const spotlightSchema = pointSchema.extend({
   matchMs: timeMs,
   /** Whom it rings, so that one player's reel does not ring another. Null if the user has not said. */
   player: playerSchema.nullable(),

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { projectWith, sourceFile } from '../../test/support/projects';
+import { planOf, projectWith, sourceFile } from '../../test/support/projects';
 import { overheadBytes, whyTooLarge, type FittedPlan } from '../core/reel/budget';
-import { planOf, type ReelPlan } from '../core/reel/plan';
+import type { ReelPlan } from '../core/reel/plan';
 import { writeWithin } from './fit-size';
 
 const match = projectWith([10, 45], [100, 145]);

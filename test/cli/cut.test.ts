@@ -95,6 +95,12 @@ describe('volleyreel cut', () => {
     );
   });
 
+  it('says when a title card leaves --best no room for a rally', async () => {
+    const args = '-o short.mp4 --best 10 --title Final'.split(' ');
+    const { stderr } = await start('cut', 'match.mp4', ...args).finished;
+    expect(stderr).toContain('No whole rally fits in 0:10 beside the title card.');
+  });
+
   it('fills --best with whole rallies, says why, and crops them with --vertical', async () => {
     const options = '-o best.mp4 --best 0:25 --vertical --edit-list best.json';
     const { stdout } = await succeed('cut', 'match.mp4', ...options.split(' '));

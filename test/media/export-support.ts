@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { afterAll, expect } from 'vitest';
 import { word } from '../../src/core/messages';
 import { createProject } from '../../src/core/project';
-import { planOf } from '../../src/core/reel/plan';
+import { planOf } from '../support/projects';
 import { specOf } from '../../src/core/reel/spec';
 import type { Piece } from '../../src/core/source';
 import { plainClip } from '../../src/core/timeline/edits';

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
-import type { Rally } from '../../src/core/detection/types';
+import type { MatchFeatures, Rally } from '../../src/core/detection/types';
 import { hasCode } from '../../src/core/errors';
-import { planOf, type ReelPlan } from '../../src/core/reel/plan';
+import type { ReelOptions } from '../../src/core/reel/options';
+import { planReel, type ReelPlan } from '../../src/core/reel/plan';
+import { specOf } from '../../src/core/reel/spec';
 import { createProject, type Project } from '../../src/core/project';
 import type { SourceFile } from '../../src/core/source';
 import * as edits from '../../src/core/timeline/edits';
@@ -124,6 +126,14 @@ export const editedProject: fc.Arbitrary<Project> = fc
 
 export const holdsForEditedProjects = (check: (project: Project) => void): void =>
   fc.assert(fc.property(editedProject, check), { seed: 1, numRuns: 300 });
+
+/** The plan of a project's own cut. */
+export const planOf = (
+  project: Project,
+  options?: Partial<ReelOptions>,
+  features?: MatchFeatures,
+): ReelPlan =>
+  planReel([project], specOf(project, options), features && new Map([[project.id, features]]));
 
 /** A project's own reel in a text format. */
 export const written = (

@@ -1,15 +1,16 @@
 import { Command, Option } from 'commander';
 import { applyFindings } from '../../core/analysed';
+import { hasCode } from '../../core/errors';
 import { countOf } from '../../core/format';
 import { FORMATS } from '../../core/formats';
-import { chooseHighlights } from '../../core/highlights/choose';
+import { chooseHighlights, type Highlights } from '../../core/highlights/choose';
 import { rankRallies, type RankedRally } from '../../core/highlights/rank';
 import type { Project } from '../../core/project';
 import { CARD_MS } from '../../core/reel/spec';
 import { changeScore } from '../../core/score/edits';
 import { DEFAULT_SETTINGS } from '../../core/settings';
 import { subtract, type Span } from '../../core/span';
-import { formatSpan } from '../../core/time';
+import { formatSpan, formatTime } from '../../core/time';
 import { isPossible, needsReview, rawSpan } from '../../core/timeline/clip';
 import { makeCut } from '../../core/timeline/cut';
 import { setCutOptions } from '../../core/timeline/range';
@@ -18,7 +19,7 @@ import {
   TIME_HELP,
   withAnalysisOptions,
   withFormatOptions,
-  withRecording,
+  withFileArguments,
   type AnalysisOptions,
 } from '../arguments';
 import { checkLetters, deliver, planNamedOutputs, type Outputs } from '../deliver';
@@ -27,7 +28,7 @@ import { eachRecording, runBatch, type Batch } from '../each';
 import { CommandError } from '../errors';
 import { describePossible, NO_RALLIES } from '../findings';
 import { listInputs } from '../inputs';
-import { analyseMatch, matchOf, openParts, withRanges } from '../match';
+import { analyseMatch, matchOf, openSources, withRanges } from '../match';
 import { needsScore, select, wordTerm, type Selection, type Term } from '../only';
 import { titleOf, variantOf, withReelOptions, type ReelFlags } from '../reel-options';
 import { note, print } from '../terminal';
@@ -55,6 +56,23 @@ function selectFound(project: Project, terms: readonly Term[]): Selection {
     'The score was worked out from who served, and nobody has checked it. Team A starts near the camera, or on its left.',
   );
   return select(changeScore(project, { enabled: true, nearTeam: 'A' }), terms);
+}
+
+/** The best rallies that fit in `totalMs` together with a title card. */
+function chooseBeside(
+  cardMs: number,
+  project: Project,
+  ranked: readonly RankedRally[],
+  totalMs: number,
+): Highlights {
+  try {
+    return chooseHighlights(project, ranked, totalMs - cardMs);
+  } catch (error) {
+    if (!cardMs || !hasCode(error, 'invalid')) throw error;
+    throw new CommandError(
+      `No whole rally fits in ${formatTime(totalMs)} beside the title card. Allow more time.`,
+    );
+  }
 }
 
 /** Refuses what is bound to fail, before the analysis and not after it. */
@@ -106,7 +124,7 @@ async function cutMatch(
         selection?.clipIds.includes(clipId) ?? true;
       const ranked = rankRallies(project, features).filter(isWanted);
       const cardMs = options.title && !options.separate ? CARD_MS : 0;
-      const best = chooseHighlights(project, ranked, Math.max(0, options.best - cardMs));
+      const best = chooseBeside(cardMs, project, ranked, options.best);
       [project, selection] = [best.project, undefined];
       print(`Chose ${best.chosen.length}:`);
       for (const rally of best.chosen) print(`  ${formatSpan(rally)}  ${rally.reasons.join(', ')}`);
@@ -139,7 +157,7 @@ async function run(args: string[], options: CutOptions): Promise<void> {
       return runBatch(recordings, batch, (paths) => eachRecording(paths, workspace));
     }
     const outputs = await planNamedOutputs(options, { recordings });
-    const project = matchOf(await openParts(recordings, workspace), options);
+    const project = matchOf(await openSources(recordings, workspace), options);
     await cutMatch(project, options, outputs, workspace);
   });
 }
@@ -149,7 +167,7 @@ const seconds = (flags: string, description: string, defaultMs: number): Option 
 
 export function cutCommand(): Command {
   const { defaultPaddingBeforeMs, defaultPaddingAfterMs, defaultMergeGapMs } = DEFAULT_SETTINGS;
-  const command = withRecording(new Command('cut')).description(
+  const command = withFileArguments(new Command('cut')).description(
     'find the rallies and export them as one reel',
   );
   withReelOptions(command)

@@ -24,7 +24,7 @@ import {
   FORCE_OPTION,
   TIME_HELP,
   withAnalysisOptions,
-  withRecording,
+  withFileArguments,
   type AnalysisOptions,
 } from '../arguments';
 import { planNamedOutputs, type Outputs } from '../deliver';
@@ -33,7 +33,7 @@ import { eachRecording, runBatch, type Batch } from '../each';
 import { CommandError } from '../errors';
 import { countPossible, NO_RALLIES } from '../findings';
 import { listInputs } from '../inputs';
-import { analyseMatch, matchOf, openParts, withRanges } from '../match';
+import { analyseMatch, matchOf, openSources, withRanges } from '../match';
 import { note, print, say } from '../terminal';
 import { inWorkspace, type Workspace } from '../workspace';
 
@@ -152,7 +152,7 @@ async function run(args: string[], options: DetectOptions): Promise<void> {
       recordings,
       otherInputs: list ? [list] : [],
     });
-    const parts = await openParts(recordings, workspace);
+    const parts = await openSources(recordings, workspace);
     const corrected = list ? await loadEditList(list, parts) : undefined;
     await detectMatch(matchOf(parts, options, corrected), options, outputs, workspace, corrected);
   });
@@ -160,7 +160,7 @@ async function run(args: string[], options: DetectOptions): Promise<void> {
 
 export function detectCommand(): Command {
   const each = new Option('--each', 'each file is a match of its own, and --save-project a folder');
-  const command = withRecording(new Command('detect'))
+  const command = withFileArguments(new Command('detect'))
     .description('list the rallies, without padding, and export nothing')
     .option('--json', 'print JSON')
     .option('--compare <FILE>', 'score the result against an edit list that you have corrected')

@@ -6,13 +6,13 @@ import type { Project } from '../../core/project';
 import { hasScore } from '../../core/score/score';
 import { loadNodePainter } from '../../media/graphics/node';
 import { explainMissingLetters } from '../../media/graphics/missing-letters';
-import { withFormatOptions, withRecording, type MatchOptions } from '../arguments';
+import { withFormatOptions, withFileArguments, type MatchOptions } from '../arguments';
 import { deliver, planNamedOutputs, type Outputs } from '../deliver';
 import { listFolder, loadEditList, loadProject, withRecordings } from '../documents';
 import { keyOf, runBatch, type Batch, type BatchInput } from '../each';
 import { CommandError } from '../errors';
 import { listInputs } from '../inputs';
-import { matchOf, openParts } from '../match';
+import { matchOf, openSources } from '../match';
 import { select } from '../only';
 import { digestOf } from '../output/receipts';
 import { report } from '../process/supervised';
@@ -63,7 +63,7 @@ async function exportEditList(
 ): Promise<void> {
   if (!recordings.length) throw new CommandError(NO_RECORDING);
   const outputs = await planNamedOutputs(options, { recordings, otherInputs: [path] });
-  const parts = await openParts(recordings, workspace);
+  const parts = await openSources(recordings, workspace);
   const list = await loadEditList(path, parts);
   if (!list.segments.length) {
     throw new CommandError(
@@ -153,7 +153,7 @@ export function exportCommand(): Command {
     'or the project file; its recording may lie beside it',
   );
   const each = new Option('--each', '--project and -o name folders: a reel for each project file');
-  const command = withRecording(new Command('export'), '[FILE...]')
+  const command = withFileArguments(new Command('export'), '[FILE...]')
     .description('export the reel of an edit list or a project file')
     .option('--edit-list <FILE>', 'the edit list to read')
     .addOption(project.conflicts('editList'))

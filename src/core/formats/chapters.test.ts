@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import {
   holdsForEditedProjects,
+  planOf,
   projectWith,
   rally,
   sourceFile,
@@ -11,7 +12,6 @@ import { parseTime } from '../parse-time';
 import { makeCut } from '../timeline/cut';
 import { applyRallies, leaveOutClip } from '../timeline/edits';
 import { writeYouTubeChapters } from './chapters';
-import { planOf } from '../reel/plan';
 
 function expectYouTubeToAccept(project: Project) {
   const text = writeYouTubeChapters(planOf(project));

@@ -19,13 +19,13 @@ const EDITING_RATES: Rate[] = [
 ];
 
 /** The standard rate nearest to a recording's average, since editors work in no others. */
-export function editingRate(fps: number): Rate {
+function editingRate(fps: number): Rate {
   const distance = ({ frames, seconds }: Rate): number => Math.abs(frames / seconds - fps);
   return EDITING_RATES.reduce((best, rate) => (distance(rate) < distance(best) ? rate : best));
 }
 
 /** How many frames begin before a moment. */
-export const framesBefore = (timeMs: number, { frames, seconds }: Rate): number =>
+const framesBefore = (timeMs: number, { frames, seconds }: Rate): number =>
   Math.ceil((timeMs * frames) / (seconds * 1000));
 
 /** Where a rally with tags or a note begins. */

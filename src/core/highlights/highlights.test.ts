@@ -1,11 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { scriptedFeatures } from '../../../test/detection/scripted-features';
 import { matchOf, scriptOf } from '../../../test/support/matches';
-import { holdsForEditedProjects, projectWith } from '../../../test/support/projects';
+import { holdsForEditedProjects, planOf, projectWith } from '../../../test/support/projects';
 import { GRAPHS } from '../detection/features/graphs';
 import { STEP_MS, type MatchFeatures } from '../detection/types';
 import { itemAt, windowAt } from '../reel/items';
-import { planOf } from '../reel/plan';
 import { atOnce } from '../slices';
 import { makeCut, toReelTime } from '../timeline/cut';
 import { addClip, leaveOutClip, restoreClip, splitClip, starClip } from '../timeline/edits';

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { AREAS, wordStored } from '.';
-import { convertCommand } from './recording-notes';
+import { conversionCommandLine } from './recording-notes';
 
 test('no two areas use one id, where the later would replace the earlier', () => {
   const ids = AREAS.flatMap((area) => Object.keys(area));
@@ -20,5 +20,5 @@ test.each([
   ['-final; São Paulo $(1).avi', 'FILE -o final-São-Paulo-1-converted.mp4'],
   ['', 'FILE -o FILE-converted.mp4'],
 ])('the advice to convert "%s" names the copy after it, safely for a shell', (name, ending) => {
-  expect(convertCommand(name)).toBe(`volleyreel convert ${ending}`);
+  expect(conversionCommandLine(name)).toBe(`volleyreel convert ${ending}`);
 });

@@ -9,7 +9,7 @@ import { listFirst } from './lists';
  * The copy is named after the file, so that converting another does not replace it. A name that a
  * shell would misread is left for the user to fill in.
  */
-export function convertCommand(fileName: string): string {
+export function conversionCommandLine(fileName: string): string {
   const input = /^\w[\w.-]*$/.test(fileName) ? fileName : 'FILE';
   const words = fileName.replace(/\.[^.]*$/, '').match(/[\p{L}\p{M}\p{N}_]+/gu) ?? [input];
   // eslint-disable-next-line lingui/no-unlocalized-strings -- The command is the same in every language.
@@ -18,7 +18,9 @@ export function convertCommand(fileName: string): string {
 
 /** The way out of every format that a browser, a phone or our own readers cannot handle. */
 export const convertAdvice = (fileName: string): string =>
-  i18n.t('This command makes a copy that works: {command}', { command: convertCommand(fileName) });
+  i18n.t('This command makes a copy that works: {command}', {
+    command: conversionCommandLine(fileName),
+  });
 
 export const withConvertAdvice = (fileName: string, problem: string): string =>
   `${problem} ${convertAdvice(fileName)}`;

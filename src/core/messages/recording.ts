@@ -3,7 +3,7 @@ import { i18n } from '../i18n';
 import { LIMITS } from '../limits';
 import type { RecordingNote } from '../recording-notes';
 import { formatTime } from '../time';
-import { convertCommand, withConvertAdvice, wordRecordingNote } from './recording-notes';
+import { conversionCommandLine, withConvertAdvice, wordRecordingNote } from './recording-notes';
 import type { Wording } from './wording';
 
 export interface Named {
@@ -83,7 +83,7 @@ function wordIndexFault({ name, of, fault }: DamagedIndex): string {
 
 function withRescueAdvice(name: string, problem: string): string {
   const advice = i18n.t('Copy it from the camera again, or save what is left with: {command}', {
-    command: convertCommand(name),
+    command: conversionCommandLine(name),
   });
   return `${problem} ${advice}`;
 }
@@ -140,7 +140,7 @@ export const RECORDING = {
   unknownContainer: ({ name }: Named) =>
     i18n.t(
       '{name} is not a video that VolleyReel reads: MP4, MOV, MTS, MKV or WebM. If it is a video of another kind, try: {command}',
-      { name, command: convertCommand(name) },
+      { name, command: conversionCommandLine(name) },
     ),
   unsupportedContainer: ({ name, container }: Named & { container: Container }) =>
     withConvertAdvice(name, wordContainer(name, container)),

@@ -1,11 +1,10 @@
 import { expect, it } from 'vitest';
-import { holdsForEditedProjects, projectWith } from '../../../test/support/projects';
+import { holdsForEditedProjects, planOf, projectWith } from '../../../test/support/projects';
 import { rallyRows } from '../formats/rally-rows';
 import { contains, totalLength } from '../span';
 import { makeCut } from '../timeline/cut';
 import { leaveOutClip, removeClip, trimClip } from '../timeline/edits';
 import { rallyNumbers } from './entries';
-import { planOf } from './plan';
 
 it('never starts a clip inside the rally before it, where their padding overlaps', () => {
   const project = projectWith([10, 20], [21, 30], [60, 70]);

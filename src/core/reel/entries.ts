@@ -2,7 +2,7 @@ import type { Clip, Project } from '../project';
 import { clamp } from '../maths';
 import { pointsByClip } from '../score/score';
 import { namesOf, type Pair } from '../score/state';
-import { firstIndex, intersect, overlapping, type Span } from '../span';
+import { intersect, overlapping, type Span } from '../span';
 import { playSpan, rawSpan } from '../timeline/clip';
 import { effectiveSpans, type Cut } from '../timeline/cut';
 import { playableSpans } from '../timeline/range';
@@ -78,7 +78,3 @@ export function reelEntries(
     reel: { startMs: toReel(entry.matchMs), endMs: toReel(found[index + 1]?.matchMs ?? Infinity) },
   }));
 }
-
-/** The index of the entry that is playing at a moment of the match. */
-export const entryIndexAt = (entries: readonly ReelEntry[], matchMs: number): number =>
-  Math.max(0, firstIndex(entries, (entry) => entry.matchMs > matchMs) - 1);

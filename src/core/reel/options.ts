@@ -3,7 +3,7 @@ import { cornerSchema, resolutionSchema } from '../settings';
 import { playerSchema } from '../tags';
 
 /** `wide` keeps the recording's own shape, whatever it is; `vertical` crops it to 9:16. */
-export const shapeSchema = z.enum(['wide', 'vertical']);
+const shapeSchema = z.enum(['wide', 'vertical']);
 
 export type Corner = z.infer<typeof cornerSchema>;
 export const CORNERS = cornerSchema.options;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { matchOf, setOf } from '../../../test/support/matches';
-import { projectWith, sourceFile } from '../../../test/support/projects';
+import { planOf, projectWith, sourceFile } from '../../../test/support/projects';
 import { FORMATS } from '../formats';
 import type { Project } from '../project';
 import { contains } from '../span';
@@ -9,7 +9,7 @@ import { playerFromText, STANDARD_PLAYS } from '../tags';
 import { setAim, setNote, setSpotlight, toggleTag } from '../timeline/annotations';
 import { wordReelDamage } from './damage';
 import { itemAt, windowAt } from './items';
-import { planOf, planReel } from './plan';
+import { planReel } from './plan';
 import { tappedIn } from './points';
 import { fileNameFor, separateReels } from './separate';
 import { reelSpecSchema, specOf, specOfPicks } from './spec';

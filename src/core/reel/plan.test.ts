@@ -1,6 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { matchOf } from '../../../test/support/matches';
-import { holdsForEditedProjects, projectWith, sourceFile } from '../../../test/support/projects';
+import {
+  holdsForEditedProjects,
+  planOf,
+  projectWith,
+  sourceFile,
+} from '../../../test/support/projects';
 import { FORMATS } from '../formats';
 import type { Project } from '../project';
 import { lengthOf, totalLength } from '../span';
@@ -8,7 +13,7 @@ import { setNote, setSpotlight } from '../timeline/annotations';
 import { makeCut } from '../timeline/cut';
 import { leaveOutClip } from '../timeline/edits';
 import { whyNotFast } from './fast';
-import { planOf, planReel } from './plan';
+import { planReel } from './plan';
 import { specOf, type ReelSpec } from './spec';
 
 const home = projectWith([10, 20], [40, 50], [70, 80]);

@@ -18,7 +18,7 @@ import {
   type ReelSegment,
 } from './part';
 import { bitrateFor, reelSize } from './size';
-import { specOf, type CardPart, type ReelSpec } from './spec';
+import type { CardPart, ReelSpec } from './spec';
 
 /**
  * Everything about a reel, as plain data. Preview, the engines and the formats all read it, so they
@@ -104,11 +104,3 @@ export function* planningReel(
  */
 export const planReel = (projects: Projects, spec: ReelSpec, features?: FeaturesOf): ReelPlan =>
   atOnce(planningReel(projects, spec, features));
-
-/** The plan of a project's own cut. */
-export const planOf = (
-  project: Project,
-  options?: Partial<ReelOptions>,
-  features?: MatchFeatures,
-): ReelPlan =>
-  planReel([project], specOf(project, options), features && new Map([[project.id, features]]));

@@ -7,7 +7,7 @@ import type { ReelPlan } from './plan';
 
 export type ReelShape = ReelOptions['shape'];
 
-export const VERTICAL_ASPECT = 9 / 16;
+const VERTICAL_ASPECT = 9 / 16;
 const SHORT_SIDE: Record<Resolution, number> = { source: Infinity, '1080p': 1080, '720p': 720 };
 export const SOUND_BITRATE = 160_000;
 /** In bits a second. Small pictures are often the shaky, noisy ones. */

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { matchOf, scriptOf, setOf } from '../../../test/support/matches';
-import { projectWith, written } from '../../../test/support/projects';
+import { planOf, projectWith, written } from '../../../test/support/projects';
 import { writeYouTubeChapters } from '../formats/chapters';
 import { writeRallyCsv } from '../formats/csv';
 import { showsScoreboard, standingsOf } from './board';
@@ -8,7 +8,6 @@ import { adoptScore, listedScoreSchema, listScore } from './edit-list';
 import { changeScore, setResult, setWinner } from './edits';
 import { hasScore } from './score';
 import { INDOOR, NO_SCORE } from './state';
-import { planOf } from '../reel/plan';
 
 describe('the score for other tools', () => {
   it('is listed in the specified shape, with what the board needs beside it', () => {

@@ -58,7 +58,7 @@ const colourOf = ({ colorSpace, colorTrc, colorRange }: Frame | CodecParameters)
 });
 
 /** Upright, in square pixels. The container's pixel shape overrules the picture's own. */
-function shownSize(
+function uprightSize(
   stream: Stream,
   { width, height, sampleAspectRatio }: Frame | CodecParameters,
 ): Size {
@@ -83,7 +83,7 @@ export async function pictureWriter(
   file: Mp4File,
   name: string,
 ): Promise<TrackWriter & Size> {
-  const shown = shownSize(stream, stream.codecpar);
+  const shown = uprightSize(stream, stream.codecpar);
   if (Math.min(shown.width, shown.height) < 2) throw badFile({ id: 'pictureDamaged', name });
   if (Math.max(shown.width, shown.height) > LIMITS.pictureSide) {
     throw badFile({ id: 'tooLargeToConvert', name, ...shown });
@@ -115,7 +115,7 @@ export async function pictureWriter(
         isInterlaced: false,
         config: { colorSpace: colourOf(frame) },
       };
-      const framing = framingOf(source, placementOf(shownSize(stream, frame), size, false));
+      const framing = framingOf(source, placementOf(uprightSize(stream, frame), size, false));
       await painter.paint(frame, { framing, centre: { x: 0.5, y: 0.5 }, sprite: null });
       const duration = BigInt(Math.round(frameS * TICKS_PER_SECOND));
       Object.assign(frame, {
