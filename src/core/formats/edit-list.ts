@@ -3,6 +3,7 @@ import { ReelError } from '../errors';
 import { LIMITS } from '../limits';
 import type { Message } from '../messages';
 import { isConsistent, projectSchema, type Project } from '../project';
+import { ralliesOf } from '../reel/entries';
 import type { ReelPlan } from '../reel/plan';
 import { listedScoreSchema, listScore } from '../score/edit-list';
 import { durationOf, type Sources } from '../source';
@@ -81,13 +82,29 @@ function segmentsOf({ id }: Project, plan: ReelPlan): EditList['segments'] {
   return segments;
 }
 
-export function writeEditList(project: Project, plan: ReelPlan): string {
+/**
+ * The project with the segments' rallies as its own reel. In the list of a choice of rallies, the others
+ * are then merely passed over. An import would otherwise take them for deleted, and remove them.
+ */
+function withReelOf(project: Project, segments: EditList['segments']): Project {
+  const shown = new Set(segments.flatMap(({ clipIds }) => clipIds));
+  if (ralliesOf(project).every((clip) => isInReel(project, clip) === shown.has(clip.id)))
+    return project;
+  const clips = project.clips.map((clip) =>
+    shown.has(clip.id) ? { ...clip, leftOut: false } : clip,
+  );
+  return { ...project, clips, highlights: [...shown] };
+}
+
+export function writeEditList(whole: Project, plan: ReelPlan): string {
+  const segments = segmentsOf(whole, plan);
+  const project = withReelOf(whole, segments);
   const [{ name, fps }] = project.sources;
   const files = project.sources.length > 1 ? project.sources.map((file) => file.name) : undefined;
   const list: EditList = {
     version: VERSION,
     source: { name, durationMs: durationOf(project.sources), fps, files },
-    segments: segmentsOf(project, plan),
+    segments,
     score: listScore(project),
     rallies: project.clips
       .filter((clip) => clip.kept)

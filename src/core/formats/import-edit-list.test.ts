@@ -3,10 +3,12 @@ import { describe, expect, it } from 'vitest';
 import { matchOf } from '../../../test/support/matches';
 import { editedProject, projectWith, rally, written } from '../../../test/support/projects';
 import type { Project } from '../project';
+import { planReel } from '../reel/plan';
+import { specOfPicks } from '../reel/spec';
 import { changeScore } from '../score/edits';
 import { overlapping, subtract, union, type Span } from '../span';
 import { makeCut } from '../timeline/cut';
-import { applyRallies, removeClip, starClip } from '../timeline/edits';
+import { applyRallies, leaveOutClip, removeClip, starClip } from '../timeline/edits';
 import { addIgnored } from '../timeline/range';
 import { readEditList, writeEditList, type EditList } from './edit-list';
 import { importEditList } from './import-edit-list';
@@ -39,6 +41,19 @@ describe('saving an edit list and importing it', () => {
     const results = [{ timeMs: 10_000, points: [3, 1] as const }];
     const project = changeScore(matchOf('ABAA'), { overlayEnabled: false, results });
     expect(importEditList(project, listOf(project, change))).toEqual(project);
+  });
+
+  it('of a choice of rallies removes none of the others, and keeps their stars', () => {
+    const starred = starClip(projectWith([10, 20], [40, 50], [70, 80]), 'c1', true);
+    const project = leaveOutClip(starred, 'c3');
+    const picks = ['c2', 'c3'].map((clipId) => ({ projectId: project.id, clipId }));
+    const text = writeEditList(project, planReel([project], specOfPicks([project], picks)));
+    const list = readEditList('list.json', new TextEncoder().encode(text), project.sources);
+    expect(list.rallies?.map(({ leftOut }) => !!leftOut)).toEqual([true, false, false]);
+
+    const imported = importEditList(project, list);
+    expect(reelOf(imported)).toEqual(union(list.segments));
+    expect(imported.clips).toEqual(project.clips.map((clip) => ({ ...clip, leftOut: false })));
   });
 
   it('leaves a removed clip removed through the next analysis, in another project too', () => {

@@ -113,7 +113,7 @@ export const DOCUMENTS = {
     }),
   listReviewSkipped: ({ name, problem }: Named & { problem: FieldProblem }) =>
     i18n.t(
-      'The stars, flags, removed clips and padding in "{name}" were not imported: {reason}. Its segments still make the reel.',
+      'The stars, tags, notes, flags, removed clips and padding in "{name}" were not imported: {reason}. Its segments still make the reel.',
       { name, reason: wordField(problem) },
     ),
   listTrackingSkipped: ({ name, problem }: Named & { problem: FieldProblem }) =>
