@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import { i18n } from '../../core/i18n';
 import { makeStyles, RADIUS, SPACE, TARGET, useColours, type ColourName } from '../theme';
 import { Pressable, type PressableProps } from './Pressable';
 import { Text } from './Text';
@@ -53,7 +54,10 @@ export function Button(props: Props): ReactElement {
       ]}
     >
       {busy ? (
-        <ActivityIndicator color={color} aria-label="Working" />
+        <ActivityIndicator
+          color={color}
+          aria-label={i18n.t({ id: 'Working (work is under way)', message: 'Working' })}
+        />
       ) : (
         Icon && <Icon size={20} color={color} aria-hidden />
       )}

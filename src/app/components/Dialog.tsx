@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { i18n } from '../../core/i18n';
 import { LINE, makeStyles, RADIUS, SPACE, useLayout } from '../theme';
 import { IconButton } from './Button';
 import { Pressable } from './Pressable';
@@ -51,7 +52,7 @@ export function Dialog({ title, onClose, side, footer, children }: Props): React
           <View style={[styles.sheet, wide && styles.box, isPanel && styles.panel]}>
             <View style={styles.top}>
               <Heading style={styles.title}>{title}</Heading>
-              <IconButton icon={X} label="Close" onPress={onClose} />
+              <IconButton icon={X} label={i18n.t('Close')} onPress={onClose} />
             </View>
             <ScrollView
               keyboardShouldPersistTaps="handled"

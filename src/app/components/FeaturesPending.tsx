@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { i18n } from '../../core/i18n';
 import type { FeaturesState } from '../state/features';
 import { Notice } from './Notice';
 import { ProgressBar } from './ProgressBar';
@@ -11,9 +12,9 @@ export function FeaturesPending({ state }: { readonly state: Pending }): ReactEl
   return (
     <>
       <Caption>
-        Reading the analysis. If its cache was cleared, this takes as long as analysing.
+        {i18n.t('Reading the analysis. If its cache was cleared, this takes as long as analysing.')}
       </Caption>
-      <ProgressBar label="Reading the analysis" share={state.progress} />
+      <ProgressBar label={i18n.t('Reading the analysis')} share={state.progress} />
     </>
   );
 }

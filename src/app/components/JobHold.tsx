@@ -1,5 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
+import { i18n } from '../../core/i18n';
 import type { UnfinishedJob } from '../../jobs/job';
 import { resumeJobs } from '../state/job-access';
 import { jobQueue, useJobs } from '../state/jobs';
@@ -15,14 +16,21 @@ export function JobHold({ job }: { readonly job: UnfinishedJob }): ReactNode {
   if (job.phase === 'locked') return <LockedJobs />;
   if (job.phase === 'paused') {
     const resume = (): void => run(() => resumeJobs([job]));
-    return <Button icon={Play} label="Resume" busy={busy} onPress={resume} />;
+    return (
+      <Button
+        icon={Play}
+        label={i18n.t({ id: 'Resume (a paused job)', message: 'Resume' })}
+        busy={busy}
+        onPress={resume}
+      />
+    );
   }
   if (job.phase === 'running' || !ahead) return null;
   if (ahead.kind === 'export')
-    return <Notice message={`“${ahead.name}” is being exported first.`} />;
+    return <Notice message={i18n.t('“{name}” is being exported first.', { name: ahead.name })} />;
   return (
-    <Notice message={`“${ahead.name}” is being analysed first.`}>
-      <Button label="Do this one now" onPress={() => jobQueue.move(job.id)} />
+    <Notice message={i18n.t('“{name}” is being analysed first.', { name: ahead.name })}>
+      <Button label={i18n.t('Do this one now')} onPress={() => jobQueue.move(job.id)} />
     </Notice>
   );
 }

@@ -1,4 +1,5 @@
 import { useCallback, useState, type ReactNode } from 'react';
+import { i18n } from '../../core/i18n';
 import type { RecordingPlace } from '../platform/contract';
 import { recordings } from '../platform/recordings';
 import { filesToPickAgain, lockedJobs, relinkJobs, resumeJobs } from '../state/job-access';
@@ -26,9 +27,13 @@ export function LockedJobs(): ReactNode {
     const pick = (place: RecordingPlace): void =>
       run(async () => relinkJobs(await recordings.pick(place, { multiple: true })));
     return (
-      <Notice message="This browser forgets your videos when it closes. Choose them again, all at once, and the queue carries on.">
+      <Notice
+        message={i18n.t(
+          'This browser forgets your videos when it closes. Choose them again, all at once, and the queue carries on.',
+        )}
+      >
         <Caption numberOfLines={2}>{toPick.map(({ name }) => name).join(', ')}</Caption>
-        <PickButtons label="Choose the videos" busy={busy} onPick={pick} />
+        <PickButtons label={i18n.t('Choose the videos')} busy={busy} onPick={pick} />
       </Notice>
     );
   }
@@ -37,11 +42,13 @@ export function LockedJobs(): ReactNode {
     <Notice
       message={
         wasAsked
-          ? 'Some files still need your OK. The browser may ask for one at a time.'
-          : 'After a restart, the browser needs your OK before the queue can use your files.'
+          ? i18n.t('Some files still need your OK. The browser may ask for one at a time.')
+          : i18n.t(
+              'After a restart, the browser needs your OK before the queue can use your files.',
+            )
       }
     >
-      <Button label="Allow and carry on" busy={busy} onPress={ask} />
+      <Button label={i18n.t('Allow and carry on')} busy={busy} onPress={ask} />
     </Notice>
   );
 }

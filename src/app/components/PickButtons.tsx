@@ -1,6 +1,7 @@
 import FileVideo from 'lucide-react-native/icons/file-play';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
+import { i18n } from '../../core/i18n';
 import type { RecordingPlace } from '../platform/contract';
 import { recordings } from '../platform/recordings';
 import { Button } from './Button';
@@ -14,8 +15,28 @@ interface Props {
 }
 
 const PLACES = {
-  files: { name: 'Files', icon: FileVideo },
-  photos: { name: 'Photos', icon: Images },
+  files: {
+    icon: FileVideo,
+    label: (action: string) =>
+      i18n.t(
+        {
+          id: '{action} from Files (the app; action is a button’s label)',
+          message: '{action} from Files',
+        },
+        { action },
+      ),
+  },
+  photos: {
+    icon: Images,
+    label: (action: string) =>
+      i18n.t(
+        {
+          id: '{action} from Photos (the app; action is a button’s label)',
+          message: '{action} from Photos',
+        },
+        { action },
+      ),
+  },
 } as const;
 
 /** A button for each place that this platform keeps recordings in. */
@@ -28,7 +49,7 @@ export function PickButtons({ label, primary, busy, onPick }: Props): ReactEleme
           key={place}
           kind={primary && index === 0 ? 'primary' : 'outline'}
           icon={PLACES[place].icon}
-          label={places.length > 1 ? `${label} from ${PLACES[place].name}` : label}
+          label={places.length > 1 ? PLACES[place].label(label) : label}
           busy={busy}
           onPress={() => onPick(place)}
         />

@@ -2,6 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { i18n } from '../../core/i18n';
 import { useRoutes } from '../routes';
 import { useProject } from '../state/project';
 import { LINE, makeStyles, PAGE_WIDTH, READING_WIDTH, SPACE, TARGET, useLayout } from '../theme';
@@ -55,7 +56,13 @@ export function Screen(props: Props): ReactElement {
             : { paddingHorizontal: margin - SPACE.m },
         ]}
       >
-        {!tab && <IconButton icon={ArrowLeft} label="Back" onPress={() => navigation.goBack()} />}
+        {!tab && (
+          <IconButton
+            icon={ArrowLeft}
+            label={i18n.t({ id: 'Back (to the screen before)', message: 'Back' })}
+            onPress={() => navigation.goBack()}
+          />
+        )}
         <View style={[styles.fill, short && styles.inline]}>
           <Heading level={1} variant={tab && !short ? 'title' : 'heading'} numberOfLines={1}>
             {title}
@@ -102,7 +109,9 @@ export function Screen(props: Props): ReactElement {
 
 /** A screen of the open project. It names the project, and says so if its match is simulated. */
 export function ProjectScreen(props: Omit<Props, 'subtitle' | 'tab'>): ReactElement {
-  const subtitle = useProject(({ name, simulated }) => (simulated ? `Simulated · ${name}` : name));
+  const subtitle = useProject(({ name, simulated }) =>
+    simulated ? i18n.t('Simulated · {name}', { name }) : name,
+  );
   return <Screen {...props} subtitle={subtitle} />;
 }
 

@@ -4,16 +4,18 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Volleyball from 'lucide-react-native/icons/volleyball';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { i18n } from '../../core/i18n';
 import { LINE, makeStyles, RADIUS, READING_WIDTH, SPACE, TARGET, useColours } from '../theme';
 import { onKeys } from './keyboard';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 
-const TABS = [
-  { name: 'Projects', Icon: Volleyball },
-  { name: 'Reels', Icon: Clapperboard },
-  { name: 'Settings', Icon: SlidersHorizontal },
-] as const;
+/** By the names of their routes. */
+const TABS = {
+  Projects: { Icon: Volleyball, label: () => i18n.t('Projects') },
+  Reels: { Icon: Clapperboard, label: () => i18n.t('Reels') },
+  Settings: { Icon: SlidersHorizontal, label: () => i18n.t('Settings') },
+};
 
 /** Along the bottom, or a rail down the side where the navigator's `tabBarPosition` is `left`. */
 export function TabBar({
@@ -32,7 +34,7 @@ export function TabBar({
   return (
     <View role="navigation" style={[isRail ? styles.rail : styles.bar, safe]}>
       <View role="tablist" style={isRail ? styles.column : styles.row}>
-        {TABS.map(({ name, Icon }) => {
+        {Object.entries(TABS).map(([name, { Icon, label }]) => {
           const active = current?.name === name;
           const show = (): void => navigation.navigate(name);
           return (
@@ -56,7 +58,7 @@ export function TabBar({
                 colour={active ? 'text' : 'textMuted'}
                 maxFontSizeMultiplier={1.3}
               >
-                {name}
+                {label()}
               </Text>
             </Pressable>
           );

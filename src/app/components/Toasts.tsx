@@ -5,6 +5,7 @@ import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { i18n } from '../../core/i18n';
 import { dismissToast, useToast, type Toast } from '../state/notices';
 import { LINE, makeStyles, RADIUS, SPACE, useColours } from '../theme';
 import { Button, IconButton } from './Button';
@@ -98,7 +99,11 @@ function Message({ toast }: { readonly toast: Toast }): ReactElement {
           }}
         />
       )}
-      <IconButton icon={X} label="Dismiss" onPress={dismissToast} />
+      <IconButton
+        icon={X}
+        label={i18n.t({ id: 'Dismiss (a message)', message: 'Dismiss' })}
+        onPress={dismissToast}
+      />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
+import { i18n } from '../../core/i18n';
 import { redo, undo, useCanRedo, useCanUndo } from '../state/project';
 import { IconButton } from './Button';
 
@@ -15,9 +16,21 @@ export function UndoRedo({ withRedo = true, onUndo = undo, onRedo = redo }: Prop
   const canRedo = useCanRedo();
   return (
     <>
-      <IconButton repeats icon={Undo2} label="Undo" disabled={!useCanUndo()} onPress={onUndo} />
+      <IconButton
+        repeats
+        icon={Undo2}
+        label={i18n.t('Undo')}
+        disabled={!useCanUndo()}
+        onPress={onUndo}
+      />
       {withRedo && (
-        <IconButton repeats icon={Redo2} label="Redo" disabled={!canRedo} onPress={onRedo} />
+        <IconButton
+          repeats
+          icon={Redo2}
+          label={i18n.t('Redo')}
+          disabled={!canRedo}
+          onPress={onRedo}
+        />
       )}
     </>
   );

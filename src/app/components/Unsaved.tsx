@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { i18n } from '../../core/i18n';
 import { retrySaving, useSaving } from '../state/saving';
 import { LINE, makeStyles, SPACE } from '../theme';
 import { Button } from './Button';
@@ -16,11 +17,13 @@ export function Unsaved(): ReactNode {
     <View role="alert" aria-live="assertive" style={[styles.banner, { marginTop: top }]}>
       <View style={styles.words}>
         <Text variant="label" colour="danger">
-          Your latest changes are not saved
+          {i18n.t('Your latest changes are not saved')}
         </Text>
-        <Caption>Keep the app open. {problem}</Caption>
+        <Caption>
+          {i18n.t('Keep the app open.')} {problem}
+        </Caption>
       </View>
-      <Button kind="danger" label="Save again" onPress={() => void retrySaving()} />
+      <Button kind="danger" label={i18n.t('Save again')} onPress={() => void retrySaving()} />
     </View>
   );
 }

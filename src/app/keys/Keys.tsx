@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { i18n } from '../../core/i18n';
 import { IconButton } from '../components/Button';
 import { useLayout } from '../theme';
 import { runKey, type KeyActions, type KeyPress } from './actions';
@@ -24,7 +25,7 @@ export function Keys({ actions, withButton }: Props): ReactElement {
   return (
     <>
       {withButton && listenForKeys && wide && !short && (
-        <IconButton icon={Keyboard} label="Keyboard shortcuts" onPress={bound.help} />
+        <IconButton icon={Keyboard} label={i18n.t('Keyboard shortcuts')} onPress={bound.help} />
       )}
       {helping && <KeysHelp actions={bound} onClose={() => setHelping(false)} />}
     </>

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { i18n } from '../../core/i18n';
 import { Dialog } from '../components/Dialog';
 import { Caption, Text } from '../components/Text';
 import { LINE, makeStyles, RADIUS, SPACE } from '../theme';
 import { ACTION_LIST, type KeyActions } from './actions';
+import { actionLabels, groupLabels, labelChord } from './words';
 
 interface Props {
   readonly actions: KeyActions;
@@ -12,13 +14,23 @@ interface Props {
 
 export function KeysHelp({ actions, onClose }: Props): ReactElement {
   const styles = useStyles();
-  const bound = ACTION_LIST.filter(([name]) => actions[name]).map(([, action]) => action);
+  const [labels, groupNames] = [actionLabels(), groupLabels()];
+  const bound = ACTION_LIST.filter(([name]) => actions[name]).map(([name, action]) => ({
+    ...action,
+    label: labels[name],
+  }));
   const groups = [...new Set(bound.map(({ group }) => group))];
   return (
-    <Dialog title="Keyboard shortcuts" onClose={onClose}>
-      <Caption>On a Mac, ⌘ does what Ctrl does.</Caption>
+    <Dialog title={i18n.t('Keyboard shortcuts')} onClose={onClose}>
+      <Caption>{i18n.t('On a Mac, ⌘ does what Ctrl does.')}</Caption>
       {groups.map((name) => (
-        <View key={name} role="list" aria-label={name} tabIndex={0} style={styles.group}>
+        <View
+          key={name}
+          role="list"
+          aria-label={groupNames[name]}
+          tabIndex={0}
+          style={styles.group}
+        >
           {bound
             .filter(({ group }) => group === name)
             .map(({ label, keys, shown }) => (
@@ -26,7 +38,7 @@ export function KeysHelp({ actions, onClose }: Props): ReactElement {
                 <Text style={styles.label}>{label}</Text>
                 {(shown ? [shown] : keys).map((key) => (
                   <Text key={key} variant="tag" style={styles.key}>
-                    {key}
+                    {labelChord(key)}
                   </Text>
                 ))}
               </View>
@@ -44,8 +56,8 @@ const useStyles = makeStyles((colours) => ({
     borderTopWidth: LINE.thin,
     borderColor: colours.line,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  label: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.xs },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
   key: {
     minWidth: 28,
     paddingHorizontal: SPACE.s,

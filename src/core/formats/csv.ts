@@ -1,7 +1,7 @@
 import type { Project } from '../project';
 import type { ReelPlan } from '../reel/plan';
 import { hasScore } from '../score/score';
-import { namesOf, ofTeam, TEAMS } from '../score/state';
+import { storedNamesOf, ofTeam, TEAMS } from '../score/state';
 import { lengthOf } from '../span';
 import { labelOf } from '../tags';
 import { rallyRows, type RallyRow } from './rally-rows';
@@ -29,7 +29,7 @@ const ANNOTATIONS: Column[] = [
 
 /** The score after each rally. Each figure has its own column, or a spreadsheet would read 3-2 as a date. */
 function scoreColumns({ score }: Project): Column[] {
-  const names = namesOf(score);
+  const names = storedNamesOf(score);
   const winnerOf = ({ point }: RallyRow): Cell =>
     point &&
     (point.side !== 'none'

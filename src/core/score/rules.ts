@@ -34,3 +34,9 @@ export function sideSwitchRuleOf(rules: Rules, setNumber: number): SideSwitchRul
     ? { when: 'leaderReaches', points: Math.ceil(target / 2) }
     : { when: 'never' };
 }
+
+export const isSameRules = (one: Rules, other: Rules): boolean =>
+  one.setPoints === other.setPoints &&
+  one.deciderPoints === other.deciderPoints &&
+  one.bestOf === other.bestOf &&
+  one.sides === other.sides;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { i18n } from '../i18n';
 import { breaks } from '../formats/document-problems';
 import { LIMITS } from '../limits';
 import { saying } from '../messages';
@@ -120,7 +121,28 @@ function tidyName(name: string, team: Team): string {
   return Array.from(line).slice(0, MAX_NAME_LENGTH).join('') || ofTeam(NO_SCORE.teams, team);
 }
 
-export const namesOf = ({ teams }: { readonly teams: Pair<string> }): Pair<string> => [
+type Named = { readonly teams: Pair<string> };
+
+/** The names for files that programs read, which are the same in every language. */
+export const storedNamesOf = ({ teams }: Named): Pair<string> => [
   tidyName(teams[0], 'A'),
   tidyName(teams[1], 'B'),
 ];
+
+/** A project stores the English default until its user names the team. */
+export const isDefaultName = (name: string, team: Team): boolean =>
+  name === ofTeam(NO_SCORE.teams, team);
+
+export const defaultNameOf = (team: Team): string =>
+  team === 'A'
+    ? i18n.t({ id: 'Home (the home team)', message: 'Home' })
+    : i18n.t({ id: 'Away (the visiting team)', message: 'Away' });
+
+/** The names as people see them: a team that has not been named follows the language. */
+export function namesOf(score: Named): Pair<string> {
+  const shown = (team: Team): string => {
+    const name = ofTeam(storedNamesOf(score), team);
+    return isDefaultName(name, team) ? defaultNameOf(team) : name;
+  };
+  return [shown('A'), shown('B')];
+}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import { i18n } from '../../../core/i18n';
 import { Ball, Dotted } from '../../components/Court';
 import { LINE, RADIUS, useColours } from '../../theme';
 
@@ -21,7 +22,9 @@ export function Framing(): ReactElement {
     <View
       accessible
       role="img"
-      aria-label="A phone on its side behind an end line. Its picture holds the whole court, and the ball high above the net."
+      aria-label={i18n.t(
+        'A phone on its side behind an end line. Its picture holds the whole court, and the ball high above the net.',
+      )}
       style={styles.drawing}
     >
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>

@@ -1,27 +1,33 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { Card, Columns } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { Framing } from './Framing';
-import { FILMING, MISSED, WORDS, type Entry } from './topics';
+import { filming, glossary, missedRallies, reelMaking, type Entry } from './topics';
 
 export function HelpScreen(): ReactElement {
   return (
-    <Screen title="Help" layout="wide">
+    <Screen title={i18n.t('Help')} layout="wide">
       <Columns>
         <>
-          <Card title="How to film a match">
+          <Card title={i18n.t('How to film a match')}>
             <Framing />
-            <Entries entries={FILMING} />
+            <Entries entries={filming()} />
           </Card>
-          <Card title="When rallies are missed">
-            <Entries entries={MISSED} />
+          <Card title={i18n.t('When rallies are missed')}>
+            <Entries entries={missedRallies()} />
           </Card>
         </>
-        <Card title="What the words mean">
-          <Entries entries={WORDS} />
-        </Card>
+        <>
+          <Card title={i18n.t('From a recording to a reel')}>
+            <Entries entries={reelMaking()} />
+          </Card>
+          <Card title={i18n.t('What the words mean')}>
+            <Entries entries={glossary()} />
+          </Card>
+        </>
       </Columns>
     </Screen>
   );

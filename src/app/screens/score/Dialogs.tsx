@@ -3,6 +3,7 @@ import ListRestart from 'lucide-react-native/icons/list-restart';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { ofTeam, pointsSchema, TEAMS, withTeam, type Pair } from '../../../core/score/state';
 import { formatTime } from '../../../core/time';
 import { Button } from '../../components/Button';
@@ -28,26 +29,29 @@ function AddDialog({ onClose }: { readonly onClose: () => void }): ReactElement 
   const session = useScoreSession();
   const names = useNames();
   return (
-    <Dialog title={`Add at ${formatTime(session.player.timeMs)}`} onClose={onClose}>
+    <Dialog
+      title={i18n.t('Add at {time}', { time: formatTime(session.player.timeMs) })}
+      onClose={onClose}
+    >
       <View>
         {TEAMS.map((team) => (
           <Row
             key={team}
             icon={Plus}
-            label={`Point for ${ofTeam(names, team)}`}
+            label={i18n.t('Point for {team}', { team: ofTeam(names, team) })}
             onPress={() => session.addPoint(team)}
           />
         ))}
         <Row
           icon={ArrowLeftRight}
-          label="Side switch"
-          hint="The teams change sides before the next rally."
+          label={i18n.t('Side switch')}
+          hint={i18n.t('The teams change sides before the next rally.')}
           onPress={() => session.addMark('sideSwitch')}
         />
         <Row
           icon={ListRestart}
-          label="New set"
-          hint="The next rally is played at 0–0."
+          label={i18n.t('New set')}
+          hint={i18n.t('The next rally is played at 0–0.')}
           onPress={() => session.addMark('newSet')}
         />
       </View>
@@ -75,7 +79,7 @@ function ResultDialog(props: { setNumber: number; onClose: () => void }): ReactE
     else session.fit(setNumber, [a, b]);
   };
   return (
-    <Dialog title={`Set ${setNumber} ended`} onClose={onClose}>
+    <Dialog title={i18n.t('Set {setNumber} ended', { setNumber })} onClose={onClose}>
       <Columns>
         {TEAMS.map((team) => (
           <Field
@@ -93,14 +97,15 @@ function ResultDialog(props: { setNumber: number; onClose: () => void }): ReactE
         ))}
       </Columns>
       <Caption>
-        The likeliest points that give this result are chosen. Those that you have set stay as they
-        are.
+        {i18n.t(
+          'The likeliest points that give this result are chosen. Those that you have set stay as they are.',
+        )}
       </Caption>
-      <Button kind="primary" label="Fit the points" onPress={fit} />
+      <Button kind="primary" label={i18n.t('Fit the points')} onPress={fit} />
       {result && (
         <Button
           kind="quiet"
-          label="Forget the result"
+          label={i18n.t('Forget the result')}
           onPress={() => session.fit(setNumber, null)}
         />
       )}

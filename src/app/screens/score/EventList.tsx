@@ -1,6 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { useMemo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import type { ScoreEvent, SetScore } from '../../../core/score/score';
 import { shortNames } from '../../../core/score/short-names';
 import { ofTeam, TEAMS, type Pair } from '../../../core/score/state';
@@ -13,7 +14,7 @@ import { LINE, makeStyles, SPACE, TARGET, TYPE } from '../../theme';
 import { useLoaded } from '../../use-loaded';
 import { COLUMN, EventRow } from './EventRow';
 import { needsCheck, setKey, useScore, useScoreSession, useScoreState } from './session';
-import { useHalves, useNames } from './set-up';
+import { useCameraView, useNames } from './set-up';
 import { SetRow } from './SetRow';
 
 type Item = SetScore | ScoreEvent;
@@ -27,7 +28,7 @@ const renderItem = ({ item }: { item: Item }): ReactElement =>
 export function EventList(): ReactElement {
   const styles = useStyles();
   const { sets, events } = useScore();
-  const isUnseen = !useHalves() && events.every(({ side }) => side === 'none');
+  const isUnseen = !useCameraView() && events.every(({ side }) => side === 'none');
   const items = useMemo(() => sets.flatMap((set): Item[] => [set, ...set.events]), [sets]);
   const current = useScoreState(({ selectedId }) =>
     items.findIndex((item) => keyOf(item) === selectedId),
@@ -35,7 +36,9 @@ export function EventList(): ReactElement {
   if (!events.length) {
     return (
       <Text colour="textMuted" style={styles.empty}>
-        There are no rallies to score. Restore or add one in Review, or add a point at the playhead.
+        {i18n.t(
+          'There are no rallies to score. Restore or add one in Review, or add a point at the playhead.',
+        )}
       </Text>
     );
   }
@@ -43,7 +46,9 @@ export function EventList(): ReactElement {
     <>
       {isUnseen && (
         <Caption style={styles.unseen}>
-          No serve was seen, so the points are yours to give. Tap the winner’s figure in each row.
+          {i18n.t(
+            'No serve was seen, so the points are yours to give. Tap the winner’s figure in each row.',
+          )}
         </Caption>
       )}
       <ColumnHeads toCheck={events.filter(needsCheck).length} />
@@ -84,11 +89,13 @@ function ColumnHeads({ toCheck }: { readonly toCheck: number }): ReactElement {
             kind="quiet"
             colour="flagText"
             icon={Flag}
-            label={`${toCheck} to check`}
+            label={i18n.t('{count} to check', { count: toCheck })}
             onPress={() => session.openNextToCheck()}
           />
         ) : (
-          <Caption style={styles.hint}>Tap a figure to give that team the point.</Caption>
+          <Caption style={styles.hint}>
+            {i18n.t('Tap a figure to give that team the point.')}
+          </Caption>
         )}
       </View>
       {TEAMS.map((team) => (

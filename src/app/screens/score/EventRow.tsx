@@ -3,6 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import ListRestart from 'lucide-react-native/icons/list-restart';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import type { ScoreEvent } from '../../../core/score/score';
 import { ofTeam, TEAMS, type Team } from '../../../core/score/state';
 import { formatTime } from '../../../core/time';
@@ -80,7 +81,11 @@ function Points({
   return (
     <Pressable
       role="button"
-      aria-label={`${name} ${points}: ${won ? 'won the point' : 'give it the point'}`}
+      aria-label={
+        won
+          ? i18n.t('{team} {points}: won the point', { team: name, points })
+          : i18n.t('{team} {points}: give it the point', { team: name, points })
+      }
       onPress={() => session.give(team, event)}
       style={({ pressed }) => [styles.column, pressed && rows.pressed]}
     >

@@ -2,7 +2,16 @@ import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { z } from 'zod';
-import { MAX_NAME_LENGTH, NO_SCORE, ofTeam, withTeam, type Team } from '../../../core/score/state';
+import { i18n } from '../../../core/i18n';
+import {
+  defaultNameOf,
+  isDefaultName,
+  MAX_NAME_LENGTH,
+  NO_SCORE,
+  ofTeam,
+  withTeam,
+  type Team,
+} from '../../../core/score/state';
 import { Field } from '../../components/Field';
 import { onKeys } from '../../components/keyboard';
 import { Pressable } from '../../components/Pressable';
@@ -11,19 +20,23 @@ import { LINE, makeStyles, RADIUS, SPACE, TARGET } from '../../theme';
 import { changeSetUp, typeSetUp } from './set-up';
 
 /** Shirt colours, each with the colour of a tick that shows on it. */
-const SHIRTS = [
-  { name: 'Red', colour: NO_SCORE.colours[0], tick: '#FFFFFF' },
-  { name: 'Orange', colour: '#F47B20', tick: '#000000' },
-  { name: 'Yellow', colour: '#FFD23F', tick: '#000000' },
-  { name: 'Green', colour: '#1E9E57', tick: '#FFFFFF' },
-  { name: 'Teal', colour: '#14B8B0', tick: '#000000' },
-  { name: 'Sky blue', colour: '#7CC4F5', tick: '#000000' },
-  { name: 'Blue', colour: NO_SCORE.colours[1], tick: '#FFFFFF' },
-  { name: 'Navy', colour: '#1F3585', tick: '#FFFFFF' },
-  { name: 'Purple', colour: '#7B3FC4', tick: '#FFFFFF' },
-  { name: 'Pink', colour: '#F272B0', tick: '#000000' },
-  { name: 'White', colour: '#FFFFFF', tick: '#000000' },
-  { name: 'Black', colour: '#000000', tick: '#FFFFFF' },
+const shirts = (): { name: string; colour: string; tick: string }[] => [
+  { name: i18n.t('Red'), colour: NO_SCORE.colours[0], tick: '#FFFFFF' },
+  {
+    name: i18n.t({ id: 'Orange (a colour)', message: 'Orange' }),
+    colour: '#F47B20',
+    tick: '#000000',
+  },
+  { name: i18n.t('Yellow'), colour: '#FFD23F', tick: '#000000' },
+  { name: i18n.t('Green'), colour: '#1E9E57', tick: '#FFFFFF' },
+  { name: i18n.t('Teal'), colour: '#14B8B0', tick: '#000000' },
+  { name: i18n.t('Sky blue'), colour: '#7CC4F5', tick: '#000000' },
+  { name: i18n.t('Blue'), colour: NO_SCORE.colours[1], tick: '#FFFFFF' },
+  { name: i18n.t({ id: 'Navy (a colour)', message: 'Navy' }), colour: '#1F3585', tick: '#FFFFFF' },
+  { name: i18n.t('Purple'), colour: '#7B3FC4', tick: '#FFFFFF' },
+  { name: i18n.t('Pink'), colour: '#F272B0', tick: '#000000' },
+  { name: i18n.t('White'), colour: '#FFFFFF', tick: '#000000' },
+  { name: i18n.t('Black'), colour: '#000000', tick: '#FFFFFF' },
 ];
 
 /** Fields side by side, of equal width. */
@@ -41,18 +54,23 @@ export function Columns({ children }: { readonly children: readonly ReactNode[] 
 }
 
 export function NameField({ team }: { readonly team: Team }): ReactElement {
+  const stored = useProject(({ score }) => ofTeam(score.teams, team));
+  // Someone who is typing "Homestead" must not see "Home" turn into its translation on the way.
+  const [isTyping, setTyping] = useState(false);
   return (
     <Field
-      label={`Team ${team}`}
-      value={useProject(({ score }) => ofTeam(score.teams, team))}
-      placeholder={ofTeam(NO_SCORE.teams, team)}
+      label={i18n.t('Team {letter}', { letter: team })}
+      value={!isTyping && isDefaultName(stored, team) ? defaultNameOf(team) : stored}
+      placeholder={defaultNameOf(team)}
       maxLength={MAX_NAME_LENGTH}
       autoCapitalize="words"
       autoCorrect={false}
       selectTextOnFocus
-      onChangeText={(name) =>
-        typeSetUp(`name ${team}`, ({ teams }) => ({ teams: withTeam(teams, team, name) }))
-      }
+      onChangeText={(name) => {
+        setTyping(true);
+        typeSetUp(`name-${team}`, ({ teams }) => ({ teams: withTeam(teams, team, name) }));
+      }}
+      onBlur={() => setTyping(false)}
     />
   );
 }
@@ -61,13 +79,17 @@ export function ShirtField({ team }: { readonly team: Team }): ReactElement {
   const styles = useStyles();
   const chosen = useProject(({ score }) => ofTeam(score.colours, team));
   return (
-    <View role="radiogroup" aria-label={`Colour of team ${team}`} style={styles.shirts}>
-      {SHIRTS.map(({ name, colour, tick }) => {
+    <View
+      role="radiogroup"
+      aria-label={i18n.t('Colour of team {letter}', { letter: team })}
+      style={styles.shirts}
+    >
+      {shirts().map(({ name, colour, tick }) => {
         const choose = (): boolean =>
           changeSetUp(({ colours }) => ({ colours: withTeam(colours, team, colour) }));
         return (
           <Pressable
-            key={name}
+            key={colour}
             role="radio"
             aria-label={name}
             aria-checked={colour === chosen}

@@ -2,6 +2,7 @@ import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { ofTeam, opponentOf, TEAMS } from '../../../core/score/state';
 import { Button } from '../../components/Button';
 import { Tool } from '../../components/Tool';
@@ -24,7 +25,7 @@ export function ScoreDock(): ReactElement {
   const confirm = (
     <Button
       kind="primary"
-      label="Looks right"
+      label={i18n.t('Looks right')}
       style={styles.main}
       onPress={() => session.confirm()}
     />
@@ -33,7 +34,7 @@ export function ScoreDock(): ReactElement {
     <View style={styles.dock}>
       <Tool
         icon={isRally ? CircleSlash : Trash}
-        label={isRally ? 'No point' : 'Delete'}
+        label={isRally ? i18n.t('No point') : i18n.t('Delete')}
         disabled={!event || (winner === 'none' && !event.inferred)}
         style={styles.tool}
         onPress={() => session.remove()}
@@ -42,7 +43,7 @@ export function ScoreDock(): ReactElement {
         TEAMS.map((team) => (
           <Button
             key={team}
-            label={`${ofTeam(names, team)} won`}
+            label={i18n.t('{team} won', { team: ofTeam(names, team) })}
             style={styles.main}
             onPress={() => session.give(team)}
           />
@@ -50,7 +51,7 @@ export function ScoreDock(): ReactElement {
       ) : winner ? (
         <>
           <Button
-            label={`Flip to ${ofTeam(names, opponentOf(winner))}`}
+            label={i18n.t('Flip to {team}', { team: ofTeam(names, opponentOf(winner)) })}
             style={styles.main}
             onPress={() => session.flip()}
           />
@@ -59,7 +60,11 @@ export function ScoreDock(): ReactElement {
       ) : event ? (
         confirm
       ) : (
-        <Button label="Add a point" style={styles.main} onPress={() => session.show('add')} />
+        <Button
+          label={i18n.t('Add a point')}
+          style={styles.main}
+          onPress={() => session.show('add')}
+        />
       )}
     </View>
   );

@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { durationOf } from '../../../core/source';
 import { Beside } from '../../components/Beside';
 import { IconButton } from '../../components/Button';
@@ -28,7 +29,7 @@ import {
   useScoreSession,
   useScoreState,
 } from './session';
-import { useHalves } from './set-up';
+import { useCameraView } from './set-up';
 import { ScoreOff, StartingSides } from './Starting';
 import { useMissingServes } from './use-missing-serves';
 
@@ -38,9 +39,9 @@ const PICTURE_SHARE = 0.32;
 export function ScoreScreen(): ReactElement {
   const enabled = useProject(({ score }) => score.enabled);
   const sided = useProject(({ score }) => score.nearTeam !== null);
-  const halves = useHalves();
+  const view = useCameraView();
   if (!enabled) return <ScoreOff />;
-  return halves && !sided ? <StartingSides halves={halves} /> : <ScoreReview />;
+  return view && !sided ? <StartingSides view={view} /> : <ScoreReview />;
 }
 
 function ScoreReview(): ReactElement {
@@ -53,22 +54,30 @@ function ScoreReview(): ReactElement {
     <>
       <Keys withButton actions={keysOf(session)} />
       <UndoRedo />
-      <IconButton icon={Settings2} label="Teams and rules" onPress={() => session.show('setUp')} />
+      <IconButton
+        icon={Settings2}
+        label={i18n.t('Teams and rules')}
+        onPress={() => session.show('setUp')}
+      />
       <IconButton
         icon={ChartColumn}
-        label="Statistics"
+        label={i18n.t('Statistics')}
         onPress={() => navigation.navigate('Stats', undefined, { pop: true })}
       />
       <IconButton
         icon={MonitorPlay}
-        label="Preview"
+        label={i18n.t({ id: 'Preview (of the reel)', message: 'Preview' })}
         onPress={() => navigation.navigate('Preview')}
       />
     </>
   );
   return (
     <ScoreSessionContext value={session}>
-      <ProjectScreen title="Score" layout="fill" actions={actions}>
+      <ProjectScreen
+        title={i18n.t({ id: 'Score (of the match)', message: 'Score' })}
+        layout="fill"
+        actions={actions}
+      >
         <Beside player={<Bench />}>
           <EventList />
           <ScoreDock />
@@ -98,7 +107,7 @@ function Bench(): ReactElement {
       <View style={wide ? styles.oneRow : styles.divided}>
         <View style={[styles.position, wide && styles.fill]}>
           <View style={styles.fill}>
-            <Scrubber player={player} label="Position in the match">
+            <Scrubber player={player} label={i18n.t('Position in the match')}>
               {marked.map(({ id, kind, timeMs }) => (
                 <View
                   key={id}
@@ -111,13 +120,17 @@ function Bench(): ReactElement {
               ))}
             </Scrubber>
           </View>
-          <Tool icon={Plus} label="Add" onPress={() => session.show('add')} />
+          <Tool
+            icon={Plus}
+            label={i18n.t({ id: 'Add (an event to the score)', message: 'Add' })}
+            onPress={() => session.show('add')}
+          />
         </View>
         <View style={wide && (short ? styles.shortTransport : styles.transport)}>
           <Transport player={player} compact={short}>
             <Tool
               icon={FastForward}
-              label="Ends only"
+              label={i18n.t('Ends only')}
               open={endsOnly}
               onPress={() => session.setEndsOnly(!endsOnly)}
             />

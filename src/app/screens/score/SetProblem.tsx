@@ -2,6 +2,7 @@ import ListRestart from 'lucide-react-native/icons/list-restart';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { explainPlace, explainProblem } from '../../../core/messages/set-problems';
 import { lastPointByResult } from '../../../core/score/edits';
 import type { Place } from '../../../core/score/places';
@@ -26,8 +27,8 @@ export function SetProblem({ set }: { readonly set: SetScore }): ReactElement | 
   const moveEnd = last && (
     <Row
       icon={ListRestart}
-      label={`End the set at ${formatTime(last.timeMs)}`}
-      hint="No clear break marks its end, so that may be what is wrong."
+      label={i18n.t('End the set at {time}', { time: formatTime(last.timeMs) })}
+      hint={i18n.t('No clear break marks its end, so that may be what is wrong.')}
       onPress={() => session.endSetAfter(last)}
     />
   );
@@ -54,7 +55,7 @@ function PlaceRow({ place, set }: { readonly place: Place; readonly set: SetScor
       <View style={styles.fill}>
         <Row
           icon={Play}
-          label={`Look at ${formatSpan(place)}`}
+          label={i18n.t('Look at {span}', { span: formatSpan(place) })}
           hint={explainPlace(reason)}
           onPress={() => session.look(place, set.number)}
         />
@@ -62,7 +63,7 @@ function PlaceRow({ place, set }: { readonly place: Place; readonly set: SetScor
       {clipId && (
         <Button
           kind="quiet"
-          label={isExtra ? 'No point' : 'Count it'}
+          label={isExtra ? i18n.t('No point') : i18n.t('Count it')}
           onPress={() => session.count(clipId, !isExtra)}
         />
       )}

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatPair } from '../../../core/format';
+import { i18n } from '../../../core/i18n';
+import { nameSet } from '../../../core/messages/stats';
 import type { SetScore } from '../../../core/score/score';
 import { Button } from '../../components/Button';
 import { Heading } from '../../components/Text';
@@ -17,12 +19,16 @@ export function SetRow({ set }: { readonly set: SetScore }): ReactElement {
     <View testID="set" style={styles.set}>
       <View style={styles.heading}>
         <Heading variant="figure" style={styles.title}>
-          Set {number} · {formatPair(points)}
+          {nameSet(number)} · {formatPair(points)}
         </Heading>
         <Button
           kind="quiet"
           disabled={!events.some(({ kind }) => kind === 'point')}
-          label={result ? `Ended ${formatPair(result)}` : 'Type the result'}
+          label={
+            result
+              ? i18n.t('Ended {score}', { score: formatPair(result) })
+              : i18n.t('Type the result')
+          }
           onPress={() => session.show(number)}
         />
       </View>

@@ -1,6 +1,7 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { ofTeam, opponentOf, TEAMS, type Team } from '../../../core/score/state';
 import { ralliesOf } from '../../../core/reel/entries';
 import { playSpan } from '../../../core/timeline/clip';
@@ -13,8 +14,9 @@ import { useProject } from '../../state/project';
 import { makeStyles, RADIUS, READING_WIDTH, SPACE, useLayout } from '../../theme';
 import { useAction } from '../../use-action';
 import { Columns, NameField } from './Fields';
-import { beginScore, changeSetUp, useShortNames } from './set-up';
+import { beginScore, setTracking, useShortNames } from './set-up';
 import { RulesSection, TrackingToggle } from './SetUpDialog';
+import { sidesWords, type CameraView } from './words';
 
 /** The most of the window's height that the still takes. */
 const STILL_SHARE = 0.42;
@@ -22,17 +24,15 @@ const LONGEST_NAME = 18;
 
 export function ScoreOff(): ReactElement {
   const start = (
-    <Button
-      kind="primary"
-      label="Keep the score"
-      onPress={() => changeSetUp(() => ({ enabled: true }), 'turning the score on')}
-    />
+    <Button kind="primary" label={i18n.t('Keep the score')} onPress={() => setTracking(true)} />
   );
   return (
-    <ProjectScreen title="Score" footer={start}>
+    <ProjectScreen title={i18n.t({ id: 'Score (of the match)', message: 'Score' })} footer={start}>
       <Poster
-        title="Put the score on your reel"
-        message="Whoever serves next won the point, so the score is worked out for you. One tap corrects a point, and the reel gets a scoreboard."
+        title={i18n.t('Put the score on your reel')}
+        message={i18n.t(
+          'Whoever serves next won the point, so the score is worked out for you. One tap corrects a point, and the reel gets a scoreboard.',
+        )}
       >
         <TrackingToggle />
       </Poster>
@@ -41,11 +41,7 @@ export function ScoreOff(): ReactElement {
 }
 
 /** Asks which team starts where, which the picture cannot tell. */
-export function StartingSides({
-  halves,
-}: {
-  readonly halves: readonly [string, string];
-}): ReactElement {
+export function StartingSides({ view }: { readonly view: CameraView }): ReactElement {
   const styles = useStyles();
   const project = useProject();
   const names = useShortNames(LONGEST_NAME);
@@ -60,16 +56,15 @@ export function StartingSides({
   const aspect = project.sources[0].width / project.sources[0].height;
   const room = Math.min(READING_WIDTH, window.width - 2 * margin);
   const height = Math.round(Math.min(room / aspect, Math.max(180, window.height * STILL_SHARE)));
-  const sideOn = halves[0].endsWith('left');
   const confirm = (): void => run(() => beginScore(near, rulesChosen));
-  const label = `${ofTeam(names, near)} starts ${halves[0]}`;
+  const words = sidesWords(view, ofTeam(names, near), ofTeam(names, opponentOf(near)));
   return (
     <ProjectScreen
-      title="Score"
-      footer={<Button kind="primary" label={label} busy={busy} onPress={confirm} />}
+      title={i18n.t({ id: 'Score (of the match)', message: 'Score' })}
+      footer={<Button kind="primary" label={words.answer} busy={busy} onPress={confirm} />}
     >
       <View style={styles.question}>
-        <Heading>Which team starts {halves[0]}?</Heading>
+        <Heading>{words.question}</Heading>
         <View style={styles.stage}>
           <View style={{ width: height * aspect }}>
             <Still
@@ -77,14 +72,14 @@ export function StartingSides({
               timeMs={first ? playSpan(first).startMs : 0}
               height={height}
             />
-            <View style={[styles.tags, sideOn ? styles.across : styles.along]}>
+            <View style={[styles.tags, view === 'sideOn' ? styles.across : styles.along]}>
               {[near, opponentOf(near)].map((team, index) => (
                 <View
                   key={team}
                   style={[styles.tag, { borderColor: ofTeam(project.score.colours, team) }]}
                 >
                   <Text variant="tag" colour="onVideo" numberOfLines={1}>
-                    {ofTeam(names, team)} {halves[index]}
+                    {words.places[index]}
                   </Text>
                 </View>
               ))}
@@ -93,7 +88,7 @@ export function StartingSides({
         </View>
         <Button
           icon={ArrowLeftRight}
-          label="The other way round"
+          label={i18n.t('The other way round')}
           onPress={() => setNear(opponentOf)}
         />
         <Columns>

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { createStore, useStore } from 'zustand';
-import { countOf, formatPair } from '../../../core/format';
+import { i18n } from '../../../core/i18n';
 import * as edits from '../../../core/score/edits';
 import type { Place } from '../../../core/score/places';
 import { scoreOf, type Score, type ScoreEvent } from '../../../core/score/score';
@@ -14,6 +14,7 @@ import { device } from '../../platform/device';
 import type { Player } from '../../player';
 import { notify } from '../../state/notices';
 import { currentProject, edit, useProject, type Edit } from '../../state/project';
+import { describeFit, nameAddition, nameConfirmation, nameDeletion } from './words';
 
 /** The last attack, and enough after it to see who celebrates. */
 const ENDING = { beforeMs: 3500, afterMs: 2000 };
@@ -27,7 +28,7 @@ interface State {
 
 export const useScore = (): Score => useProject(scoreOf);
 /** What stands for a set's heading where an event's id is expected. */
-export const setKey = (setNumber: number): string => `set ${setNumber}`;
+export const setKey = (setNumber: number): string => `set-${setNumber}`;
 export const needsCheck = ({ certainty }: ScoreEvent): boolean => certainty !== 'sure';
 
 const currentEvents = (): readonly ScoreEvent[] => scoreOf(currentProject()).events;
@@ -36,10 +37,6 @@ function eventAt(timeMs: number): ScoreEvent | undefined {
   const events = currentEvents();
   return events[firstIndex(events, ({ startMs }) => startMs > timeMs) - 1];
 }
-
-const KINDS = { point: 'point', sideSwitch: 'side switch', newSet: 'new set' } as const;
-const nameOf = ({ kind, timeMs }: ScoreEvent): string =>
-  `the ${KINDS[kind]} at ${formatTime(timeMs)}`;
 
 const endingOf = ({ startMs, timeMs, clipId }: ScoreEvent): Span => ({
   startMs: Math.max(clipId ? startMs : 0, timeMs - ENDING.beforeMs),
@@ -112,10 +109,12 @@ export class ScoreSession {
 
   /** Settles such a place: its clip is a rally, or it is none. */
   count(clipId: string, counts: boolean): void {
-    const at = formatTime(findClip(currentProject(), clipId).rawStartMs);
+    const time = formatTime(findClip(currentProject(), clipId).rawStartMs);
     this.change(
       this.store.getState().selectedId,
-      counts ? `counting the rally at ${at}` : `giving no point at ${at}`,
+      counts
+        ? i18n.t('Counting the rally at {time}', { time })
+        : i18n.t('Giving no point at {time}', { time }),
       (project) =>
         counts ? edits.countClip(project, clipId) : edits.setWinner(project, clipId, 'none'),
     );
@@ -141,26 +140,24 @@ export class ScoreSession {
   confirm(): void {
     const { selected } = this;
     if (selected) {
-      edit((project) => edits.confirmEvent(project, selected.id), `confirming ${nameOf(selected)}`);
+      edit((project) => edits.confirmEvent(project, selected.id), nameConfirmation(selected));
     }
     if (this.openNextToCheck()) return;
-    if (selected && needsCheck(selected)) notify('Every doubtful point is checked.');
+    if (selected && needsCheck(selected)) notify(i18n.t('Every doubtful point is checked.'));
     else this.step(1);
   }
 
   give(team: Team, event = this.selected): void {
     if (!event) return;
-    this.change(event.id, `changing ${nameOf(event)}`, (project) =>
-      edits.setWinner(project, event.id, team),
-    );
+    const name = i18n.t('Changing the point at {time}', { time: formatTime(event.timeMs) });
+    this.change(event.id, name, (project) => edits.setWinner(project, event.id, team));
   }
 
   flip(): void {
     const { selected } = this;
     if (!selected) return;
-    this.change(selected.id, `flipping ${nameOf(selected)}`, (project) =>
-      edits.flipPoint(project, selected.id),
-    );
+    const name = i18n.t('Flipping the point at {time}', { time: formatTime(selected.timeMs) });
+    this.change(selected.id, name, (project) => edits.flipPoint(project, selected.id));
   }
 
   remove(): void {
@@ -168,7 +165,7 @@ export class ScoreSession {
     if (!selected) return;
     const before = currentEvents()[currentEvents().indexOf(selected) - 1];
     const stays = selected.clipId ? selected : before;
-    this.change(stays?.id ?? null, `deleting ${nameOf(selected)}`, (project) =>
+    this.change(stays?.id ?? null, nameDeletion(selected), (project) =>
       edits.deleteEvent(project, selected.id),
     );
   }
@@ -178,7 +175,9 @@ export class ScoreSession {
     const open = currentEvents().filter(isOpen).length;
     this.add('point', (project) => edits.addPoint(project, this.player.timeMs, team));
     if (currentEvents().filter(isOpen).length > open) {
-      notify('No serve tells who won the rally before this point. Give that one to a team too.');
+      notify(
+        i18n.t('No serve tells who won the rally before this point. Give that one to a team too.'),
+      );
     }
   }
 
@@ -192,15 +191,15 @@ export class ScoreSession {
 
   /** Stores a set's result, and then shows what does not fit, or says that all does. */
   fit(setNumber: number, points: Pair | null): void {
-    const name = `${points ? 'typing' : 'forgetting'} the result of set ${setNumber}`;
+    const name = points
+      ? i18n.t('Typing the result of set {setNumber}', { setNumber })
+      : i18n.t('Forgetting the result of set {setNumber}', { setNumber });
     if (!edit((project) => edits.setResult(project, setNumber, points), name)) return;
     this.show(null);
     const set = scoreOf(currentProject()).sets.find(({ number }) => number === setNumber);
     if (!points || !set) return;
     if (set.problem) return this.store.setState({ selectedId: setKey(setNumber) });
-    const doubtful = set.events.filter(needsCheck).length;
-    const advice = doubtful ? `, with ${countOf(doubtful, 'point')} to check` : '';
-    notify(`Set ${setNumber} now ends ${formatPair(points)}${advice}.`);
+    notify(describeFit(setNumber, points, set.events.filter(needsCheck).length));
   }
 
   setEndsOnly(endsOnly: boolean): void {
@@ -221,7 +220,7 @@ export class ScoreSession {
 
   private add(kind: EventKind, change: Edit): void {
     this.show(null);
-    this.change(edits.nextEventId(currentProject()), `adding a ${KINDS[kind]}`, change);
+    this.change(edits.nextEventId(currentProject()), nameAddition(kind), change);
   }
 
   /** `name` is what Undo calls the change. */

@@ -1,11 +1,13 @@
 import { useMemo } from 'react';
+import { i18n } from '../../../core/i18n';
 import { changeScore } from '../../../core/score/edits';
 import { inSlices } from '../../../core/slices';
 import { findLikeliestRules } from '../../../core/score/structure';
+import { isSameRules } from '../../../core/score/rules';
 import { lettersOf, shortNames } from '../../../core/score/short-names';
 import {
+  INDOOR,
   namesOf,
-  NO_SCORE,
   type Pair,
   type Rules,
   type ScoreState,
@@ -13,17 +15,25 @@ import {
 } from '../../../core/score/state';
 import { notify } from '../../state/notices';
 import { currentProject, edit, editText, useOpenProject, useProject } from '../../state/project';
-import { describeRules } from './words';
+import type { CameraView } from './words';
 
 type Change = (score: ScoreState) => Partial<ScoreState>;
 
-export const changeSetUp = (change: Change, name = 'a change to the teams or the rules'): boolean =>
-  edit((project) => changeScore(project, change(project.score)), name);
+export const changeSetUp = (
+  change: Change,
+  name = i18n.t('Changing the teams or the rules'),
+): boolean => edit((project) => changeScore(project, change(project.score)), name);
 
 export const typeSetUp = (field: string, change: Change): void =>
   editText(field, (project) => changeScore(project, change(project.score)));
 
-const isUsual = (rules: Rules): boolean => describeRules(rules) === describeRules(NO_SCORE.rules);
+export const setTracking = (enabled: boolean): boolean =>
+  changeSetUp(
+    () => ({ enabled }),
+    enabled ? i18n.t('Turning the score on') : i18n.t('Turning the score off'),
+  );
+
+const isUsual = (rules: Rules): boolean => isSameRules(rules, INDOOR);
 
 /** Unless the user has chosen rules, the rallies tell how long the sets and the match are. */
 export async function beginScore(nearTeam: Team, rulesChosen: boolean): Promise<void> {
@@ -34,12 +44,14 @@ export async function beginScore(nearTeam: Team, rulesChosen: boolean): Promise<
   // The user may have opened another project, or chosen rules, in the meantime.
   const now = useOpenProject.getState().project;
   if (now?.id !== sided.id) return;
-  if (!fitted || now.score.rules !== shown)
-    return void changeSetUp(() => ({ nearTeam }), 'choosing the sides');
-  changeSetUp(() => ({ nearTeam, rules: fitted }), 'choosing the sides');
-  if (!isUsual(fitted)) {
+  const rules = fitted && now.score.rules === shown ? fitted : now.score.rules;
+  changeSetUp(() => ({ nearTeam, rules }), i18n.t('Choosing the sides'));
+  if (fitted && rules === fitted && !isUsual(fitted)) {
     notify(
-      `The rallies fit best of ${fitted.bestOf}, with sets to ${fitted.setPoints}. Teams and rules changes that.`,
+      i18n.t(
+        'The rallies fit best of {sets}, with sets to {points}. Teams and rules changes that.',
+        { sets: fitted.bestOf, points: fitted.setPoints },
+      ),
     );
   }
 }
@@ -58,13 +70,11 @@ export function useShortNames(mostLetters: number): Pair<string> {
   );
 }
 
-/** The two halves of the court as this recording shows them; null if no serve has been seen. */
-export function useHalves(): Pair<string> | null {
+/** Null if no serve has been seen. */
+export function useCameraView(): CameraView | null {
   const side = useProject(
     ({ clips }) => clips.find(({ kept, serve }) => kept && serve)?.serve?.side,
   );
   if (!side) return null;
-  return side === 'left' || side === 'right'
-    ? ['on the left', 'on the right']
-    : ['near the camera', 'at the far end'];
+  return side === 'left' || side === 'right' ? 'sideOn' : 'endOn';
 }

@@ -6,6 +6,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { version } from '../../../../package.json';
 import { formatBytes } from '../../../core/format';
+import { i18n } from '../../../core/i18n';
 import type { CutOptions } from '../../../core/settings';
 import { Button } from '../../components/Button';
 import { Card, Columns } from '../../components/Card';
@@ -44,27 +45,31 @@ export function SettingsScreen(): ReactElement {
   };
 
   return (
-    <Screen tab title="Settings" layout="wide">
+    <Screen tab title={i18n.t('Settings')} layout="wide">
       <Columns>
         <>
           <Card style={styles.list}>
             <Row
               last
               icon={CircleQuestionMark}
-              label="Help"
-              hint="How to film, what to do about missed rallies, and what the words mean."
+              label={i18n.t('Help')}
+              hint={i18n.t(
+                'How to film, what to do about missed rallies, and what the words mean.',
+              )}
               onPress={() => navigation.navigate('Help')}
             >
               <ChevronRight color={textMuted} aria-hidden />
             </Row>
           </Card>
           <LanguageCard style={styles.list} />
-          <Card title="Players and plays">
+          <Card title={i18n.t('Players and plays')}>
             <TagSettings />
           </Card>
-          <Card title="New projects">
+          <Card title={i18n.t('New projects')}>
             <Caption>
-              How much is kept around each rally. A project’s own values are in its Review.
+              {i18n.t(
+                'How much is kept around each rally. To change one project, choose Time around rallies in its Review.',
+              )}
             </Caption>
             <View>
               <CutSliders options={defaults} onChange={changeDefaults} />
@@ -72,23 +77,25 @@ export function SettingsScreen(): ReactElement {
           </Card>
         </>
         <>
-          <Card title="Flags">
+          <Card title={i18n.t({ id: 'Flags (marks on doubtful rallies)', message: 'Flags' })}>
             <Slider
-              label="Confidence threshold"
-              hint="A rally that VolleyReel is less sure of than this is flagged for you to check."
+              label={i18n.t('Confidence threshold')}
+              hint={i18n.t(
+                'A rally that VolleyReel is less sure of than this is flagged for you to check.',
+              )}
               value={Math.round(settings.confidenceThreshold * 100)}
               max={100}
               step={5}
-              format={(percent) => `${percent}%`}
+              format={(percent) => i18n.number(percent / 100, { style: 'percent' })}
               onChange={(percent) => changeSettings({ confidenceThreshold: percent / 100 })}
             />
           </Card>
           <Storage />
-          <Card title="Privacy">
+          <Card title={i18n.t('Privacy')}>
             <Text>
-              Your recordings never leave this device. VolleyReel has no account, no advertising, no
-              analytics and no tracking, and it works in airplane mode. It reads only the files you
-              choose, and never changes them.
+              {i18n.t(
+                'Your recordings never leave this device. VolleyReel has no account, no advertising, no analytics and no tracking, and it works in airplane mode. It reads only the files you choose, and never changes them.',
+              )}
             </Text>
           </Card>
           <About />
@@ -103,29 +110,35 @@ function About(): ReactElement {
   const { textMuted } = useColours();
   const { openStorePage } = device;
   return (
-    <Card title="About">
+    <Card title={i18n.t('About')}>
       <Text>
-        VolleyReel {version} is free software under the MIT licence. Finding rallies is only an aid:
-        it can miss or misjudge a play, so check the cut before you share it.
+        {i18n.t(
+          'VolleyReel {version} is free software under the MIT licence. Finding rallies is only an aid: it can miss or misjudge a play, so check the cut before you share it.',
+          { version },
+        )}
       </Text>
       <View>
         <Row
-          label="Check this device"
-          hint="Tries reading, analysing and exporting on a short clip."
+          label={i18n.t('Check this device')}
+          hint={i18n.t('Tries reading, analysing and exporting on a short clip.')}
           onPress={() => navigation.navigate('DeviceCheck')}
         >
           <ChevronRight color={textMuted} aria-hidden />
         </Row>
         {openStorePage ? (
-          <Row last label="Rate the app" onPress={() => void openStorePage().catch(notifyError)}>
+          <Row
+            last
+            label={i18n.t('Rate the app')}
+            onPress={() => void openStorePage().catch(notifyError)}
+          >
             <ExternalLink color={textMuted} aria-hidden />
           </Row>
         ) : (
           <Row
             last
-            label="Rate the app"
+            label={i18n.t('Rate the app')}
             colour="textMuted"
-            hint="This copy did not come from a store."
+            hint={i18n.t('This copy did not come from a store.')}
           />
         )}
       </View>
@@ -139,13 +152,18 @@ function Storage(): ReactElement {
   const measure = useCallback(() => void featureStore.size().then(setBytes, notifyError), []);
   useFocusEffect(measure);
   return (
-    <Card title="Storage">
+    <Card title={i18n.t('Storage')}>
       <Caption>
-        The analysis cache spares reading a recording twice. Clearing it leaves your projects and
-        clips as they are.
+        {i18n.t(
+          'The analysis cache spares reading a recording twice. Clearing it leaves your projects and clips as they are.',
+        )}
       </Caption>
       <Button
-        label={`Clear analysis cache${bytes === null ? '' : ` (${formatBytes(bytes)})`}`}
+        label={
+          bytes === null
+            ? i18n.t('Clear analysis cache')
+            : i18n.t('Clear analysis cache ({size})', { size: formatBytes(bytes) })
+        }
         busy={busy}
         disabled={!bytes}
         onPress={() => run(() => featureStore.clear().finally(measure))}

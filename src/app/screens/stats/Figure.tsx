@@ -1,6 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { i18n } from '../../../core/i18n';
 import { formatShare, formatWonOf } from '../../../core/messages/stats';
 import type { Share, Tally } from '../../../core/score/figures';
 import { ofTeam, type Team } from '../../../core/score/state';
@@ -27,8 +28,12 @@ export function Opener(props: OpenerProps): ReactElement {
   const { flagText } = useColours();
   const { open } = useStatsScope();
   const unfilmed = tally ? tally.count - tally.clipIds.length : 0;
-  const doubt = unchecked ? `${unchecked} unchecked` : null;
-  const gap = unfilmed ? `${unfilmed} not filmed` : null;
+  const doubt = unchecked
+    ? i18n.t('{count, plural, one {# unchecked} other {# unchecked}}', { count: unchecked })
+    : null;
+  const gap = unfilmed
+    ? i18n.t('{count, plural, one {# not filmed} other {# not filmed}}', { count: unfilmed })
+    : null;
   return (
     <Pressable
       role="button"

@@ -2,6 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { formatPair } from '../../../core/format';
+import { i18n } from '../../../core/i18n';
+import { nameSet } from '../../../core/messages/stats';
 import { leadOf } from '../../../core/score/figures';
 import type { SetScore } from '../../../core/score/score';
 import { ofTeam, type Team } from '../../../core/score/state';
@@ -24,7 +26,7 @@ export function LeadCharts({ sets }: { readonly sets: readonly SetScore[] }): Re
   const swing = Math.max(...sets.map((set) => swingOf(leadOf(set).margins)));
   const scale = Math.min(HEIGHTS.point, HEIGHTS.most / swing);
   return (
-    <Card title="Who led" style={styles.charts}>
+    <Card title={i18n.t('Who led')} style={styles.charts}>
       {sets.map((set) => (
         <LeadChart key={set.number} set={set} scale={scale} />
       ))}
@@ -56,7 +58,9 @@ function LeadChart({
   const led = (team: Team): string => {
     const most = team === 'A' ? Math.max(...margins) : -Math.min(...margins);
     const name = ofTeam(shortNames, team);
-    return most > 0 ? `${name} led by up to ${most}` : `${name} never led`;
+    return most > 0
+      ? i18n.t('{team} led by up to {points}', { team: name, points: most })
+      : i18n.t('{team} never led', { team: name });
   };
   const key = (team: Team): ReactElement => (
     <View style={styles.key}>
@@ -67,11 +71,11 @@ function LeadChart({
   return (
     <Opener
       tally={rallies}
-      words={`Set ${set.number}`}
+      words={nameSet(set.number)}
       reading={`${formatPair(set.points)}, ${led('A')}, ${led('B')}`}
     >
       <Text variant="label">
-        Set {set.number} · {formatPair(set.points)}
+        {nameSet(set.number)} · {formatPair(set.points)}
       </Text>
       {key('A')}
       <View

@@ -2,8 +2,9 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
+import { i18n } from '../../../core/i18n';
 import { describeProblem } from '../../../core/messages/set-problems';
-import { describeUnchecked } from '../../../core/messages/stats';
+import { describeUnchecked, nameSet } from '../../../core/messages/stats';
 import type { Project } from '../../../core/project';
 import { figuresOf, type Figures } from '../../../core/score/figures';
 import { hasScore, type SetScore } from '../../../core/score/score';
@@ -24,7 +25,6 @@ import { Result } from './Result';
 import { StatsScopeContext, type StatsScope } from './scope';
 import { Lengths, Runs, SetBySet, TeamsTable } from './Tables';
 
-const TITLE = 'Statistics';
 const LONGEST_NAME = 18;
 
 /** It outlives the screen, so that someone who has looked at a figure's rallies comes back to the same set. */
@@ -44,12 +44,16 @@ function useOpenScore(): () => void {
 }
 
 function NoScore(): ReactElement {
-  const footer = <Button kind="primary" label="Set up the score" onPress={useOpenScore()} />;
+  const footer = (
+    <Button kind="primary" label={i18n.t('Set up the score')} onPress={useOpenScore()} />
+  );
   return (
-    <ProjectScreen title={TITLE} footer={footer}>
+    <ProjectScreen title={i18n.t('Statistics')} footer={footer}>
       <Poster
-        title="Statistics need a score"
-        message="Say which team starts where, and the score is worked out from the serves. Then side-outs, runs and the lead through each set appear here."
+        title={i18n.t('Statistics need a score')}
+        message={i18n.t(
+          'Say which team starts where, and the score is worked out from the serves. Then side-outs, runs and the lead through each set appear here.',
+        )}
       />
     </ProjectScreen>
   );
@@ -73,7 +77,7 @@ function Statistics(): ReactElement {
   );
   return (
     <StatsScopeContext value={scope}>
-      <ProjectScreen title={TITLE} layout="wide">
+      <ProjectScreen title={i18n.t('Statistics')} layout="wide">
         <Page project={project} />
       </ProjectScreen>
     </StatsScopeContext>
@@ -94,8 +98,8 @@ function Page({ project }: { readonly project: Project }): ReactElement {
     };
   }, [project, all, chosen]);
   const options = [
-    { value: null, label: 'Match' },
-    ...all.map(({ number }) => ({ value: number, label: `Set ${number}` })),
+    { value: null, label: i18n.t({ id: 'Match (the whole game)', message: 'Match' }) },
+    ...all.map(({ number }) => ({ value: number, label: nameSet(number) })),
   ];
   return (
     <Columns>
@@ -104,7 +108,7 @@ function Page({ project }: { readonly project: Project }): ReactElement {
         {all.length > 1 && (
           <Choice
             compact
-            label="Figures of"
+            label={i18n.t('Match or set')}
             options={options}
             value={part.setNumber}
             onChange={(setNumber) => useChosenSet.setState({ projectId: project.id, setNumber })}
@@ -131,14 +135,14 @@ function Doubts(props: {
   const openScore = useOpenScore();
   const problems = props.sets.map((set) => {
     const problem = describeProblem(set);
-    return problem && `Set ${set.number}: ${problem}`;
+    return problem && i18n.t('Set {setNumber}: {problem}', { setNumber: set.number, problem });
   });
   const message = [describeUnchecked(props.figures), ...problems].filter(Boolean).join('\n');
   if (!message) return null;
   return (
     <Notice tone="warning" message={message}>
       <View style={styles.remedy}>
-        <Button icon={ListChecks} label="Check the score" onPress={openScore} />
+        <Button icon={ListChecks} label={i18n.t('Check the score')} onPress={openScore} />
       </View>
     </Notice>
   );

@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { countOf } from '../../../core/format';
-import { formatLength, nameBand, placeRun } from '../../../core/messages/stats';
+import { i18n } from '../../../core/i18n';
+import { formatLength, nameBand, nameSet, placeRun } from '../../../core/messages/stats';
 import { SHORTEST_RUN, type Figures, type TeamFigures } from '../../../core/score/figures';
 import { ofTeam, TEAMS, type Team } from '../../../core/score/state';
 import { Card } from '../../components/Card';
@@ -29,14 +29,12 @@ const Heads = ({ hint }: { readonly hint?: string }): ReactElement => (
 
 const SHARES = {
   sideOut: {
-    label: 'Side-out',
-    hint: 'Won on receive',
-    words: (name: string) => `${name} won on receive`,
+    label: () => i18n.t('Side-out'),
+    words: (team: string) => i18n.t('{team} won on receive', { team }),
   },
   breakPoint: {
-    label: 'Break points',
-    hint: 'Won on serve',
-    words: (name: string) => `${name} won on serve`,
+    label: () => i18n.t('Break points'),
+    words: (team: string) => i18n.t('{team} won on serve', { team }),
   },
 } as const;
 
@@ -67,44 +65,48 @@ export function TeamsTable(part: Part): ReactElement {
       />
     ));
   return (
-    <Card title="Serve and receive" style={styles.table}>
-      <Heads hint="Tap a figure to see its rallies." />
-      <Line label={SHARES.sideOut.label} hint={SHARES.sideOut.hint}>
+    <Card title={i18n.t('Serve and receive')} style={styles.table}>
+      <Heads hint={i18n.t('Tap a figure to see its rallies.')} />
+      <Line label={SHARES.sideOut.label()} hint={i18n.t('Won on receive')}>
         <Shares kind="sideOut" {...part} />
       </Line>
-      <Line label={SHARES.breakPoint.label} hint={SHARES.breakPoint.hint}>
+      <Line label={SHARES.breakPoint.label()} hint={i18n.t('Won on serve')}>
         <Shares kind="breakPoint" {...part} />
       </Line>
-      <Line label="Lost on receive">
+      <Line label={i18n.t('Lost on receive')}>
         {counts(
           ({ sideOut }) => sideOut.lost,
-          (name) => `${name} lost on receive`,
+          (team) => i18n.t('{team} lost on receive', { team }),
         )}
       </Line>
-      <Line label="Rallies won">
+      <Line label={i18n.t('Rallies won')}>
         {counts(
           ({ won }) => won,
-          (name) => `${name} won`,
+          (team) => i18n.t('{team} won', { team }),
         )}
       </Line>
-      <Line label="Longest run" hint="Points in a row">
+      <Line label={i18n.t('Longest run')} hint={i18n.t('Points in a row')}>
         {counts(
           ({ longestRun }) => longestRun,
-          (name) => `The longest run of ${name}`,
+          (team) => i18n.t('The longest run of {team}', { team }),
         )}
       </Line>
     </Card>
   );
 }
 
-export function SetBySet({ sets }: { readonly sets: readonly Part[] }): ReactElement {
+export function SetBySet({
+  sets,
+}: {
+  readonly sets: readonly (Part & { readonly setNumber: number })[];
+}): ReactElement {
   return (
-    <Card title="Set by set" style={styles.table}>
+    <Card title={i18n.t('Set by set')} style={styles.table}>
       {(['sideOut', 'breakPoint'] as const).map((kind) => (
         <View key={kind} style={[styles.table, styles.group]}>
-          <Heads hint={SHARES[kind].label} />
+          <Heads hint={SHARES[kind].label()} />
           {sets.map((part) => (
-            <Line key={part.setNumber} label={`Set ${part.setNumber}`}>
+            <Line key={part.setNumber} label={nameSet(part.setNumber)}>
               <Shares kind={kind} {...part} />
             </Line>
           ))}
@@ -117,10 +119,17 @@ export function SetBySet({ sets }: { readonly sets: readonly Part[] }): ReactEle
 export function Runs({ figures: { runs } }: Part): ReactElement {
   const { names } = useStatsScope();
   return (
-    <Card title={`Runs of ${SHORTEST_RUN} or more`} style={styles.table}>
-      {!runs.length && <Caption>Neither team won {SHORTEST_RUN} points in a row.</Caption>}
+    <Card title={i18n.t('Runs of {points} or more', { points: SHORTEST_RUN })} style={styles.table}>
+      {!runs.length && (
+        <Caption>
+          {i18n.t('Neither team won {points} points in a row.', { points: SHORTEST_RUN })}
+        </Caption>
+      )}
       {runs.map((run) => {
-        const words = `${ofTeam(names, run.team)} won ${run.count} in a row`;
+        const words = i18n.t('{team} won {points} in a row', {
+          team: ofTeam(names, run.team),
+          points: run.count,
+        });
         return (
           <Opener
             key={placeRun(run)}
@@ -146,33 +155,38 @@ export function Lengths({ figures: { lengths }, setNumber }: Part): ReactNode {
   if (!lengths) return null;
   const { all, longest, meanMs, longestMs, bands } = lengths;
   return (
-    <Card title="Rally lengths" style={styles.table}>
-      <Line hint="From the toss until the ball is dead">
+    <Card title={i18n.t('Rally lengths')} style={styles.table}>
+      <Line hint={i18n.t('From the toss until the ball is dead')}>
         <Figure
           tally={all}
-          words={inSet('Every rally', setNumber)}
+          words={inSet(i18n.t('Every rally'), setNumber)}
           value={formatLength(meanMs)}
-          detail="on average"
+          detail={i18n.t('on average')}
         />
         <Figure
           tally={longest}
-          words={inSet('The longest rally', setNumber)}
+          words={inSet(i18n.t('The longest rally'), setNumber)}
           value={formatLength(longestMs)}
-          detail="the longest"
+          detail={i18n.t('the longest')}
         />
       </Line>
       <View style={[styles.table, styles.group]}>
-        <Heads hint="Won by" />
+        <Heads hint={i18n.t({ id: 'Won by (heads the teams’ columns)', message: 'Won by' })} />
         {bands.map((band) => (
           <Line
             key={band.fromS}
             label={nameBand(band)}
-            hint={countOf(band.all.count, 'rally', 'rallies')}
+            hint={i18n.t('{count, plural, one {# rally} other {# rallies}}', {
+              count: band.all.count,
+            })}
           >
             {eachTeam((team) => (
               <Figure
                 tally={ofTeam(band.won, team)}
-                words={inSet(`${ofTeam(names, team)} won · ${nameBand(band)}`, setNumber)}
+                words={inSet(
+                  `${i18n.t('{team} won', { team: ofTeam(names, team) })} · ${nameBand(band)}`,
+                  setNumber,
+                )}
               />
             ))}
           </Line>

@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import { nameSet } from '../../../core/messages/stats';
 import type { Tally } from '../../../core/score/figures';
 import type { Pair } from '../../../core/score/state';
 
@@ -22,4 +23,4 @@ export function useStatsScope(): StatsScope {
 
 /** A figure's words, with the set that it is of. Null is the whole match. */
 export const inSet = (words: string, setNumber: number | null): string =>
-  setNumber === null ? words : `${words} · Set ${setNumber}`;
+  setNumber === null ? words : `${words} · ${nameSet(setNumber)}`;

@@ -1,0 +1,82 @@
+import { i18n } from '../../core/i18n';
+import type { ActionName, KeyGroup } from './actions';
+
+export const actionLabels = (): Record<ActionName, string> => ({
+  toggle: i18n.t('Play or pause'),
+  rewind: i18n.t('Rewind; again for faster'),
+  pause: i18n.t('Pause'),
+  forward: i18n.t('Play; again for faster'),
+  replay: i18n.t('Play the clip from its start'),
+  slower: i18n.t('Slower'),
+  faster: i18n.t('Faster'),
+  endsOnly: i18n.t('Play only the ends of rallies'),
+  watch: i18n.t('Watch in full screen'),
+  fullScreen: i18n.t('Full screen, or back to the window'),
+  filter: i18n.t('Choose which rallies to watch'),
+  leave: i18n.t({ id: 'Leave (this screen)', message: 'Leave' }),
+  frameBack: i18n.t('One frame back'),
+  frameOn: i18n.t('One frame on'),
+  skipBack: i18n.t('One second back'),
+  skipOn: i18n.t('One second on'),
+  leapBack: i18n.t('Ten seconds back'),
+  leapOn: i18n.t('Ten seconds on'),
+  previous: i18n.t('Previous clip'),
+  next: i18n.t('Next clip'),
+  previousEvent: i18n.t('Previous point'),
+  nextEvent: i18n.t('Next point'),
+  previousRally: i18n.t('Previous rally'),
+  nextRally: i18n.t('Next rally'),
+  zoomIn: i18n.t('Zoom in'),
+  zoomOut: i18n.t('Zoom out'),
+  zoomOff: i18n.t('Show the whole picture'),
+  look: i18n.t('Look around when zoomed in'),
+  moveRing: i18n.t('Move the ring'),
+  confirm: i18n.t('Looks right, or accept; then next'),
+  markIn: i18n.t('Start at the playhead'),
+  markOut: i18n.t('End at the playhead'),
+  split: i18n.t('Split at the playhead'),
+  add: i18n.t('Add a rally'),
+  remove: i18n.t('Remove, restore or dismiss'),
+  leaveOut: i18n.t('Show in the reel, or not'),
+  star: i18n.t({ id: 'Star (give a rally a star)', message: 'Star' }),
+  tag: i18n.t('Tags and note'),
+  note: i18n.t('Write a note'),
+  tagByNumber: i18n.t('The tag with that number'),
+  addPlayer: i18n.t('Add a player'),
+  spotlight: i18n.t('Ring a player with a spotlight'),
+  keepRing: i18n.t('Keep the spotlight'),
+  share: i18n.t('Share this rally'),
+  flip: i18n.t('Flip the point'),
+  pointToA: i18n.t('Point to team A'),
+  pointToB: i18n.t('Point to team B'),
+  deleteEvent: i18n.t('No point, or delete'),
+  addEvent: i18n.t('Add at the playhead'),
+  sideSwitch: i18n.t('Insert a side switch'),
+  newSet: i18n.t('Start a new set'),
+  result: i18n.t("Type the set's result"),
+  undo: i18n.t('Undo'),
+  redo: i18n.t('Redo'),
+  help: i18n.t('Show these keys'),
+});
+
+export const groupLabels = (): Record<KeyGroup, string> => ({
+  play: i18n.t({ id: 'Play (start the video)', message: 'Play' }),
+  move: i18n.t({ id: 'Move (through a video)', message: 'Move' }),
+  edit: i18n.t({ id: 'Edit (change a clip)', message: 'Edit' }),
+  help: i18n.t('Help'),
+});
+
+/** A chord such as `Ctrl+Shift+Z`, with the names that the language's keyboards have. */
+export function labelChord(chord: string): string {
+  const names: Partial<Record<string, string>> = {
+    Space: i18n.t({ id: 'Space (a key)', message: 'Space' }),
+    Enter: i18n.t({ id: 'Enter (a key)', message: 'Enter' }),
+    Escape: i18n.t({ id: 'Escape (a key)', message: 'Escape' }),
+    Delete: i18n.t({ id: 'Delete (a key)', message: 'Delete' }),
+    Backspace: i18n.t({ id: 'Backspace (a key)', message: 'Backspace' }),
+    Shift: i18n.t({ id: 'Shift (a key)', message: 'Shift' }),
+    PageUp: i18n.t({ id: 'PageUp (a key)', message: 'PageUp' }),
+    PageDown: i18n.t({ id: 'PageDown (a key)', message: 'PageDown' }),
+  };
+  return chord.replace(/[a-z]+/gi, (name) => names[name] ?? name);
+}
