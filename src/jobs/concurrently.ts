@@ -1,40 +1,53 @@
 import { throwIfCancelled } from '../core/errors';
 
+export type Task = (signal: AbortSignal) => Promise<void>;
+
+/** How soon a change of the limit takes effect. */
+const ASK_EVERY_MS = 200;
+
 /**
- * Works through `items` in order, at most `concurrency()` at a time, which is asked whenever one
- * ends. The first failure cancels the rest, and is thrown once they have all stopped, so that
- * nothing is still running when the caller cleans up.
+ * Keeps the first `limit()` unfinished tasks running. When the limit falls, the later ones are
+ * stopped, and begin again in their turn. The first failure stops the rest, and is thrown once they
+ * have all ended, so that nothing is still running when the caller cleans up.
  */
-export async function concurrently<T>(
-  items: Iterable<T>,
-  concurrency: () => number,
+export async function concurrently(
+  tasks: readonly Task[],
+  limit: () => number,
   signal: AbortSignal | undefined,
-  work: (item: T, signal: AbortSignal) => Promise<void>,
 ): Promise<void> {
   throwIfCancelled(signal);
-  const all = new AbortController();
-  const stop = (): void => all.abort();
-  signal?.addEventListener('abort', stop);
-  const running = new Set<Promise<unknown>>();
+  let unfinished = tasks;
+  const running = new Map<Task, AbortController>();
   const failures: unknown[] = [];
-  const fail = (error: unknown): void => {
-    failures.push(error);
-    stop();
-  };
+  let wake = (): void => undefined;
+  const lookAgain = (): void => wake();
 
-  try {
-    for (const item of items) {
-      while (running.size >= Math.max(1, concurrency())) await Promise.race(running);
-      throwIfCancelled(all.signal);
-      const task: Promise<unknown> = work(item, all.signal)
-        .catch(fail)
-        .then(() => running.delete(task));
-      running.add(task);
+  async function run(task: Task): Promise<void> {
+    const stop = new AbortController();
+    running.set(task, stop);
+    try {
+      await task(stop.signal);
+      unfinished = unfinished.filter((other) => other !== task);
+    } catch (error) {
+      if (!stop.signal.aborted) failures.push(error);
     }
-  } catch (error) {
-    fail(error);
+    running.delete(task);
+    wake();
   }
-  await Promise.all(running);
-  signal?.removeEventListener('abort', stop);
+
+  const timer = setInterval(lookAgain, ASK_EVERY_MS);
+  signal?.addEventListener('abort', lookAgain);
+  for (;;) {
+    const changed = new Promise<void>((resolve) => (wake = resolve));
+    const most = failures.length || signal?.aborted ? 0 : Math.max(1, limit());
+    const wanted = unfinished.slice(0, most);
+    if (!wanted.length && !running.size) break;
+    for (const [task, stop] of running) if (!wanted.includes(task)) stop.abort();
+    for (const task of wanted) if (!running.has(task) && running.size < most) void run(task);
+    await changed;
+  }
+  clearInterval(timer);
+  signal?.removeEventListener('abort', lookAgain);
   if (failures.length) throw failures[0];
+  if (unfinished.length) throwIfCancelled(signal);
 }

@@ -2,7 +2,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { sourceFile } from '../../test/support/projects';
 import { GRAPHS } from '../core/detection/features/graphs';
 import { STEP_MS } from '../core/detection/types';
-import { ReelError } from '../core/errors';
+import { ReelError, throwIfCancelled } from '../core/errors';
 import type { Span } from '../core/span';
 import type { MediaEngine, StepRange } from '../media/engine';
 import type { BlobStore } from '../store/feature-cache';
@@ -62,6 +62,36 @@ describe('gathering features', () => {
     await gatherFeatures([file], whole, { engine: free.engine, cache: null });
     await gatherFeatures([file], whole, { ...held, cache: null, concurrency: () => 2 });
     expect([free.load.most, held.load.most]).toEqual([4, 2]);
+  });
+
+  it('stops the batches under way when asked for fewer workers, and loses nothing', async () => {
+    let workers = 4;
+    const [stopped, shares]: [number[], number[]] = [[], []];
+    const extractFrames: MediaEngine['extractFrames'] = async (_, steps, control = {}) => {
+      const { signal, onProgress } = control;
+      onProgress?.(0);
+      // The first four batches get halfway, and then take until three of them have been stopped.
+      if (workers === 4) {
+        onProgress?.(0.5);
+        await vi.waitUntil(() => signal?.aborted || stopped.length === 3, { timeout: 30_000 });
+      }
+      if (signal?.aborted) stopped.push(steps.firstStep);
+      throwIfCancelled(signal);
+      return { picture: rowsOf(steps), sound: null, damaged: [] };
+    };
+    const engine = { concurrency: 4, extractFrames } as MediaEngine;
+    const gathering = gatherFeatures(
+      [file],
+      whole,
+      { engine, cache: null, concurrency: () => workers },
+      { onProgress: (share) => shares.push(share) },
+    );
+    workers = 1;
+    const { features } = await gathering;
+    expect(stopped).toEqual([100, 200, 300]);
+    expect(holdsRows(features.picture, whole[0]!)).toBe(true);
+    expect(shares).toEqual([...shares].sort((a, b) => a - b));
+    expect(shares.at(-1)).toBe(1);
   });
 
   it('stops every batch on a failure, and resumes from the whole chunks before it', async () => {

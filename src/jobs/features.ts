@@ -12,13 +12,13 @@ import {
   type FeatureChunk,
 } from '../store/feature-cache';
 import { batchesOf, joinBatches } from './batches';
-import { concurrently } from './concurrently';
+import { concurrently, type Task } from './concurrently';
 
 export interface FeatureTools {
   readonly engine: MediaEngine;
   /** Null neither reads nor writes cached features. */
   readonly cache: BlobStore | null;
-  /** The most workers to use just now, as when video is playing. It is asked before each batch. */
+  /** The most workers to use just now, as when video is playing. It may change at any time. */
   readonly concurrency?: () => number;
 }
 
@@ -147,28 +147,32 @@ export async function gatherFeatures(
     tellRead();
   }
 
-  const tasks = batchesOf(missing, engine.concurrency).flatMap((batches, n) => {
-    const chunk = missing[n]!;
+  const batchesByChunk = batchesOf(missing, engine.concurrency);
+  const tasks = missing.flatMap((chunk, n) => {
+    const batches = batchesByChunk[n] ?? [];
     const finished = new Map<StepRange, FeatureBatch>();
-    return batches.map((steps) => async (batchSignal: AbortSignal) => {
+    return batches.map((steps): Task => {
+      // A batch that is stopped and begun again does not take the progress back.
       let reported = 0;
       const report = (share: number): void => {
-        const count = Math.round(share * steps.stepCount);
+        const count = Math.max(reported, Math.round(share * steps.stepCount));
         doneSteps += count - reported;
         reported = count;
         onProgress?.(doneSteps / allSteps);
       };
-      const control = { signal: batchSignal, onProgress: report };
-      const rows = await engine.extractFrames(chunk.file.uri, steps, control);
-      if (finished.set(steps, rows).size === batches.length) {
-        await keep(chunk, joinBatches(chunk, finished));
-        finished.clear();
-      }
-      report(1);
+      return async (batchSignal) => {
+        const control = { signal: batchSignal, onProgress: report };
+        const rows = await engine.extractFrames(chunk.file.uri, steps, control);
+        if (finished.set(steps, rows).size === batches.length) {
+          await keep(chunk, joinBatches(chunk, finished));
+          finished.clear();
+        }
+        report(1);
+      };
     });
   });
   const workers = (): number => Math.min(engine.concurrency, concurrency?.() ?? Infinity);
-  await concurrently(tasks, workers, signal, (task, batchSignal) => task(batchSignal));
+  await concurrently(tasks, workers, signal);
 
   return {
     features: assembly.features,
