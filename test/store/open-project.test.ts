@@ -111,7 +111,7 @@ it('tells of a failed save until a retry has stored everything', async () => {
   const freeSpace = fillDisk(sql);
   for (let second = 100; second < 300; second++) edit((project) => addClip(project, second * 1000));
   expect((await stored()).clips.length).toBeLessThan(202);
-  expect(useSaving.getState().problem).toMatch('full');
+  expect(useSaving.getState().problem).toEqual({ id: 'databaseFull' });
 
   freeSpace();
   await retrySaving();

@@ -84,7 +84,7 @@ describe('with storage full', () => {
     edit((project) => clips.removeClip(project, 'c1'));
     await settled();
     expect((await card()).clipCount).toBe(202);
-    expect(useSaving.getState().problem).toMatch(/^VolleyReel cannot write to its storage/);
+    expect(useSaving.getState().problem).toEqual({ id: 'databaseFull' });
 
     freeSpace();
     await retrySaving();

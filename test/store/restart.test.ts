@@ -1,7 +1,7 @@
 import { attach, platform, settled } from './platform';
 
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-import { lockedJobs, resumeJobs } from '../../src/app/state/job-access';
+import { lockedJobs, resumeJobs, retryAnalysis } from '../../src/app/state/job-access';
 import { jobOf, jobQueue, useJobs } from '../../src/app/state/jobs';
 import { explain } from '../../src/app/state/notices';
 import { analyseMatches, duplicateProject, renameProject } from '../../src/app/state/projects';
@@ -81,6 +81,35 @@ it('waits for leave to read locked files, and runs the jobs that need none', asy
   await resumeJobs(lockedJobs());
   expect(platform.unlock).toHaveBeenCalledTimes(1);
   expect(listed()).toBe('A waiting, B waiting, C waiting, D waiting');
+});
+
+it('asks for leave to read the file of a failed analysis that is tried again', async () => {
+  reads.shift()!(new ReelError('badFile', { id: 'phoneEmptyFile' }));
+  platform.access.mockResolvedValue('locked');
+  platform.unlock.mockReset();
+  await restart();
+  await retryAnalysis(jobs()[0]!);
+  await idle();
+  expect(platform.unlock.mock.calls).toEqual([['A']]);
+  expect(listed()).toBe('B locked, C locked, D locked, A locked');
+});
+
+it('has counted a start against a job before that job reads its file', async () => {
+  await crash();
+  await attach(sql);
+  // As on a phone, the database answers later than the engine.
+  const run = sql.run;
+  sql.run = async (text, values) => (await new Promise(setImmediate), run(text, values));
+  const storedAtFirstRead = new Promise((resolve) =>
+    platform.extractFrames.mockImplementationOnce(() => {
+      resolve(
+        JSON.parse(String(sql.database.get('SELECT json FROM jobs WHERE position = 0')?.json)),
+      );
+      return new Promise((_, fail) => reads.push(fail));
+    }),
+  );
+  stopStoring = await restoreJobs();
+  expect(await storedAtFirstRead).toMatchObject({ phase: 'running', cutShort: 1 });
 });
 
 it('pauses a job during which the app has ended three times, and goes on with the next', async () => {

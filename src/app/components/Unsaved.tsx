@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { i18n } from '../../core/i18n';
+import { wordIfAny } from '../../core/messages';
+import { useLanguage } from '../language';
 import { retrySaving, useSaving } from '../state/saving';
 import { LINE, makeStyles, SPACE } from '../theme';
 import { Button } from './Button';
@@ -11,7 +13,9 @@ import { Caption, Text } from './Text';
 export function Unsaved(): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const problem = useSaving((state) => state.problem);
+  const problem = wordIfAny(useSaving((state) => state.problem));
+  // It stays on show while the language is changed.
+  useLanguage();
   if (problem === null) return null;
   return (
     <View role="alert" aria-live="assertive" style={[styles.banner, { marginTop: top }]}>

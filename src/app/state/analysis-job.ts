@@ -12,7 +12,7 @@ import { find } from '../platform/finder';
 import { takeAnalysis, takeEarlyFindings } from './arrivals';
 import { enqueue, jobOf, jobQueue, type WorkOf } from './jobs';
 import { notifyError } from './notices';
-import { isVideoPlaying } from './playback';
+import { workersBesidePlayback } from './playback';
 import { currentProject, isDraft, isOpen, record, recordFor } from './project';
 import { readProject } from './stored-projects';
 
@@ -25,9 +25,7 @@ const scopeSchema = projectSchema.pick({
 });
 type Scope = z.infer<typeof scopeSchema>;
 
-/** Decoding takes every core that it is given, which would make the picture stutter. */
-const concurrency = (): number =>
-  isVideoPlaying() ? Math.max(1, Math.floor(engine.concurrency / 2)) : engine.concurrency;
+const concurrency = (): number => workersBesidePlayback(engine.concurrency);
 
 /** `askedOf` is the project as it was when the user asked, unless the app has been closed since. */
 function analysisWork(id: string, scope: Scope, askedOf?: Project): WorkOf<'analysis'> {

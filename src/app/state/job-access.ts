@@ -2,7 +2,8 @@ import type { SourceFile } from '../../core/source';
 import { isUnfinished, type Job, type JobOrder } from '../../jobs/job';
 import type { PickedRecording } from '../platform/contract';
 import { recordings } from '../platform/recordings';
-import { jobQueue, useJobs } from './jobs';
+import { startAnalysisOf } from './analysis-job';
+import { jobOf, jobQueue, useJobs } from './jobs';
 import { accessToAll, relink, unlockAll } from './sources';
 import { listProjects } from './stored-projects';
 
@@ -54,6 +55,15 @@ export async function resumeJobs(jobs: readonly Job[]): Promise<void> {
     if (await output?.isLocked()) await output?.unlock();
   }
   await releaseJobs(held);
+}
+
+/** Queues a failed analysis again. It may ask the user for its files, so call it in answer to a tap. */
+export async function retryAnalysis(failed: JobOrder): Promise<void> {
+  await unlockAll(await filesOf([failed]));
+  const isStillLocked = await isLocked(failed);
+  await startAnalysisOf(failed.owner.id);
+  const job = jobOf(failed.owner.id, 'analysis');
+  if (job && isStillLocked) jobQueue.setPhase([job.id], 'locked');
 }
 
 /** Gives the recordings, picked again all at once, to whichever locked jobs need them. */

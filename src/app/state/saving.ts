@@ -1,6 +1,7 @@
 import { create } from 'zustand';
+import type { Message } from '../../core/messages';
 import type { Library } from '../../store/library';
-import { explain } from './notices';
+import { reasonFor } from './notices';
 
 let opened: Library | undefined;
 
@@ -20,7 +21,7 @@ interface Saving {
   /** How many writes are under way. */
   readonly pending: number;
   /** Why the latest changes are not stored; null when they are. */
-  readonly problem: string | null;
+  readonly problem: Message | null;
 }
 
 export const useSaving = create<Saving>(() => ({ pending: 0, problem: null }));
@@ -47,7 +48,7 @@ export async function save(key: string, write: Write): Promise<void> {
     settle(key);
   } catch (error) {
     failed.add(key);
-    useSaving.setState({ problem: explain(error) });
+    useSaving.setState({ problem: reasonFor(error) });
   } finally {
     useSaving.setState(({ pending }) => ({ pending: pending - 1 }));
   }

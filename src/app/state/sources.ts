@@ -8,8 +8,7 @@ import { engine } from '../platform/engine';
 import { recordings } from '../platform/recordings';
 import { notify } from './notices';
 import { currentProject, recordFor } from './project';
-import { library } from './saving';
-import { readProject } from './stored-projects';
+import { listProjects, readProject } from './stored-projects';
 
 /** The files of a project that came from a project file have no address until they are relinked. */
 const accessTo = async ({ uri }: SourceFile): Promise<Access> =>
@@ -43,7 +42,7 @@ export const describeCopy = (bytes: number): string =>
 
 /** Lets go of those of `files` that no stored project uses. */
 export async function releaseUnused(files: readonly { uri: string }[]): Promise<void> {
-  const projects = await library().listProjects();
+  const projects = await listProjects();
   const used = new Set(projects.flatMap(({ sources }) => sources.map((file) => file.uri)));
   for (const { uri } of files) {
     if (uri && !used.has(uri)) await recordings.release(uri);
@@ -53,7 +52,7 @@ export async function releaseUnused(files: readonly { uri: string }[]): Promise<
 async function relinkOne(picked: PickedRecording, projectIds: readonly string[]): Promise<void> {
   const { uri, name, copied } = picked;
   const found = await engine.probe(uri);
-  const owners = (await library().listProjects()).filter(({ sources }) =>
+  const owners = (await listProjects()).filter(({ sources }) =>
     sources.some((file) => isSameRecording(file, found)),
   );
   if (!owners.some(({ id }) => projectIds.includes(id))) {
@@ -78,7 +77,7 @@ export async function relink(
   picked: readonly PickedRecording[],
   projectIds: readonly string[] = [currentProject().id],
 ): Promise<void> {
-  const before = (await library().listProjects()).flatMap(({ sources }) => sources);
+  const before = (await listProjects()).flatMap(({ sources }) => sources);
   const refusals: unknown[] = [];
   for (const file of picked) {
     await relinkOne(file, projectIds).catch((error: unknown) => refusals.push(error));

@@ -77,7 +77,7 @@ async function stateOf(stored: StoredJob, work: Work<unknown>): Promise<JobState
   return { ...unbegun, phase: (await isLocked(order, work)) ? 'locked' : 'waiting' };
 }
 
-/** Puts back the queue that the app was closed with, and stores it from here on. */
+/** Puts back the queue that the app was closed with, and stores it until the result is called. */
 export async function restoreJobs(): Promise<() => void> {
   const projects = new Map((await listProjects()).map((it) => [it.id, it]));
   // A project's own mark is the later word, since it is journalled: the job may have been cancelled.
@@ -85,8 +85,9 @@ export async function restoreJobs(): Promise<() => void> {
     order.projectIds.every((id) => projects.has(id)) &&
     (order.kind !== 'analysis' || projects.get(order.owner.id)?.analysing === !failure);
 
-  // No job may begin before those that were ahead of it are back.
-  await jobQueue.runAhead(async () => {
+  // No job may begin before those that were ahead of it are back, nor before the queue is being
+  // stored: a job's first read then waits for the write that counts this start against it.
+  return jobQueue.runAhead(async () => {
     for (const { json } of await library().loadJobs()) {
       try {
         const stored = storedJobSchema.parse(JSON.parse(json));
@@ -101,8 +102,8 @@ export async function restoreJobs(): Promise<() => void> {
     for (const { id, analysing } of projects.values()) {
       if (analysing && !jobOf(id, 'analysis')) await requeue(id).catch(console.warn);
     }
+    return keepStored();
   });
-  return keepStored();
 }
 
 /** For an analysis whose order never reached the database, or that an earlier version began. */

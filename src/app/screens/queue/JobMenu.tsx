@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { i18n } from '../../../core/i18n';
 import { isUnfinished, type Job } from '../../../jobs/job';
 import { Menu, type MenuItem } from '../../components/Menu';
-import { startAnalysisOf } from '../../state/analysis-job';
+import { retryAnalysis } from '../../state/job-access';
 import { jobQueue } from '../../state/jobs';
 import { notifyError } from '../../state/notices';
 
@@ -19,10 +19,10 @@ interface Props {
 }
 
 function itemsFor({ job, left }: Props): MenuItem[] {
-  const { id, kind, phase, owner } = job;
+  const { id, kind, phase } = job;
   const remove = (): void => jobQueue.remove(id);
   if (!isUnfinished(job)) {
-    const tryAgain = (): void => void startAnalysisOf(owner.id).catch(notifyError);
+    const tryAgain = (): void => void retryAnalysis(job).catch(notifyError);
     const mayRetry = phase === 'failed' && kind === 'analysis';
     return [
       ...(mayRetry ? [{ label: i18n.t('Try again'), icon: RotateCw, onPress: tryAgain }] : []),
