@@ -49,6 +49,8 @@ export default defineConfig(
       'import/no-unresolved': 'off',
     },
   },
+  // It imports the build, which may not have been made yet.
+  { files: ['bin/**'], rules: { 'import/no-unresolved': 'off' } },
   {
     // React's rules are half of ESLint's time, and only the app has components and hooks.
     ignores: ['src/app/**', '**/*.tsx'],
@@ -86,8 +88,14 @@ export default defineConfig(
   {
     // All that a user of the app can read.
     files: ['src/app/**', 'src/core/messages/**', 'src/core/reel/**'],
-    // These hold the names of routes, and nothing that is shown.
-    ignores: [...TESTS, 'src/app/{Navigator.tsx,routes.ts}'],
+    ignores: [
+      ...TESTS,
+      // These hold names of routes and keys, or SVG paths, and nothing that is shown.
+      'src/app/{Navigator.tsx,routes.ts,enter-project.ts}',
+      'src/app/{keys/key-presses.web.ts,platform/linking.web.ts,timeline/paths.ts}',
+      // The details of a device check are for developers, and stay English.
+      'src/app/{screens/device-check/*.ts,platform/check-files*.ts}',
+    ],
     plugins: { lingui },
     rules: {
       'lingui/no-unlocalized-strings': [
@@ -95,15 +103,16 @@ export default defineConfig(
         {
           // Ids, constants and CamelCase names, and the app's own.
           ignore: [
-            '^[a-z#.][\\w#.:/-]*$',
+            '^[a-z#./][\\w#.:/*?=-]*$',
             '^[A-Z0-9_-]+$',
-            '^[A-Z][a-z]+[A-Z]\\w*$',
+            '^[A-Z]+[a-z]+[A-Z]\\w*$',
             // Data: SVG paths, colours, selectors, addresses, and sizes such as 720p.
             '^(M[\\d\\s]|rgba|\\[|data:|\\d+[a-z]$)',
           ],
           ignoreNames: ['testID', 'd', 'viewBox', 'transformOrigin', 'boxShadow', 'transform'],
           ignoreFunctions: [
-            'i18n.t',
+            'i18n.*',
+            'document.fonts.load',
             '*.navigate',
             '*.popTo',
             'startAt',

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { hasCode } from '../core/errors';
+import { i18n } from '../core/i18n';
 import { word, type Message } from '../core/messages';
 import { Button } from './components/Button';
 import { Dialog } from './components/Dialog';
@@ -37,19 +38,20 @@ export function CannotStart(props: { error: unknown; onRetry: () => void }): Rea
     run(() => eraseDatabase().then(onRetry));
   };
   return (
-    <Halt title="VolleyReel cannot start" message={explain(error)}>
-      <Button kind="primary" label="Try again" onPress={onRetry} />
+    <Halt title={i18n.t('VolleyReel cannot start')} message={explain(error)}>
+      <Button kind="primary" label={i18n.t('Try again')} onPress={onRetry} />
       {hasCode(error, 'badFile') && (
-        <Button kind="danger" label="Start afresh" onPress={() => setAsking(true)} />
+        <Button kind="danger" label={i18n.t('Start afresh')} onPress={() => setAsking(true)} />
       )}
       {asking && (
-        <Dialog title="Erase all projects?" onClose={() => setAsking(false)}>
+        <Dialog title={i18n.t('Erase all projects?')} onClose={() => setAsking(false)}>
           <Text>
-            Their clips and scores will be gone for good. Your recordings, reels and saved project
-            files stay where they are.
+            {i18n.t(
+              'Their clips and scores will be gone for good. Your recordings, reels and saved project files stay where they are.',
+            )}
           </Text>
-          <Button kind="danger" label="Erase and start" onPress={erase} />
-          <Button label="Keep them" onPress={() => setAsking(false)} />
+          <Button kind="danger" label={i18n.t('Erase and start')} onPress={erase} />
+          <Button label={i18n.t('Keep them')} onPress={() => setAsking(false)} />
         </Dialog>
       )}
     </Halt>
@@ -64,9 +66,9 @@ export function BrowserWarning(): ReactNode {
   const [isRead, setIsRead] = useState(false);
   if (!shortcoming || isRead) return null;
   return (
-    <Dialog title="Use another browser" onClose={() => setIsRead(true)}>
+    <Dialog title={i18n.t('Use another browser')} onClose={() => setIsRead(true)}>
       <Text>{word(shortcoming)}</Text>
-      <Button label="Look around anyway" onPress={() => setIsRead(true)} />
+      <Button label={i18n.t('Look around anyway')} onPress={() => setIsRead(true)} />
     </Dialog>
   );
 }

@@ -14,7 +14,7 @@ export const checkFiles: CheckFiles = {
     if (!looseFiles.has(uri)) {
       const response = await fetch(Asset.fromModule({ match, turned }[name]).uri);
       if (!response.ok) throw new Error(`The clip could not be loaded: ${response.statusText}.`);
-      looseFiles.set(uri, new File([await response.blob()], 'The clip'));
+      looseFiles.set(uri, new File([await response.blob()], 'clip.mp4'));
     }
     return uri;
   },
@@ -28,7 +28,7 @@ export const checkFiles: CheckFiles = {
 
   async discardReel() {
     looseFiles.delete(reelUri);
-    await outputs.discard({ uri: reelUri, name: 'The reel' });
+    await outputs.discard({ uri: reelUri, name: 'reel.mp4' });
   },
 };
 

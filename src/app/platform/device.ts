@@ -25,7 +25,7 @@ export const device: Device = {
   openStorePage: storeUrl ? () => Linking.openURL(storeUrl) : null,
 
   keepAwake() {
-    const tag = `work ${++lastHolder}`;
+    const tag = String(++lastHolder);
     const held = activateKeepAwakeAsync(tag);
     held.catch(ignore);
     return () => void held.then(() => deactivateKeepAwake(tag)).catch(ignore);

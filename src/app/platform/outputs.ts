@@ -2,6 +2,7 @@ import { pick } from '@react-native-documents/picker';
 import { File, Paths, type Directory } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { checkDocumentSize } from '../../core/formats/document';
+import { i18n } from '../../core/i18n';
 import type { Outputs, Target } from './contract';
 import {
   asFileError,
@@ -89,7 +90,7 @@ export const outputs: Outputs = {
     const picked = await unlessDismissed(pick(), { id: 'pickedFileNotOpened' });
     if (!picked) return null;
     const file = new File(picked[0].uri);
-    const name = picked[0].name ?? 'File';
+    const name = picked[0].name ?? i18n.t('File');
     checkDocumentSize(name, picked[0].size ?? file.size);
     return { name, bytes: await file.bytes() };
   },

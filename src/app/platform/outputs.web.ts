@@ -1,5 +1,6 @@
 import { ReelError } from '../../core/errors';
 import { checkDocumentSize } from '../../core/formats/document';
+import { i18n } from '../../core/i18n';
 import { freeName } from '../state/file-names';
 import {
   askWhereToSave,
@@ -32,7 +33,7 @@ import {
 } from './browser/targets';
 import type { FileKind, Outputs, Target } from './contract';
 
-const MP4: FileKind = { label: 'MP4 video', extension: 'mp4', mimeType: 'video/mp4' };
+const MP4 = { extension: 'mp4', mimeType: 'video/mp4' };
 
 const typesOf = ({ label, extension, mimeType }: FileKind) => [
   { description: label, accept: { [mimeType]: [`.${extension}`] } },
@@ -129,7 +130,7 @@ export const outputs: Outputs = {
   },
 
   async chooseTarget(suggestedName, inUse) {
-    const handle = await askForFile(suggestedName, MP4);
+    const handle = await askForFile(suggestedName, { ...MP4, label: i18n.t('MP4 video') });
     if (handle === 'download') return stageTarget(suggestedName, inUse);
     return handle && { uri: await keepHandle('target', handle), name: handle.name };
   },

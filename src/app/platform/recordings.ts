@@ -5,6 +5,7 @@ import {
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
+import { i18n } from '../../core/i18n';
 import { asReelError } from '../../media/phone/failures';
 import type { Access, PickedRecording, Recordings } from './contract';
 import { forgetBookmark, isBookmark, uriOfBookmark } from './phone/bookmarks';
@@ -24,7 +25,7 @@ async function pickFiles(multiple: boolean): Promise<PickedRecording[]> {
     // A place that grants no lasting access can still be read until the app ends, then relinked.
     const isBookmarked = Platform.OS === 'ios' && file.bookmarkStatus === 'success';
     const uri = isBookmarked ? uriOfBookmark(file.bookmark) : file.uri;
-    return { uri, name: file.name ?? 'Recording', copied: false };
+    return { uri, name: file.name ?? i18n.t('Recording'), copied: false };
   });
 }
 
@@ -39,7 +40,9 @@ async function pickPhotos(multiple: boolean): Promise<PickedRecording[]> {
   const picked: PickedRecording[] = [];
   for (const { uri, fileName } of assets ?? []) {
     const handed = new File(uri);
-    picked.push(await keepCopy(fileName ?? 'Recording', handed.name, (copy) => handed.move(copy)));
+    picked.push(
+      await keepCopy(fileName ?? i18n.t('Recording'), handed.name, (copy) => handed.move(copy)),
+    );
   }
   return picked;
 }

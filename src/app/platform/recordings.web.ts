@@ -1,3 +1,4 @@
+import { i18n } from '../../core/i18n';
 import { chooseFiles } from './browser/dialogs';
 import {
   dropHandle,
@@ -52,7 +53,7 @@ export const recordings: Recordings = {
 
   async pick(_place, { multiple }) {
     if (!pickers.showOpenFilePicker) return pickLoose(multiple);
-    const types = [{ description: 'Videos', accept: { 'video/*': EXTENSIONS } }];
+    const types = [{ description: i18n.t('Videos'), accept: { 'video/*': EXTENSIONS } }];
     const handles = await unlessDismissed(pickers.showOpenFilePicker({ types, multiple }));
     return Promise.all(
       (handles ?? []).map(async (handle) => ({

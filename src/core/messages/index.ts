@@ -52,8 +52,8 @@ export type Message = {
 
 /** A message as the user reads it. */
 export function word(message: Message): string {
-  const sentence = SENTENCES[message.id] as string | ((values: Message) => string);
-  return typeof sentence === 'string' ? sentence : sentence(message);
+  const sentence = SENTENCES[message.id] as (values: Message) => string;
+  return sentence(message);
 }
 
 /** A message that was stored as JSON, in words. Null if this release has no sentence for it. */

@@ -2,6 +2,7 @@ import { File } from 'expo-file-system';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { AppState, Linking, Platform } from 'react-native';
 import { ReelError } from '../../../core/errors';
+import { i18n } from '../../../core/i18n';
 import type { PickedRecording } from '../contract';
 import { copyAt, keepCopy } from './copies';
 import { asFileError, deleteQuietly } from './files';
@@ -11,7 +12,7 @@ type Listener = (files: Promise<PickedRecording[]>) => void;
 
 /** Android lends a shared video only until the app is closed. */
 async function copyLent(uri: string): Promise<PickedRecording> {
-  const name = (await call('displayName', { uri })) || 'Recording';
+  const name = (await call('displayName', { uri })) || i18n.t('Recording');
   return keepCopy(name, name, (copy) => call('copy', { uri, targetUri: copy.uri }));
 }
 

@@ -4,8 +4,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { version } from '../../../../package.json';
-import { countOf } from '../../../core/format';
+import { i18n } from '../../../core/i18n';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -18,7 +17,7 @@ import { engine } from '../../platform/engine';
 import { loadPainter } from '../../platform/painter';
 import { notify, notifyError } from '../../state/notices';
 import { useAction } from '../../use-action';
-import { reportOf, runCheck, STEP_COUNT, timingOf, type StepResult } from './run-check';
+import { checkSteps, reportOf, runCheck, timingOf, type StepResult } from './run-check';
 
 export function DeviceCheckScreen(): ReactElement {
   const [results, setResults] = useState<readonly StepResult[]>([]);
@@ -36,21 +35,24 @@ export function DeviceCheckScreen(): ReactElement {
   }
 
   function copy(): void {
-    const report = reportOf(`VolleyReel ${version} on ${deviceName()}`, results);
-    setStringAsync(report).then(() => notify('The report is copied.'), notifyError);
+    setStringAsync(reportOf(deviceName(), results)).then(
+      () => notify(i18n.t('The report is copied.')),
+      notifyError,
+    );
   }
 
-  const isDone = results.length === STEP_COUNT;
+  const stepCount = checkSteps().length;
+  const isDone = results.length === stepCount;
   const failures = results.filter(({ passed }) => !passed).length;
   return (
     <Screen
-      title="Check this device"
+      title={i18n.t('Check this device')}
       footer={
         <>
-          {isDone && <Button label="Copy the report" icon={Copy} onPress={copy} />}
+          {isDone && <Button label={i18n.t('Copy the report')} icon={Copy} onPress={copy} />}
           <Button
             kind="primary"
-            label={isDone ? 'Check again' : 'Start the check'}
+            label={isDone ? i18n.t('Check again') : i18n.t('Start the check')}
             busy={busy}
             onPress={() => run(check)}
           />
@@ -58,17 +60,21 @@ export function DeviceCheckScreen(): ReactElement {
       }
     >
       <Text>
-        This analyses six seconds of a simulated match, makes two reels of it, and compares the
-        results with known ones. It touches none of your projects.
+        {i18n.t(
+          'This analyses six seconds of a simulated match, makes two reels of it, and compares the results with known ones. It touches none of your projects. The details are in English, for the app’s developers.',
+        )}
       </Text>
-      {busy && <ProgressBar label="The check" share={results.length / STEP_COUNT} />}
+      {busy && <ProgressBar label={i18n.t('The check')} share={results.length / stepCount} />}
       {isDone && failures === 0 && (
-        <Notice tone="done" message="This device can analyse and export." />
+        <Notice tone="done" message={i18n.t('This device can analyse and export.')} />
       )}
       {isDone && failures > 0 && (
         <Notice
           tone="error"
-          message={`${countOf(failures, 'step')} failed. Copy the report, and send it to whoever gave you the app.`}
+          message={i18n.t(
+            '{count, plural, one {# step failed} other {# steps failed}}. Copy the report, and send it to whoever gave you the app.',
+            { count: failures },
+          )}
         />
       )}
       <View>
@@ -77,7 +83,11 @@ export function DeviceCheckScreen(): ReactElement {
             key={step.title}
             icon={step.passed ? Check : X}
             colour={step.passed ? 'kept' : 'danger'}
-            label={`${step.title}: ${step.passed ? 'passed' : 'failed'}`}
+            label={
+              step.passed
+                ? i18n.t('{step}: passed', { step: step.title })
+                : i18n.t('{step}: failed', { step: step.title })
+            }
             hint={`${step.detail}\n${timingOf(step)}`}
           />
         ))}

@@ -1,5 +1,7 @@
+import { version } from '../../../../package.json';
 import { STEP_MS } from '../../../core/detection/types';
 import { hasCode, messageOf } from '../../../core/errors';
+import { i18n } from '../../../core/i18n';
 import { planItems } from '../../../core/reel/items';
 import { bitrateFor } from '../../../core/reel/size';
 import type { MediaInfo } from '../../../core/source';
@@ -118,18 +120,18 @@ async function readReel({ engine, files, signal }: Setting): Promise<Outcome> {
   };
 }
 
-const STEPS = [
-  ['Read the clip', readClip],
-  ['List its frames', listFrames],
-  ['Analyse it', analyseClip],
-  ['Analyse it again and again', repeatAnalysis],
-  ['Export a reel', exportReel],
-  ['Read the reel back', readReel],
-  ['Export a mixed reel', exportMixedReel],
-  ['Read the mixed reel back', readMixedReel],
-] as const;
+type Step = readonly [title: string, run: (setting: Setting) => Promise<Outcome>];
 
-export const STEP_COUNT = STEPS.length;
+export const checkSteps = (): readonly Step[] => [
+  [i18n.t('Read the clip'), readClip],
+  [i18n.t('List its frames'), listFrames],
+  [i18n.t('Analyse it'), analyseClip],
+  [i18n.t('Analyse it again and again'), repeatAnalysis],
+  [i18n.t('Export a reel'), exportReel],
+  [i18n.t('Read the reel back'), readReel],
+  [i18n.t('Export a mixed reel'), exportMixedReel],
+  [i18n.t('Read the mixed reel back'), readMixedReel],
+];
 
 /** With the platform's own words, which are what a developer needs from a report. */
 function failureOf(error: unknown): Outcome {
@@ -143,7 +145,7 @@ export async function runCheck(
   onStep: (result: StepResult) => void,
 ): Promise<void> {
   try {
-    for (const [title, step] of STEPS) {
+    for (const [title, step] of checkSteps()) {
       const startedAt = performance.now();
       const outcome = await step(setting).catch((error: unknown) => {
         if (hasCode(error, 'cancelled')) throw error;
@@ -161,9 +163,9 @@ export function timingOf({ tookMs, videoMs }: StepResult): string {
   return `${(tookMs / 1000).toFixed(2)} s${speed}`;
 }
 
-export const reportOf = (heading: string, results: readonly StepResult[]): string =>
+export const reportOf = (deviceName: string, results: readonly StepResult[]): string =>
   [
-    heading,
+    `VolleyReel ${version} on ${deviceName}`,
     ...results.map(
       (step) =>
         `${step.passed ? 'OK' : 'FAILED'} ${step.title}: ${step.detail} (${timingOf(step)})`,

@@ -2,6 +2,7 @@ import Download from 'lucide-react-native/icons/download';
 import Images from 'lucide-react-native/icons/images';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
+import { i18n } from '../../../core/i18n';
 import { Button } from '../../components/Button';
 import type { Target } from '../../platform/contract';
 import { outputs } from '../../platform/outputs';
@@ -47,7 +48,7 @@ export function SaveButton(props: {
     <Button
       kind={primary ? 'primary' : 'outline'}
       icon={Download}
-      label="Save"
+      label={i18n.t('Save')}
       disabled={busy || !save}
       onPress={() => save && run(save)}
     />
@@ -63,7 +64,7 @@ export function GalleryButton({ targets }: Props): ReactElement | null {
   return (
     <Button
       icon={Images}
-      label={saved ? 'Saved to your gallery' : 'Save to gallery'}
+      label={saved ? i18n.t('Saved to your gallery') : i18n.t('Save to gallery')}
       busy={busy}
       disabled={saved || !targets.length}
       onPress={() => run(() => saveToGallery(targets).then(() => setSaved(true)))}

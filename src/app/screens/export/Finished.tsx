@@ -2,7 +2,8 @@ import Film from 'lucide-react-native/icons/film';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { countOf, formatBytes } from '../../../core/format';
+import { formatBytes } from '../../../core/format';
+import { i18n } from '../../../core/i18n';
 import { word } from '../../../core/messages';
 import { wordReelDamage } from '../../../core/reel/damage';
 import { formatTime } from '../../../core/time';
@@ -36,9 +37,13 @@ const factsOf = (files: readonly WrittenFile[]): string => {
 
 function whereSaved({ files, savedAs }: WrittenReels): string {
   if (files.length === 1)
-    return savedAs === null ? 'It is not saved yet.' : `Saved as “${savedAs}”.`;
-  if (savedAs === null) return 'They are not saved yet.';
-  return savedAs ? `Saved in the folder “${savedAs}”.` : 'They are saved.';
+    return savedAs === null
+      ? i18n.t('It is not saved yet.')
+      : i18n.t('Saved as “{name}”.', { name: savedAs });
+  if (savedAs === null) return i18n.t('They are not saved yet.');
+  return savedAs
+    ? i18n.t('Saved in the folder “{name}”.', { name: savedAs })
+    : i18n.t('They are saved.');
 }
 
 /** Plays the very file that was written, before it is shared. */
@@ -62,19 +67,31 @@ export function Finished({ written: made, onAgain }: Props): ReactElement {
     <Beside player={<FilePlayer target={file.target} style={wide ? styles.fill : { height }} />}>
       <PanelScroll>
         <View style={styles.words}>
-          <Heading variant="title">{isOne ? 'Your reel is ready' : 'Your clips are ready'}</Heading>
+          <Heading variant="title">
+            {isOne ? i18n.t('Your reel is ready') : i18n.t('Your clips are ready')}
+          </Heading>
           <Text variant="label">
             {factsOf(files)} ·{' '}
-            {isOne ? `${file.width} × ${file.height}` : countOf(files.length, 'file')}
+            {isOne
+              ? `${file.width} × ${file.height}`
+              : i18n.t('{count, plural, one {# file} other {# files}}', { count: files.length })}
           </Text>
           <Text colour="textMuted">{whereSaved(written)}</Text>
         </View>
         {damage && <Notice tone="warning" message={damage} />}
         {file.notFastBecause !== null && (
-          <Notice message={`It was exported the ordinary way. ${word(file.notFastBecause)}`} />
+          <Notice
+            message={i18n.t('It was exported the ordinary way. {reason}', {
+              reason: word(file.notFastBecause),
+            })}
+          />
         )}
         {shareable === false && (
-          <Notice message="There is no share sheet here. To send a video, attach its file to a chat or an email." />
+          <Notice
+            message={i18n.t(
+              'There is no share sheet here. To send a video, attach its file to a chat or an email.',
+            )}
+          />
         )}
         <GalleryButton targets={targets} />
         {!isOne && (
@@ -100,11 +117,11 @@ export function Finished({ written: made, onAgain }: Props): ReactElement {
           />
         )}
         <View style={styles.line}>
-          <Button label="More exports" onPress={onAgain} />
+          <Button label={i18n.t('More exports')} onPress={onAgain} />
           <View style={styles.fill}>
-            {shareable && <ShareButton label="Share" targets={targets} />}
+            {shareable && <ShareButton label={i18n.t('Share')} targets={targets} />}
             {shareable === false && savedAs !== null && (
-              <Button kind="primary" label="Done" onPress={() => startAt()} />
+              <Button kind="primary" label={i18n.t('Done')} onPress={() => startAt()} />
             )}
           </View>
         </View>
