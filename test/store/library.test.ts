@@ -190,6 +190,19 @@ describe('migrations', () => {
     expect(await library.loadProject('p')).toEqual(edited);
   });
 
+  it('opens a version 2 database as whole as the project file of the same project', async () => {
+    const sql = openSql();
+    sql.database.exec(readFileSync('test/store/version-2.sql', 'utf8'));
+    const library = await Library.open(sql);
+
+    const { project } = JSON.parse(readFileSync('test/store/project-file-version-2.json', 'utf8'));
+    expect(await library.loadProject('p')).toMatchObject(project);
+    expect((await library.loadAnalysis('p'))?.curve).toEqual(Uint8Array.of(0, 128, 255));
+    const [record] = await library.listExports('p');
+    expect(word(record!.error!)).toContain('2.0 GB');
+    expect(await library.loadSettings()).toEqual({ ...DEFAULT_SETTINGS, exportResolution: '720p' });
+  });
+
   it('still tells why an export of version 1 failed', async () => {
     const sql = openSql();
     sql.database.exec(readFileSync('test/store/version-1.sql', 'utf8'));
