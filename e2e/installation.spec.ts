@@ -73,7 +73,7 @@ test('an edit that was shown survives a crash before the database has it', async
   await page.keyboard.press('Delete');
   await expect(page.getByTestId('clip').filter({ hasText: 'Removed' })).toHaveCount(1);
   const tab = await app.restart();
-  await expect(tab.project('Test match')).toContainText('1 clip ');
+  await expect(tab.project('Test match')).toContainText('1 rally ');
 });
 
 testInNewProfile(

@@ -24,8 +24,17 @@ test.each([
 test.each(['RGB', 'BGR'] as const)('%s pixels become their luma, in video range', (order) => {
   const size = { width: 5, height: 3 };
   const scaler = createScaler(size, { rotation: 0, flip: false });
-  const colours = [[255, 0, 0], [0, 255, 0], [0, 0, 255], [255, 255, 255], [0, 0, 0]];
-  const row = colours.flatMap((colour) => [...(order === 'RGB' ? colour : colour.toReversed()), 99]);
+  const colours = [
+    [255, 0, 0],
+    [0, 255, 0],
+    [0, 0, 255],
+    [255, 255, 255],
+    [0, 0, 0],
+  ];
+  const row = colours.flatMap((colour) => [
+    ...(order === 'RGB' ? colour : colour.toReversed()),
+    99,
+  ]);
   scaler.inputBuffer(3 * row.length).set([...row, ...row, ...row]);
   const luma = [62, 172, 32, 235, 16];
   expect([...scaler.scaleColour(size, order)]).toEqual([...luma, ...luma, ...luma]);

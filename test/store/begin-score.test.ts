@@ -25,9 +25,9 @@ beforeEach(async () => {
   dismissToast();
 });
 
-it('takes the length of the sets from the rallies, and says so', () => {
+it('takes the length of the sets from the rallies, and says so', async () => {
   openShortSets(INDOOR);
-  beginScore('A', false);
+  await beginScore('A', false);
   expect(currentProject().score).toMatchObject({ nearTeam: 'A', rules: { setPoints: 21 } });
   expect(useToast.getState().toast?.message).toMatch('sets to 21');
 });
@@ -35,9 +35,9 @@ it('takes the length of the sets from the rallies, and says so', () => {
 it.each([
   ['on this visit', INDOOR, true],
   ['on an earlier one', { ...INDOOR, setPoints: 30 }, false],
-])('keeps rules that were chosen %s', (_when, rules, chosen) => {
+])('keeps rules that were chosen %s', async (_when, rules, chosen) => {
   openShortSets(rules);
-  beginScore('A', chosen);
+  await beginScore('A', chosen);
   expect(currentProject().score.rules).toEqual(rules);
   expect(useToast.getState().toast).toBeNull();
 });

@@ -65,6 +65,6 @@ describe('in Score', () => {
     tap('c3');
     session.flip();
     undo();
-    expect(useToast.getState().toast?.message).toContain('flipping the point at 1:10');
+    expect(useToast.getState().toast?.message).toContain('Flipping the point at 1:10');
   });
 });

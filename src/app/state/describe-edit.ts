@@ -94,7 +94,7 @@ export function describeEdit(before: Project, after: Project): string {
   }
   if (changed('court')) return i18n.t('The change to your court’s frame');
   if (changed('paddingBeforeMs', 'paddingAfterMs')) return i18n.t('The change to the padding');
-  if (changed('mergeGapMs')) return i18n.t('The change to the merge gap');
+  if (changed('mergeGapMs')) return i18n.t('The change to which gaps are joined');
   if (before.score.enabled !== after.score.enabled) {
     return after.score.enabled ? i18n.t('Turning the score on') : i18n.t('Turning the score off');
   }

@@ -29,8 +29,14 @@ function wordType(type: string): string {
 function wordBound({ code, type, limit }: Extract<Rule, { limit: number; type: string }>): string {
   if (code === 'moreThan') return i18n.t('it should be more than {limit}', { limit });
   if (code === 'atLeast') {
-    if (type === 'array') return i18n.t('it should have at least {limit} entries', { limit });
-    if (type === 'string') return i18n.t('it should have at least {limit} letters', { limit });
+    if (type === 'array')
+      return i18n.t('it should have at least {limit, plural, one {# entry} other {# entries}}', {
+        limit,
+      });
+    if (type === 'string')
+      return i18n.t('it should have at least {limit, plural, one {# letter} other {# letters}}', {
+        limit,
+      });
     return i18n.t('it should be at least {limit}', { limit });
   }
   if (type === 'array') return i18n.t('it should have at most {limit} entries', { limit });

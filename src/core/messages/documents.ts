@@ -29,7 +29,7 @@ function wordProblem(problem: DocumentProblem): string {
       return i18n.t('it is not valid JSON');
     case 'projectFile':
       return i18n.t(
-        'it is a project file. In the app, open it with Open, under Projects. On the command line, use "volleyreel export --project"',
+        'it is a project file. In the app, choose "Open a project file", under Projects. On the command line, use "volleyreel export --project"',
       );
     case 'editList':
       return i18n.t(

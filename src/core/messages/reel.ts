@@ -10,7 +10,7 @@ export const REEL = {
     i18n.t('No whole rally fits in {length}. Allow more time.', { length: formatTime(targetMs) }),
   tooShortForYouTube: () =>
     i18n.t(
-      'This reel is too short for YouTube chapters, which must be three of 10 seconds or more.',
+      'This reel is too short for YouTube chapters, which must be at least three, of 10 seconds or more each.',
     ),
 
   missingLetters: ({ names }: { names: readonly string[] }) =>

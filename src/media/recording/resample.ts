@@ -71,7 +71,17 @@ export function resampling(fromRate: number, toRate: number, wanted: SampleRange
       new Float32Array(memory.buffer).set(bank);
       new Float32Array(memory.buffer, inputAt).set(input);
       const rest = firstSample * fromRate - origin * toRate;
-      filter(outputAt, sampleCount, inputAt, 0, phases, bank.byteLength / phases, fromRate, toRate, rest);
+      filter(
+        outputAt,
+        sampleCount,
+        inputAt,
+        0,
+        phases,
+        bank.byteLength / phases,
+        fromRate,
+        toRate,
+        rest,
+      );
       return new Float32Array(memory.buffer, outputAt, sampleCount).slice();
     },
   };

@@ -66,7 +66,7 @@ export async function openEditList(): Promise<void> {
   if (JSON.stringify(after) === JSON.stringify(before)) {
     return notify(withNotes(i18n.t('The project already matches “{name}”.', { name })));
   }
-  edit(() => after, i18n.t('importing “{name}”', { name }));
+  edit(() => after, i18n.t('Importing “{name}”', { name }));
   const count = cutFor(after).segments.length;
   const isHidden = list.segments.some((segment) => overlapping(after.ignored, segment).length);
   const outcome = isHidden

@@ -49,11 +49,8 @@ export function Dock({ roomy, children }: Props): ReactElement {
     <View style={styles.dock}>
       <Tool
         icon={Star}
-        label={
-          clip?.starred
-            ? i18n.t('Unstar')
-            : i18n.t({ id: 'Star (give a rally a star)', message: 'Star' })
-        }
+        label={i18n.t({ id: 'Star (give a rally a star)', message: 'Star' })}
+        aria-label={clip?.starred ? i18n.t('Unstar') : undefined}
         colour={clip?.starred ? 'star' : 'text'}
         filled={clip?.starred}
         disabled={!clip}

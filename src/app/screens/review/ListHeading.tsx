@@ -22,7 +22,7 @@ const viewNames = (): Record<ClipView, string> => ({
   possible: i18n.t({ id: 'Possible (possible rallies)', message: 'Possible' }),
   kept: i18n.t('Kept'),
   leftOut: i18n.t('Not in the reel'),
-  removed: i18n.t('Removed'),
+  removed: i18n.t({ id: 'Removed (clips)', message: 'Removed' }),
 });
 
 const countedName = (view: 'flagged' | 'possible', count: number): string =>

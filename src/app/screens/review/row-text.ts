@@ -20,7 +20,9 @@ export function timesOf(project: Project, clip: Clip): string {
 /** What a row is called, where it has no score to show. */
 export function titleOf(clip: Clip, number: number | undefined): string {
   if (number) return i18n.t('Rally {number}', { number });
-  return isPossible(clip) ? nameFlag('possibleRally') : i18n.t('Removed');
+  return isPossible(clip)
+    ? nameFlag('possibleRally')
+    : i18n.t({ id: 'Removed (a clip)', message: 'Removed' });
 }
 
 /** Below this, the finder's figure is too rough to be worth a number. */

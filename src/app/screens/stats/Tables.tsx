@@ -82,7 +82,8 @@ export function TeamsTable(part: Part): ReactElement {
       <Line label={i18n.t('Rallies won')}>
         {counts(
           ({ won }) => won,
-          (team) => i18n.t('{team} won', { team }),
+          (team) =>
+            i18n.t({ id: '{team} won (the rallies that it won)', message: '{team} won' }, { team }),
         )}
       </Line>
       <Line label={i18n.t('Longest run')} hint={i18n.t('Points in a row')}>
@@ -184,7 +185,7 @@ export function Lengths({ figures: { lengths }, setNumber }: Part): ReactNode {
               <Figure
                 tally={ofTeam(band.won, team)}
                 words={inSet(
-                  `${i18n.t('{team} won', { team: ofTeam(names, team) })} · ${nameBand(band)}`,
+                  `${i18n.t({ id: '{team} won (the rallies that it won)', message: '{team} won' }, { team: ofTeam(names, team) })} · ${nameBand(band)}`,
                   setNumber,
                 )}
               />
