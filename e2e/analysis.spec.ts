@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
+import { readDetectionReport } from '../src/core/formats/detection-report';
 import { damageFrames } from '../test/support/damage';
 import { ffmpeg } from '../test/support/ffmpeg';
 import { expect, LONG, numbered, SAMPLE, scratch, stallingAt, test } from './support';
@@ -116,6 +117,14 @@ test('checks 2 and 9: all 20 minutes of a match are analysed offline, once, and 
   await tab.button('Analyse').click();
   await expect(tab.heading('Review')).toBeVisible(LONG);
   expect(await cachedChunks(tab.page), 'a new court decodes nothing').toEqual(chunks);
+
+  await tab.button('Export').click();
+  await tab.button('For other tools').click();
+  await tab.button(/^Save a detection report/).click();
+  const report = readFileSync(await tab.saveDocument(tab.button('Save the report')));
+  expect(readDetectionReport('report', report).rallies.length).toBeGreaterThanOrEqual(3);
+  expect(report.toString('latin1')).not.toMatch(/Final|match\.mp4/);
+  await tab.button('Back').click();
 
   await tab.button('Back').click();
   await tab.page.getByRole('tab', { name: 'Settings' }).click();

@@ -175,4 +175,12 @@ test('from an empty app through Watch to a shared match and a saved reel, past a
   render(<App />);
   await press(/^Final/);
   await seeHeading('Recording');
+
+  // Another language, with plurals that Hermes does not have by itself.
+  await press('Back');
+  await press('Settings', 'tab');
+  await press(/^Language/);
+  await press('Italiano');
+  await press('Reel', 'tab');
+  await see(/1 azione · 1 partita/);
 });

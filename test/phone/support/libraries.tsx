@@ -3,6 +3,9 @@ import { Platform, TurboModuleRegistry } from 'react-native';
 import { database as mockDatabase, native as mockNative, picker } from './phone';
 import { checkFileUri } from './refusals';
 
+// Hermes lacks it, so the app must bring its own.
+Reflect.deleteProperty(Intl, 'PluralRules');
+
 if (Platform.OS === 'android') {
   Object.defineProperty(Platform, 'Version', { value: 35 });
   const { File, Directory } =
