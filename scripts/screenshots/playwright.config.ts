@@ -5,6 +5,5 @@ export default defineConfig({
   ...tests,
   testDir: '.',
   testMatch: 'take.ts',
-  use: { ...tests.use, deviceScaleFactor: 1.5 },
   webServer: [tests.webServer ?? []].flat().map((server) => ({ ...server, cwd: '../..' })),
 });
