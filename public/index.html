@@ -44,6 +44,8 @@
       }
       body {
         overflow: hidden;
+        /* Each of our typefaces has its weight already. See FONT_WEIGHTS in the theme. */
+        font-synthesis: none;
       }
       #root {
         display: flex;

@@ -1,5 +1,11 @@
 import { createContext, useContext } from 'react';
-import { Appearance, StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
+import {
+  Appearance,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  type TextStyle,
+} from 'react-native';
 import { create } from 'zustand';
 import { PALETTES, type Colours } from './palettes';
 
@@ -25,8 +31,13 @@ export const FONT = {
   heavy: 'LibreFranklin_800ExtraBold',
 } as const;
 
+/** For the system's typeface, which draws Japanese. Android would drop ours if it were given a weight. */
+const FONT_WEIGHTS = Platform.select({ web: { semibold: '600', heavy: '800' } as const });
+const SEMIBOLD = { fontFamily: FONT.semibold, fontWeight: FONT_WEIGHTS?.semibold };
+
 const display = (fontSize: number, lineHeight: number): TextStyle => ({
   fontFamily: FONT.heavy,
+  fontWeight: FONT_WEIGHTS?.heavy,
   fontSize,
   lineHeight,
   letterSpacing: -0.02 * fontSize,
@@ -35,12 +46,12 @@ const display = (fontSize: number, lineHeight: number): TextStyle => ({
 export const TYPE = {
   title: display(28, 34),
   heading: display(19, 25),
-  figure: { fontFamily: FONT.semibold, fontSize: 17, lineHeight: 24 },
+  figure: { ...SEMIBOLD, fontSize: 17, lineHeight: 24 },
   bigFigure: display(36, 42),
   body: { fontFamily: FONT.regular, fontSize: 16, lineHeight: 23 },
-  label: { fontFamily: FONT.semibold, fontSize: 15, lineHeight: 20 },
+  label: { ...SEMIBOLD, fontSize: 15, lineHeight: 20 },
   caption: { fontFamily: FONT.regular, fontSize: 13, lineHeight: 18 },
-  tag: { fontFamily: FONT.semibold, fontSize: 13, lineHeight: 18 },
+  tag: { ...SEMIBOLD, fontSize: 13, lineHeight: 18 },
 } satisfies Record<string, TextStyle>;
 
 export type Scheme = keyof typeof PALETTES;

@@ -64,7 +64,13 @@ export function Screen(props: Props): ReactElement {
           />
         )}
         <View style={[styles.fill, short && styles.inline]}>
-          <Heading level={1} variant={tab && !short ? 'title' : 'heading'} numberOfLines={1}>
+          <Heading
+            level={1}
+            variant={tab && !short ? 'title' : 'heading'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.7}
+          >
             {title}
           </Heading>
           {subtitle ? (

@@ -42,7 +42,14 @@ export const Tool = memo(function Tool(props: Props): ReactElement {
       ]}
     >
       <Icon size={20} color={color} fill={filled ? color : 'none'} aria-hidden />
-      <Text variant="caption" colour={colour} maxFontSizeMultiplier={1.3} style={styles.label}>
+      <Text
+        variant="caption"
+        colour={colour}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Pressable>
@@ -59,7 +66,7 @@ const useStyles = makeStyles((colours) => ({
     paddingTop: 2,
     borderRadius: RADIUS.m,
   },
-  label: { fontSize: 12, lineHeight: 16, textAlign: 'center' },
+  label: { maxWidth: '100%', fontSize: 12, lineHeight: 16, textAlign: 'center' },
   pressed: { backgroundColor: colours.fill },
   open: { backgroundColor: colours.accentFill },
   disabled: { opacity: 0.4 },

@@ -42,8 +42,12 @@ export function Overlays({ player, overlays, clock }: Props): ReactElement {
       return overlays.filter((overlay) => contains(overlay, shownMs));
     }),
   );
+  const hasCard = shown.some(({ graphic }) => graphic.kind === 'card');
   return (
-    <View style={styles.cover} onLayout={({ nativeEvent }) => setPicture(nativeEvent.layout)}>
+    <View
+      style={[styles.cover, hasCard && styles.opaque]}
+      onLayout={({ nativeEvent }) => setPicture(nativeEvent.layout)}
+    >
       {painter &&
         picture &&
         picture.height > 0 &&
@@ -141,5 +145,7 @@ const styles = StyleSheet.create({
   board: { position: 'absolute', transformOrigin: 'top left' },
   shape: { position: 'absolute' },
   line: { flexDirection: 'row', alignItems: 'center' },
+  // A layout's size is rounded, so a card alone could leave a sliver of the picture showing.
+  opaque: { backgroundColor: 'black' },
   words: { fontFamily: FONT.semibold, includeFontPadding: false },
 });

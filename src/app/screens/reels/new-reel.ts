@@ -3,15 +3,16 @@ import type { Project } from '../../../core/project';
 import { DEFAULT_REEL_OPTIONS } from '../../../core/reel/options';
 import { playerTitle } from '../../../core/reel/title';
 import type { SavedReel } from '../../../core/saved-reels/saved-reel';
-import { hasScore } from '../../../core/score/score';
-import { ofTeam } from '../../../core/score/state';
+import { isDefaultName, ofTeam, storedNamesOf } from '../../../core/score/state';
 import { labelOf, type Player } from '../../../core/tags';
 import { formatDay } from '../../dates';
 import { useSettings } from '../../state/settings';
 
-/** Only a name that the user has typed: "Team A" on a title card would say nothing. */
-const ourTeamOf = (project: Project): string =>
-  hasScore(project) ? ofTeam(project.score.teams, project.ourTeam).trim() : '';
+/** Only a name that the user has typed: "Home" on a title card would say nothing. */
+function ourTeamOf({ score, ourTeam }: Project): string {
+  const name = ofTeam(storedNamesOf(score), ourTeam);
+  return isDefaultName(name, ourTeam) ? '' : name;
+}
 
 /** An empty reel. One player's is named after her, and opens with her card. */
 export function newReel(

@@ -35,6 +35,8 @@ import { useMissingServes } from './use-missing-serves';
 
 /** On a phone, the picture leaves the rest of the height to the list. */
 const PICTURE_SHARE = 0.32;
+/** On a narrower screen, that button would cut the title short. Review has it too. */
+const ROOM_FOR_STATISTICS = 380;
 
 export function ScoreScreen(): ReactElement {
   const enabled = useProject(({ score }) => score.enabled);
@@ -49,6 +51,7 @@ function ScoreReview(): ReactElement {
   const session = useMemo(() => new ScoreSession(player), [player]);
   useEffect(() => session.follow(), [session]);
   useMissingServes();
+  const hasRoom = useWindowDimensions().width >= ROOM_FOR_STATISTICS;
   const navigation = useRoutes();
   const actions = (
     <>
@@ -59,11 +62,13 @@ function ScoreReview(): ReactElement {
         label={i18n.t('Teams and rules')}
         onPress={() => session.show('setUp')}
       />
-      <IconButton
-        icon={ChartColumn}
-        label={i18n.t('Statistics')}
-        onPress={() => navigation.navigate('Stats', undefined, { pop: true })}
-      />
+      {hasRoom && (
+        <IconButton
+          icon={ChartColumn}
+          label={i18n.t('Statistics')}
+          onPress={() => navigation.navigate('Stats', undefined, { pop: true })}
+        />
+      )}
       <IconButton
         icon={MonitorPlay}
         label={i18n.t({ id: 'Preview (of the reel)', message: 'Preview' })}

@@ -66,7 +66,8 @@ export function TeamsTable(part: Part): ReactElement {
     ));
   return (
     <Card title={i18n.t('Serve and receive')} style={styles.table}>
-      <Heads hint={i18n.t('Tap a figure to see its rallies.')} />
+      <Caption>{i18n.t('Tap a figure to see its rallies.')}</Caption>
+      <Heads hint="" />
       <Line label={SHARES.sideOut.label()} hint={i18n.t('Won on receive')}>
         <Shares kind="sideOut" {...part} />
       </Line>
