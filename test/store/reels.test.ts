@@ -1,6 +1,8 @@
 import { attach, settled } from './platform';
 
 import { beforeEach, expect, it } from 'vitest';
+import { acceptMatches } from '../../src/app/screens/game-range/accept-matches';
+import { closeProject, openProject } from '../../src/app/state/project';
 import {
   changeReel,
   deleteReel,
@@ -8,8 +10,11 @@ import {
   storeReel,
   useReels,
 } from '../../src/app/state/reels';
+import { library } from '../../src/app/state/saving';
+import { listProjects, readProject } from '../../src/app/state/stored-projects';
 import { DEFAULT_REEL_OPTIONS } from '../../src/core/reel/options';
 import { playerTitle } from '../../src/core/reel/title';
+import { resolvePicks } from '../../src/core/saved-reels/resolve';
 import { picksOf } from '../../src/core/saved-reels/saved-reel';
 import type { Player } from '../../src/core/tags';
 import { Library } from '../../src/store/library';
@@ -43,6 +48,28 @@ it('keeps a reel’s last change, and forgets a deleted one', async () => {
   changeReel('r', () => ({ separate: true }));
   await deleteReel('other');
   expect(await afterRestart()).toMatchObject({ reels: [{ ...REEL, separate: true }], damaged: [] });
+});
+
+it('keeps its rallies when their recording is split into matches', async () => {
+  const day = projectWith([10, 20], [40, 50], [310, 320]);
+  await library().saveProject(day);
+  await openProject(day.id);
+  storeReel({ ...REEL, picks: picksOf(day, day.clips).reverse() });
+  const matches = [0, 300_000].map((startMs) => ({
+    startMs,
+    endMs: startMs + 90_000,
+    rallyCount: 1,
+  }));
+  await acceptMatches({ matches, warmUps: [] });
+
+  const { reels } = await afterRestart();
+  closeProject();
+  const projects = await Promise.all((await listProjects()).map(({ id }) => readProject(id)));
+  expect(resolvePicks(reels[0]!.picks, projects)).toMatchObject([
+    { project: { gameStartMs: 300_000 }, clip: { rawStartMs: 310_000 }, pick: { number: 1 } },
+    { project: { id: day.id }, clip: { rawStartMs: 40_000 } },
+    { project: { id: day.id }, clip: { rawStartMs: 10_000 } },
+  ]);
 });
 
 it('lists a damaged reel apart, and still reads the others', async () => {

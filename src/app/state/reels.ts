@@ -1,8 +1,12 @@
 import { create } from 'zustand';
+import type { Project } from '../../core/project';
+import { copyName } from '../../core/project-name';
+import { movePicks } from '../../core/saved-reels/resolve';
 import type { SavedReel } from '../../core/saved-reels/saved-reel';
 import { isPlayer, isSameTag, labelOf, type Tag } from '../../core/tags';
 import { eraseReel, loadReels, writeReel, type StoredReels } from '../../store/reels';
 import { installation } from '../platform/installation';
+import { newId } from './ids';
 import { jobQueue } from './jobs';
 import { notifyError } from './notices';
 import { library, save } from './saving';
@@ -37,6 +41,22 @@ export function storeReel(changed: Omit<SavedReel, 'updatedAt'>): void {
 export function changeReel(id: string, change: (reel: SavedReel) => Partial<SavedReel>): void {
   const reel = reelWithId(id);
   if (reel) storeReel({ ...reel, ...change(reel) });
+}
+
+export function duplicateReel(reel: SavedReel): SavedReel {
+  const taken = stored().reels.map(({ name }) => name);
+  const copy = { ...reel, id: newId(), name: copyName(reel.name, taken) };
+  storeReel(copy);
+  return copy;
+}
+
+/** Follows a match that has been split off from a project, so that reels keep its rallies. */
+export async function moveInReels(fromId: string, match: Project): Promise<void> {
+  await read();
+  for (const reel of [...stored().reels].reverse()) {
+    const picks = movePicks(reel.picks, fromId, match);
+    if (picks.some((pick, index) => pick !== reel.picks[index])) storeReel({ ...reel, picks });
+  }
 }
 
 /** Its matches, and the videos that were made of it, stay. */

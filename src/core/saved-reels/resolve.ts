@@ -3,7 +3,7 @@ import { ralliesOf } from '../reel/entries';
 import { specOfPicks, type ReelSpec } from '../reel/spec';
 import { intersect, lengthOf } from '../span';
 import { rawSpan } from '../timeline/clip';
-import { keyOfPick, type ReelSetup, type SavedPick } from './saved-reel';
+import { keyOfPick, picksOf, type ReelSetup, type SavedPick } from './saved-reel';
 
 /** A pick, and what its match now holds for it. */
 export interface ResolvedPick {
@@ -56,6 +56,21 @@ export function resolvePicks(
     const clip = rally && !taken.has(rally) ? rally : null;
     if (clip) taken.add(clip);
     return { key: keyOfPick(pick), pick, project: match?.project ?? null, clip };
+  });
+}
+
+/** Points a project's picks at a match that was split off from it, where that holds their rallies. */
+export function movePicks(
+  picks: readonly SavedPick[],
+  fromId: string,
+  match: Project,
+): SavedPick[] {
+  const rallies = ralliesOf(match);
+  const inMatch = picksOf(match, rallies);
+  return picks.map((pick) => {
+    const rally = pick.projectId === fromId ? rallyFor(pick, rallies) : null;
+    const moved = rally && inMatch[rallies.indexOf(rally)];
+    return moved ? { ...moved, unticked: pick.unticked } : pick;
   });
 }
 

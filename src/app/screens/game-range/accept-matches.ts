@@ -5,6 +5,7 @@ import { nameOfMatchIn } from '../../../core/project-name';
 import { notify } from '../../state/notices';
 import { currentProject, editProject, offerUndo } from '../../state/project';
 import { copyProject, renameProject } from '../../state/projects';
+import { moveInReels } from '../../state/reels';
 
 /** Narrows the open project to the first match, and makes a project of each later one. */
 export async function acceptMatches({ matches: [first, ...later] }: MatchProposal): Promise<void> {
@@ -13,10 +14,11 @@ export async function acceptMatches({ matches: [first, ...later] }: MatchProposa
 
   // The copies come first: if the app is closed midway, this project still holds every match.
   for (const [index, match] of later.entries()) {
-    await copyProject(id, (project) => ({
+    const copy = await copyProject(id, (project) => ({
       ...asLaterMatch(project, match),
       name: nameOfMatchIn(name, index + 2),
     }));
+    await moveInReels(id, copy);
   }
   if (!(await editProject(id, (project) => asFirstMatch(project, first)))) return;
   if (!later.length) return offerUndo(i18n.t('The warm-up is now outside the game.'));
