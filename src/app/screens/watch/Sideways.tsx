@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { UndoRedo } from '../../components/UndoRedo';
 import type { Tag } from '../../../core/tags';
 import { ToastArea } from '../../components/Toasts';
 import { useScreenReader } from '../../platform/screen-reader';
@@ -12,7 +13,6 @@ import {
   FullScreenButton,
   RallyTools,
   StepButtons,
-  UndoButton,
   ViewTools,
 } from './buttons';
 import { useControls, useControlsState } from './controls-state';
@@ -70,7 +70,7 @@ export function Sideways({ offered, keys }: Props): ReactElement {
         </Fading>
         <Fading style={styles.plate}>
           <FilterButton />
-          <UndoButton />
+          <UndoRedo withRedo={false} />
           {!empty && <ViewTools />}
         </Fading>
       </View>

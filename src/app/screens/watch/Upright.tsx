@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { UndoRedo } from '../../components/UndoRedo';
 import type { Tag } from '../../../core/tags';
 import { ToastArea } from '../../components/Toasts';
 import { ScoreLine } from '../../scoreboard/ScoreLine';
@@ -11,7 +12,6 @@ import {
   FullScreenButton,
   RallyTools,
   StepButtons,
-  UndoButton,
   ViewTools,
 } from './buttons';
 import { EndCard } from './EndCard';
@@ -36,7 +36,7 @@ export function UprightHeader({ keys }: { readonly keys: ReactNode }): ReactElem
         <Position />
       </View>
       {keys}
-      <UndoButton />
+      <UndoRedo withRedo={false} />
       <FilterButton />
       <FullScreenButton />
     </View>

@@ -7,7 +7,6 @@ import Share from 'lucide-react-native/icons/share';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Snail from 'lucide-react-native/icons/snail';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
@@ -22,7 +21,6 @@ import { fullScreen, type FullScreen } from '../../platform/full-screen';
 import { formatRate, PlayButton, usePlayerState } from '../../player';
 import { useRoutes } from '../../routes';
 import { useFilter } from '../../state/filter';
-import { undo, useCanUndo } from '../../state/project';
 import { useControls } from './controls-state';
 import { useWatch, useWatchState } from './session';
 import { beginSpotlight } from './spotlight';
@@ -38,18 +36,6 @@ export function CloseButton(): ReactElement {
       icon={X}
       label={i18n.t({ id: 'Back (to the screen before)', message: 'Back' })}
       onPress={() => navigation.goBack()}
-    />
-  );
-}
-
-export function UndoButton(): ReactElement {
-  return (
-    <IconButton
-      repeats
-      icon={Undo2}
-      label={i18n.t('Undo')}
-      disabled={!useCanUndo()}
-      onPress={undo}
     />
   );
 }
