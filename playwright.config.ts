@@ -19,7 +19,8 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: LAUNCH_OPTIONS,
+    // Without a graphics card, Chromium would emulate one, which costs more than drawing plainly.
+    launchOptions: { ...LAUNCH_OPTIONS, args: ['--disable-gpu'] },
   },
   webServer: { command: `node bin/volleyreel.mjs app --port ${PORT} --no-open`, port: PORT },
 });

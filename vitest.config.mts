@@ -15,12 +15,21 @@ export default defineConfig({
     // Guards against hangs only: tests that encode real video take long on a small, busy machine.
     testTimeout: 300_000,
     hookTimeout: 300_000,
+    tags: [{ name: 'slow', description: 'Left out of `npm test`, and run by `npm run test:all`.' }],
     projects: [
       {
         extends: true,
-        test: { name: 'rules', include: ['{src,test,eval}/**/*.test.ts'], exclude: ON_VIDEO },
+        test: {
+          name: 'rules',
+          pool: 'threads',
+          include: ['{src,test,eval}/**/*.test.ts'],
+          exclude: ON_VIDEO,
+        },
       },
-      { extends: true, test: { name: 'video', include: ON_VIDEO } },
+      {
+        extends: true,
+        test: { name: 'video', include: ON_VIDEO },
+      },
     ],
   },
 });

@@ -1,4 +1,5 @@
-// Runs every check, or with --quick those that need no build, no browser and no video.
+// Runs the checks. --all adds the tests that are tagged slow, and --quick keeps only those that
+// need no build, no browser and no video.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism, constants, setPriority } from 'node:os';
@@ -11,12 +12,13 @@ interface Step {
   readonly closing?: RegExp;
 }
 
+const withSlow = process.argv.includes('--all');
 const VITEST_CLOSING = /^.* Test Files /m;
 
 const tools: Step = { command: 'tsx scripts/test-tools.mts' };
 const build: Step = { command: 'npm run -s build' };
 const browser: Step = {
-  command: 'playwright test',
+  command: withSlow ? 'playwright test' : 'playwright test --grep-invert @slow',
   needs: [tools, build],
   closing: /^\S* +\d+ (passed|failed|flaky)/m,
 };
@@ -30,7 +32,11 @@ const ALL: readonly Step[] = [
   { command: 'jest --runInBand', closing: /^\S*Test Suites: /m },
   { command: 'npm run -s test:builds', closing: VITEST_CLOSING },
   { command: 'npm run -s lint', needs: [tools] },
-  { command: 'vitest run', needs: [tools, build], closing: VITEST_CLOSING },
+  {
+    command: withSlow ? 'vitest run' : 'vitest run --tags-filter=!slow',
+    needs: [tools, build],
+    closing: VITEST_CLOSING,
+  },
 ];
 
 const QUICK: readonly Step[] = [

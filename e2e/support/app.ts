@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
+import axe from 'axe-core';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { writeProjectFile } from '../../src/core/formats/project-file';
@@ -127,7 +127,12 @@ export class App {
 
   /** Fails on anything that axe calls serious or critical. */
   async checkAccessibility(): Promise<void> {
-    const { violations } = await new AxeBuilder({ page: this.page }).setLegacyMode().analyze();
+    // Loading axe costs more than running it, so each page gets it once.
+    if (!(await this.page.evaluate(() => 'axe' in window))) await this.page.evaluate(axe.source);
+    const violations = await this.page.evaluate(async () => {
+      const inPage = (window as unknown as { axe: typeof axe }).axe;
+      return (await inPage.run({ resultTypes: ['violations'], preload: false })).violations;
+    });
     const serious = violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));

@@ -1,5 +1,4 @@
 import { test as base, type BrowserContext } from '@playwright/test';
-import { LAUNCH_OPTIONS } from './browser';
 
 /** All that the app stores, but for its own files and their service worker. */
 const USER_DATA = 'file_systems,indexeddb,local_storage';
@@ -11,8 +10,8 @@ const USER_DATA = 'file_systems,indexeddb,local_storage';
 export const inWarmProfile = base.extend<object, { profile: BrowserContext }>({
   profile: [
     async ({ playwright }, provide, { project }) => {
-      const { baseURL, locale, actionTimeout = 0 } = project.use;
-      const options = { ...LAUNCH_OPTIONS, baseURL, locale };
+      const { launchOptions, baseURL, locale, actionTimeout = 0 } = project.use;
+      const options = { ...launchOptions, baseURL, locale };
       const profile = await playwright.chromium.launchPersistentContext('', options);
       profile.setDefaultTimeout(actionTimeout);
       const page = await profile.newPage();

@@ -19,7 +19,6 @@ const video = (name: string, ...videoArgs: string[]): string =>
     sound: NOISE,
     filter: 'noise=alls=12:allf=t',
     videoArgs,
-    outputArgs: ['-aac_coder', 'fast'],
   });
 
 function frameHashes(path: string): string[] {

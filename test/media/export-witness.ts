@@ -54,7 +54,6 @@ export const makeLongVideo = (path: string, videoArgs: readonly string[] = []): 
     fps: '30000/1001',
     sound: NOISE,
     videoArgs: ['-g', '11', '-sc_threshold', '0', ...videoArgs],
-    outputArgs: ['-aac_coder', 'fast'],
   });
 
 /** 150 pieces from a real project, off the frame, key-frame and sound grids, around ignored ranges. */

@@ -8,7 +8,6 @@ export const makePlain = (path: string): string =>
     seconds: 6,
     sound: NOISE,
     videoArgs: ['-sc_threshold', '0'],
-    outputArgs: ['-aac_coder', 'fast'],
   });
 
 export function remux(from: string, to: string, ...args: string[]): string {

@@ -50,6 +50,7 @@ export interface VideoOptions {
 }
 
 const BITS = 16;
+const QUICK_AAC = ['-c:a', 'aac', '-aac_coder', 'fast'];
 
 /** Writes a video whose frames show their own numbers, as 16 dark or light bars from the left. */
 export function makeVideo(path: string, options: VideoOptions = {}): string {
@@ -63,7 +64,7 @@ export function makeVideo(path: string, options: VideoOptions = {}): string {
   ];
   ffmpeg([
     ...['-f', 'lavfi', '-i', picture.join(',')],
-    ...(sound ? ['-f', 'lavfi', '-t', String(seconds), '-i', sound, '-c:a', 'aac'] : []),
+    ...(sound ? ['-f', 'lavfi', '-t', String(seconds), '-i', sound, ...QUICK_AAC] : []),
     ...['-c:v', 'libx264', '-preset', 'veryfast', '-g', '30', '-pix_fmt', 'yuv420p'],
     ...(options.videoArgs ?? []),
     ...(options.outputArgs ?? []),
