@@ -4,7 +4,7 @@ import { resolve } from 'node:path';
 import { readDetectionReport } from '../src/core/formats/detection-report';
 import { damageFrames } from '../test/support/damage';
 import { ffmpeg } from '../test/support/ffmpeg';
-import { expect, LONG, numbered, SAMPLE, scratch, stallingAt, test } from './support';
+import { expect, LONG, numbered, SAMPLE, scratch, SLOW, stallingAt, test } from './support';
 
 /** When each whole chunk in the feature cache was written, by name. */
 const cachedChunks = (page: Page) =>
@@ -133,41 +133,42 @@ test('checks 2 and 9: all 20 minutes of a match are analysed offline, once, and 
   expect(await cachedChunks(tab.page)).toEqual({});
 });
 
-test('analysis can be cancelled, resumes after a crash, and says what it could not find', async ({
-  app,
-  page,
-}) => {
-  const stills = { fps: 1, filter: 'lutyuv=y=128', videoArgs: ['-g', '1'] };
-  const whole = numbered('whole.mp4', 60, stills);
-  await app.createProject(
-    'Empty hall',
-    damageFrames(whole, scratch('hall.mp4'), { startMs: 42_000, endMs: 48_000 }, 'wiped'),
-  );
+test(
+  'analysis can be cancelled, resumes after a crash, and says what it could not find',
+  SLOW,
+  async ({ app, page }) => {
+    const stills = { fps: 1, filter: 'lutyuv=y=128', videoArgs: ['-g', '1'] };
+    const whole = numbered('whole.mp4', 60, stills);
+    await app.createProject(
+      'Empty hall',
+      damageFrames(whole, scratch('hall.mp4'), { startMs: 42_000, endMs: 48_000 }, 'wiped'),
+    );
 
-  // The second of the two chunks cannot be finished while it is held.
-  const secondChunk = await stallingAt(page, 35);
-  await secondChunk.hold();
-  await app.button('Analyse').dblclick();
-  await app.button('Cancel').dblclick();
-  await secondChunk.release();
-  await app.button('Back').click();
-  await expect(app.project('Empty hall')).toContainText('Draft');
+    // The second of the two chunks cannot be finished while it is held.
+    const secondChunk = await stallingAt(page, 35);
+    await secondChunk.hold();
+    await app.button('Analyse').dblclick();
+    await app.button('Cancel').dblclick();
+    await secondChunk.release();
+    await app.button('Back').click();
+    await expect(app.project('Empty hall')).toContainText('Draft');
 
-  await secondChunk.hold();
-  await app.project('Empty hall').click();
-  await app.button('Analyse').click();
-  const firstChunk = async () => Object.keys(await cachedChunks(page)).length;
-  await expect.poll(firstChunk, LONG).toBe(1);
-  const before = await cachedChunks(page);
-  const tab = await app.restart();
+    await secondChunk.hold();
+    await app.project('Empty hall').click();
+    await app.button('Analyse').click();
+    const firstChunk = async () => Object.keys(await cachedChunks(page)).length;
+    await expect.poll(firstChunk, LONG).toBe(1);
+    const before = await cachedChunks(page);
+    const tab = await app.restart();
 
-  // It carries on by itself, and what it has to tell waits until the project is opened.
-  await expect(tab.project('Empty hall')).toContainText('In review', LONG);
-  await tab.project('Empty hall').click();
-  await expect(tab.heading('No rallies found')).toBeVisible();
-  await expect(tab.text(/damaged at 0:4\d\.\d.+0:4\d\.\d/)).toBeVisible();
-  await tab.checkAccessibility();
-  const after = await cachedChunks(tab.page);
-  expect(Object.keys(after)).toHaveLength(2);
-  expect(after).toMatchObject(before);
-});
+    // It carries on by itself, and what it has to tell waits until the project is opened.
+    await expect(tab.project('Empty hall')).toContainText('In review', LONG);
+    await tab.project('Empty hall').click();
+    await expect(tab.heading('No rallies found')).toBeVisible();
+    await expect(tab.text(/damaged at 0:4\d\.\d.+0:4\d\.\d/)).toBeVisible();
+    await tab.checkAccessibility();
+    const after = await cachedChunks(tab.page);
+    expect(Object.keys(after)).toHaveLength(2);
+    expect(after).toMatchObject(before);
+  },
+);

@@ -1,10 +1,10 @@
 import { makeLongVideo, manyCuts, packetsOf, witness } from '../test/media/export-witness';
-import { expect, scratch, test } from './support';
+import { expect, scratch, SLOW, test } from './support';
 import { projectOf } from './support/projects';
 
 test(
   '150 cuts hold exactly their frames, in time with the sound, fast or not',
-  { tag: '@slow' },
+  SLOW,
   async ({ app, page }) => {
     const video = makeLongVideo(scratch('long.mp4'));
     const { edits, pieces } = manyCuts({ ...projectOf([video], {}).sources[0], uri: video });

@@ -2,7 +2,17 @@ import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { NO_SCORE } from '../src/core/score/state';
 import { parseTime } from '../src/core/parse-time';
 import { ffprobe, readFrameNumbers } from '../test/support/ffmpeg';
-import { detected, expect, framesIn, LONG, numbered, scratch, stallingAt, test } from './support';
+import {
+  detected,
+  expect,
+  framesIn,
+  LONG,
+  numbered,
+  scratch,
+  SLOW,
+  stallingAt,
+  test,
+} from './support';
 
 test('checks 6 and 11: the reel holds nothing of an ignored range, and is shared', async ({
   app,
@@ -107,44 +117,48 @@ test('the reel takes the resolution and shape that were chosen', async ({ app, p
   expect(ffprobe(await app.exportReel()).streams[0]).toMatchObject({ width: 608, height: 1080 });
 });
 
-test('a cancelled export leaves a record and no file, and an interrupted one is begun again', async ({
-  app,
-}) => {
-  await app.seed(numbered('match.mp4', 70, { sound: 'sine' }), { clips: [detected('c1', 2, 60)] });
-  await app.button('Export').click();
-  const fast = app.page.getByRole('switch', { name: 'Fast export' });
-  await fast.click();
-  await app.exportReel();
-  await app.button('More exports').click();
-  await fast.click();
+test(
+  'a cancelled export leaves a record and no file, and an interrupted one is begun again',
+  SLOW,
+  async ({ app }) => {
+    await app.seed(numbered('match.mp4', 70, { sound: 'sine' }), {
+      clips: [detected('c1', 2, 60)],
+    });
+    await app.button('Export').click();
+    const fast = app.page.getByRole('switch', { name: 'Fast export' });
+    await fast.click();
+    await app.exportReel();
+    await app.button('More exports').click();
+    await fast.click();
 
-  const secondHalf = await stallingAt(app.page, 30);
-  const startExport = async () => {
-    await secondHalf.hold();
-    await app.button('Export MP4').click();
-    await expect(app.text(/^[1-9]\d?%$/)).toBeVisible(LONG);
-  };
-  await app.disk.saveNextAs('Test match reel.mp4');
-  await startExport();
-  await app.button('Cancel').dblclick();
-  await secondHalf.release();
-  await expect(app.text(/^Cancelled today/)).toBeVisible();
-  await expect(app.text('A later export was saved over it')).toBeVisible();
-  await expect(app.text(/^Exported/)).toHaveCount(0);
-  expect(await app.disk.list()).toEqual(['match.mp4']);
+    const secondHalf = await stallingAt(app.page, 30);
+    const startExport = async () => {
+      await secondHalf.hold();
+      await app.button('Export MP4').click();
+      await expect(app.text(/^[1-9]\d?%$/)).toBeVisible(LONG);
+    };
+    await app.disk.saveNextAs('Test match reel.mp4');
+    await startExport();
+    await app.button('Cancel').dblclick();
+    await secondHalf.release();
+    await expect(app.text(/^Cancelled today/)).toBeVisible();
+    await expect(app.text('A later export was saved over it')).toBeVisible();
+    await expect(app.text(/^Exported/)).toHaveCount(0);
+    expect(await app.disk.list()).toEqual(['match.mp4']);
 
-  await startExport();
-  await app.button('Back').click();
-  await expect(app.heading('Review')).toBeVisible();
-  await app.button('Back').click();
-  await expect(app.project('Test match')).toContainText(/Exporting \d+%/);
-  await app.project('Test match').click();
-  await expect(app.heading('Making your reel')).toBeVisible();
-  const tab = await app.restart();
-  await expect(tab.project('Test match')).toContainText('Exported', LONG);
-  await tab.page.evaluate(() => system.saved.push('Test match reel.mp4'));
-  expect(readFrameNumbers(await tab.disk.lastSaved())).toEqual(framesIn([0, 63]));
-});
+    await startExport();
+    await app.button('Back').click();
+    await expect(app.heading('Review')).toBeVisible();
+    await app.button('Back').click();
+    await expect(app.project('Test match')).toContainText(/Exporting \d+%/);
+    await app.project('Test match').click();
+    await expect(app.heading('Making your reel')).toBeVisible();
+    const tab = await app.restart();
+    await expect(tab.project('Test match')).toContainText('Exported', LONG);
+    await tab.page.evaluate(() => system.saved.push('Test match reel.mp4'));
+    expect(readFrameNumbers(await tab.disk.lastSaved())).toEqual(framesIn([0, 63]));
+  },
+);
 
 test.describe('in a browser without file handles', () => {
   test.use({ dialogs: 'plain' });

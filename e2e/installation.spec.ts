@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { App, detected, expect, numbered, scratch, test, testInNewProfile } from './support';
+import { App, detected, expect, numbered, scratch, SLOW, test, testInNewProfile } from './support';
 
 /** Runs `visit` with the address of a server on this computer. */
 async function serving(listener: RequestListener, visit: (url: string) => Promise<void>) {
@@ -26,6 +26,7 @@ test('a second tab says so, and takes over when the first closes', async ({ app 
 
 testInNewProfile(
   'it starts after a first start that was cut short, or with a damaged database',
+  SLOW,
   async ({ page }) => {
     /** From a page of the same site that does not hold the database open. */
     const tamper = async (work: () => Promise<void>) => {
@@ -78,6 +79,7 @@ test('an edit that was shown survives a crash before the database has it', async
 
 testInNewProfile(
   'a save that fails is shown, and goes through once there is room',
+  SLOW,
   async ({ app, page, context }) => {
     const browser = await context.newCDPSession(page);
     const { origin } = new URL(page.url());
@@ -103,6 +105,7 @@ testInNewProfile(
 
 testInNewProfile(
   'it runs from a folder of a plain host, can reach no other, and updates',
+  SLOW,
   async ({ page, baseURL }) => {
     const FOLDER = '/club/reels/';
     const strays: string[] = [];

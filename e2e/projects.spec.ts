@@ -1,6 +1,15 @@
 import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 import { readFrameNumbers } from '../test/support/ffmpeg';
-import { detected, expect, framesIn, numbered, scratch, test, testInNewProfile } from './support';
+import {
+  detected,
+  expect,
+  framesIn,
+  numbered,
+  scratch,
+  SLOW,
+  test,
+  testInNewProfile,
+} from './support';
 
 testInNewProfile(
   'check 1: a fresh install has no projects, and offers a new one or the sample',
@@ -125,41 +134,42 @@ test('check 12: a deleted recording shows as missing, and only a copy relinks', 
   await expect(tab.project('Test match')).toContainText(/backup\.mp4.*In review/);
 });
 
-test('a project file moves all the edits, and its parts relink one by one', async ({
-  app,
-  page,
-}) => {
-  const parts = [numbered('a.mp4', 40), numbered('b.mp4', 30)];
-  const clips = [
-    detected('c1', 38, 43, { starred: true }),
-    detected('c2', 55, 60, { kept: false, reviewed: true }),
-  ];
-  const seeded = await app.seed(parts, { clips, ignored: [{ startMs: 0, endMs: 37_000 }] });
-  const save = async () => {
-    await app.button('Export').click();
-    await app.button('For other tools').click();
-    return app.saveDocument(app.button(/^Save project file/));
-  };
-  const file = await save();
-  const { project } = JSON.parse(readFileSync(file, 'utf8'));
-  expect(project).toMatchObject({
-    clips,
-    ignored: seeded.ignored,
-    sources: [{ uri: '' }, { uri: '' }],
-  });
+test(
+  'a project file moves all the edits, and its parts relink one by one',
+  SLOW,
+  async ({ app, page }) => {
+    const parts = [numbered('a.mp4', 40), numbered('b.mp4', 30)];
+    const clips = [
+      detected('c1', 38, 43, { starred: true }),
+      detected('c2', 55, 60, { kept: false, reviewed: true }),
+    ];
+    const seeded = await app.seed(parts, { clips, ignored: [{ startMs: 0, endMs: 37_000 }] });
+    const save = async () => {
+      await app.button('Export').click();
+      await app.button('For other tools').click();
+      return app.saveDocument(app.button(/^Save project file/));
+    };
+    const file = await save();
+    const { project } = JSON.parse(readFileSync(file, 'utf8'));
+    expect(project).toMatchObject({
+      clips,
+      ignored: seeded.ignored,
+      sources: [{ uri: '' }, { uri: '' }],
+    });
 
-  await page.reload();
-  await app.choose(app.button('Open a project file'), file);
-  await app.disk.offer(parts[1]!);
-  await app.button('Choose the video').click();
-  await expect(app.text(/^(Found|To choose) · /)).toHaveText([/^To choose/, /^Found/]);
-  await app.disk.offer(parts[0]!);
-  await app.button('Choose the video').click();
+    await page.reload();
+    await app.choose(app.button('Open a project file'), file);
+    await app.disk.offer(parts[1]!);
+    await app.button('Choose the video').click();
+    await expect(app.text(/^(Found|To choose) · /)).toHaveText([/^To choose/, /^Found/]);
+    await app.disk.offer(parts[0]!);
+    await app.button('Choose the video').click();
 
-  const again = JSON.parse(readFileSync(await save(), 'utf8')).project;
-  expect({ ...again, id: project.id, updatedAt: project.updatedAt }).toEqual(project);
-  expect(readFrameNumbers(await app.exportReel())).toEqual(framesIn([37, 40], [0, 6]));
-});
+    const again = JSON.parse(readFileSync(await save(), 'utf8')).project;
+    expect({ ...again, id: project.id, updatedAt: project.updatedAt }).toEqual(project);
+    expect(readFrameNumbers(await app.exportReel())).toEqual(framesIn([37, 40], [0, 6]));
+  },
+);
 
 test('a recording that is swapped while its project is open is not analysed', async ({ app }) => {
   await app.createProject('Final', numbered('match.mp4', 70));

@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { NO_SCORE } from '../src/core/score/state';
 import { frameShown } from './review-frames';
 import { numberedMatch, pressKeys, selectedRow, shown } from './review-steps';
-import { detected, expect, LAPTOP, PHONE, test, type App } from './support';
+import { detected, expect, LAPTOP, PHONE, SLOW, test, type App } from './support';
 import { Fingers } from './watch-touch';
 
 const SIDEWAYS = { width: PHONE.height, height: PHONE.width };
@@ -137,47 +137,48 @@ test('by thumb: plays on, swipes, zooms, tags and rings a player, all kept over 
   await expect(shown(again.page, 'note')).toHaveText('Call it <b>early</b>');
 });
 
-test('by keyboard: full screen, stars under a filter, the end, and back to that rally', async ({
-  app,
-  page,
-}) => {
-  await page.setViewportSize(LAPTOP);
-  await app.seed(numberedMatch(), MATCH);
-  await page.keyboard.press('w');
-  await at(app, '2 of 5');
-  expect(await isFullScreen(page)).toBe(true);
-  await pressKeys(page, 'r', 'f', 'PageDown', '2', 'ArrowDown', 'f', 'k');
-  await at(app, '4 of 5');
+test(
+  'by keyboard: full screen, stars under a filter, the end, and back to that rally',
+  SLOW,
+  async ({ app, page }) => {
+    await page.setViewportSize(LAPTOP);
+    await app.seed(numberedMatch(), MATCH);
+    await page.keyboard.press('w');
+    await at(app, '2 of 5');
+    expect(await isFullScreen(page)).toBe(true);
+    await pressKeys(page, 'r', 'f', 'PageDown', '2', 'ArrowDown', 'f', 'k');
+    await at(app, '4 of 5');
 
-  await page.mouse.move(640, 300);
-  await page.mouse.wheel(0, -240);
-  await expect.poll(async () => (await pictureBox(page)).width).toBeCloseTo(2 * LAPTOP.width, -1);
-  await page.keyboard.press('a');
-  await expect.poll(async () => (await pictureBox(page)).x).toBeCloseTo(-580, -1);
-  await pressKeys(page, '0', 'o', 'ArrowRight', 'Enter', 'Control+z');
-  await expect(app.text(/Placing a spotlight/)).toBeVisible();
-  await expect(shown(page, 'ring')).toBeHidden();
+    await page.mouse.move(640, 300);
+    await page.mouse.wheel(0, -240);
+    await expect.poll(async () => (await pictureBox(page)).width).toBeCloseTo(2 * LAPTOP.width, -1);
+    await page.keyboard.press('a');
+    await expect.poll(async () => (await pictureBox(page)).x).toBeCloseTo(-580, -1);
+    await pressKeys(page, '0', 'o', 'ArrowRight', 'Enter', 'Control+z');
+    await expect(app.text(/Placing a spotlight/)).toBeVisible();
+    await expect(shown(page, 'ring')).toBeHidden();
 
-  await page.keyboard.press('?');
-  await expect(app.text('The tag with that number')).toBeVisible();
-  await app.button('Close').click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await pressKeys(page, 'ArrowUp', 'k');
-  await expect(mark(page, 'Ace')).toBeChecked();
+    await page.keyboard.press('?');
+    await expect(app.text('The tag with that number')).toBeVisible();
+    await app.button('Close').click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await pressKeys(page, 'ArrowUp', 'k');
+    await expect(mark(page, 'Ace')).toBeChecked();
 
-  await pressKeys(page, 'ArrowDown', 'ArrowDown');
-  await expect(app.button('Make a reel of these')).toBeVisible();
-  await app.checkAccessibility();
-  await app.button('Watch the starred').click();
-  await at(app, '1 of 2');
-  await page.keyboard.press('f');
-  await expect(mark(page, 'Star')).not.toBeChecked();
-  await at(app, '1 of 2');
-  await pressKeys(page, 'Control+z', 'ArrowDown', 'k');
-  await at(app, '2 of 2');
+    await pressKeys(page, 'ArrowDown', 'ArrowDown');
+    await expect(app.button('Make a reel of these')).toBeVisible();
+    await app.checkAccessibility();
+    await app.button('Watch the starred').click();
+    await at(app, '1 of 2');
+    await page.keyboard.press('f');
+    await expect(mark(page, 'Star')).not.toBeChecked();
+    await at(app, '1 of 2');
+    await pressKeys(page, 'Control+z', 'ArrowDown', 'k');
+    await at(app, '2 of 2');
 
-  await page.keyboard.press('Escape');
-  await expect(app.heading('Review')).toBeVisible();
-  await expect(selectedRow(page)).toContainText('1:20');
-  await expect.poll(() => isFullScreen(page)).toBe(false);
-});
+    await page.keyboard.press('Escape');
+    await expect(app.heading('Review')).toBeVisible();
+    await expect(selectedRow(page)).toContainText('1:20');
+    await expect.poll(() => isFullScreen(page)).toBe(false);
+  },
+);

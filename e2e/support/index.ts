@@ -16,6 +16,9 @@ export { detected, SAMPLE } from './projects';
 export { framesIn, numbered, scratch } from './videos';
 export { expect };
 
+/** Leaves a test out of `npm test`, for `npm run test:all`. */
+export const SLOW = { tag: '@slow' };
+
 /**
  * `app` is open at Projects, with no project and the network off. Its test fails if any page logs
  * an error, or asks for anything but the app's own files.
