@@ -137,12 +137,12 @@ test('steps and trims land on real frames, however uneven', async ({ app, page }
   await app.button('One frame back').click();
   await expectFrame(301);
 
-  await app.button('Start one frame later').click();
+  await app.button('Start +1 frame').click();
   await expect(shown(page, 'start-time')).toHaveText('0:10.04');
-  await app.button('Start 0.1 s later').click();
+  await app.button('Start +0.1 second').click();
   await expectFrame(304);
   await expect(shown(page, 'end-time')).toHaveText('0:23.00');
-  await app.button('End one frame earlier').click();
+  await app.button('End −1 frame').click();
   await expectFrame(687);
 
   // While a handle is held, the picture is the frame under it.

@@ -61,7 +61,7 @@ export function TagChipsView(props: ViewProps): ReactElement {
       <TagChip
         icon={Plus}
         label={i18n.t({ id: 'Other (another kind of play)', message: 'Other' })}
-        name={i18n.t('Add another play')}
+        name={i18n.t('Add some other play')}
         onPress={() => onAdd('play')}
       />
     </>

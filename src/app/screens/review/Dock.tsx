@@ -50,7 +50,7 @@ export function Dock({ roomy, children }: Props): ReactElement {
       <Tool
         icon={Star}
         label={i18n.t({ id: 'Star (give a rally a star)', message: 'Star' })}
-        aria-label={clip?.starred ? i18n.t('Unstar') : undefined}
+        aria-label={clip?.starred ? i18n.t('Take the star away') : undefined}
         colour={clip?.starred ? 'star' : 'text'}
         filled={clip?.starred}
         disabled={!clip}

@@ -94,21 +94,15 @@ const NUDGES = [
   { direction: 1, unit: 'tenth' },
 ] as const;
 
-/** In the order of `NUDGES`. */
-const nudgeNames = (edge: Edge): string[] =>
-  edge === 'start'
-    ? [
-        i18n.t('Start 0.1 s earlier'),
-        i18n.t('Start one frame earlier'),
-        i18n.t('Start one frame later'),
-        i18n.t('Start 0.1 s later'),
-      ]
-    : [
-        i18n.t('End 0.1 s earlier'),
-        i18n.t('End one frame earlier'),
-        i18n.t('End one frame later'),
-        i18n.t('End 0.1 s later'),
-      ];
+type Nudge = (typeof NUDGES)[number];
+
+const amountOf = ({ direction, unit }: Nudge): string =>
+  `${direction < 0 ? '−' : '+'}${i18n.number(unit === 'frame' ? 1 : 0.1)}`;
+
+const unitOf = ({ unit }: Nudge): string =>
+  unit === 'frame'
+    ? i18n.t({ id: 'frame (of video, under −1 or +1)', message: 'frame' })
+    : i18n.t({ id: 'second (of time, under −0.1 or +0.1)', message: 'second' });
 
 const EdgeRow = memo(function EdgeRow({
   edge,
@@ -129,14 +123,14 @@ const EdgeRow = memo(function EdgeRow({
         <Caption>{name}</Caption>
         <EdgeTime edge={edge} />
       </View>
-      {NUDGES.map(({ direction, unit }, place) => (
+      {NUDGES.map((nudge, place) => (
         <Pressable
           key={place}
           repeats
           role="button"
-          aria-label={nudgeNames(edge)[place]}
+          aria-label={`${name} ${amountOf(nudge)} ${unitOf(nudge)}`}
           disabled={disabled}
-          onPress={() => nudgeEdge(session, edge, direction, unit)}
+          onPress={() => nudgeEdge(session, edge, nudge.direction, nudge.unit)}
           style={({ pressed }) => [
             styles.nudge,
             pressed && styles.pressed,
@@ -144,14 +138,9 @@ const EdgeRow = memo(function EdgeRow({
           ]}
         >
           <Text variant="label" maxFontSizeMultiplier={1.3}>
-            {direction < 0 ? '−' : '+'}
-            {i18n.number(unit === 'frame' ? 1 : 0.1)}
+            {amountOf(nudge)}
           </Text>
-          <Caption maxFontSizeMultiplier={1.3}>
-            {unit === 'frame'
-              ? i18n.t({ id: 'frame (of video, under −1 or +1)', message: 'frame' })
-              : i18n.t({ id: 'second (of time, under −0.1 or +0.1)', message: 'second' })}
-          </Caption>
+          <Caption maxFontSizeMultiplier={1.3}>{unitOf(nudge)}</Caption>
         </Pressable>
       ))}
     </View>
