@@ -1,4 +1,5 @@
 import { toAvFrame } from '@mediabunny/server';
+import type { VideoSample } from 'mediabunny';
 import {
   AV_LOG_QUIET,
   AV_PICTURE_TYPE_NONE,
@@ -95,12 +96,29 @@ async function openContext(
   return null;
 }
 
-function pictureEncoder(context: CodecContext, painter: NodePainter): PictureEncoder {
+function pictureEncoder(context: CodecContext, format: PictureFormat): PictureEncoder {
+  const painter = new NodePainter(format);
   const [frame, packet] = [new Frame(), new Packet()];
   frame.alloc();
   packet.alloc();
   const pictures: EncodedPicture[] = [];
   let count = 0;
+  let card: { readonly sample: VideoSample; readonly bytes: Buffer } | undefined;
+
+  /**
+   * A card comes from no decoder. `toAvFrame` would point the frame at a buffer that nothing holds, and
+   * that may be collected while the encoder reads it. This holds the buffer, and copies it only once.
+   */
+  async function takeCard(sample: VideoSample): Promise<void> {
+    if (sample === card?.sample) return;
+    card = { sample, bytes: Buffer.alloc(sample.allocationSize()) };
+    await sample.copyTo(card.bytes);
+    frame.unref();
+    frame.format = AV_PIX_FMT_YUV420P;
+    frame.width = sample.codedWidth;
+    frame.height = sample.codedHeight;
+    frame.fromBuffer(card.bytes);
+  }
 
   async function send(input: Frame | null): Promise<void> {
     FFmpegError.throwIfError(await context.sendFrame(input), 'Encoding');
@@ -117,7 +135,8 @@ function pictureEncoder(context: CodecContext, painter: NodePainter): PictureEnc
 
   return {
     async add(sample, layout) {
-      await toAvFrame(sample, frame);
+      const isCard = !layout && !format.besideCopies;
+      await (isCard ? takeCard(sample) : toAvFrame(sample, frame));
       const isPatched = frame.decodeErrorFlags !== 0;
       if (layout) await painter.paint(frame, layout);
       frame.format = AV_PIX_FMT_YUV420P;
@@ -160,6 +179,5 @@ export function pictureEncoderOpener(threads: number): Platform['openPictureEnco
     return context;
   }
 
-  return async (format, choice) =>
-    pictureEncoder(await open(format, choice), new NodePainter(format));
+  return async (format, choice) => pictureEncoder(await open(format, choice), format);
 }
